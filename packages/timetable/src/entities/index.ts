@@ -1,0 +1,6 @@
+export * from './integrity';
+export * from './names';
+export * from './records';
+export * from './schoolData';
+export * from './version';
+export * from './week';

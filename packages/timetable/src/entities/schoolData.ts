@@ -1,0 +1,43 @@
+import * as z from 'zod';
+
+import { findDanglingReferences, findRepeatedNames, findRepeats } from './integrity';
+import {
+  classSchema,
+  LIST_OF,
+  requirementSchema,
+  roomSchema,
+  type SchoolData,
+  schoolSchema,
+  subjectSchema,
+  teacherSchema,
+} from './records';
+
+const refineSchoolData = (data: SchoolData, context: z.RefinementCtx): void => {
+  const refuse = (path: (string | number)[], message: string): void =>
+    context.addIssue({ code: 'custom', path, message });
+
+  for (const list of Object.values(LIST_OF)) {
+    for (const { position, firstPosition } of findRepeats(data[list].map((record) => record.id))) {
+      refuse([list, position, 'id'], `repeats the id of ${list}[${firstPosition}]`);
+    }
+    if (list === 'requirements') continue;
+    for (const { position, firstPosition } of findRepeatedNames(data[list])) {
+      refuse([list, position, 'name'], `repeats the name of ${list}[${firstPosition}]`);
+    }
+  }
+  for (const { position, type, id } of findDanglingReferences(data)) {
+    refuse(['requirements', position, `${type}Id`], `no ${type} has the id ${JSON.stringify(id)}`);
+  }
+};
+
+/** A whole school at once, as in a school file: each record, then unique ids and names, then references. */
+export const schoolDataSchema = z
+  .object({
+    school: schoolSchema,
+    classes: z.array(classSchema),
+    teachers: z.array(teacherSchema),
+    subjects: z.array(subjectSchema),
+    rooms: z.array(roomSchema).default([]),
+    requirements: z.array(requirementSchema),
+  })
+  .superRefine(refineSchoolData);

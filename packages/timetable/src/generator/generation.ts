@@ -1,0 +1,40 @@
+import type { HolderType, RecordRef } from '../entities/records';
+import type { Lesson } from '../entities/version';
+
+export const TIME_LIMIT_MS = 20_000;
+
+export type GenerationOptions = {
+  seed: number;
+  /** Milliseconds from any origin. A clock that stands still in the background keeps that time out of the limit. */
+  clock: () => number;
+  /** Lessons that stay where they are. One that breaks a hard rule is placed afresh. */
+  pinned?: readonly Lesson[];
+  limitMs?: number;
+  /** Stop at the first timetable with every lesson placed and no class gap. */
+  stopAtFirst?: boolean;
+};
+
+export type GenerationProgress = {
+  pass: 1 | 2 | 3;
+  /** From 0 to 1, never falling. */
+  fraction: number;
+  placed: number;
+  required: number;
+  done: boolean;
+};
+
+/** A record that the search fought over, and how many evictions it caused. */
+export type Bottleneck = RecordRef<HolderType> & { evictions: number };
+
+export type Draft = {
+  lessons: Lesson[];
+  /** Most fought over first; empty when the timetable is complete. */
+  bottlenecks: Bottleneck[];
+};
+
+export type Generation = {
+  /** Works for one slice, of under 12 ms. */
+  advance: () => GenerationProgress;
+  /** The best legal timetable so far. It can be asked for at any moment. */
+  best: () => Draft;
+};
