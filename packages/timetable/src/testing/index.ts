@@ -1,1 +1,2 @@
 export * from './buildSchool';
+export * from './madeUpSchool';
