@@ -1,0 +1,13 @@
+import * as z from 'zod';
+
+export const uuidSchema = z.guid('must be a UUID').toLowerCase();
+
+/** Any ISO 8601 time with a zone, given back in UTC with milliseconds, so that stamps compare as plain strings. */
+export const stampSchema = z.iso
+  .datetime({ offset: true, abort: true, error: 'must be a time such as 2030-09-01T08:00:00.000Z' })
+  .overwrite((stamp) => new Date(stamp).toISOString())
+  .regex(/^\d{4}-/, 'must be in the years 0000 to 9999');
+
+/** The stamp for an edit: now, or just after the record that it replaces when the clock is behind. */
+export const stampAfter = (replaced: string | null | undefined, now: number): string =>
+  new Date(replaced ? Math.max(now, Date.parse(replaced) + 1) : now).toISOString();
