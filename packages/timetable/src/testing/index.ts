@@ -1,2 +1,4 @@
+export * from './arbitraries';
 export * from './buildSchool';
+export * from './checker';
 export * from './madeUpSchool';
