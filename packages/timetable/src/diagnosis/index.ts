@@ -1,1 +1,3 @@
 export * from './precheck';
+export * from './proof';
+export * from './searchProofs';
