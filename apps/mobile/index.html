@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>School Timetable</title>
+    <link rel="icon" href="/icon.svg" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* An input shows focus by its underline. */
+      input,
+      textarea {
+        outline: none;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #2b2b2b;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="/index.web.js"></script>
+  </body>
+</html>

@@ -1,0 +1,8 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  roots: ['<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: ['node_modules/(?!(react-native|@react-native|@react-navigation))'],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,51 @@
+import { type ReactElement, useLayoutEffect } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { ActivityIndicator, StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmHost } from './components/ConfirmHost';
+import { CrashGuard } from './components/CrashGuard';
+import { NothingYet } from './components/NothingYet';
+import { Surface } from './components/Surface';
+import { Navigation } from './navigation/Navigation';
+import { useLanguage, useStartup } from './stores';
+import { DARK_THEME, LIGHT_THEME, ThemeScope, useTheme } from './styles/theme';
+import { deviceLanguage, i18n } from './translations/i18n';
+
+const OnceOpened = (): ReactElement => {
+  const { t } = useTranslation();
+  const { ink } = useTheme();
+  const startup = useStartup();
+  if (startup === 'ready') return <Navigation />;
+  if (startup === 'opening') {
+    return <ActivityIndicator aria-label={t('common.loading')} color={ink.accent} style={styles.fill} />;
+  }
+  return <NothingYet icon="warning" title={t(`startup.${startup}`)} hint={t(`startup.${startup}Hint`)} />;
+};
+
+export const App = (): ReactElement => {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const language = useLanguage() ?? deviceLanguage();
+  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeScope value={theme}>
+        <GestureHandlerRootView style={styles.fill}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+            <Surface style={styles.fill}>
+              <CrashGuard>
+                <OnceOpened />
+                <ConfirmHost />
+              </CrashGuard>
+            </Surface>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeScope>
+    </I18nextProvider>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,1 @@
+export { PlatformPicker as Chooser } from './PlatformPicker';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type Tone, useTheme } from '../styles/theme';
+
+type Props = TextProps & { size?: keyof typeof sizes; tone?: Tone; bold?: boolean; centered?: boolean };
+
+/** All text in the app. */
+export const Words = ({ size = 'body', tone = 'plain', bold, centered, style, ...rest }: Props): ReactElement => {
+  const color = useTheme().ink[tone];
+  return (
+    <Text
+      {...rest}
+      style={[sizes[size], { color }, bold && styles.bold, centered ? styles.centered : styles.leading, style]}
+    />
+  );
+};
+
+const sizes = StyleSheet.create({
+  figure: { fontSize: 28 },
+  title: { fontSize: 17 },
+  body: { fontSize: 15 },
+  small: { fontSize: 13 },
+  hint: { fontSize: 12 },
+});
+
+const styles = StyleSheet.create({
+  bold: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+  // Otherwise a right-to-left name would jump to the far side of its row.
+  leading: { textAlign: 'left' },
+});

@@ -1,0 +1,40 @@
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode keeps each script's digits together, in order from zero. */
+const valueOfDigit = (digit: string): number => {
+  let zero = digit.codePointAt(0)!;
+  while (DIGIT.test(String.fromCodePoint(zero - 1))) zero--;
+  return (digit.codePointAt(0)! - zero) % 10;
+};
+
+const plain = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, (digit) => String(valueOfDigit(digit)))
+    .trim()
+    .toLowerCase();
+
+const WHOLE_NUMBER = /^\+?(-?\d+|\d{1,3}(?:[ ']\d{3})+)(?:[.,]0{0,2})?$/;
+const UNITS = { hours: /\s*(h|hrs?|hours?|heures?)$/, minutes: /\s*(m|mn|mins?|minutes?)$/ };
+
+/** Null when nothing is typed, and NaN when it is no whole number. The field's own `unit` may follow the digits. */
+export const readWholeNumber = (typed: string, unit?: keyof typeof UNITS): number | null => {
+  const text = plain(typed);
+  if (text === '') return null;
+  const digits = WHOLE_NUMBER.exec(unit ? text.replace(UNITS[unit], '') : text)?.[1];
+  return digits === undefined ? NaN : Number(digits.replace(/[ ']/g, ''));
+};
+
+const CLOCK_TIME = /^(\d{1,2}?)\s*[:.,h]?\s*(\d\d)?(?::00)?\s*(?:([ap])\.?\s?m?\.?)?$/;
+
+/** "8", "830", "8h30" or "2:15 pm" as HH:MM. Anything else comes back as it is, for the schema to refuse. */
+export const readClockTime = (typed: string): string => {
+  const [, hours, minutes = '00', half] = CLOCK_TIME.exec(plain(typed)) ?? [];
+  if (hours === undefined || (half && Number(hours) > 12)) return typed;
+  const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  return `${String(hour).padStart(2, '0')}:${minutes}`;
+};
+
+/** Null for an optional text that was left empty. */
+export const readOptionalText = (typed: string): string | null => typed.trim() || null;

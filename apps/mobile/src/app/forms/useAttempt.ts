@@ -1,0 +1,42 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRoutes } from '../navigation/routes';
+import { problemOf } from '../stores';
+import { problemText } from '../translations/problemText';
+
+export type Attempt = {
+  /** Resolves to whether the action succeeded. A second call is ignored while one is under way. */
+  attempt: (action: () => Promise<unknown>) => Promise<boolean>;
+  busy: boolean;
+  /** Why the last one failed, for the `error` of a `Page` or `Sheet`. A free limit opens the paywall instead. */
+  error: string | undefined;
+};
+
+export const useAttempt = (): Attempt => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
+  const isRunning = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string>();
+
+  const attempt: Attempt['attempt'] = async (action) => {
+    if (isRunning.current) return false;
+    isRunning.current = true;
+    setBusy(true);
+    setError(undefined);
+    try {
+      await action();
+      return true;
+    } catch (failure) {
+      const problem = problemOf(failure);
+      if (problem.kind === 'limit') navigation.navigate('Paywall', { limit: problem.limit });
+      else setError(problemText(t, failure));
+      return false;
+    } finally {
+      isRunning.current = false;
+      setBusy(false);
+    }
+  };
+  return { attempt, busy, error };
+};

@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { CurriculumScreen } from '../screens/CurriculumScreen';
+import { DashboardScreen } from '../screens/DashboardScreen';
+import { RecordsScreen } from '../screens/RecordsScreen';
+import { SchoolsScreen } from '../screens/SchoolsScreen';
+import { SetupScreen } from '../screens/SetupScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { TeacherScreen } from '../screens/TeacherScreen';
+import { useOpenSchool, useSession } from '../stores';
+import { InSchool } from './InSchool';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export const ScreenStack = (): ReactElement => {
+  const accountId = useSession()?.id;
+  const hasOpenSchool = useOpenSchool() !== null;
+  return (
+    <Stack.Navigator
+      initialRouteName={accountId && hasOpenSchool ? 'Dashboard' : undefined}
+      screenOptions={{ headerShown: false }}
+    >
+      {accountId ? (
+        <Stack.Group navigationKey={accountId}>
+          <Stack.Screen name="Schools" component={SchoolsScreen} />
+          <Stack.Group screenLayout={({ children }) => <InSchool>{children}</InSchool>}>
+            <Stack.Screen name="Dashboard" component={DashboardScreen} />
+            <Stack.Screen name="Setup" component={SetupScreen} />
+            <Stack.Screen name="Records" component={RecordsScreen} />
+            <Stack.Screen name="Teacher" component={TeacherScreen} />
+            <Stack.Screen name="Curriculum" component={CurriculumScreen} />
+          </Stack.Group>
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+};

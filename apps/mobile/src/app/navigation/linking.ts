@@ -1,0 +1,16 @@
+import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
+import { linkTokenOf } from '@school-timetable/api';
+
+export const STACK_ROUTE = 'Stack';
+
+/** A magic link is the only address that leads into the app. A browser's address stays `/`, with no token left in it. */
+export const linking: LinkingOptions<ParamListBase> = {
+  prefixes: ['schooltimetable://'],
+  getPathFromState: () => '/',
+  getStateFromPath: (path) => {
+    const token = linkTokenOf(path);
+    return token
+      ? { routes: [{ name: STACK_ROUTE, state: { routes: [{ name: 'SignIn', params: { token } }] } }] }
+      : undefined;
+  },
+};

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LimitedType } from '@school-timetable/api';
+import type { RecordType } from '@school-timetable/timetable';
+
+export type NamedType = Exclude<RecordType, 'requirement'>;
+
+/** Every screen and what it takes. They share one stack, so going back always retraces the user's steps. */
+export type Routes = {
+  SignIn: { token?: string } | undefined;
+  Schools: undefined;
+  Dashboard: undefined;
+  Setup: undefined;
+  /** `form` opens the form of the record with that id, or an empty one for 'new'. */
+  Records: { type: NamedType; form?: string } | undefined;
+  Teacher: { id: string };
+  Curriculum: { classId: string; form?: string };
+  Generate: undefined;
+  Timetable: undefined;
+  Versions: undefined;
+  Export: undefined;
+  Paywall: { limit?: LimitedType } | undefined;
+  Settings: undefined;
+};
+
+export const NEW_RECORD = 'new';
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useRoutes = (): NativeStackNavigationProp<Routes> => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,0 +1,30 @@
+import { CommonActions, type NavigationAction } from '@react-navigation/native';
+
+import type { IconName } from '../components/Icon';
+import type { Routes } from './routes';
+
+/** The drawer's entries, in order. */
+export const SCHOOL_SECTIONS = [
+  { name: 'Dashboard', icon: 'dashboard' },
+  { name: 'Timetable', icon: 'timetable' },
+  { name: 'Generate', icon: 'generate' },
+  { name: 'Records', icon: 'class' },
+  { name: 'Setup', icon: 'week' },
+  { name: 'Versions', icon: 'versions' },
+  { name: 'Export', icon: 'share' },
+] as const satisfies { name: keyof Routes; icon: IconName }[];
+
+export const ACCOUNT_SECTIONS = [
+  { name: 'Schools', icon: 'school' },
+  { name: 'Settings', icon: 'settings' },
+] as const satisfies { name: keyof Routes; icon: IconName }[];
+
+export type Section = (typeof SCHOOL_SECTIONS | typeof ACCOUNT_SECTIONS)[number]['name'];
+
+const sectionRoute = (name: Section) => ({ name, key: `section-${name}` });
+
+export const isSectionRoute = (route: { key?: string; name: string }): boolean => route.key === `section-${route.name}`;
+
+/** Shows a section with only the home screen behind it, for Android's back button. */
+export const showSection = (name: Section, home: 'Dashboard' | 'Schools' = 'Dashboard'): NavigationAction =>
+  CommonActions.reset({ routes: [...new Set([home, name])].map(sectionRoute) });

@@ -1,0 +1,77 @@
+export const common = {
+  appName: 'School Timetable',
+  menu: 'Menu',
+  closeMenu: 'Close menu',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  retry: 'Retry',
+  loading: 'Loading…',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  noMatch: 'Nothing found',
+  noMatchHint: 'Try fewer letters, or another spelling.',
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  crashed: 'Something went wrong',
+  crashedHint: 'Everything that you saved is still on this device.',
+  hours: '{{count}} h',
+  hoursOf: '{{hours}} of {{limit}} h',
+};
+
+export const sections = {
+  Dashboard: 'Dashboard',
+  Timetable: 'Timetable',
+  Generate: 'Generate',
+  Records: 'Manage data',
+  Setup: 'Setup',
+  Versions: 'Versions',
+  Export: 'Export',
+  Schools: 'Schools',
+  Settings: 'Settings',
+};
+
+export const days = {
+  monday: 'Monday',
+  tuesday: 'Tuesday',
+  wednesday: 'Wednesday',
+  thursday: 'Thursday',
+  friday: 'Friday',
+  saturday: 'Saturday',
+};
+
+export const shortDays = {
+  monday: 'Mon',
+  tuesday: 'Tue',
+  wednesday: 'Wed',
+  thursday: 'Thu',
+  friday: 'Fri',
+  saturday: 'Sat',
+};
+
+export const grid = {
+  cell: '{{day}}, period {{period}}: {{content}}',
+  periodHeading: 'Period {{period}}, {{start}} to {{end}}',
+  lunch: 'Lunch',
+  free: 'Free',
+  pastHalfDay: 'No school',
+};
+
+export const sync = {
+  offline: 'Offline – changes will sync',
+  storageFailed: 'This device could not store what was synced. Free some space.',
+  pending: 'Waiting to sync',
+  refused: 'Not synced. {{reason}}',
+  nameClash: 'Has the same name as another. Rename or delete one.',
+  dangling: 'Uses something that was deleted. Choose again, or delete it.',
+};
+
+export const startup = {
+  unreadable: 'Your data could not be read',
+  unreadableHint: 'Nothing was changed or erased. Close the app and open it again.',
+  needsNewerApp: 'Update the app',
+  needsNewerAppHint: 'The data on this device was saved by a newer version. It is safe, and opens after the update.',
+};

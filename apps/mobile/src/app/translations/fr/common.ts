@@ -1,0 +1,80 @@
+import type * as en from '../en/common';
+
+export const common: typeof en.common = {
+  appName: 'Emploi du temps',
+  menu: 'Menu',
+  closeMenu: 'Fermer le menu',
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  delete: 'Supprimer',
+  retry: 'Réessayer',
+  loading: 'Chargement…',
+  search: 'Rechercher',
+  clearSearch: 'Effacer la recherche',
+  noMatch: 'Aucun résultat',
+  noMatchHint: 'Essayez avec moins de lettres ou une autre orthographe.',
+  discardTitle: 'Abandonner vos modifications ?',
+  discard: 'Abandonner',
+  keepEditing: 'Continuer',
+  crashed: 'Une erreur est survenue',
+  crashedHint: 'Tout ce que vous avez enregistré est toujours sur cet appareil.',
+  hours: '{{count}} h',
+  hoursOf: '{{hours}} h sur {{limit}}',
+};
+
+export const sections: typeof en.sections = {
+  Dashboard: 'Tableau de bord',
+  Timetable: 'Emploi du temps',
+  Generate: 'Générer',
+  Records: 'Gérer les données',
+  Setup: 'Semaine',
+  Versions: 'Versions',
+  Export: 'Exporter',
+  Schools: 'Établissements',
+  Settings: 'Réglages',
+};
+
+export const days: typeof en.days = {
+  monday: 'Lundi',
+  tuesday: 'Mardi',
+  wednesday: 'Mercredi',
+  thursday: 'Jeudi',
+  friday: 'Vendredi',
+  saturday: 'Samedi',
+};
+
+export const shortDays: typeof en.shortDays = {
+  monday: 'Lun',
+  tuesday: 'Mar',
+  wednesday: 'Mer',
+  thursday: 'Jeu',
+  friday: 'Ven',
+  saturday: 'Sam',
+};
+
+export const grid: typeof en.grid = {
+  cell: '{{day}}, période {{period}} : {{content}}',
+  periodHeading: 'Période {{period}}, de {{start}} à {{end}}',
+  lunch: 'Déjeuner',
+  free: 'Libre',
+  pastHalfDay: 'Pas de cours',
+};
+
+export const sync: typeof en.sync = {
+  offline: 'Hors ligne – les modifications seront synchronisées',
+  storageFailed: 'Cet appareil n’a pas pu stocker les données synchronisées. Libérez de l’espace.',
+  pending: 'En attente de synchronisation',
+  refused: 'Non synchronisé. {{reason}}',
+  nameClash: 'Ce nom existe en double. Renommez ou supprimez l’un des deux.',
+  dangling: 'Utilise un élément supprimé. Choisissez-en un autre, ou supprimez cette ligne.',
+};
+
+export const startup: typeof en.startup = {
+  unreadable: 'Impossible de lire vos données',
+  unreadableHint: 'Rien n’a été modifié ni effacé. Fermez l’application, puis rouvrez-la.',
+  needsNewerApp: 'Mettez l’application à jour',
+  needsNewerAppHint:
+    'Les données de cet appareil viennent d’une version plus récente. Elles sont intactes et s’ouvriront après la mise à jour.',
+};

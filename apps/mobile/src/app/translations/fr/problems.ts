@@ -1,0 +1,55 @@
+import type * as en from '../en/problems';
+
+export const problems: typeof en.problems = {
+  storage: 'Impossible d’enregistrer sur cet appareil. Libérez de l’espace, puis réessayez.',
+  limit: 'La limite de l’offre gratuite est atteinte.',
+  versionsFull: 'Cet établissement a le nombre maximal de versions. Supprimez-en une d’abord.',
+  nameTaken: 'Ce nom est déjà utilisé.',
+  invalid: 'Certaines valeurs ne sont pas admises.',
+  locked: 'Cette version est verrouillée.',
+  missing: 'Cet élément a été supprimé, peut-être sur un autre appareil.',
+  offline: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
+  unexpected: 'Une erreur est survenue. Réessayez.',
+};
+
+export const refusals: typeof en.refusals = {
+  invalid: 'Le serveur n’a pas accepté ces valeurs.',
+  linkInvalid: 'Ce lien a expiré ou a déjà servi. Demandez-en un nouveau.',
+  linkOtherDevice: 'Ouvrez le lien sur l’appareil qui l’a demandé, ou demandez-en un nouveau ici.',
+  receiptInvalid: 'La boutique n’a pas confirmé cet achat.',
+  purchasePending: 'La boutique attend encore le paiement.',
+  unauthenticated: 'Votre session a pris fin. Reconnectez-vous.',
+  wrongCredentials: 'E-mail ou mot de passe incorrect.',
+  freeLimit: 'La limite de l’offre gratuite est dépassée.',
+  versionLimit: 'L’établissement a trop de versions.',
+  testReceiptRefused: 'Ce serveur n’accepte pas les achats de test.',
+  notFound: 'Le serveur ne connaît pas cet élément.',
+  schoolNotFound: 'Son établissement n’est pas sur le serveur.',
+  staleWrite: 'Une modification plus récente a été faite sur un autre appareil.',
+  versionLocked: 'La version a été verrouillée sur un autre appareil.',
+  emailTaken: 'Un compte existe déjà pour cet e-mail. Connectez-vous.',
+  purchaseTaken: 'Cet achat appartient à un autre compte.',
+  tooLarge: 'C’est trop volumineux pour être envoyé.',
+  rateLimited: 'Trop de tentatives. Patientez quelques minutes, puis réessayez.',
+  internal: 'Le serveur a rencontré un problème. Réessayez plus tard.',
+  notConfigured: 'Ce serveur n’est pas configuré pour cela.',
+  mailFailed: 'L’e-mail n’a pas pu être envoyé. Réessayez plus tard.',
+  storeUnreachable: 'La boutique est injoignable. Réessayez plus tard.',
+};
+
+export const faults: typeof en.faults = {
+  required: 'Remplissez ce champ.',
+  choose: 'Faites un choix.',
+  tooShort: 'Saisissez au moins {{count}} caractères.',
+  tooLong: 'Saisissez au plus {{count}} caractères.',
+  wholeNumber: 'Saisissez un nombre entier.',
+  tooSmall: 'Saisissez {{limit}} ou plus.',
+  tooBig: 'Saisissez {{limit}} ou moins.',
+  email: 'Saisissez une adresse e-mail, comme nom@example.org.',
+  startTime: 'Saisissez une heure, comme 8h00.',
+  lunchOutsideDay: 'Le déjeuner doit tomber dans la journée.',
+  halfDayTooLong: 'Une demi-journée doit finir dans la journée.',
+  halfDayRepeated: 'Un jour figure deux fois.',
+  pastMidnight: 'La journée dépasserait minuit.',
+  noUsableSlot: 'Il ne reste aucune période de cours.',
+};

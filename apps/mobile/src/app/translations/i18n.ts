@@ -1,0 +1,29 @@
+import { type Language, LANGUAGES } from '@school-timetable/api';
+import { createInstance } from 'i18next';
+
+import * as en from './en';
+import * as fr from './fr';
+
+const resources = { en: { app: en }, fr: { app: fr } } satisfies Record<Language, object>;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'app';
+    resources: (typeof resources)['en'];
+  }
+}
+
+export const deviceLanguage = (): Language =>
+  LANGUAGES.find((language) => Intl.DateTimeFormat().resolvedOptions().locale.startsWith(language)) ?? 'en';
+
+export const i18n = createInstance();
+
+void i18n.init({
+  resources,
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'app',
+  initAsync: false,
+  // React shows text as text, so escaping would only garble names.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,16 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const reactNativeWeb = path.dirname(createRequire(import.meta.url).resolve('react-native-web/package.json'));
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig(({ mode }) => ({
+  plugins: [react()],
+  define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
+  resolve: { alias: [{ find: /^react-native$/, replacement: reactNativeWeb }], extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  build: { outDir: 'dist/web', emptyOutDir: true, chunkSizeWarningLimit: 3000 },
+}));
