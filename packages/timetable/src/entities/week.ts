@@ -81,7 +81,9 @@ export const refineWeek = (week: Week, context: z.RefinementCtx): void => {
   if ((week.lunchPeriod ?? 0) > week.periodsPerDay) refuse('lunchPeriod', 'lunchOutsideDay');
   if (week.halfDays.some((half) => half.lastPeriod > week.periodsPerDay)) refuse('halfDays', 'halfDayTooLong');
   if (new Set(week.halfDays.map((half) => half.day)).size < week.halfDays.length) refuse('halfDays', 'halfDayRepeated');
-  if (startMinuteOf(week, week.periodsPerDay + 1) > MINUTES_A_DAY) refuse('startTime', 'pastMidnight');
+  if (CLOCK_TIME.test(week.startTime) && startMinuteOf(week, week.periodsPerDay + 1) > MINUTES_A_DAY) {
+    refuse('startTime', 'pastMidnight');
+  }
   if (week.lunchPeriod === 1 && week.days.length > 0 && week.days.every((day) => lastPeriodOf(week, day) === 1)) {
     refuse('lunchPeriod', 'noUsableSlot');
   }
