@@ -1,0 +1,14 @@
+// Fills dist/ with all that the installed package runs. With --command, only the command itself is rebuilt.
+import { join } from 'node:path';
+
+import { bundleCommand, bundleServer, replaceFolder } from './bundleCommand.js';
+import { root, run } from './run.js';
+
+const dist = join(root, 'dist');
+
+await bundleCommand(dist);
+if (!process.argv.includes('--command')) {
+  await bundleServer(dist);
+  run('npm run build:web --workspace apps/mobile');
+  replaceFolder(join(root, 'apps/mobile/dist/web'), join(dist, 'web'));
+}

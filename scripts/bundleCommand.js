@@ -1,0 +1,52 @@
+import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { build } from 'esbuild';
+
+import { root } from './run.js';
+
+const SERVER = '@school-timetable/server';
+const { version, dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+
+// The CommonJS libraries in a bundle expect `require`.
+const REQUIRE = `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+const forNode = {
+  absWorkingDir: root,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  banner: { js: REQUIRE },
+  logLevel: 'warning',
+};
+
+/** The server stays in a file of its own, which only `serve` loads. */
+export const bundleCommand = (folder) =>
+  build({
+    ...forNode,
+    entryPoints: ['apps/cli/src/main.ts'],
+    outfile: join(folder, 'school-timetable.js'),
+    mainFields: ['module', 'main'],
+    minify: true,
+    define: { VERSION: JSON.stringify(version) },
+    alias: { [SERVER]: './server.js' },
+    external: ['./server.js'],
+  });
+
+/** The root package's dependencies are left out: they load WebAssembly or native code from their own folders. */
+export const bundleServer = async (folder) => {
+  await build({
+    ...forNode,
+    stdin: { contents: `export { serve } from '${SERVER}';`, resolveDir: join(root, 'apps/cli') },
+    outfile: join(folder, 'server.js'),
+    external: Object.keys(dependencies),
+  });
+  replaceFolder(join(root, 'apps/server/migrations'), join(folder, 'migrations'));
+};
+
+export const replaceFolder = (source, target) => {
+  rmSync(target, { recursive: true, force: true });
+  cpSync(source, target, { recursive: true });
+};

@@ -1,0 +1,15 @@
+import { spawnSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+export const root = fileURLToPath(new URL('..', import.meta.url));
+
+/** Runs a command line in the repository's root, and ends this process if it fails. */
+export const run = (commandLine, env = {}) => {
+  const { status } = spawnSync(commandLine, {
+    cwd: root,
+    env: { ...process.env, ...env },
+    shell: true,
+    stdio: 'inherit',
+  });
+  if (status !== 0) process.exit(status ?? 1);
+};
