@@ -1,3 +1,5 @@
 export * from './precheck';
 export * from './proof';
+export * from './reason';
+export * from './report';
 export * from './searchProofs';

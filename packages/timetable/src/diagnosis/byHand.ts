@@ -1,0 +1,73 @@
+import type { Cell } from '../entities/week';
+import { FREE_BEFORE_LAST, LESSONS_IN } from '../numbering/dayMasks';
+import { filled, NONE } from '../numbering/slots';
+import { type Board, occupantsAt } from '../rules/board';
+import type { Conflict } from '../rules/conflict';
+import { tryPlacement } from '../rules/placement';
+import type { GapReason, UnplacedReason } from './reason';
+
+/** The periods of a day up to its last lesson, gaps included. */
+const spanOf = (mask: number): number => LESSONS_IN[mask | FREE_BEFORE_LAST[mask]!]!;
+
+/** The slots in which all these classes are free, by whether a lesson there would open a gap. */
+const freeSlotsOf = ({ school, busy }: Board, classes: readonly number[]): { snug: number[]; apart: number[] } => {
+  const { dayCount, dayLength, firstOfDay } = school.slots;
+  const taken = filled(dayCount, 0);
+  const shortestSpan = dayLength.slice();
+  const snug: number[] = [];
+  const apart: number[] = [];
+  for (let day = 0; day < dayCount; day++) {
+    for (const schoolClass of classes) {
+      const mask = busy[schoolClass * dayCount + day]!;
+      taken[day]! |= mask;
+      shortestSpan[day] = Math.min(shortestSpan[day]!, spanOf(mask));
+    }
+    for (let i = 0; i < dayLength[day]!; i++) {
+      if ((taken[day]! >> i) % 2 === 0) (i <= shortestSpan[day]! ? snug : apart).push(firstOfDay[day]! + i);
+    }
+  }
+  return { snug, apart };
+};
+
+/** Whether one more lesson of a requirement can be put in by hand, and if not, what stops it. */
+export const tryToPlace = (board: Board, requirement: number): UnplacedReason => {
+  const { data, slots, classOf } = board.school;
+  const classes = classOf[requirement] === NONE ? data.classes.map((_, i) => i) : [classOf[requirement]!];
+  const { snug, apart } = freeSlotsOf(board, classes);
+  const refusals: Conflict[] = [];
+  for (const slot of snug.concat(apart)) {
+    const cell = slots.cells[slot]!;
+    const [refusal] = tryPlacement(board, requirement, cell).conflicts;
+    if (!refusal) return { kind: 'placeable', cell, opensGap: refusals.length >= snug.length };
+    refusals.push(refusal);
+  }
+  return { kind: 'noFreeSlot', refusals };
+};
+
+const lastLessonsOf = (board: Board, schoolClass: number): number[] => {
+  const { dayCount, firstOfDay } = board.school.slots;
+  return firstOfDay.flatMap((first, day) => {
+    const span = spanOf(board.busy[schoolClass * dayCount + day]!);
+    const lessons = span === 0 ? [] : occupantsAt(board, schoolClass, first + span - 1);
+    return lessons.length === 1 ? lessons : [];
+  });
+};
+
+/** Whether a gap can be closed by one edit: placing one of the `waiting` requirements, or moving a lesson up. */
+export const tryToClose = (board: Board, schoolClass: number, cell: Cell, waiting: readonly number[]): GapReason => {
+  const { data, classOf } = board.school;
+  const refusals: Conflict[] = [];
+  for (const requirement of waiting) {
+    const [refusal] = tryPlacement(board, requirement, cell).conflicts;
+    if (!refusal) return { kind: 'fillable', requirementId: data.requirements[requirement]!.id };
+    refusals.push(refusal);
+  }
+  for (const lesson of lastLessonsOf(board, schoolClass)) {
+    const requirement = board.requirementOf[lesson]!;
+    if (board.classOf[lesson] !== schoolClass || classOf[requirement] !== schoolClass) continue;
+    const [refusal] = tryPlacement(board, requirement, cell, { moving: lesson }).conflicts;
+    if (!refusal) return { kind: 'closable', lesson };
+    refusals.push(refusal);
+  }
+  return { kind: 'nothingFits', refusals };
+};

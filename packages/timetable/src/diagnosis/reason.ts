@@ -1,0 +1,31 @@
+import type { Cell } from '../entities/week';
+import type { Bottleneck } from '../generator/generation';
+import type { Conflict } from '../rules/conflict';
+import type { Blocker } from './precheck';
+
+/** What the school's data or the search has to say, when no simple edit would help. */
+export type Cause =
+  | { kind: 'blocked'; blocker: Blocker }
+  /** `proof` is a place in the report's `proofs`. */
+  | { kind: 'impossible'; proof: number }
+  /** No proof was found, so it may be possible. The bottlenecks that it shares come first. */
+  | { kind: 'notFound'; bottlenecks: Bottleneck[] };
+
+export type UnplacedReason =
+  | Cause
+  /** It is in the timetable, but does not count while it breaks a rule. */
+  | { kind: 'inConflict'; conflict: Conflict }
+  | { kind: 'placeable'; cell: Cell; opensGap: boolean }
+  /** One refusal for each slot in which its class is free; none when the class never is. */
+  | { kind: 'noFreeSlot'; refusals: Conflict[] };
+
+export type GapReason =
+  | Cause
+  /** An unplaced lesson can go there. */
+  | { kind: 'fillable'; requirementId: string }
+  /** The last lesson of one of the class's days can move there. `lesson` is its place in the list. */
+  | { kind: 'closable'; lesson: number }
+  /** One refusal for each of the class's unplaced lessons and last lessons of a day. */
+  | { kind: 'nothingFits'; refusals: Conflict[] };
+
+export type Reason = UnplacedReason | GapReason;
