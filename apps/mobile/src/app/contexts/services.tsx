@@ -1,0 +1,33 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
+
+import type { DataServices } from '../../usecases/createDataServices';
+
+export type Services = DataServices;
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = (): Services => {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('Render this inside a ServicesProvider.');
+  return services;
+};
+
+// With no network a call has to fail and say so, rather than wait.
+const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+export const ServicesProvider = ({ services, children }: { services: Services; children: ReactNode }): ReactElement => {
+  const [queryClient] = useState(createQueryClient);
+  useEffect(() => services.device.start(), [services]);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+};

@@ -1,0 +1,55 @@
+import { type LimitedType, limitOf, type SyncedType } from '@school-timetable/api';
+import type { RecordType, SchoolData, TimetableVersion } from '@school-timetable/timetable';
+
+import { emptySchoolCopy, type Fields } from '../../repositories/deviceData';
+import { liveRecord, liveRecords, schoolOf } from '../../usecases/copy/entries';
+import type { AppState } from '../../usecases/createDeviceStore';
+import { DEFAULT_WEEK } from '../../usecases/createSchoolActions';
+import { type GenerationTarget, generationTargetOf } from '../../usecases/generationTarget';
+import type { SchoolRecord } from '../../usecases/views/appView';
+import { type LostEdits, type OpenSchool, viewOpenSchool } from '../../usecases/views/openSchool';
+import { type RecordState, recordStateOf } from '../../usecases/views/recordState';
+import { useAppState, useAppSummary } from './useAppState';
+
+// A school can go while its screens are still mounted, as when another device deletes it.
+const NO_SCHOOL = viewOpenSchool(emptySchoolCopy(''), { name: '', ...DEFAULT_WEEK });
+const openOf = (state: AppState): OpenSchool => state.open ?? NO_SCHOOL;
+
+export const useSchools = (): readonly SchoolRecord[] => useAppState((state) => state.schools);
+
+export const useOpenSchool = (): SchoolRecord | null => useAppState((state) => schoolOf(openOf(state).copy));
+
+/** The same object until something in it changes. It leaves out requirements that point at a missing record. */
+export const useSchoolData = (): SchoolData => useAppState((state) => openOf(state).data);
+
+/** By name. Requirements come oldest first, and include those that point at a missing record. */
+export const useRecords = <Type extends RecordType>(type: Type): readonly Fields<Type>[] =>
+  useAppState((state) => openOf(state).records[type]);
+
+export const useRecord = <Type extends RecordType>(type: Type, id: string | null | undefined): Fields<Type> | null =>
+  useAppState((state) => liveRecord(openOf(state).copy, type, id ?? ''));
+
+/** For any school, or any record or version of the open one. */
+export const useRecordState = (type: SyncedType, id: string): RecordState =>
+  useAppSummary((state) =>
+    type === 'school'
+      ? recordStateOf(type, id, state.stored.schools.get(id))
+      : recordStateOf(type, id, state.open?.copy, state.open?.data),
+  );
+
+/** Newest first. A version's `lessons` are unpacked when they are first read. */
+export const useVersions = (): readonly TimetableVersion[] => useAppState((state) => openOf(state).versions);
+
+export const useActiveVersion = (): TimetableVersion | null => useAppState((state) => openOf(state).activeVersion);
+
+export const useLostEdits = (): readonly LostEdits[] => useAppState((state) => openOf(state).lostEdits);
+
+export const useGenerationTarget = (): GenerationTarget =>
+  useAppSummary((state) => generationTargetOf(openOf(state).copy, state.entitlement.isPro));
+
+/** Whether one more of this type would pass its limit. `FREE_LIMITS` and `MAX_VERSIONS` have the numbers. */
+export const useLimitReached = (type: LimitedType): boolean =>
+  useAppState((state) => {
+    const { length } = type === 'school' ? state.schools : liveRecords(openOf(state).copy, type);
+    return length >= limitOf(type, state.entitlement.isPro);
+  });

@@ -1,0 +1,3 @@
+import { url } from '../../server.json';
+
+export const serverUrl: string = url.replace(/\/+$/, '');

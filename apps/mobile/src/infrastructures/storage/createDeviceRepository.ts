@@ -1,0 +1,81 @@
+import { entitlementSchema, LANGUAGES, sessionSchema } from '@school-timetable/api';
+import * as z from 'zod';
+
+import {
+  type AccountSettings,
+  type DeviceData,
+  NO_DEVICE_DATA,
+  type Profile,
+  userIdOf,
+} from '../../repositories/deviceData';
+import type { DeviceRepository } from '../../repositories/deviceRepository';
+import { createDocuments, type KeyValueStorage } from './createDocuments';
+import { changedSchoolDocuments, cursorPath, isSoundSchoolDocument, schoolsFromDocuments } from './schoolDocuments';
+
+const PROFILE_KEY = 'profile';
+const settingsKey = (userId: string): string => `${userId}/settings`;
+const schoolsPrefix = (userId: string): string => `${userId}/schools/`;
+
+const profileSchema: z.ZodType<Profile> = z.object({
+  session: sessionSchema.nullable(),
+  expiredEmail: z.string().nullable(),
+  deviceKey: z.string().nullable(),
+  language: z.enum(LANGUAGES).nullable(),
+  foundDamage: z.boolean(),
+});
+
+const settingsSchema: z.ZodType<AccountSettings> = z.object({
+  openSchoolId: z.string().nullable(),
+  entitlement: entitlementSchema,
+  hasPulled: z.boolean(),
+});
+
+export const createDeviceRepository = (storage: KeyValueStorage, newId: () => string): DeviceRepository => {
+  const documents = createDocuments(storage, newId);
+
+  const readOne = async <Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> => {
+    const { found } = await documents.read(key, (_, value) => schema.safeParse(value).success);
+    return found.get(key) as Value | undefined;
+  };
+
+  const readAccount = async (userId: string, profile: Profile): Promise<DeviceData> => {
+    const settings = (await readOne(settingsKey(userId), settingsSchema)) ?? NO_DEVICE_DATA.settings;
+    const prefix = schoolsPrefix(userId);
+    const pathOf = (key: string): string => key.slice(prefix.length);
+    const { found, damaged } = await documents.read(prefix, (key, value) => isSoundSchoolDocument(pathOf(key), value));
+
+    if (damaged.length > 0) {
+      // Without its cursor, a school is pulled again from the start, which brings back all that the server has.
+      const dropped = damaged.flatMap((key) => [key, prefix + cursorPath(pathOf(key).split('/')[0]!)]);
+      profile = { ...profile, foundDamage: true };
+      await documents.write(new Map<string, unknown>(dropped.map((key) => [key, undefined])).set(PROFILE_KEY, profile));
+      dropped.forEach((key) => found.delete(key));
+    }
+    return { profile, settings, schools: schoolsFromDocuments([...found].map(([key, value]) => [pathOf(key), value])) };
+  };
+
+  return {
+    read: async () => {
+      const profile = (await readOne(PROFILE_KEY, profileSchema)) ?? NO_DEVICE_DATA.profile;
+      return profile.session ? readAccount(profile.session.user.id, profile) : { ...NO_DEVICE_DATA, profile };
+    },
+
+    write: (before, after) => {
+      const changed = new Map<string, unknown>();
+      if (before.profile !== after.profile) changed.set(PROFILE_KEY, after.profile);
+      const userId = userIdOf(before);
+      if (userId) {
+        if (before.settings !== after.settings) changed.set(settingsKey(userId), after.settings);
+        for (const id of new Set([...before.schools.keys(), ...after.schools.keys()])) {
+          for (const [path, value] of changedSchoolDocuments(id, before.schools.get(id), after.schools.get(id))) {
+            changed.set(schoolsPrefix(userId) + path, value);
+          }
+        }
+      }
+      return documents.write(changed);
+    },
+
+    isOutdated: documents.isOutdated,
+    eraseAccount: (userId) => documents.erase(`${userId}/`),
+  };
+};

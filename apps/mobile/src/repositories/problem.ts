@@ -1,0 +1,28 @@
+import type { ErrorBody, ErrorCode, LimitedType } from '@school-timetable/api';
+import type * as z from 'zod';
+
+/** Why an action failed, for the screens to put into words. */
+export type Problem =
+  | { kind: 'storage' }
+  | { kind: 'needsNewerApp' }
+  | { kind: 'limit'; limit: LimitedType }
+  | { kind: 'versionsFull' }
+  | { kind: 'nameTaken' }
+  | { kind: 'invalid'; issues: z.core.$ZodIssue[] }
+  | { kind: 'locked' }
+  /** The record, its school or the session has gone meanwhile. */
+  | { kind: 'missing' }
+  | { kind: 'offline' }
+  | ({ kind: 'refused' } & ErrorBody)
+  | { kind: 'unexpected' };
+
+export const failure = (problem: Problem, cause?: unknown): Error =>
+  Object.assign(new Error(problem.kind === 'refused' ? problem.message : problem.kind), { problem, cause });
+
+export const problemOf = (error: unknown): Problem =>
+  error instanceof Error && 'problem' in error ? (error.problem as Problem) : { kind: 'unexpected' };
+
+export const isRefusedWith = (error: unknown, code: ErrorCode): boolean => {
+  const problem = problemOf(error);
+  return problem.kind === 'refused' && problem.code === code;
+};

@@ -1,0 +1,170 @@
+import { stampAfter } from '@school-timetable/api';
+import { nameKey, type TimetableVersion, type Week, weekOf } from '@school-timetable/timetable';
+
+import type { Fields, SchoolCopy } from '../repositories/deviceData';
+import { failure } from '../repositories/problem';
+import { type Edit, liveRecord, liveRecords, schoolOf, withEntries } from './copy/entries';
+import { validVersionName } from './copy/validation';
+import { lessonsOf, packRemembering, versionsNewestFirst } from './copy/versions';
+import type { SchoolEditor } from './createSchoolEditor';
+import { generationTargetOf } from './generationTarget';
+
+type Version = Fields<'version'>;
+
+export type Timetable = Pick<TimetableVersion, 'lessons' | 'score' | 'report'>;
+
+export type GeneratedTimetable = Timetable & {
+  /** The week that it was made for. */
+  week: Week;
+  /** For a new version; a number is added if it is taken. A replaced version keeps its own. */
+  name: string;
+  /** The version that the user chose to delete, to make room. */
+  deleteId?: string;
+};
+
+/** These work on the open school. Each that would change a locked version fails with the problem `locked`. */
+export type VersionActions = {
+  /** Saves it where `generationTargetOf` says, makes it active, and gives its id. */
+  saveGenerated: (timetable: GeneratedTimetable) => Promise<string>;
+  saveEdits: (id: string, timetable: Timetable) => Promise<void>;
+  /** Gives the id of the copy, which is unlocked. A number is added to the name if it is taken. */
+  duplicate: (id: string, name?: string) => Promise<string>;
+  rename: (id: string, name: string) => Promise<void>;
+  lock: (id: string) => Promise<void>;
+  unlock: (id: string) => Promise<void>;
+  remove: (id: string) => Promise<void>;
+  setActive: (id: string) => Promise<void>;
+  /** Puts the hand edits that lost to a newer write back in that version's place. */
+  restoreLostEdits: (id: string) => Promise<void>;
+  discardLostEdits: (id: string) => Promise<void>;
+};
+
+const LONGEST_NAME_BEFORE_NUMBER = 70;
+
+const existing = (copy: SchoolCopy, id: string): Version => {
+  const version = liveRecord(copy, 'version', id);
+  if (!version) throw failure({ kind: 'missing' });
+  return version;
+};
+
+const unlocked = (copy: SchoolCopy, id: string): Version => {
+  const version = existing(copy, id);
+  if (version.status === 'locked') throw failure({ kind: 'locked' });
+  return version;
+};
+
+const withoutLock = (version: Version): Version =>
+  version.status === 'locked'
+    ? { ...version, status: version.statusBeforeLock ?? 'generated', statusBeforeLock: null }
+    : version;
+
+const freeName = (copy: SchoolCopy, wanted: string): string => {
+  const taken = new Set(liveRecords(copy, 'version').map(({ name }) => nameKey(name)));
+  const stem = [...wanted.trim()].slice(0, LONGEST_NAME_BEFORE_NUMBER).join('');
+  let name = wanted;
+  for (let number = 2; taken.has(nameKey(name)); number++) name = `${stem} (${number})`;
+  return validVersionName(name);
+};
+
+const put = (record: Version): Edit => ({ type: 'version', id: record.id, record });
+const deletion = (copy: SchoolCopy, id: string): Edit => ({ type: 'version', id: unlocked(copy, id).id, record: null });
+const activation = (copy: SchoolCopy, activeVersionId: string | null): Edit => ({
+  type: 'school',
+  id: copy.id,
+  record: { ...schoolOf(copy)!, activeVersionId },
+});
+
+const packed = ({ lessons, score, report }: Timetable): Pick<Version, keyof Timetable> => ({
+  lessons: packRemembering(lessons),
+  score,
+  report,
+});
+
+/** Later than every other version's, so that "newest" holds on a device whose clock is behind. */
+const creationStamp = (copy: SchoolCopy, now: number): string =>
+  stampAfter(versionsNewestFirst(copy)[0]?.createdAt, now);
+
+const forgetLostEdits =
+  (id: string) =>
+  (copy: SchoolCopy): SchoolCopy => {
+    const current = copy.entries.version.get(id);
+    if (!current?.lost) return copy;
+    const { lost, ...entry } = current;
+    return withEntries(copy, [{ type: 'version', entry }]);
+  };
+
+export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string): VersionActions => ({
+  saveGenerated: async ({ week, name, deleteId, ...timetable }) => {
+    let id = newId();
+    await edit((copy, { now, isPro }) => {
+      const target = generationTargetOf(copy, isPro);
+      const replaced = 'versionId' in target ? unlocked(copy, target.versionId) : null;
+      id = replaced?.id ?? id;
+      const version = put({
+        id,
+        name: replaced?.name ?? freeName(copy, name),
+        createdAt: creationStamp(copy, now),
+        status: 'generated',
+        statusBeforeLock: null,
+        unlockedAt: replaced?.unlockedAt ?? null,
+        week: weekOf(week),
+        ...packed(timetable),
+      });
+      return [...(deleteId && target.kind === 'full' ? [deletion(copy, deleteId)] : []), version, activation(copy, id)];
+    });
+    return id;
+  },
+
+  saveEdits: (id, timetable) =>
+    edit((copy) => [put({ ...unlocked(copy, id), ...packed(timetable), status: 'edited' })]),
+
+  duplicate: async (originalId, name) => {
+    const id = newId();
+    await edit((copy, { now }) => {
+      const original = withoutLock(existing(copy, originalId));
+      const lessons = packRemembering(lessonsOf(original, copy));
+      const createdAt = creationStamp(copy, now);
+      return [
+        put({ ...original, id, name: freeName(copy, name ?? original.name), createdAt, unlockedAt: null, lessons }),
+      ];
+    });
+    return id;
+  },
+
+  rename: (id, name) => edit((copy) => [put({ ...unlocked(copy, id), name: validVersionName(name) })]),
+
+  lock: (id) =>
+    edit((copy) => {
+      const version = existing(copy, id);
+      if (version.status === 'locked') return [];
+      // It is locked as the user sees it, without the lessons of requirements that are already deleted.
+      const lessons = packRemembering(lessonsOf(version, copy));
+      return [put({ ...version, lessons, status: 'locked', statusBeforeLock: version.status })];
+    }),
+
+  unlock: (id) =>
+    edit((copy, { now }) => {
+      const version = existing(copy, id);
+      if (version.status !== 'locked') return [];
+      return [put({ ...withoutLock(version), unlockedAt: stampAfter(copy.entries.version.get(id)?.updatedAt, now) })];
+    }),
+
+  remove: (id) =>
+    edit((copy) => {
+      if (schoolOf(copy)?.activeVersionId !== id) return [deletion(copy, id)];
+      const successor = versionsNewestFirst(copy).find((version) => version.id !== id);
+      return [deletion(copy, id), activation(copy, successor?.id ?? null)];
+    }),
+
+  setActive: (id) => edit((copy) => [activation(copy, existing(copy, id).id)]),
+
+  restoreLostEdits: (id) =>
+    edit((copy) => {
+      const { lost, record } = copy.entries.version.get(id) ?? {};
+      if (!lost) throw failure({ kind: 'missing' });
+      const { name, unlockedAt } = record ? unlocked(copy, id) : { ...lost, name: freeName(copy, lost.name) };
+      return [put({ ...withoutLock(lost), name, unlockedAt })];
+    }, forgetLostEdits(id)),
+
+  discardLostEdits: (id) => edit(() => [], forgetLostEdits(id)),
+});
