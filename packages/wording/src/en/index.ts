@@ -1,0 +1,3 @@
+export * from './diagnosis';
+export * from './rules';
+export * from './terms';

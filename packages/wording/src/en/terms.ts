@@ -1,0 +1,26 @@
+export const days = { 0: 'Monday', 1: 'Tuesday', 2: 'Wednesday', 3: 'Thursday', 4: 'Friday', 5: 'Saturday' };
+
+export const daysInSentence = days;
+
+export const shortDays = { 0: 'Mon', 1: 'Tue', 2: 'Wed', 3: 'Thu', 4: 'Fri', 5: 'Sat' };
+
+export const terms = {
+  cell: '{{day}} period {{period}}',
+  lesson: '{{subject}} for {{className}}',
+  commonLesson: '{{subject}} for all classes',
+  allClasses: 'all classes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  periods_one: '{{count}} period',
+  periods_other: '{{count}} periods',
+  and: '{{first}} and {{last}}',
+  andMore: '{{first}} and {{count}} more',
+};
+
+export const deleted = {
+  class: 'a deleted class',
+  teacher: 'a deleted teacher',
+  subject: 'a deleted subject',
+  room: 'a deleted room',
+  requirement: 'a deleted course',
+};

@@ -1,0 +1,46 @@
+import type * as en from '../en/rules';
+
+export const conflict: typeof en.conflict = {
+  classClash: '{{className}} a {{total}} cours {{cell}} : {{lessons}}.',
+  commonClash: 'Toutes les classes ont {{total}} cours {{cell}} : {{lessons}}.',
+  teacherClash: '{{teacher}} a {{total}} cours {{cell}} : {{lessons}}.',
+  roomClash: '{{room}} accueille {{total}} cours {{cell}} : {{lessons}}.',
+  teacherUnavailable: '{{teacher}} n’est pas disponible {{cell}}, mais assure {{lesson}}.',
+  teacherOverMaximum: '{{teacher}} assure {{hours}}, pour un maximum de {{limit}} par semaine.',
+  tooManyLessons: '{{lesson}} a {{hours}} dans l’emploi du temps, mais {{limit}} au programme.',
+  lunch: '{{lesson}} a lieu {{cell}}, pendant le déjeuner.',
+  pastHalfDay: '{{lesson}} a lieu {{cell}}, après la fin de la demi-journée.',
+  outsideWeek: '{{lesson}} a lieu {{cell}}, en dehors de la semaine de l’établissement.',
+  requirementDeleted: 'Le cours de {{cell}} pour {{placedFor}} n’est plus au programme.',
+  teacherChanged:
+    '{{lesson}}, {{cell}} : ce cours a été placé pour {{placedWith}}, mais revient maintenant à {{teacher}}.',
+  classChanged: 'Le cours de {{cell}} a été placé pour {{placedFor}}, mais c’est maintenant {{lesson}}.',
+  roomChanged: '{{lesson}}, {{cell}}, n’est pas dans sa salle, {{room}}.',
+  roomDeleted: '{{lesson}}, {{cell}}, est dans une salle qui a été supprimée.',
+  roomMissing: '{{lesson}}, {{cell}}, n’a pas de salle, mais en demande une de type {{roomType}}.',
+  wrongRoomType: '{{lesson}}, {{cell}}, occupe {{room}}, mais demande une salle de type {{roomType}}.',
+  noFreeRoom: '{{lesson}}, {{cell}}, n’a aucune salle libre de type {{roomType}}.',
+};
+
+export const refusal: typeof en.refusal = {
+  classClash: '{{className}} a {{otherSubject}} à ce moment',
+  commonClash: 'Toutes les classes ont {{otherSubject}} à ce moment',
+  classesBusy: '{{total}} classes ont cours à ce moment',
+  teacherClash: '{{teacher}} a cours avec {{otherClass}} à ce moment',
+  roomClash: '{{room}} accueille {{otherClass}} à ce moment',
+  teacherUnavailable: '{{teacher}} n’est pas disponible à ce moment',
+  teacherOverMaximum: '{{teacher}} dépasserait son maximum de {{limit}} par semaine',
+  tooManyLessons: '{{lesson}} a déjà toutes ses heures',
+  lunch: 'C’est la pause déjeuner',
+  pastHalfDay: 'La demi-journée est déjà finie',
+  outsideWeek: 'C’est en dehors de la semaine de l’établissement',
+  requirementDeleted: 'Ce cours n’est plus au programme',
+  teacherChanged: 'Ce cours revient maintenant à {{teacher}}',
+  classChanged: 'Ce cours est maintenant {{lesson}}',
+  roomChanged: 'Ce cours doit avoir lieu dans sa salle, {{room}}',
+  roomDeleted: 'Sa salle a été supprimée',
+  roomMissing: 'Il lui faut une salle de type {{roomType}}',
+  wrongRoomType: '{{room}} n’est pas de type {{roomType}}',
+  noFreeRoom: 'Aucune salle de type {{roomType}} n’est libre à ce moment',
+  noSuchRoom: 'L’établissement n’a aucune salle de type {{roomType}}',
+};

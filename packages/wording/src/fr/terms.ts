@@ -1,0 +1,35 @@
+import type * as en from '../en/terms';
+
+export const days: typeof en.days = { 0: 'Lundi', 1: 'Mardi', 2: 'Mercredi', 3: 'Jeudi', 4: 'Vendredi', 5: 'Samedi' };
+
+export const daysInSentence: typeof en.daysInSentence = {
+  0: 'lundi',
+  1: 'mardi',
+  2: 'mercredi',
+  3: 'jeudi',
+  4: 'vendredi',
+  5: 'samedi',
+};
+
+export const shortDays: typeof en.shortDays = { 0: 'Lun', 1: 'Mar', 2: 'Mer', 3: 'Jeu', 4: 'Ven', 5: 'Sam' };
+
+export const terms: typeof en.terms = {
+  cell: '{{day}} en période {{period}}',
+  lesson: '{{subject}} en {{className}}',
+  commonLesson: '{{subject}} pour toutes les classes',
+  allClasses: 'toutes les classes',
+  hours_one: '{{count}} heure',
+  hours_other: '{{count}} heures',
+  periods_one: '{{count}} période',
+  periods_other: '{{count}} périodes',
+  and: '{{first}} et {{last}}',
+  andMore: '{{first}} et {{count}} autres',
+};
+
+export const deleted: typeof en.deleted = {
+  class: 'une classe supprimée',
+  teacher: 'un enseignant supprimé',
+  subject: 'une matière supprimée',
+  room: 'une salle supprimée',
+  requirement: 'un cours supprimé',
+};
