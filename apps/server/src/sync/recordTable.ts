@@ -1,0 +1,91 @@
+import { MAX_VERSIONS, type SyncedType } from '@school-timetable/api';
+import { and, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../database/database';
+import { records, users } from '../database/schema';
+
+export type Row = typeof records.$inferSelect;
+
+type Lookup = { userId: string; id: string; schoolId: string | null; references: string[] };
+
+export type RecordTable = {
+  /** The rows of a record and of its school, and those of its references that belong to another school or account. */
+  findAround: (lookup: Lookup) => Promise<Row[]>;
+  /** How many live records count towards a limit (up to the highest), and the account's revision as of that count. */
+  countLive: (userId: string, type: SyncedType, schoolId: string) => Promise<{ count: number; revision: number }[]>;
+  /** Writes the row unless it, or the account when a revision is given for that, has changed since it was read. */
+  writeIfUnchanged: (row: Omit<Row, 'revision'>, seen: { record: number; account: number | null }) => Promise<boolean>;
+  hasUser: (userId: string) => Promise<boolean>;
+};
+
+const given = sql.placeholder;
+
+/** Each step is one prepared statement, since a write's cost is mostly its round trips. */
+export const createRecordTable = (db: Database): RecordTable => {
+  const isForeign = or(ne(records.userId, given('userId')), ne(records.schoolId, given('schoolId')));
+  const findAround = db
+    .select()
+    .from(records)
+    .where(
+      and(
+        sql`${records.id} = any(${given('ids')}::uuid[])`,
+        or(eq(records.id, given('id')), eq(records.id, given('schoolId')), isForeign),
+      ),
+    )
+    .prepare('find_records_around');
+
+  const counter = (name: string, scope?: SQL) => {
+    const live = db
+      .select({ id: records.id })
+      .from(records)
+      .where(and(eq(records.userId, given('userId')), eq(records.type, given('type')), isNotNull(records.json), scope))
+      .limit(MAX_VERSIONS);
+    return db
+      .select({ count: sql`(select count(*) from ${live} as live)`.mapWith(Number), revision: users.revision })
+      .from(users)
+      .where(eq(users.id, given('userId')))
+      .prepare(name);
+  };
+  const countInAccount = counter('count_in_account');
+  const countInSchool = counter('count_in_school', eq(records.schoolId, given('schoolId')));
+
+  // The account's row stays locked until the write commits, so revisions become visible in order and no cursor can
+  // pass a write that is still on its way.
+  const turn = db.$with('turn').as(
+    db
+      .update(users)
+      .set({ revision: sql`${users.revision} + 1` })
+      .where(
+        and(eq(users.id, given('userId')), sql`${users.revision} = coalesce(${given('account')}, ${users.revision})`),
+      )
+      .returning({ userId: users.id, revision: users.revision }),
+  );
+  const write = db
+    .with(turn)
+    .insert(records)
+    .select(
+      sql`select ${given('id')}::uuid, ${turn.userId}, ${given('type')}::text, ${given('schoolId')}::uuid,
+        ${given('updatedAt')}::text, ${turn.revision}, ${given('json')}::text from ${turn}`,
+    )
+    .onConflictDoUpdate({
+      target: records.id,
+      set: {
+        schoolId: sql`excluded.school_id`,
+        updatedAt: sql`excluded.updated_at`,
+        revision: sql`excluded.revision`,
+        json: sql`excluded.json`,
+      },
+      setWhere: eq(records.revision, given('record')),
+    })
+    .returning({ id: records.id })
+    .prepare('write_record');
+
+  return {
+    findAround: ({ userId, id, schoolId, references }) =>
+      findAround.execute({ userId, id, schoolId, ids: [id, schoolId ?? id, ...references] }),
+    countLive: (userId, type, schoolId) =>
+      (type === 'school' ? countInAccount : countInSchool).execute({ userId, type, schoolId }),
+    writeIfUnchanged: async (row, seen) => (await write.execute({ ...row, ...seen })).length > 0,
+    hasUser: async (userId) => (await db.$count(users, eq(users.id, userId))) > 0,
+  };
+};

@@ -1,0 +1,5 @@
+export * from './client';
+export * from './samples';
+export * from './schoolOwner';
+export * from './scratchPostgres';
+export * from './standIn';
