@@ -4,6 +4,6 @@ import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 
 import { name } from './app.json';
-import { Main } from './src/main';
+import { Root } from './src/main';
 
-AppRegistry.registerComponent(name, () => Main);
+AppRegistry.registerComponent(name, () => Root);

@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 
 import { name } from './app.json';
-import { Main } from './src/main';
+import { Root } from './src/main';
 
-AppRegistry.registerComponent(name, () => Main);
+AppRegistry.registerComponent(name, () => Root);
 AppRegistry.runApplication(name, { rootTag: globalThis.document.getElementById('root') });

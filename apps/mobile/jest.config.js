@@ -2,7 +2,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['<rootDir>/src'],
+  testPathIgnorePatterns: ['\\.node\\.test\\.ts$'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transformIgnorePatterns: ['node_modules/(?!(react-native|@react-native|@react-navigation))'],
+  transformIgnorePatterns: ['node_modules/(?!(react-native|@react-native|@react-navigation|uuid))'],
   testTimeout: 120_000,
 };

@@ -1,27 +1,37 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { ActivityIndicator, StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ActionButton } from './components/ActionButton';
 import { ConfirmHost } from './components/ConfirmHost';
 import { CrashGuard } from './components/CrashGuard';
 import { NothingYet } from './components/NothingYet';
 import { Surface } from './components/Surface';
+import { SyncWatch } from './components/SyncBanner';
+import { Waiting } from './components/Waiting';
 import { Navigation } from './navigation/Navigation';
-import { useLanguage, useStartup } from './stores';
-import { DARK_THEME, LIGHT_THEME, ThemeScope, useTheme } from './styles/theme';
+import { useLanguage, useServices, useStartup } from './stores';
+import { DARK_THEME, LIGHT_THEME, ThemeScope } from './styles/theme';
 import { deviceLanguage, i18n } from './translations/i18n';
 
 const OnceOpened = (): ReactElement => {
   const { t } = useTranslation();
-  const { ink } = useTheme();
+  const { device } = useServices();
   const startup = useStartup();
-  if (startup === 'ready') return <Navigation />;
-  if (startup === 'opening') {
-    return <ActivityIndicator aria-label={t('common.loading')} color={ink.accent} style={styles.fill} />;
-  }
-  return <NothingYet icon="warning" title={t(`startup.${startup}`)} hint={t(`startup.${startup}Hint`)} />;
+  if (startup === 'ready')
+    return (
+      <SyncWatch>
+        <Navigation />
+      </SyncWatch>
+    );
+  if (startup === 'opening') return <Waiting />;
+  return (
+    <NothingYet icon="warning" title={t(`startup.${startup}`)} hint={t(`startup.${startup}Hint`)}>
+      {startup === 'unreadable' && <ActionButton label={t('common.retry')} onPress={device.reopen} />}
+    </NothingYet>
+  );
 };
 
 export const App = (): ReactElement => {

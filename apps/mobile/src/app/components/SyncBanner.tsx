@@ -1,13 +1,37 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncStatus } from '../stores';
 import { Banner } from './Banner';
 
+const SLOW_AFTER_MS = 2000;
+
+type SyncTrouble = 'offline' | 'storageFailed' | 'slow' | null;
+
+const SyncTroubleScope = createContext<SyncTrouble>(null);
+
+/** Null while sync keeps up, so that an ordinary save makes nothing flicker. */
+export const useSyncTrouble = (): SyncTrouble => useContext(SyncTroubleScope);
+
+export const SyncWatch = ({ children }: { children: ReactNode }): ReactElement => {
+  const { phase } = useSyncStatus();
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (phase !== 'syncing') return;
+    const timer = setTimeout(() => setIsSlow(true), SLOW_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [phase]);
+  const trouble = phase === 'offline' || phase === 'storageFailed' ? phase : isSlow ? 'slow' : null;
+  return <SyncTroubleScope value={trouble}>{children}</SyncTroubleScope>;
+};
+
+const LOOKS = { offline: { icon: 'offline' }, slow: { icon: 'clock' }, storageFailed: { tone: 'danger' } } as const;
+
 export const SyncBanner = (): ReactElement | null => {
   const { t } = useTranslation();
-  const { phase } = useSyncStatus();
-  if (phase === 'offline') return <Banner icon="offline" message={t('sync.offline')} />;
-  if (phase === 'storageFailed') return <Banner tone="danger" message={t('sync.storageFailed')} />;
-  return null;
+  const trouble = useSyncTrouble();
+  return trouble && <Banner {...LOOKS[trouble]} message={t(`sync.${trouble}`)} />;
 };

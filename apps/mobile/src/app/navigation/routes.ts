@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LimitedType } from '@school-timetable/api';
-import type { RecordType } from '@school-timetable/timetable';
 
-export type NamedType = Exclude<RecordType, 'requirement'>;
+export const NAMED_TYPES = ['class', 'teacher', 'subject', 'room'] as const;
+export type NamedType = (typeof NAMED_TYPES)[number];
 
 /** Every screen and what it takes. They share one stack, so going back always retraces the user's steps. */
 export type Routes = {

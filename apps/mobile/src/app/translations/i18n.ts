@@ -18,6 +18,8 @@ export const deviceLanguage = (): Language =>
 
 export const i18n = createInstance();
 
+export const currentLanguage = (): Language => i18n.language as Language;
+
 void i18n.init({
   resources,
   lng: deviceLanguage(),

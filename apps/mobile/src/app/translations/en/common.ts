@@ -63,6 +63,7 @@ export const grid = {
 export const sync = {
   offline: 'Offline – changes will sync',
   storageFailed: 'This device could not store what was synced. Free some space.',
+  slow: 'Syncing…',
   pending: 'Waiting to sync',
   refused: 'Not synced. {{reason}}',
   nameClash: 'Has the same name as another. Rename or delete one.',
@@ -71,7 +72,7 @@ export const sync = {
 
 export const startup = {
   unreadable: 'Your data could not be read',
-  unreadableHint: 'Nothing was changed or erased. Close the app and open it again.',
+  unreadableHint: 'Nothing was changed or erased. Try again, or restart the device.',
   needsNewerApp: 'Update the app',
   needsNewerAppHint: 'The data on this device was saved by a newer version. It is safe, and opens after the update.',
 };

@@ -1,2 +1,5 @@
 export * from './common';
+export * from './lesson';
 export * from './problems';
+export * from './records';
+export * from './school';

@@ -3,6 +3,7 @@ import type { ErrorCode } from '@school-timetable/api';
 /** Why an action failed on the device. */
 export const problems = {
   storage: 'Could not save on this device. Free some space and try again.',
+  needsNewerApp: 'The data on this device was saved by a newer version. Update the app.',
   limit: 'The free plan has no room for more.',
   versionsFull: 'This school has as many versions as it can hold. Delete one first.',
   nameTaken: 'This name is already in use.',

@@ -65,6 +65,7 @@ export const grid: typeof en.grid = {
 export const sync: typeof en.sync = {
   offline: 'Hors ligne – les modifications seront synchronisées',
   storageFailed: 'Cet appareil n’a pas pu stocker les données synchronisées. Libérez de l’espace.',
+  slow: 'Synchronisation…',
   pending: 'En attente de synchronisation',
   refused: 'Non synchronisé. {{reason}}',
   nameClash: 'Ce nom existe en double. Renommez ou supprimez l’un des deux.',
@@ -73,7 +74,7 @@ export const sync: typeof en.sync = {
 
 export const startup: typeof en.startup = {
   unreadable: 'Impossible de lire vos données',
-  unreadableHint: 'Rien n’a été modifié ni effacé. Fermez l’application, puis rouvrez-la.',
+  unreadableHint: 'Rien n’a été modifié ni effacé. Réessayez, ou redémarrez l’appareil.',
   needsNewerApp: 'Mettez l’application à jour',
   needsNewerAppHint:
     'Les données de cet appareil viennent d’une version plus récente. Elles sont intactes et s’ouvriront après la mise à jour.',

@@ -2,6 +2,7 @@ import type * as en from '../en/problems';
 
 export const problems: typeof en.problems = {
   storage: 'Impossible d’enregistrer sur cet appareil. Libérez de l’espace, puis réessayez.',
+  needsNewerApp: 'Les données de cet appareil viennent d’une version plus récente. Mettez l’application à jour.',
   limit: 'La limite de l’offre gratuite est atteinte.',
   versionsFull: 'Cet établissement a le nombre maximal de versions. Supprimez-en une d’abord.',
   nameTaken: 'Ce nom est déjà utilisé.',

@@ -1,0 +1,64 @@
+import { type Subject, subjectSchema } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '../forms/FormFields';
+import { readOptionalText } from '../forms/typedValues';
+import { useRecords, useServices } from '../stores';
+import { ColorChoice } from './ColorChoice';
+import { nextColor } from './defaults';
+import { RecordSheet } from './RecordSheet';
+import { RoomTypeHints } from './RoomTypeHints';
+import { type RecordFormProps, useNamedForm } from './useNamedForm';
+
+type Typed = { name: string; color: string; requiresRoomType: string };
+
+export const SubjectForm = ({ record, onClose }: RecordFormProps<Subject>): ReactElement => {
+  const { t } = useTranslation();
+  const { records } = useServices();
+  const subjects = useRecords('subject');
+  const form = useNamedForm<Typed, Subject>({
+    type: 'subject',
+    schema: subjectSchema,
+    record,
+    typed: {
+      name: record?.name ?? '',
+      color: record?.color ?? nextColor(subjects),
+      requiresRoomType: record?.requiresRoomType ?? '',
+    },
+    read: (typed) => ({ ...typed, requiresRoomType: readOptionalText(typed.requiresRoomType) }),
+  });
+  const { control } = form;
+  const { value: color, onChange: setColor } = useController({ control, name: 'color' }).field;
+
+  const save = (saved: Subject): Promise<string> => records.save('subject', saved).then(() => saved.name);
+  const startAnother = (saved: Subject): void => {
+    form.reset({ name: '', color: nextColor([...subjects, saved]), requiresRoomType: '' }, { keepFieldsRef: true });
+    form.setFocus('name');
+  };
+
+  return (
+    <RecordSheet type="subject" existing={record} {...{ form, save, startAnother, onClose }}>
+      {(submit) => (
+        <>
+          <FormText
+            control={control}
+            name="name"
+            label={t('records.name')}
+            autoFocus={!record}
+            onSubmitEditing={submit}
+          />
+          <FormText
+            control={control}
+            name="requiresRoomType"
+            label={t('records.requiresRoomType')}
+            hint={t('records.roomTypeHint')}
+          />
+          <RoomTypeHints onChoose={(type) => form.setValue('requiresRoomType', type, { shouldDirty: true })} />
+          <ColorChoice value={color} original={record?.color} onChange={setColor} />
+        </>
+      )}
+    </RecordSheet>
+  );
+};

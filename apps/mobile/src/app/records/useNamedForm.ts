@@ -1,0 +1,44 @@
+import { nameKey } from '@school-timetable/timetable';
+import { type DefaultValues, type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+
+import { resolverFor } from '../forms/resolverFor';
+import type { NamedType } from '../navigation/routes';
+import { useRecords, useServices } from '../stores';
+
+export type RecordFormProps<Shape> = {
+  /** Left out for a new record. */
+  record?: Shape;
+  onClose: () => void;
+};
+
+type Options<Typed, Shape> = {
+  type: NamedType;
+  schema: z.ZodType<Shape>;
+  record: Shape | undefined;
+  typed: DefaultValues<Typed>;
+  /** The record's fields, but for its id, from what was typed. */
+  read: (typed: Typed) => object;
+};
+
+/** The form of a class, teacher, subject or room. It also refuses a name that another of the type has. */
+export const useNamedForm = <Typed extends { name: string }, Shape extends { id: string; name: string }>(
+  options: Options<Typed, Shape>,
+): UseFormReturn<Typed, unknown, Shape> => {
+  const { type, schema, record, typed, read } = options;
+  const { t } = useTranslation();
+  const { records } = useServices();
+  const others = useRecords(type);
+  const check = resolverFor<Typed, Shape>(schema, (values) => ({ ...read(values), id: record?.id ?? records.newId() }));
+  return useForm<Typed, unknown, Shape>({
+    defaultValues: typed,
+    resolver: async (values, ...rest) => {
+      const result = await check(values, ...rest);
+      const key = nameKey(values.name);
+      if (!others.some((other) => other.id !== record?.id && nameKey(other.name) === key)) return result;
+      const name = { type: 'nameTaken', message: t('problems.nameTaken') };
+      return { values: {}, errors: { ...result.errors, name } as FieldErrors<Typed> };
+    },
+  });
+};

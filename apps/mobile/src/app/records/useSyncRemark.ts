@@ -1,0 +1,18 @@
+import type { SyncedType } from '@school-timetable/api';
+import { useTranslation } from 'react-i18next';
+
+import type { Remark } from '../components/ListRow';
+import { useSyncTrouble } from '../components/SyncBanner';
+import { useRecordState } from '../stores';
+import { refusalText } from '../translations/problemText';
+
+/** What to say on a record that was refused, clashes with another, or has to wait. */
+export const useSyncRemark = (type: SyncedType, id: string): Remark | undefined => {
+  const { t } = useTranslation();
+  const { refusal, nameClash, dangling, pending } = useRecordState(type, id);
+  const isSyncBehind = useSyncTrouble() !== null;
+  if (refusal) return { tone: 'danger', text: t('sync.refused', { reason: refusalText(t, refusal.code) }) };
+  if (nameClash) return { tone: 'warning', text: t('sync.nameClash') };
+  if (dangling) return { tone: 'danger', text: t('sync.dangling') };
+  return pending && isSyncBehind ? { tone: 'muted', icon: 'clock', text: t('sync.pending') } : undefined;
+};

@@ -1,0 +1,90 @@
+import { LIST_OF, usableCells } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Page } from '../../components/Page';
+import { Words } from '../../components/Words';
+import { NAMED_TYPES, type ScreenProps } from '../../navigation/routes';
+import { LoadSummary } from '../../records/LoadSummary';
+import { workloadOf } from '../../records/workload';
+import { useActiveVersion, useSchoolData } from '../../stores';
+import { MARGIN } from '../../styles/metrics';
+import { Figures } from './Figures';
+import { FirstSteps } from './FirstSteps';
+import { Notices } from './Notices';
+import { TimetableSummary } from './TimetableSummary';
+
+export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): ReactElement => {
+  const { t } = useTranslation();
+  const data = useSchoolData();
+  const version = useActiveVersion();
+  const { school, classes, requirements } = data;
+  const hasCourses = classes.length > 0 && requirements.length > 0;
+
+  const capacity = usableCells(school).length;
+  const classHours = classes.map(({ id }) => workloadOf(requirements).ofClass(id));
+  const hours = classHours.reduce((sum, each) => sum + each, 0);
+  const slots = capacity * classes.length;
+  const overfull = classHours.filter((each) => each > capacity).length;
+
+  const generate = { label: t('sections.Generate'), onPress: () => navigation.navigate('Generate') };
+  const view = { label: t('dashboard.view'), onPress: () => navigation.navigate('Timetable') };
+  return (
+    <Page
+      title={t('sections.Dashboard')}
+      scrolls
+      footer={
+        <>
+          <ActionButton kind={hasCourses ? 'main' : 'outlined'} {...(version ? view : generate)} />
+          <View style={styles.pair}>
+            <ActionButton {...(version ? generate : view)} disabled={!version} style={styles.half} />
+            <ActionButton
+              label={t('sections.Records')}
+              onPress={() => navigation.navigate('Records')}
+              style={styles.half}
+            />
+          </View>
+        </>
+      }
+    >
+      <Notices />
+      <View style={styles.head}>
+        <Words size="title" bold>
+          {school.name}
+        </Words>
+        <Words size="small" tone="muted">
+          {t('schools.week', { count: school.days.length, slots: capacity })}
+        </Words>
+      </View>
+      <Figures
+        figures={NAMED_TYPES.map((type) => ({
+          label: t(`records.${type}.all`),
+          value: data[LIST_OF[type]].length,
+          onPress: () => navigation.navigate('Records', { type }),
+        }))}
+      />
+      {classes.length > 0 && (
+        <LoadSummary
+          label={t('dashboard.required')}
+          figures={t('dashboard.hoursInSlots', { hours, count: slots })}
+          hours={hours}
+          limit={slots}
+          fault={overfull > 0 ? t('dashboard.overfull', { count: overfull }) : undefined}
+        />
+      )}
+      {version ? (
+        <TimetableSummary version={version} />
+      ) : (
+        <FirstSteps firstClass={classes[0]} hasCourses={hasCourses} />
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: { padding: MARGIN, gap: 4 },
+  pair: { flexDirection: 'row', gap: 8 },
+  half: { flex: 1 },
+});

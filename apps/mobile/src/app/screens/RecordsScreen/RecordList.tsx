@@ -1,0 +1,44 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../components/ActionButton';
+import { NothingYet } from '../../components/NothingYet';
+import { SearchList } from '../../components/SearchList';
+import { type NamedType, NEW_RECORD } from '../../navigation/routes';
+import type { RecordFormProps } from '../../records/useNamedForm';
+import type { RowProps } from './RecordRows';
+
+export type ListControls = { form: string | undefined; setForm: (form: string | undefined) => void; onAdd: () => void };
+
+type Props<Shape> = ListControls & {
+  type: NamedType;
+  records: readonly Shape[];
+  Row: ComponentType<RowProps<Shape>>;
+  Form: ComponentType<RecordFormProps<Shape>>;
+};
+
+const SEARCHED_FIELDS = ['name', 'level', 'shortCode', 'roomType', 'requiresRoomType'];
+
+const textOf = (record: Record<string, unknown>): string =>
+  SEARCHED_FIELDS.map((field) => record[field] ?? '').join(' ');
+
+export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): ReactElement => {
+  const { type, records, Row, Form, form, setForm, onAdd } = props;
+  const { t } = useTranslation();
+  const edited = records.find(({ id }) => id === form);
+  return (
+    <>
+      <SearchList
+        items={records}
+        textOf={textOf}
+        renderRow={(record) => <Row record={record} onEdit={setForm} />}
+        whenEmpty={
+          <NothingYet icon={type} title={t(`records.${type}.none`)} hint={t(`records.${type}.noneHint`)}>
+            <ActionButton kind="main" label={t(`records.${type}.addFirst`)} onPress={onAdd} />
+          </NothingYet>
+        }
+      />
+      {(edited || form === NEW_RECORD) && <Form key={form} record={edited} onClose={() => setForm(undefined)} />}
+    </>
+  );
+};

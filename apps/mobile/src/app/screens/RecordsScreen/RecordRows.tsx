@@ -1,0 +1,92 @@
+import { type Room, type SchoolClass, type Subject, type Teacher, usableCells } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../components/IconButton';
+import { useRoutes } from '../../navigation/routes';
+import { roomsFor } from '../../records/roomTypes';
+import { SyncedRow } from '../../records/SyncedRow';
+import { workloadOf } from '../../records/workload';
+import { useSchoolData } from '../../stores';
+
+export type RowProps<Shape> = { record: Shape; onEdit: (id: string) => void };
+
+const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(' · ');
+
+const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="edit"
+      tone="muted"
+      label={t('records.edit', { name: record.name })}
+      onPress={() => onEdit(record.id)}
+    />
+  );
+};
+
+export const ClassRow = ({ record, onEdit }: RowProps<SchoolClass>): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
+  const { school, requirements } = useSchoolData();
+  const { id, name, level, studentCount } = record;
+  const hours = workloadOf(requirements).ofClass(id);
+  const limit = usableCells(school).length;
+  return (
+    <SyncedRow
+      type="class"
+      id={id}
+      title={name}
+      detail={joined(
+        hours === 0 ? t('curriculum.empty') : t('common.hoursOf', { hours, limit }),
+        level,
+        studentCount !== null && t('records.studentCount', { count: studentCount }),
+      )}
+      remark={hours > limit ? { tone: 'danger', text: t('curriculum.over', { count: hours - limit }) } : undefined}
+      onPress={() => navigation.navigate('Curriculum', { classId: id })}
+      accessory={<EditButton record={record} onEdit={onEdit} />}
+    />
+  );
+};
+
+export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
+  const { id, name, shortCode, maxWeeklyHours: limit } = record;
+  const hours = workloadOf(useSchoolData().requirements).ofTeacher(id);
+  return (
+    <SyncedRow
+      type="teacher"
+      id={id}
+      title={name}
+      detail={joined(t('common.hoursOf', { hours, limit }), shortCode)}
+      remark={hours > limit ? { tone: 'danger', text: t('teacher.over', { count: hours - limit }) } : undefined}
+      onPress={() => navigation.navigate('Teacher', { id })}
+      accessory={<EditButton record={record} onEdit={onEdit} />}
+    />
+  );
+};
+
+export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement => {
+  const { t } = useTranslation();
+  const { requirements, rooms } = useSchoolData();
+  const { id, name, color, requiresRoomType: roomType } = record;
+  const lacksRoom = !!roomType && roomsFor(record, rooms).length === 0;
+  return (
+    <SyncedRow
+      type="subject"
+      id={id}
+      title={name}
+      color={color}
+      detail={joined(t('records.hoursAWeek', { count: workloadOf(requirements).ofSubject(id) }), roomType)}
+      remark={lacksRoom ? { tone: 'warning', text: t('records.noRoomOfType', { roomType }) } : undefined}
+      onPress={() => onEdit(id)}
+    />
+  );
+};
+
+export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit }: RowProps<Room>): ReactElement => {
+  const { t } = useTranslation();
+  const detail = joined(roomType, capacity !== null && t('records.seatCount', { count: capacity }));
+  return <SyncedRow type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
+};

@@ -1,0 +1,99 @@
+import { usableCells } from '@school-timetable/timetable';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { IconButton } from '../../components/IconButton';
+import { NothingYet } from '../../components/NothingYet';
+import { Page } from '../../components/Page';
+import { Sheet } from '../../components/Sheet';
+import { Waiting } from '../../components/Waiting';
+import { FormText } from '../../forms/FormFields';
+import { useAttempt } from '../../forms/useAttempt';
+import type { ScreenProps } from '../../navigation/routes';
+import { showSection } from '../../navigation/sections';
+import { useLimitGuard } from '../../navigation/useLimitGuard';
+import { SyncedRow } from '../../records/SyncedRow';
+import { useOpenSchool, useSchools, useServices, useSyncStatus } from '../../stores';
+import { useNewSchool } from './useNewSchool';
+
+export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElement => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const schools = useSchools();
+  const openId = useOpenSchool()?.id;
+  const { phase, hasPulled } = useSyncStatus();
+  const guard = useLimitGuard('school');
+  const opening = useAttempt();
+  const { form, create, busy, error } = useNewSchool();
+  const [isAdding, setIsAdding] = useState(false);
+  const { isDirty } = form.formState;
+
+  const open = async (id: string): Promise<void> => {
+    if (await opening.attempt(() => services.schools.open(id))) navigation.dispatch(showSection('Dashboard'));
+  };
+  const stopAdding = (): void => {
+    setIsAdding(false);
+    form.reset();
+  };
+  const nameField = (
+    <FormText
+      control={form.control}
+      name="name"
+      label={t('schools.name')}
+      autoFocus={isAdding}
+      onSubmitEditing={create}
+    />
+  );
+
+  if (schools.length === 0) {
+    const mayStillArrive = !hasPulled && (phase === 'syncing' || phase === 'idle');
+    return (
+      <Page title={t('sections.Schools')} error={error}>
+        {mayStillArrive ? (
+          <Waiting />
+        ) : (
+          <NothingYet icon="school" title={t('schools.first')} hint={t('schools.firstHint')}>
+            <View style={styles.firstForm}>
+              {nameField}
+              <ActionButton kind="main" label={t('schools.create')} busy={busy} onPress={create} />
+            </View>
+          </NothingYet>
+        )}
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={t('sections.Schools')}
+      error={opening.error}
+      action={
+        <IconButton icon="add" tone="accent" label={t('schools.add')} onPress={() => guard(() => setIsAdding(true))} />
+      }
+    >
+      <FlatList
+        data={schools}
+        renderItem={({ item: school }) => (
+          <SyncedRow
+            type="school"
+            id={school.id}
+            icon="school"
+            title={school.name}
+            detail={t('schools.week', { count: school.days.length, slots: usableCells(school).length })}
+            selected={school.id === openId}
+            leadsOn
+            onPress={() => open(school.id)}
+          />
+        )}
+      />
+      {isAdding && (
+        <Sheet title={t('schools.new')} onSave={create} onClose={stopAdding} hasChanges={isDirty} {...{ busy, error }}>
+          {nameField}
+        </Sheet>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ firstForm: { width: '100%', maxWidth: 360, gap: 20 } });

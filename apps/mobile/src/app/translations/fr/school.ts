@@ -1,0 +1,76 @@
+import type * as en from '../en/school';
+
+export const signIn: typeof en.signIn = {
+  promise: 'Un emploi du temps complet en quelques minutes, sans conflit ni heure creuse.',
+  emailField: 'E-mail',
+  passwordField: 'Mot de passe',
+  password: 'Se connecter',
+  newAccount: 'Créer un compte',
+  link: 'Recevoir un lien de connexion',
+  linkHint: 'Le lien ne demande pas de mot de passe : il sert aussi en cas d’oubli.',
+  linkSent: 'Un lien a été envoyé à {{email}}. Ouvrez-le sur cet appareil dans les {{minutes}} minutes.',
+  checkingLink: 'Vérification du lien…',
+  expired: 'Votre session a pris fin. Reconnectez-vous : vos modifications sont toujours sur cet appareil.',
+};
+
+export const schools: typeof en.schools = {
+  first: 'Créez votre premier établissement',
+  firstHint: 'Commencez par son nom. La semaine vient ensuite.',
+  name: 'Nom de l’établissement',
+  create: 'Créer l’établissement',
+  add: 'Ajouter un établissement',
+  new: 'Établissement',
+  week_one: '{{count}} jour · {{slots}} créneaux par classe',
+  week_other: '{{count}} jours · {{slots}} créneaux par classe',
+};
+
+export const setup: typeof en.setup = {
+  days: 'Jours de classe',
+  noDay: 'Choisissez au moins un jour.',
+  periodsPerDay: 'Périodes par jour',
+  lunch: 'Pause déjeuner',
+  noLunch: 'Aucune',
+  period: 'Période {{period}}',
+  startTime: 'Heure de début',
+  periodMinutes: 'Minutes par période',
+  halfDays: 'Demi-journées',
+  endsAfter: '{{day}} se termine après',
+  slots_one: '{{count}} créneau par classe',
+  slots_other: '{{count}} créneaux par classe',
+  makesStale: 'Vos emplois du temps seront marqués périmés jusqu’à la prochaine génération.',
+  delete: 'Supprimer l’établissement',
+  deleteMessage: 'Ses classes, enseignants, matières, salles et emplois du temps disparaîtront de tous vos appareils.',
+};
+
+export const dashboard: typeof en.dashboard = {
+  figure: '{{label}} : {{value}}',
+  required: 'Heures requises',
+  hoursInSlots_one: '{{hours}} h pour {{count}} créneau',
+  hoursInSlots_other: '{{hours}} h pour {{count}} créneaux',
+  overfull_one: '{{count}} classe a plus d’heures que la semaine n’a de créneaux.',
+  overfull_other: '{{count}} classes ont plus d’heures que la semaine n’a de créneaux.',
+  timetable: 'Emploi du temps · {{name}}',
+  score: 'Score',
+  emptySlots: 'Créneaux vides',
+  conflicts: 'Conflits',
+  stale: 'Cet emploi du temps est périmé : la semaine a changé. Générez-le de nouveau.',
+  view: 'Voir l’emploi du temps',
+  show: 'Voir',
+  addCourses: 'Ajouter des cours à {{name}}',
+  damage: 'Des données de cet appareil étaient abîmées et sont rechargées. Vérifiez vos dernières modifications.',
+  refused_one: 'Le serveur a refusé {{count}} modification. Elle est conservée ici, et signalée.',
+  refused_other: 'Le serveur a refusé {{count}} modifications. Elles sont conservées ici, et signalées.',
+  dangling_one: '{{count}} cours utilise un élément supprimé et n’est pas pris en compte.',
+  dangling_other: '{{count}} cours utilisent un élément supprimé et ne sont pas pris en compte.',
+  idle_one: '{{name}} n’a pas encore de cours.',
+  idle_other: '{{count}} classes n’ont pas encore de cours.',
+  steps: {
+    title: 'Votre premier emploi du temps',
+    class: 'Ajoutez une classe',
+    classHint: 'Un nom suffit.',
+    subject: 'Donnez-lui des cours',
+    subjectHint: 'Matière, enseignant et heures par semaine. Les autres classes pourront les copier.',
+    generate: 'Générez l’emploi du temps',
+    generateHint: 'Quelques secondes suffisent, même sans réseau.',
+  },
+};

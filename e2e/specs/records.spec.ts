@@ -1,0 +1,209 @@
+import { buildSchool, madeUpSchool } from '@school-timetable/timetable/testing';
+
+import {
+  button,
+  cell,
+  enterSchool,
+  expect,
+  field,
+  goPro,
+  heading,
+  openSection,
+  seedSchool,
+  shown,
+  test,
+} from '../harness';
+
+const SMALL = buildSchool({
+  rows: [
+    ['7A', 'Maths', 'Teacher 1', 4],
+    ['7A', 'Géographie', 'Teacher 2', 3],
+    ['7B', 'Maths', 'Teacher 1', 4],
+  ],
+  teachers: { 'Teacher 1': { maxWeeklyHours: 10 } },
+});
+
+const enter = async (page, account, data = SMALL) => {
+  const school = await seedSchool(account, data);
+  await enterSchool(page, account, school);
+  return school;
+};
+const names = async (school, type) => (await school.stored(type)).map(({ name }) => name).sort();
+
+test('the empty Dashboard leads to a school that is ready to generate', async ({ page, account }) => {
+  const school = await enter(page, account, buildSchool({ rows: [] }));
+  await button(page, 'Add your first class').click();
+  await field(page, 'Name').fill('7A');
+  await button(page, 'Save').click();
+
+  await button(page, 'Add course').click();
+  await field(page, 'Subject name').fill('Maths');
+  await field(page, 'Teacher name').fill('Teacher 1');
+  await field(page, 'Weekly hours').fill('4 h');
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Subject name')).toHaveValue('');
+  await expect(field(page, 'Subject name')).toBeFocused();
+  await field(page, 'Subject name').fill('Assembly');
+  await field(page, 'Teacher name').fill('teacher  1');
+  await page.getByRole('checkbox', { name: 'Common course' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, '6 of 20 h')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Add class').click();
+  await field(page, 'Name').fill('7B');
+  await field(page, 'Curriculum').selectOption('Copy of 7A');
+  await button(page, 'Save and add another').click();
+  await expect(shown(page, 'Added 7B')).toBeVisible();
+  await expect(field(page, 'Name')).toBeFocused();
+  await field(page, 'Name').fill('7C');
+  await field(page, 'Name').press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await openSection(page, 'Dashboard');
+  for (const count of ['Classes: 3', 'Teachers: 1', 'Subjects: 2', 'Rooms: 0'])
+    await expect(button(page, count)).toBeVisible();
+  await expect(shown(page, '18 h of 60 slots')).toBeVisible();
+  await expect.poll(() => school.stored('requirement')).toHaveLength(4);
+  expect(await school.stored('teacher')).toMatchObject([{ name: 'Teacher 1', shortCode: 'T1', maxWeeklyHours: 20 }]);
+  expect(new Set((await school.stored('subject')).map(({ color }) => color)).size).toBe(2);
+});
+
+test('a form names each fault beside its field, keeps what was typed, and asks before losing it', async ({
+  page,
+  account,
+}) => {
+  const school = await enter(page, account);
+  await button(page, 'Teachers: 2').click();
+  await button(page, 'Add teacher').click();
+  await field(page, 'Name').fill(' TEACHER 2');
+  await field(page, 'Short code').fill('TOO LONG');
+  await field(page, 'Maximum hours').fill('12.5');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'This name is already in use.',
+    'Use at most 6 characters.',
+    'Enter a whole number.',
+  ]);
+
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue(' TEACHER 2');
+  await field(page, 'Name').fill('Teacher 3');
+  await field(page, 'Short code').fill('');
+  await field(page, 'Maximum hours').fill('１８');
+  await button(page, 'Save').click();
+
+  await expect(shown(page, '0 of 18 h · T3')).toBeVisible();
+  await expect.poll(() => names(school, 'teacher')).toEqual(['Teacher 1', 'Teacher 2', 'Teacher 3']);
+});
+
+test('the sheet keeps its field and Save in the room that a keyboard leaves', async ({ page, account }) => {
+  await enter(page, account);
+  await button(page, 'Subjects: 2').click();
+  await button(page, 'Add subject').click();
+  await page.setViewportSize({ width: 320, height: 300 });
+  await expect(field(page, 'Name')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test('search ignores case and accents, and deleting says which courses go too', async ({ page, account }) => {
+  const school = await enter(page, account);
+  await button(page, 'Subjects: 2').click();
+  await field(page, 'Search').fill('GEOG');
+  await expect(shown(page, 'Géographie')).toBeVisible();
+  await expect(shown(page, 'Maths')).toHaveCount(0);
+  await button(page, 'Clear search').click();
+
+  await shown(page, 'Maths').click();
+  await button(page, 'Delete').click();
+  const question = page.getByRole('alertdialog', { name: 'Delete Maths?' });
+  await expect(question).toContainText('the 2 courses that use it');
+  await button(question, 'Delete').click();
+
+  await expect(shown(page, 'Maths')).toHaveCount(0);
+  await expect.poll(() => names(school, 'subject')).toEqual(['Géographie']);
+  await expect.poll(() => school.stored('requirement')).toHaveLength(1);
+});
+
+test('a subject says when no room has its type, and a room takes that type with a tap', async ({ page, account }) => {
+  await enter(page, account);
+  await button(page, 'Subjects: 2').click();
+  await shown(page, 'Maths').click();
+  await field(page, 'Room type needed').fill('Lab');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'No room has the type Lab.')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Rooms' }).click();
+  await button(page, 'Add your first room').click();
+  await field(page, 'Name').fill('Room 1');
+  await button(page, 'Lab').click();
+  await button(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Subjects' }).click();
+  await expect(shown(page, '8 h a week · Lab')).toBeVisible();
+  await expect(shown(page, 'No room has the type Lab.')).toHaveCount(0);
+});
+
+test('availability switches by cell, day and period, however fast the taps come', async ({ page, account }) => {
+  const school = await enter(page, account);
+  await button(page, 'Teachers: 2').click();
+  await shown(page, 'Teacher 1').click();
+  await expect(shown(page, 'Planned hours')).toBeVisible();
+  await expect(shown(page, '8 of 10 h')).toBeVisible();
+
+  await button(page, 'Monday').click();
+  await button(page, /^Period 4,/).click();
+  await cell(page, 'Monday', 2).click();
+  await cell(page, 'Friday', 1).dblclick();
+  await expect(cell(page, 'Monday', 1)).toHaveAccessibleName(/Unavailable/);
+  await expect(cell(page, 'Monday', 2)).toHaveAccessibleName(/: Available/);
+
+  const stored = async () => {
+    const { unavailable } = (await school.stored('teacher')).find(({ name }) => name === 'Teacher 1');
+    return unavailable.map(({ day, period }) => `${day}.${period}`).sort();
+  };
+  await expect.poll(stored).toEqual(['0.1', '0.3', '0.4', '1.4', '2.4', '3.4', '4.4']);
+});
+
+test('a teacher’s course opens in its curriculum, which shows hours that do not fit', async ({ page, account }) => {
+  await enter(page, account);
+  await button(page, 'Teachers: 2').click();
+  await shown(page, 'Teacher 1').click();
+  await shown(page, '7A').click();
+  await field(page, 'Weekly hours').fill('20');
+  await button(page, 'Save').click();
+
+  await expect(heading(page, '7A')).toBeVisible();
+  await expect(shown(page, '23 of 20 h')).toBeVisible();
+  await expect(shown(page, '3 h more than the week can hold.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, '14 h over the maximum.')).toBeVisible();
+
+  await button(page, 'Edit teacher').click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('alertdialog'), 'Delete').click();
+  await expect(heading(page, 'Manage data')).toBeVisible();
+});
+
+test('an empty class copies the curriculum of another', async ({ page, account }) => {
+  await enter(page, account, { ...SMALL, classes: [...SMALL.classes, { ...SMALL.classes[0], id: '8A', name: '8A' }] });
+  await expect(shown(page, '8A has no courses yet.')).toBeVisible();
+  await button(page, 'Show').click();
+  await button(page, 'Copy from another class').click();
+  await button(page, /^7A/).click();
+  await expect(shown(page, '7 of 20 h')).toBeVisible();
+  await expect(shown(page, 'Géographie')).toBeVisible();
+});
+
+test('a long list draws only the rows near the screen', async ({ page, account }) => {
+  await goPro(account);
+  const { school, classes } = madeUpSchool({ classes: 120, seed: 1 });
+  await enter(page, account, { school, classes, teachers: [], subjects: [], rooms: [], requirements: [] });
+  await button(page, 'Classes: 120').click();
+  await expect(button(page, /^Edit /).first()).toBeVisible();
+  expect(await button(page, /^Edit /).count()).toBeLessThan(60);
+
+  const { name } = classes.at(-1);
+  await field(page, 'Search').fill(name);
+  await expect(button(page, `Edit ${name}`)).toBeVisible();
+});

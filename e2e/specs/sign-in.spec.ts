@@ -1,0 +1,73 @@
+import { button, expect, field, heading, newCredentials, shown, signIn, test } from '../harness';
+
+test('acceptance 1: a new account opens on an empty list of schools, with no sample records', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await page.reload();
+
+  await expect(heading(page, 'Create your first school')).toBeVisible();
+  await expect(field(page, 'School name')).toHaveValue('');
+  expect((await account.call('listSchools', {})).schools).toEqual([]);
+});
+
+test('a new account is made from the same two fields, with faults beside them', async ({ page }) => {
+  const { email, password } = newCredentials();
+  await page.goto('/');
+  await field(page, 'E-mail').fill('not an address');
+  await field(page, 'Password').fill('short');
+  await button(page, 'Create account').click();
+  await expect(shown(page, 'Enter an e-mail address')).toBeVisible();
+  await expect(shown(page, 'Use at least 8 characters.')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue('not an address');
+
+  await field(page, 'E-mail').fill(` ${email.toUpperCase()} `);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Create account').click();
+  await expect(heading(page, 'Create your first school')).toBeVisible();
+});
+
+test('a wrong password, a taken address and an unreachable server are each named', async ({ page, account }) => {
+  await page.goto('/');
+  await field(page, 'E-mail').fill(account.email);
+  await field(page, 'Password').fill('another password');
+  await field(page, 'Password').press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Wrong e-mail or password.');
+
+  await button(page, 'Create account').click();
+  await expect(page.getByRole('alert')).toContainText('already has an account');
+
+  await page.context().setOffline(true);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
+});
+
+test('a magic link signs in on the device that asked for it, and on no other', async ({ page, server, newDevice }) => {
+  const { email } = newCredentials();
+  await page.goto('/');
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'E-mail me a sign-in link').click();
+  await expect(shown(page, `We sent a link to ${email}`)).toBeVisible();
+  const link = server.linkFor(email)!;
+
+  const other = await newDevice();
+  await other.goto(link);
+  await other.locator('a[href^="/sign-in"]').click();
+  await expect(other.getByRole('alert')).toContainText('on the device that asked for it');
+
+  await page.goto(link);
+  await page.locator('a[href^="/sign-in"]').click();
+  await expect(heading(page, 'Create your first school')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test.describe('on a French device', () => {
+  test.use({ locale: 'fr-CA' });
+
+  test('the app speaks French', async ({ page }) => {
+    await page.goto('/');
+    await button(page, 'Se connecter').click();
+    await expect(shown(page, 'Remplissez ce champ.')).toHaveCount(2);
+  });
+});
