@@ -1,1 +1,10 @@
-export {};
+export * from './chains';
+export type { Edit, Effect } from './effect';
+export { type FillList, fillList, verdictsForUnplaced } from './fill';
+export * from './history';
+export { applyMoves, type Move } from './moves';
+export * from './repair';
+export type { View } from './unplaced';
+export * from './verdicts';
+export * from './versionEdits';
+export * from './weekView';

@@ -105,16 +105,18 @@ const findTeacherGaps = ({ school, busy, firstTeacher }: Board): TeacherCell[] =
   return gaps;
 };
 
+export const discomfortOf = (bunching: number, unevenness: number, teacherGaps: number): number =>
+  DISCOMFORT_WEIGHT.bunching * bunching +
+  DISCOMFORT_WEIGHT.unevenness * unevenness +
+  DISCOMFORT_WEIGHT.teacherGaps * teacherGaps;
+
 export const findDiscomfort = (board: Board): Discomfort => {
   const bunchedSubjects = findBunchedSubjects(board);
   const unevenDays = findUnevenDays(board);
   const teacherGaps = findTeacherGaps(board);
   const bunching = bunchedSubjects.reduce((sum, { hours, fairShare }) => sum + hours - fairShare, 0);
   const unevenness = unevenDays.reduce((sum, { hours, levelHours }) => sum + Math.abs(hours - levelHours), 0);
-  const discomfort =
-    DISCOMFORT_WEIGHT.bunching * bunching +
-    DISCOMFORT_WEIGHT.unevenness * unevenness +
-    DISCOMFORT_WEIGHT.teacherGaps * teacherGaps.length;
+  const discomfort = discomfortOf(bunching, unevenness, teacherGaps.length);
   return { discomfort, bunching, unevenness, bunchedSubjects, unevenDays, teacherGaps };
 };
 

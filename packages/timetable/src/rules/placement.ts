@@ -35,6 +35,14 @@ export const rankRooms = (board: Board, requirement: number, rooms: readonly num
   return rooms.slice().sort((a, b) => merit.get(b)! - merit.get(a)!);
 };
 
+/** A move leaves a teacher's total as it is, so a total that is already too high never stands in its way. */
+export const overMaximumWith = (board: Board, requirement: number, moving: number): Breach | null => {
+  const teacher = board.school.teacherOf[requirement]!;
+  const load = board.teacherLoad[teacher]! + 1;
+  const fits = board.teacherOf[moving] === teacher || load <= board.school.data.teachers[teacher]!.maxWeeklyHours;
+  return fits ? null : teacherOverMaximum(board, teacher, load);
+};
+
 /**
  * The rule book's one question: what blocks a lesson of this requirement in this cell? The lesson takes the class and
  * teacher that the requirement has now, and the best room that is free.
@@ -87,11 +95,8 @@ export const tryPlacement = (
     refuse({ kind: 'noFreeRoom', roomType: roomTypeNeeded(school, requirement)! }, lessons);
   }
 
-  // A move leaves the weekly totals as they are, so a total that is already too high never stands in its way.
-  const load = board.teacherLoad[teacher]! + 1;
-  if (board.teacherOf[moving] !== teacher && load > school.data.teachers[teacher]!.maxWeeklyHours) {
-    refuse(teacherOverMaximum(board, teacher, load), [], null);
-  }
+  const overMaximum = overMaximumWith(board, requirement, moving);
+  if (overMaximum) refuse(overMaximum, [], null);
   return { lesson, conflicts };
 };
 

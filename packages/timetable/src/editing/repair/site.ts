@@ -1,0 +1,101 @@
+import { NONE } from '../../numbering/slots';
+import { type Board, EVERY_CLASS, holdersOf } from '../../rules/board';
+import { inspectBoard } from '../../rules/inspect';
+import { addObstacle, createWorkbench, type Step, type Workbench } from '../search/workbench';
+
+/** A timetable under repair. It breaks no rule at any time. */
+export type Site = {
+  bench: Workbench;
+  /** The lessons placed by hand that stay, as obstacles. */
+  pins: Step[];
+  /** The lessons that have no place yet. Placing all of them keeps every teacher within the maximum. */
+  waiting: number[];
+};
+
+export const holdersOfStep = ({ board, school, requirementOf }: Workbench, { lesson, room }: Step): number[] => {
+  const requirement = requirementOf[lesson]!;
+  const own = school.classOf[requirement]!;
+  return holdersOf(board, own === NONE ? EVERY_CLASS : own, school.teacherOf[requirement]!, room);
+};
+
+export const isFree = (bench: Workbench, holder: number, slot: number): boolean => {
+  const cell = holder * bench.school.slots.count + slot;
+  return bench.grid[cell] === NONE && bench.blocked[cell] === 0;
+};
+
+/** A lesson that needs no room may keep the one it has. */
+export const mayUseRoom = ({ school }: Workbench, requirement: number, room: number): boolean =>
+  school.roomChoices[requirement]?.includes(room) ?? true;
+
+/** The lesson in the slot where it stands, with today's teacher and class, and in its own room if it can be. */
+const stayingPut = (bench: Workbench, lesson: number): Step | null => {
+  const { board } = bench;
+  const step = { lesson, slot: board.slotOf[lesson]!, room: NONE };
+  if (step.slot === NONE || !holdersOfStep(bench, step).every((holder) => isFree(bench, holder, step.slot)))
+    return null;
+  const isVacant = (room: number): boolean => room === NONE || isFree(bench, board.firstRoom + room, step.slot);
+  const present = board.roomOf[lesson]!;
+  const room =
+    mayUseRoom(bench, bench.requirementOf[lesson]!, present) && isVacant(present)
+      ? present
+      : (bench.roomsFor(lesson) ?? [NONE]).find(isVacant);
+  return room === undefined ? null : { ...step, room };
+};
+
+/**
+ * The lessons in conflict, by who has the best claim to stay: one placed by hand, then a common course, which is dear
+ * to move, then one in the middle of a day, which would leave a gap.
+ */
+const rankClaims = (board: Board, lessons: number[]): number[] => {
+  const { dayCount, dayOf, bitOf } = board.school.slots;
+  const weakness = (lesson: number): number => {
+    const slot = board.slotOf[lesson]!;
+    const schoolClass = board.classOf[lesson]!;
+    const endsDay =
+      slot !== NONE && schoolClass >= 0 && board.busy[schoolClass * dayCount + dayOf[slot]!]! < 2 * bitOf[slot]!;
+    return (board.lessons[lesson]!.manual ? 0 : 4) + (schoolClass === EVERY_CLASS ? 0 : 2) + (endsDay ? 1 : 0);
+  };
+  return lessons.sort((a, b) => weakness(a) - weakness(b) || a - b);
+};
+
+/** Keeps every lesson that can stay where it is. The others wait, along with the hours that have no lesson. */
+export const openSite = (board: Board): Site => {
+  const { school, lessons } = board;
+  const { conflictsOfLesson } = inspectBoard(board);
+  const bench = createWorkbench(board);
+  const site: Site = { bench, pins: [], waiting: [] };
+  const hoursLeft = school.hoursOf.slice();
+  const loadLeft = school.data.teachers.map(({ maxWeeklyHours }) => maxWeeklyHours);
+
+  const isWanted = (requirement: number): boolean =>
+    requirement !== NONE && hoursLeft[requirement]! > 0 && loadLeft[school.teacherOf[requirement]!]! > 0;
+  const count = (requirement: number): void => {
+    hoursLeft[requirement]!--;
+    loadLeft[school.teacherOf[requirement]!]!--;
+  };
+  const keep = (lesson: number, slot: number, room: number): void => {
+    count(board.requirementOf[lesson]!);
+    if (!lessons[lesson]!.manual) return bench.put(lesson, slot, room);
+    const pin = { lesson, slot, room };
+    site.pins.push(pin);
+    addObstacle(bench, holdersOfStep(bench, pin), slot);
+  };
+
+  for (let lesson = 0; lesson < lessons.length; lesson++) {
+    if (!conflictsOfLesson.has(lesson)) keep(lesson, board.slotOf[lesson]!, board.roomOf[lesson]!);
+  }
+  const homeless = rankClaims(board, [...conflictsOfLesson.keys()]).filter((lesson) => {
+    const step = isWanted(board.requirementOf[lesson]!) ? stayingPut(bench, lesson) : null;
+    if (step) keep(lesson, step.slot, step.room);
+    return step === null;
+  });
+  const wait = (lesson: number): void => {
+    count(bench.requirementOf[lesson]!);
+    site.waiting.push(lesson);
+  };
+  for (const lesson of homeless) if (isWanted(board.requirementOf[lesson]!)) wait(lesson);
+  for (let requirement = 0; requirement < hoursLeft.length; requirement++) {
+    while (isWanted(requirement)) wait(bench.addLesson(requirement));
+  }
+  return site;
+};

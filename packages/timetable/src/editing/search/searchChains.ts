@@ -1,0 +1,137 @@
+import { NONE } from '../../numbering/slots';
+import type { Work } from '../../work';
+import { createBranches, type Wish } from './branches';
+import { gapDebt } from './gaps';
+import { createTrail, type Link, linkAfter, stepsOf } from './trail';
+import type { Step, Workbench } from './workbench';
+
+/** Effort is counted in steps, never in time, so that a result is the same on every device. */
+export type Effort = { left: number; sinceYield: number };
+
+export type Quest = {
+  /** A chain starts by granting one of these; with none, by closing a gap. */
+  wishes: Wish[];
+  /** The classes that have more gaps than they may before the first move. */
+  indebted: number[];
+  /** The gaps that may stay: as masks by class and day, and beyond those, as a debt by class. */
+  tolerated: number[];
+  allowedDebt: number[];
+  maxMoves: number;
+  maxStrays: number;
+  /** What a move made, a move still needed and a lesson away from home weigh. With 1, 1 and 0, the shortest come first. */
+  weights: { made: number; needed: number; stray: number };
+  /** A last test, made while the finished chain stands on the workbench. */
+  accept?: (strays: number) => boolean;
+  /** How many chains to find, and in how many steps at most. */
+  wanted: number;
+  steps: number;
+};
+
+export type Chain = { steps: Step[]; strays: number };
+
+const STEPS_PER_SLICE = 400;
+const MOST_EVICTED_AT_ONCE = 8;
+/** Keeps priorities above 0 when a chain brings lessons home. */
+const PRIORITY_OFFSET = 40;
+
+/**
+ * Best-first search for chains of moves. A move evicts the lessons in its way, and the chain goes on until each of them
+ * is put down and no class has more gaps than it may. The workbench is left as it was.
+ */
+export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): Work<Chain[]> {
+  const { tolerated, allowedDebt, maxMoves, maxStrays, weights } = quest;
+  const { requirementOf, slotOf, home, everyClass } = bench;
+  const { classOf, slots } = bench.school;
+  const { root, goTo } = createTrail(bench);
+  const queue: Link[][] = [];
+  const seen = new Set<number>();
+  const chains: Chain[] = [];
+  let lowest = Infinity;
+  let expanding = root;
+  let spent = 0;
+
+  const priorityOf = (moves: number, movesLeft: number, strays: number): number =>
+    Math.max(0, PRIORITY_OFFSET + weights.made * moves + weights.needed * movesLeft + weights.stray * strays);
+
+  const enqueue = (link: Link, priority: number): void => {
+    (queue[priority] ??= []).push(link);
+    if (priority < lowest) lowest = priority;
+  };
+
+  // A link is queued on a hopeful guess, and measured only if its turn comes.
+  const branches = createBranches(bench, (lesson, slot, room, evicted) => {
+    const { moves, lifted, movesLeft } = expanding;
+    const guess = Math.max(movesLeft - 1, Math.max(0, lifted.length - 1) + evicted.length);
+    const row = requirementOf[lesson]! * slots.count;
+    let strays = expanding.strays - home[row + slot]! + (slotOf[lesson] === NONE ? 0 : home[row + slotOf[lesson]!]!);
+    for (let i = 0; i < evicted.length; i++) strays += home[requirementOf[evicted[i]!]! * slots.count + slot]!;
+    if (strays > maxStrays) return;
+    enqueue(linkAfter(expanding, lesson, slot, room, evicted), priorityOf(moves + 1, guess, strays));
+  });
+
+  const measure = (link: Link): void => {
+    const { lifted, evicted } = link;
+    let touched = link.parent!.indebted.slice();
+    for (let i = -1; i < evicted.length && touched !== everyClass; i++) {
+      const schoolClass = classOf[requirementOf[i < 0 ? link.lesson : evicted[i]!]!]!;
+      if (schoolClass === NONE) touched = everyClass;
+      else if (!touched.includes(schoolClass)) touched.push(schoolClass);
+    }
+    link.indebted = [];
+    link.movesLeft = lifted.length;
+    spent += touched.length >> 2;
+    for (let i = 0; i < touched.length; i++) {
+      const schoolClass = touched[i]!;
+      let debt = gapDebt(bench, schoolClass, tolerated) - allowedDebt[schoolClass]!;
+      if (debt <= 0) continue;
+      link.indebted.push(schoolClass);
+      for (let j = 0; j < lifted.length; j++) {
+        const attending = classOf[requirementOf[lifted[j]!]!];
+        if (attending === schoolClass || attending === NONE) debt--;
+      }
+      // One move can pay twice: off the end of one day, and into a gap in another.
+      if (debt > 0) link.movesLeft += (debt + 1) >> 1;
+    }
+  };
+
+  const expand = (link: Link, wishes: Wish[]): void => {
+    const limit = Math.min(MOST_EVICTED_AT_ONCE, maxMoves - link.moves - Math.max(1, link.lifted.length));
+    expanding = link;
+    for (const wish of wishes) branches.ofWish(wish, limit);
+    if (wishes.length === 0) branches.ofGap(link.indebted[0]!, tolerated, limit);
+    spent += (slots.count >> 2) * (wishes.length || 3);
+  };
+
+  const visit = (link: Link): void => {
+    spent += goTo(link);
+    if (link.movesLeft === NONE) {
+      measure(link);
+      if (link.moves + link.movesLeft > maxMoves) return;
+      const priority = priorityOf(link.moves, link.movesLeft, link.strays);
+      if (priority > lowest) return enqueue(link, priority);
+    }
+    if (seen.has(link.hash)) return;
+    seen.add(link.hash);
+    if (link.movesLeft > 0)
+      expand(link, link.lifted.length > 0 ? [{ lesson: link.lifted[link.lifted.length - 1]! }] : []);
+    else if (quest.accept?.(link.strays) ?? true) chains.push({ steps: stepsOf(link), strays: link.strays });
+  };
+
+  root.indebted = quest.indebted;
+  expand(root, quest.wishes);
+  const budget = Math.min(quest.steps, effort.left);
+  let sliceEnd = STEPS_PER_SLICE - effort.sinceYield;
+  while (lowest < queue.length && chains.length < quest.wanted && spent < budget) {
+    const link = queue[lowest]?.pop();
+    if (link) visit(link);
+    else lowest++;
+    if (spent >= sliceEnd) {
+      sliceEnd = spent + STEPS_PER_SLICE;
+      yield;
+    }
+  }
+  goTo(root);
+  effort.left -= spent;
+  effort.sinceYield = STEPS_PER_SLICE - (sliceEnd - spent);
+  return chains;
+}
