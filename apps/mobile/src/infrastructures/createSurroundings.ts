@@ -14,7 +14,13 @@ export const createSurroundings = (): Surroundings => {
     onWriteElsewhere: () => () => undefined,
     onWake: (listener) => {
       const appState = AppState.addEventListener('change', (state) => state === 'active' && listener());
-      const stopWatchingNetwork = NetInfo.addEventListener(() => listener());
+      let lastNetwork = '';
+      // It also reports changes of signal strength, which are no reason to sync.
+      const stopWatchingNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
+        const network = `${type} ${isConnected}`;
+        if (network !== lastNetwork) listener();
+        lastNetwork = network;
+      });
       return () => {
         appState.remove();
         stopWatchingNetwork();

@@ -26,7 +26,8 @@ export type GeneratedTimetable = Timetable & {
 export type VersionActions = {
   /** Saves it where `generationTargetOf` says, makes it active, and gives its id. */
   saveGenerated: (timetable: GeneratedTimetable) => Promise<string>;
-  saveEdits: (id: string, timetable: Timetable) => Promise<void>;
+  /** Marks it edited and keeps its week, unless an undo or a repair gives others. */
+  saveEdits: (id: string, timetable: Timetable & Partial<Pick<TimetableVersion, 'status' | 'week'>>) => Promise<void>;
   /** Gives the id of the copy, which is unlocked. A number is added to the name if it is taken. */
   duplicate: (id: string, name?: string) => Promise<string>;
   rename: (id: string, name: string) => Promise<void>;
@@ -115,8 +116,11 @@ export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string
     return id;
   },
 
-  saveEdits: (id, timetable) =>
-    edit((copy) => [put({ ...unlocked(copy, id), ...packed(timetable), status: 'edited' })]),
+  saveEdits: (id, { status = 'edited', week, ...timetable }) =>
+    edit((copy) => {
+      const version = unlocked(copy, id);
+      return [put({ ...version, ...packed(timetable), status, week: weekOf(week ?? version.week) })];
+    }),
 
   duplicate: async (originalId, name) => {
     const id = newId();

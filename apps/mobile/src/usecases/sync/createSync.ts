@@ -1,9 +1,10 @@
+import { FREE_LIMITS, type LimitedType } from '@school-timetable/api';
 import isEqual from 'fast-deep-equal';
 
 import type { Backend } from '../../repositories/backend';
+import type { DeviceData } from '../../repositories/deviceData';
 import { problemOf } from '../../repositories/problem';
 import type { Surroundings } from '../../repositories/surroundings';
-import { queueOf } from '../copy/queue';
 import type { DeviceStore, SyncPhase } from '../createDeviceStore';
 import { createSignedInCall } from '../createSignedInCall';
 import { pull } from './pull';
@@ -14,27 +15,28 @@ export type SyncOnce = () => Promise<void>;
 
 type Dependencies = { store: DeviceStore; backend: Backend; surroundings: Surroundings };
 
+const LIMITED_TYPES = Object.keys(FREE_LIMITS) as LimitedType[];
+
+/** What can lift a refusal when it changes: the plan, a school that the server now has, a deletion that made room. */
+const circumstancesOf = ({ profile, settings, schools }: DeviceData): unknown => [
+  profile.session,
+  settings.entitlement,
+  [...schools.values()].map(({ id, entries }) => [
+    entries.school.get(id)?.queued,
+    LIMITED_TYPES.map((type) => [...entries[type].values()].filter(({ record, queued }) => !record && !queued).length),
+  ]),
+];
+
 export const createSync = ({ store, backend, surroundings }: Dependencies): SyncOnce => {
   const { state } = store;
-  /** The session and entitlement under which refused records were last tried, or null when they are due again. */
-  let triedUnder: unknown = null;
-
-  const circumstances = (): unknown => {
-    const { profile, settings } = state.getState().stored;
-    return [profile.session, settings.entitlement];
-  };
-  // A deletion makes room under a limit, and a school is what its records were waiting for.
-  const queueMayLiftRefusals = (): boolean =>
-    [...state.getState().stored.schools.values()]
-      .flatMap(queueOf)
-      .some(({ type, entry }) => !entry.refusal && (type === 'school' || entry.record === null));
+  let lastTriedUnder: unknown;
 
   const exchange = async (): Promise<void> => {
     const call = createSignedInCall(store, backend);
-    if ((await pull(store, call)) || queueMayLiftRefusals()) triedUnder = null;
-    const current = circumstances();
-    await push(store, call, !isEqual(triedUnder, current));
-    triedUnder = current;
+    await pull(store, call);
+    const atStart = circumstancesOf(state.getState().stored);
+    await push(store, call, () => !isEqual(lastTriedUnder, circumstancesOf(state.getState().stored)));
+    lastTriedUnder = atStart;
   };
 
   const phaseAfter = (error: unknown): SyncPhase => {

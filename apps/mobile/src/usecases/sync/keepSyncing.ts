@@ -37,7 +37,8 @@ export const keepSyncing = ({ state, syncOnce, surroundings }: Dependencies): ((
     isWantedAgain = false;
     await syncOnce();
     isRunning = false;
-    failures = state.getState().syncPhase === 'idle' ? 0 : failures + 1;
+    const { startup, syncPhase } = state.getState();
+    failures = startup === 'ready' && syncPhase === 'idle' ? 0 : failures + 1;
     runIn(nextDelay());
   };
 

@@ -30,7 +30,7 @@ const adopt = (local: Entry | undefined, { type, id, updatedAt, record: sent }: 
 
 const merge = (local: Entry | undefined, change: Change): Entry => {
   if (!local || local.updatedAt <= change.updatedAt) return adopt(local, change);
-  // A write that timed out can reach the server late, even after the record's deletion.
+  // If the server had accepted it, the server has gone back in time, as after a restore from a backup.
   return local.queued ? local : { ...local, queued: true };
 };
 

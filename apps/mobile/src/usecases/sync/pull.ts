@@ -19,7 +19,7 @@ const pullEntitlement = async (store: DeviceStore, call: SignedInCall): Promise<
 };
 
 /** All pages are stored at once, so that a version is never read without its requirements. */
-const pullSchool = async (store: DeviceStore, call: SignedInCall, id: string): Promise<boolean> => {
+const pullSchool = async (store: DeviceStore, call: SignedInCall, id: string): Promise<void> => {
   let cursor = store.state.getState().stored.schools.get(id)?.cursor ?? '';
   const latest = new Map<string, Change>();
   for (let more = true; more;) {
@@ -32,20 +32,17 @@ const pullSchool = async (store: DeviceStore, call: SignedInCall, id: string): P
     const copy = withChanges(data.schools.get(id) ?? emptySchoolCopy(id), changes);
     return withSchool(data, id, copy && copy.cursor !== cursor ? { ...copy, cursor } : copy);
   });
-  return changes.some(({ record }) => record === null);
 };
 
-/** Brings the entitlement and every school up to date, and says whether it met a deletion. */
-export const pull = async (store: DeviceStore, call: SignedInCall): Promise<boolean> => {
+/** Brings the entitlement and every school up to date. */
+export const pull = async (store: DeviceStore, call: SignedInCall): Promise<void> => {
   await pullEntitlement(store, call);
   const { schools, deleted } = await call('listSchools', {});
   const held = store.state.getState().stored.schools;
-  let metDeletion = false;
   for (const { id } of [...deleted.filter((school) => held.has(school.id)), ...schools]) {
-    if (await pullSchool(store, call, id)) metDeletion = true;
+    await pullSchool(store, call, id);
   }
   await store.changeAccount((data) =>
     data.settings.hasPulled ? data : { ...data, settings: { ...data.settings, hasPulled: true } },
   );
-  return metDeletion;
 };

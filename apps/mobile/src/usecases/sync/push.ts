@@ -66,9 +66,10 @@ const sendGroup = async (
   if (errors.length > 0) throw errors[0];
 };
 
-/** Sends the queue. Refused records go again when `retryRefused` says so, or after a write that may have been their cause. */
-export const push = async (store: DeviceStore, call: SignedInCall, retryRefused: boolean): Promise<void> => {
+/** Sends the queue. Refused records are passed over unless `areRefusedDue` says otherwise. */
+export const push = async (store: DeviceStore, call: SignedInCall, areRefusedDue: () => boolean): Promise<void> => {
   for (const isInStage of STAGES) {
+    const retryRefused = areRefusedDue();
     for (const copy of store.state.getState().stored.schools.values()) {
       const due = queueOf(copy).filter((queued) => isInStage(queued) && (retryRefused || !queued.entry.refusal));
       for (let start = 0; start < due.length; start += WRITES_A_GROUP) {

@@ -1,0 +1,72 @@
+import { linkTokenOf } from '@school-timetable/api';
+import { startStandIn } from '@school-timetable/server/testing';
+import { afterAll, expect, test } from 'vitest';
+
+import { createTestDevice } from '../infrastructures/testing/createTestDevice';
+import { enterSchool, newUser, problemFrom } from '../infrastructures/testing/samples';
+
+const server = await startStandIn();
+afterAll(server.close);
+
+test('a magic link works after a restart, on the device that asked for it', async () => {
+  const email = 'link@example.org';
+  const device = createTestDevice(server.url);
+  await (await device.launch()).account.requestMagicLink({ email, language: 'en' });
+  const token = linkTokenOf(server.lastLinkFor(email));
+
+  const elsewhere = await createTestDevice(server.url).launch();
+  expect(await problemFrom(elsewhere.account.verifyMagicLink(token))).toMatchObject({ code: 'linkOtherDevice' });
+  const app = await device.launch();
+  await app.account.verifyMagicLink(token);
+  await app.account.setPassword('a new password');
+  expect(await app.account.readDetails()).toMatchObject({ email, hasPassword: true });
+});
+
+test('another account on the device neither sees nor uploads the unsent work of the first', async () => {
+  const { app, device, credentials } = await newUser(server.url);
+  await enterSchool(app);
+  const { pending } = app.read();
+  device.network = () => 'loseRequest';
+  await app.account.signOut();
+  device.network = () => 'deliver';
+
+  await app.account.signIn((await newUser(server.url, 'free')).credentials);
+  expect(app.read().entitlement.isPro).toBe(false);
+  await app.sync.now();
+  expect(app.read()).toMatchObject({ schools: [], pending: 0 });
+  await app.account.signIn(credentials);
+  expect(app.read().pending).toBe(pending);
+});
+
+test("deleting the account erases its data and no other account's, and needs the server", async () => {
+  const { app, device, credentials } = await newUser(server.url);
+  await app.schools.create('Kept school');
+  const leaving = (await newUser(server.url)).credentials;
+  await app.account.signIn(leaving);
+  await app.schools.create('Erased school');
+
+  device.network = () => 'loseRequest';
+  expect(await problemFrom(app.account.deleteAccount())).toEqual({ kind: 'offline' });
+  expect(app.read().schools).toHaveLength(1);
+  device.network = () => 'deliver';
+  await app.account.deleteAccount();
+
+  expect([...device.values.values()].join()).not.toMatch(new RegExp(`Erased school|${leaving.email}`));
+  expect(await problemFrom(app.account.signIn(leaving))).toMatchObject({ code: 'wrongCredentials' });
+  await app.account.signIn(credentials);
+  expect(app.read().schools).toMatchObject([{ name: 'Kept school' }]);
+});
+
+test('a slow reply about the entitlement does not undo a purchase', async () => {
+  const { app, device } = await newUser(server.url, 'free');
+  device.network = async (request) => {
+    if (request !== 'GET /entitlement') return 'deliver';
+    const { email } = app.read().stored.profile.session.user;
+    await app.account.verifyReceipt({ store: 'local', plan: 'year' });
+    // The server now answers as it would have before the purchase.
+    await server.setEntitlement(email, null);
+    return 'deliver';
+  };
+  await app.sync.now();
+  expect(app.read().entitlement.isPro).toBe(true);
+});
