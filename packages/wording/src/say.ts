@@ -9,7 +9,7 @@ const resources = { en: { wording: en }, fr: { wording: fr satisfies Phrases } }
 
 export type WordingLanguage = keyof typeof resources;
 
-type WithoutPlural<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key;
+type WithoutPlural<Key> = Key extends `${infer Base}_${'zero' | 'one' | 'other'}` ? Base : Key;
 type KeysIn<Group extends keyof Phrases> = `${Group}.${WithoutPlural<keyof Phrases[Group]> & (string | number)}`;
 
 export type PhraseKey = { [Group in keyof Phrases]: KeysIn<Group> }[keyof Phrases];

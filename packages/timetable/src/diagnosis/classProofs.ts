@@ -2,13 +2,23 @@ import type { Work } from '../work';
 import { figuresOf, findCrowds } from './crowding';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';
-import { availableAt, curriculumOf, groupsOf, hoursOfAll, idsOf, isWithin, sum, type Survey } from './survey';
+import {
+  availableAt,
+  curriculumOf,
+  groupsOf,
+  hoursOfAll,
+  idsOf,
+  isCutShort,
+  isWithin,
+  sum,
+  type Survey,
+} from './survey';
 import { alone, outOfReach } from './teacherProofs';
 
 function* proveSharedSlots(survey: Survey, schoolClass: number): Work<Proof[]> {
   const classId = survey.data.classes[schoolClass]!.id;
   const crowds = yield* findCrowds(survey, survey.requirementsOfClass[schoolClass]!.map(alone), 1);
-  return crowds.flatMap((crowd): Proof | [] => {
+  return crowds.flatMap((crowd): Proof | Proof[] => {
     const { own, common, teacherIds, withoutGaps } = crowd;
     // The proofs about common courses and single teachers tell these better.
     if (own.length === 0 || teacherIds.length === 1) return [];
@@ -18,15 +28,14 @@ function* proveSharedSlots(survey: Survey, schoolClass: number): Work<Proof[]> {
 }
 
 const proveDaysCutShort = (survey: Survey, schoolClass: number): Proof[] => {
+  if (!isCutShort(survey, schoolClass)) return [];
   const needed = survey.classHours[schoolClass]!;
   const available = sum(survey.reach[schoolClass]!);
-  const cuts = survey.cuts[schoolClass]!;
-  if (needed <= available || cuts.length === 0) return [];
   return [
     {
       kind: 'daysCutShort',
       classId: survey.data.classes[schoolClass]!.id,
-      cuts,
+      cuts: survey.cuts[schoolClass]!,
       needed,
       available,
       unplaced: 0,
@@ -68,11 +77,8 @@ function* provePeriodsShortOfHours(survey: Survey, schoolClass: number): Work<Pr
 export function* proveClasses(survey: Survey): Work<Proof[]> {
   const proofs: Proof[] = [];
   for (let schoolClass = 0; schoolClass < survey.data.classes.length; schoolClass++) {
-    proofs.push(
-      ...proveDaysCutShort(survey, schoolClass),
-      ...(yield* proveSharedSlots(survey, schoolClass)),
-      ...(yield* provePeriodsShortOfHours(survey, schoolClass)),
-    );
+    proofs.push(...proveDaysCutShort(survey, schoolClass), ...(yield* proveSharedSlots(survey, schoolClass)));
+    if (!isCutShort(survey, schoolClass)) proofs.push(...(yield* provePeriodsShortOfHours(survey, schoolClass)));
   }
   return proofs;
 }

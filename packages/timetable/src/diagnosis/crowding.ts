@@ -1,6 +1,6 @@
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
-import type { Proof } from './proof';
+import type { Loss, Proof } from './proof';
 import { type Claim, findShortages } from './shortages';
 import { distinct, hoursOfAll, idsOf, isWithin, reachOfRequirement, type Survey, teachersOfAll } from './survey';
 
@@ -13,7 +13,7 @@ export type Crowd = {
   missing: number;
   /** Whether it counts only the slots that classes can reach without a gap. */
   withoutGaps: boolean;
-  shortfall: Pick<Proof, 'unplaced' | 'unplacedWithoutGaps' | 'requirementIds'>;
+  loss: Loss;
 };
 
 type TeacherClaim = Claim & { requirements: readonly number[] };
@@ -57,7 +57,7 @@ export function* findCrowds(survey: Survey, loads: readonly (readonly number[])[
         teacherIds: idsOf(data.teachers, teachersOfAll(survey, requirements)),
         missing: shortage.missing,
         withoutGaps,
-        shortfall: {
+        loss: {
           unplaced: withoutGaps ? 0 : lost,
           unplacedWithoutGaps: lost,
           requirementIds: idsOf(data.requirements, requirements),
@@ -72,9 +72,9 @@ export function* findCrowds(survey: Survey, loads: readonly (readonly number[])[
 /** The figures of a proof about these of a crowd's requirements, once the rest of the crowd has its slots. */
 export const figuresOf = (
   survey: Survey,
-  { missing, shortfall }: Crowd,
+  { missing, loss }: Crowd,
   requirements: readonly number[],
-): Crowd['shortfall'] & Pick<Proof, 'needed' | 'available'> => {
+): Loss & Pick<Proof, 'needed' | 'available'> => {
   const needed = hoursOfAll(survey, requirements);
-  return { ...shortfall, needed, available: Math.max(0, needed - missing) };
+  return { ...loss, needed, available: Math.max(0, needed - missing) };
 };

@@ -56,7 +56,7 @@ function* findShortPeriods(survey: Survey, pools: readonly (readonly number[])[]
 
   const factsOf = ({ claims, missing }: Shortage<ClassClaim>) => {
     const short = claims.map((claim) => claim.schoolClass);
-    const own = short.flatMap((schoolClass) => survey.requirementsOfClass[schoolClass]!);
+    const own = short.flatMap((schoolClass) => survey.requirementIdsOfClass[schoolClass]!);
     return {
       cell: survey.slots.cells[slot]!,
       classIds: idsOf(data.classes, short),
@@ -66,7 +66,7 @@ function* findShortPeriods(survey: Survey, pools: readonly (readonly number[])[]
       unplaced: 0,
       // Leaving out one hour of a common course lets every class off.
       unplacedWithoutGaps: commonRequirements.length > 0 ? 1 : missing,
-      requirementIds: own.concat(commonRequirements).map((requirement) => data.requirements[requirement]!.id),
+      requirementIds: own.concat(idsOf(data.requirements, commonRequirements)),
     };
   };
   const optionsOf = ({ claims }: Shortage<ClassClaim>): number[] => distinct(claims.flatMap((claim) => claim.options));

@@ -8,6 +8,9 @@ export type Shortfall = {
   unplacedWithoutGaps: number;
 };
 
+/** A shortfall that falls among these requirements. */
+export type Loss = Shortfall & { requirementIds: string[] };
+
 /** A period, and for how many of the classes it has a teacher. */
 export type ThinPeriod = Cell & { classes: number };
 
@@ -44,19 +47,20 @@ type Argument =
   | { kind: 'periodShortOfClasses'; cell: Cell; teacherIds: string[]; classIds: string[] }
   /**
    * These classes' hours against what the week holds, given that a class with no teacher in one period can have no
-   * later lesson that day. The costliest of `thinPeriods` comes first; `absentIds` are their teachers unavailable then.
+   * later lesson that day. The costliest of `thinPeriods` comes first; `absentIds` are the teachers whose
+   * presence then would help, those with the most hours first.
    */
   | { kind: 'weekTooThin'; classIds: string[]; thinPeriods: ThinPeriod[]; absentIds: string[] };
 
 /**
  * Shows that no timetable has every lesson and no gap, because something is `needed` more often than it is
- * `available`. The shortfall falls among `requirementIds`.
+ * `available`.
  */
-export type Proof = Argument & Shortfall & { needed: number; available: number; requirementIds: string[] };
+export type Proof = Argument & Loss & { needed: number; available: number };
 
 /** Proofs that share no requirement add up. */
-const addUp = (proofs: readonly Proof[], figure: keyof Shortfall): number => {
-  const density = (proof: Proof): number => proof[figure] / proof.requirementIds.length;
+const addUp = (proofs: readonly Loss[], figure: keyof Shortfall): number => {
+  const density = (proof: Loss): number => proof[figure] / proof.requirementIds.length;
   const counted = new Set<string>();
   let sum = 0;
   let largest = 0;
@@ -70,7 +74,7 @@ const addUp = (proofs: readonly Proof[], figure: keyof Shortfall): number => {
 };
 
 /** What the proofs show together. A timetable that leaves out no more than this places all that can be placed. */
-export const provedShortfall = (proofs: readonly Proof[]): Shortfall => {
+export const provedShortfall = (proofs: readonly Loss[]): Shortfall => {
   const unplaced = addUp(proofs, 'unplaced');
   return { unplaced, unplacedWithoutGaps: Math.max(unplaced, addUp(proofs, 'unplacedWithoutGaps')) };
 };

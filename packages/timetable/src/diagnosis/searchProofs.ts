@@ -4,10 +4,11 @@ import { numberSchool } from '../numbering/numberSchool';
 import type { Work } from '../work';
 import { proveClasses } from './classProofs';
 import { proveIdleTeachers, provePeriods } from './periodProofs';
-import { type Proof, provedShortfall } from './proof';
+import { precheck } from './precheck';
+import { type Loss, type Proof, provedShortfall } from './proof';
 import { proveRooms } from './roomProofs';
 import { createPace } from './shortages';
-import { type Survey, surveySchool } from './survey';
+import { curriculumOf, groupsOf, idsOf, sum, type Survey, surveySchool } from './survey';
 import { proveCommonCourses, proveTeachers } from './teacherProofs';
 import { proveWeek } from './weekProofs';
 
@@ -21,39 +22,56 @@ const PROVERS = [
   proveWeek,
 ];
 
-/** The pre-check already says that a class has more hours than the week. */
-const repeatsPrecheck = ({ slots }: Survey, proof: Proof): boolean =>
-  'classId' in proof ? proof.available === slots.count : false;
+/** What the pre-check says already: that a class or a teacher has more hours than slots. */
+const lossesOfPrecheck = (survey: Survey): Loss[] => {
+  const lossAmong = (requirements: readonly number[], unplaced: number): Loss => ({
+    requirementIds: idsOf(survey.data.requirements, requirements),
+    unplaced,
+    unplacedWithoutGaps: unplaced,
+  });
+  return precheck(survey.data).flatMap((blocker) => {
+    if (blocker.kind === 'classOverCapacity') {
+      return lossAmong(
+        curriculumOf(survey, survey.classNumber.get(blocker.classId)!),
+        blocker.hours - blocker.capacity,
+      );
+    }
+    if (blocker.kind !== 'teacherOverAvailability') return [];
+    const teacher = survey.teacherNumber.get(blocker.teacherId)!;
+    return lossAmong(survey.requirementsOfTeacher[teacher]!, blocker.hours - blocker.available);
+  });
+};
 
-/** Keeps a proof only if it shows more than the narrower proofs inside it, so that one cause is told once. */
+const areDifferentPeriods = (a: Loss, b: Loss): boolean => 'cell' in a && 'cell' in b && a.cell !== b.cell;
+
+/** Keeps a proof only if it shows more than the narrower ones inside it, so that one cause is told once. */
 function* dropEchoes(survey: Survey, proofs: Proof[]): Work<Proof[]> {
   const kept: Proof[] = [];
-  const keptByFirstRequirement = new Map<string, Proof[]>();
+  const commonIds = new Set(idsOf(survey.data.requirements, survey.commonRequirements));
+  // Each loss is filed under one of its requirements. A common course would gather too many.
+  const keyOf = ({ requirementIds: ids }: Loss): string => ids.find((id) => !commonIds.has(id)) ?? ids[0]!;
+  const told = groupsOf(lossesOfPrecheck(survey), keyOf);
   for (const proof of proofs.sort((a, b) => a.requirementIds.length - b.requirementIds.length)) {
     const ids = new Set(proof.requirementIds);
     const inside = proof.requirementIds
-      .flatMap((id) => keptByFirstRequirement.get(id) ?? [])
+      .flatMap((id) => told.get(id) ?? [])
       .filter((other) => !areDifferentPeriods(proof, other) && other.requirementIds.every((id) => ids.has(id)));
+    if (survey.pace(10 * ids.size)) yield;
     const shown = provedShortfall(inside);
-    if (survey.pace(10 * ids.size + 100 * inside.length)) yield;
+    if (survey.pace(10 * sum(inside.map((other) => other.requirementIds.length)))) yield;
     if (proof.unplaced <= shown.unplaced && proof.unplacedWithoutGaps <= shown.unplacedWithoutGaps) continue;
     kept.push(proof);
-    const first = proof.requirementIds[0]!;
-    keptByFirstRequirement.set(first, [...(keptByFirstRequirement.get(first) ?? []), proof]);
+    told.set(keyOf(proof), [...(told.get(keyOf(proof)) ?? []), proof]);
   }
   return kept;
 }
-
-const areDifferentPeriods = (a: Proof, b: Proof): boolean => 'cell' in a && 'cell' in b && a.cell !== b.cell;
 
 function* prove(data: SchoolData): Work<Proof[]> {
   const survey = yield* surveySchool(numberSchool(data), createPace());
   let proofs: Proof[] = [];
   for (const prover of PROVERS) proofs = proofs.concat(yield* prover(survey));
-  const told = yield* dropEchoes(survey, proofs);
-  return told
-    .filter((proof) => !repeatsPrecheck(survey, proof))
-    .sort((a, b) => b.unplacedWithoutGaps - a.unplacedWithoutGaps);
+  if (proofs.length === 0) return proofs;
+  return (yield* dropEchoes(survey, proofs)).sort((a, b) => b.unplacedWithoutGaps - a.unplacedWithoutGaps);
 }
 
 /** Callers share one search for each school, so whoever asks next carries on where the last one stopped. */

@@ -35,6 +35,8 @@ export function* findShortages<Item extends Claim>(
   const missing = filled(claims.length, 0);
   const groupOf = filled(claims.length, NONE);
   const groups = new Map<number, number[]>();
+  /** Places held only by claims that can never move, each with one of those claims. */
+  const closedBy = new Map<number, number>();
   const seenIn = filled(claims.length, 0);
   const yieldsTo = filled(claims.length, NONE);
   const yieldedPlace = filled(claims.length, NONE);
@@ -92,6 +94,10 @@ export function* findShortages<Item extends Claim>(
       for (let i = 0; i < options.length; i++) {
         const place = options[i]!;
         if (seenPlaces.has(place)) continue;
+        if (closedBy.has(place)) {
+          touched.add(groupOf[closedBy.get(place)!]!);
+          continue;
+        }
         const held = holders.get(place)!;
         if (held.includes(claim)) continue;
         seenPlaces.add(place);
@@ -112,16 +118,20 @@ export function* findShortages<Item extends Claim>(
         }
       }
     }
+    for (const place of seenPlaces) closedBy.set(place, root);
     closeGroup(root, reached, touched);
     return false;
   };
 
   for (let claim = 0; claim < claims.length; claim++) {
     let wanted = takeFreePlaces(claim, claims[claim]!.count);
-    while (wanted > 0 && makeWay(claim)) wanted--;
+    for (; ; wanted--) {
+      const isSettled = wanted === 0 || !makeWay(claim);
+      if (pace(steps)) yield;
+      steps = 0;
+      if (isSettled) break;
+    }
     missing[claim] = wanted;
-    if (pace(steps)) yield;
-    steps = 0;
   }
 
   return [...groups.values()].map((group) => ({

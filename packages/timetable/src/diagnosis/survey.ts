@@ -9,8 +9,9 @@ export type Survey = NumberedSchool & {
   pace: Pace;
   /** By teacher: the slots in which they are available. */
   openSlots: number[][];
-  /** By class: the teachers of its own requirements. */
+  /** By class: the teachers and the ids of its own requirements. */
   teachersOfClass: number[][];
+  requirementIdsOfClass: string[][];
   /** By class and day: how many lessons the day can hold without a gap. */
   reach: number[][];
   /** By day: the same for a common course, which every class must reach. */
@@ -70,6 +71,10 @@ export const availableAt = (
 export const isWithin = ({ slots }: NumberedSchool, lengths: readonly number[], slot: number): boolean =>
   slot - slots.firstOfDay[slots.dayOf[slot]!]! < lengths[slots.dayOf[slot]!]!;
 
+/** Whether periods without any of its teachers leave a class too few slots. */
+export const isCutShort = ({ cuts, reach, classHours }: Survey, schoolClass: number): boolean =>
+  cuts[schoolClass]!.length > 0 && sum(reach[schoolClass]!) < classHours[schoolClass]!;
+
 export const reachOfRequirement = (survey: Survey, requirement: number): number[] =>
   survey.classOf[requirement] === NONE ? survey.commonReach : survey.reach[survey.classOf[requirement]!]!;
 
@@ -89,6 +94,7 @@ export function* surveySchool(school: NumberedSchool, pace: Pace): Work<Survey> 
     pace,
     openSlots: [],
     teachersOfClass: [],
+    requirementIdsOfClass: [],
     reach: [],
     commonReach: filled(slots.dayCount, slots.count),
     cuts: [],
@@ -112,6 +118,7 @@ export function* surveySchool(school: NumberedSchool, pace: Pace): Work<Survey> 
     const reach = lengths.map((length) => Math.min(length, hours));
     const spare = Math.max(0, sum(reach) - hours);
     survey.teachersOfClass.push(teachers);
+    survey.requirementIdsOfClass.push(idsOf(data.requirements, school.requirementsOfClass[schoolClass]!));
     survey.reach.push(reach);
     survey.mustHold.push(reach.map((length) => Math.max(0, length - spare)));
     survey.cuts.push(
@@ -120,7 +127,7 @@ export function* surveySchool(school: NumberedSchool, pace: Pace): Work<Survey> 
       ),
     );
     reach.forEach((length, day) => (survey.commonReach[day] = Math.min(survey.commonReach[day]!, length)));
-    if (pace(200)) yield;
+    if (pace(300)) yield;
   }
   return survey;
 }

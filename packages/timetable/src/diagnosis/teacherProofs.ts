@@ -1,19 +1,23 @@
 import type { Work } from '../work';
 import { type Crowd, figuresOf, findCrowds } from './crowding';
 import type { Proof } from './proof';
-import { distinct, hoursOfAll, idsOf, type Survey } from './survey';
+import { distinct, hoursOfAll, idsOf, isCutShort, type Survey } from './survey';
 
 export const alone = (requirement: number): number[] => [requirement];
 
-export const outOfReach = (survey: Survey, crowd: Crowd): Proof => {
+/** Nothing when its classes are all cut short, since that is the cause to tell. */
+export const outOfReach = (survey: Survey, crowd: Crowd): Proof[] => {
   const classes = distinct(crowd.own.map((requirement) => survey.classOf[requirement]!));
-  return {
-    kind: 'teachersOutOfReach',
-    classIds: idsOf(survey.data.classes, classes),
-    teacherIds: crowd.teacherIds,
-    cuts: distinct(classes.flatMap((schoolClass) => survey.cuts[schoolClass]!)),
-    ...figuresOf(survey, crowd, crowd.own.concat(crowd.common)),
-  };
+  if (classes.every((schoolClass) => isCutShort(survey, schoolClass))) return [];
+  return [
+    {
+      kind: 'teachersOutOfReach',
+      classIds: idsOf(survey.data.classes, classes),
+      teacherIds: crowd.teacherIds,
+      cuts: distinct(classes.flatMap((schoolClass) => survey.cuts[schoolClass]!)),
+      ...figuresOf(survey, crowd, crowd.own.concat(crowd.common)),
+    },
+  ];
 };
 
 export function* proveCommonCourses(survey: Survey): Work<Proof[]> {
@@ -35,7 +39,7 @@ export function* proveTeachers(survey: Survey): Work<Proof[]> {
     const own = requirementsOfTeacher[teacher]!.filter((requirement) => !data.requirements[requirement]!.isCommon);
     for (const crowd of yield* findCrowds(survey, own.map(alone), 1)) {
       if (crowd.own.length === 0) continue;
-      if (crowd.withoutGaps) proofs.push(outOfReach(survey, crowd));
+      if (crowd.withoutGaps) proofs.push(...outOfReach(survey, crowd));
       else if (crowd.teacherIds.length > 1) {
         proofs.push({
           kind: 'teacherBesideCommon',

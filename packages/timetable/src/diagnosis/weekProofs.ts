@@ -7,15 +7,15 @@ import { availableAt, distinct, hoursOfAll, idsOf, sum, type Survey, teachersOfA
 
 type ThinWeek = Extract<Proof, { kind: 'weekTooThin' }>;
 
-/** By slot: for how many of the classes it has a teacher. `rivals` are the groups that run short in some slot. */
-type Staffing = { staffed: number[]; rivals: number[][] };
+/** By slot: for how many of the classes it has a teacher, and the groups of classes that compete for too few. */
+type Staffing = { staffed: number[]; rivals: number[][][] };
 
 function* measureStaffing(survey: Survey, classes: readonly number[]): Work<Staffing> {
   const staffing: Staffing = { staffed: [], rivals: [] };
   for (let slot = 0; slot < survey.slots.count; slot++) {
     const shortages = yield* findTeacherShortages(survey, classes, slot);
     staffing.staffed.push(classes.length - sum(shortages.map((shortage) => shortage.missing)));
-    for (const { claims } of shortages) staffing.rivals.push(claims.map((claim) => claim.schoolClass));
+    staffing.rivals.push(shortages.map(({ claims }) => claims.map((claim) => claim.schoolClass)));
   }
   return staffing;
 }
@@ -81,47 +81,60 @@ const findDrops = (
   });
 };
 
-const proveThinWeek = (survey: Survey, classes: readonly number[], staffed: readonly number[]): ThinWeek[] => {
+const findAbsentees = (survey: Survey, classes: readonly number[], slot: number): string[] => {
+  const hours = new Map<number, number>();
+  for (const schoolClass of classes) {
+    for (const requirement of survey.requirementsOfClass[schoolClass]!) {
+      const teacher = survey.teacherOf[requirement]!;
+      hours.set(teacher, (hours.get(teacher) ?? 0) + survey.hoursOf[requirement]!);
+    }
+  }
+  return [...hours]
+    .filter(([teacher]) => isUnavailable(survey, teacher, slot))
+    .sort((a, b) => b[1] - a[1])
+    .map(([teacher]) => survey.data.teachers[teacher]!.id);
+};
+
+function* proveThinWeek(survey: Survey, classes: readonly number[], { staffed, rivals }: Staffing): Work<ThinWeek[]> {
   const { data, slots } = survey;
-  const needed =
-    sum(classes.map((it) => survey.classHours[it]!)) - classes.length * hoursOfAll(survey, survey.commonRequirements);
+  const commonHours = hoursOfAll(survey, survey.commonRequirements);
+  const needed = sum(classes.map((schoolClass) => survey.classHours[schoolClass]! - commonHours));
   const drops = findDrops(survey, staffed, classes.length).sort((a, b) => b.cost - a.cost);
   if (drops.length === 0 || needed <= classes.length * slots.count - sum(drops.map((drop) => drop.cost))) return [];
   const available = weekCapacity(survey, staffed);
+  yield;
   if (needed <= available) return [];
 
-  const requirements = classes.flatMap((schoolClass) => survey.requirementsOfClass[schoolClass]!);
-  const absent = teachersOfAll(survey, requirements).filter((teacher) =>
-    isUnavailable(survey, teacher, drops[0]!.slot),
-  );
+  const absentIds = findAbsentees(survey, rivals[drops[0]!.slot]!.flat(), drops[0]!.slot);
+  yield;
   return [
     {
       kind: 'weekTooThin',
       classIds: idsOf(data.classes, classes),
       thinPeriods: drops.map(({ slot }) => ({ ...slots.cells[slot]!, classes: staffed[slot]! })),
-      absentIds: idsOf(data.teachers, absent),
+      absentIds,
       needed,
       available,
       unplaced: Math.max(0, needed - sum(staffed)),
       unplacedWithoutGaps: needed - available,
-      requirementIds: requirements.map((requirement) => data.requirements[requirement]!.id),
+      requirementIds: classes.flatMap((schoolClass) => survey.requirementIdsOfClass[schoolClass]!),
     },
   ];
-};
+}
 
 /** How many classes, over all the smaller groups tried, for each class of a neighbourhood. It keeps the cost linear. */
 const TRIALS_A_CLASS = 6;
 
 /** Trouble among a few classes is lost in a large school's totals, so the groups that compete are tried alone too. */
 function* proveNeighbourhood(survey: Survey, classes: readonly number[]): Work<ThinWeek[]> {
-  const { staffed, rivals } = yield* measureStaffing(survey, classes);
-  const candidates = proveThinWeek(survey, classes, staffed);
-  const smaller = rivals.filter((group) => group.length > 1 && group.length < classes.length);
+  const staffing = yield* measureStaffing(survey, classes);
+  const candidates = yield* proveThinWeek(survey, classes, staffing);
+  const smaller = staffing.rivals.flat().filter((group) => group.length > 1 && group.length < classes.length);
   let trials = TRIALS_A_CLASS * classes.length;
   for (const key of distinct(smaller.sort((a, b) => a.length - b.length).map(String))) {
     const group = key.split(',').map(Number);
     if ((trials -= group.length) < 0) break;
-    candidates.push(...proveThinWeek(survey, group, (yield* measureStaffing(survey, group)).staffed));
+    candidates.push(...(yield* proveThinWeek(survey, group, yield* measureStaffing(survey, group))));
   }
 
   const named = new Set<string>();

@@ -36,8 +36,8 @@ export const proof = {
   roomsAndTeachers_other:
     '{{teachers}} need a room of type {{roomType}} for {{hours}}, but the {{count}} rooms can hold {{available}} at the times when they are available.',
   roomsAndTeachersAdvice: 'Make one of them available when the others are not, or move {{excess}} to another room.',
-  commonShortOfSlots_one: 'The common course {{subjects}} has {{hours}}, but only {{periods}} to go in.',
-  commonShortOfSlots_other: 'The common courses {{subjects}} have {{hours}}, but only {{periods}} to go in.',
+  commonShortOfSlots_one: 'The common course {{subjects}} has {{hours}}, but {{periods}} to go in.',
+  commonShortOfSlots_other: 'The common courses {{subjects}} have {{hours}}, but {{periods}} to go in.',
   commonShortOfSlotsAdvice: 'Widen the availability of {{teachers}}, or take off {{excess}}.',
   teacherBesideCommon: '{{teacher}} has {{hours}} with single classes, but is left with {{periods}} for them.',
   teacherBesideCommonAdvice: 'Widen their availability, or give {{excess}} to another teacher.',

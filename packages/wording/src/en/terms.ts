@@ -11,6 +11,7 @@ export const terms = {
   allClasses: 'all classes',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
+  periods_zero: 'no period',
   periods_one: '{{count}} period',
   periods_other: '{{count}} periods',
   and: '{{first}} and {{last}}',

@@ -40,8 +40,8 @@ export const proof: typeof en.proof = {
     '{{teachers}} ont {{hours}} dans les {{count}} salles de type {{roomType}}, qui peuvent en contenir {{available}} pendant leurs disponibilités.',
   roomsAndTeachersAdvice:
     'Rendez l’un d’eux disponible quand les autres ne le sont pas, ou déplacez {{excess}} dans une autre salle.',
-  commonShortOfSlots_one: 'Le cours commun {{subjects}} compte {{hours}}, mais ne dispose que de {{periods}}.',
-  commonShortOfSlots_other: 'Les cours communs {{subjects}} comptent {{hours}}, mais ne disposent que de {{periods}}.',
+  commonShortOfSlots_one: 'Le cours commun {{subjects}} compte {{hours}}, mais dispose de {{periods}}.',
+  commonShortOfSlots_other: 'Les cours communs {{subjects}} comptent {{hours}}, mais disposent de {{periods}}.',
   commonShortOfSlotsAdvice: 'Donnez plus de disponibilités à {{teachers}}, ou retirez {{excess}}.',
   teacherBesideCommon: '{{teacher}} a {{hours}} hors cours communs, mais il lui reste {{periods}} pour les assurer.',
   teacherBesideCommonAdvice: 'Élargissez ses disponibilités, ou confiez {{excess}} à un autre enseignant.',

@@ -20,6 +20,7 @@ export const terms: typeof en.terms = {
   allClasses: 'toutes les classes',
   hours_one: '{{count}} heure',
   hours_other: '{{count}} heures',
+  periods_zero: '0 période',
   periods_one: '{{count}} période',
   periods_other: '{{count}} périodes',
   and: '{{first}} et {{last}}',
