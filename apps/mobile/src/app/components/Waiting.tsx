@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { MARGIN } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
+import { Words } from './Words';
 
-/** Fills a place whose content is on its way. */
-export const Waiting = (): ReactElement => {
-  const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} color={useTheme().ink.accent} style={styles.fill} />;
-};
+/** Says what the app is working out. */
+export const Waiting = ({ message }: { message: string }): ReactElement => (
+  <View role="status" style={styles.row}>
+    <ActivityIndicator color={useTheme().ink.accent} aria-hidden />
+    <Words size="small" tone="muted" style={styles.message}>
+      {message}
+    </Words>
+  </View>
+);
 
-const styles = StyleSheet.create({ fill: { flex: 1, padding: 32 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: MARGIN, paddingVertical: 15 },
+  message: { flex: 1 },
+});

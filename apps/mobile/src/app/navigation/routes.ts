@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LimitedType } from '@school-timetable/api';
+import type { Cell, HolderType, RecordRef } from '@school-timetable/timetable';
 
 export const NAMED_TYPES = ['class', 'teacher', 'subject', 'room'] as const;
 export type NamedType = (typeof NAMED_TYPES)[number];
@@ -15,8 +16,11 @@ export type Routes = {
   Records: { type: NamedType; form?: string } | undefined;
   Teacher: { id: string };
   Curriculum: { classId: string; form?: string };
-  Generate: undefined;
-  Timetable: undefined;
+  /** `start` generates at once, unless there is something to fix, decide or lose. */
+  Generate: { start?: boolean } | undefined;
+  /** `cell` is picked out in `view`, and `note` says why. */
+  Timetable:
+    { view?: RecordRef<HolderType>; cell?: Cell | null; note?: string; sheet?: 'problems' | 'report' } | undefined;
   Versions: undefined;
   Export: undefined;
   Paywall: { limit?: LimitedType } | undefined;
