@@ -1,0 +1,19 @@
+import { createReport } from '@school-timetable/timetable';
+import { createWording } from '@school-timetable/wording';
+
+import { EXIT } from '../exit';
+import { readLessons } from '../files/resultFile';
+import { readSchool } from '../files/schoolFile';
+import { reportData } from '../reportData';
+import { summarise } from '../summary';
+import { print } from '../text';
+
+export const runCheck = async (schoolPath: string, resultPath: string, options: { json?: boolean }): Promise<void> => {
+  const data = await readSchool(schoolPath);
+  const lessons = await readLessons(resultPath, data);
+  const report = createReport(data, lessons);
+  const words = createWording('en', data, lessons);
+  if (report.conflicts.length > 0) process.exitCode = EXIT.faulty;
+  if (options.json) process.stdout.write(`${JSON.stringify({ score: report.score, ...reportData(report, words) })}\n`);
+  else print(process.stdout, summarise(report, words));
+};

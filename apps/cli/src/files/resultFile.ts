@@ -1,0 +1,56 @@
+import type { Lesson, SchoolData } from '@school-timetable/timetable';
+import * as z from 'zod';
+
+import { readJson } from './readJson';
+import { checkListLengths, validate } from './validate';
+
+const FORMAT = 1;
+const MAX_LESSONS = 200_000;
+
+// Days, periods and ids are not bounded here: a lesson outside the week is a conflict to report, not a bad file.
+const createResultSchema = () =>
+  z.compile(
+    z.object({
+      format: z.literal(FORMAT, `must be ${FORMAT}; a higher one needs a newer release of this command`).optional(),
+      lessons: z.array(
+        z.object({
+          requirementId: z.string(),
+          classId: z.string().nullable().optional(),
+          teacherId: z.string().optional(),
+          roomId: z.string().nullable().default(null),
+          day: z.int(),
+          period: z.int(),
+          manual: z.boolean().default(false),
+        }),
+      ),
+    }),
+  );
+
+/** A lesson that names no class or teacher takes those of its requirement. */
+export const readLessons = async (path: string, data: SchoolData): Promise<Lesson[]> => {
+  const json = await readJson(path);
+  checkListLengths(json, { lessons: MAX_LESSONS }, path);
+  const { lessons } = validate(createResultSchema(), json, `${path} is not a valid result file:`);
+  const requirements = new Map(data.requirements.map((requirement) => [requirement.id, requirement]));
+  return lessons.map(({ requirementId, classId, teacherId, roomId, day, period, manual }) => {
+    const requirement = requirements.get(requirementId) ?? { classId: '', teacherId: '' };
+    return {
+      requirementId,
+      classId: classId === undefined ? requirement.classId : classId,
+      teacherId: teacherId ?? requirement.teacherId,
+      roomId: roomId || null,
+      day,
+      period,
+      manual,
+    };
+  });
+};
+
+/** Each lesson gets a line, so that results can be edited and compared. Inside text, a quote is always escaped. */
+export const formatResult = (result: {
+  seed: number;
+  score: number;
+  report: object;
+  lessons: readonly Lesson[];
+}): string =>
+  `${JSON.stringify({ format: FORMAT, ...result }).replaceAll('{"requirementId":', '\n{"requirementId":')}\n`;
