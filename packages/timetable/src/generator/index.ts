@@ -1,1 +1,2 @@
+export * from './createGeneration';
 export * from './generation';

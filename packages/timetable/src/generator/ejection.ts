@@ -1,0 +1,174 @@
+import { filled, NONE } from '../numbering/slots';
+import type { Random } from '../random';
+import { BLOCKED, EMPTY, movesOn, type Plan, poolUser } from './plan';
+import { CLOSED, type Shapes } from './shapes';
+
+const EVICTION = 100;
+const HISTORY = 3;
+const WEIGHT = 1;
+const BEND = 5;
+const FORGET = 12;
+const NO_PRICE = 1 << 29;
+
+export type Ejection = {
+  /** Takes up to this many steps, and gives the fewest lessons that were waiting at any point. */
+  run: (steps: number) => number;
+};
+
+/**
+ * Puts a waiting lesson in its cheapest slot and sends what stood there to wait. Lessons that are often evicted get
+ * dearer to evict, and slots that are often tried get dearer to try, so the search doesn't go round in circles.
+ */
+export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], random: Random): Ejection => {
+  const { layout, grid, freeRooms, waiting } = plan;
+  const { school } = layout;
+  const { count, dayCount, dayOf, firstOfDay } = school.slots;
+  const { put, lift } = movesOn(plan);
+  const requirementCount = school.hoursOf.length;
+  const weight = filled(requirementCount, EVICTION);
+  const history = filled(requirementCount * count, 0);
+  const forgetEvery = Math.max(1, Math.round((FORGET * school.requiredHours) / requirementCount));
+  let untilForgetting = forgetEvery;
+  let nextToForget = 0;
+
+  const forget = (): void => {
+    const requirement = nextToForget;
+    nextToForget = (requirement + 1) % requirementCount;
+    untilForgetting = forgetEvery;
+    weight[requirement] = (weight[requirement]! + EVICTION) >> 1;
+    for (let i = requirement * count, end = i + count; i < end; i++) history[i]! >>= 1;
+  };
+
+  const evict = (requirement: number, slot: number): void => {
+    lift(requirement, slot);
+    waiting.push(requirement);
+    history[requirement * count + slot]! += HISTORY;
+  };
+
+  const clear = (row: number, slot: number): void => {
+    const requirement = grid[row + slot]!;
+    if (requirement < 0) return;
+    evict(requirement, slot);
+    evictions[row / count]!++;
+  };
+
+  // A class may take the slot just past a day's end by giving up the last slot of another day.
+  let slotToGiveUp = NONE;
+  const priceOfBending = (requirement: number, day: number): number => {
+    const row = layout.classRow[requirement]!;
+    const shape = school.classOf[requirement]! * dayCount;
+    let best = NO_PRICE;
+    for (let other = 0; other < dayCount; other++) {
+      const length = shapes[shape + other]!;
+      if (other === day || length === 0) continue;
+      const slot = firstOfDay[other]! + length - 1;
+      const last = grid[row + slot]!;
+      if (last === BLOCKED) continue;
+      const price = (last === EMPTY ? 0 : weight[last]!) + (length > shapes[shape + day]! ? 0 : BEND);
+      if (price < best) {
+        best = price;
+        slotToGiveUp = slot;
+      }
+    }
+    return best;
+  };
+
+  const bend = (requirement: number, slot: number): void => {
+    const row = layout.classRow[requirement]!;
+    const shape = school.classOf[requirement]! * dayCount;
+    priceOfBending(requirement, dayOf[slot]!);
+    clear(row, slotToGiveUp);
+    grid[row + slotToGiveUp] = CLOSED;
+    shapes[shape + dayOf[slotToGiveUp]!]!--;
+    shapes[shape + dayOf[slot]!]!++;
+  };
+
+  const cheapestSlot = (requirement: number): number => {
+    const cells = grid;
+    const weights = weight;
+    const histories = history;
+    const slotCount = count;
+    const classRow = layout.classRow[requirement]!;
+    const teacherRow = layout.teacherRow[requirement]!;
+    const roomRow = layout.roomRow[requirement]!;
+    const poolRow = layout.poolRow[requirement]!;
+    const historyRow = requirement * slotCount;
+    let best = NO_PRICE;
+    let bestSlot = NONE;
+    for (let left = slotCount, slot = random(slotCount); left > 0; left--) {
+      if (++slot === slotCount) slot = 0;
+      const taught = cells[teacherRow + slot]!;
+      let price = histories[historyRow + slot]!;
+      if (taught >= 0) price += weights[taught]!;
+      else if (taught === BLOCKED) continue;
+      if (price >= best) continue;
+
+      const attended = cells[classRow + slot]!;
+      if (attended >= 0) {
+        if (attended !== taught) price += weights[attended]!;
+        else if (attended === requirement) continue;
+      } else if (attended === BLOCKED) continue;
+      else if (attended === CLOSED) {
+        const day = dayOf[slot]!;
+        if (slot !== firstOfDay[day] && cells[classRow + slot - 1] === CLOSED) continue;
+        price += priceOfBending(requirement, day);
+      }
+      if (price >= best) continue;
+
+      let housed = EMPTY;
+      if (roomRow >= 0) {
+        housed = cells[roomRow + slot]!;
+        if (housed === BLOCKED) continue;
+        if (housed >= 0 && housed !== taught && housed !== attended) price += weights[housed]!;
+      }
+      if (poolRow >= 0 && freeRooms[poolRow + slot] === 0 && housed < 0) {
+        const isFreed = layout.poolRow[taught] === poolRow || layout.poolRow[attended] === poolRow;
+        if (!isFreed) price += weights[requirement]!;
+      }
+      if (price < best) {
+        best = price;
+        bestSlot = slot;
+        if (price === 0) break;
+      }
+    }
+    return bestSlot;
+  };
+
+  const step = (): void => {
+    const pick = waiting.length === 1 ? 0 : random(waiting.length);
+    const requirement = waiting[pick]!;
+    const slot = cheapestSlot(requirement);
+    if (slot === NONE) return;
+    history[requirement * count + slot]! += HISTORY;
+    weight[requirement]! += WEIGHT;
+
+    const classRow = layout.classRow[requirement]!;
+    const roomRow = layout.roomRow[requirement]!;
+    const poolRow = layout.poolRow[requirement]!;
+    clear(layout.teacherRow[requirement]!, slot);
+    if (roomRow >= 0) clear(roomRow, slot);
+    clear(classRow, slot);
+    if (poolRow >= 0 && freeRooms[poolRow + slot] === 0) {
+      const user = poolUser(plan, poolRow, slot, random);
+      if (user === NONE) return;
+      evict(user, slot);
+      for (const room of layout.pools[poolRow / count]!.rooms) evictions[layout.firstRoom + room]!++;
+    }
+    if (grid[classRow + slot] === CLOSED) bend(requirement, slot);
+    put(requirement, slot);
+    const last = waiting.pop()!;
+    if (pick < waiting.length) waiting[pick] = last;
+  };
+
+  return {
+    run: (steps) => {
+      let fewest = waiting.length;
+      for (; steps > 0 && fewest > 0; steps--) {
+        step();
+        if (--untilForgetting === 0) forget();
+        if (waiting.length < fewest) fewest = waiting.length;
+      }
+      return fewest;
+    },
+  };
+};

@@ -1,0 +1,82 @@
+import { NONE } from '../numbering/slots';
+import type { Work } from '../work';
+import { moveCommonLesson, placeCommonLesson } from './commonCourses';
+import { ejectionSteps, patienceSteps } from './effort';
+import { createEjection } from './ejection';
+import { createFirstFit, rankRequirements } from './firstFit';
+import { fixLesson } from './fixedLessons';
+import { createLayout } from './layout';
+import { createPlan, lessonCountOf, type Plan } from './plan';
+import { reserveBigRooms } from './rooms';
+import type { Run } from './run';
+import { drawShapes, eraseShapes, teachersAvailable } from './shapes';
+import { leaveOut } from './workload';
+
+const STEPS_A_YIELD = 200;
+
+type Hooks = {
+  /** Asked each time the search is stuck. */
+  shouldGiveUp: (plan: Plan) => Work<boolean>;
+  report: (pass: 1 | 2, fraction: number, placed: number) => void;
+};
+
+/**
+ * Pass 1 places the common courses and the most constrained requirements. Pass 2 places the rest by fewest legal slots,
+ * and then makes room for the lessons that found none. A restart chooses more freely and reserves no rooms.
+ */
+export function* placeLessons(run: Run, isRestart: boolean, { shouldGiveUp, report }: Hooks): Work<Plan> {
+  const { school, workload, random } = run;
+  const roomChoices = isRestart ? school.roomChoices : reserveBigRooms(school);
+  yield;
+  const layout = createLayout(school, roomChoices);
+  yield;
+  const plan = createPlan(layout);
+  const { waiting } = plan;
+  yield;
+  const available = teachersAvailable(plan);
+  for (const lesson of workload.pinned) {
+    fixLesson(plan, lesson, random);
+    if (plan.fixed.length % 64 === 0) yield;
+  }
+  run.current = plan;
+
+  const classHours = workload.classHours.slice();
+  for (const requirement of school.commonRequirements) {
+    for (let hour = 0; hour < workload.hours[requirement]!; hour++) {
+      const slot = yield* placeCommonLesson(plan, requirement, available, random, isRestart);
+      if (slot === NONE) leaveOut(school, classHours, requirement, 1);
+    }
+  }
+  const shapes = yield* drawShapes(plan, classHours, available);
+  yield;
+
+  const { order, constrained } = rankRequirements(school, random);
+  const fit = createFirstFit(plan, random);
+  for (let i = 0; i < order.length; i++) {
+    if (i % STEPS_A_YIELD === 0) {
+      report(i <= constrained ? 1 : 2, 0, lessonCountOf(plan));
+      yield;
+    }
+    const requirement = order[i]!;
+    if (layout.classRow[requirement] !== NONE) fit(requirement, workload.hours[requirement]!);
+  }
+
+  const ejection = createEjection(plan, shapes, run.evictions, random);
+  const effort = ejectionSteps(school);
+  let fewest = waiting.length;
+  for (let steps = 0, lastGain = 0; waiting.length > 0 && steps < effort && run.hurry() < 0; steps += STEPS_A_YIELD) {
+    const fewestNow = ejection.run(STEPS_A_YIELD);
+    report(2, steps / effort, lessonCountOf(plan));
+    yield;
+    if (fewestNow < fewest) {
+      fewest = fewestNow;
+      lastGain = steps;
+    } else if (steps - lastGain > patienceSteps(school)) {
+      if (yield* shouldGiveUp(plan)) break;
+      if (yield* moveCommonLesson(plan, shapes, available, random)) fewest = Infinity;
+      lastGain = steps;
+    }
+  }
+  eraseShapes(plan);
+  return plan;
+}

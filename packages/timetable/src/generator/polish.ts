@@ -1,0 +1,68 @@
+import type { Work } from '../work';
+import { createAims } from './aims';
+import { createThermostat } from './annealing';
+import { bunchingFloor } from './bunchingFloor';
+import { createChains } from './chains';
+import { tallyComfort } from './comfort';
+import { polishSteps } from './effort';
+import { copyPlan, type Plan } from './plan';
+import type { Run } from './run';
+
+/** Shares of the effort. A round is only begun while the one before still gained, so easy schools finish early. */
+const ROUNDS = [0.04, 0.2, 0.76];
+const WORTHWHILE_GAIN = 0.02;
+const COLD = 0.14;
+const WARM = 0.25;
+const HOT = 1.2;
+const STEPS_A_LESSON_A_DEGREE = 4000;
+const EXCESS_A_DEGREE = 60;
+const STEPS_A_VISIT = 8;
+const STEPS_A_YIELD = 1000;
+
+/** Heat undoes knots, but only pays when there is much to gain and time to cool down again. */
+const startingHeat = (stepsALesson: number, excess: number): number =>
+  Math.min(HOT, WARM + Math.min(stepsALesson / STEPS_A_LESSON_A_DEGREE, excess / EXCESS_A_DEGREE));
+
+/** Pass 3: anneals over swaps, for the least discomfort. `keep` is given each better plan, with its cost. */
+export function* polish(
+  run: Run,
+  plan: Plan,
+  isComplete: boolean,
+  keep: (plan: Plan, cost: number) => void,
+  report: (fraction: number) => void,
+): Work<void> {
+  const { school, random } = run;
+  const { firstTeacher: classCount, firstRoom: visitCount } = plan.layout;
+  const comfort = yield* tallyComfort(plan);
+  const floor = isComplete ? yield* bunchingFloor(school) : 0;
+  const thermostat = createThermostat(random);
+  const chains = createChains(plan, comfort, random);
+  const { visitClass, visitTeacher } = createAims(plan, comfort, chains, thermostat.allowance, random);
+  const effort = polishSteps(school, isComplete);
+  let best = comfort.cost;
+  let visits = 0;
+  const steps = (): number => chains.steps() + visits * STEPS_A_VISIT;
+
+  const sweepUntil = (end: number): void => {
+    while (steps() < end && best > floor) {
+      const holder = visits++ % visitCount;
+      if (holder < classCount) visitClass(holder);
+      else visitTeacher(holder - classCount);
+      if (comfort.cost < best) keep(copyPlan(plan), (best = comfort.cost));
+    }
+  };
+
+  for (const share of ROUNDS) {
+    const start = steps();
+    const before = best;
+    const hot = startingHeat((share * effort) / school.requiredHours, best - floor);
+    for (let progress = 0; progress < 1 && best > floor;) {
+      thermostat.set(hot, COLD, progress);
+      sweepUntil(steps() + STEPS_A_YIELD);
+      progress = Math.max((steps() - start) / (share * effort), run.hurry());
+      report(steps() / effort);
+      yield;
+    }
+    if (share !== ROUNDS[0] && before - best <= WORTHWHILE_GAIN * before) return;
+  }
+}

@@ -1,0 +1,21 @@
+import type { NumberedSchool } from '../numbering/numberSchool';
+import type { Random } from '../random';
+import type { GenerationProgress } from './generation';
+import type { Plan } from './plan';
+import type { Workload } from './workload';
+
+/** What the passes of one generation share. */
+export type Run = {
+  school: NumberedSchool;
+  workload: Workload;
+  random: Random;
+  /** By holder: how many lessons were evicted to get at it. */
+  evictions: number[];
+  /** Below 0 while time is plentiful, and 1 at the limit. Searches cool at least this far, so they end in time. */
+  hurry: () => number;
+  report: (pass: GenerationProgress['pass'], fraction: number, placed: number) => void;
+  /** The plan of the placing passes, while they are at work on it. */
+  current: Plan | null;
+  /** Trimmed, without shapes, and never changed once it is here. */
+  best: { plan: Plan; worth: number } | null;
+};
