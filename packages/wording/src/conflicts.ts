@@ -1,6 +1,6 @@
-import type { Breach, Conflict, Lesson } from '@school-timetable/timetable';
+import { type Breach, type Conflict, viewOfConflict } from '@school-timetable/timetable';
 
-import { type Destination, type Finding, toTimetable } from './finding';
+import { type Finding, toTimetable } from './finding';
 import type { PhraseKey, Values } from './say';
 import type { Vocabulary } from './vocabulary';
 
@@ -15,25 +15,10 @@ const valuesOf = ({ name, className, hours }: Vocabulary, breach: Breach): Value
   }),
 });
 
-const requirementsOf = ({ records }: Conflict): string[] =>
+export const requirementsOf = ({ records }: Conflict): string[] =>
   records.flatMap(({ type, id }) => (type === 'requirement' ? id : []));
 
 const isCommonClash = (breach: Breach): boolean => breach.kind === 'classClash' && breach.classId === null;
-
-const placeOfConflict = (words: Vocabulary, conflict: Conflict, lesson: Lesson): Destination | null => {
-  switch (conflict.kind) {
-    case 'teacherClash':
-    case 'teacherUnavailable':
-    case 'teacherOverMaximum':
-      return toTimetable('teacher', conflict.teacherId, conflict.cell);
-    case 'roomClash':
-      return toTimetable('room', conflict.roomId, conflict.cell);
-    case 'classClash':
-      return words.placeOf({ ...lesson, classId: conflict.classId ?? words.data.classes[0]!.id }, conflict.cell);
-    default:
-      return words.placeOf(lesson, conflict.cell);
-  }
-};
 
 export const wordOverMaximum = (words: Vocabulary, teacherId: string, hours: number, maximum: number): Finding => ({
   text: words.say(
@@ -59,7 +44,8 @@ export const wordConflict = (words: Vocabulary, conflict: Conflict): Finding => 
     placedFor: className(first.classId),
     placedWith: name('teacher', first.teacherId),
   });
-  return { text, leadsTo: placeOfConflict(words, conflict, first) };
+  const view = viewOfConflict(words.data, lessons, conflict);
+  return { text, leadsTo: view && toTimetable(view.type, view.id, conflict.cell) };
 };
 
 const refusalKey = (refusal: Conflict): PhraseKey => {

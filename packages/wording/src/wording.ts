@@ -3,22 +3,27 @@ import type {
   BunchedSubject,
   Cell,
   Conflict,
+  Edit,
   ExplainedGap,
   ExplainedUnplaced,
   Lesson,
+  Move,
   Overrun,
   Proof,
   RecordRef,
+  Repair,
   Report,
   SchoolData,
   SmallRoom,
   TeacherCell,
   UnevenDay,
+  Verdict,
 } from '@school-timetable/timetable';
 
 import { wordBlocker } from './blockers';
 import { wordConflict, wordOverMaximum, wordRefusal } from './conflicts';
 import { wordBunchedSubject, wordSmallRoom, wordTeacherGap, wordUnevenDay } from './discomfort';
+import { wordChain, wordEffect, wordMove, wordRepair, wordVerdict } from './edits';
 import type { Finding } from './finding';
 import { wordProof } from './proofs';
 import { wordGap, wordPromise, wordUnplaced } from './reasons';
@@ -47,6 +52,17 @@ export type Wording = {
 
   /** "Teacher 4 teaches 7B then" */
   refusal: (refusal: Conflict) => string;
+  /** "Closes a gap · Second Maths lesson that day", or nothing. */
+  effect: (edit: Edit) => string;
+  /** "Swap with Art for 7A · Adds a teacher gap", or what refuses the move. */
+  verdict: (verdict: Verdict) => string;
+  /** One step of a chain or a repair. */
+  move: (move: Move) => Finding;
+  /** "3 moves · Closes a gap" */
+  chain: (chain: Edit) => string;
+  /** "2 lessons move and 1 lesson is placed." */
+  repair: (repair: Pick<Repair, 'moves'>) => string;
+  notApplied: (refusal: 'locked' | 'outdated') => string;
 };
 
 /** `lessons` is the timetable that the findings are about. Blockers and proofs need none. */
@@ -72,5 +88,11 @@ export const createWording = (
     unevenDay: (uneven) => wordUnevenDay(words, uneven),
     smallRoom: (small) => wordSmallRoom(words, small),
     refusal: (refusal) => wordRefusal(words, refusal),
+    effect: (edit) => wordEffect(words, edit),
+    verdict: (verdict) => wordVerdict(words, verdict),
+    move: (move) => wordMove(words, move),
+    chain: (chain) => wordChain(words, chain),
+    repair: (repair) => wordRepair(words, repair),
+    notApplied: (refusal) => words.say(`edit.${refusal}`),
   };
 };

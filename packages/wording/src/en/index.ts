@@ -1,3 +1,4 @@
 export * from './diagnosis';
+export * from './editing';
 export * from './rules';
 export * from './terms';

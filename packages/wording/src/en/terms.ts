@@ -8,6 +8,7 @@ export const terms = {
   cell: '{{day}} period {{period}}',
   lesson: '{{subject}} for {{className}}',
   commonLesson: '{{subject}} for all classes',
+  deletedLesson: 'A deleted course for {{className}}',
   allClasses: 'all classes',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',

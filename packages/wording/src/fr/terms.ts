@@ -17,6 +17,7 @@ export const terms: typeof en.terms = {
   cell: '{{day}} en période {{period}}',
   lesson: '{{subject}} en {{className}}',
   commonLesson: '{{subject}} pour toutes les classes',
+  deletedLesson: 'Un cours supprimé pour {{className}}',
   allClasses: 'toutes les classes',
   hours_one: '{{count}} heure',
   hours_other: '{{count}} heures',
