@@ -11,3 +11,19 @@ export const stampSchema = z.iso
 /** The stamp for an edit: now, or just after the record that it replaces when the clock is behind. */
 export const stampAfter = (replaced: string | null | undefined, now: number): string =>
   new Date(replaced ? Math.max(now, Date.parse(replaced) + 1) : now).toISOString();
+
+/** A list that stops at its first bad item. `z.array` reports them all, which takes seconds when they are millions. */
+export const longListOf = <Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>[], z.input<Item>[]> =>
+  z.custom<z.input<Item>[]>(Array.isArray, 'must be a list').transform((items, context) => {
+    const parsed: z.output<Item>[] = [];
+    for (const each of items) {
+      const result = item.safeParse(each);
+      if (!result.success) {
+        const { path, message } = result.error.issues[0]!;
+        context.addIssue({ code: 'custom', path: [parsed.length, ...path], message });
+        return z.NEVER;
+      }
+      parsed.push(result.data);
+    }
+    return parsed;
+  });

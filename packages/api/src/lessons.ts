@@ -1,7 +1,7 @@
 import { daySchema, LAST_DAY, type Lesson, MAX_PERIODS, periodSchema } from '@school-timetable/timetable';
 import * as z from 'zod';
 
-import { uuidSchema } from './fields';
+import { longListOf, uuidSchema } from './fields';
 
 /**
  * Each id stands once in `ids`. `rows` holds seven numbers a lesson: requirement, class, teacher and room as places in
@@ -60,7 +60,7 @@ const refineRows = ({ ids, rows }: PackedLessons, context: z.RefinementCtx): voi
 const packedLessonsSchema = z
   .object({
     format: z.literal(1),
-    ids: z.array(uuidSchema),
+    ids: longListOf(uuidSchema),
     rows: z.custom<number[]>(
       (rows) => Array.isArray(rows) && rows.length % ROW_LENGTH === 0,
       `must be a list with ${ROW_LENGTH} numbers for each lesson`,
@@ -81,7 +81,7 @@ const listedLessonSchema = z.object({
 });
 
 /** Lessons travel packed or as a plain list, and the server gives them back in the form that it was sent. */
-export const sentLessonsSchema = z.union([packedLessonsSchema, z.array(listedLessonSchema)], {
+export const sentLessonsSchema = z.union([packedLessonsSchema, longListOf(listedLessonSchema)], {
   error: 'must be a list of lessons, or packed lessons',
 });
 

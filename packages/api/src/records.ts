@@ -10,7 +10,7 @@ import {
 } from '@school-timetable/timetable';
 import * as z from 'zod';
 
-import { stampSchema, uuidSchema } from './fields';
+import { longListOf, stampSchema, uuidSchema } from './fields';
 import { asPacked, sentLessonsSchema } from './lessons';
 
 export const SYNCED_TYPES = ['school', 'class', 'teacher', 'subject', 'room', 'requirement', 'version'] as const;
@@ -20,9 +20,9 @@ const optionalUuid = uuidSchema.nullable().default(null);
 const inSchool = { id: uuidSchema, schoolId: uuidSchema, updatedAt: stampSchema };
 
 const reportSchema = z.object({
-  unplaced: z.array(z.object({ requirementId: uuidSchema, reason: z.string().max(500) })),
+  unplaced: longListOf(z.object({ requirementId: uuidSchema, reason: z.string().max(500) })),
   gaps: z.int().min(0),
-  overCap: z.array(z.string().max(80)),
+  overCap: longListOf(z.string().max(80)),
 });
 
 const versionSchema = z.object({

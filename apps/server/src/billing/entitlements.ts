@@ -61,8 +61,9 @@ export const createEntitlements = ({ db, stores, testReceipts, now, log }: Needs
     return true;
   };
 
-  const logSilence = (store: Store, error: unknown): void =>
+  const logSilence = (store: Store, error: unknown): void => {
     log(`The ${store} store could not confirm a purchase: ${rootCause(error).message}`);
+  };
 
   const recheck = async ({ userId, store, reference }: Purchase): Promise<void> => {
     const isThis = eq(purchases.reference, reference);

@@ -1,4 +1,4 @@
-import { type CallName, type CallReply, type calls, writeSchemas } from '@school-timetable/api';
+import type { CallName, CallReply, calls } from '@school-timetable/api';
 import type * as z from 'zod';
 
 import type { Accounts } from '../accounts/accounts';
@@ -6,8 +6,8 @@ import type { MagicLinks } from '../accounts/magicLinks';
 import type { RateLimits } from '../accounts/rateLimits';
 import type { Caller, Sessions } from '../accounts/sessions';
 import type { Entitlements } from '../billing/entitlements';
-import { parseOrRefuse } from '../refusal';
 import type { Changes } from '../sync/changes';
+import { parseRecord } from '../sync/parseRecord';
 import type { Writes } from '../sync/writes';
 import type { Tickets } from '../tickets';
 
@@ -62,8 +62,7 @@ export const createHandlers = (services: Services): Handlers => {
     listSchools: (_, { userId }) => changes.listSchools(userId),
     createSchool: (school, { userId }) => writes.put(userId, 'school', school),
     listChanges: ({ id, since }, { userId }) => changes.listSince(userId, id, since),
-    putRecord: (record, { userId }) =>
-      writes.put(userId, record.type, parseOrRefuse(writeSchemas[record.type], record)),
+    putRecord: (record, { userId }) => writes.put(userId, record.type, parseRecord(record)),
     deleteRecord: (deletion, { userId }) => writes.remove(userId, deletion),
 
     readEntitlement: (_, { userId }) => entitlements.read(userId),

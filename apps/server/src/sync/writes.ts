@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { limitOf, stampAfter, type SyncedType, type WrittenRecord } from '@school-timetable/api';
 import { type Week, weekOf } from '@school-timetable/timetable';
 
@@ -90,8 +92,10 @@ export const createWrites = ({ table, entitlements, now }: Needs): Writes => {
 
     const owned = type === 'school' ? { ...record, ownerId: userId } : record;
     const json = JSON.stringify('lessons' in owned ? versionToStore(owned, row, school!) : owned);
-    if (row?.json === json) return json;
-    if (row && updatedAt <= row.updatedAt) throw conflict('staleWrite', row);
+    if (row && updatedAt <= row.updatedAt) {
+      if (isDeepStrictEqual(contentOf(row), JSON.parse(json))) return json;
+      throw conflict('staleWrite', row);
+    }
     return (await commit({ id, userId, type, schoolId, updatedAt, json }, row)) ? json : put(userId, type, record);
   };
 
