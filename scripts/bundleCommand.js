@@ -12,27 +12,20 @@ const { version, dependencies } = JSON.parse(readFileSync(join(root, 'package.js
 const REQUIRE = `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
 
-const forNode = {
-  absWorkingDir: root,
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  banner: { js: REQUIRE },
-  logLevel: 'warning',
-};
+const forNode = { absWorkingDir: root, bundle: true, platform: 'node', target: 'node20', logLevel: 'warning' };
 
-/** The server stays in a file of its own, which only `serve` loads. */
+/** CommonJS starts sooner than a module does. The server stays in a file of its own, which only `serve` loads. */
 export const bundleCommand = (folder) =>
   build({
     ...forNode,
     entryPoints: ['apps/cli/src/main.ts'],
-    outfile: join(folder, 'school-timetable.js'),
+    outfile: join(folder, 'school-timetable.cjs'),
+    format: 'cjs',
     mainFields: ['module', 'main'],
     minify: true,
     define: { VERSION: JSON.stringify(version) },
-    alias: { [SERVER]: './server.js' },
-    external: ['./server.js'],
+    alias: { [SERVER]: './server.mjs' },
+    external: ['./server.mjs'],
   });
 
 /** The root package's dependencies are left out: they load WebAssembly or native code from their own folders. */
@@ -40,7 +33,9 @@ export const bundleServer = async (folder) => {
   await build({
     ...forNode,
     stdin: { contents: `export { serve } from '${SERVER}';`, resolveDir: join(root, 'apps/cli') },
-    outfile: join(folder, 'server.js'),
+    outfile: join(folder, 'server.mjs'),
+    format: 'esm',
+    banner: { js: REQUIRE },
     external: Object.keys(dependencies),
   });
   replaceFolder(join(root, 'apps/server/migrations'), join(folder, 'migrations'));

@@ -5,19 +5,20 @@ import { EXIT } from './exit';
 import { createProgram } from './program';
 import { print } from './text';
 
+const fail = (message: string): void => {
+  print(process.stderr, [message]);
+  process.exitCode = EXIT.failed;
+};
+
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code === 'EPIPE') return;
-  print(process.stderr, [`Cannot write to the standard output: ${error.message}`]);
-  process.exitCode = EXIT.failed;
+  if (error.code !== 'EPIPE') fail(`Cannot write to the standard output: ${error.message}`);
 });
 
-try {
-  await createProgram().parseAsync();
-} catch (error) {
-  if (error instanceof CommanderError) process.exitCode = error.exitCode && EXIT.failed;
-  else {
-    print(process.stderr, [(error as Error).message || String(error)]);
-    process.exitCode = EXIT.failed;
-  }
-}
+createProgram()
+  .parseAsync()
+  .catch((error: Error) => {
+    // Commander has printed its own message, and also ends this way after --help.
+    if (error instanceof CommanderError) process.exitCode = error.exitCode && EXIT.failed;
+    else fail(error.message || String(error));
+  });

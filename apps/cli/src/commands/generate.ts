@@ -5,6 +5,8 @@ import {
   type GenerationProgress,
   type Lesson,
   precheck,
+  type Repair,
+  repair,
   type SchoolData,
 } from '@school-timetable/timetable';
 import { createWording } from '@school-timetable/wording';
@@ -12,7 +14,7 @@ import { createWording } from '@school-timetable/wording';
 import { drive } from '../drive';
 import { EXIT } from '../exit';
 import { checkOutput, unusedPath, writeOutput } from '../files/output';
-import { formatResult } from '../files/resultFile';
+import { formatResult, readLessons } from '../files/resultFile';
 import { readSchool } from '../files/schoolFile';
 import { inWords, reportData } from '../reportData';
 import { summarise } from '../summary';
@@ -20,8 +22,8 @@ import { bulleted, print } from '../text';
 
 export type GenerateOptions = { out?: string; seed: number; seconds: number; first?: boolean; from?: string };
 
-/** `notes` follow the summary. */
-type Outcome = { lessons: readonly Lesson[]; bottlenecks?: Bottleneck[]; notes: string[] };
+/** `origin` goes into the result file, and `notes` follow the summary. */
+type Outcome = { lessons: readonly Lesson[]; bottlenecks?: Bottleneck[]; origin: object; notes: string[] };
 
 const STANDARD_OUTPUT = '-';
 const MOST_LISTED = 10;
@@ -37,7 +39,23 @@ const generateAfresh = async (data: SchoolData, { seed, seconds, first }: Genera
       return `Pass ${pass}/3, ${Math.floor(fraction * 100)}%: ${placed} of ${required} lessons placed`;
     },
   );
-  return { ...generation.best(), notes: wasStopped ? ['', 'Stopped early, with the best timetable so far.'] : [] };
+  const notes = wasStopped ? ['', 'Stopped early, with the best timetable so far.'] : [];
+  return { ...generation.best(), origin: { seed }, notes };
+};
+
+const repairEarlier = async (data: SchoolData, path: string): Promise<Outcome> => {
+  const earlier = await readLessons(path, data);
+  const work = repair(data, earlier);
+  let step: IteratorResult<void, Repair> | undefined;
+  await drive(
+    () => (step = work.next()).done === true,
+    () => 'Repairing…',
+  );
+  if (!step?.done) throw new Error('Stopped before the repair was finished. Nothing was written.');
+  const { lessons, moves } = step.value;
+  const words = createWording('en', data, earlier);
+  const notes = ['', words.repair(step.value), ...bulleted(moves.map(words.move), inWords)];
+  return { lessons, origin: { moves }, notes };
 };
 
 export const runGenerate = async (schoolPath: string, options: GenerateOptions): Promise<void> => {
@@ -52,14 +70,15 @@ export const runGenerate = async (schoolPath: string, options: GenerateOptions):
     process.exitCode = EXIT.faulty;
     return;
   }
-  const { out = unusedPath(), from, seed } = options;
+  const { out = unusedPath(), from } = options;
   if (out !== STANDARD_OUTPUT) checkOutput(out, from === undefined ? [schoolPath] : [schoolPath, from]);
 
   const start = clock();
-  const { lessons, bottlenecks, notes } = await generateAfresh(data, options);
+  const outcome = from === undefined ? generateAfresh(data, options) : repairEarlier(data, from);
+  const { lessons, bottlenecks, origin, notes } = await outcome;
   const report = createReport(data, lessons, bottlenecks);
   const words = createWording('en', data, lessons);
-  const text = formatResult({ seed, score: report.score, report: reportData(report, words), lessons });
+  const text = formatResult({ score: report.score, report: reportData(report, words), ...origin, lessons });
   const summary = [...summarise(report, words, MOST_LISTED), ...notes];
 
   if (out === STANDARD_OUTPUT) {

@@ -1,13 +1,12 @@
 import { homedir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { print } from '../text';
 
 export type ServeOptions = { local?: boolean; port: number; data?: string };
 
 /** The build puts the web app and the migrations beside this program. */
-const besideProgram = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+const besideProgram = (name: string): string => join(__dirname, name);
 
 export const runServe = async ({ local = false, port, data }: ServeOptions): Promise<void> => {
   // Local mode has a folder of its own, so that its test purchases never reach a real server.
