@@ -9,3 +9,4 @@ export type { RecordState } from '../../usecases/views/recordState';
 export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
+export { useWork } from './useWork';

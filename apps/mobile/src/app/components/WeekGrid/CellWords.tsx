@@ -13,9 +13,10 @@ type Props = { look: CellLook; metrics: GridMetrics; isPrinted: boolean };
 /** The platform sets the words, because SVG text neither wraps nor joins Arabic letters on phones. */
 export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale }, isPrinted }: Props): ReactElement => {
   const theme = useTheme();
-  const { title, detail, icon, marks } = look;
-  const color = look.color && !look.dimmed ? inkOn(look.color) : theme.ink[look.wash ?? 'plain'];
+  const { title, detail, note, icon, marks } = look;
+  const color = look.color && !look.dimmed ? inkOn(look.color) : theme.ink[look.ink ?? look.wash ?? 'plain'];
   const room = rowHeight - (icon ? 20 : 4) * scale;
+  const shares = (title ? 2 : 0) + (detail ? 1 : 0) + (note ? 1 : 0);
   const line = (text: string, size: number, share: number, fontWeight: '500' | '700'): ReactElement => {
     const { lines, ...type } = fitText(text, {
       width: columnWidth - 4 * scale,
@@ -33,8 +34,9 @@ export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale }, is
   return (
     <View style={[styles.middle, { paddingHorizontal: scale, gap: scale }]}>
       {icon && <Icon name={icon} size={15 * scale} color={color} />}
-      {!!title && line(title, 11, detail ? 0.6 : 1, '500')}
-      {!!detail && line(detail, 10, title ? 0.4 : 1, '700')}
+      {!!title && line(title, 11, 2 / shares, '500')}
+      {!!detail && line(detail, 10, 1 / shares, '700')}
+      {!!note && line(note, 9, 1 / shares, '500')}
       {marks && (
         <View style={[styles.marks, { top: 2 * scale, right: 2 * scale }]}>
           {marks.map((mark) => (

@@ -1,14 +1,14 @@
-import type { Cell, CellKind } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../styles/theme';
-import type { CellLook, GridMetrics } from './cellLook';
-
-export type PlacedCell = { cell: Cell; kind: CellKind; look: CellLook | undefined; x: number; y: number };
+import type { GridMetrics } from './cellLook';
+import type { PlacedCell } from './GridCell';
 
 type Props = { cells: readonly PlacedCell[]; metrics: GridMetrics; width: number; height: number };
+
+const DIMMED_OPACITY = 0.2;
 
 /** Diagonals that line up across neighbouring cells. */
 const hatchingOf = ({ x, y }: PlacedCell, { columnWidth, rowHeight, scale }: GridMetrics): string => {
@@ -22,42 +22,44 @@ const hatchingOf = ({ x, y }: PlacedCell, { columnWidth, rowHeight, scale }: Gri
   return path;
 };
 
-/** Everything in the grid but its words: lines, blocks, hatching and outlines. */
+/** Everything in the grid but its words: lines, blocks, hatching and outlines. Each colour is one path. */
 export const GridShapes = ({ cells, metrics, width, height }: Props): ReactElement => {
-  const { line, wash } = useTheme();
+  const { line, wash, ink } = useTheme();
   const { columnWidth, rowHeight, scale } = metrics;
-  const boxOf = ({ x, y }: PlacedCell, inset: number) => ({
-    x: x + inset,
-    y: y + inset,
-    width: columnWidth - 2 * inset,
-    height: rowHeight - 2 * inset,
-  });
+  const boxesByColor = (inset: number, colorOf: (cell: PlacedCell) => string | false | undefined) => {
+    const [across, down] = [columnWidth - 2 * inset, rowHeight - 2 * inset];
+    const paths = new Map<string, string>();
+    for (const cell of cells) {
+      const color = colorOf(cell);
+      const box = `M${cell.x + inset} ${cell.y + inset}h${across}v${down}h${-across}z`;
+      if (color) paths.set(color, (paths.get(color) ?? '') + box);
+    }
+    return [...paths];
+  };
   const fillOf = ({ kind, look }: PlacedCell): string | undefined =>
     look?.color ?? (look?.wash ? wash[look.wash] : kind === 'lunch' ? wash.muted : undefined);
+  const outlineColors = { alert: line.alert, focus: line.focus, chosen: ink.plain };
+
   const columns = [...new Set(cells.map(({ x }) => `M${x} 0V${height}`))];
   const rows = [...new Set(cells.map(({ y }) => `M0 ${y + rowHeight}H${width}`))];
   const hatching = cells.filter(({ kind }) => kind === 'pastHalfDay').map((cell) => hatchingOf(cell, metrics));
+  const blocks = boxesByColor(scale / 2, (cell) => !cell.look?.dimmed && fillOf(cell));
+  const dimmed = boxesByColor(scale / 2, (cell) => cell.look?.dimmed && fillOf(cell));
+  const outlines = boxesByColor(1.5 * scale, ({ look }) => look?.outline && outlineColors[look.outline]);
 
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill} aria-hidden>
       <Path d={[...columns, ...rows].join('')} stroke={line.hairline} strokeWidth={scale} />
       {hatching.length > 0 && <Path d={hatching.join('')} stroke={line.strong} strokeWidth={scale} />}
-      {cells.map((cell, i) => {
-        const fill = fillOf(cell);
-        return fill && <Rect key={i} {...boxOf(cell, scale / 2)} fill={fill} opacity={cell.look?.dimmed ? 0.3 : 1} />;
-      })}
-      {cells.map(
-        (cell, i) =>
-          cell.look?.outline && (
-            <Rect
-              key={i}
-              {...boxOf(cell, 1.5 * scale)}
-              fill="none"
-              stroke={line[cell.look.outline]}
-              strokeWidth={2 * scale}
-            />
-          ),
-      )}
+      {blocks.map(([color, path]) => (
+        <Path key={color} d={path} fill={color} />
+      ))}
+      {dimmed.map(([color, path]) => (
+        <Path key={color} d={path} fill={color} opacity={DIMMED_OPACITY} />
+      ))}
+      {outlines.map(([color, path]) => (
+        <Path key={color} d={path} fill="none" stroke={color} strokeWidth={2 * scale} />
+      ))}
     </Svg>
   );
 };

@@ -9,14 +9,18 @@ export type CellLook = {
   color?: string;
   /** A pale ground and its ink, for a cell with no block. */
   wash?: Tone;
+  /** The words' tone, where it is not the wash's. */
+  ink?: Tone;
   title?: string;
   /** The bold second line. */
   detail?: string;
+  /** A small third line. */
+  note?: string;
   /** Drawn in the middle, above the title. */
   icon?: IconName;
   /** Small icons in the top corner. */
   marks?: readonly IconName[];
-  outline?: 'alert' | 'focus';
+  outline?: 'alert' | 'focus' | 'chosen';
   dimmed?: boolean;
   /** What a screen reader says after the day and period; by default the title and detail. */
   description?: string;

@@ -1,13 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { Cell } from '@school-timetable/timetable';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
-import { LIGHT_THEME, ThemeScope } from '../../styles/theme';
+import { PAPER_THEME, ThemeScope } from '../../styles/theme';
 import { Surface } from '../Surface';
 import { DayHeadings } from './DayHeadings';
 import { GridBody, type GridContent } from './GridBody';
 
 export type { CellLook, LookOf } from './cellLook';
+export { companyOf, printedLookOf, screenLookOf, subjectNameOf } from './timetableLook';
 
 const DAY_ROW_HEIGHT = 26;
 const TIME_WIDTH = 36;
@@ -18,10 +20,15 @@ type Props = GridContent & {
   onPressDay?: (day: number) => void;
   /** Fixes the rows' height, for a grid inside a page that scrolls. Without it the grid fills its parent. */
   rowHeight?: number;
+  /** For a grid that fills its parent. */
+  leastRowHeight?: number;
+  /** Scrolled into sight whenever it is a new object. */
+  revealed?: Cell | null;
 };
 
 /** The week on screen. It scrolls under its day row when rows would be too low to tap. */
-export const WeekGrid = ({ onPressDay, rowHeight, ...content }: Props): ReactElement => {
+export const WeekGrid = (props: Props): ReactElement => {
+  const { onPressDay, rowHeight, leastRowHeight = TOUCH, revealed, ...content } = props;
   const { days, periodsPerDay } = content.week;
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<{ width: number; height: number }>();
@@ -32,9 +39,18 @@ export const WeekGrid = ({ onPressDay, rowHeight, ...content }: Props): ReactEle
   const metrics = {
     timeWidth,
     columnWidth: (width - timeWidth) / days.length,
-    rowHeight: rowHeight ?? Math.min(TALLEST_ROW, Math.max(TOUCH, fillingHeight)),
+    rowHeight: rowHeight ?? Math.min(TALLEST_ROW, Math.max(leastRowHeight, fillingHeight)),
     scale: 1,
   };
+  const scroller = useRef<ScrollView>(null);
+  const isMeasured = measured !== undefined;
+  const reveal = useEffectEvent(({ period }: Cell) =>
+    scroller.current?.scrollTo({ y: Math.max(0, (period - 0.5) * metrics.rowHeight - (height - dayRowHeight) / 2) }),
+  );
+  useEffect(() => {
+    if (revealed && isMeasured) reveal(revealed);
+  }, [revealed, isMeasured]);
+
   const body = <GridBody {...content} metrics={metrics} />;
   return (
     <View
@@ -43,7 +59,7 @@ export const WeekGrid = ({ onPressDay, rowHeight, ...content }: Props): ReactEle
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout)}
     >
       <DayHeadings days={days} metrics={metrics} height={dayRowHeight} onPressDay={onPressDay} />
-      {rowHeight ? body : <ScrollView>{body}</ScrollView>}
+      {rowHeight ? body : <ScrollView ref={scroller}>{body}</ScrollView>}
     </View>
   );
 };
@@ -62,7 +78,7 @@ export const PrintedWeekGrid = ({ width, height, scale, ...content }: PrintedPro
     scale,
   };
   return (
-    <ThemeScope value={LIGHT_THEME}>
+    <ThemeScope value={PAPER_THEME}>
       <Surface style={{ width, height }}>
         <DayHeadings days={days} metrics={metrics} height={dayRowHeight} />
         <GridBody {...content} metrics={metrics} isPrinted />

@@ -16,16 +16,20 @@ export const TimetableSummary = ({ version }: { version: TimetableVersion }): Re
   const data = useSchoolData();
   const inspection = useInspection(data, version);
   const score = inspection?.score;
-  const onPress = (): void => navigation.navigate('Timetable');
-  const faults = (value: number | undefined) => ({ value, tone: value ? ('danger' as const) : undefined });
+  const onPress = (): void => navigation.navigate('Timetable', { sheet: 'report' });
+  const faults = (value: number | undefined) => ({
+    value,
+    tone: value ? ('danger' as const) : undefined,
+    onPress: () => navigation.navigate('Timetable', value ? { sheet: 'problems' } : undefined),
+  });
   return (
     <>
       <SectionTitle>{t('dashboard.timetable', { name: version.name })}</SectionTitle>
       <Figures
         figures={[
           { label: t('dashboard.score'), value: score, tone: score === 100 ? 'accent' : undefined, onPress },
-          { label: t('dashboard.emptySlots'), ...faults(inspection?.emptySlotCount), onPress },
-          { label: t('dashboard.conflicts'), ...faults(inspection?.conflicts.length), onPress },
+          { label: t('dashboard.emptySlots'), ...faults(inspection?.emptySlotCount) },
+          { label: t('dashboard.conflicts'), ...faults(inspection?.conflicts.length) },
         ]}
       />
       {isStale(version, data.school) && <Banner tone="warning" message={t('dashboard.stale')} />}

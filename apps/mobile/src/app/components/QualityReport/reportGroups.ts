@@ -1,0 +1,53 @@
+import type { Conflict, Report } from '@school-timetable/timetable';
+import type { Finding, Wording } from '@school-timetable/wording';
+import type { TFunction } from 'i18next';
+
+import { type FindingGroup, findingsOf } from '../FindingList';
+
+type Findings = FindingGroup['findings'];
+
+/** A longer group starts folded, so that the groups under it stay in sight. */
+const OPEN_UP_TO = 8;
+
+const faults = (title: string, findings: Findings, startsOpen = findings.length <= OPEN_UP_TO): FindingGroup => ({
+  title,
+  findings,
+  startsOpen,
+  tone: 'danger',
+});
+
+const remarks = (title: string, findings: Findings): FindingGroup => ({ title, findings, tone: 'plain' });
+
+export const hasFindings = ({ findings }: FindingGroup): boolean => findings.length > 0;
+
+export const conflictGroups = (t: TFunction, words: Wording, conflicts: Conflict[]): FindingGroup[] => {
+  const outside = conflicts.filter(({ kind }) => kind === 'outsideWeek');
+  const inside = conflicts.filter(({ kind }) => kind !== 'outsideWeek');
+  return [
+    faults(t('report.conflicts'), findingsOf(inside, words.conflict), true),
+    faults(t('report.outsideWeek'), findingsOf(outside, words.conflict), true),
+  ].filter(hasFindings);
+};
+
+/** Proofs are listed once, and not again under each lesson or gap that they explain. */
+export const emptyHourGroups = (t: TFunction, words: Wording, report: Report): FindingGroup[] => {
+  const brief = (finding: Finding, { kind }: { kind: string }): Finding =>
+    kind === 'impossible' ? { text: finding.text, leadsTo: finding.leadsTo } : finding;
+  const unplaced = findingsOf(report.unplaced, (entry) => brief(words.unplaced(entry, report), entry.reason));
+  const gaps = findingsOf(report.classGaps, (gap) => brief(words.gap(gap, report), gap.reason));
+  return [
+    ...[faults(t('report.proofs'), findingsOf(report.proofs, words.proof))].filter(hasFindings),
+    { ...faults(t('report.unplaced'), unplaced), count: report.required - report.placed },
+    faults(t('report.classGaps'), gaps),
+  ];
+};
+
+export const reportGroups = (t: TFunction, words: Wording, report: Report): FindingGroup[] => [
+  ...conflictGroups(t, words, report.conflicts),
+  ...emptyHourGroups(t, words, report),
+  faults(t('report.overCap'), findingsOf(report.overCap, words.overCap)),
+  remarks(t('report.teacherGaps'), findingsOf(report.teacherGaps, words.teacherGap)),
+  remarks(t('report.bunchedSubjects'), findingsOf(report.bunchedSubjects, words.bunchedSubject)),
+  remarks(t('report.unevenDays'), findingsOf(report.unevenDays, words.unevenDay)),
+  remarks(t('report.smallRooms'), findingsOf(report.smallRooms, words.smallRoom)),
+];

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Page } from '../../components/Page';
+import { QualityReport } from '../../components/QualityReport';
+import { useRoutes } from '../../navigation/routes';
+import { useFollow } from '../../navigation/useFollow';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useVersions } from '../../stores';
+import type { Stage } from './useGenerating';
+
+type Props = { stage: Extract<Stage, { draft: unknown }>; onAgain: () => void };
+
+export const Outcome = ({ stage, onAgain }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
+  const follow = useFollow();
+  const version = useVersions().find(({ id }) => stage.name === 'saved' && id === stage.versionId);
+  useLeaveGuard(stage.name === 'unsaved');
+
+  // The report follows the user's edits, but what the search found speaks only of the timetable that it left.
+  const lessons = version?.lessons ?? stage.draft.lessons;
+  const bottlenecks = lessons === stage.draft.lessons ? stage.draft.bottlenecks : undefined;
+  const footer = (
+    <>
+      {stage.name === 'saved' ? (
+        <ActionButton kind="main" label={t('generate.view')} onPress={() => navigation.navigate('Timetable')} />
+      ) : (
+        <ActionButton kind="main" label={t('generate.saveAgain')} onPress={stage.retry} />
+      )}
+      <ActionButton kind="bare" label={t('generate.again')} onPress={onAgain} />
+    </>
+  );
+  return (
+    <Page title={t('sections.Generate')} error={stage.name === 'unsaved' ? stage.error : undefined} footer={footer}>
+      <QualityReport
+        lessons={lessons}
+        bottlenecks={bottlenecks}
+        caption={version && t('generate.savedAs', { name: version.name })}
+        onFollow={follow}
+      />
+    </Page>
+  );
+};

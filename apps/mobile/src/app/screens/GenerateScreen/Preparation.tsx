@@ -1,0 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import { inspect, precheck, searchProofs } from '@school-timetable/timetable';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Banner } from '../../components/Banner';
+import { FindingList, findingsOf } from '../../components/FindingList';
+import { NothingYet } from '../../components/NothingYet';
+import { Page } from '../../components/Page';
+import { Words } from '../../components/Words';
+import { Working } from '../../components/Working';
+import { useAttempt } from '../../forms/useAttempt';
+import { useFollow } from '../../navigation/useFollow';
+import { useActiveVersion, useGenerationTarget, useSchoolData, useServices, useWork } from '../../stores';
+import { useWording } from '../../translations/useWording';
+import { Questions, questionsFor } from './Questions';
+import type { Decisions } from './useGenerating';
+
+type Props = { error?: string; startsAtOnce: boolean; onStart: (decisions: Decisions) => void };
+
+/** The pre-check and the proofs, which follow the school's data, and what generating will replace. */
+export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { versions } = useServices();
+  const data = useSchoolData();
+  const active = useActiveVersion();
+  const target = useGenerationTarget();
+  const words = useWording();
+  const follow = useFollow();
+  const unlocking = useAttempt();
+  const [isAsking, setAsking] = useState(false);
+  const [dataAtFirst] = useState(data);
+
+  const blockers = useMemo(() => precheck(data), [data]);
+  const isBlocked = blockers.length > 0;
+  const search = useCallback(() => searchProofs(data), [data]);
+  const proofs = useWork(useIsFocused() && !isBlocked ? search : null);
+
+  const questions = questionsFor(target, active);
+  const begin = (): void => (questions.length > 0 ? setAsking(true) : onStart({ pinned: [] }));
+  const isPlainSailing = proofs?.length === 0 && target.kind === 'new' && questions.length === 0;
+  const beginUnasked = useEffectEvent(() => onStart({ pinned: [] }));
+  useEffect(() => {
+    if (startsAtOnce && isPlainSailing && data === dataAtFirst) beginUnasked();
+  }, [startsAtOnce, isPlainSailing, data, dataAtFirst]);
+
+  const body = (): ReactElement => {
+    if (isBlocked) {
+      const findings = findingsOf(blockers, words.blocker);
+      return (
+        <FindingList
+          header={<Banner tone="danger" message={t('generate.blocked', { count: blockers.length })} />}
+          groups={[{ title: t('generate.toFix'), tone: 'danger', findings, startsOpen: true }]}
+          onFollow={follow}
+        />
+      );
+    }
+    if (!proofs) return <Working message={t('generate.checking')} />;
+    if (proofs.length > 0) {
+      const findings = findingsOf(proofs, words.proof);
+      return (
+        <FindingList
+          header={<Banner tone="warning" message={t('generate.impossible')} />}
+          groups={[{ title: t('report.proofs'), tone: 'warning', findings, startsOpen: true }]}
+          onFollow={follow}
+        />
+      );
+    }
+    const lessons = t('generate.lessons', { count: inspect(data, []).required });
+    const classes = t('generate.classes', { count: data.classes.length });
+    return (
+      <NothingYet icon="generate" title={t('generate.ready')} hint={t('generate.readyHint', { lessons, classes })} />
+    );
+  };
+
+  const footer = (
+    <>
+      {!isBlocked && active && target.kind !== 'locked' && (
+        <Words size="small" tone="muted" centered>
+          {t(target.kind === 'replace' ? 'generate.replaces' : 'generate.addsVersion', { name: active.name })}
+        </Words>
+      )}
+      <ActionButton
+        kind="main"
+        label={t(proofs?.length ? 'generate.anyway' : 'generate.start')}
+        disabled={!proofs || target.kind === 'locked'}
+        onPress={begin}
+      />
+    </>
+  );
+  return (
+    <Page title={t('sections.Generate')} error={error ?? unlocking.error} footer={footer}>
+      {target.kind === 'locked' && (
+        <Banner
+          tone="warning"
+          icon="lock"
+          message={t('generate.locked', { name: active?.name })}
+          action={{
+            label: t('timetable.unlock'),
+            onPress: () => unlocking.attempt(() => versions.unlock(target.versionId)),
+          }}
+        />
+      )}
+      {body()}
+      {isAsking && <Questions questions={questions} onCancel={() => setAsking(false)} onAnswered={onStart} />}
+    </Page>
+  );
+};

@@ -1,0 +1,26 @@
+import type { TimetableVersion } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Tappable } from '../../components/Tappable';
+import { Words } from '../../components/Words';
+
+type Props = { score: number; status: TimetableVersion['status']; onPress: () => void };
+
+export const ScoreButton = ({ score, status, onPress }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const [scoreText, statusText] = [t('timetable.score', { score }), t(`timetable.status.${status}`)];
+  return (
+    <Tappable aria-label={`${scoreText}, ${statusText}`} onPress={onPress} style={styles.button}>
+      <Words size="small" tone="accent" bold maxFontSizeMultiplier={1.3}>
+        {scoreText}
+      </Words>
+      <Words size="hint" tone="muted" maxFontSizeMultiplier={1.3}>
+        {statusText}
+      </Words>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({ button: { alignItems: 'flex-end', paddingHorizontal: 12 } });

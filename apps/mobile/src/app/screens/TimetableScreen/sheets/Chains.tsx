@@ -1,0 +1,52 @@
+import type { Edit } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../../components/ActionButton';
+import { Words } from '../../../components/Words';
+import { Working } from '../../../components/Working';
+import { MARGIN } from '../../../styles/metrics';
+import { useTheme } from '../../../styles/theme';
+import type { Workspace } from '../useWorkspace';
+import { Remark } from './Remark';
+
+/** The ways to make room, best first, each spelled out move by move. */
+export const Chains = ({ workspace, chains }: { workspace: Workspace; chains: Edit[] | undefined }): ReactElement => {
+  const { t } = useTranslation();
+  const { words, apply } = workspace;
+  const borderColor = useTheme().line.hairline;
+  if (!chains) return <Working message={t('timetable.seeking')} />;
+  if (chains.length === 0) return <Remark>{t('timetable.noChain')}</Remark>;
+  return (
+    <>
+      {chains.map((chain, place) => (
+        <View key={place} style={[styles.chain, { borderColor }]}>
+          <Words role="heading" bold>
+            {words.chain(chain)}
+          </Words>
+          <View role="list" style={styles.steps}>
+            {chain.moves.map((move, step) => (
+              <View key={step} role="listitem" style={styles.step}>
+                <Words tone="muted">{step + 1}</Words>
+                <Words style={styles.move}>{words.move(move).text}</Words>
+              </View>
+            ))}
+          </View>
+          <ActionButton
+            kind={place === 0 ? 'main' : 'outlined'}
+            label={t('timetable.apply')}
+            onPress={() => apply(chain)}
+          />
+        </View>
+      ))}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  chain: { paddingHorizontal: MARGIN, paddingVertical: 14, gap: 10, borderBottomWidth: StyleSheet.hairlineWidth },
+  steps: { gap: 6 },
+  step: { flexDirection: 'row', gap: 10 },
+  move: { flex: 1 },
+});

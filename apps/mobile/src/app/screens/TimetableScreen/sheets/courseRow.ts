@@ -1,0 +1,24 @@
+import type { SchoolData } from '@school-timetable/timetable';
+import type { Wording } from '@school-timetable/wording';
+import type { TFunction } from 'i18next';
+
+import { findById } from '../../../records/findById';
+
+type Course = { requirementId: string; hours: number; roomId?: string | null };
+
+/** How a course with hours still to place looks in a list. */
+export const courseRow = (
+  t: TFunction,
+  words: Wording,
+  data: SchoolData,
+  { requirementId, hours, roomId }: Course,
+): { title: string; detail: string; color?: string; value: string } => {
+  const { subjectId, teacherId } = findById(data.requirements, requirementId)!;
+  const teacher = words.name({ type: 'teacher', id: teacherId });
+  return {
+    title: words.requirement(requirementId),
+    detail: roomId ? `${teacher} · ${words.name({ type: 'room', id: roomId })}` : teacher,
+    color: findById(data.subjects, subjectId)?.color,
+    value: t('timetable.hoursLeft', { count: hours }),
+  };
+};

@@ -1,0 +1,32 @@
+import type { Work } from '@school-timetable/timetable';
+import { useEffect, useState } from 'react';
+
+import { runInSlices } from '../../usecases/runInSlices';
+import { useServices } from '../contexts/services';
+
+type Start<Result> = () => Work<Result>;
+type Outcome<Result> = { start: Start<Result> } & ({ result: Result | undefined } | { failure: unknown });
+
+/** The result of long work, or undefined until it ends. A new `start` abandons the work of the one before. */
+export const useWork = <Result>(start: Start<Result> | null): Result | undefined => {
+  const { pacer } = useServices();
+  const [outcome, setOutcome] = useState<Outcome<Result>>();
+  useEffect(() => {
+    if (!start) return;
+    let isWanted = true;
+    pacer
+      .nextTurn()
+      .then(() => runInSlices(start(), pacer, () => isWanted))
+      .then(
+        (result) => isWanted && setOutcome({ start, result }),
+        (failure: unknown) => isWanted && setOutcome({ start, failure }),
+      );
+    return () => {
+      isWanted = false;
+    };
+  }, [pacer, start]);
+
+  if (outcome?.start !== start) return undefined;
+  if ('failure' in outcome) throw outcome.failure;
+  return outcome.result;
+};

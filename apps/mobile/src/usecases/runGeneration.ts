@@ -1,0 +1,70 @@
+import {
+  composeReport,
+  createGeneration,
+  type Draft,
+  type GenerationProgress,
+  type Lesson,
+  type Report,
+  type SchoolData,
+} from '@school-timetable/timetable';
+
+import type { Pacer } from '../repositories/pacer';
+import { runInSlices } from './runInSlices';
+
+/** Drawing takes time from the search, so progress is told only this often. */
+const PROGRESS_EVERY_MS = 200;
+
+export type Generated = Draft & { report: Report };
+
+export type GenerationRun = {
+  /** Nothing, after `cancel`. */
+  result: Promise<Generated | undefined>;
+  cancel: () => void;
+  /** Ends the search with the best timetable so far. */
+  settle: () => void;
+};
+
+type Request = {
+  data: SchoolData;
+  pinned: readonly Lesson[];
+  seed: number;
+  onProgress: (progress: GenerationProgress) => void;
+};
+
+/** Generates in slices. It rests while the app is in the background. */
+export const runGeneration = ({ data, pinned, seed, onProgress }: Request, pacer: Pacer): GenerationRun => {
+  let order: 'search' | 'settle' | 'cancel' = 'search';
+  const isWanted = (): boolean => order !== 'cancel';
+
+  const run = async (): Promise<Generated | undefined> => {
+    await pacer.nextTurn();
+    const generation = createGeneration(data, { seed, pinned, clock: pacer.foregroundClock });
+    let toldAt = -Infinity;
+    for (let isDone = false; !isDone && order === 'search';) {
+      const progress = generation.advance();
+      isDone = progress.done;
+      if (isDone || pacer.foregroundClock() - toldAt >= PROGRESS_EVERY_MS) {
+        toldAt = pacer.foregroundClock();
+        onProgress(progress);
+      }
+      await pacer.nextTurn();
+      if (!isDone) await pacer.inForeground();
+    }
+    if (!isWanted()) return undefined;
+    const draft = generation.best();
+    await pacer.nextTurn();
+    const report = await runInSlices(composeReport(data, draft.lessons, draft.bottlenecks), pacer, isWanted);
+    await pacer.nextTurn();
+    return report && isWanted() ? { ...draft, report } : undefined;
+  };
+
+  return {
+    result: run(),
+    cancel: () => {
+      order = 'cancel';
+    },
+    settle: () => {
+      if (order === 'search') order = 'settle';
+    },
+  };
+};
