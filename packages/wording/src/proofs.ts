@@ -1,4 +1,4 @@
-import type { Proof } from '@school-timetable/timetable';
+import type { Cell, Proof } from '@school-timetable/timetable';
 
 import { type Destination, type Finding, paragraph, toRecord } from './finding';
 import type { Vocabulary } from './vocabulary';
@@ -12,6 +12,8 @@ const ROOMS: Destination = { to: 'list', type: 'room' };
 const excessOf = ({ hours }: Vocabulary, { needed, available }: Proof): { excess: string } => ({
   excess: hours(needed - available),
 });
+
+const examplesOf = ({ cells }: Vocabulary, unused: readonly Cell[]): string => cells(unused.slice(0, 2));
 
 const noteOnReach = ({ say }: Vocabulary, proof: Proof): string | false =>
   proof.unplaced === 0 && say('proof.onlyWithinReach');
@@ -37,7 +39,7 @@ const WORDINGS: Wordings = {
 
   roomsOverbooked: (words, proof) => {
     const { say, names, hours } = words;
-    const { roomIds, teacherIds } = proof;
+    const { roomIds, teacherIds, unused } = proof;
     const key = teacherIds.length > 0 ? 'proof.roomsAndTeachers' : 'proof.roomsOverbooked';
     const text = say(key, {
       count: roomIds.length,
@@ -49,7 +51,13 @@ const WORDINGS: Wordings = {
     });
     return {
       text: paragraph(text, noteOnCommon(words, proof.commonHours), noteOnReach(words, proof)),
-      advice: say(`${key}Advice`, excessOf(words, proof)),
+      advice: say(
+        unused.length > 0 && proof.unplaced > 0 ? 'proof.roomsAndTeachersAdvice' : 'proof.roomsOverbookedAdvice',
+        {
+          ...excessOf(words, proof),
+          cells: examplesOf(words, unused),
+        },
+      ),
       leadsTo: teacherIds.length > 0 ? toRecord('teacher', teacherIds[0]!) : ROOMS,
     };
   },
@@ -95,7 +103,10 @@ const WORDINGS: Wordings = {
       hours: words.hours(proof.needed),
       periods: words.periods(proof.available),
     }),
-    advice: words.say('proof.teachersShareSlotsAdvice', excessOf(words, proof)),
+    advice: words.say('proof.teachersShareSlotsAdvice', {
+      ...excessOf(words, proof),
+      cells: examplesOf(words, proof.unused),
+    }),
     leadsTo: toRecord('teacher', proof.teacherIds[0]!),
   }),
 

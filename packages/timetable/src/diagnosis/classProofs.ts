@@ -4,6 +4,7 @@ import type { Proof } from './proof';
 import { findShortages } from './shortages';
 import {
   availableAt,
+  cellsWithTooFew,
   curriculumOf,
   groupsOf,
   hoursOfAll,
@@ -12,6 +13,7 @@ import {
   isWithin,
   sum,
   type Survey,
+  teachersOfAll,
 } from './survey';
 import { alone, outOfReach } from './teacherProofs';
 
@@ -23,7 +25,11 @@ function* proveSharedSlots(survey: Survey, schoolClass: number): Work<Proof[]> {
     // The proofs about common courses and single teachers tell these better.
     if (own.length === 0 || teacherIds.length === 1) return [];
     if (withoutGaps) return outOfReach(survey, crowd);
-    return { kind: 'teachersShareSlots', classId, teacherIds, ...figuresOf(survey, crowd, own.concat(common)) };
+    const requirements = own.concat(common);
+    const unused = cellsWithTooFew(survey, teachersOfAll(survey, requirements), 1);
+    // With every slot in use, the class simply has too many hours, as the pre-check says.
+    if (unused.length === 0) return [];
+    return { kind: 'teachersShareSlots', classId, teacherIds, unused, ...figuresOf(survey, crowd, requirements) };
   });
 }
 

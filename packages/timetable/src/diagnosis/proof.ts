@@ -24,15 +24,23 @@ type Argument =
   | { kind: 'roomOfWrongType'; roomType: string; subjectId: string; roomId: string }
   /**
    * Hours in one room, or in the rooms of a type, against what they can hold beside `commonHours` of common courses.
-   * `teacherIds` is empty unless their availability is part of the cause.
+   * `teacherIds` is empty unless their availability is part of the cause; `unused` are the slots
+   * that too few of them can use.
    */
-  | { kind: 'roomsOverbooked'; roomType: string | null; roomIds: string[]; teacherIds: string[]; commonHours: number }
+  | {
+      kind: 'roomsOverbooked';
+      roomType: string | null;
+      roomIds: string[];
+      teacherIds: string[];
+      unused: Cell[];
+      commonHours: number;
+    }
   /** Hours of common courses against the slots open to them. */
   | { kind: 'commonShortOfSlots'; subjectIds: string[]; teacherIds: string[] }
   /** A teacher's hours against the slots that common courses leave them. */
   | { kind: 'teacherBesideCommon'; teacherId: string; commonHours: number }
-  /** These teachers' hours in one class against the slots in which any of them is available. */
-  | { kind: 'teachersShareSlots'; classId: string; teacherIds: string[] }
+  /** These teachers' hours in one class against the slots in which any of them is available; `unused` are the rest. */
+  | { kind: 'teachersShareSlots'; classId: string; teacherIds: string[]; unused: Cell[] }
   /** A class's hours against the slots before `cuts`, periods in which none of its teachers is available. */
   | { kind: 'daysCutShort'; classId: string; cuts: Cell[] }
   /** These teachers' hours against their available slots that the classes can reach without a gap. */

@@ -3,7 +3,7 @@ import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
 import { figuresOf, findCrowds } from './crowding';
 import type { Proof } from './proof';
-import { groupsOf, hoursOfAll, idsOf, type Survey, teachersOfAll } from './survey';
+import { cellsWithTooFew, groupsOf, hoursOfAll, idsOf, type Survey, teachersOfAll } from './survey';
 
 /** By room: the rooms of its type, or itself alone when it has none. */
 export const roomPools = ({ data, roomsOfType }: Survey): (readonly number[])[] => {
@@ -55,6 +55,7 @@ function* proveOverbooked(survey: Survey, rooms: readonly number[], requirements
       roomType: rooms.length > 1 ? data.rooms[rooms[0]!]!.roomType : null,
       roomIds: idsOf(data.rooms, rooms),
       teacherIds: isFullAllWeek ? [] : idsOf(data.teachers, teachers),
+      unused: isFullAllWeek ? [] : cellsWithTooFew(survey, teachers, rooms.length),
       commonHours,
       ...figures,
     };

@@ -67,6 +67,10 @@ export const availableAt = (
   return available;
 };
 
+/** The cells in which fewer than `wanted` of these teachers are available. */
+export const cellsWithTooFew = (school: NumberedSchool, teachers: readonly number[], wanted: number): Cell[] =>
+  school.slots.cells.filter((_, slot) => availableAt(school, teachers, slot).length < wanted);
+
 /** Whether a slot is among the first `lengths[day]` of its day. */
 export const isWithin = ({ slots }: NumberedSchool, lengths: readonly number[], slot: number): boolean =>
   slot - slots.firstOfDay[slots.dayOf[slot]!]! < lengths[slots.dayOf[slot]!]!;

@@ -35,7 +35,7 @@ export const proof = {
     '{{teachers}} need {{rooms}} for {{hours}}, but it can hold {{available}} at the times when they are available.',
   roomsAndTeachers_other:
     '{{teachers}} need a room of type {{roomType}} for {{hours}}, but the {{count}} rooms can hold {{available}} at the times when they are available.',
-  roomsAndTeachersAdvice: 'Make one of them available when the others are not, or move {{excess}} to another room.',
+  roomsAndTeachersAdvice: 'Widen their availability to periods such as {{cells}}, or move {{excess}} to another room.',
   commonShortOfSlots_one: 'The common course {{subjects}} has {{hours}}, but {{periods}} to go in.',
   commonShortOfSlots_other: 'The common courses {{subjects}} have {{hours}}, but {{periods}} to go in.',
   commonShortOfSlotsAdvice: 'Widen the availability of {{teachers}}, or take off {{excess}}.',
@@ -44,7 +44,7 @@ export const proof = {
   teachersShareSlots:
     '{{teachers}} have {{hours}} with {{className}}, but between them are available in only {{periods}}.',
   teachersShareSlotsAdvice:
-    'Make one of them available when the others are not, or give {{excess}} to another teacher.',
+    'Widen their availability to periods such as {{cells}}, or give {{excess}} to another teacher.',
   daysCutShort:
     '{{className}} has {{hours}}, but its days can hold {{available}}, because none of its teachers is available on {{cells}}.',
   daysCutShortAdvice: 'Make one of its teachers available on {{cell}}.',

@@ -39,7 +39,7 @@ export const proof: typeof en.proof = {
   roomsAndTeachers_other:
     '{{teachers}} ont {{hours}} dans les {{count}} salles de type {{roomType}}, qui peuvent en contenir {{available}} pendant leurs disponibilités.',
   roomsAndTeachersAdvice:
-    'Rendez l’un d’eux disponible quand les autres ne le sont pas, ou déplacez {{excess}} dans une autre salle.',
+    'Élargissez leurs disponibilités, par exemple {{cells}}, ou déplacez {{excess}} dans une autre salle.',
   commonShortOfSlots_one: 'Le cours commun {{subjects}} compte {{hours}}, mais dispose de {{periods}}.',
   commonShortOfSlots_other: 'Les cours communs {{subjects}} comptent {{hours}}, mais disposent de {{periods}}.',
   commonShortOfSlotsAdvice: 'Donnez plus de disponibilités à {{teachers}}, ou retirez {{excess}}.',
@@ -48,7 +48,7 @@ export const proof: typeof en.proof = {
   teachersShareSlots:
     '{{teachers}} ont {{hours}} avec {{className}}, mais leurs disponibilités réunies ne couvrent que {{periods}}.',
   teachersShareSlotsAdvice:
-    'Rendez l’un d’eux disponible quand les autres ne le sont pas, ou confiez {{excess}} à un autre enseignant.',
+    'Élargissez leurs disponibilités, par exemple {{cells}}, ou confiez {{excess}} à un autre enseignant.',
   daysCutShort:
     '{{className}} a {{hours}}, mais ses journées peuvent en contenir {{available}}, car aucun de ses enseignants n’est disponible {{cells}}.',
   daysCutShortAdvice: 'Rendez l’un de ses enseignants disponible {{cell}}.',

@@ -1,0 +1,172 @@
+import {
+  blockersAt,
+  createReport,
+  fillList,
+  finish,
+  inspect,
+  precheck,
+  searchProofs,
+  verdictAt,
+} from '@school-timetable/timetable';
+import { buildLesson, buildSchool, impossibleSchools } from '@school-timetable/timetable/testing';
+import { describe, expect, test } from 'vitest';
+
+import { createWording } from './wording';
+
+const at = (day, period) => ({ day, period });
+const lessonsOf = (data, ...places) => places.map(([id, day, period]) => buildLesson(data, id, day, period));
+const view = { type: 'class', id: '7A' };
+
+const school = buildSchool({
+  rows: [
+    ['7A', 'Maths', 'Teacher 4', 2],
+    ['7B', 'Maths', 'Teacher 4', 1],
+    ['7A', 'Art', 'Teacher 5', 1],
+  ],
+  teachers: { 'Teacher 5': { unavailable: [at(0, 1)] } },
+});
+
+test('a blocker names the teacher and the numbers, and leads to the record', () => {
+  const data = buildSchool({
+    rows: [['7A', 'Maths', 'Teacher 4', 12]],
+    teachers: { 'Teacher 4': { maxWeeklyHours: 10 } },
+  });
+  expect(createWording('en', data).blocker(precheck(data)[0])).toEqual({
+    text: 'Teacher 4 has 12 hours to teach, but a weekly maximum of 10.',
+    advice: 'Raise the maximum, or give 2 hours to another teacher.',
+    leadsTo: { to: 'record', record: { type: 'teacher', id: 'Teacher 4' } },
+  });
+  expect(createWording('fr', data).blocker(precheck(data)[0]).text).toBe(
+    'Teacher 4 a 12 heures à assurer, pour un maximum de 10 par semaine.',
+  );
+});
+
+test.each([
+  ['noRoomOfType', 'Science needs a room of type lab, but the school has none. At least 3 lessons cannot be placed.'],
+  ['roomOfWrongType', 'Science needs a room of type lab, but is set in Hall, which is not one.'],
+  ['roomsOverbooked', 'T1 and T2 need Lab for 4 hours, but it can hold 3 at the times when they are available.'],
+  ['commonShortOfSlots', 'The common courses Assembly and Choir have 3 hours, but 2 periods to go in.'],
+  ['teacherBesideCommon', 'T2 has 4 hours with single classes, but is left with 3 periods for them.'],
+  ['teachersShareSlots', 'T1 and T2 have 4 hours with 7A, but between them are available in only 3 periods.'],
+  ['daysCutShort', 'its days can hold 3, because none of its teachers is available on Monday period 1.'],
+  ['teachersOutOfReach', 'T2 has 1 hour with 7A, but is available in no period that can be reached without a gap.'],
+  ['periodsShortOfHours', 'on Monday period 1 and Tuesday period 1. Only T1 is available then, with 1 hour'],
+  ['periodShortOfTeachers', 'Monday period 1 needs a teacher for 2 classes (7A and 7B), but only 1 of their teachers'],
+  ['periodShortOfRooms', 'Monday period 1 needs a room for 2 classes (7A and 7B)'],
+  ['periodShortOfClasses', 'on Monday period 1 the 3 of them have only 7A and 7B to teach.'],
+  ['weekTooThin', 'the week holds 6 of their 9 hours. At least 3 lessons cannot be placed without a gap.'],
+])('the proof %s gives its cause, and what to change, in both languages', (kind, sentence) => {
+  const data = impossibleSchools()[kind];
+  const [english, french] = ['en', 'fr'].map((language) =>
+    createWording(language, data).proof(finish(searchProofs(data))[0]),
+  );
+  expect(english.text).toContain(sentence);
+  for (const { text, advice } of [english, french]) expect(`${text} ${advice}`).toMatch(/^[^{}]+\. [^{}]+\.$/);
+  expect(french.text).not.toBe(english.text);
+});
+
+test('a refusal names who is in the way', () => {
+  const lessons = lessonsOf(school, ['q1', 0, 1]);
+  const [refusal] = blockersAt(school, lessons, 'q0', at(0, 1));
+  expect(createWording('en', school, lessons).refusal(refusal)).toBe('Teacher 4 teaches 7B then');
+  expect(createWording('fr', school, lessons).refusal(refusal)).toBe('Teacher 4 a cours avec 7B à ce moment');
+});
+
+test('a conflict leads to the cell of the record at fault', () => {
+  const lessons = lessonsOf(school, ['q0', 1, 1], ['q1', 1, 1]);
+  expect(createWording('en', school, lessons).conflict(inspect(school, lessons).conflicts[0])).toEqual({
+    text: 'Teacher 4 has 2 lessons on Tuesday period 1: Maths for 7A and Maths for 7B.',
+    leadsTo: { to: 'timetable', view: { type: 'teacher', id: 'Teacher 4' }, cell: at(1, 1) },
+  });
+});
+
+test('the report says why the promise does not hold, and what would help', () => {
+  const lessons = lessonsOf(school, ['q0', 0, 2], ['q1', 0, 3], ['q2', 1, 1]);
+  const report = createReport(school, lessons);
+  const words = createWording('en', school, lessons);
+  expect(words.promise(report)).toBe('There are empty hours: 1 lesson is not placed and classes have 3 gaps.');
+  expect(words.unplaced(report.unplaced[0], report)).toEqual({
+    text: 'Maths for 7A, with Teacher 4: 1 hour is not placed.',
+    cause: 'It can be placed by hand on Monday period 1.',
+    leadsTo: { to: 'timetable', view, cell: at(0, 1) },
+  });
+  expect(words.gap(report.classGaps[1], report)).toMatchObject({
+    text: '7B has a gap on Monday period 1.',
+    cause: 'Maths for 7B can move there from Monday period 3.',
+  });
+});
+
+test('without a proof, nothing is called impossible', () => {
+  const bottlenecks = [
+    { type: 'teacher', id: 'Teacher 4', evictions: 9 },
+    { type: 'class', id: '7A', evictions: 2 },
+  ];
+  const unplaced = { requirementId: 'q0', hours: 2, missing: 2, reason: { kind: 'notFound', bottlenecks } };
+  expect(createWording('en', school).unplaced(unplaced, createReport(school, []))).toMatchObject({
+    cause: 'No way was found in time, though there may be one. The tightest were Teacher 4 and 7A.',
+    leadsTo: { to: 'record', record: { type: 'teacher', id: 'Teacher 4' } },
+  });
+});
+
+describe('editing', () => {
+  const lessons = lessonsOf(school, ['q0', 0, 2], ['q2', 1, 1]);
+  const words = createWording('en', school, lessons);
+
+  test('a fill tells its effect', () => {
+    const { edit } = fillList(school, lessons, view, at(0, 1)).options[0];
+    expect(words.effect(edit)).toBe('Closes a gap · Second Maths lesson that day · Makes days less even');
+    expect(words.chain(edit)).toMatch(/^1 move · Closes a gap/);
+    expect(words.move(edit.moves[0]).text).toBe('Maths for 7A is placed on Monday period 1.');
+  });
+
+  test('a verdict names the swap, or the lesson that cannot swap', () => {
+    expect(words.verdict(verdictAt(school, lessons, 0, view, at(1, 1)))).toBe('Swap with Art for 7A');
+    const early = lessonsOf(school, ['q0', 0, 1], ['q2', 1, 1]);
+    expect(createWording('en', school, early).verdict(verdictAt(school, early, 0, view, at(1, 1)))).toBe(
+      'Art for 7A cannot take its place: Teacher 5 is unavailable then',
+    );
+  });
+
+  test('a repair is summed up, and told move by move', () => {
+    const [from] = lessons;
+    const moves = [
+      { kind: 'move', index: 0, from, to: { ...from, day: 2 } },
+      { kind: 'move', index: 0, from, to: { ...from, teacherId: 'Teacher 5' } },
+      { kind: 'remove', index: 0, from: { ...from, requirementId: 'gone' } },
+    ];
+    expect(words.repair({ moves })).toBe('1 lesson moves, 1 lesson is updated where it is and 1 lesson is removed.');
+    expect(moves.map((move) => words.move(move).text)).toEqual([
+      'Maths for 7A moves from Monday period 2 to Wednesday period 2.',
+      'Maths for 7A stays on Monday period 2. Teacher: Teacher 5.',
+      'A deleted course for 7A is removed from Monday period 2.',
+    ]);
+  });
+});
+
+test.each([
+  [5, 'S1, S2, S3, S4 and S5 need'],
+  [9, 'S1, S2, S3, S4 and 5 more need'],
+])('a list of %i names stays short', (length, start) => {
+  const subjects = Array.from({ length }, (_, i) => `S${i + 1}`);
+  const data = buildSchool({
+    rows: subjects.map((subject) => ['7A', subject, 'T1', 1]),
+    subjects: Object.fromEntries(subjects.map((subject) => [subject, { requiresRoomType: 'lab' }])),
+  });
+  expect(createWording('en', data).proof(finish(searchProofs(data))[0]).text).toContain(start);
+});
+
+test.each([
+  '$t(terms.allClasses)',
+  '{{count}}',
+  '{{teacher}} {{- cell}}',
+  '<b>R&D</b> l’été/2',
+  "$& $1 $' $$",
+  '{{',
+  'صف ٧',
+])('the name %s stays text', (name) => {
+  const data = buildSchool({ rows: [[name, name, name, 1]] });
+  const report = createReport(data, []);
+  expect(createWording('en', data).unplaced(report.unplaced[0], report).text).toBe(
+    `${name} for ${name}, with ${name}: 1 hour is not placed.`,
+  );
+});
