@@ -43,9 +43,9 @@ export const createProgram = (): Command => {
       'where to write the result, or - for the standard output (default: a new timetable.json)',
     )
     .option('--seed <number>', 'the same seed gives the same timetable', wholeNumber(0, 2 ** 32 - 1), 1)
-    .option('--seconds <number>', 'stop after this long', seconds, TIME_LIMIT_MS / 1000)
+    .option('--seconds <number>', 'stop generating after this long', seconds, TIME_LIMIT_MS / 1000)
     .option('--first', 'stop at the first timetable with every lesson and no class gap')
-    .option('--from <result>', 'repair this earlier result, moving as few lessons as possible')
+    .option('--from <result>', 'instead, repair this result, moving as few lessons as possible')
     .addHelpText('after', GENERATE_NOTES)
     .action(runGenerate);
 

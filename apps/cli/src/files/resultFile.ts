@@ -46,11 +46,10 @@ export const readLessons = async (path: string, data: SchoolData): Promise<Lesso
   });
 };
 
+type Result = { score: number; report: object; lessons: readonly Lesson[] };
+
 /** Each lesson gets a line, so that results can be edited and compared. Inside text, a quote is always escaped. */
-export const formatResult = (result: {
-  seed: number;
-  score: number;
-  report: object;
-  lessons: readonly Lesson[];
-}): string =>
-  `${JSON.stringify({ format: FORMAT, ...result }).replaceAll('{"requirementId":', '\n{"requirementId":')}\n`;
+export const formatResult = ({ lessons, ...rest }: Result): string => {
+  const lines = JSON.stringify(lessons).replaceAll('{"requirementId":', '\n{"requirementId":');
+  return `${JSON.stringify({ format: FORMAT, ...rest }).slice(0, -1)},\n"lessons":${lines}}\n`;
+};

@@ -1,0 +1,182 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, linkSync, lstatSync, mkdirSync, readdirSync, symlinkSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { buildSchool, judge, madeUpSchool, madeUpTimetable } from '@school-timetable/timetable/testing';
+import { describe, expect } from 'vitest';
+
+import { PROGRAM, test } from '../testing/workspace';
+
+const EXAMPLE = fileURLToPath(new URL('../../../../examples/small-school.json', import.meta.url));
+const school = madeUpSchool({ classes: 3, seed: 1 });
+const oneDay = { days: [0], periodsPerDay: 2 };
+
+describe('generate', () => {
+  test('completes the example on an interpreter, and says so', ({ cli }) => {
+    const args = ['--jitless', '--no-expose-wasm', PROGRAM, 'generate', EXAMPLE, '--out', cli.path('out.json')];
+    const printed = execFileSync(process.execPath, args, { encoding: 'utf8' });
+    expect(printed).toContain('Score 100: 76 of 76 lessons placed, 0 conflicts, 0 class gaps.');
+    expect(cli.read('out.json').lessons).toHaveLength(76);
+  });
+
+  test('writes the score and report that an independent checker finds', ({ cli }) => {
+    cli.write('school.json', school);
+    expect(cli.run('generate', 'school.json', '--first', '--out', 'out.json')).toMatchObject({ status: 0, stderr: '' });
+    const result = cli.read('out.json');
+    const { broken, score, placed, required, discomfort, teacherGaps } = judge(school, result.lessons);
+    expect({ broken, score }).toEqual({ broken: [], score: 100 });
+    expect(result).toMatchObject({ format: 1, score, report: { placed, required, discomfort, teacherGaps, gaps: 0 } });
+  });
+
+  test('gives the same timetable for the same seed only', ({ cli }) => {
+    cli.write('school.json', school);
+    const lessons = (seed) =>
+      JSON.parse(cli.run('generate', 'school.json', '--seed', seed, '--out', '-').stdout).lessons;
+    expect(lessons('7')).toEqual(lessons('7'));
+    expect(lessons('7')).not.toEqual(lessons('8'));
+  });
+
+  test('writes the best timetable of an impossible school, with the cause', ({ cli }) => {
+    const rows = [
+      ['7A', 'Science', 'T1', 2, 'Lab'],
+      ['7B', 'Science', 'T2', 1, 'Lab'],
+    ];
+    cli.write('school.json', buildSchool({ week: oneDay, rows }));
+    const { status, stdout } = cli.run('generate', 'school.json', '--seconds', '2', '--out', 'out.json');
+    const { score, report } = cli.read('out.json');
+    expect({ status, score }).toEqual({ status: 0, score: 66 });
+    expect(report.unplaced).toMatchObject([{ hours: 1, reason: { kind: 'impossible' } }]);
+    expect(report.proofs[report.unplaced[0].reason.proof]).toMatchObject({ needed: 3, available: 2 });
+    expect(stdout).toMatch(/Unplaced lessons:\n.*Science.*\n.*Lab/);
+  });
+
+  test('lists every class and teacher that blocks it, and writes nothing', ({ cli }) => {
+    const rows = [
+      ['7A', 'Maths', 'Teacher 1', 12],
+      ['7A', 'Art', 'Teacher 2', 9],
+    ];
+    cli.write('school.json', buildSchool({ rows, teachers: { 'Teacher 1': { maxWeeklyHours: 10 } } }));
+    const { status, stderr } = cli.run('generate', 'school.json', '--out', 'out.json');
+    expect(status).toBe(1);
+    expect(stderr).toMatch(/7A.*21.*20/);
+    expect(stderr).toMatch(/Teacher 1.*12.*10/);
+    expect(existsSync(cli.path('out.json'))).toBe(false);
+  });
+
+  test('keeps ids that look like JSON, and keeps names from steering the terminal', ({ cli }) => {
+    const data = buildSchool({ rows: [['7A', 'Art', 'T\u001b[2J', 2]] });
+    data.requirements[0].id = '{"requirementId":1}\n';
+    cli.write('school.json', data);
+    cli.run('generate', 'school.json', '--out', 'out.json');
+    expect(cli.read('out.json').lessons[1].requirementId).toBe(data.requirements[0].id);
+
+    data.teachers[0].maxWeeklyHours = 1;
+    cli.write('school.json', data);
+    expect(cli.run('generate', 'school.json').stderr).toContain('T\ufffd[2J');
+  });
+
+  test.for([
+    ['--seed', 'abc'],
+    ['--seed', '1.5'],
+    ['--seed', ''],
+    ['--seconds', '0'],
+    ['--seconds', 'soon'],
+    ['--fast'],
+  ])('refuses the option %s %s', (option, { cli }) => {
+    const { status, stderr } = cli.run('generate', EXAMPLE, ...option);
+    expect(status).toBe(2);
+    expect(stderr).toContain(option[0]);
+  });
+
+  test('explains itself', ({ cli }) => {
+    expect(cli.run('generate', '--help')).toMatchObject({ status: 0, stdout: expect.stringContaining('--seconds') });
+    expect(cli.run('--version').stdout).toMatch(/^\d+\.\d+\.\d+/);
+  });
+});
+
+describe('generate --from', () => {
+  test('moves a few lessons to clear a conflict, and lists them', ({ cli }) => {
+    const { data, lessons } = madeUpTimetable({ classes: 3, seed: 1, tightness: 0 });
+    const { teacherId, day, period } = lessons[0];
+    data.teachers.find(({ id }) => id === teacherId).unavailable.push({ day, period });
+    cli.write('school.json', data);
+    cli.write('before.json', { lessons: lessons.map(({ classId, teacherId, manual, ...needed }) => needed) });
+
+    const { status, stdout } = cli.run('generate', 'school.json', '--from', 'before.json', '--out', 'after.json');
+    const after = cli.read('after.json');
+    const moved = after.lessons.filter(
+      (lesson, i) => lesson.day !== lessons[i].day || lesson.period !== lessons[i].period,
+    );
+    expect(status).toBe(0);
+    expect(judge(data, after.lessons)).toMatchObject({ broken: [], score: 100 });
+    expect(moved.length).toBeLessThanOrEqual(4);
+    expect(after.moves.map((move) => move.to)).toEqual(expect.arrayContaining(moved));
+    expect(stdout).toContain('Mathematics for 7A moves from');
+  });
+});
+
+describe('the output', () => {
+  test('replaces nothing without --out', ({ cli }) => {
+    cli.write('timetable.json', { kept: true });
+    expect(cli.run('generate', EXAMPLE, '--first').stdout).toContain('Wrote timetable-2.json');
+    expect(cli.read('timetable.json')).toEqual({ kept: true });
+    expect(cli.read('timetable-2.json').score).toBe(100);
+  });
+
+  test('replaces an earlier result through a link, and leaves no draft behind', ({ cli }) => {
+    cli.write('real.json', {});
+    symlinkSync('real.json', cli.path('link.json'));
+    cli.run('generate', EXAMPLE, '--first', '--out', 'link.json');
+    expect(cli.read('real.json').score).toBe(100);
+    expect(lstatSync(cli.path('link.json')).isSymbolicLink()).toBe(true);
+    expect(readdirSync(cli.path('.')).sort()).toEqual(['link.json', 'real.json']);
+  });
+
+  test.for(['school.json', './school.json', 'soft.json', 'hard.json', 'before.json'])(
+    'never replaces an input, named as %s',
+    (out, { cli }) => {
+      cli.write('school.json', school);
+      cli.write('before.json', { lessons: [] });
+      symlinkSync('school.json', cli.path('soft.json'));
+      linkSync(cli.path('school.json'), cli.path('hard.json'));
+      const { status, stderr } = cli.run('generate', 'school.json', '--from', 'before.json', '--out', out);
+      expect(status).toBe(2);
+      expect(stderr).toContain('would replace the input');
+      expect([cli.read('school.json'), cli.read('before.json')]).toEqual([school, { lessons: [] }]);
+    },
+  );
+
+  test.for([
+    ['missing/out.json', 'no such file or directory'],
+    ['folder', 'it is a folder'],
+    ['', 'it is no file name'],
+  ])('is refused at %j', ([out, cause], { cli }) => {
+    mkdirSync(cli.path('folder'));
+    expect(cli.run('generate', EXAMPLE, '--out', out)).toMatchObject({
+      status: 2,
+      stderr: `Cannot write ${out}: ${cause}. Choose another --out.\n`,
+    });
+  });
+
+  test('is saved elsewhere when the write fails after all', ({ cli }) => {
+    symlinkSync('missing/out.json', cli.path('out.json'));
+    const { status, stderr } = cli.run('generate', EXAMPLE, '--first', '--out', 'out.json');
+    expect(status).toBe(2);
+    expect(cli.read(stderr.match(/(school-timetable-\w+\/timetable\.json) instead/)[1]).score).toBe(100);
+  });
+
+  test('holds the best timetable so far after Ctrl+C at the progress line', async ({ cli }) => {
+    const data = madeUpSchool({ classes: 300, seed: 1, tightness: 0.8 });
+    cli.write('school.json', data);
+    cli.write('terminal.cjs', 'process.stderr.isTTY = true;');
+    const args = ['--require', './terminal.cjs', PROGRAM, 'generate', 'school.json', '--out', 'out.json'];
+    const child = spawn(process.execPath, args, { cwd: cli.path('.') });
+    const printed = child.stdout.toArray();
+    expect(String(await once(child.stderr, 'data'))).toMatch(/Pass \d\/3, \d+%: \d+ of \d+ lessons placed/);
+    child.kill('SIGINT');
+    expect(await once(child, 'exit')).toEqual([0, null]);
+    expect((await printed).join('')).toContain('Stopped early');
+    expect(cli.read('out.json').report.conflicts).toEqual([]);
+  });
+});

@@ -1,0 +1,97 @@
+import { truncateSync } from 'node:fs';
+
+import { buildSchool, madeUpSchool } from '@school-timetable/timetable/testing';
+import { describe, expect } from 'vitest';
+
+import { test } from '../testing/workspace';
+
+const school = () => buildSchool({ rows: [['7É', 'Art', 'Teacher 1', 2]] });
+const changed = (change) => {
+  const data = school();
+  change(data);
+  return data;
+};
+const isBlank = (value) => value === null || value === false || value.length === 0;
+const generate = (cli) => cli.run('generate', 'school.json', '--first', '--out', '-');
+const generateFrom = (cli, content) => {
+  cli.write('school.json', content);
+  return generate(cli);
+};
+
+describe('a school file', () => {
+  test.for([
+    ['a byte order mark and Windows line ends', `\ufeff${JSON.stringify(school(), null, 2).replaceAll('\n', '\r\n')}`],
+    ['unknown fields', { ...changed((data) => (data.classes[0].schoolId = 's')), source: 'x' }],
+    ['no optional field', JSON.stringify(school(), (_, value) => (isBlank(value) ? undefined : value))],
+    ['a time as people type it', changed((data) => (data.school.startTime = ' 8.00'))],
+  ])('reads the same with %s', ([, content], { cli }) => {
+    expect(generateFrom(cli, content)).toMatchObject({ status: 0, stdout: generateFrom(cli, school()).stdout });
+  });
+
+  test.for([
+    ['', 'is empty.'],
+    ['{\n  "school": nope\n}', 'is not valid JSON: line 2, column 13: invalid symbol at "nope\\n}".'],
+    ['{"school": {', 'is not valid JSON: line 1, column 13: close brace expected at the end of the file.'],
+    [Buffer.from(JSON.stringify(school()), 'latin1'), 'is not UTF-8 text. Save it as UTF-8 and try again.'],
+    [Buffer.from('\ufeff{}', 'utf16le'), 'is not UTF-8 text. Save it as UTF-8 and try again.'],
+    [{ classes: Array(2001).fill(0) }, 'has 2001 classes, and the limit is 2000.'],
+  ])('is refused as a whole, case %#', ([content, message], { cli }) => {
+    expect(generateFrom(cli, content)).toMatchObject({ status: 2, stdout: '', stderr: `school.json ${message}\n` });
+  });
+
+  test.for([
+    ['the file: must be a record in { }, not a list', []],
+    ['the file: must be a record in { }, not null', 'null'],
+    ['teachers: is missing', changed((data) => delete data.teachers)],
+    ['school.days: must not be empty', changed((data) => (data.school.days = []))],
+    [
+      'school.startTime: must be a time such as 08:00, not "25:00"',
+      changed((data) => (data.school.startTime = '25:00')),
+    ],
+    ['school.lunchPeriod: comes after the last period of the day', changed((data) => (data.school.lunchPeriod = 9))],
+    [
+      'classes[1].name ("7é"): repeats the name of classes[0]',
+      changed((data) => data.classes.push({ id: 'b', name: '7é' })),
+    ],
+    [
+      'teachers[0].unavailable[0].day ("Teacher 1"): must be at most 5, not 6',
+      changed((data) => (data.teachers[0].unavailable = [{ day: 6, period: 1 }])),
+    ],
+    [
+      'teachers[0].shortCode ("Teacher 1"): must have at most 6 characters',
+      changed((data) => (data.teachers[0].shortCode = 'TEACHER1')),
+    ],
+    [
+      'requirements[0].weeklyHours ("q0"): must be a whole number, not 1.5',
+      changed((data) => (data.requirements[0].weeklyHours = 1.5)),
+    ],
+    [
+      'requirements[0].teacherId ("q0"): no teacher has the id "t9"',
+      changed((data) => (data.requirements[0].teacherId = 't9')),
+    ],
+  ])('gets the message %s', ([message, content], { cli }) => {
+    expect(generateFrom(cli, content)).toMatchObject({
+      status: 2,
+      stderr: `school.json is not a valid school file:\n  - ${message}\n`,
+    });
+  });
+
+  test('has its first 20 faults listed', ({ cli }) => {
+    const { stderr } = generateFrom(cli, { ...school(), rooms: Array(500).fill(0) });
+    expect(stderr).toMatch(/rooms\[19\].*\n {2}… and 480 more\n$/);
+  });
+
+  test('may be missing, or past the size limit', ({ cli }) => {
+    expect(generate(cli).stderr).toBe('Cannot read school.json: no such file or directory.\n');
+    cli.write('school.json', '');
+    truncateSync(cli.path('school.json'), 64 * 2 ** 20 + 1);
+    expect(generate(cli).stderr).toBe('school.json is larger than the limit of 64 MB.\n');
+  });
+
+  test('may have 1,000 classes and 32 MB', ({ cli }) => {
+    cli.write('school.json', JSON.stringify(madeUpSchool({ classes: 1000, seed: 1 })).padEnd(32 * 2 ** 20));
+    expect(cli.run('generate', 'school.json', '--first', '--out', 'out.json').status).toBe(0);
+    expect(cli.read('out.json').report).toMatchObject({ conflicts: [] });
+    expect(cli.read('out.json').score).toBeGreaterThanOrEqual(99);
+  });
+});
