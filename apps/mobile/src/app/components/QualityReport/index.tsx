@@ -10,7 +10,7 @@ import { useWording } from '../../translations/useWording';
 import { Banner } from '../Banner';
 import { FindingList } from '../FindingList';
 import { Words } from '../Words';
-import { Working } from '../Working';
+import { Waiting } from '../Waiting';
 import { reportGroups } from './reportGroups';
 
 const Figure = ({ value, label }: { value: string; label: string }): ReactElement => (
@@ -32,7 +32,7 @@ export const QualityReport = ({ lessons, bottlenecks, caption, onFollow }: Props
   const data = useSchoolData();
   const words = useWording(lessons);
   const report = useWork(useCallback(() => composeReport(data, lessons, bottlenecks), [data, lessons, bottlenecks]));
-  if (!report) return <Working message={t('report.composing')} />;
+  if (!report) return <Waiting message={t('report.composing')} />;
 
   const { score, placed, required, promiseHolds } = report;
   const header = (

@@ -9,7 +9,7 @@ import { FindingList, findingsOf } from '../../components/FindingList';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
-import { Working } from '../../components/Working';
+import { Waiting } from '../../components/Waiting';
 import { useAttempt } from '../../forms/useAttempt';
 import { useFollow } from '../../navigation/useFollow';
 import { useActiveVersion, useGenerationTarget, useSchoolData, useServices, useWork } from '../../stores';
@@ -56,7 +56,7 @@ export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactEleme
         />
       );
     }
-    if (!proofs) return <Working message={t('generate.checking')} />;
+    if (!proofs) return <Waiting message={t('generate.checking')} />;
     if (proofs.length > 0) {
       const findings = findingsOf(proofs, words.proof);
       return (

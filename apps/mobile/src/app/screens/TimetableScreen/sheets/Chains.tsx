@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { Words } from '../../../components/Words';
-import { Working } from '../../../components/Working';
+import { Waiting } from '../../../components/Waiting';
 import { MARGIN } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import type { Workspace } from '../useWorkspace';
@@ -16,7 +16,7 @@ export const Chains = ({ workspace, chains }: { workspace: Workspace; chains: Ed
   const { t } = useTranslation();
   const { words, apply } = workspace;
   const borderColor = useTheme().line.hairline;
-  if (!chains) return <Working message={t('timetable.seeking')} />;
+  if (!chains) return <Waiting message={t('timetable.seeking')} />;
   if (chains.length === 0) return <Remark>{t('timetable.noChain')}</Remark>;
   return (
     <>

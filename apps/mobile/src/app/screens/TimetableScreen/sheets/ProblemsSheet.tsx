@@ -7,7 +7,7 @@ import { FindingList } from '../../../components/FindingList';
 import { NothingYet } from '../../../components/NothingYet';
 import { conflictGroups, emptyHourGroups, hasFindings } from '../../../components/QualityReport/reportGroups';
 import { Sheet } from '../../../components/Sheet';
-import { Working } from '../../../components/Working';
+import { Waiting } from '../../../components/Waiting';
 import { useSchoolData, useWork } from '../../../stores';
 import type { Workspace } from '../useWorkspace';
 import { RepairPreview } from './RepairPreview';
@@ -23,7 +23,7 @@ const Problems = ({ workspace }: { workspace: Workspace }): ReactElement => {
     ...(report ? emptyHourGroups(t, words, report).filter(hasFindings) : []),
   ];
   if (groups.length > 0) return <FindingList groups={groups} onFollow={follow} />;
-  if (!report) return <Working message={t('report.composing')} />;
+  if (!report) return <Waiting message={t('report.composing')} />;
   return <NothingYet icon="check" title={t('timetable.sound')} hint={words.promise(report)} />;
 };
 
@@ -66,7 +66,7 @@ export const ProblemsSheet = ({
         (found ? (
           <RepairPreview workspace={workspace} repair={found} />
         ) : (
-          <Working message={t('timetable.repairing')} />
+          <Waiting message={t('timetable.repairing')} />
         ))}
     </Sheet>
   );
