@@ -17,6 +17,8 @@ const STROKES = {
   add: 'M12 5v14M5 12h14',
   minus: 'M5 12h14',
   check: 'M5 12.5l4.5 4.5L19 7.5',
+  unchosen: ring(12, 12, 8),
+  chosen: ring(12, 12, 8) + ring(12, 12, 3.2) + ring(12, 12, 2) + ring(12, 12, 0.8),
   more: ring(5, 12, 0.8) + ring(12, 12, 0.8) + ring(19, 12, 0.8),
   search: `${ring(10.5, 10.5, 6.5)}M15.5 15.5L20 20`,
   edit: 'M4 20l1-4.5L16.5 4 20 7.5 8.5 19zM14 6.5l3.5 3.5',

@@ -1,9 +1,18 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 
+import type { Pacer } from '../../repositories/pacer';
+import type { Printing } from '../../repositories/printing';
 import type { DataServices } from '../../usecases/createDataServices';
+import type { Purchases } from '../../usecases/createPurchases';
 
-export type Services = DataServices;
+export type Services = DataServices & {
+  pacer: Pacer;
+  purchases: Purchases;
+  printing: Printing;
+  /** Empty until the publisher sets them. */
+  legalLinks: { termsUrl: string; privacyUrl: string };
+};
 
 const ServicesContext = createContext<Services | null>(null);
 

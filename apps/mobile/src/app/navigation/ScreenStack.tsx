@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 
 import { CurriculumScreen } from '../screens/CurriculumScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { GenerateScreen } from '../screens/GenerateScreen';
 import { RecordsScreen } from '../screens/RecordsScreen';
 import { SchoolsScreen } from '../screens/SchoolsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TeacherScreen } from '../screens/TeacherScreen';
+import { VersionsScreen } from '../screens/VersionsScreen';
+import { TimetableScreen } from '../screens/TimetableScreen';
 import { useOpenSchool, useSession } from '../stores';
 import { InSchool } from './InSchool';
 import type { Routes } from './routes';
@@ -25,12 +31,18 @@ export const ScreenStack = (): ReactElement => {
       {accountId ? (
         <Stack.Group navigationKey={accountId}>
           <Stack.Screen name="Schools" component={SchoolsScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Group screenLayout={({ children }) => <InSchool>{children}</InSchool>}>
             <Stack.Screen name="Dashboard" component={DashboardScreen} />
             <Stack.Screen name="Setup" component={SetupScreen} />
             <Stack.Screen name="Records" component={RecordsScreen} />
             <Stack.Screen name="Teacher" component={TeacherScreen} />
             <Stack.Screen name="Curriculum" component={CurriculumScreen} />
+            <Stack.Screen name="Generate" component={GenerateScreen} />
+            <Stack.Screen name="Timetable" component={TimetableScreen} />
+            <Stack.Screen name="Versions" component={VersionsScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
           </Stack.Group>
         </Stack.Group>
       ) : (

@@ -23,7 +23,7 @@ export type Routes = {
     { view?: RecordRef<HolderType>; cell?: Cell | null; note?: string; sheet?: 'problems' | 'report' } | undefined;
   Versions: undefined;
   Export: undefined;
-  Paywall: { limit?: LimitedType } | undefined;
+  Paywall: { limit?: LimitedType; feature?: 'export' | 'lock' | 'support' } | undefined;
   Settings: undefined;
 };
 

@@ -40,6 +40,13 @@ export const LIGHT_THEME: Theme = {
   mainAction: { fill: PALETTE.tealDeep, ink: PALETTE.white },
 };
 
+/** Printers lose the screen's pale lines and greys. */
+export const PAPER_THEME: Theme = {
+  ...LIGHT_THEME,
+  ink: { ...LIGHT_THEME.ink, muted: PALETTE.grey800 },
+  line: { ...LIGHT_THEME.line, hairline: PALETTE.grey500, strong: PALETTE.grey400 },
+};
+
 export const DARK_THEME: Theme = {
   isDark: true,
   page: PALETTE.grey900,
@@ -63,7 +70,7 @@ export const DARK_THEME: Theme = {
   mainAction: { fill: PALETTE.teal, ink: PALETTE.black },
 };
 
-/** Follows the system. Whatever is printed sits in its own `<ThemeScope value={LIGHT_THEME}>`. */
+/** Follows the system. Whatever is printed sits in its own `<ThemeScope value={PAPER_THEME}>`. */
 export const ThemeScope = createContext(LIGHT_THEME);
 
 export const useTheme = (): Theme => useContext(ThemeScope);

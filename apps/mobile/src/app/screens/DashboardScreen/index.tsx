@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
+import { AdSlot } from '../../components/AdSlot';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { NAMED_TYPES, type ScreenProps } from '../../navigation/routes';
@@ -24,10 +25,8 @@ export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): React
   const hasCourses = classes.length > 0 && requirements.length > 0;
 
   const capacity = usableCells(school).length;
-  const classHours = classes.map(({ id }) => workloadOf(requirements).ofClass(id));
-  const hours = classHours.reduce((sum, each) => sum + each, 0);
+  const hours = classes.reduce((sum, { id }) => sum + workloadOf(requirements).ofClass(id), 0);
   const slots = capacity * classes.length;
-  const overfull = classHours.filter((each) => each > capacity).length;
 
   const generate = { label: t('sections.Generate'), onPress: () => navigation.navigate('Generate') };
   const view = { label: t('dashboard.view'), onPress: () => navigation.navigate('Timetable') };
@@ -46,6 +45,7 @@ export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): React
               style={styles.half}
             />
           </View>
+          <AdSlot />
         </>
       }
     >
@@ -71,7 +71,6 @@ export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): React
           figures={t('dashboard.hoursInSlots', { hours, count: slots })}
           hours={hours}
           limit={slots}
-          fault={overfull > 0 ? t('dashboard.overfull', { count: overfull }) : undefined}
         />
       )}
       {version ? (

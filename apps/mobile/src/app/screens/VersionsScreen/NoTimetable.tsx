@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionButton } from '../../components/ActionButton';
+import type { IconName } from '../../components/Icon';
+import { NothingYet } from '../../components/NothingYet';
+import { useRoutes } from '../../navigation/routes';
+
+export const NoTimetable = ({ icon, hint }: { icon: IconName; hint: string }): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
+  return (
+    <NothingYet icon={icon} title={t('versions.none')} hint={hint}>
+      <ActionButton kind="main" label={t('sections.Generate')} onPress={() => navigation.navigate('Generate')} />
+    </NothingYet>
+  );
+};

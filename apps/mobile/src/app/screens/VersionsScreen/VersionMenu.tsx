@@ -1,0 +1,45 @@
+import type { TimetableVersion } from '@school-timetable/timetable';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { confirm } from '../../components/confirm';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { useAttempt } from '../../forms/useAttempt';
+import { useActiveVersion, useServices } from '../../stores';
+import { RenameSheet } from './RenameSheet';
+
+export const VersionMenu = ({ version, onClose }: { version: TimetableVersion; onClose: () => void }): ReactElement => {
+  const { t } = useTranslation();
+  const { versions } = useServices();
+  const { attempt, error } = useAttempt();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { id, name, status } = version;
+  const isActive = useActiveVersion()?.id === id;
+  const isLocked = status === 'locked';
+
+  const run = async (action: (id: string) => Promise<unknown>): Promise<void> => {
+    if (await attempt(() => action(id))) onClose();
+  };
+  const remove = async (): Promise<void> => {
+    const question = { title: t('versions.deleteTitle', { name }), message: t('versions.deleteHint') };
+    if (await confirm({ ...question, action: t('common.delete'), destructive: true })) await run(versions.remove);
+  };
+
+  if (isRenaming) return <RenameSheet version={version} onClose={onClose} />;
+  return (
+    <Sheet title={name} layout="rows" error={error} onClose={onClose}>
+      {isLocked && <Banner icon="lock" message={t('versions.lockedHint')} />}
+      <ListRow
+        icon="check"
+        title={t('versions.setActive')}
+        disabled={isActive}
+        onPress={() => run(versions.setActive)}
+      />
+      <ListRow icon="copy" title={t('versions.duplicate')} onPress={() => run(versions.duplicate)} />
+      <ListRow icon="edit" title={t('versions.rename')} disabled={isLocked} onPress={() => setIsRenaming(true)} />
+      <ListRow icon="delete" tone="danger" title={t('common.delete')} disabled={isLocked} onPress={remove} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,79 @@
+import type * as en from '../en/pro';
+
+export const paywall: typeof en.paywall = {
+  title: 'Pro',
+  get: 'Passer à Pro',
+  headline: 'Planifiez tout l’établissement avec Pro',
+  promise: 'Un seul abonnement pour tous vos établissements et appareils.',
+  limits: {
+    school: 'L’offre gratuite est limitée à {{limit}} établissement',
+    class: 'L’offre gratuite est limitée à {{limit}} classes',
+    teacher: 'L’offre gratuite est limitée à {{limit}} enseignants',
+    subject: 'L’offre gratuite est limitée à {{limit}} matières',
+    room: 'L’offre gratuite est limitée à {{limit}} salles',
+    version: 'L’offre gratuite est limitée à {{limit}} version',
+  },
+  features: {
+    export: 'Enregistrez et partagez vos PDF avec Pro',
+    lock: 'Verrouillez vos versions avec Pro',
+    support: 'L’assistance prioritaire est incluse dans Pro',
+  },
+  benefits: {
+    unlimited: 'Établissements, classes, enseignants, matières et salles illimités',
+    export: 'Des PDF à enregistrer, imprimer et partager',
+    versions: 'Jusqu’à {{limit}} versions de chaque emploi du temps',
+    support: 'Assistance prioritaire',
+    noAds: 'Aucune publicité',
+  },
+  plans: { month: 'Mensuel', year: 'Annuel' },
+  prices: { month: '{{price}} par mois', year: '{{price}} par an' },
+  subscribe: 'S’abonner',
+  restore: 'Restaurer les achats',
+  renewal:
+    'Votre compte App Store ou Google Play est débité à la confirmation. L’abonnement se renouvelle automatiquement au même prix, chaque mois ou chaque année, sauf résiliation au moins 24 heures avant l’échéance. Vous pouvez le résilier à tout moment dans les abonnements de ce compte.',
+  termsUrl: 'Conditions d’utilisation',
+  privacyUrl: 'Politique de confidentialité',
+  test: 'Achat de test',
+  testHint: 'Ce serveur est local. Rien n’est facturé, et Pro n’est valable qu’ici.',
+  buy: 'Acheter',
+  soldOnPhones:
+    'Pro s’achète dans l’application iPhone ou Android. Abonnez-vous avec ce compte, et vous en profiterez ici aussi.',
+  noPlans: 'Impossible de charger les offres. Vérifiez votre connexion.',
+  outcomes: {
+    pending: 'La boutique attend le paiement ou son approbation. Pro s’activera ensuite automatiquement.',
+    unverified: 'Votre achat est enregistré, mais pas encore confirmé. L’application réessaiera, sans nouveau débit.',
+    nothingOwned: 'Aucun abonnement à restaurer sur ce compte de la boutique.',
+    ended: 'Votre ancien abonnement a pris fin. Abonnez-vous pour en commencer un nouveau.',
+    storeUnreachable: 'La boutique est injoignable. Vérifiez votre connexion, puis réessayez.',
+    storeRefused: 'La boutique n’a pas validé l’opération. Vérifiez votre compte, puis réessayez.',
+  },
+  active: 'Vous profitez de Pro',
+  paidUntil: '{{plan}}, valable jusqu’au {{date}}',
+  endedOn: 'Pro a pris fin le {{date}}. Toutes vos données sont conservées.',
+  continue: 'Continuer',
+  manage: 'Gérer l’abonnement',
+};
+
+export const ad: typeof en.ad = { label: 'Publicité', message: 'Avec Pro, ni publicité ni limites' };
+
+export const versions: typeof en.versions = {
+  none: 'Pas encore d’emploi du temps',
+  noneHint: 'Générez-en un : il sera conservé ici.',
+  withPro: 'Avec Pro, comparez jusqu’à {{limit}} versions.',
+  kept: 'Versions : {{count}} sur {{limit}}.',
+  activeHint: 'La version active est celle que vous consultez, modifiez et exportez.',
+  active: 'Active',
+  edited: 'Modifiée',
+  locked: 'Verrouillée',
+  stale: 'Obsolète : la semaine a changé',
+  score: 'Score {{score}}',
+  lock: 'Verrouiller {{name}}',
+  unlock: 'Déverrouiller {{name}}',
+  lockedHint: 'Déverrouillez cette version pour la renommer ou la supprimer.',
+  setActive: 'Activer',
+  duplicate: 'Dupliquer',
+  rename: 'Renommer',
+  name: 'Nom',
+  deleteTitle: 'Supprimer {{name}} ?',
+  deleteHint: 'Cet emploi du temps sera supprimé définitivement. Vos classes, enseignants et cours sont conservés.',
+};

@@ -1,0 +1,37 @@
+import type * as en from '../en/settings';
+
+export const settings: typeof en.settings = {
+  account: 'Compte',
+  email: 'E-mail',
+  plan: 'Offre',
+  free: 'Gratuite',
+  password: 'Mot de passe',
+  setPassword: 'Définir un mot de passe',
+  changePassword: 'Changer de mot de passe',
+  newPassword: 'Nouveau mot de passe',
+  passwordHint: 'Au moins {{least}} caractères. Vos autres appareils devront se reconnecter.',
+  passwordSaved: 'Votre nouveau mot de passe est enregistré.',
+  app: 'Application',
+  language: 'Langue',
+  ownLanguage: 'Français',
+  deviceLanguage: 'Celle de l’appareil',
+  support: 'Assistance prioritaire',
+  subject: 'Objet',
+  message: 'Message',
+  supportHint: 'La réponse sera envoyée à {{email}}.',
+  send: 'Envoyer',
+  ticketSent: 'Votre message a été transmis en priorité. La réponse sera envoyée à {{email}}.',
+  leave: 'Quitter',
+  signOut: 'Se déconnecter',
+  unsyncedTitle_one: '{{count}} modification n’est pas synchronisée',
+  unsyncedTitle_other: '{{count}} modifications ne sont pas synchronisées',
+  unsyncedHint_one: 'Elle restera sur cet appareil uniquement, jusqu’à votre prochaine connexion ici avec {{email}}.',
+  unsyncedHint_other:
+    'Elles resteront sur cet appareil uniquement, jusqu’à votre prochaine connexion ici avec {{email}}.',
+  delete: 'Supprimer le compte et les données',
+  deleteTitle: 'Supprimer votre compte ?',
+  deleteHint:
+    'Le compte {{email}}, ses établissements et ses emplois du temps seront effacés du serveur et de cet appareil. Cette action est irréversible.',
+  stillBilled: 'Cela ne met pas fin à votre abonnement Pro. Résiliez-le dans l’App Store ou Google Play.',
+  deleteForGood: 'Tout supprimer',
+};
