@@ -207,3 +207,37 @@ test('a long list draws only the rows near the screen', async ({ page, account }
   await field(page, 'Search').fill(name);
   await expect(button(page, `Edit ${name}`)).toBeVisible();
 });
+
+test('a course starts from the teacher and hours that its subject has in another class', async ({ page, account }) => {
+  const data = buildSchool({
+    rows: [
+      ['7A', 'Art', 'Teacher 1', 1],
+      ['7A', 'History', 'Teacher 2', 3],
+      ['7A', 'Maths', 'Teacher 3', 5],
+    ],
+    classes: { '7B': {} },
+  });
+  await enter(page, account, data);
+  await button(page, 'Show').click();
+  await button(page, 'Add course').click();
+  await field(page, 'Subject').selectOption('History');
+  await expect(field(page, 'Weekly hours')).toHaveValue('3');
+  await field(page, 'Subject').selectOption('Maths');
+  await expect(field(page, 'Weekly hours')).toHaveValue('5');
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Weekly hours')).toHaveValue('1');
+  await button(page, 'Save').click();
+
+  await expect(button(page, /Teacher \d/)).toHaveText(['ArtTeacher 11 h', 'MathsTeacher 35 h']);
+});
+
+test('a course whose class another device deleted can be given to a class that is left', async ({ page, account }) => {
+  const school = await seedSchool(account, SMALL);
+  await account.call('deleteRecord', { type: 'class', id: school.idOf('class', '7B') });
+  await enterSchool(page, account, school);
+  await expect(shown(page, '1 course uses something that was deleted')).toBeVisible();
+  await button(page, 'Show').click();
+  await expect(shown(page, 'Saving gives it to 7A.')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(shown(page, '11 of 20 h')).toBeVisible();
+});

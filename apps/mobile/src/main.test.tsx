@@ -1,5 +1,5 @@
 import { FREE_ENTITLEMENT } from '@school-timetable/api';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { Root } from './main';
@@ -37,7 +37,10 @@ global.fetch = async (url, { method }) => {
 
 const SLOW = { timeout: 30_000 };
 const find = (role, name) => screen.findByRole(role, { name }, SLOW);
-const press = async (name) => fireEvent.press(await find('button', name));
+const press = async (name) => {
+  const button = await find('button', name);
+  await act(async () => fireEvent.press(button));
+};
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
 
 it('runs from sign-in to a first class on React Native, and opens there again with no network', async () => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -26,7 +26,12 @@ const OnceOpened = (): ReactElement => {
         <Navigation />
       </SyncWatch>
     );
-  if (startup === 'opening') return <Waiting />;
+  if (startup === 'opening')
+    return (
+      <View style={styles.middle}>
+        <Waiting message={t('common.loading')} />
+      </View>
+    );
   return (
     <NothingYet icon="warning" title={t(`startup.${startup}`)} hint={t(`startup.${startup}Hint`)}>
       {startup === 'unreadable' && <ActionButton label={t('common.retry')} onPress={device.reopen} />}
@@ -58,4 +63,7 @@ export const App = (): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

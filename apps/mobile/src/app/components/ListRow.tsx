@@ -14,6 +14,8 @@ type Props = {
   detail?: string;
   /** A line of its own under the detail, for a state such as "Waiting to sync". */
   remark?: Remark;
+  /** A second such line. */
+  otherRemark?: Remark;
   tone?: Tone;
   icon?: IconName;
   /** A subject's colour, shown as a square before the title. */
@@ -30,9 +32,18 @@ type Props = {
   accessory?: ReactNode;
 };
 
+export const RemarkLine = ({ text, tone, icon = 'warning' }: Remark): ReactElement => (
+  <View style={styles.remark}>
+    <Icon name={icon} size={13} tone={tone} />
+    <Words size="hint" tone={tone} style={styles.texts}>
+      {text}
+    </Words>
+  </View>
+);
+
 export const ListRow = (props: Props): ReactElement => {
   const { title, detail, remark, tone, icon, color, value, valueTone = 'muted', leadsOn, selected } = props;
-  const { disabled, onPress, accessory } = props;
+  const { otherRemark, disabled, onPress, accessory } = props;
   const theme = useTheme();
   const content = (
     <>
@@ -47,14 +58,8 @@ export const ListRow = (props: Props): ReactElement => {
             {detail}
           </Words>
         )}
-        {remark && (
-          <View style={styles.remark}>
-            <Icon name={remark.icon ?? 'warning'} size={13} tone={remark.tone} />
-            <Words size="hint" tone={remark.tone} style={styles.texts}>
-              {remark.text}
-            </Words>
-          </View>
-        )}
+        {remark && <RemarkLine {...remark} />}
+        {otherRemark && <RemarkLine {...otherRemark} />}
       </View>
       {!!value && (
         <Words tone={valueTone} style={styles.value}>

@@ -13,7 +13,7 @@ export const TopBar = ({ title, left, right }: Props): ReactElement => (
     <View style={styles.side}>
       <View style={styles.controls}>{left}</View>
     </View>
-    <Words role="heading" size="title" centered numberOfLines={1} style={styles.title}>
+    <Words role="heading" size="title" centered numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>
       {title}
     </Words>
     <View style={[styles.side, styles.right]}>

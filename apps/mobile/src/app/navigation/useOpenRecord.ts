@@ -1,5 +1,6 @@
 import type { RecordRef } from '@school-timetable/timetable';
 
+import { findById } from '../records/findById';
 import { useRecords } from '../stores';
 import { useRoutes } from './routes';
 
@@ -12,8 +13,8 @@ export const useOpenRecord = (): ((record: RecordRef) => void) => {
     if (type === 'teacher') return navigation.navigate('Teacher', { id });
     if (type === 'class') return navigation.navigate('Curriculum', { classId: id });
     if (type !== 'requirement') return navigation.navigate('Records', { type, form: id });
-    // A common course shows in every class's curriculum.
-    const classId = requirements.find((requirement) => requirement.id === id)?.classId ?? classes[0]?.id;
+    // A common course opens in the first class's curriculum, as does one whose class was deleted.
+    const classId = (findById(classes, findById(requirements, id)?.classId ?? null) ?? classes[0])?.id;
     if (classId) navigation.navigate('Curriculum', { classId, form: id });
     else navigation.navigate('Records', { type: 'class' });
   };

@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../components/ActionButton';
+import { RemarkLine } from '../components/ListRow';
 import { Sheet } from '../components/Sheet';
 import { Words } from '../components/Words';
 import { useAttempt } from '../forms/useAttempt';
@@ -36,19 +37,20 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
   const confirmRemoval = useConfirmRemoval();
   const remark = useSyncRemark(type, existing?.id ?? '');
   const [lastAdded, setLastAdded] = useState<string>();
+  const { isDirty } = form.formState;
 
-  const saveThen = (next: (saved: Checked, name: string) => void) => (): void =>
-    void form.handleSubmit((checked) => attempt(async () => next(checked, await save(checked))))();
-  const saveAndClose = saveThen((saved) => {
+  const saveThen = (next: (saved: Checked, name: string) => void, onFaults?: () => void): void =>
+    void form.handleSubmit((checked) => attempt(async () => next(checked, await save(checked))), onFaults)();
+  const closeAfter = (saved: Checked): void => {
     onClose();
     onSaved?.(saved);
-  });
-  const saveAndGoOn = saveThen((saved, name) => {
+  };
+  const goOnAfter = (saved: Checked, name: string): void => {
     setLastAdded(name);
     startAnother(saved);
-  });
-  // After "Save and add another", Save on the untouched form means "that was the last one".
-  const submit = lastAdded !== undefined && !form.formState.isDirty ? onClose : saveAndClose;
+  };
+  // After "Save and add another", Save on a form that is still blank means "that was the last one".
+  const submit = (): void => saveThen(closeAfter, lastAdded !== undefined && !isDirty ? onClose : undefined);
   const remove = async ({ id, name }: { id: string; name: string }): Promise<void> => {
     if ((await confirmRemoval(type, id, name)) && (await attempt(() => records.remove(type, id)))) onClose();
   };
@@ -62,7 +64,7 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
           {t('records.added', { name: lastAdded })}
         </Words>
       )}
-      <ActionButton label={t('records.saveAndAdd')} onPress={saveAndGoOn} />
+      <ActionButton label={t('records.saveAndAdd')} onPress={() => saveThen(goOnAfter)} />
     </>
   );
   return (
@@ -71,15 +73,11 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
       onClose={onClose}
       onSave={submit}
       busy={busy}
-      hasChanges={form.formState.isDirty}
+      hasChanges={isDirty}
       error={error}
       footer={footer}
     >
-      {remark && (
-        <Words size="small" tone={remark.tone}>
-          {remark.text}
-        </Words>
-      )}
+      {remark && <RemarkLine {...remark} />}
       {children(submit)}
     </Sheet>
   );

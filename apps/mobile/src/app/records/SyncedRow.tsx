@@ -6,8 +6,7 @@ import { useSyncRemark } from './useSyncRemark';
 
 type Props = ComponentProps<typeof ListRow> & { type: SyncedType; id: string };
 
-/** A record's row. Trouble with syncing it comes before the row's own `remark`, and mere waiting comes after. */
-export const SyncedRow = ({ type, id, remark, ...row }: Props): ReactElement => {
-  const syncRemark = useSyncRemark(type, id);
-  return <ListRow {...row} remark={syncRemark?.tone === 'muted' ? (remark ?? syncRemark) : (syncRemark ?? remark)} />;
-};
+/** A record's row, which also says how the record stands with sync. */
+export const SyncedRow = ({ type, id, ...row }: Props): ReactElement => (
+  <ListRow {...row} otherRemark={useSyncRemark(type, id)} />
+);

@@ -36,7 +36,8 @@ export const useNamedForm = <Typed extends { name: string }, Shape extends { id:
     resolver: async (values, ...rest) => {
       const result = await check(values, ...rest);
       const key = nameKey(values.name);
-      if (!others.some((other) => other.id !== record?.id && nameKey(other.name) === key)) return result;
+      const isRenamed = !record || nameKey(record.name) !== key;
+      if (!isRenamed || !others.some((other) => nameKey(other.name) === key)) return result;
       const name = { type: 'nameTaken', message: t('problems.nameTaken') };
       return { values: {}, errors: { ...result.errors, name } as FieldErrors<Typed> };
     },

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '../../components/CheckRow';
+import { RemarkLine } from '../../components/ListRow';
 import type { Choice } from '../../components/PickerField';
 import { FieldRow } from '../../forms/FieldRow';
 import { FormNumber, FormPicker, FormText } from '../../forms/FormFields';
@@ -121,6 +122,12 @@ export const CourseForm = ({
     >
       {(submit) => (
         <>
+          {record?.classId && record.classId !== classId && (
+            <RemarkLine
+              tone="warning"
+              text={t('curriculum.classDeleted', { name: findById(data.classes, classId)?.name })}
+            />
+          )}
           {pickOrName('subject', subjectId)}
           {pickOrName('teacher', teacherId, teacherLoad)}
           <FieldRow>

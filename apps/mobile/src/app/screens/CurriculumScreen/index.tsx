@@ -11,6 +11,7 @@ import { LeaveScreen } from '../../navigation/LeaveScreen';
 import { NEW_RECORD, type ScreenProps } from '../../navigation/routes';
 import { ClassForm } from '../../records/ClassForm';
 import { findById } from '../../records/findById';
+import { inOrderOf } from '../../records/inOrderOf';
 import { LoadSummary } from '../../records/LoadSummary';
 import { SyncNotice } from '../../records/SyncNotice';
 import { workloadOf } from '../../records/workload';
@@ -22,7 +23,7 @@ import { CourseRow } from './CourseRow';
 export const CurriculumScreen = ({ route, navigation }: ScreenProps<'Curriculum'>): ReactElement => {
   const { t } = useTranslation();
   const { classId, form } = route.params;
-  const { school, requirements } = useSchoolData();
+  const { school, subjects, requirements } = useSchoolData();
   const classes = useRecords('class');
   const allCourses = useRecords('requirement');
   const [sheet, setSheet] = useState<'class' | 'copy'>();
@@ -32,9 +33,13 @@ export const CurriculumScreen = ({ route, navigation }: ScreenProps<'Curriculum'
   const { ofClass, hasCourses } = workloadOf(requirements);
   const hours = ofClass(classId);
   const limit = usableCells(school).length;
-  const courses = allCourses.filter((course) => course.isCommon || course.classId === classId);
+  const courses = inOrderOf(
+    subjects,
+    'subjectId',
+    allCourses.filter((course) => course.isCommon || course.classId === classId),
+  );
   const models = hasCourses(classId) ? [] : classes.filter(({ id }) => hasCourses(id));
-  const edited = courses.find(({ id }) => id === form);
+  const edited = findById(allCourses, form ?? null);
   const setForm = (next: string | undefined): void => navigation.setParams({ form: next });
   const closeSheet = (): void => setSheet(undefined);
 

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { precheck } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +16,8 @@ export const Notices = (): ReactElement => {
   const navigation = useRoutes();
   const openRecord = useOpenRecord();
   const { device } = useServices();
-  const { classes, requirements } = useSchoolData();
+  const data = useSchoolData();
+  const { classes, requirements } = data;
   const allCourses = useRecords('requirement');
   const { refused } = useSyncStatus();
   const foundDamage = useFoundDamage();
@@ -22,6 +25,7 @@ export const Notices = (): ReactElement => {
   const danglingCount = allCourses.length - requirements.length;
   const dangling = danglingCount > 0 ? allCourses.find(({ id }) => !findById(requirements, id)) : undefined;
   const idle = requirements.length > 0 ? classes.filter(({ id }) => !workloadOf(requirements).hasCourses(id)) : [];
+  const blockers = useIsFocused() ? precheck(data).filter(({ kind }) => kind !== 'nothingToPlace') : [];
   const show = (onPress: () => void) => ({ label: t('dashboard.show'), onPress });
   return (
     <>
@@ -37,6 +41,13 @@ export const Notices = (): ReactElement => {
           tone="danger"
           message={t('dashboard.refused', { count: refused })}
           action={show(() => navigation.navigate('Records'))}
+        />
+      )}
+      {blockers.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('dashboard.blocked', { count: blockers.length })}
+          action={show(() => navigation.navigate('Generate'))}
         />
       )}
       {dangling && (

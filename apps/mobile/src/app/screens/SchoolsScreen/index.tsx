@@ -52,7 +52,7 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
     return (
       <Page title={t('sections.Schools')} error={error}>
         {mayStillArrive ? (
-          <Waiting />
+          <Waiting message={t('common.loading')} />
         ) : (
           <NothingYet icon="school" title={t('schools.first')} hint={t('schools.firstHint')}>
             <View style={styles.firstForm}>

@@ -10,6 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Words } from '../../components/Words';
 import { FormText } from '../../forms/FormFields';
 import type { ScreenProps } from '../../navigation/routes';
+import { useServerFeatures } from '../../queries';
 import { useExpiredEmail } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { problemText } from '../../translations/problemText';
@@ -22,6 +23,7 @@ export const SignInScreen = ({ route }: ScreenProps<'SignIn'>): ReactElement => 
     expiredEmail ?? '',
     route.params?.token,
   );
+  const sendsLinks = useServerFeatures().data?.magicLinks ?? true;
   const sendsBy = (way: WayIn) => ({
     label: t(`signIn.${way}`),
     busy: underWay === way,
@@ -75,10 +77,14 @@ export const SignInScreen = ({ route }: ScreenProps<'SignIn'>): ReactElement => 
           <View style={styles.buttons}>
             <ActionButton kind="main" {...sendsBy('password')} />
             <ActionButton {...sendsBy('newAccount')} />
-            <ActionButton kind="bare" icon="mail" {...sendsBy('link')} />
-            <Words size="hint" tone="muted" centered>
-              {t('signIn.linkHint')}
-            </Words>
+            {sendsLinks && (
+              <>
+                <ActionButton kind="bare" icon="mail" {...sendsBy('link')} />
+                <Words size="hint" tone="muted" centered>
+                  {t('signIn.linkHint')}
+                </Words>
+              </>
+            )}
           </View>
         </ScrollView>
       </SafeAreaView>

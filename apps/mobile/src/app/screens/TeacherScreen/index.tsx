@@ -11,6 +11,7 @@ import { LeaveScreen } from '../../navigation/LeaveScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
+import { inOrderOf } from '../../records/inOrderOf';
 import { LoadSummary } from '../../records/LoadSummary';
 import { SyncNotice } from '../../records/SyncNotice';
 import { TeacherForm } from '../../records/TeacherForm';
@@ -29,7 +30,8 @@ export const TeacherScreen = ({ route }: ScreenProps<'Teacher'>): ReactElement =
 
   const { id, name, maxWeeklyHours: limit } = teacher;
   const hours = workloadOf(requirements).ofTeacher(id);
-  const courses = requirements.filter(({ teacherId }) => teacherId === id);
+  const taught = requirements.filter(({ teacherId }) => teacherId === id);
+  const courses = inOrderOf(subjects, 'subjectId', inOrderOf(classes, 'classId', taught));
   const edit = (): void => setIsEditing(true);
   return (
     <Page title={name} scrolls action={<IconButton icon="edit" label={t('records.teacher.edit')} onPress={edit} />}>

@@ -63,6 +63,7 @@ export const records = {
   deleteTitle: 'Delete {{name}}?',
   removesCourses_one: 'This also deletes the {{count}} course that uses it.',
   removesCourses_other: 'This also deletes the {{count}} courses that use it.',
+  removesCommon: 'It is a common course, so every class loses it.',
   removesLessons_one: '{{count}} lesson will leave the timetable.',
   removesLessons_other: '{{count}} lessons will leave the timetable.',
   usedByLocked_one: 'The locked version {{names}} will show its lessons as conflicts.',
@@ -107,5 +108,6 @@ export const curriculum = {
   common: 'Common course',
   commonHint: 'All classes attend it together.',
   allClasses: 'All classes',
+  classDeleted: 'Its class was deleted. Saving gives it to {{name}}.',
   deleted: '(deleted)',
 };

@@ -65,6 +65,7 @@ export const records: typeof en.records = {
   deleteTitle: 'Supprimer {{name}} ?',
   removesCourses_one: 'Cela supprime aussi {{count}} cours qui l’utilise.',
   removesCourses_other: 'Cela supprime aussi les {{count}} cours qui l’utilisent.',
+  removesCommon: 'C’est un cours commun : toutes les classes le perdent.',
   removesLessons_one: '{{count}} séance sera retirée de l’emploi du temps.',
   removesLessons_other: '{{count}} séances seront retirées de l’emploi du temps.',
   usedByLocked_one: 'La version verrouillée {{names}} signalera ses séances comme des conflits.',
@@ -109,5 +110,6 @@ export const curriculum: typeof en.curriculum = {
   common: 'Cours commun',
   commonHint: 'Toutes les classes y assistent ensemble.',
   allClasses: 'Toutes les classes',
+  classDeleted: 'Sa classe a été supprimée. L’enregistrer l’attribue à {{name}}.',
   deleted: '(supprimé)',
 };
