@@ -23,14 +23,15 @@ const edits = fc.record({
   ),
   teacher: fc.nat(TEACHERS - 1),
 });
-const mishaps = fc.oneof(fc.constantFrom('loseRequest', 'loseReply', 'loseReply', 'kill'), edits);
+const mishaps = fc.oneof(fc.constantFrom('loseRequest', 'loseReply', 'kill'), fc.constant('editAgain'), edits);
+const moments = fc.oneof(fc.nat(7), fc.constant('firstWrite'));
 const steps = fc.record({
   device: fc.nat(DEVICES - 1),
   // No time passing makes equal stamps.
   elapsedMs: fc.constantFrom(0, 0, 1, 5000),
   action: fc.oneof(
     { weight: 6, arbitrary: edits },
-    { weight: 4, arbitrary: fc.record({ kind: fc.constant('sync'), mishap: mishaps, atRequest: fc.nat(7) }) },
+    { weight: 4, arbitrary: fc.record({ kind: fc.constant('sync'), mishap: mishaps, moment: moments }) },
     { weight: 1, arbitrary: fc.record({ kind: fc.constant('restart') }) },
   ),
 });
@@ -61,7 +62,8 @@ const play = async (errorsMs, script) => {
   const saved = [];
   let serial = 0;
 
-  const edit = async ({ app }, { kind, teacher }) => {
+  const edit = async (phone, { kind, teacher } = { kind: 'saveTeacher', teacher: 0 }) => {
+    const { app } = Object.assign(phone, { lastEdit: { kind, teacher } });
     const { id } = teachers[teacher];
     const lesson = {
       requirementId: app.records.newId(),
@@ -98,15 +100,18 @@ const play = async (errorsMs, script) => {
     expect(liveRecordsOf(phone.app)).toEqual(before);
   };
 
-  const sync = async (phone, { mishap, atRequest }) => {
+  const sync = async (phone, { mishap, moment }) => {
     const versionEntry = () => entriesOf(phone.app).find(({ id }) => id === versionId);
     let unsent = versionEntry();
     let requests = 0;
-    phone.device.network = async () => {
-      if (requests++ !== atRequest) return 'deliver';
+    let writes = 0;
+    phone.device.network = async (request) => {
+      const isTheMoment =
+        moment === 'firstWrite' ? !request.startsWith('GET') && writes++ === 0 : requests++ === moment;
+      if (!isTheMoment) return 'deliver';
       if (mishap === 'loseRequest' || mishap === 'loseReply') return mishap;
       if (mishap === 'kill') phone.app.kill();
-      else unsent = await edit(phone, mishap).then(versionEntry);
+      else unsent = await edit(phone, mishap === 'editAgain' ? phone.lastEdit : mishap).then(versionEntry);
       return 'deliver';
     };
     await phone.app.sync.now();

@@ -77,6 +77,32 @@ test('a pull leaves a newer queued edit alone', async () => {
   expect(dataOf(b)).toEqual(dataOf(a));
 });
 
+test('a record edited while its write is under way stays queued', async () => {
+  const { a, device } = await twoDevices();
+  const teacher = aTeacher('First');
+  await a.records.save('teacher', teacher);
+  device.network = async (request) => {
+    if (request.startsWith('PUT')) await a.records.save('teacher', { ...teacher, name: 'Second' });
+    return 'deliver';
+  };
+  await a.sync.now();
+  expect(stateOf(a, 'teacher', teacher.id).pending).toBe(true);
+});
+
+test('a 409 brings the newer record', async () => {
+  const { a, b, device } = await twoDevices();
+  const [teacher] = dataOf(a).teachers;
+  await a.records.save('teacher', { ...teacher, name: 'Older' });
+  await b.records.save('teacher', { ...teacher, name: 'Newer' });
+  device.network = async (request) => {
+    if (request.startsWith('PUT')) await b.sync.now();
+    return 'deliver';
+  };
+  await a.sync.now();
+  expect(a.read()).toMatchObject({ syncPhase: 'idle', pending: 0, refused: 0 });
+  expect(teacherNames(a)).toContain('Newer');
+});
+
 describe('clashes between devices are kept and flagged', () => {
   test('the same name', async () => {
     const { a, b } = await twoDevices();
