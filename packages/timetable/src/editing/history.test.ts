@@ -6,7 +6,7 @@ import { buildLesson, buildSchool, damagedTimetables } from '../testing';
 import { finish } from '../work';
 import { fillList } from './fill';
 import { EMPTY_HISTORY, HISTORY_LIMIT, recordStep, redo, undo } from './history';
-import { repair } from './repair';
+import { repair } from './repair/repair';
 import { removalOf, verdictsFor } from './verdicts';
 import { applyEdit, applyRepair } from './versionEdits';
 

@@ -3,7 +3,7 @@ export type { Edit, Effect } from './effect';
 export { type FillList, fillList, verdictsForUnplaced } from './fill';
 export * from './history';
 export { applyMoves, type Move } from './moves';
-export * from './repair';
+export * from './repair/repair';
 export type { View } from './unplaced';
 export * from './verdicts';
 export * from './versionEdits';

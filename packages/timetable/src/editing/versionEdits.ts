@@ -4,7 +4,7 @@ import { weekOf } from '../entities/week';
 import { inspect } from '../rules/inspect';
 import type { Edit } from './effect';
 import { applyMoves, isSameLesson } from './moves';
-import type { Repair } from './repair';
+import type { Repair } from './repair/repair';
 
 /** The part of a version that editing changes. Whoever saves it derives the score and the report. */
 export type Editable = Pick<TimetableVersion, 'lessons' | 'status' | 'week'>;

@@ -34,16 +34,18 @@ export const listMoves = ({ bench, pins }: Site): Move[] => {
   const arrivals = new Map<number, Step[]>();
   const moves: Move[] = [];
 
+  const homeAt = (lesson: number, slot: number): number | undefined =>
+    homes.get(requirementOf[lesson]! * school.slots.count + slot);
   const stay = (index: number, step: Step): void => {
     isAccountedFor[index] = true;
     const to = toLesson(bench, step, board.lessons[index]!.manual);
     if (!isSameLesson(to, board.lessons[index])) moves.push(moveTo(board.lessons, index, to));
   };
-  for (const pin of pins) stay(pin.lesson, pin);
+  for (const pin of pins) stay(homeAt(pin.lesson, pin.slot)!, pin);
   slotOf.forEach((slot, lesson) => {
     if (slot === NONE) return;
     const requirement = requirementOf[lesson]!;
-    const index = homes.get(requirement * school.slots.count + slot);
+    const index = homeAt(lesson, slot);
     if (index !== undefined) returnToRoom(bench, lesson, board.roomOf[index]!);
     const step = { lesson, slot, room: roomOf[lesson]! };
     if (index !== undefined) stay(index, step);

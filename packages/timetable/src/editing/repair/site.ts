@@ -12,7 +12,7 @@ export type Site = {
   waiting: number[];
 };
 
-export const holdersOfStep = ({ board, school, requirementOf }: Workbench, { lesson, room }: Step): number[] => {
+const holdersOfStep = ({ board, school, requirementOf }: Workbench, { lesson, room }: Step): number[] => {
   const requirement = requirementOf[lesson]!;
   const own = school.classOf[requirement]!;
   return holdersOf(board, own === NONE ? EVERY_CLASS : own, school.teacherOf[requirement]!, room);
@@ -58,6 +58,13 @@ const rankClaims = (board: Board, lessons: number[]): number[] => {
   return lessons.sort((a, b) => weakness(a) - weakness(b) || a - b);
 };
 
+const seat = ({ bench, pins }: Site, lesson: number, slot: number, room: number, isPinned: boolean): void => {
+  if (!isPinned) return bench.put(lesson, slot, room);
+  const pin = { lesson, slot, room };
+  pins.push(pin);
+  addObstacle(bench, holdersOfStep(bench, pin), slot);
+};
+
 /** Keeps every lesson that can stay where it is. The others wait, along with the hours that have no lesson. */
 export const openSite = (board: Board): Site => {
   const { school, lessons } = board;
@@ -75,10 +82,7 @@ export const openSite = (board: Board): Site => {
   };
   const keep = (lesson: number, slot: number, room: number): void => {
     count(board.requirementOf[lesson]!);
-    if (!lessons[lesson]!.manual) return bench.put(lesson, slot, room);
-    const pin = { lesson, slot, room };
-    site.pins.push(pin);
-    addObstacle(bench, holdersOfStep(bench, pin), slot);
+    seat(site, lesson, slot, room, lessons[lesson]!.manual);
   };
 
   for (let lesson = 0; lesson < lessons.length; lesson++) {
@@ -97,5 +101,15 @@ export const openSite = (board: Board): Site => {
   for (let requirement = 0; requirement < hoursLeft.length; requirement++) {
     while (isWanted(requirement)) wait(bench.addLesson(requirement));
   }
+  return site;
+};
+
+/** A complete timetable from elsewhere, to be compared with the board and brought closer to it. */
+export const siteFrom = (board: Board, complete: Board): Site => {
+  const site: Site = { bench: createWorkbench(board), pins: [], waiting: [] };
+  complete.lessons.forEach(({ manual }, index) => {
+    const lesson = site.bench.addLesson(complete.requirementOf[index]!);
+    seat(site, lesson, complete.slotOf[index]!, complete.roomOf[index]!, manual);
+  });
   return site;
 };

@@ -20,17 +20,25 @@ export type Quest = {
   maxStrays: number;
   /** What a move made, a move still needed and a lesson away from home weigh. With 1, 1 and 0, the shortest come first. */
   weights: { made: number; needed: number; stray: number };
+  /**
+   * Tries a lesson in a slot only once for each distance from the goal, however it got there. That misses some short
+   * chains, but reaches long ones.
+   */
+  roams?: boolean;
   /** A last test, made while the finished chain stands on the workbench. */
   accept?: (strays: number) => boolean;
   /** How many chains to find, and in how many steps at most. */
   wanted: number;
   steps: number;
+  /** Once a chain is found, the most steps to spend on others that are as good. Without it, worse ones are found too. */
+  stepsForRivals?: number;
 };
 
 export type Chain = { steps: Step[]; strays: number };
 
 const STEPS_PER_SLICE = 400;
 const MOST_EVICTED_AT_ONCE = 8;
+const DISTANCES = 64;
 /** Keeps priorities above 0 when a chain brings lessons home. */
 const PRIORITY_OFFSET = 40;
 
@@ -110,8 +118,12 @@ export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): W
       const priority = priorityOf(link.moves, link.movesLeft, link.strays);
       if (priority > lowest) return enqueue(link, priority);
     }
-    if (seen.has(link.hash)) return;
-    seen.add(link.hash);
+    const key =
+      quest.roams && link.movesLeft > 0
+        ? (requirementOf[link.lesson]! * slots.count + link.slot) * DISTANCES + link.movesLeft
+        : link.hash;
+    if (seen.has(key)) return;
+    seen.add(key);
     if (link.movesLeft > 0)
       expand(link, link.lifted.length > 0 ? [{ lesson: link.lifted[link.lifted.length - 1]! }] : []);
     else if (quest.accept?.(link.strays) ?? true) chains.push({ steps: stepsOf(link), strays: link.strays });
@@ -119,12 +131,17 @@ export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): W
 
   root.indebted = quest.indebted;
   expand(root, quest.wishes);
-  const budget = Math.min(quest.steps, effort.left);
+  let budget = Math.min(quest.steps, effort.left);
+  let worstWanted = Infinity;
   let sliceEnd = STEPS_PER_SLICE - effort.sinceYield;
-  while (lowest < queue.length && chains.length < quest.wanted && spent < budget) {
+  while (lowest < queue.length && lowest <= worstWanted && chains.length < quest.wanted && spent < budget) {
     const link = queue[lowest]?.pop();
     if (link) visit(link);
     else lowest++;
+    if (chains.length > 0 && worstWanted === Infinity && quest.stepsForRivals !== undefined) {
+      worstWanted = lowest;
+      budget = spent + quest.stepsForRivals;
+    }
     if (spent >= sliceEnd) {
       sliceEnd = spent + STEPS_PER_SLICE;
       yield;

@@ -114,6 +114,12 @@ export const createWorkbench = (board: Board): Workbench => {
   };
 };
 
+/** The classes that attend a lesson. */
+export const classesOf = ({ school, requirementOf, everyClass }: Workbench, lesson: number): number[] => {
+  const own = school.classOf[requirementOf[lesson]!]!;
+  return own === NONE ? everyClass : [own];
+};
+
 /** Takes a slot of these holders for a lesson that will not move. */
 export const addObstacle = (
   { board, school, blocked, classDays }: Workbench,
@@ -127,9 +133,12 @@ export const addObstacle = (
   }
 };
 
-export const takeSteps = ({ slotOf, put, lift }: Workbench, steps: readonly Step[]): void => {
+/** A step to the slot `NONE` only lifts. Gives the steps that lead back. */
+export const takeSteps = ({ slotOf, roomOf, put, lift }: Workbench, steps: readonly Step[]): Step[] => {
+  const back = steps.map(({ lesson }) => ({ lesson, slot: slotOf[lesson]!, room: roomOf[lesson]! }));
   for (const { lesson } of steps) if (slotOf[lesson] !== NONE) lift(lesson);
   for (const { lesson, slot, room } of steps) if (slot !== NONE) put(lesson, slot, room);
+  return back;
 };
 
 export const toLesson = (
