@@ -3,9 +3,12 @@ import type { Random } from '../random';
 import type { Chains } from './chains';
 import type { Comfort } from './comfort';
 import type { Plan } from './plan';
+import type { Rotations } from './rotations';
 
 /** How many swaps are tried on each visit to something that costs. */
 const TRIES = 4;
+/** One move in so many is a rotation in place of a swap. */
+const ROTATION_ODDS = { aimed: 16, stirring: 48 };
 
 /** Which swaps are worth trying. Each visit aims at what costs, and stirs the rest a little to open new ways. */
 export type Aims = {
@@ -17,6 +20,7 @@ export const createAims = (
   { layout, grid }: Plan,
   comfort: Comfort,
   { trySwap }: Chains,
+  { tryRotation }: Rotations,
   allowance: () => number,
   random: Random,
 ): Aims => {
@@ -32,9 +36,9 @@ export const createAims = (
     return firstOf(mask);
   };
 
-  const tryMove = (row: number, from: number, to: number): boolean => {
+  const tryMove = (row: number, from: number, to: number, odds = ROTATION_ODDS.aimed): boolean => {
     const requirement = grid[row + from]!;
-    return requirement >= 0 && trySwap(requirement, from, to, allowance());
+    return requirement >= 0 && (random(odds) === 0 ? tryRotation : trySwap)(requirement, from, to, allowance());
   };
 
   /** Moves the first or last lesson of one day next to the lessons of another. */
@@ -83,12 +87,12 @@ export const createAims = (
       if (courseSpare[course + dayOf[from]!]! < 0) {
         for (let tries = 0; tries < TRIES; tries++) {
           const to = random(count);
-          if (courseSpare[course + dayOf[to]!]! > 0 && trySwap(requirement, from, to, allowance())) break;
+          if (courseSpare[course + dayOf[to]!]! > 0 && tryMove(row, from, to)) break;
         }
       }
       if ((from & 1) === stirred) {
         const to = random(count);
-        if (grid[row + to]! >= 0) tryMove(row, from, to);
+        if (grid[row + to]! >= 0) tryMove(row, from, to, ROTATION_ODDS.stirring);
       }
     }
     if (layout.school.classHours[schoolClass] === count) return;

@@ -3,7 +3,7 @@ import { filled, NONE } from '../numbering/slots';
 import type { Random } from '../random';
 import type { Work } from '../work';
 import { canFix, fixLesson, unfixLesson } from './fixedLessons';
-import { BLOCKED, type FixedLesson, type Plan } from './plan';
+import { BLOCKED, EMPTY, type FixedLesson, type Plan } from './plan';
 import { fixedLength, type Shapes, stretchShapes } from './shapes';
 
 const PRICE = {
@@ -13,6 +13,7 @@ const PRICE = {
   midDay: 6,
   lessonLost: 100,
   teacherLacking: 30,
+  unfilled: 30,
   teachersIdled: 10,
   noise: 2,
   restlessNoise: 20,
@@ -80,33 +81,46 @@ function* priceSlots(plan: Plan, requirement: number, available: number[]): Work
   );
 }
 
-/** Fixes one hour of a common course in its cheapest slot, if it has any. A restless choice strays further. */
-export function* placeCommonLesson(
-  plan: Plan,
-  requirement: number,
-  available: number[],
-  random: Random,
-  isRestless: boolean,
-): Work<number> {
-  const noise = isRestless ? PRICE.restlessNoise : PRICE.noise;
-  const lesson = (yield* priceSlots(plan, requirement, available))
-    .map((price, slot) => ({ slot, price: price + (noise * random(1000)) / 1000 }))
-    .sort((a, b) => a.price - b.price || a.slot - b.slot)
-    .map(({ slot }): FixedLesson => ({ requirement, slot, room: NONE, pinned: null }))
-    .find((each) => canFix(plan, each));
-  if (!lesson) return NONE;
-  fixLesson(plan, lesson, random);
-  return lesson.slot;
-}
-
 export const movableCommonLessons = (plan: Plan): FixedLesson[] => plan.fixed.filter(({ pinned }) => pinned === null);
 
-/** For a search that is stuck: chooses a slot afresh for one common lesson, if there is any. */
-export function* moveCommonLesson(plan: Plan, shapes: Shapes, available: number[], random: Random): Work<boolean> {
-  const movable = movableCommonLessons(plan);
-  if (movable.length === 0) return false;
-  const lesson = movable[random(movable.length)]!;
-  unfixLesson(plan, lesson);
-  stretchShapes(plan, shapes, yield* placeCommonLesson(plan, lesson.requirement, available, random, true));
-  return true;
-}
+export type CommonCourses = {
+  /** Fixes one hour of a common course in its cheapest slot, and gives that slot or `NONE`. */
+  place: (requirement: number, isRestless: boolean) => Work<number>;
+  /** For a search that is stuck: chooses a slot afresh for one common lesson, and gives whether there was any. */
+  moveOne: (shapes: Shapes) => Work<boolean>;
+};
+
+export const createCommonCourses = (plan: Plan, available: number[], random: Random): CommonCourses => {
+  const { count } = plan.layout.school.slots;
+  // Slots that stay unfilled while the search is stuck are those that a common lesson would relieve.
+  const unfilled = filled(count, 0);
+
+  function* place(requirement: number, isRestless: boolean): Work<number> {
+    const noise = isRestless ? PRICE.restlessNoise : PRICE.noise;
+    const lesson = (yield* priceSlots(plan, requirement, available))
+      .map((price, slot) => ({ slot, price: price - PRICE.unfilled * unfilled[slot]! + (noise * random(1000)) / 1000 }))
+      .sort((a, b) => a.price - b.price || a.slot - b.slot)
+      .map(({ slot }): FixedLesson => ({ requirement, slot, room: NONE, pinned: null }))
+      .find((each) => canFix(plan, each));
+    if (!lesson) return NONE;
+    fixLesson(plan, lesson, random);
+    return lesson.slot;
+  }
+
+  function* moveOne(shapes: Shapes): Work<boolean> {
+    const movable = movableCommonLessons(plan);
+    if (movable.length === 0) return false;
+    for (let slot = 0; slot < count; slot++) {
+      if (plan.grid[slot] !== BLOCKED) unfilled[slot]! /= 2;
+      for (let schoolClass = 0; schoolClass < plan.layout.firstTeacher; schoolClass++) {
+        if (plan.grid[schoolClass * count + slot] === EMPTY) unfilled[slot]! += 1 / plan.waiting.length;
+      }
+    }
+    const lesson = movable[random(movable.length)]!;
+    unfixLesson(plan, lesson);
+    stretchShapes(plan, shapes, yield* place(lesson.requirement, true));
+    return true;
+  }
+
+  return { place, moveOne };
+};

@@ -14,9 +14,9 @@ import {
 } from './generation';
 import { type Layout, recordOfHolder } from './layout';
 import { lessonsOf } from './lessonsOf';
-import { keepIfBetter, runPasses } from './passes';
+import { runPasses } from './passes';
 import { lessonCountOf } from './plan';
-import type { Run } from './run';
+import { keepIfBetter, type Run } from './run';
 import { measureWorkload } from './workload';
 
 /** Leaves room for the piece of work that is under way, so that a slice ends within 12 ms. */

@@ -5,10 +5,7 @@ import type { NumberedSchool } from '../numbering/numberSchool';
 
 const SMALL_SCHOOL_CLASSES = 6;
 
-const scaled = (school: NumberedSchool, ofSmallSchool: number, most: number): number => {
-  const size = Math.max(4, school.data.classes.length) / SMALL_SCHOOL_CLASSES;
-  return Math.min(most, ofSmallSchool * size * size);
-};
+const isSmall = (school: NumberedSchool): boolean => school.data.classes.length <= SMALL_SCHOOL_CLASSES;
 
 /** The first attempt, and three restarts. */
 export const ATTEMPTS = 4;
@@ -17,11 +14,16 @@ export const ATTEMPTS = 4;
 export const patienceSteps = (school: NumberedSchool): number => 1000 + 2 * school.requiredHours;
 
 /** Ejections in one attempt. Past the smallest schools, a complete timetable is worth a long wait. */
-export const ejectionSteps = (school: NumberedSchool): number =>
-  school.data.classes.length <= SMALL_SCHOOL_CLASSES ? 15_000 : 400_000;
+export const ejectionSteps = (school: NumberedSchool): number => (isSmall(school) ? 15_000 : 300_000);
 
-/** Changes tried in one attempt at a school that could not be completed. */
-export const salvageSteps = (school: NumberedSchool): number => scaled(school, 12_000, 200_000);
+/** Changes tried on a school that could not be completed. Each restart is given longer. */
+export const salvageSteps = (school: NumberedSchool, attempt: number): number =>
+  (isSmall(school) ? 5000 : 90_000) * (attempt + 1);
 
-export const polishSteps = (school: NumberedSchool, isComplete: boolean): number =>
-  scaled(school, 650_000, 14_000_000) / (isComplete ? 1 : 4);
+const SMALL_POLISH = 650_000;
+const MOST_POLISH = 14_000_000;
+
+export const polishSteps = (school: NumberedSchool, isComplete: boolean): number => {
+  const size = Math.max(1, school.data.classes.length / SMALL_SCHOOL_CLASSES);
+  return Math.min(MOST_POLISH, SMALL_POLISH * size * size) / (isComplete ? 1 : 4);
+};

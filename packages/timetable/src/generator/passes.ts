@@ -1,28 +1,17 @@
 import { precheck, provedShortfall, searchProofs, type Shortfall } from '../diagnosis';
 import type { NumberedSchool } from '../numbering/numberSchool';
 import type { Work } from '../work';
-import { createThermostat } from './annealing';
-import { dropCostlyCommonLessons, gapWorth, LESSON_WORTH, trimDays, weighClassDays } from './dayWorth';
+import { gapWorth, LESSON_WORTH, weighClassDays } from './dayWorth';
 import { ATTEMPTS, salvageSteps } from './effort';
 import { placeLessons } from './placing';
 import { copyPlan, lessonCountOf, type Plan } from './plan';
 import { polish } from './polish';
-import type { Run } from './run';
-import { createSalvage } from './salvage';
-import { eraseShapes } from './shapes';
+import { keepIfBetter, type Run } from './run';
+import { salvage } from './salvage';
+import { createTrades } from './trades';
 
-const SALVAGE_HEAT = { hot: 30, cold: 8, stepsALessonToAffordIt: 100 };
-const STEPS_A_YIELD = 200;
 /** The shares of the progress bar for the first placing, and for all attempts together. */
 const SHARE = { placing: 0.1, attempts: 0.6 };
-
-/** Keeps a copy of the plan, cut to its best, if that beats the best so far. */
-export function* keepIfBetter(run: Pick<Run, 'best'>, plan: Plan): Work<void> {
-  const copy = copyPlan(plan);
-  eraseShapes(copy);
-  const worth = yield* trimDays(copy);
-  if (run.best === null || worth > run.best.worth) run.best = { plan: copy, worth };
-}
 
 /** No timetable is worth more. In a small school a gap can cost less than the lessons behind it. */
 const highestWorth = (school: NumberedSchool, { unplaced, unplacedWithoutGaps }: Shortfall): number => {
@@ -30,29 +19,6 @@ const highestWorth = (school: NumberedSchool, { unplaced, unplacedWithoutGaps }:
   if (gapWorth(school) >= LESSON_WORTH * (Math.max(...school.slots.dayLength) - 1)) return withoutGaps;
   return Math.max(withoutGaps, LESSON_WORTH * (school.requiredHours - unplaced) - gapWorth(school));
 };
-
-function* salvage(run: Run, plan: Plan, goal: number, report: (fraction: number) => void): Work<void> {
-  const { school, random } = run;
-  const days = yield* weighClassDays(plan);
-  const { attempt } = createSalvage(plan, days, random);
-  const thermostat = createThermostat(random);
-  const effort = salvageSteps(school);
-  const { hot, cold, stepsALessonToAffordIt } = SALVAGE_HEAT;
-  const heat = cold + (hot - cold) * Math.min(1, effort / school.requiredHours / stepsALessonToAffordIt);
-  let best = { plan: copyPlan(plan), worth: days.worth };
-  for (let steps = 0, progress = 0; progress < 1 && best.worth < goal; steps += STEPS_A_YIELD) {
-    thermostat.set(heat, cold, progress);
-    for (let i = 0; i < STEPS_A_YIELD; i++) {
-      const worth = attempt(thermostat.allowance());
-      if (worth > best.worth) best = { plan: copyPlan(plan), worth };
-    }
-    progress = Math.max(steps / effort, run.hurry());
-    report(progress);
-    yield;
-  }
-  yield* dropCostlyCommonLessons(best.plan, random);
-  yield* keepIfBetter(run, best.plan);
-}
 
 /** Places and repairs, restarting while a higher score may be in reach. Gives the progress made. */
 function* attemptBestScore(run: Run): Work<number> {
@@ -93,7 +59,7 @@ function* attemptBestScore(run: Run): Work<number> {
 
     yield* shouldGiveUp(plan);
     const placed = lessonCountOf(run.best!.plan);
-    yield* salvage(run, plan, goal, (fraction) => report(3, (1 + fraction) / 2, placed));
+    yield* salvage(run, plan, salvageSteps(school, attempt), goal, (fraction) => report(3, (1 + fraction) / 2, placed));
     if (run.best!.worth >= goal || run.hurry() > 0 || (isHopeless && run.best!.worth <= before)) break;
   }
   return progress;
@@ -117,6 +83,6 @@ export function* runPasses(run: Run, stopAtFirst: boolean): Work<void> {
 
   // The swaps may have opened a slot for a lesson that was left out.
   const polished = copyPlan(run.best!.plan);
-  createSalvage(polished, yield* weighClassDays(polished), run.random).topUp();
+  createTrades(polished, yield* weighClassDays(polished), run.random).topUp();
   yield* keepIfBetter(run, polished);
 }

@@ -1,6 +1,6 @@
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
-import { moveCommonLesson, placeCommonLesson } from './commonCourses';
+import { createCommonCourses } from './commonCourses';
 import { ejectionSteps, patienceSteps } from './effort';
 import { createEjection } from './ejection';
 import { createFirstFit, rankRequirements } from './firstFit';
@@ -40,10 +40,11 @@ export function* placeLessons(run: Run, isRestart: boolean, { shouldGiveUp, repo
   }
   run.current = plan;
 
+  const commonCourses = createCommonCourses(plan, available, random);
   const classHours = workload.classHours.slice();
   for (const requirement of school.commonRequirements) {
     for (let hour = 0; hour < workload.hours[requirement]!; hour++) {
-      const slot = yield* placeCommonLesson(plan, requirement, available, random, isRestart);
+      const slot = yield* commonCourses.place(requirement, isRestart);
       if (slot === NONE) leaveOut(school, classHours, requirement, 1);
     }
   }
@@ -73,7 +74,7 @@ export function* placeLessons(run: Run, isRestart: boolean, { shouldGiveUp, repo
       lastGain = steps;
     } else if (steps - lastGain > patienceSteps(school)) {
       if (yield* shouldGiveUp(plan)) break;
-      if (yield* moveCommonLesson(plan, shapes, available, random)) fewest = Infinity;
+      if (yield* commonCourses.moveOne(shapes)) fewest = Infinity;
       lastGain = steps;
     }
   }

@@ -6,6 +6,7 @@ import { createChains } from './chains';
 import { tallyComfort } from './comfort';
 import { polishSteps } from './effort';
 import { copyPlan, type Plan } from './plan';
+import { createRotations } from './rotations';
 import type { Run } from './run';
 
 /** Shares of the effort. A round is only begun while the one before still gained, so easy schools finish early. */
@@ -37,11 +38,12 @@ export function* polish(
   const floor = isComplete ? yield* bunchingFloor(school) : 0;
   const thermostat = createThermostat(random);
   const chains = createChains(plan, comfort, random);
-  const { visitClass, visitTeacher } = createAims(plan, comfort, chains, thermostat.allowance, random);
+  const rotations = createRotations(plan, comfort, random);
+  const { visitClass, visitTeacher } = createAims(plan, comfort, chains, rotations, thermostat.allowance, random);
   const effort = polishSteps(school, isComplete);
   let best = comfort.cost;
   let visits = 0;
-  const steps = (): number => chains.steps() + visits * STEPS_A_VISIT;
+  const steps = (): number => chains.steps() + rotations.steps() + visits * STEPS_A_VISIT;
 
   const sweepUntil = (end: number): void => {
     while (steps() < end && best > floor) {

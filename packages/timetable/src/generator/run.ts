@@ -1,7 +1,10 @@
 import type { NumberedSchool } from '../numbering/numberSchool';
 import type { Random } from '../random';
+import type { Work } from '../work';
+import { trimDays } from './dayWorth';
 import type { GenerationProgress } from './generation';
-import type { Plan } from './plan';
+import { copyPlan, type Plan } from './plan';
+import { eraseShapes } from './shapes';
 import type { Workload } from './workload';
 
 /** What the passes of one generation share. */
@@ -19,3 +22,11 @@ export type Run = {
   /** Trimmed, without shapes, and never changed once it is here. */
   best: { plan: Plan; worth: number } | null;
 };
+
+/** Keeps a copy of the plan, cut to its best, if that beats the best so far. */
+export function* keepIfBetter(run: Pick<Run, 'best'>, plan: Plan): Work<void> {
+  const copy = copyPlan(plan);
+  eraseShapes(copy);
+  const worth = yield* trimDays(copy);
+  if (run.best === null || worth > run.best.worth) run.best = { plan: copy, worth };
+}

@@ -13,12 +13,13 @@ export type Shapes = number[];
 
 const OVERBOOKED = 100;
 
+/** By slot, counting only teachers with a class of their own. */
 export const teachersAvailable = ({ layout, grid }: Plan): number[] => {
-  const { slots, teacherHours } = layout.school;
+  const { slots, requirementsOfTeacher, classOf } = layout.school;
   const { count } = slots;
   const available = filled(count, 0);
-  for (let teacher = 0; teacher < teacherHours.length; teacher++) {
-    if (teacherHours[teacher] === 0) continue;
+  for (let teacher = 0; teacher < requirementsOfTeacher.length; teacher++) {
+    if (requirementsOfTeacher[teacher]!.every((requirement) => classOf[requirement] === NONE)) continue;
     const row = (layout.firstTeacher + teacher) * count;
     for (let slot = 0; slot < count; slot++) if (grid[row + slot] !== BLOCKED) available[slot]!++;
   }
