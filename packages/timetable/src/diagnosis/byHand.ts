@@ -1,6 +1,6 @@
 import type { Cell } from '../entities/week';
 import { FREE_BEFORE_LAST, LESSONS_IN } from '../numbering/dayMasks';
-import { filled, NONE } from '../numbering/slots';
+import { NONE } from '../numbering/slots';
 import { type Board, occupantsAt } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
 import { tryPlacement } from '../rules/placement';
@@ -9,24 +9,29 @@ import type { GapReason, UnplacedReason } from './reason';
 /** The periods of a day up to its last lesson, gaps included. */
 const spanOf = (mask: number): number => LESSONS_IN[mask | FREE_BEFORE_LAST[mask]!]!;
 
-/** The slots in which all these classes are free, by whether a lesson there would open a gap. */
+/**
+ * The slots in which all these classes are free. The `snug` ones open no gap: first those that close one, then the ends
+ * of the shortest days.
+ */
 const freeSlotsOf = ({ school, busy }: Board, classes: readonly number[]): { snug: number[]; apart: number[] } => {
-  const { dayCount, dayLength, firstOfDay } = school.slots;
-  const taken = filled(dayCount, 0);
-  const shortestSpan = dayLength.slice();
-  const snug: number[] = [];
+  const { dayCount, dayLength, firstOfDay, bitOf } = school.slots;
+  const gaps: number[] = [];
+  const dayEnds: number[] = [];
   const apart: number[] = [];
   for (let day = 0; day < dayCount; day++) {
+    let taken = 0;
+    let shortestSpan = dayLength[day]!;
     for (const schoolClass of classes) {
       const mask = busy[schoolClass * dayCount + day]!;
-      taken[day]! |= mask;
-      shortestSpan[day] = Math.min(shortestSpan[day]!, spanOf(mask));
+      taken |= mask;
+      shortestSpan = Math.min(shortestSpan, spanOf(mask));
     }
     for (let i = 0; i < dayLength[day]!; i++) {
-      if ((taken[day]! >> i) % 2 === 0) (i <= shortestSpan[day]! ? snug : apart).push(firstOfDay[day]! + i);
+      if ((taken >> i) & 1) continue;
+      (i < shortestSpan ? gaps : i === shortestSpan ? dayEnds : apart).push(firstOfDay[day]! + i);
     }
   }
-  return { snug, apart };
+  return { snug: gaps.concat(dayEnds.sort((a, b) => bitOf[a]! - bitOf[b]!)), apart };
 };
 
 /** Whether one more lesson of a requirement can be put in by hand, and if not, what stops it. */

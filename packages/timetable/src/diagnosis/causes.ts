@@ -4,11 +4,12 @@ import type { Cell } from '../entities/week';
 import type { Bottleneck } from '../generator/generation';
 import type { NumberedSchool } from '../numbering/numberSchool';
 import type { Work } from '../work';
+import { distinct } from './lists';
 import { type Blocker, precheck } from './precheck';
 import type { Proof } from './proof';
 import type { Cause } from './reason';
 import { searchProofs } from './searchProofs';
-import { curriculumOf, distinct } from './survey';
+import { curriculumOf } from './survey';
 
 const BOTTLENECKS_NAMED = 3;
 

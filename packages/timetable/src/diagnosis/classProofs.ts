@@ -1,17 +1,16 @@
 import type { Work } from '../work';
 import { figuresOf, findCrowds } from './crowding';
+import { groupsOf, sum } from './lists';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';
 import {
   availableAt,
   cellsWithTooFew,
   curriculumOf,
-  groupsOf,
   hoursOfAll,
   idsOf,
   isCutShort,
   isWithin,
-  sum,
   type Survey,
   teachersOfAll,
 } from './survey';

@@ -1,8 +1,9 @@
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
+import { distinct } from './lists';
 import type { Loss, Proof } from './proof';
 import { type Claim, findShortages } from './shortages';
-import { distinct, hoursOfAll, idsOf, isWithin, reachOfRequirement, type Survey, teachersOfAll } from './survey';
+import { hoursOfAll, idsOf, isWithin, reachOfRequirement, type Survey, teachersOfAll } from './survey';
 
 /** Requirements with more hours than there are slots open to them. */
 export type Crowd = {

@@ -1,10 +1,11 @@
 import { isUnavailable } from '../numbering/numberSchool';
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
+import { distinct, groupsOf } from './lists';
 import type { Proof } from './proof';
 import { roomPools } from './roomProofs';
 import { type Claim, findShortages, oneEach, type Shortage } from './shortages';
-import { availableAt, distinct, groupsOf, idsOf, isWithin, type Survey } from './survey';
+import { availableAt, idsOf, isWithin, type Survey } from './survey';
 
 type ClassClaim = Claim & { schoolClass: number };
 type ShortPeriod = Extract<Proof, { kind: 'periodShortOfTeachers' | 'periodShortOfRooms' }>;

@@ -63,6 +63,12 @@ describe('an unplaced lesson', () => {
     ]);
   });
 
+  test('is offered a gap before the end of an earlier day', () => {
+    const roomy = buildSchool({ rows: [['7A', 'Maths', 'T1', 2]] });
+    const report = createReport(roomy, lessonsOf(roomy, ['q0', 2, 2]));
+    expect(report.unplaced[0].reason).toEqual({ kind: 'placeable', cell: { day: 2, period: 1 }, opensGap: false });
+  });
+
   test('says when its only place would open a gap', () => {
     const report = createReport(data, lessonsOf(data, ['q2', 0, 1]));
     expect(report.unplaced[0].reason).toEqual({ kind: 'placeable', cell: { day: 0, period: 2 }, opensGap: true });

@@ -7,10 +7,10 @@ import { type ClassCell, inspectBoard, type Inspection, type Unplaced } from '..
 import { finish, type Work } from '../work';
 import { tryToClose, tryToPlace } from './byHand';
 import { type Causes, createCauses } from './causes';
+import { groupsOf } from './lists';
 import type { Proof } from './proof';
 import type { GapReason, UnplacedReason } from './reason';
 import { createPace } from './shortages';
-import { groupsOf } from './survey';
 
 export type ExplainedUnplaced = Unplaced & { reason: UnplacedReason };
 export type ExplainedGap = ClassCell & { reason: GapReason };

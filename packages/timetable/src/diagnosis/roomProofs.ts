@@ -2,8 +2,9 @@ import { nameKey } from '../entities/names';
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
 import { figuresOf, findCrowds } from './crowding';
+import { groupsOf } from './lists';
 import type { Proof } from './proof';
-import { cellsWithTooFew, groupsOf, hoursOfAll, idsOf, type Survey, teachersOfAll } from './survey';
+import { cellsWithTooFew, hoursOfAll, idsOf, type Survey, teachersOfAll } from './survey';
 
 /** By room: the rooms of its type, or itself alone when it has none. */
 export const roomPools = ({ data, roomsOfType }: Survey): (readonly number[])[] => {

@@ -3,12 +3,13 @@ import type { SchoolData } from '../entities/records';
 import { numberSchool } from '../numbering/numberSchool';
 import type { Work } from '../work';
 import { proveClasses } from './classProofs';
+import { groupsOf, sum } from './lists';
 import { proveIdleTeachers, provePeriods } from './periodProofs';
 import { precheck } from './precheck';
 import { type Loss, type Proof, provedShortfall } from './proof';
 import { proveRooms } from './roomProofs';
 import { createPace } from './shortages';
-import { curriculumOf, groupsOf, idsOf, sum, type Survey, surveySchool } from './survey';
+import { curriculumOf, idsOf, type Survey, surveySchool } from './survey';
 import { proveCommonCourses, proveTeachers } from './teacherProofs';
 import { proveWeek } from './weekProofs';
 

@@ -2,6 +2,7 @@ import type { Cell } from '../entities/week';
 import type { NumberedSchool } from '../numbering/numberSchool';
 import { filled, NONE } from '../numbering/slots';
 import type { Work } from '../work';
+import { distinct, sum } from './lists';
 import type { Pace } from './shortages';
 
 /** What every proof starts from: when teachers can teach, and how long each class's days can and must be. */
@@ -20,20 +21,6 @@ export type Survey = NumberedSchool & {
   cuts: Cell[][];
   /** By class and day: how many lessons the day must hold, since the other days cannot hold them all. */
   mustHold: number[][];
-};
-
-export const sum = (numbers: readonly number[]): number => numbers.reduce((total, number) => total + number, 0);
-
-export const distinct = <Item>(items: readonly Item[]): Item[] => [...new Set(items)];
-
-export const groupsOf = <Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> => {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key)!.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 };
 
 /** The ids of these records, each once, in the school's order. */

@@ -1,7 +1,8 @@
 import type { Work } from '../work';
 import { type Crowd, figuresOf, findCrowds } from './crowding';
+import { distinct } from './lists';
 import type { Proof } from './proof';
-import { distinct, hoursOfAll, idsOf, isCutShort, type Survey } from './survey';
+import { hoursOfAll, idsOf, isCutShort, type Survey } from './survey';
 
 export const alone = (requirement: number): number[] => [requirement];
 

@@ -1,9 +1,10 @@
 import { isUnavailable } from '../numbering/numberSchool';
 import { filled } from '../numbering/slots';
 import type { Work } from '../work';
+import { distinct, sum } from './lists';
 import { findTeacherShortages } from './periodProofs';
 import type { Proof } from './proof';
-import { availableAt, distinct, hoursOfAll, idsOf, sum, type Survey, teachersOfAll } from './survey';
+import { availableAt, hoursOfAll, idsOf, type Survey, teachersOfAll } from './survey';
 
 type ThinWeek = Extract<Proof, { kind: 'weekTooThin' }>;
 
