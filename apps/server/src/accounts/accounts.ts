@@ -1,5 +1,5 @@
 import type { CallReply, Session } from '@school-timetable/api';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import * as tables from '../database/schema';
@@ -79,7 +79,9 @@ export const createAccounts = ({ db, sessions, rateLimits, passwordCost }: Needs
 
   remove: (userId) =>
     db.transaction(async (transaction) => {
-      const [user] = await transaction.delete(users).where(eq(users.id, userId)).returning();
-      if (user) await transaction.delete(tables.magicLinks).where(eq(tables.magicLinks.email, user.email));
+      const email = transaction.select({ email: users.email }).from(users).where(eq(users.id, userId));
+      // Links first, as when one is verified, so that the two cannot deadlock.
+      await transaction.delete(tables.magicLinks).where(inArray(tables.magicLinks.email, email));
+      await transaction.delete(users).where(eq(users.id, userId));
     }),
 });

@@ -166,3 +166,14 @@ test('test receipts count only on a server that takes them', async () => {
   await expect(real.call('verifyReceipt', receipt, token)).rejects.toMatchObject({ code: 'testReceiptRefused' });
   expect(await real.call('readEntitlement', {}, token)).toEqual(FREE_ENTITLEMENT);
 });
+
+test('an account that is deleted while the store answers is told that it is signed out', async () => {
+  const verify = async () => {
+    await server.call('deleteAccount', {}, token);
+    return { reference: 'late', plan: 'month', expiresAt: Date.now() + DAY };
+  };
+  const server = await startTestServer({ stores: { google: { verify } } });
+  const { token } = await server.signUp();
+  const attempt = server.call('verifyReceipt', { store: 'google', receipt: 'late' }, token);
+  await expect(attempt).rejects.toMatchObject({ status: 401, code: 'unauthenticated' });
+});

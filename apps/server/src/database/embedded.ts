@@ -25,7 +25,8 @@ export const openInMemory = async (migrationsFolder: string, dump = ''): Promise
 /** The system holds the lock, so it goes with the process however that ends. Gives the descriptor that holds it. */
 const lockFolder = async (dataDir: string): Promise<number> => {
   // Native code, which a server on PostgreSQL never needs.
-  const { tryLock } = await import('fs-native-extensions');
+  // @ts-expect-error It is held at 1.5.0, which has no types, because 1.6.0 crashes Node 20 as it loads.
+  const { tryLock } = (await import('fs-native-extensions')) as { tryLock: (descriptor: number) => boolean };
   const lock = fs.openSync(path.join(dataDir, 'lock'), 'a');
   if (tryLock(lock)) return lock;
   fs.closeSync(lock);

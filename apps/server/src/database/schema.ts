@@ -9,7 +9,7 @@ export const users = pgTable('users', {
   email: text('email').notNull().unique(),
   emailProven: boolean('email_proven').notNull().default(false),
   passwordHash: text('password_hash'),
-  /** Counts the account's writes to `records`. */
+  /** Rises with each of the account's writes to `records`. */
   revision: wholeNumber('revision').default(0),
   createdAt: time('created_at').defaultNow(),
 });

@@ -1,6 +1,8 @@
 import { packLessons } from '@school-timetable/api';
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
+import { records, users } from '../database/schema';
 import { at, pullSchool, sampleLesson, signUpOwner } from '../testing';
 import { startTestServer } from '../testing/suite';
 
@@ -48,6 +50,20 @@ test('other devices learn of a deleted school, and a newer edit brings it back w
   const late = await owner.add('class');
   await owner.put('school', { ...owner.school, updatedAt: at(6) });
   expect((await owner.pull(gone.cursor)).changes.map((change) => change.id)).toEqual([room.id, late.id, id]);
+});
+
+test('a cursor from before a backup was restored still gives later changes', async () => {
+  const server = await startTestServer();
+  const owner = await signUpOwner(server);
+  const isOwner = eq(users.id, owner.user.id);
+  const [backup] = await server.db.select().from(users).where(isOwner);
+  const lost = await owner.add('room');
+  const { cursor } = await owner.pull();
+  await server.db.delete(records).where(eq(records.id, lost.id));
+  await server.db.update(users).set(backup).where(isOwner);
+
+  const record = await owner.add('class');
+  expect((await owner.pull(cursor)).changes).toMatchObject([{ record }]);
 });
 
 test('pages end by size', async () => {

@@ -49,12 +49,14 @@ export const createRecordTable = (db: Database): RecordTable => {
   const countInAccount = counter('count_in_account');
   const countInSchool = counter('count_in_school', eq(records.schoolId, given('schoolId')));
 
+  // Never behind the clock, so that writes after a backup is restored still come after the cursors that devices hold.
+  const nextRevision = sql`greatest(${users.revision} + 1, (extract(epoch from now()) * 1000)::bigint)`;
   // The account's row stays locked until the write commits, so revisions become visible in order and no cursor can
   // pass a write that is still on its way.
   const turn = db.$with('turn').as(
     db
       .update(users)
-      .set({ revision: sql`${users.revision} + 1` })
+      .set({ revision: nextRevision })
       .where(
         and(eq(users.id, given('userId')), sql`${users.revision} = coalesce(${given('account')}, ${users.revision})`),
       )
