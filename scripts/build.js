@@ -9,6 +9,7 @@ const dist = join(root, 'dist');
 await bundleCommand(dist);
 if (!process.argv.includes('--command')) {
   await bundleServer(dist);
-  run('npm run build:web --workspace apps/mobile');
+  // Quietly, because `npm pack` runs this, and its callers read its output.
+  run('npm run --silent build:web --workspace apps/mobile -- --logLevel warn');
   replaceFolder(join(root, 'apps/mobile/dist/web'), join(dist, 'web'));
 }
