@@ -1,6 +1,7 @@
 import { type Breach, type Conflict, viewOfConflict } from '@school-timetable/timetable';
 
 import { type Finding, toTimetable } from './finding';
+import { isolateName } from './isolateName';
 import type { PhraseKey, Values } from './say';
 import type { Vocabulary } from './vocabulary';
 
@@ -8,7 +9,7 @@ const valuesOf = ({ name, className, hours }: Vocabulary, breach: Breach): Value
   ...('classId' in breach && { className: className(breach.classId) }),
   ...('teacherId' in breach && { teacher: name('teacher', breach.teacherId) }),
   ...('roomId' in breach && { room: name('room', breach.roomId) }),
-  ...('roomType' in breach && { roomType: breach.roomType }),
+  ...('roomType' in breach && { roomType: isolateName(breach.roomType) }),
   ...('hours' in breach && {
     hours: hours(breach.hours),
     limit: 'maximum' in breach ? breach.maximum : breach.required,

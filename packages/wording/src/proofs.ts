@@ -1,6 +1,7 @@
 import type { Cell, Proof } from '@school-timetable/timetable';
 
 import { type Destination, type Finding, paragraph, toRecord } from './finding';
+import { isolateName } from './isolateName';
 import type { Vocabulary } from './vocabulary';
 
 type ProofOf<Kind extends Proof['kind']> = Extract<Proof, { kind: Kind }>;
@@ -26,13 +27,21 @@ const noteOnCover = ({ say, cells }: Vocabulary, { cover }: ProofOf<'periodShort
 
 const WORDINGS: Wordings = {
   noRoomOfType: ({ say, names }, { roomType, subjectIds }) => ({
-    text: say('proof.noRoomOfType', { roomType, subjects: names('subject', subjectIds), count: subjectIds.length }),
+    text: say('proof.noRoomOfType', {
+      roomType: isolateName(roomType),
+      subjects: names('subject', subjectIds),
+      count: subjectIds.length,
+    }),
     advice: say('proof.noRoomOfTypeAdvice'),
     leadsTo: ROOMS,
   }),
 
   roomOfWrongType: ({ say, name }, { roomType, subjectId, roomId, requirementIds }) => ({
-    text: say('proof.roomOfWrongType', { roomType, subject: name('subject', subjectId), room: name('room', roomId) }),
+    text: say('proof.roomOfWrongType', {
+      roomType: isolateName(roomType),
+      subject: name('subject', subjectId),
+      room: name('room', roomId),
+    }),
     advice: say('proof.roomOfWrongTypeAdvice'),
     leadsTo: requirementIds.length === 1 ? toRecord('requirement', requirementIds[0]!) : toRecord('room', roomId),
   }),
@@ -44,7 +53,7 @@ const WORDINGS: Wordings = {
     const text = say(key, {
       count: roomIds.length,
       rooms: names('room', roomIds),
-      roomType: proof.roomType ?? '',
+      roomType: isolateName(proof.roomType ?? ''),
       teachers: names('teacher', teacherIds),
       hours: hours(proof.needed),
       available: proof.available,

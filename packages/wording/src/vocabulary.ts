@@ -9,6 +9,7 @@ import {
 } from '@school-timetable/timetable';
 
 import { type Destination, toTimetable } from './finding';
+import { isolateName } from './isolateName';
 import { type Day, type Say, sayIn, type WordingLanguage } from './say';
 
 type Listed = { id: string };
@@ -53,8 +54,10 @@ export const createVocabulary = (
   const requirement = (id: string): Requirement | undefined => find(data.requirements, id);
 
   const name = (type: RecordType, id: string): string => {
-    if (type !== 'requirement')
-      return find<Listed & { name: string }>(data[LIST_OF[type]], id)?.name ?? say(`deleted.${type}`);
+    if (type !== 'requirement') {
+      const record = find<Listed & { name: string }>(data[LIST_OF[type]], id);
+      return record ? isolateName(record.name) : say(`deleted.${type}`);
+    }
     const found = requirement(id);
     if (!found) return say('deleted.requirement');
     const subject = name('subject', found.subjectId);

@@ -11,6 +11,7 @@ import {
 import { buildLesson, buildSchool, impossibleSchools } from '@school-timetable/timetable/testing';
 import { describe, expect, test } from 'vitest';
 
+import { isolateName } from './isolateName';
 import { createWording } from './wording';
 
 const at = (day, period) => ({ day, period });
@@ -162,11 +163,18 @@ test.each([
   '<b>R&D</b> l’été/2',
   "$& $1 $' $$",
   '{{',
-  'صف ٧',
+  '七年级',
 ])('the name %s stays text', (name) => {
   const data = buildSchool({ rows: [[name, name, name, 1]] });
   const report = createReport(data, []);
   expect(createWording('en', data).unplaced(report.unplaced[0], report).text).toBe(
     `${name} for ${name}, with ${name}: 1 hour is not placed.`,
   );
+});
+
+test('a right-to-left name is isolated from its sentence, once', () => {
+  const data = buildSchool({ rows: [['صف ٧', 'Maths', 'T1', 1]] });
+  const sentence = createWording('en', data).requirement('q0');
+  expect(sentence).toBe('Maths for \u2068صف ٧\u2069');
+  expect(isolateName(sentence)).toBe(sentence);
 });
