@@ -5,10 +5,11 @@ export type Random = (bound: number) => number;
 export const createRandom = (seed: number): Random => {
   let state = Math.imul(seed + 1, 0x9e3779b1) ^ 0x5bd1e995 || 1;
   return (bound) => {
-    state ^= state << 13;
-    state ^= state >>> 17;
-    state ^= state << 5;
-    return (state >>> 2) % bound;
+    let next = state;
+    next ^= next << 13;
+    next ^= next >>> 17;
+    state = next ^= next << 5;
+    return (next >>> 2) % bound;
   };
 };
 

@@ -10,8 +10,17 @@ const isSmall = (school: NumberedSchool): boolean => school.data.classes.length 
 /** The first attempt, and three restarts. */
 export const ATTEMPTS = 4;
 
+/** Some schools yield to a short memory and some to a long one, so each attempt has its own. */
+const MEMORY_A_LESSON = [8, 3, 30, 3];
+
+export const ejectionMemory = (school: NumberedSchool, attempt: number): number =>
+  MEMORY_A_LESSON[attempt]! * Math.max(250, school.requiredHours);
+
 /** Ejections without a gain, after which the search counts as stuck. */
 export const patienceSteps = (school: NumberedSchool): number => 1000 + 2 * school.requiredHours;
+
+/** Ejections before a stuck search asks for a proof, which costs about as much. */
+export const stepsBeforeProof = (school: NumberedSchool): number => 4000 + 2 * school.requiredHours;
 
 /** Ejections in one attempt. Past the smallest schools, a complete timetable is worth a long wait. */
 export const ejectionSteps = (school: NumberedSchool): number => (isSmall(school) ? 15_000 : 300_000);

@@ -1,13 +1,13 @@
 import { filled, NONE } from '../numbering/slots';
-import type { Random } from '../random';
 import { BLOCKED, EMPTY, movesOn, type Plan, poolUser } from './plan';
+import type { Run } from './run';
 import { CLOSED, type Shapes } from './shapes';
 
 const EVICTION = 100;
-const HISTORY = 3;
-const WEIGHT = 1;
-const BEND = 5;
-const FORGET = 12;
+const HISTORY = 5;
+const WEIGHT = 2;
+const UNEVEN_BEND = 5;
+const FAR_BEND = 60;
 const NO_PRICE = 1 << 29;
 
 export type Ejection = {
@@ -18,8 +18,9 @@ export type Ejection = {
 /**
  * Puts a waiting lesson in its cheapest slot and sends what stood there to wait. Lessons that are often evicted get
  * dearer to evict, and slots that are often tried get dearer to try, so the search doesn't go round in circles.
+ * Both prices halve every `memory` steps.
  */
-export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], random: Random): Ejection => {
+export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evictions, random }: Run): Ejection => {
   const { layout, grid, freeRooms, waiting } = plan;
   const { school } = layout;
   const { count, dayCount, dayOf, firstOfDay } = school.slots;
@@ -27,7 +28,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
   const requirementCount = school.hoursOf.length;
   const weight = filled(requirementCount, EVICTION);
   const history = filled(requirementCount * count, 0);
-  const forgetEvery = Math.max(1, Math.round((FORGET * school.requiredHours) / requirementCount));
+  const forgetEvery = Math.ceil(memory / requirementCount);
   let untilForgetting = forgetEvery;
   let nextToForget = 0;
 
@@ -52,7 +53,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
     evictions[row / count]!++;
   };
 
-  // A class may take the slot just past a day's end by giving up the last slot of another day.
+  // A class may lengthen one day by giving up the last slot of another.
   let slotToGiveUp = NONE;
   const priceOfBending = (requirement: number, day: number): number => {
     const row = layout.classRow[requirement]!;
@@ -64,7 +65,8 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
       const slot = firstOfDay[other]! + length - 1;
       const last = grid[row + slot]!;
       if (last === BLOCKED) continue;
-      const price = (last === EMPTY ? 0 : weight[last]!) + (length > shapes[shape + day]! ? 0 : BEND);
+      let price = last === EMPTY ? 0 : weight[last]!;
+      if (length <= shapes[shape + day]!) price += UNEVEN_BEND;
       if (price < best) {
         best = price;
         slotToGiveUp = slot;
@@ -73,14 +75,19 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
     return best;
   };
 
-  const bend = (requirement: number, slot: number): void => {
+  /** Lengthens a day until it reaches the slot, and gives whether it could. */
+  const bend = (requirement: number, slot: number): boolean => {
     const row = layout.classRow[requirement]!;
     const shape = school.classOf[requirement]! * dayCount;
-    priceOfBending(requirement, dayOf[slot]!);
-    clear(row, slotToGiveUp);
-    grid[row + slotToGiveUp] = CLOSED;
-    shapes[shape + dayOf[slotToGiveUp]!]!--;
-    shapes[shape + dayOf[slot]!]!++;
+    const day = dayOf[slot]!;
+    while (grid[row + slot] === CLOSED) {
+      if (priceOfBending(requirement, day) === NO_PRICE) return false;
+      clear(row, slotToGiveUp);
+      grid[row + slotToGiveUp] = CLOSED;
+      shapes[shape + dayOf[slotToGiveUp]!]!--;
+      grid[row + firstOfDay[day]! + shapes[shape + day]!++] = EMPTY;
+    }
+    return true;
   };
 
   const cheapestSlot = (requirement: number): number => {
@@ -92,6 +99,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
     const teacherRow = layout.teacherRow[requirement]!;
     const roomRow = layout.roomRow[requirement]!;
     const poolRow = layout.poolRow[requirement]!;
+    const shapeRow = school.classOf[requirement]! * dayCount;
     const historyRow = requirement * slotCount;
     let best = NO_PRICE;
     let bestSlot = NONE;
@@ -110,8 +118,8 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
       } else if (attended === BLOCKED) continue;
       else if (attended === CLOSED) {
         const day = dayOf[slot]!;
-        if (slot !== firstOfDay[day] && cells[classRow + slot - 1] === CLOSED) continue;
-        price += priceOfBending(requirement, day);
+        const beyond = slot - firstOfDay[day]! - shapes[shapeRow + day]!;
+        price += beyond === 0 ? priceOfBending(requirement, day) : FAR_BEND * (beyond + 1);
       }
       if (price >= best) continue;
 
@@ -122,7 +130,9 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
         if (housed >= 0 && housed !== taught && housed !== attended) price += weights[housed]!;
       }
       if (poolRow >= 0 && freeRooms[poolRow + slot] === 0 && housed < 0) {
-        const isFreed = layout.poolRow[taught] === poolRow || layout.poolRow[attended] === poolRow;
+        const isFreed =
+          (taught >= 0 && layout.poolRow[taught] === poolRow) ||
+          (attended >= 0 && layout.poolRow[attended] === poolRow);
         if (!isFreed) price += weights[requirement]!;
       }
       if (price < best) {
@@ -154,7 +164,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, evictions: number[], 
       evict(user, slot);
       for (const room of layout.pools[poolRow / count]!.rooms) evictions[layout.firstRoom + room]!++;
     }
-    if (grid[classRow + slot] === CLOSED) bend(requirement, slot);
+    if (grid[classRow + slot] === CLOSED && !bend(requirement, slot)) return;
     put(requirement, slot);
     const last = waiting.pop()!;
     if (pick < waiting.length) waiting[pick] = last;

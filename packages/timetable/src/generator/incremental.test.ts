@@ -27,7 +27,7 @@ const placed = (data, seed) => {
       return true;
     },
   };
-  return { school, random, plan: finish(placeLessons(run, false, hooks)) };
+  return { school, random, plan: finish(placeLessons(run, 0, hooks)) };
 };
 
 describe('figures kept move by move', { timeout: 120_000 }, () => {

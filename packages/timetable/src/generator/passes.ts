@@ -46,7 +46,7 @@ function* attemptBestScore(run: Run): Work<number> {
       run.report(pass, progress, placed);
     };
     const before = attempt === 0 ? -Infinity : run.best!.worth;
-    const plan = yield* placeLessons(run, attempt > 0, {
+    const plan = yield* placeLessons(run, attempt, {
       shouldGiveUp,
       report: (pass, fraction, placed) => report(pass, fraction / 2, placed),
     });

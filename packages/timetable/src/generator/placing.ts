@@ -1,7 +1,7 @@
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
 import { createCommonCourses } from './commonCourses';
-import { ejectionSteps, patienceSteps } from './effort';
+import { ejectionMemory, ejectionSteps, patienceSteps, stepsBeforeProof } from './effort';
 import { createEjection } from './ejection';
 import { createFirstFit, rankRequirements } from './firstFit';
 import { fixLesson } from './fixedLessons';
@@ -24,8 +24,9 @@ type Hooks = {
  * Pass 1 places the common courses and the most constrained requirements. Pass 2 places the rest by fewest legal slots,
  * and then makes room for the lessons that found none. A restart chooses more freely and reserves no rooms.
  */
-export function* placeLessons(run: Run, isRestart: boolean, { shouldGiveUp, report }: Hooks): Work<Plan> {
+export function* placeLessons(run: Run, attempt: number, { shouldGiveUp, report }: Hooks): Work<Plan> {
   const { school, workload, random } = run;
+  const isRestart = attempt > 0;
   const roomChoices = isRestart ? school.roomChoices : reserveBigRooms(school);
   yield;
   const layout = createLayout(school, roomChoices);
@@ -62,7 +63,7 @@ export function* placeLessons(run: Run, isRestart: boolean, { shouldGiveUp, repo
     if (layout.classRow[requirement] !== NONE) fit(requirement, workload.hours[requirement]!);
   }
 
-  const ejection = createEjection(plan, shapes, run.evictions, random);
+  const ejection = createEjection(plan, shapes, ejectionMemory(school, attempt), run);
   const effort = ejectionSteps(school);
   let fewest = waiting.length;
   for (let steps = 0, lastGain = 0; waiting.length > 0 && steps < effort && run.hurry() < 0; steps += STEPS_A_YIELD) {
@@ -73,7 +74,7 @@ export function* placeLessons(run: Run, isRestart: boolean, { shouldGiveUp, repo
       fewest = fewestNow;
       lastGain = steps;
     } else if (steps - lastGain > patienceSteps(school)) {
-      if (yield* shouldGiveUp(plan)) break;
+      if (steps > stepsBeforeProof(school) && (yield* shouldGiveUp(plan))) break;
       if (yield* commonCourses.moveOne(shapes)) fewest = Infinity;
       lastGain = steps;
     }

@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { anySchools, judge, madeUpSchool, outdatedTimetables, perfectTimetables } from '../testing';
+import { createGeneration, generate } from './createGeneration';
+
+/** Each reading is `stepMs` later than the last, as on a device of a chosen speed. */
+const ticking = (stepMs) => {
+  let now = 0;
+  return () => (now += stepMs);
+};
+const seeds = fc.nat(1000);
+const school = madeUpSchool({ classes: 8, seed: 3, tightness: 0.9 });
+
+describe('random schools', { timeout: 120_000 }, () => {
+  it('never break a hard rule, wherever the run is stopped', () => {
+    const property = fc.property(anySchools(), seeds, fc.nat(12), (data, seed, slices) => {
+      const generation = createGeneration(data, { seed, clock: ticking(2) });
+      for (let i = 0; i < slices; i++) generation.advance();
+      expect(judge(data, generation.best().lessons).broken).toEqual([]);
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  it('end legal, with the count of lessons that was reported', () => {
+    const property = fc.property(anySchools(), seeds, (data, seed) => {
+      const generation = createGeneration(data, { seed, clock: () => 0 });
+      const { placed, required } = generation.advance();
+      expect(judge(data, generation.best().lessons)).toMatchObject({ broken: [], placed, required });
+    });
+    fc.assert(property, { seed: 2, numRuns: 60 });
+  });
+
+  it('score 100 when a perfect timetable exists, around any of its lessons that are pinned', () => {
+    const property = fc.property(perfectTimetables(), seeds, fc.integer({ min: 2, max: 40 }), (known, seed, every) => {
+      const pinned = known.lessons.filter((_, i) => i % every === every - 1);
+      const { lessons } = generate(known.data, { seed, clock: () => 0, pinned, stopAtFirst: true });
+      expect(lessons).toEqual(expect.arrayContaining(pinned));
+      expect(judge(known.data, lessons)).toMatchObject({ broken: [], score: 100 });
+    });
+    fc.assert(property, { seed: 3, numRuns: 300 });
+  });
+
+  it('stay legal when the pinned lessons are out of date', () => {
+    const property = fc.property(outdatedTimetables(), seeds, ({ data, lessons: pinned }, seed) => {
+      expect(judge(data, generate(data, { seed, clock: ticking(50), pinned }).lessons).broken).toEqual([]);
+    });
+    fc.assert(property, { seed: 4, numRuns: 60 });
+  });
+});
+
+describe('a generation', { timeout: 120_000 }, () => {
+  it('gives the same timetable for a seed, however it is sliced or looked at', () => {
+    const generation = createGeneration(school, { seed: 5, clock: ticking(1) });
+    while (!generation.advance().done) generation.best();
+    expect(generation.best()).toEqual(generate(school, { seed: 5, clock: () => 0 }));
+    expect(generation.best()).not.toEqual(generate(school, { seed: 6, clock: () => 0 }));
+  });
+
+  it('reports each pass in turn, and progress that never falls', () => {
+    const generation = createGeneration(school, { seed: 1, clock: ticking(3) });
+    const reports = [generation.advance()];
+    while (!reports.at(-1).done) reports.push(generation.advance());
+    const fractions = reports.map(({ fraction }) => fraction);
+    expect([...new Set(reports.map(({ pass }) => pass))]).toEqual([1, 2, 3]);
+    expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+    expect(reports.at(-1)).toMatchObject({ fraction: 1, placed: reports[0].required });
+  });
+
+  it('shortens the polish on a slow device, and ends complete at the limit', () => {
+    const large = madeUpSchool({ classes: 30, seed: 1 });
+    let now = 0;
+    const generation = createGeneration(large, { seed: 1, clock: () => (now += 4) });
+    while (!generation.advance().done) now += 100;
+    expect(now).toBeGreaterThan(16_000);
+    expect(now).toBeLessThan(20_200);
+    expect(judge(large, generation.best().lessons).score).toBe(100);
+  });
+});
