@@ -7,7 +7,8 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 export const run = (commandLine, env = {}) => {
   const { status } = spawnSync(commandLine, {
     cwd: root,
-    env: { ...process.env, ...env },
+    // Under `npm install --global`, a nested npm would inherit that flag.
+    env: { ...process.env, npm_config_global: 'false', ...env },
     shell: true,
     stdio: 'inherit',
   });
