@@ -1,5 +1,6 @@
 import type { Finding } from '@school-timetable/wording';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Follow } from '../navigation/useFollow';
@@ -7,6 +8,8 @@ import { MARGIN } from '../styles/metrics';
 import { type Tone, useTheme } from '../styles/theme';
 import { FindingRow } from './FindingRow';
 import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { SectionTitle } from './SectionTitle';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
@@ -17,7 +20,10 @@ export type FindingGroup = {
   findings: (() => Finding)[];
   /** Shown in place of the number of findings. */
   count?: number;
-  startsOpen?: boolean;
+  /** How many show until the user asks for more. Without it, the group starts folded. */
+  shownAtFirst?: number;
+  /** Sets this group and those after it apart. */
+  section?: string;
 };
 
 export const findingsOf = <Item,>(items: readonly Item[], word: (item: Item) => Finding): FindingGroup['findings'] =>
@@ -57,31 +63,49 @@ const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement =>
 
 type Props = { groups: FindingGroup[]; header?: ReactElement; onFollow: Follow };
 
+type Row = { key: string; group: FindingGroup } & (
+  { kind: 'heading' | 'more'; shown: number } | { kind: 'finding'; word: () => Finding }
+);
+
+const rowsOf = (group: FindingGroup, isOpen: boolean | undefined): Row[] => {
+  const { title, findings, shownAtFirst = 0 } = group;
+  const limit = isOpen === undefined ? shownAtFirst : isOpen ? Infinity : 0;
+  // A button for one more finding would take the room of that finding.
+  const shown = limit > 0 && findings.length <= limit + 1 ? findings.length : limit;
+  return [
+    { key: title, group, kind: 'heading', shown },
+    ...findings.slice(0, shown).map((word, i): Row => ({ key: `${title} ${i}`, group, kind: 'finding', word })),
+    ...(shown > 0 && shown < findings.length ? [{ key: `${title} more`, group, kind: 'more', shown } as const] : []),
+  ];
+};
+
 /** Findings under headings that fold. Give it a parent of bounded height. */
 export const FindingList = ({ groups, header, onFollow }: Props): ReactElement => {
+  const { t } = useTranslation();
   const [opened, setOpened] = useState<Record<string, boolean>>({});
-  const isOpen = ({ title, startsOpen = false }: FindingGroup): boolean => opened[title] ?? startsOpen;
-  const rows = groups.flatMap((group) =>
-    [null, ...(isOpen(group) ? group.findings : [])].map((word, i) => ({ key: `${group.title} ${i}`, group, word })),
-  );
+  const renderRow = (row: Row): ReactElement => {
+    if (row.kind === 'finding') return <FindingRow finding={row.word()} onFollow={onFollow} />;
+    const { group, shown } = row;
+    const setOpen = (isOpen: boolean): void => setOpened({ ...opened, [group.title]: isOpen });
+    if (row.kind === 'more') {
+      const title = t('report.more', { count: group.findings.length - shown });
+      return <ListRow tone="accent" title={title} onPress={() => setOpen(true)} />;
+    }
+    return (
+      <>
+        {!!group.section && <SectionTitle>{group.section}</SectionTitle>}
+        <GroupHeading group={group} isOpen={shown > 0} onPress={() => setOpen(shown === 0)} />
+      </>
+    );
+  };
   return (
     <FlatList
-      data={rows}
+      data={groups.flatMap((group) => rowsOf(group, opened[group.title]))}
       ListHeaderComponent={header}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
       windowSize={3}
-      renderItem={({ item: { group, word } }) =>
-        word ? (
-          <FindingRow finding={word()} onFollow={onFollow} />
-        ) : (
-          <GroupHeading
-            group={group}
-            isOpen={isOpen(group)}
-            onPress={() => setOpened({ ...opened, [group.title]: !isOpen(group) })}
-          />
-        )
-      }
+      renderItem={({ item }) => renderRow(item)}
     />
   );
 };

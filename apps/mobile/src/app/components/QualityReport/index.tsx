@@ -9,8 +9,8 @@ import { MARGIN } from '../../styles/metrics';
 import { useWording } from '../../translations/useWording';
 import { Banner } from '../Banner';
 import { FindingList } from '../FindingList';
-import { Words } from '../Words';
 import { Waiting } from '../Waiting';
+import { Words } from '../Words';
 import { reportGroups } from './reportGroups';
 
 const Figure = ({ value, label }: { value: string; label: string }): ReactElement => (

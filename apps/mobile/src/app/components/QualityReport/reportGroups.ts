@@ -6,13 +6,11 @@ import { type FindingGroup, findingsOf } from '../FindingList';
 
 type Findings = FindingGroup['findings'];
 
-/** A longer group starts folded, so that the groups under it stay in sight. */
-const OPEN_UP_TO = 8;
-
-const faults = (title: string, findings: Findings, startsOpen = findings.length <= OPEN_UP_TO): FindingGroup => ({
+/** A long group starts with its first few findings, so that the groups under it stay in reach. */
+const faults = (title: string, findings: Findings, shownAtFirst = 3): FindingGroup => ({
   title,
   findings,
-  startsOpen,
+  shownAtFirst,
   tone: 'danger',
 });
 
@@ -24,8 +22,8 @@ export const conflictGroups = (t: TFunction, words: Wording, conflicts: Conflict
   const outside = conflicts.filter(({ kind }) => kind === 'outsideWeek');
   const inside = conflicts.filter(({ kind }) => kind !== 'outsideWeek');
   return [
-    faults(t('report.conflicts'), findingsOf(inside, words.conflict), true),
-    faults(t('report.outsideWeek'), findingsOf(outside, words.conflict), true),
+    faults(t('report.conflicts'), findingsOf(inside, words.conflict), 10),
+    faults(t('report.outsideWeek'), findingsOf(outside, words.conflict), 10),
   ].filter(hasFindings);
 };
 
@@ -36,7 +34,7 @@ export const emptyHourGroups = (t: TFunction, words: Wording, report: Report): F
   const unplaced = findingsOf(report.unplaced, (entry) => brief(words.unplaced(entry, report), entry.reason));
   const gaps = findingsOf(report.classGaps, (gap) => brief(words.gap(gap, report), gap.reason));
   return [
-    ...[faults(t('report.proofs'), findingsOf(report.proofs, words.proof))].filter(hasFindings),
+    ...[faults(t('report.proofs'), findingsOf(report.proofs, words.proof), 1)].filter(hasFindings),
     { ...faults(t('report.unplaced'), unplaced), count: report.required - report.placed },
     faults(t('report.classGaps'), gaps),
   ];
@@ -46,7 +44,10 @@ export const reportGroups = (t: TFunction, words: Wording, report: Report): Find
   ...conflictGroups(t, words, report.conflicts),
   ...emptyHourGroups(t, words, report),
   faults(t('report.overCap'), findingsOf(report.overCap, words.overCap)),
-  remarks(t('report.teacherGaps'), findingsOf(report.teacherGaps, words.teacherGap)),
+  {
+    ...remarks(t('report.teacherGaps'), findingsOf(report.teacherGaps, words.teacherGap)),
+    section: t('report.comfort'),
+  },
   remarks(t('report.bunchedSubjects'), findingsOf(report.bunchedSubjects, words.bunchedSubject)),
   remarks(t('report.unevenDays'), findingsOf(report.unevenDays, words.unevenDay)),
   remarks(t('report.smallRooms'), findingsOf(report.smallRooms, words.smallRoom)),

@@ -8,35 +8,59 @@ import { Words } from '../Words';
 import type { CellLook, GridMetrics } from './cellLook';
 import { fitText } from './fitText';
 
-type Props = { look: CellLook; metrics: GridMetrics; isPrinted: boolean };
+const LINES = [
+  { part: 'title', size: 11, share: 2, fontWeight: '500' },
+  { part: 'detail', size: 10, share: 1.25, fontWeight: '700' },
+  { part: 'note', size: 9, share: 0.75, fontWeight: '500' },
+] as const;
+
+/** In a lower row, the words make way for the marks. */
+const ROOMY_ROW = 72;
+
+type Props = { look: CellLook; metrics: GridMetrics };
 
 /** The platform sets the words, because SVG text neither wraps nor joins Arabic letters on phones. */
-export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale }, isPrinted }: Props): ReactElement => {
+export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale } }: Props): ReactElement => {
   const theme = useTheme();
-  const { title, detail, note, icon, marks } = look;
+  const { icon, marks } = look;
   const color = look.color && !look.dimmed ? inkOn(look.color) : theme.ink[look.ink ?? look.wash ?? 'plain'];
-  const room = rowHeight - (icon ? 20 : 4) * scale;
-  const shares = (title ? 2 : 0) + (detail ? 1 : 0) + (note ? 1 : 0);
-  const line = (text: string, size: number, share: number, fontWeight: '500' | '700'): ReactElement => {
-    const { lines, ...type } = fitText(text, {
+  const paddingTop = marks?.length && rowHeight < ROOMY_ROW * scale ? 10 * scale : 0;
+
+  const texts = LINES.filter(({ part }) => look[part]);
+  let room = rowHeight - paddingTop - (icon ? 20 : 4) * scale;
+  let shares = texts.reduce((sum, { share }) => sum + share, 0);
+  const lines: ReactElement[] = [];
+  // What a short line leaves goes to those under it.
+  for (const { part, size, share, fontWeight } of texts) {
+    const {
+      lines: most,
+      height,
+      ...type
+    } = fitText(look[part]!, {
       width: columnWidth - 4 * scale,
-      height: room * share,
+      height: (room * share) / shares,
       largest: size * scale,
-      // On paper a name shrinks until it is whole. On a screen it is cut, and a tap shows the rest.
-      smallest: (isPrinted ? 3 : 8.5) * scale,
+      // A longer name is cut, and a tap shows the rest.
+      smallest: 8.5 * scale,
     });
-    return (
-      <Words centered allowFontScaling={false} numberOfLines={lines} style={[styles.line, type, { color, fontWeight }]}>
-        {text}
-      </Words>
+    room -= height;
+    shares -= share;
+    lines.push(
+      <Words
+        key={part}
+        centered
+        allowFontScaling={false}
+        numberOfLines={most}
+        style={[styles.line, type, { color, fontWeight }]}
+      >
+        {look[part]}
+      </Words>,
     );
-  };
+  }
   return (
-    <View style={[styles.middle, { paddingHorizontal: scale, gap: scale }]}>
+    <View style={[styles.middle, { paddingHorizontal: scale, paddingTop, gap: scale }]}>
       {icon && <Icon name={icon} size={15 * scale} color={color} />}
-      {!!title && line(title, 11, 2 / shares, '500')}
-      {!!detail && line(detail, 10, 1 / shares, '700')}
-      {!!note && line(note, 9, 1 / shares, '500')}
+      {lines}
       {marks && (
         <View style={[styles.marks, { top: 2 * scale, right: 2 * scale }]}>
           {marks.map((mark) => (

@@ -8,6 +8,7 @@ import { dayName } from '../../translations/days';
 import type { CellLook, GridMetrics } from './cellLook';
 import { CellWords } from './CellWords';
 import { GridSpot } from './GridSpot';
+import { PrintedCellWords } from './PrintedWords';
 
 export type PlacedCell = { cell: Cell; kind: CellKind; look: CellLook | undefined; x: number; y: number };
 
@@ -22,6 +23,7 @@ const CellOfGrid = ({ cell, kind, look, x, y, metrics, isPrinted, onPress, onLon
   const { t } = useTranslation();
   const isActive = kind === 'usable' || look !== undefined;
   const shown = look ?? (kind === 'lunch' ? { title: t('grid.lunch'), wash: 'muted' as const } : undefined);
+  const Content = isPrinted ? PrintedCellWords : CellWords;
   const content =
     (look?.description ?? [look?.title, look?.detail].filter(Boolean).join(', ')) ||
     t(kind === 'lunch' ? 'grid.lunch' : kind === 'usable' ? 'grid.free' : 'grid.pastHalfDay');
@@ -29,10 +31,10 @@ const CellOfGrid = ({ cell, kind, look, x, y, metrics, isPrinted, onPress, onLon
     <GridSpot
       label={t('grid.cell', { day: dayName(t, cell.day), period: cell.period, content })}
       onPress={isActive && onPress ? () => onPress(cell) : undefined}
-      onLongPress={isActive && onLongPress ? () => onLongPress(cell) : undefined}
+      onLongPress={look?.isHoldable && onLongPress ? () => onLongPress(cell) : undefined}
       style={[styles.cell, { left: x, top: y, width: metrics.columnWidth, height: metrics.rowHeight }]}
     >
-      {shown && <CellWords look={shown} metrics={metrics} isPrinted={isPrinted} />}
+      {shown && <Content look={shown} metrics={metrics} />}
     </GridSpot>
   );
 };

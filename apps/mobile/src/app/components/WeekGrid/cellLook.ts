@@ -22,6 +22,8 @@ export type CellLook = {
   marks?: readonly IconName[];
   outline?: 'alert' | 'focus' | 'chosen';
   dimmed?: boolean;
+  /** Whether it answers to a long press. Elsewhere a slow tap is still a tap. */
+  isHoldable?: boolean;
   /** What a screen reader says after the day and period; by default the title and detail. */
   description?: string;
 };

@@ -1,6 +1,6 @@
-const WIDE = /[\u1100-\u11ff\u2e80-\ud7ff\uf900-\ufaff\uff00-\uff60]/;
+export const WIDE = /[\u1100-\u11ff\u2e80-\ud7ff\uf900-\ufaff\uff00-\uff60]/;
 const BREAKS = new RegExp(`[\\s-]+|(${WIDE.source})`);
-const LINE_HEIGHT = 1.2;
+export const LINE_HEIGHT = 1.2;
 
 const emsOfLetter = (letter: string): number => {
   if (WIDE.test(letter) || letter.length > 1) return 1;
@@ -9,10 +9,17 @@ const emsOfLetter = (letter: string): number => {
   return letter === letter.toLowerCase() ? 0.57 : 0.7;
 };
 
-const emsOf = (text: string): number => [...text].reduce((sum, letter) => sum + emsOfLetter(letter), 0);
+export const emsOf = (text: string): number => [...text].reduce((sum, letter) => sum + emsOfLetter(letter), 0);
 
 type Box = { width: number; height: number; largest: number; smallest: number };
-export type FittedText = { fontSize: number; lineHeight: number; lines: number };
+export type FittedText = {
+  fontSize: number;
+  lineHeight: number;
+  /** The most that it may take. */
+  lines: number;
+  /** The height that it should need. */
+  height: number;
+};
 
 /** The largest type at which `text` should fit a box with no word broken, judged from typical letter widths. */
 export const fitText = (text: string, { width, height, largest, smallest }: Box): FittedText => {
@@ -25,5 +32,8 @@ export const fitText = (text: string, { width, height, largest, smallest }: Box)
 
   let fontSize = largest;
   while (fontSize > smallest && !fits(fontSize)) fontSize = Math.max(smallest, fontSize * 0.95);
-  return { fontSize, lineHeight: fontSize * LINE_HEIGHT, lines: linesAt(fontSize) };
+  const lineHeight = fontSize * LINE_HEIGHT;
+  // A word that is still too long reads better cut short than broken in two.
+  const lines = longestWord * fontSize > width ? 1 : linesAt(fontSize);
+  return { fontSize, lineHeight, lines, height: lineHeight * (ems * fontSize <= 0.9 * width ? 1 : lines) };
 };

@@ -9,6 +9,7 @@ import { DayHeadings } from './DayHeadings';
 import { GridBody, type GridContent } from './GridBody';
 
 export type { CellLook, LookOf } from './cellLook';
+export { PrintedWords } from './PrintedWords';
 export { companyOf, printedLookOf, screenLookOf, subjectNameOf } from './timetableLook';
 
 const DAY_ROW_HEIGHT = 26;
@@ -59,7 +60,13 @@ export const WeekGrid = (props: Props): ReactElement => {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout)}
     >
       <DayHeadings days={days} metrics={metrics} height={dayRowHeight} onPressDay={onPressDay} />
-      {rowHeight ? body : <ScrollView ref={scroller}>{body}</ScrollView>}
+      {rowHeight ? (
+        body
+      ) : (
+        <ScrollView ref={scroller} persistentScrollbar>
+          {body}
+        </ScrollView>
+      )}
     </View>
   );
 };

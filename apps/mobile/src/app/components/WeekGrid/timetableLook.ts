@@ -9,6 +9,7 @@ import {
 } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 
+import { paleForPaper } from '../../styles/contrast';
 import type { CellLook, LookOf } from './cellLook';
 
 /** The two things about a lesson that its view does not already say. Either may be missing. */
@@ -55,7 +56,7 @@ const lessonsLook = (t: TFunction, lessons: ShownLesson[], type: HolderType, tea
 export const screenLookOf = (t: TFunction, cell: ShownCell, type: HolderType): CellLook | undefined => {
   const { lessons } = cell;
   if (lessons.length > 0) {
-    const look = lessonsLook(t, lessons, type, 'shortCode');
+    const look = { ...lessonsLook(t, lessons, type, 'shortCode'), isHoldable: true };
     const marks = [
       ...(lessons.some(({ isCommon }) => isCommon) ? (['class'] as const) : []),
       ...(lessons.some(({ lesson }) => lesson.manual) ? (['pin'] as const) : []),
@@ -76,6 +77,8 @@ export const printedLookOf = (t: TFunction, data: SchoolData, lessons: readonly 
   const { days } = weekView(data, lessons, view);
   return ({ day, period }) => {
     const shown = days[data.school.days.indexOf(day)]![period - 1]!.lessons;
-    return shown.length > 0 ? lessonsLook(t, shown, view.type, 'name') : undefined;
+    if (shown.length === 0) return undefined;
+    const look: CellLook = lessonsLook(t, shown, view.type, 'name');
+    return { ...look, color: look.color && paleForPaper(look.color) };
   };
 };

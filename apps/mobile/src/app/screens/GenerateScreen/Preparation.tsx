@@ -8,8 +8,8 @@ import { Banner } from '../../components/Banner';
 import { FindingList, findingsOf } from '../../components/FindingList';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
-import { Words } from '../../components/Words';
 import { Waiting } from '../../components/Waiting';
+import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
 import { useFollow } from '../../navigation/useFollow';
 import { useActiveVersion, useGenerationTarget, useSchoolData, useServices, useWork } from '../../stores';
@@ -51,7 +51,7 @@ export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactEleme
       return (
         <FindingList
           header={<Banner tone="danger" message={t('generate.blocked', { count: blockers.length })} />}
-          groups={[{ title: t('generate.toFix'), tone: 'danger', findings, startsOpen: true }]}
+          groups={[{ title: t('generate.toFix'), tone: 'danger', findings, shownAtFirst: Infinity }]}
           onFollow={follow}
         />
       );
@@ -62,7 +62,7 @@ export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactEleme
       return (
         <FindingList
           header={<Banner tone="warning" message={t('generate.impossible')} />}
-          groups={[{ title: t('report.proofs'), tone: 'warning', findings, startsOpen: true }]}
+          groups={[{ title: t('report.proofs'), tone: 'warning', findings, shownAtFirst: 2 }]}
           onFollow={follow}
         />
       );

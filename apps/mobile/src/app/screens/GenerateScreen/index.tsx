@@ -1,20 +1,20 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
 import { Outcome } from './Outcome';
 import { Preparation } from './Preparation';
 import { Progress } from './Progress';
-import { useGenerating } from './useGenerating';
+import { type Decisions, useGenerating } from './useGenerating';
 
-export const GenerateScreen = ({ route, navigation }: ScreenProps<'Generate'>): ReactElement => {
+export const GenerateScreen = ({ route }: ScreenProps<'Generate'>): ReactElement => {
   const { stage, start, settle, reset } = useGenerating();
-  const startsAtOnce = !!route.params?.start;
-  const hasStarted = stage.name !== 'ready';
-  useEffect(() => {
-    if (hasStarted && startsAtOnce) navigation.setParams({ start: false });
-  }, [hasStarted, startsAtOnce, navigation]);
+  const [startsAtOnce, setStartsAtOnce] = useState(!!route.params?.start);
+  const onStart = (decisions: Decisions): void => {
+    setStartsAtOnce(false);
+    start(decisions);
+  };
 
-  if (stage.name === 'ready') return <Preparation error={stage.error} startsAtOnce={startsAtOnce} onStart={start} />;
+  if (stage.name === 'ready') return <Preparation error={stage.error} startsAtOnce={startsAtOnce} onStart={onStart} />;
   if (stage.name === 'running') return <Progress progress={stage.progress} onCancel={reset} onSettle={settle} />;
   return <Outcome stage={stage} onAgain={reset} />;
 };

@@ -20,16 +20,16 @@ const verdictLook = (t: TFunction, verdict: Verdict, look: CellLook | undefined,
   if (verdict.kind === 'refused') {
     const description = describe(t('timetable.blocked'));
     return lesson
-      ? { ...lesson, dimmed: true, outline: undefined, marks: ['close'], description }
+      ? { ...lesson, dimmed: true, note: undefined, outline: undefined, marks: ['close'], description }
       : { icon: 'close', ink: 'muted', description };
   }
   const { gapsOpened, gapsClosed } = verdict.edit.effect;
   const leavesGap = gapsOpened > gapsClosed && t('timetable.leavesGap');
   const state = t(verdict.kind === 'swap' ? 'timetable.swap' : 'timetable.free');
   const description = describe(state, leavesGap);
-  if (verdict.kind === 'swap') return { ...lesson, icon: 'swap', detail: undefined, note: undefined, description };
+  if (verdict.kind === 'swap') return { color: lesson?.color, title: lesson?.title, icon: 'swap', description };
   return leavesGap
-    ? { wash: 'warning', icon: 'check', title: leavesGap, description }
+    ? { wash: 'warning', title: state, note: leavesGap, description }
     : { wash: 'accent', outline: 'focus', icon: 'check', title: state, description };
 };
 
@@ -40,9 +40,10 @@ type Props = {
   /** The cell that the sentence under the grid speaks of. */
   chosen: Cell | null;
   onPress: (cell: Cell) => void;
+  onLongPress: (cell: Cell) => void;
 };
 
-export const LessonGrid = ({ week, type, holding, chosen, onPress }: Props): ReactElement => {
+export const LessonGrid = ({ week, type, holding, chosen, onPress, onLongPress }: Props): ReactElement => {
   const { t } = useTranslation();
   const { school } = useSchoolData();
   const lookOf = (cell: Cell): CellLook | undefined => {
@@ -63,7 +64,7 @@ export const LessonGrid = ({ week, type, holding, chosen, onPress }: Props): Rea
       leastRowHeight={hasRooms ? ROW_WITH_ROOM : undefined}
       revealed={chosen}
       onPressCell={onPress}
-      onLongPressCell={onPress}
+      onLongPressCell={onLongPress}
     />
   );
 };

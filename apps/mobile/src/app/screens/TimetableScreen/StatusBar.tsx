@@ -12,7 +12,9 @@ type Props = { workspace: Workspace; inspection: Inspection };
 export const StatusBar = ({ workspace, inspection }: Props): ReactElement => {
   const { t } = useTranslation();
   const { version, note, open, undo, redo } = workspace;
-  const { placed, required, conflicts, classGaps } = inspection;
+  const { placed, required, conflicts, classGaps, unplaced } = inspection;
+  // A lesson in conflict is not placed either, but it is counted among the conflicts.
+  const missing = unplaced.reduce((sum, entry) => sum + entry.missing, 0);
   const trouble =
     (conflicts.length > 0 && t('timetable.conflicts', { count: conflicts.length })) ||
     (classGaps.length > 0 && t('timetable.gaps', { count: classGaps.length }));
@@ -21,15 +23,15 @@ export const StatusBar = ({ workspace, inspection }: Props): ReactElement => {
   return (
     <Bar sentence={note?.text ?? standing + hint} tone={note ? 'plain' : 'muted'}>
       {trouble && <ActionButton kind="bare" tone="danger" label={trouble} onPress={() => open({ name: 'problems' })} />}
-      {placed < required && (
+      {missing > 0 && (
         <ActionButton
           kind="bare"
           tone="danger"
-          label={t('timetable.unplaced', { count: required - placed })}
+          label={t('timetable.unplaced', { count: missing })}
           onPress={() => open({ name: 'unplaced' })}
         />
       )}
-      {!trouble && placed === required && (
+      {!trouble && missing === 0 && (
         <ActionButton kind="bare" icon="check" label={t('timetable.sound')} onPress={() => open({ name: 'report' })} />
       )}
       <BarGap />

@@ -62,7 +62,7 @@ export const ViewChooser = ({ type, view, show, lessons }: Props): ReactElement 
             style={styles.choice}
           >
             <View style={styles.name}>
-              <Words bold numberOfLines={1} style={styles.shrinks}>
+              <Words bold centered numberOfLines={trouble ? 1 : 2} style={styles.shrinks}>
                 {current.name}
               </Words>
               <Icon name="down" size={16} tone="muted" />

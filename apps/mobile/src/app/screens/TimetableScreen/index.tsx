@@ -21,7 +21,7 @@ import { ViewChooser } from './ViewChooser';
 const VersionPage = ({ stored, params }: { stored: TimetableVersion; params: Routes['Timetable'] }): ReactElement => {
   const { t } = useTranslation();
   const workspace = useWorkspace(stored, params);
-  const { version, viewing, week, holding, note, failure, open, pressCell } = workspace;
+  const { version, viewing, week, holding, note, failure, open, pressCell, holdCell } = workspace;
   const inspection = inspect(useSchoolData(), version.lessons);
   useLeaveGuard(!!failure?.retry);
   return (
@@ -33,7 +33,14 @@ const VersionPage = ({ stored, params }: { stored: TimetableVersion; params: Rou
       <Notices version={version} failure={failure} onRepair={() => open({ name: 'repair' })} />
       <ViewChooser {...viewing} lessons={version.lessons} />
       {week ? (
-        <LessonGrid week={week} type={viewing.type} holding={holding} chosen={note?.cell ?? null} onPress={pressCell} />
+        <LessonGrid
+          week={week}
+          type={viewing.type}
+          holding={holding}
+          chosen={note?.cell ?? null}
+          onPress={pressCell}
+          onLongPress={holdCell}
+        />
       ) : (
         <NothingYet icon={viewing.type} title={t(`timetable.none.${viewing.type}`)} hint={t('timetable.noneHint')} />
       )}

@@ -38,6 +38,8 @@ export type Workspace = Pick<Editor, 'version' | 'undo' | 'redo' | 'failure'> & 
   note: Note | null;
   open: (sheet: OpenSheet | null) => void;
   pressCell: (cell: Cell) => void;
+  /** Picks up the cell's lesson, to be moved or removed. */
+  holdCell: (cell: Cell) => void;
   /** Shows a week, and says something of it or of one of its cells. */
   jump: (view: View, note?: Note) => void;
   follow: Follow;
@@ -58,7 +60,7 @@ const noteOf = (t: TFunction, words: Wording, edit: Edit): Note => {
     cell: words.cell({ day, period }),
   });
   const others = moves.length > 1 && t('timetable.done.others', { count: moves.length - 1 });
-  const effect = words.effect(edit);
+  const effect = move.kind !== 'remove' && words.effect(edit);
   const text = [done, others, effect && `${effect}.`].filter(Boolean).join(' ');
   return { text, cell: move.kind === 'remove' ? null : { day, period } };
 };
@@ -105,6 +107,18 @@ export const useWorkspace = (stored: TimetableVersion, params: Routes['Timetable
     else open({ name: 'fill', cell });
   };
 
+  const pickUp = (index: number): void => {
+    settle(null);
+    hold(heldLesson(lessons, index));
+  };
+
+  const holdCell = (cell: Cell): void => {
+    // Of lessons that clash, the last is the one that does not count.
+    const shown = week && lessonsAt(week, cell).slice(-1)[0];
+    if (isLocked) setNote({ text: words.notApplied('locked') });
+    else if (shown) pickUp(shown.index);
+  };
+
   const jump = (to: View, next?: Note): void => {
     viewing.show(to);
     settle(next ?? null);
@@ -137,15 +151,13 @@ export const useWorkspace = (stored: TimetableVersion, params: Routes['Timetable
     note,
     open,
     pressCell,
+    holdCell,
     jump,
     follow: (destination, finding) =>
       destination.to === 'timetable'
         ? jump(destination.view, { text: finding.text, cell: destination.cell })
         : followElsewhere(destination, finding),
-    pickUp: (index) => {
-      settle(null);
-      hold(heldLesson(lessons, index));
-    },
+    pickUp,
     pickUnplaced: (requirementId, to) => {
       jump(to);
       hold({ requirementId });

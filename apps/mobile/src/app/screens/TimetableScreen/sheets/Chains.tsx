@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { Words } from '../../../components/Words';
 import { Waiting } from '../../../components/Waiting';
+import { Words } from '../../../components/Words';
 import { MARGIN } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
 import type { Workspace } from '../useWorkspace';

@@ -56,6 +56,7 @@ export const FillSheet = ({ workspace, view, cell }: Props): ReactElement => {
         );
       })}
       {options.length === 0 && <Remark>{whyNone()}</Remark>}
+      {needsChain && <Chains workspace={workspace} chains={chains} />}
       {blocked.length > 0 && (
         <ActionButton
           kind="bare"
@@ -77,7 +78,6 @@ export const FillSheet = ({ workspace, view, cell }: Props): ReactElement => {
             }}
           />
         ))}
-      {needsChain && <Chains workspace={workspace} chains={chains} />}
     </Sheet>
   );
 };

@@ -25,7 +25,9 @@ export const UnplacedSheet = ({ workspace }: { workspace: Workspace }): ReactEle
   const entries = useMemo(() => {
     const own = new Set(week?.unplaced);
     const others = inspect(data, version.lessons).unplaced.filter((entry) => !own.has(entry));
-    return [...own, ...others].map((entry): Entry => ({ ...entry, id: entry.requirementId, isInView: own.has(entry) }));
+    return [...own, ...others]
+      .filter(({ missing }) => missing > 0)
+      .map((entry): Entry => ({ ...entry, hours: entry.missing, id: entry.requirementId, isInView: own.has(entry) }));
   }, [data, version.lessons, week]);
   const textOf = useCallback(
     (entry: Entry) => {
@@ -44,7 +46,6 @@ export const UnplacedSheet = ({ workspace }: { workspace: Workspace }): ReactEle
     <ListRow
       key={entry.id}
       {...courseRow(t, words, data, entry)}
-      remark={entry.missing < entry.hours ? { text: t('timetable.notCounted'), tone: 'danger' } : undefined}
       onPress={isLocked ? undefined : () => pickUnplaced(entry.id, viewFor(entry))}
     />
   );
