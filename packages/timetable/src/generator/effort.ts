@@ -10,12 +10,6 @@ const isSmall = (school: NumberedSchool): boolean => school.data.classes.length 
 /** The first attempt, and three restarts. */
 export const ATTEMPTS = 4;
 
-/** Some schools yield to a short memory and some to a long one, so each attempt has its own. */
-const MEMORY_A_LESSON = [8, 3, 30, 3];
-
-export const ejectionMemory = (school: NumberedSchool, attempt: number): number =>
-  MEMORY_A_LESSON[attempt]! * Math.max(250, school.requiredHours);
-
 /** Ejections without a gain, after which the search counts as stuck. */
 export const patienceSteps = (school: NumberedSchool): number => 1000 + 2 * school.requiredHours;
 

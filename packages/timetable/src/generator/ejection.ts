@@ -1,14 +1,24 @@
 import { filled, NONE } from '../numbering/slots';
+import { createBending, NO_PRICE } from './bending';
 import { BLOCKED, EMPTY, movesOn, type Plan, poolUser } from './plan';
 import type { Run } from './run';
 import { CLOSED, type Shapes } from './shapes';
 
 const EVICTION = 100;
-const HISTORY = 5;
+const HISTORY = 3;
 const WEIGHT = 2;
-const UNEVEN_BEND = 5;
-const FAR_BEND = 60;
-const NO_PRICE = 1 << 29;
+
+/**
+ * Schools yield to different searches, so each attempt has its own. Prices halve every `memory` steps a lesson, and
+ * `farBend` is the price, for each slot, of reaching more than one slot past a day's end.
+ */
+const TEMPERAMENTS = [
+  { memory: 8, farBend: 150 },
+  { memory: 3, farBend: 200 },
+  { memory: 30, farBend: 60 },
+  { memory: 12, farBend: 150 },
+];
+const FEWEST_LESSONS_REMEMBERED = 250;
 
 export type Ejection = {
   /** Takes up to this many steps, and gives the fewest lessons that were waiting at any point. */
@@ -18,9 +28,8 @@ export type Ejection = {
 /**
  * Puts a waiting lesson in its cheapest slot and sends what stood there to wait. Lessons that are often evicted get
  * dearer to evict, and slots that are often tried get dearer to try, so the search doesn't go round in circles.
- * Both prices halve every `memory` steps.
  */
-export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evictions, random }: Run): Ejection => {
+export const createEjection = (plan: Plan, shapes: Shapes, attempt: number, { evictions, random }: Run): Ejection => {
   const { layout, grid, freeRooms, waiting } = plan;
   const { school } = layout;
   const { count, dayCount, dayOf, firstOfDay } = school.slots;
@@ -28,7 +37,10 @@ export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evi
   const requirementCount = school.hoursOf.length;
   const weight = filled(requirementCount, EVICTION);
   const history = filled(requirementCount * count, 0);
-  const forgetEvery = Math.ceil(memory / requirementCount);
+  const { memory, farBend } = TEMPERAMENTS[attempt]!;
+  const forgetEvery = Math.ceil(
+    (memory * Math.max(FEWEST_LESSONS_REMEMBERED, school.requiredHours)) / requirementCount,
+  );
   let untilForgetting = forgetEvery;
   let nextToForget = 0;
 
@@ -53,42 +65,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evi
     evictions[row / count]!++;
   };
 
-  // A class may lengthen one day by giving up the last slot of another.
-  let slotToGiveUp = NONE;
-  const priceOfBending = (requirement: number, day: number): number => {
-    const row = layout.classRow[requirement]!;
-    const shape = school.classOf[requirement]! * dayCount;
-    let best = NO_PRICE;
-    for (let other = 0; other < dayCount; other++) {
-      const length = shapes[shape + other]!;
-      if (other === day || length === 0) continue;
-      const slot = firstOfDay[other]! + length - 1;
-      const last = grid[row + slot]!;
-      if (last === BLOCKED) continue;
-      let price = last === EMPTY ? 0 : weight[last]!;
-      if (length <= shapes[shape + day]!) price += UNEVEN_BEND;
-      if (price < best) {
-        best = price;
-        slotToGiveUp = slot;
-      }
-    }
-    return best;
-  };
-
-  /** Lengthens a day until it reaches the slot, and gives whether it could. */
-  const bend = (requirement: number, slot: number): boolean => {
-    const row = layout.classRow[requirement]!;
-    const shape = school.classOf[requirement]! * dayCount;
-    const day = dayOf[slot]!;
-    while (grid[row + slot] === CLOSED) {
-      if (priceOfBending(requirement, day) === NO_PRICE) return false;
-      clear(row, slotToGiveUp);
-      grid[row + slotToGiveUp] = CLOSED;
-      shapes[shape + dayOf[slotToGiveUp]!]!--;
-      grid[row + firstOfDay[day]! + shapes[shape + day]!++] = EMPTY;
-    }
-    return true;
-  };
+  const bending = createBending(plan, shapes, weight, clear);
 
   const cheapestSlot = (requirement: number): number => {
     const cells = grid;
@@ -99,10 +76,12 @@ export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evi
     const teacherRow = layout.teacherRow[requirement]!;
     const roomRow = layout.roomRow[requirement]!;
     const poolRow = layout.poolRow[requirement]!;
-    const shapeRow = school.classOf[requirement]! * dayCount;
+    const schoolClass = school.classOf[requirement]!;
+    const shapeRow = schoolClass * dayCount;
     const historyRow = requirement * slotCount;
     let best = NO_PRICE;
     let bestSlot = NONE;
+    let isSurveyed = false;
     for (let left = slotCount, slot = random(slotCount); left > 0; left--) {
       if (++slot === slotCount) slot = 0;
       const taught = cells[teacherRow + slot]!;
@@ -119,7 +98,12 @@ export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evi
       else if (attended === CLOSED) {
         const day = dayOf[slot]!;
         const beyond = slot - firstOfDay[day]! - shapes[shapeRow + day]!;
-        price += beyond === 0 ? priceOfBending(requirement, day) : FAR_BEND * (beyond + 1);
+        if (beyond > 0) price += farBend * (beyond + 1);
+        else {
+          if (!isSurveyed) bending.survey(schoolClass);
+          isSurveyed = true;
+          price += bending.priceOf(day);
+        }
       }
       if (price >= best) continue;
 
@@ -164,7 +148,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, memory: number, { evi
       evict(user, slot);
       for (const room of layout.pools[poolRow / count]!.rooms) evictions[layout.firstRoom + room]!++;
     }
-    if (grid[classRow + slot] === CLOSED && !bend(requirement, slot)) return;
+    if (grid[classRow + slot] === CLOSED && !bending.bend(classRow / count, slot)) return;
     put(requirement, slot);
     const last = waiting.pop()!;
     if (pick < waiting.length) waiting[pick] = last;

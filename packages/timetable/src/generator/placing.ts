@@ -1,7 +1,7 @@
 import { NONE } from '../numbering/slots';
 import type { Work } from '../work';
 import { createCommonCourses } from './commonCourses';
-import { ejectionMemory, ejectionSteps, patienceSteps, stepsBeforeProof } from './effort';
+import { ejectionSteps, patienceSteps, stepsBeforeProof } from './effort';
 import { createEjection } from './ejection';
 import { createFirstFit, rankRequirements } from './firstFit';
 import { fixLesson } from './fixedLessons';
@@ -63,7 +63,7 @@ export function* placeLessons(run: Run, attempt: number, { shouldGiveUp, report 
     if (layout.classRow[requirement] !== NONE) fit(requirement, workload.hours[requirement]!);
   }
 
-  const ejection = createEjection(plan, shapes, ejectionMemory(school, attempt), run);
+  const ejection = createEjection(plan, shapes, attempt, run);
   const effort = ejectionSteps(school);
   let fewest = waiting.length;
   for (let steps = 0, lastGain = 0; waiting.length > 0 && steps < effort && run.hurry() < 0; steps += STEPS_A_YIELD) {
