@@ -8,9 +8,9 @@ import { reportData } from '../reportData';
 import { summarise } from '../summary';
 import { print } from '../text';
 
-export const runCheck = async (schoolPath: string, resultPath: string, options: { json?: boolean }): Promise<void> => {
-  const data = await readSchool(schoolPath);
-  const lessons = await readLessons(resultPath, data);
+export const runCheck = (schoolPath: string, resultPath: string, options: { json?: boolean }): void => {
+  const data = readSchool(schoolPath);
+  const lessons = readLessons(resultPath, data);
   const report = createReport(data, lessons);
   const words = createWording('en', data, lessons);
   if (report.conflicts.length > 0) process.exitCode = EXIT.faulty;

@@ -44,7 +44,7 @@ const generateAfresh = async (data: SchoolData, { seed, seconds, first }: Genera
 };
 
 const repairEarlier = async (data: SchoolData, path: string): Promise<Outcome> => {
-  const earlier = await readLessons(path, data);
+  const earlier = readLessons(path, data);
   const work = repair(data, earlier);
   let step: IteratorResult<void, Repair> | undefined;
   await drive(
@@ -59,7 +59,7 @@ const repairEarlier = async (data: SchoolData, path: string): Promise<Outcome> =
 };
 
 export const runGenerate = async (schoolPath: string, options: GenerateOptions): Promise<void> => {
-  const data = await readSchool(schoolPath);
+  const data = readSchool(schoolPath);
   const blockers = precheck(data);
   if (blockers.length > 0) {
     const { blocker } = createWording('en', data);

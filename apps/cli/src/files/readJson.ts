@@ -1,5 +1,6 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
 
+import { locateSyntaxFault } from './syntaxFault';
 import { causeOf } from './systemErrors';
 
 export const MAX_FILE_MEGABYTES = 64;
@@ -35,13 +36,12 @@ const readText = (path: string): string => {
   }
 };
 
-export const readJson = async (path: string): Promise<unknown> => {
+export const readJson = (path: string): unknown => {
   const text = readText(path);
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
     if (text.trim() === '') throw new Error(`${path} is empty.`);
-    const { describeSyntaxFault } = await import('./syntaxFault');
-    throw new Error(`${path} is not valid JSON: ${describeSyntaxFault(text)}.`);
+    throw new Error(`${path} is not valid JSON: ${locateSyntaxFault(text) ?? (error as Error).message}.`);
   }
 };

@@ -15,9 +15,9 @@ const createResultSchema = () =>
       lessons: z.array(
         z.object({
           requirementId: z.string(),
-          classId: z.string().nullable().optional(),
-          teacherId: z.string().optional(),
-          roomId: z.string().nullable().default(null),
+          classId: z.string().nullish(),
+          teacherId: z.string().nullish(),
+          roomId: z.string().nullish(),
           day: z.int(),
           period: z.int(),
           manual: z.boolean().default(false),
@@ -27,8 +27,8 @@ const createResultSchema = () =>
   );
 
 /** A lesson that names no class or teacher takes those of its requirement. */
-export const readLessons = async (path: string, data: SchoolData): Promise<Lesson[]> => {
-  const json = await readJson(path);
+export const readLessons = (path: string, data: SchoolData): Lesson[] => {
+  const json = readJson(path);
   checkListLengths(json, { lessons: MAX_LESSONS }, path);
   const { lessons } = validate(createResultSchema(), json, `${path} is not a valid result file:`);
   const requirements = new Map(data.requirements.map((requirement) => [requirement.id, requirement]));

@@ -81,6 +81,11 @@ describe('a school file', () => {
     expect(stderr).toMatch(/rooms\[19\].*\n {2}… and 480 more\n$/);
   });
 
+  test('is given a position when it is large and cut short', ({ cli }) => {
+    const { stderr } = generateFrom(cli, '{"school": 1'.padEnd(8_000_000));
+    expect(stderr).toMatch(/^school.json is not valid JSON: .* at position 8000000.*\n$/);
+  });
+
   test('may be missing, or past the size limit', ({ cli }) => {
     expect(generate(cli).stderr).toBe('Cannot read school.json: no such file or directory.\n');
     cli.write('school.json', '');

@@ -1,7 +1,11 @@
 import { printParseErrorCode, visit } from 'jsonc-parser';
 
-/** Where the first fault is, and what: `JSON.parse` gives no position for many. */
-export const describeSyntaxFault = (text: string): string => {
+/** This parser would take seconds over a longer text. */
+const MAX_LENGTH = 4 * 2 ** 20;
+
+/** The first fault's line, column and kind, which `JSON.parse` does not give. Null when they are not found. */
+export const locateSyntaxFault = (text: string): string | null => {
+  if (text.length > MAX_LENGTH) return null;
   try {
     visit(
       text,
@@ -16,7 +20,7 @@ export const describeSyntaxFault = (text: string): string => {
       { disallowComments: true },
     );
   } catch (error) {
-    return error instanceof SyntaxError ? error.message : 'its brackets are nested too deeply';
+    if (error instanceof SyntaxError) return error.message;
   }
-  return 'it holds a character that JSON does not allow';
+  return null;
 };
