@@ -219,31 +219,36 @@ test('at 20 versions it asks which one to delete', async ({ page, account }) => 
 test('it waits in the background, Cancel saves nothing, and the best so far is legal', async ({ page, account }) => {
   await goPro(account);
   const seeded = await enter(page, account, slowSchool());
-  const setHidden = (hidden) =>
-    page.evaluate(
-      (value) => {
-        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-        document.dispatchEvent(new Event('visibilitychange'));
-      },
-      hidden ? 'hidden' : 'visible',
-    );
+  await page.evaluate(() => {
+    window.setVisibility = (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    };
+  });
+  const startAndLeave = async () => {
+    const left = page.waitForFunction(() => {
+      if (!/\b[1-9]\d* of \d+ lessons placed/.test(document.body.innerText)) return false;
+      window.setVisibility('hidden');
+      return true;
+    });
+    await button(page, 'Generate').click();
+    await left;
+  };
+  const comeBack = () => page.evaluate(() => window.setVisibility('visible'));
 
-  // In the background the search rests after one slice, which holds the screen still for the test.
-  await expect(button(page, 'Generate')).toBeEnabled();
-  await setHidden(true);
-  await button(page, 'Generate').click();
+  await startAndLeave();
   await expect(shown(page, /^Pass [123]\/3$/)).toBeVisible();
-  await expect(shown(page, /^\d+ of \d+ lessons placed$/)).toBeVisible();
   const progress = await page.getByRole('progressbar').getAttribute('aria-valuenow');
   await page.waitForTimeout(1500);
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', progress);
   await button(page, 'Cancel').click();
-  await setHidden(false);
+  await comeBack();
   await expect(shown(page, 'Ready to generate')).toBeVisible();
   expect(await seeded.stored('version')).toEqual([]);
 
-  await button(page, 'Generate').click();
+  await startAndLeave();
   await button(page, 'Use best so far').click();
+  await comeBack();
   await expect(shown(page, 'Saved as “Version 1”')).toBeVisible();
   await button(page, 'View timetable').click();
   await expect(cell(page, 'Monday', 1)).toBeVisible();

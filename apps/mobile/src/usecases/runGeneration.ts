@@ -40,7 +40,10 @@ export const runGeneration = ({ data, pinned, seed, onProgress }: Request, pacer
     await pacer.nextTurn();
     const generation = createGeneration(data, { seed, pinned, clock: pacer.foregroundClock });
     let toldAt = -Infinity;
-    for (let isDone = false; !isDone && order === 'search';) {
+    for (let isDone = false; !isDone;) {
+      // A slice is measured by the clock, which stands still in the background.
+      await pacer.inForeground();
+      if (order !== 'search') break;
       const progress = generation.advance();
       isDone = progress.done;
       if (isDone || pacer.foregroundClock() - toldAt >= PROGRESS_EVERY_MS) {
@@ -48,7 +51,6 @@ export const runGeneration = ({ data, pinned, seed, onProgress }: Request, pacer
         onProgress(progress);
       }
       await pacer.nextTurn();
-      if (!isDone) await pacer.inForeground();
     }
     if (!isWanted()) return undefined;
     const draft = generation.best();

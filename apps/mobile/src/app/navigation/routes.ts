@@ -16,8 +16,7 @@ export type Routes = {
   Records: { type: NamedType; form?: string } | undefined;
   Teacher: { id: string };
   Curriculum: { classId: string; form?: string };
-  /** `start` generates at once, unless there is something to fix, decide or lose. */
-  Generate: { start?: boolean } | undefined;
+  Generate: undefined;
   /** `cell` is picked out in `view`, and `note` says why. */
   Timetable:
     { view?: RecordRef<HolderType>; cell?: Cell | null; note?: string; sheet?: 'problems' | 'report' } | undefined;

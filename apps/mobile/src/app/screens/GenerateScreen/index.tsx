@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { ScreenProps } from '../../navigation/routes';
+import { isSectionRoute } from '../../navigation/sections';
 import { Outcome } from './Outcome';
 import { Preparation } from './Preparation';
 import { Progress } from './Progress';
@@ -8,7 +9,8 @@ import { type Decisions, useGenerating } from './useGenerating';
 
 export const GenerateScreen = ({ route }: ScreenProps<'Generate'>): ReactElement => {
   const { stage, start, settle, reset } = useGenerating();
-  const [startsAtOnce, setStartsAtOnce] = useState(!!route.params?.start);
+  // Outside the drawer, the user has already tapped a button called Generate.
+  const [startsAtOnce, setStartsAtOnce] = useState(!isSectionRoute(route));
   const onStart = (decisions: Decisions): void => {
     setStartsAtOnce(false);
     start(decisions);

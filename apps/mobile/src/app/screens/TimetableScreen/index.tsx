@@ -62,11 +62,7 @@ export const TimetableScreen = ({ route, navigation }: ScreenProps<'Timetable'>)
     <Page title={t('sections.Timetable')}>
       <LostEdits />
       <NothingYet icon="timetable" title={t('timetable.noVersion')} hint={t('timetable.noVersionHint')}>
-        <ActionButton
-          kind="main"
-          label={t('generate.start')}
-          onPress={() => navigation.replace('Generate', { start: true })}
-        />
+        <ActionButton kind="main" label={t('generate.start')} onPress={() => navigation.navigate('Generate')} />
       </NothingYet>
     </Page>
   );

@@ -16,19 +16,19 @@ export const generate: typeof en.generate = {
   toFix: 'À corriger',
   impossible:
     'Aucun emploi du temps de cet établissement ne peut être complet. Corrigez la cause, ou générez le meilleur possible.',
-  replaces: 'Le résultat remplacera « {{name}} ».',
-  addsVersion: 'Le résultat sera une nouvelle version, à côté de « {{name}} ».',
-  locked: '« {{name}} » est verrouillée et, sans Pro, générer la remplacerait.',
+  replaces: 'Le résultat remplacera « {{name}} ».',
+  addsVersion: 'Le résultat sera une nouvelle version, à côté de « {{name}} ».',
+  locked: '« {{name}} » est verrouillée et, sans Pro, générer la remplacerait.',
 
   editsTitle: 'Vos modifications',
-  hasEdits: '« {{name}} » a été modifiée à la main.',
+  hasEdits: '« {{name}} » a été modifiée à la main.',
   keep_one: 'Garder {{count}} cours en place',
   keep_other: 'Garder {{count}} cours en place',
   keepDetail:
     'Ce que vous avez placé à la main reste, sauf si une règle l’interdit désormais. Le reste se place autour.',
   afresh: 'Repartir de zéro',
   afreshLoses: 'Tous les cours sont replacés, et vos modifications sont perdues.',
-  afreshKeeps: 'Tous les cours sont replacés. « {{name}} » garde vos modifications.',
+  afreshKeeps: 'Tous les cours sont replacés. « {{name}} » garde vos modifications.',
   versionToDeleteTitle: 'Supprimer une version',
   full: 'Un établissement garde {{total}} versions. Choisissez celle à supprimer à l’enregistrement de la nouvelle.',
   allLocked:
@@ -45,7 +45,7 @@ export const generate: typeof en.generate = {
   useBest: 'Garder le meilleur résultat actuel',
 
   versionName: 'Version {{number}}',
-  savedAs: 'Enregistré sous « {{name}} »',
+  savedAs: 'Enregistré sous « {{name}} »',
   saveAgain: 'Réessayer d’enregistrer',
   view: 'Voir l’emploi du temps',
 };
@@ -58,7 +58,7 @@ export const report: typeof en.report = {
   placedOf: '{{placed}} sur {{required}}',
   conflicts: 'Conflits',
   outsideWeek: 'Cours hors de la semaine',
-  proofs: 'Pourquoi il ne peut être complet',
+  proofs: 'Pourquoi il ne peut pas être complet',
   unplaced: 'Cours non placés',
   classGaps: 'Trous des classes',
   overCap: 'Enseignants au-delà de leur maximum',
