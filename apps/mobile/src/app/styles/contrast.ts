@@ -14,3 +14,7 @@ export const contrastOf = (a: string, b: string): number => {
 
 /** White where it reaches 4.5:1, else black, which then always does. */
 export const inkOn = (fill: string): string => (contrastOf(fill, PALETTE.white) >= 4.5 ? PALETTE.white : PALETTE.black);
+
+/** A quarter of the colour on white. Black words read on any such tint, in greyscale too, and it spares the toner. */
+export const paleForPaper = (color: string): string =>
+  color.replace(/[\da-f]{2}/gi, (channel) => Math.round(255 - (255 - parseInt(channel, 16)) / 4).toString(16));

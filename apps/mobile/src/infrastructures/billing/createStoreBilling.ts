@@ -6,6 +6,7 @@ import {
   getAvailablePurchases,
   getPendingTransactionsIOS,
   initConnection,
+  parseErrorStringToJsonObj,
   type Purchase,
   type PurchaseAndroid,
   purchaseErrorListener,
@@ -38,7 +39,7 @@ const resultOf = (purchases: Purchase[]): ReceiptResult => {
 };
 
 const resultOfError = (error: unknown): ReceiptResult => {
-  switch ((error as { code?: ErrorCode } | null)?.code) {
+  switch (parseErrorStringToJsonObj(error).code) {
     case ErrorCode.UserCancelled:
       return { kind: 'cancelled' };
     case ErrorCode.DeferredPayment:

@@ -16,7 +16,7 @@ export const CaptureStage = ({ page, onMounted }: Staged): ReactElement => {
   const view = useRef<View>(null);
   useEffect(() => onMounted(view.current!), [onMounted]);
   const scale = PIXELS_ACROSS / PAPER.width / capture.pixelsPerPoint();
-  // Whole pixels, and none beyond the paper: a clear one would turn black in a JPEG.
+  // Rounded down, because a clear pixel beyond the paper would turn black in a JPEG.
   const size = { width: PAPER.width * scale, height: Math.floor(PAPER.height * scale) };
   return (
     <View aria-hidden style={styles.wings}>

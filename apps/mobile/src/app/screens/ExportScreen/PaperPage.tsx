@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAPER } from '../../../repositories/printing';
 import { Surface } from '../../components/Surface';
-import { printedLookOf, PrintedWeekGrid } from '../../components/WeekGrid';
-import { fitText } from '../../components/WeekGrid/fitText';
-import { Words } from '../../components/Words';
+import { printedLookOf, PrintedWeekGrid, PrintedWords } from '../../components/WeekGrid';
 import { PAPER_THEME, ThemeScope } from '../../styles/theme';
 
 /** One class's or teacher's week. */
@@ -26,25 +24,17 @@ const HALF_WIDTH = INNER_WIDTH / 2 - 8;
 /** A sheet of A4, at `scale` points of the screen to one of paper. */
 export const PaperPage = ({ data, version, owner, scale }: PageContent & { scale: number }): ReactElement => {
   const { t } = useTranslation();
-  const line = (text: string, largest: number, height: number, textAlign: 'left' | 'right'): ReactElement => {
-    const { fontSize } = fitText(text, { width: HALF_WIDTH, height, largest, smallest: 4 });
-    const type = { fontSize: fontSize * scale, lineHeight: 1.25 * fontSize * scale, textAlign };
-    return (
-      <Words bold={textAlign === 'left'} allowFontScaling={false} style={type}>
-        {text}
-      </Words>
-    );
-  };
-  const half = { width: HALF_WIDTH * scale };
+  const half = { width: HALF_WIDTH, height: HEAD_HEIGHT - 6, scale };
+  const source = [
+    { text: data.school.name, size: 13 },
+    { text: version.name, size: 10 },
+  ];
   return (
     <ThemeScope value={PAPER_THEME}>
       <Surface style={{ width: PAPER.width * scale, height: PAPER.height * scale, padding: EDGE * scale }}>
-        <View style={[styles.head, { height: HEAD_HEIGHT * scale, paddingBottom: 6 * scale }]}>
-          <View style={half}>{line(owner.name, 24, 38, 'left')}</View>
-          <View style={half}>
-            {line(data.school.name, 13, 22, 'right')}
-            {line(version.name, 10, 16, 'right')}
-          </View>
+        <View style={[styles.head, { height: HEAD_HEIGHT * scale }]}>
+          <PrintedWords {...half} align="left" texts={[{ text: owner.name, size: 24, bold: true }]} />
+          <PrintedWords {...half} align="right" texts={source} />
         </View>
         <PrintedWeekGrid
           week={data.school}
@@ -59,5 +49,5 @@ export const PaperPage = ({ data, version, owner, scale }: PageContent & { scale
 };
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  head: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -10,7 +10,7 @@ export const NoTimetable = ({ icon, hint }: { icon: IconName; hint: string }): R
   const { t } = useTranslation();
   const navigation = useRoutes();
   return (
-    <NothingYet icon={icon} title={t('versions.none')} hint={hint}>
+    <NothingYet icon={icon} title={t('timetable.noVersion')} hint={hint}>
       <ActionButton kind="main" label={t('sections.Generate')} onPress={() => navigation.navigate('Generate')} />
     </NothingYet>
   );

@@ -27,7 +27,6 @@ export const VersionMenu = ({ version, onClose }: { version: TimetableVersion; o
     if (await confirm({ ...question, action: t('common.delete'), destructive: true })) await run(versions.remove);
   };
 
-  if (isRenaming) return <RenameSheet version={version} onClose={onClose} />;
   return (
     <Sheet title={name} layout="rows" error={error} onClose={onClose}>
       {isLocked && <Banner icon="lock" message={t('versions.lockedHint')} />}
@@ -40,6 +39,8 @@ export const VersionMenu = ({ version, onClose }: { version: TimetableVersion; o
       <ListRow icon="copy" title={t('versions.duplicate')} onPress={() => run(versions.duplicate)} />
       <ListRow icon="edit" title={t('versions.rename')} disabled={isLocked} onPress={() => setIsRenaming(true)} />
       <ListRow icon="delete" tone="danger" title={t('common.delete')} disabled={isLocked} onPress={remove} />
+      {/* Inside this sheet, because iOS presents a modal only from the one on top. */}
+      {isRenaming && <RenameSheet version={version} onClose={onClose} />}
     </Sheet>
   );
 };

@@ -16,7 +16,7 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
   const { id, name, status, createdAt, lessons } = version;
   const facts = [
     isActive && t('versions.active'),
-    (status === 'edited' || status === 'locked') && t(`versions.${status}`),
+    (status === 'edited' || status === 'locked') && t(`timetable.status.${status}`),
     dateTimeText(createdAt),
   ];
   return (
@@ -27,7 +27,7 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
       remark={isStale(version, data.school) ? { tone: 'warning', text: t('versions.stale') } : undefined}
-      value={t('versions.score', { score: inspect(data, lessons).score })}
+      value={t('timetable.score', { score: inspect(data, lessons).score })}
       valueTone="plain"
       selected={isActive}
     />

@@ -54,16 +54,12 @@ export const paywall = {
 export const ad = { label: 'Advertisement', message: 'Pro removes ads and limits' };
 
 export const versions = {
-  none: 'No timetable yet',
   noneHint: 'Generate one, and it will be kept here.',
   withPro: 'Pro keeps up to {{limit}} versions to compare.',
   kept: '{{count}} of {{limit}} versions.',
   activeHint: 'The active version is the one that you view, edit and export.',
   active: 'Active',
-  edited: 'Edited',
-  locked: 'Locked',
   stale: 'Stale: the week has changed',
-  score: 'Score {{score}}',
   lock: 'Lock {{name}}',
   unlock: 'Unlock {{name}}',
   lockedHint: 'Unlock this version to rename or delete it.',

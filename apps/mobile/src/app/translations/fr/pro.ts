@@ -57,16 +57,12 @@ export const paywall: typeof en.paywall = {
 export const ad: typeof en.ad = { label: 'Publicité', message: 'Avec Pro, ni publicité ni limites' };
 
 export const versions: typeof en.versions = {
-  none: 'Pas encore d’emploi du temps',
-  noneHint: 'Générez-en un : il sera conservé ici.',
+  noneHint: 'Générez-en un : il sera conservé ici.',
   withPro: 'Avec Pro, comparez jusqu’à {{limit}} versions.',
-  kept: 'Versions : {{count}} sur {{limit}}.',
+  kept: 'Versions : {{count}} sur {{limit}}.',
   activeHint: 'La version active est celle que vous consultez, modifiez et exportez.',
   active: 'Active',
-  edited: 'Modifiée',
-  locked: 'Verrouillée',
-  stale: 'Obsolète : la semaine a changé',
-  score: 'Score {{score}}',
+  stale: 'Périmée : la semaine a changé',
   lock: 'Verrouiller {{name}}',
   unlock: 'Déverrouiller {{name}}',
   lockedHint: 'Déverrouillez cette version pour la renommer ou la supprimer.',
@@ -74,6 +70,6 @@ export const versions: typeof en.versions = {
   duplicate: 'Dupliquer',
   rename: 'Renommer',
   name: 'Nom',
-  deleteTitle: 'Supprimer {{name}} ?',
+  deleteTitle: 'Supprimer {{name}} ?',
   deleteHint: 'Cet emploi du temps sera supprimé définitivement. Vos classes, enseignants et cours sont conservés.',
 };

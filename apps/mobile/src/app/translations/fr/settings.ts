@@ -29,7 +29,7 @@ export const settings: typeof en.settings = {
   unsyncedHint_other:
     'Elles resteront sur cet appareil uniquement, jusqu’à votre prochaine connexion ici avec {{email}}.',
   delete: 'Supprimer le compte et les données',
-  deleteTitle: 'Supprimer votre compte ?',
+  deleteTitle: 'Supprimer votre compte ?',
   deleteHint:
     'Le compte {{email}}, ses établissements et ses emplois du temps seront effacés du serveur et de cet appareil. Cette action est irréversible.',
   stillBilled: 'Cela ne met pas fin à votre abonnement Pro. Résiliez-le dans l’App Store ou Google Play.',
