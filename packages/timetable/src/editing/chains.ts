@@ -18,8 +18,8 @@ import { sourcesOf, unplacedIn, type View } from './unplaced';
 export const MAX_CHAIN_MOVES = 4;
 const CHAINS_OFFERED = 3;
 /** More are found than offered, so that the most comfortable of the shortest can be chosen. */
-const CHAINS_COMPARED = 12;
-const STEPS = 25_000;
+const RIVALS = { wanted: 9, steps: 1_500 };
+const STEPS = 20_000;
 
 export type ChainGoal =
   /** Place an unplaced lesson, anywhere or in one cell. */
@@ -53,7 +53,8 @@ function* findEdits(bench: Workbench, wishes: Wish[], terms: Partial<Quest>, ste
     maxMoves: MAX_CHAIN_MOVES,
     maxStrays: Infinity,
     weights: { made: 1, needed: 1, stray: 0 },
-    wanted: CHAINS_COMPARED,
+    wanted: CHAINS_OFFERED,
+    rivals: RIVALS,
     steps,
     ...terms,
   };
@@ -74,8 +75,13 @@ const suppliesOf = (board: Board, requirementId: string): Supply[] => {
   return requirement === undefined ? [] : sourcesOf(board, requirement).map((source) => ({ requirement, source }));
 };
 
-/** Chains that put down one of the supplies, and that leave the grid's cell `mustFill`, if any, taken. */
-function* placeOneOf(board: Board, supplies: Supply[], where: Omit<Wish, 'lesson'>, mustFill = NONE): Work<Edit[]> {
+/** Chains that put down one of the supplies. */
+function* placeOneOf(
+  board: Board,
+  supplies: Supply[],
+  where: Omit<Wish, 'lesson'>,
+  mustFill?: Quest['mustFill'],
+): Work<Edit[]> {
   const usable = supplies.filter(({ requirement, source }) => !overMaximumWith(board, requirement, source));
   const sources = new Set(usable.map(({ source }) => source));
   const edits: Edit[] = [];
@@ -86,8 +92,7 @@ function* placeOneOf(board: Board, supplies: Supply[], where: Omit<Wish, 'lesson
       .filter(({ source }) => source === lifted)
       .map(({ requirement }) => ({ lesson: lifted === NONE ? bench.addLesson(requirement) : lifted, ...where }));
     const indebted = lifted === NONE ? [] : holdersOfLesson(board, lifted).filter((each) => each < board.firstTeacher);
-    const accept = (): boolean => mustFill === NONE || bench.grid[mustFill] !== NONE;
-    edits.push(...(yield* findEdits(bench, wishes, { indebted, accept }, STEPS / sources.size)));
+    edits.push(...(yield* findEdits(bench, wishes, { indebted, mustFill }, STEPS / sources.size)));
   }
   return edits;
 }
@@ -115,7 +120,7 @@ function* fillCell(board: Board, view: View, slot: number): Work<Edit[]> {
   const supplies = unplacedIn(board, view).flatMap(({ requirementId }) => suppliesOf(board, requirementId));
   if (view.type !== 'class') return yield* placeOneOf(board, supplies, { slot, room: roomOfView(board, view) });
   // Placing a lesson is worth more than merely closing the gap, so those chains are never crowded out by shorter ones.
-  const placing = yield* placeOneOf(board, supplies, {}, holder * board.school.slots.count + slot);
+  const placing = yield* placeOneOf(board, supplies, {}, { schoolClass: holder, slot });
   if (placing.length > 0) return placing;
   return yield* closeGap(board, holder, slot);
 }

@@ -48,8 +48,6 @@ export const toConflict = (
   requirementIds: readonly string[],
 ): Conflict => {
   const records = recordsAtFault(breach);
-  requirementIds.forEach((id, place) => {
-    if (requirementIds.indexOf(id) === place) records.push({ type: 'requirement', id });
-  });
+  for (const id of new Set(requirementIds)) records.push({ type: 'requirement', id });
   return { ...breach, cell, lessons, records };
 };

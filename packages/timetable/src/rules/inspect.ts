@@ -3,7 +3,6 @@ import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import { FREE_BEFORE_LAST, LESSONS_IN } from '../numbering/dayMasks';
-import { numberSchool } from '../numbering/numberSchool';
 import { filled, NONE } from '../numbering/slots';
 import { type Board, boardOf } from './board';
 import type { Conflict } from './conflict';
@@ -140,14 +139,3 @@ export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
 /** The result is cached by the identity of both arguments, so neither may be changed in place afterwards. */
 export const inspect = (data: SchoolData, lessons: readonly Lesson[]): Inspection =>
   inspectBoard(boardOf(data, lessons));
-
-/** Sorts the better timetable first: by points, then by least discomfort. */
-export const compareInspections = (a: Inspection, b: Inspection): number =>
-  b.points - a.points || a.discomfort - b.discomfort;
-
-/** Gives the same list when there is nothing to drop. */
-export const dropLessonsOfDeletedRequirements = (data: SchoolData, lessons: readonly Lesson[]): readonly Lesson[] => {
-  const { requirementNumber } = numberSchool(data);
-  const kept = lessons.filter(({ requirementId }) => requirementNumber.has(requirementId));
-  return kept.length === lessons.length ? lessons : kept;
-};

@@ -84,7 +84,12 @@ export const tryPlacement = (
   refuseIfTaken(firstTeacher + teacher);
   if (classId !== null) refuseIfTaken(school.classOf[requirement]!);
   else {
-    const lessons = new Set(school.data.classes.flatMap((_, schoolClass) => inTheWay(schoolClass)));
+    const lessons = new Set<number>();
+    for (let schoolClass = 0; schoolClass < firstTeacher && slot !== NONE; schoolClass++) {
+      for (const lesson of occupantsAt(board, schoolClass, slot)) lessons.add(lesson);
+    }
+    lessons.delete(moving);
+    lessons.delete(leaving);
     const [first] = lessons;
     const onlyClassId = lessons.size === 1 ? board.lessons[first!]!.classId : null;
     if (lessons.size > 0) refuse({ kind: 'classClash', classId: onlyClassId }, [...lessons]);

@@ -1,4 +1,5 @@
 import { NONE } from '../../numbering/slots';
+import { inspectBoard } from '../../rules/inspect';
 import { isSameLesson, type Move, moveTo } from '../moves';
 import { type Step, toLesson, type Workbench } from '../search/workbench';
 import { isFree, mayUseRoom, type Site } from './site';
@@ -34,6 +35,11 @@ export const listMoves = ({ bench, pins }: Site): Move[] => {
   const arrivals = new Map<number, Step[]>();
   const moves: Move[] = [];
 
+  const { conflictsOfLesson } = inspectBoard(board);
+  const isUntouched = (lesson: number): boolean =>
+    slotOf[lesson] === board.slotOf[lesson] &&
+    roomOf[lesson] === board.roomOf[lesson] &&
+    !conflictsOfLesson.has(lesson);
   const homeAt = (lesson: number, slot: number): number | undefined =>
     homes.get(requirementOf[lesson]! * school.slots.count + slot);
   const stay = (index: number, step: Step): void => {
@@ -44,6 +50,10 @@ export const listMoves = ({ bench, pins }: Site): Move[] => {
   for (const pin of pins) stay(homeAt(pin.lesson, pin.slot)!, pin);
   slotOf.forEach((slot, lesson) => {
     if (slot === NONE) return;
+    if (isUntouched(lesson)) {
+      isAccountedFor[lesson] = true;
+      return;
+    }
     const requirement = requirementOf[lesson]!;
     const index = homeAt(lesson, slot);
     if (index !== undefined) returnToRoom(bench, lesson, board.roomOf[index]!);

@@ -7,20 +7,21 @@ import { classesOf, takeSteps } from '../search/workbench';
 import { awkwardnessOf } from './awkwardness';
 import type { Site } from './site';
 
-const P = (globalThis as any).P ?? {};
 export type Tactic = Pick<Quest, 'weights' | 'steps' | 'maxMoves' | 'roams'>;
 
 /** From short chains, looked for everywhere, to long ones that will do. */
 export const TACTICS = {
-  near: P.near ?? { weights: { made: 1, needed: 3, stray: 2 }, steps: 3_000, maxMoves: 12 },
-  far: P.far ?? { weights: { made: 1, needed: 3, stray: 1 }, steps: 10_000, maxMoves: 40, roams: true },
-  farthest: P.farthest ?? { weights: { made: 1, needed: 6, stray: 0 }, steps: 40_000, maxMoves: 100, roams: true },
+  near: { weights: { made: 1, needed: 3, stray: 2 }, steps: 3_000, maxMoves: 12 },
+  far: { weights: { made: 1, needed: 3, stray: 1 }, steps: 10_000, maxMoves: 40, roams: true },
+  farthest: { weights: { made: 1, needed: 12, stray: 0 }, steps: 40_000, maxMoves: 100, roams: true },
 } satisfies Record<string, Tactic>;
 
-const RIVALS = P.rivals ?? { wanted: 8, stepsForRivals: 120 };
-const HOMECOMING = P.hc ?? { weights: { made: 1, needed: 3, stray: 3 }, maxMoves: 20, maxStrays: 1 };
-/** The cheap gains come first, so that they are not lost when effort runs out. */
-const HOMECOMING_STEPS = P.hs ?? [60, 300, 1500];
+const RIVALS = { wanted: 7, steps: 120 };
+const HOMECOMING = { weights: { made: 1, needed: 8, stray: 2 }, maxMoves: 40, maxStrays: 4, roams: true };
+/** For one lesson, in each round. The cheap gains come first, so that they are not lost when effort runs out. */
+const HOMECOMING_STEPS = [100, 500, 2_500];
+/** A round this thorough that gains nothing is the last. */
+const THOROUGH_STEPS = 500;
 
 /** Each of these applies chains one at a time, and none leaves a class further from having no gap. */
 export type Mender = {
@@ -54,7 +55,16 @@ export const createMender = (site: Site, effort: Effort): Mender => {
     if (effort.left <= 0) return false;
     const allowedDebt = debts.slice();
     for (const schoolClass of indebted) allowedDebt[schoolClass]!--;
-    const quest = { wishes, indebted, tolerated, allowedDebt, maxStrays: Infinity, ...RIVALS, ...terms };
+    const quest = {
+      wishes,
+      indebted,
+      tolerated,
+      allowedDebt,
+      maxStrays: Infinity,
+      wanted: 1,
+      rivals: RIVALS,
+      ...terms,
+    };
     const chains = yield* searchChains(bench, quest, effort);
     if (chains.length === 0) return false;
     const { steps } = bestOf(chains);
@@ -88,7 +98,7 @@ export const createMender = (site: Site, effort: Effort): Mender => {
   }
 
   function* bringEachHome(steps: number): Work<boolean> {
-    const terms = { ...HOMECOMING, steps, wanted: 1, accept: (strays: number) => strays < 0 };
+    const terms = { ...HOMECOMING, steps, maxFinalStrays: -1 };
     let hasGained = false;
     for (let lesson = 0; lesson < slotOf.length && effort.left > 0; lesson++) {
       const row = requirementOf[lesson]! * slotCount;
@@ -107,7 +117,11 @@ export const createMender = (site: Site, effort: Effort): Mender => {
     },
     closeGaps: (tactic) => closeGapsBeyond(filled(debts.length, 0), tactic),
     *bringHome() {
-      for (const steps of HOMECOMING_STEPS) while (yield* bringEachHome(steps));
+      for (const steps of HOMECOMING_STEPS) {
+        let gains = 0;
+        while (yield* bringEachHome(steps)) gains++;
+        if (gains === 0 && steps >= THOROUGH_STEPS) return;
+      }
     },
     isComplete: () => site.waiting.length === 0 && debts.every((debt) => debt === 0),
   };

@@ -4,12 +4,11 @@ import { createGeneration } from '../../generator';
 import { inspect } from '../../rules/inspect';
 import type { Work } from '../../work';
 
-const P = (globalThis as any).P ?? {};
 /** The generator's clock moves on by this much each time it is read, which turns its time limit into a step count. */
 const TICK_MS = 3;
-const LIMIT_MS = P.lim ?? { part: 450, whole: 6_000 };
+const LIMIT_MS = { part: 450, hopeless: 1_500, whole: 6_000 };
 
-function* completeAround(data: SchoolData, pinned: Lesson[], limitMs: number): Work<Lesson[] | null> {
+function* generateAround(data: SchoolData, pinned: Lesson[], limitMs: number): Work<Lesson[]> {
   let now = 0;
   const generation = createGeneration(data, {
     seed: 1,
@@ -21,7 +20,7 @@ function* completeAround(data: SchoolData, pinned: Lesson[], limitMs: number): W
   while (!generation.advance().done) yield;
   const { lessons } = generation.best();
   yield;
-  return inspect(data, lessons).score === 100 ? lessons : null;
+  return lessons;
 }
 
 /** The classes in trouble, then those too that share a teacher with an unplaced lesson, then all their neighbours. */
@@ -43,15 +42,32 @@ const widerCircles = (data: SchoolData, lessons: readonly Lesson[]): Set<string 
   return circles.filter((circle, i) => circle.size > (circles[i - 1]?.size ?? 0));
 };
 
-/**
- * The last resort: the generator starts afresh on ever more of the school, around the rest. `kept` are the lessons that
- * stay even when it starts on the whole school. Gives a timetable only if it is complete.
- */
-export function* regenerate(data: SchoolData, lessons: readonly Lesson[], kept: Lesson[]): Work<Lesson[] | null> {
-  for (const circle of widerCircles(data, lessons)) {
-    const pinned = lessons.filter(({ manual, classId }) => manual || !circle.has(classId));
-    const complete = yield* completeAround(data, pinned, LIMIT_MS.part);
-    if (complete) return complete;
+type Terms = {
+  /** The lessons that stay even when the generator starts on the whole school. */
+  kept: Lesson[];
+  /** A timetable that scores less is not wanted. */
+  leastScore: number;
+  /** No complete timetable exists, so the first that is wanted will do. */
+  isHopeless: boolean;
+};
+
+/** The last resort: the generator starts afresh on ever more of the school, around the rest. */
+export function* regenerate(data: SchoolData, lessons: readonly Lesson[], terms: Terms): Work<Lesson[] | null> {
+  const tries = widerCircles(data, lessons).map((circle) => ({
+    pinned: lessons.filter(({ manual, classId }) => manual || !circle.has(classId)),
+    limitMs: LIMIT_MS.part,
+  }));
+  tries.push({ pinned: terms.kept, limitMs: terms.isHopeless ? LIMIT_MS.hopeless : LIMIT_MS.whole });
+  let { leastScore } = terms;
+  let best: Lesson[] | null = null;
+  for (const { pinned, limitMs } of tries) {
+    const fresh = yield* generateAround(data, pinned, limitMs);
+    const { score } = inspect(data, fresh);
+    yield;
+    if (score < leastScore) continue;
+    if (score === 100 || terms.isHopeless) return fresh;
+    best = fresh;
+    leastScore = score + 1;
   }
-  return yield* completeAround(data, kept, LIMIT_MS.whole);
+  return best;
 }

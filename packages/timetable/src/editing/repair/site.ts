@@ -104,12 +104,12 @@ export const openSite = (board: Board): Site => {
   return site;
 };
 
-/** A complete timetable from elsewhere, to be compared with the board and brought closer to it. */
-export const siteFrom = (board: Board, complete: Board): Site => {
+/** A legal timetable from elsewhere, to be compared with the board and brought closer to it. */
+export const siteFrom = (board: Board, other: Board): Site => {
   const site: Site = { bench: createWorkbench(board), pins: [], waiting: [] };
-  complete.lessons.forEach(({ manual }, index) => {
-    const lesson = site.bench.addLesson(complete.requirementOf[index]!);
-    seat(site, lesson, complete.slotOf[index]!, complete.roomOf[index]!, manual);
+  other.lessons.forEach(({ manual }, index) => {
+    const lesson = site.bench.addLesson(other.requirementOf[index]!);
+    seat(site, lesson, other.slotOf[index]!, other.roomOf[index]!, manual);
   });
   return site;
 };

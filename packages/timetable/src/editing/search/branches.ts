@@ -11,7 +11,7 @@ type Offer = (lesson: number, slot: number, room: number, evicted: number[]) => 
 export type Branches = {
   /** Offers each way to grant a wish that evicts at most `limit` lessons. */
   ofWish: (wish: Wish, limit: number) => void;
-  /** Offers each first step towards closing the class's first gap that is not tolerated. */
+  /** Offers each first step towards closing a day's first gap that is not tolerated. */
   ofGap: (schoolClass: number, tolerated: number[], limit: number) => void;
 };
 
@@ -83,7 +83,6 @@ export const createBranches = (bench: Workbench, offer: Offer): Branches => {
         const lesson = grid[cell]!;
         if (lesson !== NONE && !hasMoved[lesson]) ofWish({ lesson, slot: slotOf[lesson] === last ? NONE : gap }, limit);
       }
-      return;
     }
   };
 

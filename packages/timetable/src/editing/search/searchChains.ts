@@ -17,6 +17,7 @@ export type Quest = {
   tolerated: number[];
   allowedDebt: number[];
   maxMoves: number;
+  /** How many more lessons may be away from home than before, along the way. */
   maxStrays: number;
   /** What a move made, a move still needed and a lesson away from home weigh. With 1, 1 and 0, the shortest come first. */
   weights: { made: number; needed: number; stray: number };
@@ -25,13 +26,15 @@ export type Quest = {
    * chains, but reaches long ones.
    */
   roams?: boolean;
-  /** A last test, made while the finished chain stands on the workbench. */
-  accept?: (strays: number) => boolean;
+  /** The same as `maxStrays`, at the chain's end. */
+  maxFinalStrays?: number;
+  /** A class's cell that has to end up with a lesson in it. */
+  mustFill?: { schoolClass: number; slot: number };
   /** How many chains to find, and in how many steps at most. */
   wanted: number;
   steps: number;
-  /** Once a chain is found, the most steps to spend on others that are as good. Without it, worse ones are found too. */
-  stepsForRivals?: number;
+  /** Once those are found, how many more to look for that are as good as the last, and in how many steps at most. */
+  rivals: { wanted: number; steps: number };
 };
 
 export type Chain = { steps: Step[]; strays: number };
@@ -47,8 +50,8 @@ const PRIORITY_OFFSET = 40;
  * is put down and no class has more gaps than it may. The workbench is left as it was.
  */
 export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): Work<Chain[]> {
-  const { tolerated, allowedDebt, maxMoves, maxStrays, weights } = quest;
-  const { requirementOf, slotOf, home, everyClass } = bench;
+  const { tolerated, allowedDebt, maxMoves, maxStrays, maxFinalStrays = Infinity, mustFill, weights, rivals } = quest;
+  const { requirementOf, slotOf, home, grid, everyClass } = bench;
   const { classOf, slots } = bench.school;
   const { root, goTo } = createTrail(bench);
   const queue: Link[][] = [];
@@ -77,6 +80,15 @@ export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): W
     enqueue(linkAfter(expanding, lesson, slot, room, evicted), priorityOf(moves + 1, guess, strays));
   });
 
+  const liftedIn = ({ lifted }: Link, schoolClass: number): number => {
+    let count = 0;
+    for (let i = 0; i < lifted.length; i++) {
+      const attending = classOf[requirementOf[lifted[i]!]!];
+      if (attending === schoolClass || attending === NONE) count++;
+    }
+    return count;
+  };
+
   const measure = (link: Link): void => {
     const { lifted, evicted } = link;
     let touched = link.parent!.indebted.slice();
@@ -90,15 +102,15 @@ export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): W
     spent += touched.length >> 2;
     for (let i = 0; i < touched.length; i++) {
       const schoolClass = touched[i]!;
-      let debt = gapDebt(bench, schoolClass, tolerated) - allowedDebt[schoolClass]!;
+      const debt = gapDebt(bench, schoolClass, tolerated) - allowedDebt[schoolClass]!;
       if (debt <= 0) continue;
       link.indebted.push(schoolClass);
-      for (let j = 0; j < lifted.length; j++) {
-        const attending = classOf[requirementOf[lifted[j]!]!];
-        if (attending === schoolClass || attending === NONE) debt--;
-      }
       // One move can pay twice: off the end of one day, and into a gap in another.
-      if (debt > 0) link.movesLeft += (debt + 1) >> 1;
+      link.movesLeft += Math.max(0, debt - liftedIn(link, schoolClass) + 1) >> 1;
+    }
+    if (mustFill && grid[mustFill.schoolClass * slots.count + mustFill.slot] === NONE) {
+      if (link.movesLeft === 0) link.movesLeft = Infinity;
+      else if (liftedIn(link, mustFill.schoolClass) === 0) link.movesLeft = Math.max(link.movesLeft, lifted.length + 1);
     }
   };
 
@@ -126,27 +138,27 @@ export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): W
     seen.add(key);
     if (link.movesLeft > 0)
       expand(link, link.lifted.length > 0 ? [{ lesson: link.lifted[link.lifted.length - 1]! }] : []);
-    else if (quest.accept?.(link.strays) ?? true) chains.push({ steps: stepsOf(link), strays: link.strays });
+    else if (link.strays <= maxFinalStrays) chains.push({ steps: stepsOf(link), strays: link.strays });
   };
+
+  let sliceEnd = STEPS_PER_SLICE - effort.sinceYield;
+
+  function* explore(wanted: number, budget: number, worstPriority: number): Work<void> {
+    while (lowest < queue.length && lowest <= worstPriority && chains.length < wanted && spent < budget) {
+      const link = queue[lowest]?.pop();
+      if (link) visit(link);
+      else lowest++;
+      if (spent >= sliceEnd) {
+        sliceEnd = spent + STEPS_PER_SLICE;
+        yield;
+      }
+    }
+  }
 
   root.indebted = quest.indebted;
   expand(root, quest.wishes);
-  let budget = Math.min(quest.steps, effort.left);
-  let worstWanted = Infinity;
-  let sliceEnd = STEPS_PER_SLICE - effort.sinceYield;
-  while (lowest < queue.length && lowest <= worstWanted && chains.length < quest.wanted && spent < budget) {
-    const link = queue[lowest]?.pop();
-    if (link) visit(link);
-    else lowest++;
-    if (chains.length > 0 && worstWanted === Infinity && quest.stepsForRivals !== undefined) {
-      worstWanted = lowest;
-      budget = spent + quest.stepsForRivals;
-    }
-    if (spent >= sliceEnd) {
-      sliceEnd = spent + STEPS_PER_SLICE;
-      yield;
-    }
-  }
+  yield* explore(quest.wanted, Math.min(quest.steps, effort.left), Infinity);
+  if (chains.length === quest.wanted) yield* explore(quest.wanted + rivals.wanted, spent + rivals.steps, lowest);
   goTo(root);
   effort.left -= spent;
   effort.sinceYield = STEPS_PER_SLICE - (sliceEnd - spent);
