@@ -8,7 +8,7 @@ import type { Rotations } from './rotations';
 /** How many swaps are tried on each visit to something that costs. */
 const TRIES = 4;
 /** One move in so many is a rotation in place of a swap. */
-const ROTATION_ODDS = { aimed: 16, stirring: 48 };
+const ROTATION_ODDS = { aimed: 8, stirring: 32 };
 
 /** Which swaps are worth trying. Each visit aims at what costs, and stirs the rest a little to open new ways. */
 export type Aims = {

@@ -1,4 +1,5 @@
 import { NONE } from '../numbering/slots';
+import { shuffle } from '../random';
 import type { Work } from '../work';
 import { createCommonCourses } from './commonCourses';
 import { ejectionSteps, patienceSteps, stepsBeforeProof } from './effort';
@@ -43,7 +44,10 @@ export function* placeLessons(run: Run, attempt: number, { shouldGiveUp, report 
 
   const commonCourses = createCommonCourses(plan, available, random);
   const classHours = workload.classHours.slice();
-  for (const requirement of school.commonRequirements) {
+  const { order, constrained } = rankRequirements(school, random);
+  const common = school.commonRequirements.length === 0 ? [] : order.filter((each) => layout.classRow[each] === NONE);
+  yield;
+  for (const requirement of isRestart ? shuffle(common, random) : common) {
     for (let hour = 0; hour < workload.hours[requirement]!; hour++) {
       const slot = yield* commonCourses.place(requirement, isRestart);
       if (slot === NONE) leaveOut(school, classHours, requirement, 1);
@@ -52,7 +56,6 @@ export function* placeLessons(run: Run, attempt: number, { shouldGiveUp, report 
   const shapes = yield* drawShapes(plan, classHours, available);
   yield;
 
-  const { order, constrained } = rankRequirements(school, random);
   const fit = createFirstFit(plan, random);
   for (let i = 0; i < order.length; i++) {
     if (i % STEPS_A_YIELD === 0) {
