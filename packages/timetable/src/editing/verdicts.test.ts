@@ -58,6 +58,11 @@ test('a swap is offered only when it is legal both ways', () => {
   });
 });
 
+test('two hours of one requirement are not offered as a swap', () => {
+  expect(verdict([at('q0', 0, 1), at('q0', 0, 2)], 0, 2).kind).toBe('current');
+  expect(verdict([at('q0', 0, 4), at('q0', 0, 2)], 0, 2)).toMatchObject({ kind: 'refused', swapConflicts: [] });
+});
+
 test('a typed room is kept when it is free, and chosen again when it is not', () => {
   const lessons = [at('q1', 0, 1, { roomId: 'Second' }), at('q3', 0, 2, { roomId: 'Second' })];
   expect(verdict(lessons, 0, 3).edit.moves[0].to.roomId).toBe('Second');

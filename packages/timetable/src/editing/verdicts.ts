@@ -11,6 +11,7 @@ import { moveTo } from './moves';
 import type { View } from './unplaced';
 
 export type Verdict = { cell: Cell } & (
+  /** The lesson's own cell, or that of another hour of its requirement: going there would change nothing. */
   | { kind: 'current' }
   /** A swap is with the lesson that the view shows in the cell, which is the edit's second move. */
   | { kind: 'free' | 'swap'; edit: Edit }
@@ -55,8 +56,10 @@ export const verdictAt = (
   if (isCurrent && (conflicts.length > 0 || !hasCellConflict(board, index))) return { kind: 'current', cell };
 
   const partner = isCurrent ? NONE : swapPartner(board, view, slotAt(board.school.slots, cell));
+  const isTwin = board.requirementOf[partner] === requirement;
+  if (isTwin && !hasCellConflict(board, index)) return { kind: 'current', cell };
   let swapConflicts: Conflict[] = [];
-  if (partner !== NONE) {
+  if (partner !== NONE && !isTwin) {
     const there = tryPlacement(board, requirement, cell, { moving: index, leaving: partner });
     const back = tryPlacement(board, board.requirementOf[partner]!, from, { moving: partner, leaving: index });
     swapConflicts = there.conflicts.concat(back.conflicts);
