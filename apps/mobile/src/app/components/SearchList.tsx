@@ -1,5 +1,5 @@
 import { nameKey } from '@school-timetable/timetable';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -39,6 +39,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
     const terms = query.split(' ');
     return query ? items.filter((_, i) => terms.every((term) => keys[i]!.includes(term))) : items;
   }, [items, keys, query]);
+  const renderItem = useCallback(({ item }: { item: Item }) => renderRow(item), [renderRow]);
 
   if (items.length === 0 && whenEmpty) return whenEmpty;
   return (
@@ -68,8 +69,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
       ) : (
         <FlatList
           data={found}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={renderItem}
           initialNumToRender={14}
           windowSize={3}
           keyboardShouldPersistTaps="handled"

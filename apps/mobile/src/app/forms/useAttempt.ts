@@ -5,6 +5,9 @@ import { useRoutes } from '../navigation/routes';
 import { problemOf } from '../stores';
 import { problemText } from '../translations/problemText';
 
+/** A save on the device is over sooner, and a spinner would only flicker. */
+const BUSY_AFTER_MS = 150;
+
 export type Attempt = {
   /** Resolves to whether the action succeeded. A second call is ignored while one is under way. */
   attempt: (action: () => Promise<unknown>) => Promise<boolean>;
@@ -23,7 +26,7 @@ export const useAttempt = (): Attempt => {
   const attempt: Attempt['attempt'] = async (action) => {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setBusy(true);
+    const spinner = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     setError(undefined);
     try {
       await action();
@@ -35,6 +38,7 @@ export const useAttempt = (): Attempt => {
       return false;
     } finally {
       isRunning.current = false;
+      clearTimeout(spinner);
       setBusy(false);
     }
   };

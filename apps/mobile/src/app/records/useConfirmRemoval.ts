@@ -1,4 +1,5 @@
 import type { RecordType } from '@school-timetable/timetable';
+import { isolateName } from '@school-timetable/wording';
 import { useTranslation } from 'react-i18next';
 
 import { confirm } from '../components/confirm';
@@ -17,7 +18,7 @@ export const useConfirmRemoval = (): ((type: RecordType, id: string, name: strin
       requirements > 0 && t('records.removesCourses', { count: requirements }),
       lessons > 0 && t('records.removesLessons', { count: lessons }),
       lockedVersions.length > 0 &&
-        t('records.usedByLocked', { count: lockedVersions.length, names: lockedVersions.join(', ') }),
+        t('records.usedByLocked', { count: lockedVersions.length, names: lockedVersions.map(isolateName).join(', ') }),
     ];
     return confirm({
       title: t('records.deleteTitle', { name }),

@@ -11,6 +11,7 @@ export const PALETTE = {
   grey800: '#3c3c3c',
   grey900: '#2b2b2b',
   tealWash: '#e3f7f6',
+  tealLight: '#1bc7bf',
   teal: '#00b8b0',
   tealMid: '#1ca6a0',
   tealDeep: '#00756f',

@@ -55,7 +55,7 @@ export const DARK_THEME: Theme = {
   ink: {
     plain: PALETTE.white,
     muted: PALETTE.grey400,
-    accent: PALETTE.teal,
+    accent: PALETTE.tealLight,
     warning: PALETTE.amber,
     danger: PALETTE.redLight,
   },

@@ -1,10 +1,15 @@
 import { type Language, LANGUAGES } from '@school-timetable/api';
+import { isolateName } from '@school-timetable/wording';
 import { createInstance } from 'i18next';
 
+import { dayNamesIn } from './days';
 import * as en from './en';
 import * as fr from './fr';
 
-const resources = { en: { app: en }, fr: { app: fr } } satisfies Record<Language, object>;
+const resources = {
+  en: { app: { ...en, ...dayNamesIn('en') } },
+  fr: { app: { ...fr, ...dayNamesIn('fr') } },
+} satisfies Record<Language, object>;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -26,6 +31,6 @@ void i18n.init({
   fallbackLng: 'en',
   defaultNS: 'app',
   initAsync: false,
-  // React shows text as text, so escaping would only garble names.
-  interpolation: { escapeValue: false },
+  // React shows text as text, so the only escaping is to keep a right-to-left name from reordering its sentence.
+  interpolation: { escape: isolateName },
 });

@@ -1,5 +1,6 @@
 import * as en from './en';
 import * as fr from './fr';
+import { i18n } from './i18n';
 
 const sentencesOf = (tree, path = []) =>
   Object.entries(tree).flatMap(([key, value]) =>
@@ -16,3 +17,12 @@ const blanksOf = (language) =>
   );
 
 it('has every sentence in French, with the same blanks to fill', () => expect(blanksOf(fr)).toEqual(blanksOf(en)));
+
+it.each(['R&D <b>/</b>', '$t(common.save) {{name}} $&'])('leaves the name %s as it was typed', (name) =>
+  expect(i18n.t('records.deleteTitle', { name, lng: 'en' })).toBe(`Delete ${name}?`),
+);
+
+it('keeps a right-to-left name from reordering its sentence', () =>
+  expect(i18n.t('dashboard.idle', { name: 'الصف 7', count: 1, lng: 'en' })).toBe(
+    '\u2068الصف 7\u2069 has no courses yet.',
+  ));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Remark } from '../../components/ListRow';
+import { detailLine } from '../../records/detailLine';
 import { findById } from '../../records/findById';
 import { roomsFor } from '../../records/roomTypes';
 import { SyncedRow } from '../../records/SyncedRow';
@@ -33,7 +34,7 @@ export const CourseRow = ({ course, onPress }: { course: Requirement; onPress: (
       id={course.id}
       color={subject?.color}
       title={subject?.name ?? t('curriculum.deleted')}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={detailLine(...details)}
       remark={remark}
       value={t('common.hours', { count: course.weeklyHours })}
       valueTone="plain"

@@ -20,9 +20,10 @@ import { CopySheet } from './CopySheet';
 import { CourseForm } from './CourseForm';
 import { CourseRow } from './CourseRow';
 
-export const CurriculumScreen = ({ route, navigation }: ScreenProps<'Curriculum'>): ReactElement => {
+export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'>): ReactElement => {
   const { t } = useTranslation();
-  const { classId, form } = route.params;
+  const { classId } = params;
+  const [form, setForm] = useState(params.form);
   const { school, subjects, requirements } = useSchoolData();
   const classes = useRecords('class');
   const allCourses = useRecords('requirement');
@@ -40,7 +41,6 @@ export const CurriculumScreen = ({ route, navigation }: ScreenProps<'Curriculum'
   );
   const models = hasCourses(classId) ? [] : classes.filter(({ id }) => hasCourses(id));
   const edited = findById(allCourses, form ?? null);
-  const setForm = (next: string | undefined): void => navigation.setParams({ form: next });
   const closeSheet = (): void => setSheet(undefined);
 
   return (

@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { precheck } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import { precheck, type Requirement, type SchoolData } from '@school-timetable/timetable';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -8,24 +7,28 @@ import { useRoutes } from '../../navigation/routes';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
 import { workloadOf } from '../../records/workload';
-import { useFoundDamage, useRecords, useSchoolData, useServices, useSyncStatus } from '../../stores';
+import { useFoundDamage, useServices, useSyncStatus } from '../../stores';
 
 /** What would otherwise go unseen until the user came upon the record. */
-export const Notices = (): ReactElement => {
+export const Notices = ({
+  data,
+  allCourses,
+}: {
+  data: SchoolData;
+  allCourses: readonly Requirement[];
+}): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
   const openRecord = useOpenRecord();
   const { device } = useServices();
-  const data = useSchoolData();
   const { classes, requirements } = data;
-  const allCourses = useRecords('requirement');
   const { refused } = useSyncStatus();
   const foundDamage = useFoundDamage();
 
   const danglingCount = allCourses.length - requirements.length;
   const dangling = danglingCount > 0 ? allCourses.find(({ id }) => !findById(requirements, id)) : undefined;
   const idle = requirements.length > 0 ? classes.filter(({ id }) => !workloadOf(requirements).hasCourses(id)) : [];
-  const blockers = useIsFocused() ? precheck(data).filter(({ kind }) => kind !== 'nothingToPlace') : [];
+  const blockers = useMemo(() => precheck(data).filter(({ kind }) => kind !== 'nothingToPlace'), [data]);
   const show = (onPress: () => void) => ({ label: t('dashboard.show'), onPress });
   return (
     <>

@@ -1,4 +1,4 @@
-import { isStale, type TimetableVersion } from '@school-timetable/timetable';
+import { isStale, type SchoolData, type TimetableVersion } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +6,12 @@ import { Banner } from '../../components/Banner';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useRoutes } from '../../navigation/routes';
 import { SyncNotice } from '../../records/SyncNotice';
-import { useSchoolData } from '../../stores';
 import { Figures } from './Figures';
 import { useInspection } from './useInspection';
 
-export const TimetableSummary = ({ version }: { version: TimetableVersion }): ReactElement => {
+export const TimetableSummary = ({ data, version }: { data: SchoolData; version: TimetableVersion }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
-  const data = useSchoolData();
   const inspection = useInspection(data, version);
   const score = inspection?.score;
   const onPress = (): void => navigation.navigate('Timetable', { sheet: 'report' });

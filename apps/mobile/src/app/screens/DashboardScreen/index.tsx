@@ -1,5 +1,11 @@
-import { LIST_OF, usableCells } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import {
+  LIST_OF,
+  type Requirement,
+  type SchoolData,
+  type TimetableVersion,
+  usableCells,
+} from '@school-timetable/timetable';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,20 +13,22 @@ import { ActionButton } from '../../components/ActionButton';
 import { AdSlot } from '../../components/AdSlot';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
-import { NAMED_TYPES, type ScreenProps } from '../../navigation/routes';
+import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
+import { useHeldWhileCovered } from '../../navigation/useHeldWhileCovered';
 import { LoadSummary } from '../../records/LoadSummary';
 import { workloadOf } from '../../records/workload';
-import { useActiveVersion, useSchoolData } from '../../stores';
+import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { Figures } from './Figures';
 import { FirstSteps } from './FirstSteps';
 import { Notices } from './Notices';
 import { TimetableSummary } from './TimetableSummary';
 
-export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): ReactElement => {
+type Props = { data: SchoolData; allCourses: readonly Requirement[]; version: TimetableVersion | null };
+
+const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
   const { t } = useTranslation();
-  const data = useSchoolData();
-  const version = useActiveVersion();
+  const navigation = useRoutes();
   const { school, classes, requirements } = data;
   const hasCourses = classes.length > 0 && requirements.length > 0;
 
@@ -49,7 +57,7 @@ export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): React
         </>
       }
     >
-      <Notices />
+      <Notices data={data} allCourses={allCourses} />
       <View style={styles.head}>
         <Words size="title" bold>
           {school.name}
@@ -74,13 +82,22 @@ export const DashboardScreen = ({ navigation }: ScreenProps<'Dashboard'>): React
         />
       )}
       {version ? (
-        <TimetableSummary version={version} />
+        <TimetableSummary data={data} version={version} />
       ) : (
         <FirstSteps firstClass={classes[0]} hasCourses={hasCourses} />
       )}
     </Page>
   );
-};
+});
+
+/** It lies under most other screens, and catches up when it is uncovered, so that it never slows their saves. */
+export const DashboardScreen = (): ReactElement => (
+  <Dashboard
+    data={useHeldWhileCovered(useSchoolData())}
+    allCourses={useHeldWhileCovered(useRecords('requirement'))}
+    version={useHeldWhileCovered(useActiveVersion())}
+  />
+);
 
 const styles = StyleSheet.create({
   head: { padding: MARGIN, gap: 4 },

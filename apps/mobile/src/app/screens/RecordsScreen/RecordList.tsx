@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -25,13 +25,14 @@ const textOf = (record: Record<string, unknown>): string =>
 export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): ReactElement => {
   const { type, records, Row, Form, form, setForm, onAdd } = props;
   const { t } = useTranslation();
+  const renderRow = useCallback((record: Shape) => <Row record={record} onEdit={setForm} />, [Row, setForm]);
   const edited = records.find(({ id }) => id === form);
   return (
     <>
       <SearchList
         items={records}
         textOf={textOf}
-        renderRow={(record) => <Row record={record} onEdit={setForm} />}
+        renderRow={renderRow}
         whenEmpty={
           <NothingYet icon={type} title={t(`records.${type}.none`)} hint={t(`records.${type}.noneHint`)}>
             <ActionButton kind="main" label={t(`records.${type}.addFirst`)} onPress={onAdd} />

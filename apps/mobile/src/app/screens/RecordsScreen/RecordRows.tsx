@@ -1,17 +1,32 @@
-import { type Room, type SchoolClass, type Subject, type Teacher, usableCells } from '@school-timetable/timetable';
+import {
+  cachedByIdentity,
+  type Room,
+  type SchoolClass,
+  type SchoolData,
+  type Subject,
+  type Teacher,
+  usableCells,
+  type Week,
+} from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { useRoutes } from '../../navigation/routes';
+import { detailLine } from '../../records/detailLine';
 import { roomsFor } from '../../records/roomTypes';
 import { SyncedRow } from '../../records/SyncedRow';
 import { workloadOf } from '../../records/workload';
-import { useSchoolData } from '../../stores';
+import { useRecords } from '../../stores';
+import { useAppState } from '../../stores/useAppState';
 
 export type RowProps<Shape> = { record: Shape; onEdit: (id: string) => void };
 
-const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(' · ');
+/** One number from the school, so that a row sits out the changes that leave it as it is. */
+const useSchoolValue = (select: (data: SchoolData) => number): number =>
+  useAppState(({ open }) => (open ? select(open.data) : 0));
+
+const capacityOf = cachedByIdentity((week: Week): number => usableCells(week).length);
 
 const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>): ReactElement => {
   const { t } = useTranslation();
@@ -28,16 +43,15 @@ const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>):
 export const ClassRow = ({ record, onEdit }: RowProps<SchoolClass>): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
-  const { school, requirements } = useSchoolData();
   const { id, name, level, studentCount } = record;
-  const hours = workloadOf(requirements).ofClass(id);
-  const limit = usableCells(school).length;
+  const hours = useSchoolValue(({ requirements }) => workloadOf(requirements).ofClass(id));
+  const limit = useSchoolValue(({ school }) => capacityOf(school));
   return (
     <SyncedRow
       type="class"
       id={id}
       title={name}
-      detail={joined(
+      detail={detailLine(
         hours === 0 ? t('curriculum.empty') : t('common.hoursOf', { hours, limit }),
         level,
         studentCount !== null && t('records.studentCount', { count: studentCount }),
@@ -53,13 +67,13 @@ export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement 
   const { t } = useTranslation();
   const navigation = useRoutes();
   const { id, name, shortCode, maxWeeklyHours: limit } = record;
-  const hours = workloadOf(useSchoolData().requirements).ofTeacher(id);
+  const hours = useSchoolValue(({ requirements }) => workloadOf(requirements).ofTeacher(id));
   return (
     <SyncedRow
       type="teacher"
       id={id}
       title={name}
-      detail={joined(t('common.hoursOf', { hours, limit }), shortCode)}
+      detail={detailLine(t('common.hoursOf', { hours, limit }), shortCode)}
       remark={hours > limit ? { tone: 'danger', text: t('teacher.over', { count: hours - limit }) } : undefined}
       onPress={() => navigation.navigate('Teacher', { id })}
       accessory={<EditButton record={record} onEdit={onEdit} />}
@@ -69,8 +83,9 @@ export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement 
 
 export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement => {
   const { t } = useTranslation();
-  const { requirements, rooms } = useSchoolData();
+  const rooms = useRecords('room');
   const { id, name, color, requiresRoomType: roomType } = record;
+  const hours = useSchoolValue(({ requirements }) => workloadOf(requirements).ofSubject(id));
   const lacksRoom = !!roomType && roomsFor(record, rooms).length === 0;
   return (
     <SyncedRow
@@ -78,7 +93,7 @@ export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement 
       id={id}
       title={name}
       color={color}
-      detail={joined(t('records.hoursAWeek', { count: workloadOf(requirements).ofSubject(id) }), roomType)}
+      detail={detailLine(t('records.hoursAWeek', { count: hours }), roomType)}
       remark={lacksRoom ? { tone: 'warning', text: t('records.noRoomOfType', { roomType }) } : undefined}
       onPress={() => onEdit(id)}
     />
@@ -87,6 +102,6 @@ export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement 
 
 export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit }: RowProps<Room>): ReactElement => {
   const { t } = useTranslation();
-  const detail = joined(roomType, capacity !== null && t('records.seatCount', { count: capacity }));
+  const detail = detailLine(roomType, capacity !== null && t('records.seatCount', { count: capacity }));
   return <SyncedRow type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
 };

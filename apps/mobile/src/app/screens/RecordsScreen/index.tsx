@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
@@ -14,17 +14,20 @@ import { useRecords } from '../../stores';
 import { type ListControls, RecordList } from './RecordList';
 import { ClassRow, RoomRow, SubjectRow, TeacherRow } from './RecordRows';
 
+// A save or a search draws again only the rows that it changes.
+const ROWS = { class: memo(ClassRow), teacher: memo(TeacherRow), subject: memo(SubjectRow), room: memo(RoomRow) };
+
 const Classes = (controls: ListControls): ReactElement => (
-  <RecordList type="class" records={useRecords('class')} Row={ClassRow} Form={ClassForm} {...controls} />
+  <RecordList type="class" records={useRecords('class')} Row={ROWS.class} Form={ClassForm} {...controls} />
 );
 const Teachers = (controls: ListControls): ReactElement => (
-  <RecordList type="teacher" records={useRecords('teacher')} Row={TeacherRow} Form={TeacherForm} {...controls} />
+  <RecordList type="teacher" records={useRecords('teacher')} Row={ROWS.teacher} Form={TeacherForm} {...controls} />
 );
 const Subjects = (controls: ListControls): ReactElement => (
-  <RecordList type="subject" records={useRecords('subject')} Row={SubjectRow} Form={SubjectForm} {...controls} />
+  <RecordList type="subject" records={useRecords('subject')} Row={ROWS.subject} Form={SubjectForm} {...controls} />
 );
 const Rooms = (controls: ListControls): ReactElement => (
-  <RecordList type="room" records={useRecords('room')} Row={RoomRow} Form={RoomForm} {...controls} />
+  <RecordList type="room" records={useRecords('room')} Row={ROWS.room} Form={RoomForm} {...controls} />
 );
 
 const LISTS = { class: Classes, teacher: Teachers, subject: Subjects, room: Rooms } satisfies Record<
@@ -32,12 +35,12 @@ const LISTS = { class: Classes, teacher: Teachers, subject: Subjects, room: Room
   unknown
 >;
 
-export const RecordsScreen = ({ route, navigation }: ScreenProps<'Records'>): ReactElement => {
+export const RecordsScreen = ({ route: { params } }: ScreenProps<'Records'>): ReactElement => {
   const { t } = useTranslation();
-  const type = route.params?.type ?? 'class';
+  const [type, setType] = useState(params?.type ?? 'class');
+  const [form, setForm] = useState(params?.form);
   const List = LISTS[type];
   const guard = useLimitGuard(type);
-  const setForm = (form: string | undefined): void => navigation.setParams({ form });
   const add = (): void => guard(() => setForm(NEW_RECORD));
   return (
     <Page
@@ -47,9 +50,9 @@ export const RecordsScreen = ({ route, navigation }: ScreenProps<'Records'>): Re
       <UnderlinedTabs
         tabs={NAMED_TYPES.map((value) => ({ value, label: t(`records.${value}.all`) }))}
         value={type}
-        onChange={(chosen) => navigation.setParams({ type: chosen })}
+        onChange={setType}
       />
-      <List form={route.params?.form} setForm={setForm} onAdd={add} />
+      <List form={form} setForm={setForm} onAdd={add} />
     </Page>
   );
 };

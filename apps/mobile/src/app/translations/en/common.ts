@@ -34,24 +34,6 @@ export const sections = {
   Settings: 'Settings',
 };
 
-export const days = {
-  monday: 'Monday',
-  tuesday: 'Tuesday',
-  wednesday: 'Wednesday',
-  thursday: 'Thursday',
-  friday: 'Friday',
-  saturday: 'Saturday',
-};
-
-export const shortDays = {
-  monday: 'Mon',
-  tuesday: 'Tue',
-  wednesday: 'Wed',
-  thursday: 'Thu',
-  friday: 'Fri',
-  saturday: 'Sat',
-};
-
 export const grid = {
   cell: '{{day}}, period {{period}}: {{content}}',
   periodHeading: 'Period {{period}}, {{start}} to {{end}}',

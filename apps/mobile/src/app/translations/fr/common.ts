@@ -36,24 +36,6 @@ export const sections: typeof en.sections = {
   Settings: 'Réglages',
 };
 
-export const days: typeof en.days = {
-  monday: 'Lundi',
-  tuesday: 'Mardi',
-  wednesday: 'Mercredi',
-  thursday: 'Jeudi',
-  friday: 'Vendredi',
-  saturday: 'Samedi',
-};
-
-export const shortDays: typeof en.shortDays = {
-  monday: 'Lun',
-  tuesday: 'Mar',
-  wednesday: 'Mer',
-  thursday: 'Jeu',
-  friday: 'Ven',
-  saturday: 'Sam',
-};
-
 export const grid: typeof en.grid = {
   cell: '{{day}}, période {{period}} : {{content}}',
   periodHeading: 'Période {{period}}, de {{start}} à {{end}}',
