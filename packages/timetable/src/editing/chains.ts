@@ -19,7 +19,7 @@ export const MAX_CHAIN_MOVES = 4;
 const CHAINS_OFFERED = 3;
 /** More are found than offered, so that the most comfortable of the shortest can be chosen. */
 const RIVALS = { wanted: 9, steps: 1_500 };
-const STEPS = 20_000;
+const STEPS = 15_000;
 
 export type ChainGoal =
   /** Place an unplaced lesson, anywhere or in one cell. */

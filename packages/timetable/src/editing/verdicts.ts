@@ -10,14 +10,15 @@ import { type Edit, toEdit } from './effect';
 import { moveTo } from './moves';
 import type { View } from './unplaced';
 
-export type Verdict = { cell: Cell } & (
+export type Verdict = { cell: Cell } &
   /** The lesson's own cell, or that of another hour of its requirement: going there would change nothing. */
-  | { kind: 'current' }
-  /** A swap is with the lesson that the view shows in the cell, which is the edit's second move. */
-  | { kind: 'free' | 'swap'; edit: Edit }
-  /** `conflicts` stop the move. If the view shows a lesson in the cell, `swapConflicts` stop the swap with it. */
-  | { kind: 'refused'; conflicts: Conflict[]; swapConflicts: Conflict[] }
-);
+  (
+    | { kind: 'current' }
+    /** A swap is with the lesson that the view shows in the cell, which is the edit's second move. */
+    | { kind: 'free' | 'swap'; edit: Edit }
+    /** `conflicts` stop the move. If the view shows a lesson in the cell, `swapConflicts` stop the swap with it. */
+    | { kind: 'refused'; conflicts: Conflict[]; swapConflicts: Conflict[] }
+  );
 
 /** The one lesson that the view shows in a cell. One that awaits a new teacher has to be settled by itself. */
 const swapPartner = (board: Board, view: View, slot: number): number => {
