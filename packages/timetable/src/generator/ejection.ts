@@ -5,7 +5,9 @@ import type { Run } from './run';
 import { CLOSED, type Shapes } from './shapes';
 
 const EVICTION = 100;
+/** Added to a requirement's price in a slot each time that it enters or is evicted there. */
 const HISTORY = 3;
+/** Added to the price of evicting a requirement each time that it has to be placed. */
 const WEIGHT = 2;
 
 /**
@@ -68,6 +70,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, attempt: number, { ev
   const bending = createBending(plan, shapes, weight, clear);
 
   const cheapestSlot = (requirement: number): number => {
+    // Locals, because an interpreter reads them faster than a closure's variables.
     const cells = grid;
     const weights = weight;
     const histories = history;

@@ -51,9 +51,9 @@ function* attemptBestScore(run: Run): Work<number> {
       report: (pass, fraction, placed) => report(pass, fraction / 2, placed),
     });
     run.current = null;
-    // Shapes leave no gap, unless fixed lessons stretched them.
-    if (plan.fixed.length === 0 && plan.waiting.length === 0)
-      run.best = { plan, worth: LESSON_WORTH * lessonCountOf(plan) };
+    // Shapes leave no gap, unless fixed lessons stretched them, so there is nothing to weigh.
+    const isPerfect = plan.fixed.length === 0 && lessonCountOf(plan) === school.requiredHours;
+    if (isPerfect) run.best = { plan, worth: fullWorth };
     else yield* keepIfBetter(run, plan);
     if (run.best!.worth === fullWorth) break;
 

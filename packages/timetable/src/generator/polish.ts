@@ -4,7 +4,7 @@ import { createThermostat } from './annealing';
 import { bunchingFloor } from './bunchingFloor';
 import { createChains } from './chains';
 import { tallyComfort } from './comfort';
-import { polishSteps } from './effort';
+import { polishSteps, stepsBetweenCopies } from './effort';
 import { copyPlan, type Plan } from './plan';
 import { createRotations } from './rotations';
 import type { Run } from './run';
@@ -24,12 +24,12 @@ const STEPS_A_YIELD = 1000;
 const startingHeat = (stepsALesson: number, excess: number): number =>
   Math.min(HOT, WARM + Math.min(stepsALesson / STEPS_A_LESSON_A_DEGREE, excess / EXCESS_A_DEGREE));
 
-/** Pass 3: anneals over swaps, for the least discomfort. `keep` is given each better plan, with its cost. */
+/** Pass 3: anneals over swaps, for the least discomfort. `keep` is given each better plan. */
 export function* polish(
   run: Run,
   plan: Plan,
   isComplete: boolean,
-  keep: (plan: Plan, cost: number) => void,
+  keep: (plan: Plan) => void,
   report: (fraction: number) => void,
 ): Work<void> {
   const { school, random } = run;
@@ -43,6 +43,7 @@ export function* polish(
   const effort = polishSteps(school, isComplete);
   let best = comfort.cost;
   let visits = 0;
+  let copyDue = 0;
   const steps = (): number => chains.steps() + rotations.steps() + visits * STEPS_A_VISIT;
 
   const sweepUntil = (end: number): void => {
@@ -50,7 +51,10 @@ export function* polish(
       const holder = visits++ % visitCount;
       if (holder < classCount) visitClass(holder);
       else visitTeacher(holder - classCount);
-      if (comfort.cost < best) keep(copyPlan(plan), (best = comfort.cost));
+      if (comfort.cost >= best || (steps() < copyDue && comfort.cost > floor)) continue;
+      best = comfort.cost;
+      copyDue = steps() + stepsBetweenCopies(plan);
+      keep(copyPlan(plan));
     }
   };
 

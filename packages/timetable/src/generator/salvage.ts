@@ -1,6 +1,7 @@
 import type { Work } from '../work';
 import { createThermostat } from './annealing';
 import { dropCostlyCommonLessons, weighClassDays } from './dayWorth';
+import { stepsBetweenCopies } from './effort';
 import { copyPlan, type Plan } from './plan';
 import { keepIfBetter, type Run } from './run';
 import { createTrades } from './trades';
@@ -24,11 +25,14 @@ export function* salvage(
   const thermostat = createThermostat(random);
   const heat = COLD + (HOT - COLD) * Math.min(1, effort / school.requiredHours / STEPS_A_LESSON_FOR_FULL_HEAT);
   let best = { plan: copyPlan(plan), worth: days.worth };
+  let copyDue = 0;
   for (let steps = 0, progress = 0; progress < 1 && best.worth < goal; steps += STEPS_A_YIELD) {
     thermostat.set(heat, COLD, progress);
     for (let i = 0; i < STEPS_A_YIELD; i++) {
       const worth = attempt(thermostat.allowance());
-      if (worth > best.worth) best = { plan: copyPlan(plan), worth };
+      if (worth <= best.worth || (steps + i < copyDue && worth < goal)) continue;
+      best = { plan: copyPlan(plan), worth };
+      copyDue = steps + i + stepsBetweenCopies(plan);
     }
     progress = Math.max(steps / effort, run.hurry());
     report(progress);
