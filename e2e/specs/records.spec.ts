@@ -241,3 +241,29 @@ test('a course whose class another device deleted can be given to a class that i
   await button(page, 'Save').click();
   await expect(shown(page, '11 of 20 h')).toBeVisible();
 });
+
+test('records say when they wait, clash with another device’s or are refused', async ({ page, context, account }) => {
+  const fourClasses = buildSchool({ rows: [], classes: { '7A': {}, '7B': {}, '7C': {}, '7D': {} } });
+  const school = await enter(page, account, fourClasses);
+  await button(page, 'Classes: 4').click();
+  await context.setOffline(true);
+  for (const name of ['8A', '8B']) {
+    await button(page, 'Add class').click();
+    await field(page, 'Name').fill(name);
+    await button(page, 'Save').click();
+    await expect(heading(page, name)).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  await expect(shown(page, 'Waiting to sync')).toHaveCount(2);
+
+  // With these, the free plan's six classes are taken before this device is heard.
+  for (const name of ['8a', '9A']) {
+    const record = { id: school.idOf('class', name), schoolId: school.id, name, updatedAt: new Date().toISOString() };
+    await account.call('putRecord', { type: 'class', ...record });
+  }
+  await context.setOffline(false);
+  await expect(button(page, /^8B/)).toContainText('Not synced. It is beyond the free plan’s limit.');
+  await expect(button(page, /^8a/)).toContainText('Has the same name as another.');
+  await button(page, 'Back').click();
+  await expect(shown(page, 'The server refused 2 changes.')).toBeVisible();
+});

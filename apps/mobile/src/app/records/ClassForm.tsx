@@ -23,7 +23,7 @@ export const ClassForm = ({ record, onClose }: RecordFormProps<SchoolClass>): Re
   const { hasCourses } = workloadOf(requirements);
   const models = useRecords('class').filter(({ id }) => !record && hasCourses(id));
   const [modelId, setModelId] = useState('');
-  const form = useNamedForm<Typed, SchoolClass>({
+  const sheet = useNamedForm<Typed, SchoolClass>({
     type: 'class',
     schema: classSchema,
     record,
@@ -33,17 +33,14 @@ export const ClassForm = ({ record, onClose }: RecordFormProps<SchoolClass>): Re
       level: readOptionalText(level),
       studentCount: readWholeNumber(studentCount),
     }),
+    typedAfter: ({ level }) => ({ name: '', level: level ?? '', studentCount: '' }),
   });
-  const { control } = form;
+  const { control } = sheet.form;
 
   const save = async (saved: SchoolClass): Promise<string> => {
     const courses = copyCurriculum(requirements, { from: modelId, to: saved.id, newId: records.newId });
     await records.saveMany([{ type: 'class', record: saved }, ...courses]);
     return saved.name;
-  };
-  const startAnother = ({ level }: SchoolClass): void => {
-    form.reset({ name: '', level: level ?? '', studentCount: '' }, { keepFieldsRef: true });
-    form.setFocus('name');
   };
   // In a school with no courses yet, they are the next thing to enter.
   const leadOn = ({ id }: SchoolClass): void => {
@@ -51,7 +48,7 @@ export const ClassForm = ({ record, onClose }: RecordFormProps<SchoolClass>): Re
   };
 
   return (
-    <RecordSheet type="class" existing={record} {...{ form, save, startAnother, onClose }} onSaved={leadOn}>
+    <RecordSheet {...sheet} save={save} onClose={onClose} onSaved={leadOn}>
       {(submit) => (
         <>
           <FormText

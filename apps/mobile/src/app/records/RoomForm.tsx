@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../forms/FieldRow';
 import { FormNumber, FormText } from '../forms/FormFields';
 import { readOptionalText, readWholeNumber } from '../forms/typedValues';
-import { useServices } from '../stores';
 import { RecordSheet } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
 import { type RecordFormProps, useNamedForm } from './useNamedForm';
@@ -20,8 +19,7 @@ const typedOf = (room?: Room): Typed => ({
 
 export const RoomForm = ({ record, onClose }: RecordFormProps<Room>): ReactElement => {
   const { t } = useTranslation();
-  const { records } = useServices();
-  const form = useNamedForm<Typed, Room>({
+  const sheet = useNamedForm<Typed, Room>({
     type: 'room',
     schema: roomSchema,
     record,
@@ -31,17 +29,12 @@ export const RoomForm = ({ record, onClose }: RecordFormProps<Room>): ReactEleme
       capacity: readWholeNumber(capacity),
       roomType: readOptionalText(roomType),
     }),
+    typedAfter: () => typedOf(),
   });
-  const { control } = form;
-
-  const save = (saved: Room): Promise<string> => records.save('room', saved).then(() => saved.name);
-  const startAnother = (): void => {
-    form.reset(typedOf(), { keepFieldsRef: true });
-    form.setFocus('name');
-  };
+  const { control, setValue } = sheet.form;
 
   return (
-    <RecordSheet type="room" existing={record} {...{ form, save, startAnother, onClose }}>
+    <RecordSheet {...sheet} onClose={onClose}>
       {(submit) => (
         <>
           <FormText
@@ -60,7 +53,7 @@ export const RoomForm = ({ record, onClose }: RecordFormProps<Room>): ReactEleme
             />
             <FormNumber control={control} name="capacity" label={t('records.seats')} hint={t('records.optional')} />
           </FieldRow>
-          <RoomTypeHints onChoose={(type) => form.setValue('roomType', type, { shouldDirty: true })} />
+          <RoomTypeHints onChoose={(type) => setValue('roomType', type, { shouldDirty: true })} />
         </>
       )}
     </RecordSheet>

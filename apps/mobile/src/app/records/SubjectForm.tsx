@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormText } from '../forms/FormFields';
 import { readOptionalText } from '../forms/typedValues';
-import { useRecords, useServices } from '../stores';
+import { useRecords } from '../stores';
 import { ColorChoice } from './ColorChoice';
 import { nextColor } from './defaults';
 import { RecordSheet } from './RecordSheet';
@@ -16,9 +16,8 @@ type Typed = { name: string; color: string; requiresRoomType: string };
 
 export const SubjectForm = ({ record, onClose }: RecordFormProps<Subject>): ReactElement => {
   const { t } = useTranslation();
-  const { records } = useServices();
   const subjects = useRecords('subject');
-  const form = useNamedForm<Typed, Subject>({
+  const sheet = useNamedForm<Typed, Subject>({
     type: 'subject',
     schema: subjectSchema,
     record,
@@ -28,18 +27,13 @@ export const SubjectForm = ({ record, onClose }: RecordFormProps<Subject>): Reac
       requiresRoomType: record?.requiresRoomType ?? '',
     },
     read: (typed) => ({ ...typed, requiresRoomType: readOptionalText(typed.requiresRoomType) }),
+    typedAfter: (saved) => ({ name: '', color: nextColor([...subjects, saved]), requiresRoomType: '' }),
   });
-  const { control } = form;
+  const { control, setValue } = sheet.form;
   const { value: color, onChange: setColor } = useController({ control, name: 'color' }).field;
 
-  const save = (saved: Subject): Promise<string> => records.save('subject', saved).then(() => saved.name);
-  const startAnother = (saved: Subject): void => {
-    form.reset({ name: '', color: nextColor([...subjects, saved]), requiresRoomType: '' }, { keepFieldsRef: true });
-    form.setFocus('name');
-  };
-
   return (
-    <RecordSheet type="subject" existing={record} {...{ form, save, startAnother, onClose }}>
+    <RecordSheet {...sheet} onClose={onClose}>
       {(submit) => (
         <>
           <FormText
@@ -55,7 +49,7 @@ export const SubjectForm = ({ record, onClose }: RecordFormProps<Subject>): Reac
             label={t('records.requiresRoomType')}
             hint={t('records.roomTypeHint')}
           />
-          <RoomTypeHints onChoose={(type) => form.setValue('requiresRoomType', type, { shouldDirty: true })} />
+          <RoomTypeHints onChoose={(type) => setValue('requiresRoomType', type, { shouldDirty: true })} />
           <ColorChoice value={color} original={record?.color} onChange={setColor} />
         </>
       )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../forms/FieldRow';
 import { FormNumber, FormText } from '../forms/FormFields';
 import { readWholeNumber } from '../forms/typedValues';
-import { useSchoolData, useServices } from '../stores';
+import { useSchoolData } from '../stores';
 import { defaultMaximum, shortCodeFor } from './defaults';
 import { RecordSheet } from './RecordSheet';
 import { type RecordFormProps, useNamedForm } from './useNamedForm';
@@ -15,14 +15,13 @@ type Typed = { name: string; shortCode: string; maxWeeklyHours: string };
 
 export const TeacherForm = ({ record, onClose }: RecordFormProps<Teacher>): ReactElement => {
   const { t } = useTranslation();
-  const { records } = useServices();
   const { school, teachers } = useSchoolData();
   const codeFor = (name: string): string =>
     shortCodeFor(
       name,
       teachers.filter(({ id }) => id !== record?.id),
     );
-  const form = useNamedForm<Typed, Teacher>({
+  const sheet = useNamedForm<Typed, Teacher>({
     type: 'teacher',
     schema: teacherSchema,
     record,
@@ -38,18 +37,13 @@ export const TeacherForm = ({ record, onClose }: RecordFormProps<Teacher>): Reac
       maxWeeklyHours: readWholeNumber(maxWeeklyHours, 'hours'),
       unavailable: record?.unavailable,
     }),
+    typedAfter: ({ maxWeeklyHours }) => ({ name: '', shortCode: '', maxWeeklyHours: String(maxWeeklyHours) }),
   });
-  const { control } = form;
+  const { control } = sheet.form;
   const suggestedCode = codeFor(useWatch({ control, name: 'name' }));
 
-  const save = (saved: Teacher): Promise<string> => records.save('teacher', saved).then(() => saved.name);
-  const startAnother = ({ maxWeeklyHours }: Teacher): void => {
-    form.reset({ name: '', shortCode: '', maxWeeklyHours: String(maxWeeklyHours) }, { keepFieldsRef: true });
-    form.setFocus('name');
-  };
-
   return (
-    <RecordSheet type="teacher" existing={record} {...{ form, save, startAnother, onClose }}>
+    <RecordSheet {...sheet} onClose={onClose}>
       {(submit) => (
         <>
           <FormText

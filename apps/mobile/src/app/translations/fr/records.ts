@@ -18,7 +18,7 @@ export const records: typeof en.records = {
     new: 'Nouvel enseignant',
     edit: 'Modifier l’enseignant',
     none: 'Aucun enseignant',
-    noneHint: 'Ajoutez-les ici, ou en donnant ses cours à une classe.',
+    noneHint: 'Ajoutez-les ici, ou en saisissant les cours d’une classe.',
   },
   subject: {
     all: 'Matières',
@@ -27,7 +27,7 @@ export const records: typeof en.records = {
     new: 'Nouvelle matière',
     edit: 'Modifier la matière',
     none: 'Aucune matière',
-    noneHint: 'Ajoutez-les ici, ou en donnant ses cours à une classe.',
+    noneHint: 'Ajoutez-les ici, ou en saisissant les cours d’une classe.',
   },
   room: {
     all: 'Salles',
@@ -47,7 +47,7 @@ export const records: typeof en.records = {
   studentCount_other: '{{count}} élèves',
   shortCode: 'Abréviation',
   shortCodeHint: 'Affichée dans les grilles',
-  maxWeeklyHours: 'Heures maximum',
+  maxWeeklyHours: 'Maximum d’heures',
   aWeek: 'Par semaine',
   hoursAWeek: '{{count}} h par semaine',
   color: 'Couleur',
@@ -66,10 +66,10 @@ export const records: typeof en.records = {
   removesCourses_one: 'Cela supprime aussi {{count}} cours qui l’utilise.',
   removesCourses_other: 'Cela supprime aussi les {{count}} cours qui l’utilisent.',
   removesCommon: 'C’est un cours commun : toutes les classes le perdent.',
-  removesLessons_one: '{{count}} séance sera retirée de l’emploi du temps.',
-  removesLessons_other: '{{count}} séances seront retirées de l’emploi du temps.',
-  usedByLocked_one: 'La version verrouillée {{names}} signalera ses séances comme des conflits.',
-  usedByLocked_other: 'Les versions verrouillées {{names}} signaleront ses séances comme des conflits.',
+  removesLessons_one: '{{count}} heure de cours sera retirée de l’emploi du temps.',
+  removesLessons_other: '{{count}} heures de cours seront retirées de l’emploi du temps.',
+  usedByLocked_one: 'La version verrouillée {{names}} signalera ses cours comme des conflits.',
+  usedByLocked_other: 'Les versions verrouillées {{names}} signaleront ses cours comme des conflits.',
 };
 
 export const teacher: typeof en.teacher = {
