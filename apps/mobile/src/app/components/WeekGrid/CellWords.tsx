@@ -22,9 +22,9 @@ type Props = { look: CellLook; metrics: GridMetrics };
 /** The platform sets the words, because SVG text neither wraps nor joins Arabic letters on phones. */
 export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale } }: Props): ReactElement => {
   const theme = useTheme();
-  const { icon, marks } = look;
-  const color = look.color && !look.dimmed ? inkOn(look.color) : theme.ink[look.ink ?? look.wash ?? 'plain'];
-  const paddingTop = marks?.length && rowHeight < ROOMY_ROW * scale ? 10 * scale : 0;
+  const { icon, marks, isBlocked } = look;
+  const color = look.color && !isBlocked ? inkOn(look.color) : theme.ink[look.ink ?? look.wash ?? 'plain'];
+  const paddingTop = (isBlocked || marks?.length) && rowHeight < ROOMY_ROW * scale ? 10 * scale : 0;
 
   const texts = LINES.filter(({ part }) => look[part]);
   let room = rowHeight - paddingTop - (icon ? 20 : 4) * scale;

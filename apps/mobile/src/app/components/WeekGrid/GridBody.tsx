@@ -1,7 +1,8 @@
 import { type Cell, cellKind, type Week } from '@school-timetable/timetable';
-import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useSteady } from '../useSteady';
 import type { GridMetrics, LookOf } from './cellLook';
 import { GridCell, type PlacedCell } from './GridCell';
 import { GridShapes } from './GridShapes';
@@ -17,16 +18,6 @@ export type GridContent = {
 };
 
 type Props = GridContent & { metrics: GridMetrics; isPrinted?: boolean };
-
-/** Calls the latest handler under one identity, so that a new handler redraws no cell. */
-const useSteady = <Value,>(handler?: (value: Value) => void): typeof handler => {
-  const latest = useRef(handler);
-  useLayoutEffect(() => {
-    latest.current = handler;
-  });
-  const steady = useCallback((value: Value) => latest.current?.(value), []);
-  return handler && steady;
-};
 
 export const GridBody = ({ week, lookOf, metrics, isPrinted = false, ...handlers }: Props): ReactElement => {
   const onPress = useSteady(handlers.onPressCell);
@@ -45,15 +36,20 @@ export const GridBody = ({ week, lookOf, metrics, isPrinted = false, ...handlers
   return (
     <View style={size}>
       <GridShapes cells={cells} metrics={metrics} {...size} />
-      <PeriodHeadings week={week} metrics={metrics} isPrinted={isPrinted} onPress={onPressPeriod} />
+      <PeriodHeadings
+        week={week}
+        metrics={metrics}
+        isPrinted={isPrinted}
+        onPress={handlers.onPressPeriod && onPressPeriod}
+      />
       {cells.map((placed) => (
         <GridCell
           key={`${placed.cell.day} ${placed.cell.period}`}
           {...placed}
           metrics={metrics}
           isPrinted={isPrinted}
-          onPress={onPress}
-          onLongPress={onLongPress}
+          onPress={handlers.onPressCell && onPress}
+          onLongPress={handlers.onLongPressCell && onLongPress}
         />
       ))}
     </View>

@@ -22,6 +22,11 @@ const hatchingOf = ({ x, y }: PlacedCell, { columnWidth, rowHeight, scale }: Gri
   return path;
 };
 
+const crossOf = ({ x, y, look }: PlacedCell, { columnWidth, rowHeight }: GridMetrics): string => {
+  const [left, top, size] = look?.title ? [columnWidth - 9, 4, 5] : [columnWidth / 2 - 4, rowHeight / 2 - 4, 8];
+  return `M${x + left} ${y + top}l${size} ${size}m0 ${-size}l${-size} ${size}`;
+};
+
 /** Everything in the grid but its words: lines, blocks, hatching and outlines. Each colour is one path. */
 export const GridShapes = ({ cells, metrics, width, height }: Props): ReactElement => {
   const { line, wash, ink } = useTheme();
@@ -43,8 +48,9 @@ export const GridShapes = ({ cells, metrics, width, height }: Props): ReactEleme
   const columns = [...new Set(cells.map(({ x }) => `M${x} 0V${height}`))];
   const rows = [...new Set(cells.map(({ y }) => `M0 ${y + rowHeight}H${width}`))];
   const hatching = cells.filter(({ kind }) => kind === 'pastHalfDay').map((cell) => hatchingOf(cell, metrics));
-  const blocks = boxesByColor(scale / 2, (cell) => !cell.look?.dimmed && fillOf(cell));
-  const dimmed = boxesByColor(scale / 2, (cell) => cell.look?.dimmed && fillOf(cell));
+  const blocks = boxesByColor(scale / 2, (cell) => !cell.look?.isBlocked && fillOf(cell));
+  const dimmed = boxesByColor(scale / 2, (cell) => cell.look?.isBlocked && fillOf(cell));
+  const crosses = cells.filter(({ look }) => look?.isBlocked).map((cell) => crossOf(cell, metrics));
   const outlines = boxesByColor(1.5 * scale, ({ look }) => look?.outline && outlineColors[look.outline]);
 
   return (
@@ -57,6 +63,7 @@ export const GridShapes = ({ cells, metrics, width, height }: Props): ReactEleme
       {dimmed.map(([color, path]) => (
         <Path key={color} d={path} fill={color} opacity={DIMMED_OPACITY} />
       ))}
+      {crosses.length > 0 && <Path d={crosses.join('')} stroke={ink.muted} strokeWidth={1.4} strokeLinecap="round" />}
       {outlines.map(([color, path]) => (
         <Path key={color} d={path} fill="none" stroke={color} strokeWidth={2 * scale} />
       ))}

@@ -21,7 +21,8 @@ export type CellLook = {
   /** Small icons in the top corner. */
   marks?: readonly IconName[];
   outline?: 'alert' | 'focus' | 'chosen';
-  dimmed?: boolean;
+  /** Faded and crossed: in its corner if it has a title, else in its middle. */
+  isBlocked?: boolean;
   /** Whether it answers to a long press. Elsewhere a slow tap is still a tap. */
   isHoldable?: boolean;
   /** What a screen reader says after the day and period; by default the title and detail. */

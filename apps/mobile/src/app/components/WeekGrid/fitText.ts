@@ -1,4 +1,6 @@
 export const WIDE = /[\u1100-\u11ff\u2e80-\ud7ff\uf900-\ufaff\uff00-\uff60]/;
+/** Arabic letters join, and take less room than their count suggests. */
+const JOINED = /[\u0600-\u06ff]/;
 const BREAKS = new RegExp(`[\\s-]+|(${WIDE.source})`);
 export const LINE_HEIGHT = 1.2;
 
@@ -34,6 +36,6 @@ export const fitText = (text: string, { width, height, largest, smallest }: Box)
   while (fontSize > smallest && !fits(fontSize)) fontSize = Math.max(smallest, fontSize * 0.95);
   const lineHeight = fontSize * LINE_HEIGHT;
   // A word that is still too long reads better cut short than broken in two.
-  const lines = longestWord * fontSize > width ? 1 : linesAt(fontSize);
+  const lines = longestWord * fontSize * (JOINED.test(text) ? 0.8 : 1) > width ? 1 : linesAt(fontSize);
   return { fontSize, lineHeight, lines, height: lineHeight * (ems * fontSize <= 0.9 * width ? 1 : lines) };
 };

@@ -1,6 +1,6 @@
 import type { Cell, HolderType, ShownCell, Verdict, WeekView } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CellLook, screenLookOf, WeekGrid } from '../../components/WeekGrid';
@@ -16,12 +16,11 @@ const verdictLook = (t: TFunction, verdict: Verdict, look: CellLook | undefined,
   const lesson = cell.lessons.length > 0 ? look : undefined;
   const describe = (...states: (string | false)[]): string =>
     [...states, lesson?.description].filter(Boolean).join(', ');
-  if (verdict.kind === 'current') return { ...look };
+  // Another hour of the same course: changing places with it would change nothing.
+  if (verdict.kind === 'current') return { ...look, color: undefined, wash: 'muted' };
   if (verdict.kind === 'refused') {
     const description = describe(t('timetable.blocked'));
-    return lesson
-      ? { ...lesson, dimmed: true, note: undefined, outline: undefined, marks: ['close'], description }
-      : { icon: 'close', ink: 'muted', description };
+    return { color: lesson?.color, title: lesson?.title, detail: lesson?.detail, isBlocked: true, description };
   }
   const { gapsOpened, gapsClosed } = verdict.edit.effect;
   const leavesGap = gapsOpened > gapsClosed && t('timetable.leavesGap');
@@ -43,18 +42,20 @@ type Props = {
   onLongPress: (cell: Cell) => void;
 };
 
-export const LessonGrid = ({ week, type, holding, chosen, onPress, onLongPress }: Props): ReactElement => {
+const Grid = ({ week, type, holding, chosen, onPress, onLongPress }: Props): ReactElement => {
   const { t } = useTranslation();
   const { school } = useSchoolData();
   const lookOf = (cell: Cell): CellLook | undefined => {
     const shown = shownCellAt(week, cell)!;
     const plain = screenLookOf(t, shown, type);
     const verdict = holding?.verdicts.find((each) => isSameCell(each.cell, cell));
-    const look = verdict ? verdictLook(t, verdict, plain, shown) : plain;
     const isHeld = shown.lessons.some(({ index }) => index === holding?.index);
+    const look = verdict && !(isHeld && verdict.kind === 'current') ? verdictLook(t, verdict, plain, shown) : plain;
     const isChosen = holding ? isHeld || isSameCell(cell, holding.refused?.cell) : isSameCell(cell, chosen);
     // An empty slot keeps its red outline.
-    return isChosen && (holding || !shown.isEmptySlot) ? { ...look, outline: 'chosen' } : look;
+    return isChosen && (holding || !shown.isEmptySlot)
+      ? { ...look, outline: 'chosen', isHoldable: plain?.isHoldable }
+      : look;
   };
   const hasRooms = week.days.some((day) => day.some(({ lessons }) => lessons.some(({ room }) => room)));
   return (
@@ -68,3 +69,5 @@ export const LessonGrid = ({ week, type, holding, chosen, onPress, onLongPress }
     />
   );
 };
+
+export const LessonGrid = memo(Grid);

@@ -1,6 +1,6 @@
 import { type HolderType, type Lesson, type Trouble, troubleByView } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,7 @@ const troubleText = (t: TFunction, { conflicts, emptySlots }: Trouble = { confli
 
 type Props = Viewing & { lessons: readonly Lesson[] };
 
-export const ViewChooser = ({ type, view, show, lessons }: Props): ReactElement => {
+const Chooser = ({ type, view, show, lessons }: Props): ReactElement => {
   const { t } = useTranslation();
   const data = useSchoolData();
   const records = useRecords(type);
@@ -104,6 +104,8 @@ export const ViewChooser = ({ type, view, show, lessons }: Props): ReactElement 
     </>
   );
 };
+
+export const ViewChooser = memo(Chooser);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: 8 },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
+import { useSteady } from '../../components/useSteady';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useActiveVersion, useSchoolData } from '../../stores';
@@ -21,8 +22,12 @@ import { ViewChooser } from './ViewChooser';
 const VersionPage = ({ stored, params }: { stored: TimetableVersion; params: Routes['Timetable'] }): ReactElement => {
   const { t } = useTranslation();
   const workspace = useWorkspace(stored, params);
-  const { version, viewing, week, holding, note, failure, open, pressCell, holdCell } = workspace;
+  const { version, viewing, week, holding, note, failure, open } = workspace;
   const inspection = inspect(useSchoolData(), version.lessons);
+  // Opening a sheet, saving and syncing then redraw neither the chooser nor the grid.
+  const show = useSteady(viewing.show);
+  const onPress = useSteady(workspace.pressCell);
+  const onLongPress = useSteady(workspace.holdCell);
   useLeaveGuard(!!failure?.retry);
   return (
     <Page
@@ -31,15 +36,15 @@ const VersionPage = ({ stored, params }: { stored: TimetableVersion; params: Rou
     >
       <LostEdits />
       <Notices version={version} failure={failure} onRepair={() => open({ name: 'repair' })} />
-      <ViewChooser {...viewing} lessons={version.lessons} />
+      <ViewChooser {...viewing} show={show} lessons={version.lessons} />
       {week ? (
         <LessonGrid
           week={week}
           type={viewing.type}
           holding={holding}
           chosen={note?.cell ?? null}
-          onPress={pressCell}
-          onLongPress={holdCell}
+          onPress={onPress}
+          onLongPress={onLongPress}
         />
       ) : (
         <NothingYet icon={viewing.type} title={t(`timetable.none.${viewing.type}`)} hint={t('timetable.noneHint')} />

@@ -3,6 +3,7 @@ import {
   type Edit,
   removalOf,
   type Repair,
+  type SchoolData,
   type TimetableVersion,
   type View,
   type WeekView,
@@ -79,7 +80,13 @@ export const useWorkspace = (stored: TimetableVersion, params: Routes['Timetable
   const week = useMemo(() => view && weekView(data, lessons, view), [data, lessons, view]);
   const { holding, hold, tryCell } = useHand(lessons, view, isLocked);
   const [sheet, open] = useState<OpenSheet | null>(params?.sheet ? { name: params.sheet } : null);
-  const [note, setNote] = useState<Note | null>(params?.note ? { text: params.note, cell: params.cell } : null);
+  const [said, setSaid] = useState<{ note: Note | null; data: SchoolData }>({
+    note: params?.note ? { text: params.note, cell: params.cell } : null,
+    data,
+  });
+  // What was said may no longer be true once the school has changed.
+  const note = said.data === data ? said.note : null;
+  const setNote = (next: Note | null): void => setSaid({ note: next, data });
 
   const settle = (next: Note | null): void => {
     open(null);

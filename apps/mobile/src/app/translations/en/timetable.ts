@@ -48,7 +48,7 @@ export const timetable = {
   roomTooSmall: 'Too small for this lesson',
   moving: 'Moving {{lesson}}. Tap where it should go.',
   placing: 'Placing {{lesson}}. Tap where it should go.',
-  fitsNowhere: '{{lesson}} has no free cell to go to. Tap a cell to see why, and to make room.',
+  fitsNowhere: '{{lesson}} is blocked everywhere. Tap a cell to see why.',
   free: 'Free',
   swap: 'Swap',
   blocked: 'Blocked',

@@ -50,7 +50,7 @@ export const timetable: typeof en.timetable = {
   roomTooSmall: 'Trop petite pour ce cours',
   moving: '{{lesson}} : touchez sa nouvelle case.',
   placing: '{{lesson}} : touchez la case où le placer.',
-  fitsNowhere: '{{lesson}} n’a aucune case libre. Touchez-en une pour savoir pourquoi et la libérer.',
+  fitsNowhere: '{{lesson}} est bloqué partout. Touchez une case pour savoir pourquoi.',
   free: 'Libre',
   swap: 'Échange',
   blocked: 'Bloqué',

@@ -8,6 +8,7 @@ import { Banner } from '../../../components/Banner';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { subjectNameOf } from '../../../components/WeekGrid';
+import { detailLine } from '../../../records/detailLine';
 import { useSchoolData } from '../../../stores';
 import { MARGIN } from '../../../styles/metrics';
 import { lessonsAt } from '../cells';
@@ -37,7 +38,7 @@ const LessonDetails = ({ workspace, shown }: { workspace: Workspace; shown: Show
   };
   return (
     <>
-      <ListRow color={subject?.color} title={subjectNameOf(t, shown)} detail={facts.filter(Boolean).join(' · ')} />
+      <ListRow color={subject?.color} title={subjectNameOf(t, shown)} detail={detailLine(...facts)} />
       {conflicts.map((conflict, place) => (
         <Banner key={place} tone="danger" message={words.conflict(conflict).text} />
       ))}

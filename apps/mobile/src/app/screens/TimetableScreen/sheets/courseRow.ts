@@ -2,6 +2,7 @@ import type { SchoolData } from '@school-timetable/timetable';
 import type { Wording } from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
 
+import { detailLine } from '../../../records/detailLine';
 import { findById } from '../../../records/findById';
 
 type Course = { requirementId: string; hours: number; roomId?: string | null };
@@ -14,10 +15,12 @@ export const courseRow = (
   { requirementId, hours, roomId }: Course,
 ): { title: string; detail: string; color?: string; value: string } => {
   const { subjectId, teacherId } = findById(data.requirements, requirementId)!;
-  const teacher = words.name({ type: 'teacher', id: teacherId });
   return {
     title: words.requirement(requirementId),
-    detail: roomId ? `${teacher} · ${words.name({ type: 'room', id: roomId })}` : teacher,
+    detail: detailLine(
+      words.name({ type: 'teacher', id: teacherId }),
+      roomId && words.name({ type: 'room', id: roomId }),
+    ),
     color: findById(data.subjects, subjectId)?.color,
     value: t('timetable.hoursLeft', { count: hours }),
   };
