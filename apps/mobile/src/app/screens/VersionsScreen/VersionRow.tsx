@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListRow } from '../../components/ListRow';
+import { detailLine } from '../../records/detailLine';
 import { SyncedRow } from '../../records/SyncedRow';
 import { useActiveVersion, useSchoolData } from '../../stores';
 import { dateTimeText } from '../../translations/dates';
@@ -25,7 +26,7 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
       type="version"
       id={id}
       title={name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={detailLine(...facts)}
       remark={isStale(version, data.school) ? { tone: 'warning', text: t('versions.stale') } : undefined}
       value={t('timetable.score', { score: inspect(data, lessons).score })}
       valueTone="plain"
