@@ -87,6 +87,10 @@ test('a form names each fault beside its field, keeps what was typed, and asks b
   ]);
 
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Name')).toHaveValue(' TEACHER 2');
   await field(page, 'Name').fill('Teacher 3');

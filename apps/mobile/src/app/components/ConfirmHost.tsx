@@ -9,8 +9,11 @@ import { Overlay } from './Overlay';
 import { Surface } from './Surface';
 import { Words } from './Words';
 
-/** Shows what `confirm` asks. iOS presents a modal only from the one on top, so each sheet holds a host too. */
-export const ConfirmHost = (): ReactElement | null => {
+/**
+ * Shows what `confirm` asks. A sheet holds a host of its own, drawn in place, because iOS would leave the sheet open if
+ * it were closed in the same moment as a modal on top of it.
+ */
+export const ConfirmHost = ({ inPlace }: { inPlace?: boolean }): ReactElement | null => {
   const { t } = useTranslation();
   const id = useId();
   useEffect(() => {
@@ -21,8 +24,8 @@ export const ConfirmHost = (): ReactElement | null => {
 
   if (!asked) return null;
   return (
-    <Overlay label={asked.title} place="middle" onDismiss={() => asked.answer(false)}>
-      <Surface role="alertdialog" aria-label={asked.title} style={styles.dialog}>
+    <Overlay label={asked.title} place="middle" inPlace={inPlace} onDismiss={() => asked.answer(false)}>
+      <Surface role="alertdialog" aria-modal aria-label={asked.title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.texts}>
           <Words role="heading" size="title" bold>
             {asked.title}

@@ -4,12 +4,20 @@ import Modal from 'react-native-modal';
 
 import { useTheme } from '../styles/theme';
 
-type Props = { label: string; place: 'bottom' | 'middle'; onDismiss: () => void; children: ReactNode };
+type Props = {
+  label: string;
+  place: 'bottom' | 'middle';
+  onDismiss: () => void;
+  /** Covers only its parent, with no native modal of its own. */
+  inPlace?: boolean;
+  children: ReactNode;
+};
 
 /** Covers the app while it is mounted, above the keyboard. The backdrop, Escape and Android's back dismiss it. */
-export const Overlay = ({ label, place, onDismiss, children }: Props): ReactElement => (
+export const Overlay = ({ label, place, onDismiss, inPlace, children }: Props): ReactElement => (
   <Modal
     isVisible
+    coverScreen={!inPlace}
     aria-label={label}
     animationIn={place === 'bottom' ? 'slideInUp' : 'fadeIn'}
     animationInTiming={180}

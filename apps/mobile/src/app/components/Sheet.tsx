@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MARGIN, READABLE_WIDTH } from '../styles/metrics';
 import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
-import { confirmDiscard } from './confirm';
+import { confirmDiscard, useAsking } from './confirm';
 import { ConfirmHost } from './ConfirmHost';
 import { Overlay } from './Overlay';
 import { Surface } from './Surface';
@@ -36,14 +36,17 @@ export const Sheet = (props: Props): ReactElement | null => {
   const { title, onClose, onSave, saveLabel, busy, hasChanges, error, layout = 'form', footer, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const asked = useAsking((asking) => asking.asked);
   const close = async (): Promise<void> => {
-    if (!hasChanges || (await confirmDiscard())) onClose();
+    if (asked) asked.answer(false);
+    else if (!hasChanges || (await confirmDiscard())) onClose();
   };
 
   if (!useIsFocused()) return null;
   return (
     <Overlay label={title} place="bottom" onDismiss={close}>
       <Surface
+        aria-hidden={asked !== null}
         style={[
           styles.sheet,
           layout === 'tall' && styles.fill,
@@ -74,7 +77,7 @@ export const Sheet = (props: Props): ReactElement | null => {
         )}
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </Surface>
-      <ConfirmHost />
+      <ConfirmHost inPlace />
     </Overlay>
   );
 };

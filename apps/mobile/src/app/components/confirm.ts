@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '../translations/i18n';
@@ -22,6 +23,7 @@ export const useAsking = create<Asking>(() => ({ asked: null, hosts: [] }));
 /** Asks in the app's own dialog, and resolves to whether the user agreed. */
 export const confirm = (question: Question): Promise<boolean> =>
   new Promise((resolve) => {
+    Keyboard.dismiss();
     useAsking.getState().asked?.answer(false);
     const answer = (agreed: boolean): void => {
       useAsking.setState({ asked: null });
