@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { inkOn } from '../../styles/contrast';
@@ -6,7 +6,7 @@ import { useTheme } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { Words } from '../Words';
 import type { CellLook, GridMetrics } from './cellLook';
-import { fitText } from './fitText';
+import { type FittedText, fitText } from './fitText';
 
 const LINES = [
   { part: 'title', size: 11, share: 2, fontWeight: '500' },
@@ -17,6 +17,17 @@ const LINES = [
 /** In a lower row, the words make way for the marks. */
 const ROOMY_ROW = 72;
 
+type LineProps = Omit<FittedText, 'height'> & { text: string; color: string; fontWeight: '500' | '700' };
+
+const LineOfCell = ({ text, lines, ...type }: LineProps): ReactElement => (
+  <Words centered allowFontScaling={false} numberOfLines={lines} style={[styles.line, type]}>
+    {text}
+  </Words>
+);
+
+/** Picking a lesson up changes every cell, but few of their words. */
+const Line = memo(LineOfCell);
+
 type Props = { look: CellLook; metrics: GridMetrics };
 
 /** The platform sets the words, because SVG text neither wraps nor joins Arabic letters on phones. */
@@ -26,17 +37,13 @@ export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale } }: 
   const color = look.color && !isBlocked ? inkOn(look.color) : theme.ink[look.ink ?? look.wash ?? 'plain'];
   const paddingTop = (isBlocked || marks?.length) && rowHeight < ROOMY_ROW * scale ? 10 * scale : 0;
 
-  const texts = LINES.filter(({ part }) => look[part]);
+  const texts = LINES.filter(({ part }) => look[part] && !(part === 'note' && isBlocked && paddingTop > 0));
   let room = rowHeight - paddingTop - (icon ? 20 : 4) * scale;
   let shares = texts.reduce((sum, { share }) => sum + share, 0);
   const lines: ReactElement[] = [];
   // What a short line leaves goes to those under it.
   for (const { part, size, share, fontWeight } of texts) {
-    const {
-      lines: most,
-      height,
-      ...type
-    } = fitText(look[part]!, {
+    const { height, ...type } = fitText(look[part]!, {
       width: columnWidth - 4 * scale,
       height: (room * share) / shares,
       largest: size * scale,
@@ -45,17 +52,7 @@ export const CellWords = ({ look, metrics: { columnWidth, rowHeight, scale } }: 
     });
     room -= height;
     shares -= share;
-    lines.push(
-      <Words
-        key={part}
-        centered
-        allowFontScaling={false}
-        numberOfLines={most}
-        style={[styles.line, type, { color, fontWeight }]}
-      >
-        {look[part]}
-      </Words>,
-    );
+    lines.push(<Line key={part} text={look[part]!} color={color} fontWeight={fontWeight} {...type} />);
   }
   return (
     <View style={[styles.middle, { paddingHorizontal: scale, paddingTop, gap: scale }]}>

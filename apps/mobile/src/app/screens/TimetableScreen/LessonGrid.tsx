@@ -20,7 +20,8 @@ const verdictLook = (t: TFunction, verdict: Verdict, look: CellLook | undefined,
   if (verdict.kind === 'current') return { ...look, color: undefined, wash: 'muted' };
   if (verdict.kind === 'refused') {
     const description = describe(t('timetable.blocked'));
-    return { color: lesson?.color, title: lesson?.title, detail: lesson?.detail, isBlocked: true, description };
+    const { color, title, detail, note } = lesson ?? {};
+    return { color, title, detail, note, isBlocked: true, description };
   }
   const { gapsOpened, gapsClosed } = verdict.edit.effect;
   const leavesGap = gapsOpened > gapsClosed && t('timetable.leavesGap');

@@ -25,6 +25,9 @@ import { problemText } from '../../translations/problemText';
 /** By version id. It outlives the screen, so that undo still works after a look at something else. */
 const useHistories = create<Record<string, History>>(() => ({}));
 
+/** An edit is drawn first and saved then, sooner than anyone can close the app. */
+const DRAWN_WITHIN_MS = 100;
+
 export type Refusal = EditOutcome<TimetableVersion>['refusal'];
 
 export type Editor = {
@@ -57,7 +60,7 @@ export const useEditor = (stored: TimetableVersion): Editor => {
     setUnsaved(edited);
     setFailure(null);
     try {
-      await pacer.nextTurn();
+      await new Promise((resolve) => setTimeout(resolve, DRAWN_WITHIN_MS));
       const report = await runInSlices(composeReport(data, lessons), pacer, isLatest);
       if (!report) return;
       const summary = { score: report.score, report: summariseReport(report) };
