@@ -271,3 +271,8 @@ test('records say when they wait, clash with another device’s or are refused',
   await button(page, 'Back').click();
   await expect(shown(page, 'The server refused 2 changes.')).toBeVisible();
 });
+
+test('a sentence that starts with an Arabic name still runs left to right', async ({ page, account }) => {
+  await enter(page, account, buildSchool({ rows: [['7A', 'Maths', 'Teacher 1', 4]], classes: { 'الصف 7': {} } }));
+  await expect(shown(page, 'has no courses yet.')).toHaveCSS('direction', 'ltr');
+});

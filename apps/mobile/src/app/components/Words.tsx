@@ -1,18 +1,32 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type Tone, useTheme } from '../styles/theme';
 
 type Props = TextProps & { size?: keyof typeof sizes; tone?: Tone; bold?: boolean; centered?: boolean };
 
+/** Platforms take a line's direction from its first letter, even one in a name that `isolateName` has set apart. */
+const leftToRight = (text: ReactNode): ReactNode =>
+  typeof text === 'string' && text.includes('\u2068') ? `\u200e${text}` : text;
+
 /** All text in the app. */
-export const Words = ({ size = 'body', tone = 'plain', bold, centered, style, ...rest }: Props): ReactElement => {
+export const Words = ({
+  size = 'body',
+  tone = 'plain',
+  bold,
+  centered,
+  style,
+  children,
+  ...rest
+}: Props): ReactElement => {
   const color = useTheme().ink[tone];
   return (
     <Text
       {...rest}
       style={[sizes[size], { color }, bold && styles.bold, centered ? styles.centered : styles.leading, style]}
-    />
+    >
+      {leftToRight(children)}
+    </Text>
   );
 };
 
