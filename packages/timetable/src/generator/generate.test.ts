@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { precheck } from '../diagnosis';
 import { usableCells } from '../entities';
+import { createRandom, shuffle } from '../random';
 import { inspect } from '../rules';
 import { buildLesson, buildSchool, judge, madeUpSchool } from '../testing';
 import { generate } from './createGeneration';
@@ -95,6 +96,17 @@ describe('a school that can be completed', { timeout: 60_000 }, () => {
     const lessons = lessonsFor(data);
     expect(judge(data, lessons).score).toBe(100);
     expect(cellsOf(lessons.filter(({ classId }) => classId === null))).toEqual(['3/3']);
+  });
+
+  it('completes a school in which every class, teacher and room is busy all week', () => {
+    const random = createRandom(1);
+    const eight = () => shuffle([...'12345678'], random);
+    const rows = Array.from({ length: 30 }, (_, slot) => {
+      const [teachers, rooms] = [eight(), eight()];
+      return teachers.map((teacher, i) => [`C${i}`, `S${slot}`, `T${teacher}`, 1, `R${rooms[i]}`]);
+    }).flat();
+    const data = buildSchool({ week: { periodsPerDay: 6 }, rows });
+    expect(judge(data, lessonsFor(data, { stopAtFirst: true }))).toMatchObject({ broken: [], score: 100 });
   });
 
   it('completes a tight made-up school of 30 classes', () => {

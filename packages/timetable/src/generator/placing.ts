@@ -8,12 +8,14 @@ import { createFirstFit, rankRequirements } from './firstFit';
 import { fixLesson } from './fixedLessons';
 import { createLayout } from './layout';
 import { createPlan, lessonCountOf, type Plan } from './plan';
+import { refillSlots, STEPS_A_REFILL, suitsRefilling } from './refill';
 import { reserveBigRooms } from './rooms';
 import type { Run } from './run';
 import { drawShapes, eraseShapes, teachersAvailable } from './shapes';
 import { leaveOut } from './workload';
 
 const STEPS_A_YIELD = 200;
+const REFILLS_A_ROUND = 2;
 
 type Hooks = {
   /** Asked each time the search is stuck. */
@@ -68,15 +70,20 @@ export function* placeLessons(run: Run, attempt: number, { shouldGiveUp, report 
 
   const ejection = createEjection(plan, shapes, attempt, run);
   const effort = ejectionSteps(school);
+  const refills = suitsRefilling(plan, available) ? REFILLS_A_ROUND : 0;
   let fewest = waiting.length;
   for (let steps = 0, lastGain = 0; waiting.length > 0 && steps < effort && run.hurry() < 0; steps += STEPS_A_YIELD) {
     const fewestNow = ejection.run(STEPS_A_YIELD);
     report(2, steps / effort, lessonCountOf(plan));
     yield;
+    for (let i = 0; i < refills && waiting.length > 0; i++, steps += STEPS_A_REFILL) {
+      refillSlots(plan, random);
+      yield;
+    }
     if (fewestNow < fewest) {
       fewest = fewestNow;
       lastGain = steps;
-    } else if (steps - lastGain > patienceSteps(school)) {
+    } else if (waiting.length > 0 && steps - lastGain > patienceSteps(school)) {
       if (steps > stepsBeforeProof(school) && (yield* shouldGiveUp(plan))) break;
       if (yield* commonCourses.moveOne(shapes)) fewest = Infinity;
       lastGain = steps;
