@@ -9,14 +9,15 @@ import { copyPlan, type Plan } from './plan';
 import { createRotations } from './rotations';
 import type { Run } from './run';
 
-/** Shares of the effort. A round is only begun while the one before still gained, so easy schools finish early. */
+/** Shares of the effort. Easy schools reach the floor in the short rounds. */
 const ROUNDS = [0.04, 0.2, 0.76];
-const WORTHWHILE_GAIN = 0.02;
-const COLD = 0.14;
-const WARM = 0.25;
+/** The last round is only begun if the one before suggests a gain of a point for so many steps: a second or two. */
+const STEPS_WORTH_A_POINT = 1_500_000;
+const COLD = 0.15;
+const WARM = 0.2;
 const HOT = 2;
 const STEPS_A_LESSON_A_DEGREE = 2000;
-const EXCESS_A_DEGREE = 60;
+const EXCESS_A_DEGREE = 80;
 const STEPS_A_VISIT = 8;
 const STEPS_A_YIELD = 1000;
 
@@ -58,7 +59,10 @@ export function* polish(
     }
   };
 
+  let gain = 0;
   for (const share of ROUNDS) {
+    const isLast = share === ROUNDS[ROUNDS.length - 1];
+    if (isLast && Math.min(gain, best - floor) * STEPS_WORTH_A_POINT < share * effort) return;
     const start = steps();
     const before = best;
     const hot = startingHeat((share * effort) / school.requiredHours, best - floor);
@@ -69,6 +73,6 @@ export function* polish(
       report(steps() / effort);
       yield;
     }
-    if (share !== ROUNDS[0] && before - best <= WORTHWHILE_GAIN * before) return;
+    gain = before - best;
   }
 }
