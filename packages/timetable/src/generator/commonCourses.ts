@@ -11,6 +11,7 @@ const PRICE = {
   longDay: 20,
   sameDay: 30,
   midDay: 6,
+  dayEnd: 3,
   lessonLost: 100,
   teacherLacking: 30,
   unfilled: 30,
@@ -57,7 +58,7 @@ function* priceSlots(plan: Plan, requirement: number, available: number[]): Work
       for (let length = 1; length <= dayLength[day]!; length++) {
         let price = PRICE.gap * Math.max(0, length - lengths[day]! - Math.max(0, hoursToSpare));
         if (length > dayEnd) price += PRICE.longDay * (length - dayEnd);
-        else if (length > 1 && length < dayEnd) price += PRICE.midDay;
+        else if (length > 1) price += length < dayEnd ? PRICE.midDay : PRICE.dayEnd;
         prices[firstOfDay[day]! + length - 1]! += price / classCount;
         if (length < level[schoolClass]! || school.classHours[schoolClass] === count)
           classesIn[firstOfDay[day]! + length - 1]!++;

@@ -62,7 +62,7 @@ export function* polish(
   let gain = 0;
   for (const share of ROUNDS) {
     const isLast = share === ROUNDS[ROUNDS.length - 1];
-    if (isLast && Math.min(gain, best - floor) * STEPS_WORTH_A_POINT < share * effort) return;
+    if (isLast && Math.min(gain + 1, best - floor) * STEPS_WORTH_A_POINT < share * effort) return;
     const start = steps();
     const before = best;
     const hot = startingHeat((share * effort) / school.requiredHours, best - floor);
