@@ -1,9 +1,9 @@
 import { FREE_BETWEEN, LESSONS_IN } from '../numbering/dayMasks';
 import type { Random } from '../random';
-import type { Chains } from './chains';
 import type { Comfort } from './comfort';
 import type { Plan } from './plan';
 import type { Rotations } from './rotations';
+import type { Swaps } from './swaps';
 
 /** How many swaps are tried on each visit to something that costs. */
 const TRIES = 4;
@@ -19,7 +19,7 @@ export type Aims = {
 export const createAims = (
   { layout, grid }: Plan,
   comfort: Comfort,
-  { trySwap }: Chains,
+  { trySwap }: Swaps,
   { tryRotation }: Rotations,
   allowance: () => number,
   random: Random,

@@ -6,7 +6,7 @@ import { SCORE_PENALTY } from '../rules';
 import type { Work } from '../work';
 import { movableCommonLessons } from './commonCourses';
 import { fixLesson, unfixLesson } from './fixedLessons';
-import { EMPTY, type FixedLesson, movesOn, type Plan } from './plan';
+import { editorOf, EMPTY, type FixedLesson, type Plan } from './plan';
 import { fixedLength } from './shapes';
 
 /** Worth is the score times the required hours, which keeps it a whole number. */
@@ -66,7 +66,7 @@ export function* weighClassDays(plan: Plan): Work<ClassDays> {
 export function* trimDays(plan: Plan): Work<number> {
   const { busy, tables, worth } = yield* weighClassDays(plan);
   const { count, dayCount, firstOfDay } = plan.layout.school.slots;
-  const { evict } = movesOn(plan);
+  const { evict } = editorOf(plan);
   busy.forEach((mask, classDay) => {
     const row = Math.floor(classDay / dayCount) * count;
     let cut = mask ^ tables[classDay]!.kept[mask]!;

@@ -1,6 +1,6 @@
 import { filled, NONE } from '../numbering/slots';
 import { createBending, NO_PRICE } from './bending';
-import { BLOCKED, EMPTY, movesOn, type Plan, poolUser } from './plan';
+import { BLOCKED, editorOf, EMPTY, type Plan, poolUser } from './plan';
 import type { Run } from './run';
 import { CLOSED, type Shapes } from './shapes';
 
@@ -35,7 +35,7 @@ export const createEjection = (plan: Plan, shapes: Shapes, attempt: number, { ev
   const { layout, grid, freeRooms, waiting } = plan;
   const { school } = layout;
   const { count, dayCount, dayOf, firstOfDay } = school.slots;
-  const { put, lift } = movesOn(plan);
+  const { put, lift } = editorOf(plan);
   const requirementCount = school.hoursOf.length;
   const weight = filled(requirementCount, EVICTION);
   const history = filled(requirementCount * count, 0);

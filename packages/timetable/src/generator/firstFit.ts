@@ -2,13 +2,13 @@ import { LESSONS_IN } from '../numbering/dayMasks';
 import type { NumberedSchool } from '../numbering/numberSchool';
 import type { Slots } from '../numbering/slots';
 import type { Random } from '../random';
-import { EMPTY, movesOn, type Plan } from './plan';
+import { editorOf, EMPTY, type Plan } from './plan';
 
 const TIE_BREAKS = 16;
 
 /**
  * Requirements by fewest legal slots: the teacher's available slots, less those that the teacher's hours use up, and
- * fewer again where a room is needed. The first `constrained` have more hours to place than slots to spare.
+ * fewer again where a room is needed. The first `constrained` have under a quarter of the week to spare.
  */
 export const rankRequirements = (school: NumberedSchool, random: Random): { order: number[]; constrained: number } => {
   const { slots, unavailable, teacherHours, teacherOf, roomChoices } = school;
@@ -44,7 +44,7 @@ const acrossTheDays = ({ count, dayCount, dayLength, firstOfDay }: Slots): numbe
 /** Gives a function that puts a requirement's hours in free slots, and sends those that find none to wait. */
 export const createFirstFit = (plan: Plan, random: Random): ((requirement: number, hours: number) => void) => {
   const { layout, grid, freeRooms, waiting } = plan;
-  const { put } = movesOn(plan);
+  const { put } = editorOf(plan);
   const { count } = layout.school.slots;
   const scan = acrossTheDays(layout.school.slots);
   return (requirement, hours) => {

@@ -1,7 +1,7 @@
 import { NONE } from '../numbering/slots';
 import type { Random } from '../random';
 import type { Layout } from './layout';
-import { BLOCKED, EMPTY, type FixedLesson, movesOn, type Plan, poolUser } from './plan';
+import { BLOCKED, editorOf, EMPTY, type FixedLesson, type Plan, poolUser } from './plan';
 
 export const classRowsOf = ({ school, classRow }: Layout, requirement: number): number[] =>
   classRow[requirement] === NONE
@@ -29,7 +29,7 @@ export const canFix = (plan: Plan, lesson: FixedLesson): boolean => {
 /** Evicts whatever stands in the way. */
 export const fixLesson = (plan: Plan, lesson: FixedLesson, random: Random): void => {
   const { layout, grid, freeRooms } = plan;
-  const { evict } = movesOn(plan);
+  const { evict } = editorOf(plan);
   const { requirement, slot } = lesson;
   for (const row of rowsOf(layout, lesson)) {
     if (grid[row + slot]! >= 0) evict(grid[row + slot]!, slot);

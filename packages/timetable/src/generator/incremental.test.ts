@@ -6,13 +6,13 @@ import { createRandom } from '../random';
 import { anySchools, judge, perfectTimetables } from '../testing';
 import { finish } from '../work';
 import { bunchingFloor } from './bunchingFloor';
-import { createChains } from './chains';
 import { CLASS_GAP_COST, tallyComfort } from './comfort';
 import { trimDays, weighClassDays } from './dayWorth';
 import { lessonsOf } from './lessonsOf';
 import { placeLessons } from './placing';
 import { lessonCountOf } from './plan';
 import { createRotations } from './rotations';
+import { createSwaps } from './swaps';
 import { createTrades } from './trades';
 import { measureWorkload } from './workload';
 
@@ -36,7 +36,7 @@ describe('figures kept move by move', { timeout: 120_000 }, () => {
     const property = fc.property(anySchools(), fc.nat(), (data, seed) => {
       const { school, random, plan } = placed(data, seed);
       const comfort = finish(tallyComfort(plan));
-      const moves = [createChains(plan, comfort, random).trySwap, createRotations(plan, comfort, random).tryRotation];
+      const moves = [createSwaps(plan, comfort, random).trySwap, createRotations(plan, comfort, random).tryRotation];
       const { count } = school.slots;
       for (let i = 0; i < 400 && data.classes.length > 0; i++) {
         const cell = random(data.classes.length * count);

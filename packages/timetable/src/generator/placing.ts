@@ -61,7 +61,7 @@ export function* placeLessons(run: Run, attempt: number, { shouldGiveUp, report 
   const fit = createFirstFit(plan, random);
   for (let i = 0; i < order.length; i++) {
     if (i % STEPS_A_YIELD === 0) {
-      report(i <= constrained ? 1 : 2, 0, lessonCountOf(plan));
+      report(i === 0 || i < constrained ? 1 : 2, 0, lessonCountOf(plan));
       yield;
     }
     const requirement = order[i]!;

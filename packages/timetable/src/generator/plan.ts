@@ -52,7 +52,7 @@ export const copyPlan = ({ layout, grid, freeRooms, fixed, waiting, movableCount
 export const lessonCountOf = ({ fixed, movableCount, waiting }: Plan): number =>
   fixed.length + movableCount - waiting.length;
 
-export type Moves = {
+export type PlanEditor = {
   /** Into cells that the caller has found empty. */
   put: (requirement: number, slot: number) => void;
   lift: (requirement: number, slot: number) => void;
@@ -60,7 +60,7 @@ export type Moves = {
   evict: (requirement: number, slot: number) => void;
 };
 
-export const movesOn = ({ layout, grid, freeRooms, waiting }: Plan): Moves => {
+export const editorOf = ({ layout, grid, freeRooms, waiting }: Plan): PlanEditor => {
   const { classRow, teacherRow, roomRow, poolRow } = layout;
   const put = (requirement: number, slot: number): void => {
     grid[classRow[requirement]! + slot] = requirement;

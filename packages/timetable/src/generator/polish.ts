@@ -2,12 +2,12 @@ import type { Work } from '../work';
 import { createAims } from './aims';
 import { createThermostat } from './annealing';
 import { bunchingFloor } from './bunchingFloor';
-import { createChains } from './chains';
 import { tallyComfort } from './comfort';
 import { polishSteps, stepsBetweenCopies } from './effort';
 import { copyPlan, type Plan } from './plan';
 import { createRotations } from './rotations';
 import type { Run } from './run';
+import { createSwaps } from './swaps';
 
 /** Shares of the effort. Easy schools reach the floor in the short rounds. */
 const ROUNDS = [0.04, 0.2, 0.76];
@@ -38,14 +38,14 @@ export function* polish(
   const comfort = yield* tallyComfort(plan);
   const floor = isComplete ? yield* bunchingFloor(school) : 0;
   const thermostat = createThermostat(random);
-  const chains = createChains(plan, comfort, random);
+  const swaps = createSwaps(plan, comfort, random);
   const rotations = createRotations(plan, comfort, random);
-  const { visitClass, visitTeacher } = createAims(plan, comfort, chains, rotations, thermostat.allowance, random);
+  const { visitClass, visitTeacher } = createAims(plan, comfort, swaps, rotations, thermostat.allowance, random);
   const effort = polishSteps(school, isComplete);
   let best = comfort.cost;
   let visits = 0;
   let copyDue = 0;
-  const steps = (): number => chains.steps() + rotations.steps() + visits * STEPS_A_VISIT;
+  const steps = (): number => swaps.steps() + rotations.steps() + visits * STEPS_A_VISIT;
 
   const sweepUntil = (end: number): void => {
     while (steps() < end && best > floor) {

@@ -1,6 +1,6 @@
 import { filled } from '../numbering/slots';
 import { type Random, shuffle } from '../random';
-import { EMPTY, movesOn, type Plan } from './plan';
+import { editorOf, EMPTY, type Plan } from './plan';
 
 const SLOTS_REFILLED = 7;
 const MOST_BRANCHES = 3000;
@@ -31,7 +31,7 @@ export const refillSlots = (plan: Plan, random: Random): void => {
   const { layout, grid, freeRooms, waiting } = plan;
   const { teacherRow, roomRow, poolRow } = layout;
   const { classOf, slots } = layout.school;
-  const { put, lift } = movesOn(plan);
+  const { put, lift } = editorOf(plan);
   const hoursLeft = filled(classOf.length, 0);
   const candidates = Array.from({ length: layout.firstTeacher }, (): number[] => []);
   const release = (requirement: number): void => {

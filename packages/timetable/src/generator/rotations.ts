@@ -3,7 +3,7 @@ import { FREE_BETWEEN, LESSONS_IN } from '../numbering/dayMasks';
 import { filled, NONE } from '../numbering/slots';
 import type { Random } from '../random';
 import type { Comfort } from './comfort';
-import { BLOCKED, EMPTY, movesOn, type Plan } from './plan';
+import { BLOCKED, editorOf, EMPTY, type Plan } from './plan';
 
 const MOST_MOVES = 10;
 const MOST_HOMELESS = 3;
@@ -27,7 +27,7 @@ export const createRotations = (plan: Plan, comfort: Comfort, random: Random): R
   const { unavailable, slots } = layout.school;
   const { count, dayCount, dayOf, bitOf, firstOfDay, dayLength } = slots;
   const { classDays, teacherDays, courseDays, classBusy, teacherBusy, courseSpare, classCost } = comfort;
-  const { put, lift } = movesOn(plan);
+  const { put, lift } = editorOf(plan);
   const movedAt = filled(layout.firstTeacher * count, 0);
   const toggled: number[] = [];
   const homeless: number[] = [];

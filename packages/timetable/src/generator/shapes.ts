@@ -1,6 +1,6 @@
 import { filled, NONE } from '../numbering/slots';
 import type { Work } from '../work';
-import { BLOCKED, EMPTY, movesOn, type Plan } from './plan';
+import { BLOCKED, editorOf, EMPTY, type Plan } from './plan';
 
 /** A class's cell past the end of its day. Only the placing passes use it. */
 export const CLOSED = -3;
@@ -95,7 +95,7 @@ export function* drawShapes(plan: Plan, classHours: number[], available: number[
 export const stretchShapes = (plan: Plan, shapes: Shapes, slot: number): void => {
   const { layout, grid } = plan;
   const { count, dayCount, dayOf, firstOfDay } = layout.school.slots;
-  const { evict } = movesOn(plan);
+  const { evict } = editorOf(plan);
   const day = dayOf[slot]!;
   for (let schoolClass = 0; schoolClass < layout.firstTeacher; schoolClass++) {
     const row = schoolClass * dayCount;

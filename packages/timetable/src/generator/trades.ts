@@ -2,7 +2,7 @@ import { LESSONS_IN } from '../numbering/dayMasks';
 import { filled, NONE } from '../numbering/slots';
 import type { Random } from '../random';
 import type { ClassDays } from './dayWorth';
-import { BLOCKED, EMPTY, movesOn, type Plan, poolUser } from './plan';
+import { BLOCKED, editorOf, EMPTY, type Plan, poolUser } from './plan';
 
 /** A lesson stranded behind a gap still counts for a little, since the gap may yet be passed on to a day's end. */
 const STRANDED_WORTH = 20;
@@ -25,7 +25,7 @@ export const createTrades = (plan: Plan, days: ClassDays, random: Random): Trade
   const { classOf, requirementsOfClass, slots } = layout.school;
   const { count, dayCount, dayOf, bitOf, firstOfDay, dayLength } = slots;
   const { busy, tables } = days;
-  const { put, lift } = movesOn(plan);
+  const { put, lift } = editorOf(plan);
   const hoursWaiting = filled(classOf.length, 0);
   for (const requirement of waiting) hoursWaiting[requirement]!++;
   const hoursListed = hoursWaiting.slice();

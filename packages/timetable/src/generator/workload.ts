@@ -16,9 +16,9 @@ export type Workload = {
 const legalPins = (school: NumberedSchool, lessons: readonly Lesson[]): FixedLesson[] => {
   if (lessons.length === 0) return [];
   const uncounted = new Set(inspect(school.data, lessons).uncounted);
-  const roomLeft = school.data.teachers.map(({ maxWeeklyHours }) => maxWeeklyHours);
+  const hoursAllowed = school.data.teachers.map(({ maxWeeklyHours }) => maxWeeklyHours);
   return lessons
-    .filter((lesson, i) => !uncounted.has(i) && roomLeft[school.teacherNumber.get(lesson.teacherId)!]!-- > 0)
+    .filter((lesson, i) => !uncounted.has(i) && hoursAllowed[school.teacherNumber.get(lesson.teacherId)!]!-- > 0)
     .map((lesson) => ({
       requirement: school.requirementNumber.get(lesson.requirementId)!,
       slot: slotAt(school.slots, lesson),

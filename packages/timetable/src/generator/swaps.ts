@@ -3,13 +3,13 @@ import { FREE_BETWEEN, LESSONS_IN } from '../numbering/dayMasks';
 import { filled, NONE } from '../numbering/slots';
 import type { Random } from '../random';
 import type { Comfort } from './comfort';
-import { BLOCKED, movesOn, type Plan, poolUser } from './plan';
+import { BLOCKED, editorOf, type Plan, poolUser } from './plan';
 
 /** A chain is dropped once it costs this much more than allowed, as its far end seldom makes that up. */
 const HOPE = 1;
 const BUNCHING = DISCOMFORT_WEIGHT.bunching;
 
-export type Chains = {
+export type Swaps = {
   /** Swaps the chain if it adds no more than `allowance` to the cost, and gives whether it did. */
   trySwap: (requirement: number, from: number, to: number, allowance: number) => boolean;
   /** Lessons looked at or moved so far. */
@@ -20,13 +20,13 @@ export type Chains = {
  * Kempe chains: a lesson moves to another slot, whatever it clashes with there moves to the first slot, and so on. The
  * result is always legal. Only the holders at a chain's ends change their days, so it is priced while it is built.
  */
-export const createChains = (plan: Plan, comfort: Comfort, random: Random): Chains => {
+export const createSwaps = (plan: Plan, comfort: Comfort, random: Random): Swaps => {
   const { layout, grid, freeRooms } = plan;
   const { classRow, teacherRow, roomRow, poolRow } = layout;
   const { dayOf, bitOf } = layout.school.slots;
   const { unavailable } = layout.school;
   const { classDays, teacherDays, courseDays, classBusy, teacherBusy, courseSpare, classCost } = comfort;
-  const { put, lift } = movesOn(plan);
+  const { put, lift } = editorOf(plan);
   // Two slots hold at most two lessons a class. A requirement is never in a chain twice.
   const links = filled(2 * layout.firstTeacher, 0);
   const origins = links.slice();
