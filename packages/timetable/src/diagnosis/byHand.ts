@@ -1,13 +1,10 @@
 import type { Cell } from '../entities/week';
-import { FREE_BEFORE_LAST, LESSONS_IN } from '../numbering/dayMasks';
+import { spanOf } from '../numbering/dayMasks';
 import { NONE } from '../numbering/slots';
 import { type Board, occupantsAt } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
 import { tryPlacement } from '../rules/placement';
 import type { GapReason, UnplacedReason } from './reason';
-
-/** The periods of a day up to its last lesson, gaps included. */
-const spanOf = (mask: number): number => LESSONS_IN[mask | FREE_BEFORE_LAST[mask]!]!;
 
 /**
  * The slots in which all these classes are free. The `snug` ones open no gap: first those that close one, then the ends

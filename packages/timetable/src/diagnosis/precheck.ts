@@ -1,6 +1,5 @@
 import type { SchoolData } from '../entities/records';
-import { LESSONS_IN } from '../numbering/dayMasks';
-import { type NumberedSchool, numberSchool } from '../numbering/numberSchool';
+import { availableSlotCount, numberSchool } from '../numbering/numberSchool';
 
 /** A fault in the school's data that stops generation. */
 export type Blocker =
@@ -8,12 +7,6 @@ export type Blocker =
   | { kind: 'classOverCapacity'; classId: string; hours: number; capacity: number }
   | { kind: 'teacherOverMaximum'; teacherId: string; hours: number; maximum: number }
   | { kind: 'teacherOverAvailability'; teacherId: string; hours: number; available: number };
-
-const availableSlotCount = ({ slots, unavailable }: NumberedSchool, teacher: number): number => {
-  let count = slots.count;
-  for (let day = 0; day < slots.dayCount; day++) count -= LESSONS_IN[unavailable[teacher * slots.dayCount + day]!]!;
-  return count;
-};
 
 export const precheck = (data: SchoolData): Blocker[] => {
   const school = numberSchool(data);

@@ -1,4 +1,5 @@
 import type { Cell } from '../entities/week';
+import { periodsBefore } from '../numbering/dayMasks';
 import type { NumberedSchool } from '../numbering/numberSchool';
 import { filled, NONE } from '../numbering/slots';
 import type { Work } from '../work';
@@ -71,11 +72,10 @@ export const reachOfRequirement = (survey: Survey, requirement: number): number[
 
 const lengthsBeforeCuts = ({ slots, unavailable }: NumberedSchool, teachers: readonly number[]): number[] =>
   slots.dayLength.map((length, day) => {
-    let allAway = 1 << length;
-    let mask = allAway - 1;
-    for (let i = 0; i < teachers.length; i++) mask &= unavailable[teachers[i]! * slots.dayCount + day]!;
-    allAway |= mask;
-    return 31 - Math.clz32(allAway & -allAway);
+    const pastTheEnd = 1 << length;
+    let allAway = pastTheEnd - 1;
+    for (let i = 0; i < teachers.length; i++) allAway &= unavailable[teachers[i]! * slots.dayCount + day]!;
+    return periodsBefore(allAway | pastTheEnd);
   });
 
 export function* surveySchool(school: NumberedSchool, pace: Pace): Work<Survey> {

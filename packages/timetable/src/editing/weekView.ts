@@ -1,9 +1,10 @@
 import type { HolderType, Room, SchoolClass, SchoolData, Subject, Teacher } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { type Cell, type CellKind, cellKind } from '../entities/week';
+import { recordOfHolder } from '../numbering/holders';
 import { isUnavailable } from '../numbering/numberSchool';
 import { CELL_STRIDE, NONE, slotAt } from '../numbering/slots';
-import { type Board, boardOf, holderNumber, holderRef, holdersOfLesson } from '../rules/board';
+import { type Board, boardOf, holderNumber, holdersOfLesson } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
 import { inspectBoard, type Unplaced } from '../rules/inspect';
 import { isRoomTooSmall } from '../rules/lessonRules';
@@ -122,7 +123,7 @@ export const troubleByView = (data: SchoolData, lessons: readonly Lesson[], type
   };
   for (const conflict of conflicts) {
     for (const holder of new Set(conflict.lessons.flatMap((lesson) => holdersOfLesson(board, lesson)))) {
-      const record = holderRef(board, holder);
+      const record = recordOfHolder(board.school, holder);
       if (record.type === type) troubleOf(record.id).conflicts++;
     }
   }
@@ -133,7 +134,7 @@ export const troubleByView = (data: SchoolData, lessons: readonly Lesson[], type
 /** Where to look for a conflict: at the record at fault if its view shows the conflict, else at the first lesson's. */
 export const viewOfConflict = (data: SchoolData, lessons: readonly Lesson[], conflict: Conflict): View | null => {
   const board = boardOf(data, lessons);
-  const views = holdersOfLesson(board, conflict.lessons[0]!).map((holder) => holderRef(board, holder));
+  const views = holdersOfLesson(board, conflict.lessons[0]!).map((holder) => recordOfHolder(board.school, holder));
   const [atFault] = conflict.records;
   return views.find(({ type, id }) => type === atFault?.type && id === atFault.id) ?? views[0] ?? null;
 };

@@ -15,3 +15,9 @@ for (let mask = 1; mask < MASKS; mask++) {
   FREE_BEFORE_LAST[mask] = (FREE_BEFORE_LAST[mask >> 1]! << 1) | (~mask & 1);
   FREE_BETWEEN[mask] = FREE_BEFORE_LAST[mask]! & -(mask & -mask);
 }
+
+/** How many periods come before a day's first lesson. The mask must not be empty. */
+export const periodsBefore = (mask: number): number => 31 - Math.clz32(mask & -mask);
+
+/** The periods of a day up to its last lesson, gaps included. */
+export const spanOf = (mask: number): number => 32 - Math.clz32(mask);

@@ -1,6 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { nameKey } from '../entities/names';
 import type { SchoolData } from '../entities/records';
+import { LESSONS_IN } from './dayMasks';
 import { CELL_STRIDE, filled, NONE, numberSlots, type Slots } from './slots';
 
 /** A school in integers. A record's number is its place in its list in `data`. */
@@ -135,3 +136,9 @@ export const numberSchool = cachedByIdentity(build);
 
 export const isUnavailable = ({ slots, unavailable }: NumberedSchool, teacher: number, slot: number): boolean =>
   (unavailable[teacher * slots.dayCount + slots.dayOf[slot]!]! & slots.bitOf[slot]!) !== 0;
+
+export const availableSlotCount = ({ slots, unavailable }: NumberedSchool, teacher: number): number => {
+  let count = slots.count;
+  for (let day = 0; day < slots.dayCount; day++) count -= LESSONS_IN[unavailable[teacher * slots.dayCount + day]!]!;
+  return count;
+};

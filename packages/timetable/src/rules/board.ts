@@ -145,12 +145,6 @@ export const holdersOf = (board: Board, schoolClass: number, teacher: number, ro
 export const holdersOfLesson = (board: Board, lesson: number): number[] =>
   holdersOf(board, board.classOf[lesson]!, board.teacherOf[lesson]!, board.roomOf[lesson]!);
 
-export const holderRef = ({ school, firstTeacher, firstRoom }: Board, holder: number): RecordRef<HolderType> => {
-  if (holder < firstTeacher) return { type: 'class', id: school.data.classes[holder]!.id };
-  if (holder < firstRoom) return { type: 'teacher', id: school.data.teachers[holder - firstTeacher]!.id };
-  return { type: 'room', id: school.data.rooms[holder - firstRoom]!.id };
-};
-
 /** `NONE` for a deleted record. */
 export const holderNumber = (
   { school, firstTeacher, firstRoom }: Board,

@@ -1,11 +1,12 @@
 import type { Cell } from '../entities/week';
+import { recordOfHolder } from '../numbering/holders';
 import { filled } from '../numbering/slots';
-import { type Board, EVERY_CLASS, holderRef, holdersOfLesson } from './board';
+import { type Board, EVERY_CLASS, holdersOfLesson } from './board';
 import { type Breach, type Conflict, toConflict } from './conflict';
 import { breachesOfLesson } from './lessonRules';
 
 export const clashBreach = (board: Board, holder: number): Breach => {
-  const { type, id } = holderRef(board, holder);
+  const { type, id } = recordOfHolder(board.school, holder);
   if (type === 'class') return { kind: 'classClash', classId: id };
   return type === 'teacher' ? { kind: 'teacherClash', teacherId: id } : { kind: 'roomClash', roomId: id };
 };

@@ -2,7 +2,7 @@ import { cachedByIdentity } from '../cachedByIdentity';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { FREE_BEFORE_LAST, LESSONS_IN } from '../numbering/dayMasks';
+import { FREE_BEFORE_LAST, spanOf } from '../numbering/dayMasks';
 import { filled, NONE } from '../numbering/slots';
 import { type Board, boardOf } from './board';
 import type { Conflict } from './conflict';
@@ -85,8 +85,7 @@ const findEmptySlots = (
     const waiting = ownUnplaced[schoolClass]! + commonUnplaced;
     emptySlotCount += Math.max(gaps, waiting);
     for (let day = 0; waiting > gaps && day < dayCount; day++) {
-      const mask = busy[schoolClass * dayCount + day]!;
-      const end = LESSONS_IN[mask | FREE_BEFORE_LAST[mask]!]!;
+      const end = spanOf(busy[schoolClass * dayCount + day]!);
       if (end < dayLength[day]!) dayEnds.push({ classId, ...cells[firstOfDay[day]! + end]! });
     }
   }

@@ -1,7 +1,6 @@
-import { FREE_BEFORE_LAST, LESSONS_IN } from '../../numbering/dayMasks';
+import { FREE_BEFORE_LAST, LESSONS_IN, spanOf } from '../../numbering/dayMasks';
 import { NONE } from '../../numbering/slots';
 import { SCORE_PENALTY } from '../../rules/inspect';
-import { lastSlotIn } from '../search/gaps';
 import { isCommon } from './commonCourses';
 import type { Site } from './site';
 
@@ -18,7 +17,7 @@ export const trimDays = (site: Site): void => {
     const tail: number[] = [];
     let best = { points: pointsOf(whole), cut: 0 };
     for (let mask = whole; FREE_BEFORE_LAST[mask] !== 0;) {
-      const slot = lastSlotIn(firstOfDay[key % dayCount]!, mask);
+      const slot = firstOfDay[key % dayCount]! + spanOf(mask) - 1;
       const lesson = grid[row + slot]!;
       if (lesson === NONE || isCommon(bench, lesson)) break;
       tail.push(lesson);

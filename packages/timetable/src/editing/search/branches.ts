@@ -1,6 +1,5 @@
-import { FREE_BEFORE_LAST } from '../../numbering/dayMasks';
+import { FREE_BEFORE_LAST, periodsBefore, spanOf } from '../../numbering/dayMasks';
 import { NONE } from '../../numbering/slots';
-import { firstSlotIn, lastSlotIn } from './gaps';
 import type { Workbench } from './workbench';
 
 /** A lesson to put down: in any slot and room that it may use, unless one is given. */
@@ -77,8 +76,8 @@ export const createBranches = (bench: Workbench, offer: Offer): Branches => {
     for (let day = 0, key = schoolClass * dayCount; day < dayCount; day++, key++) {
       const gaps = FREE_BEFORE_LAST[classDays[key]!]! & ~tolerated[key]!;
       if (gaps === 0) continue;
-      const gap = firstSlotIn(firstOfDay[day]!, gaps);
-      const last = lastSlotIn(firstOfDay[day]!, classDays[key]!);
+      const gap = firstOfDay[day]! + periodsBefore(gaps);
+      const last = firstOfDay[day]! + spanOf(classDays[key]!) - 1;
       for (let cell = row; cell < row + count; cell++) {
         const lesson = grid[cell]!;
         if (lesson !== NONE && !hasMoved[lesson]) ofWish({ lesson, slot: slotOf[lesson] === last ? NONE : gap }, limit);

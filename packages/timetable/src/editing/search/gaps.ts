@@ -20,9 +20,3 @@ export const gapDebt = ({ school, classDays }: Workbench, schoolClass: number, t
   }
   return debt;
 };
-
-/** The slot of the lowest bit of a day mask. */
-export const firstSlotIn = (firstOfDay: number, mask: number): number => firstOfDay + LESSONS_IN[(mask & -mask) - 1]!;
-
-/** The slot of the highest bit of a day mask. */
-export const lastSlotIn = (firstOfDay: number, mask: number): number => firstOfDay + 31 - Math.clz32(mask);

@@ -1,4 +1,5 @@
 import type { Lesson } from '../../entities/version';
+import { markUnavailable } from '../../numbering/holders';
 import type { NumberedSchool } from '../../numbering/numberSchool';
 import { filled, NONE } from '../../numbering/slots';
 import type { Board } from '../../rules/board';
@@ -41,8 +42,8 @@ export type Workbench = {
 /** Every lesson starts lifted. */
 export const createWorkbench = (board: Board): Workbench => {
   const { school, firstTeacher, firstRoom } = board;
-  const { classOf, teacherOf, roomChoices, unavailable } = school;
-  const { count, dayCount, dayOf, bitOf, firstOfDay } = school.slots;
+  const { classOf, teacherOf, roomChoices } = school;
+  const { count, dayCount, dayOf, bitOf } = school.slots;
   const requirementOf = board.requirementOf.slice();
   const slotOf = filled(requirementOf.length, NONE);
   const roomOf = filled(requirementOf.length, NONE);
@@ -53,10 +54,7 @@ export const createWorkbench = (board: Board): Workbench => {
   const hasMoved = new Array<boolean>(requirementOf.length).fill(false);
   const rankedRooms = new Map<number, number[]>();
 
-  for (let key = 0; key < unavailable.length; key++) {
-    let cell = (firstTeacher + Math.floor(key / dayCount)) * count + firstOfDay[key % dayCount]!;
-    for (let mask = unavailable[key]!; mask !== 0; mask >>= 1, cell++) blocked[cell] = mask & 1;
-  }
+  markUnavailable(school, blocked, 1);
   for (let lesson = 0; lesson < requirementOf.length; lesson++) {
     const slot = board.slotOf[lesson]!;
     if (slot !== NONE && requirementOf[lesson] !== NONE) home[requirementOf[lesson]! * count + slot] = 1;
