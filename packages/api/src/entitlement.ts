@@ -6,7 +6,7 @@ import type { SyncedType } from './records';
 export const PLANS = ['month', 'year'] as const;
 export type Plan = (typeof PLANS)[number];
 
-export const STORES = ['apple', 'google', 'local'] as const;
+const STORES = ['apple', 'google', 'local'] as const;
 export type Store = (typeof STORES)[number];
 
 /** The subscriptions' product ids, the same in both stores. */

@@ -39,6 +39,8 @@ export const errorSchema = z.object({
   limit: z.number().optional(),
   /** With `rateLimited`. */
   retryAfterSeconds: z.number().optional(),
+  /** With `unauthenticated`: the session's account was deleted, so a device erases its copy. */
+  accountDeleted: z.boolean().optional(),
   /** With `staleWrite` and `versionLocked`: the record that stands (null if deleted), and its stamp. */
   record: z.unknown().optional(),
   updatedAt: stampSchema.optional(),

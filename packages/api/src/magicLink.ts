@@ -7,7 +7,7 @@ export const MAGIC_LINK_MINUTES = 15;
 export const LANGUAGES = ['en', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const deviceKeySchema = z.string().regex(/^[\w-]{43}$/, 'must be the key that came with the request for a link');
+export const deviceKeySchema = z.string('must be the key that came with the request for a link').regex(/^[\w-]{43}$/);
 
 export const linkRequestSchema = z.object({
   email: emailSchema,

@@ -42,6 +42,7 @@ describe('passwords', () => {
     await server.call('setPassword', { password: 'the next password' }, token);
     await expect(login(TEST_PASSWORD)).rejects.toMatchObject(wrong);
     await expect(server.call('listSchools', {}, other.token)).rejects.toMatchObject(signedOut);
+    await expect(server.call('listSchools', {}, other.token)).rejects.not.toHaveProperty('accountDeleted');
     await login('the next password');
     await server.call('listSchools', {}, token);
   });
@@ -100,7 +101,7 @@ test('the database holds no password, token or link, and nothing of a deleted ac
 
   await server.call('deleteAccount', {}, owner.token);
   expect(await foundOf(traces)).toEqual([]);
-  await expect(owner.add('room')).rejects.toMatchObject(signedOut);
+  await expect(owner.add('room')).rejects.toMatchObject({ ...signedOut, accountDeleted: true });
   expect(await bystander.stored(bystander.school.id)).toEqual(bystander.school);
   expect(await server.call('listSchools', {}, (await server.signUp(email)).token)).toMatchObject({ schools: [] });
 });

@@ -6,7 +6,7 @@ import * as tables from '../database/schema';
 import { type Refusal, refusal } from '../refusal';
 import type { RateLimits } from './rateLimits';
 import { hashPassword, matchesPassword, type ScryptCost } from './secrets';
-import { type Caller, type Sessions, signedOut } from './sessions';
+import { accountDeleted, type Caller, type Sessions, signedOut } from './sessions';
 
 const { users } = tables;
 
@@ -60,9 +60,10 @@ export const createAccounts = ({ db, sessions, rateLimits, passwordCost }: Needs
     const passwordHash = await hashPassword(password, passwordCost);
     const { email } = await db.transaction(async (transaction) => {
       const [user] = await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId)).returning();
+      if (!user) throw accountDeleted();
       // The session may have been dropped while the password was being hashed.
       const isSignedIn = await transaction.$count(tables.sessions, eq(tables.sessions.tokenHash, tokenHash));
-      if (!user || !isSignedIn) throw signedOut();
+      if (!isSignedIn) throw signedOut();
       await transaction
         .delete(tables.sessions)
         .where(and(eq(tables.sessions.userId, userId), ne(tables.sessions.tokenHash, tokenHash)));
@@ -73,7 +74,7 @@ export const createAccounts = ({ db, sessions, rateLimits, passwordCost }: Needs
 
   read: async (userId) => {
     const [user] = await db.select().from(users).where(eq(users.id, userId));
-    if (!user) throw signedOut();
+    if (!user) throw accountDeleted();
     return { id: user.id, email: user.email, hasPassword: user.passwordHash !== null };
   },
 

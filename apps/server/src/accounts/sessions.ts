@@ -13,6 +13,9 @@ export type Caller = { userId: string; tokenHash: string };
 
 export const signedOut = (): Refusal => refusal('unauthenticated', 'Sign in, and send the token as a bearer token.');
 
+export const accountDeleted = (): Refusal =>
+  refusal('unauthenticated', 'This account was deleted.', { accountDeleted: true });
+
 export type Sessions = {
   start: (transaction: Database, user: User) => Promise<Session>;
   /** Who holds the token. Using a session keeps it alive. */
@@ -39,6 +42,7 @@ export const createSessions = (db: Database, now: Clock): Sessions => {
       const tokenHash = digest(token);
       const [session] = await find.execute({ tokenHash });
       if (!session || session.expiresAt.getTime() <= now()) throw signedOut();
+      if (!session.userId) throw accountDeleted();
       if (session.expiresAt.getTime() < now() + LIFETIME - DAY) {
         await db.update(sessions).set({ expiresAt: nextExpiry() }).where(eq(sessions.tokenHash, tokenHash));
       }

@@ -21,7 +21,12 @@ const owner = () =>
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: text('token_hash').primaryKey(), userId: owner(), expiresAt: time('expires_at') },
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    /** Null once the account is deleted, so that its devices can be told until the session expires. */
+    userId: uuid('user_id').references(() => users.id, { onDelete: 'set null' }),
+    expiresAt: time('expires_at'),
+  },
   (table) => [index('sessions_by_user').on(table.userId)],
 );
 

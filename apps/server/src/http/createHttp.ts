@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorBody } from '@school-timetable/api';
 import { fastify, type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 
-import { signedOut } from '../accounts/sessions';
+import { accountDeleted } from '../accounts/sessions';
 import { type Log, rootCause } from '../log';
 import { invalid, isRefusal } from '../refusal';
 import { MINUTE } from '../time';
@@ -11,7 +11,7 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const errorBodyOf = (error: FastifyError, request: FastifyRequest): ErrorBody => {
   if (isRefusal(error)) return error.body;
   // Every foreign key points at an account, so the caller's was deleted during the call.
-  if ((rootCause(error) as { code?: string }).code === FOREIGN_KEY_VIOLATION) return signedOut().body;
+  if ((rootCause(error) as { code?: string }).code === FOREIGN_KEY_VIOLATION) return accountDeleted().body;
   const status = error.statusCode ?? 500;
   if (status >= 500) return { code: 'internal', message: 'The server failed. Try again later.' };
   if (status === 413) {

@@ -6,10 +6,10 @@ import { records, users } from '../database/schema';
 
 export type Row = typeof records.$inferSelect;
 
-type Lookup = { userId: string; id: string; schoolId: string | null; references: string[] };
+type Lookup = { userId: string; id: string; schoolId: string | null; references: { id: string; type?: SyncedType }[] };
 
 export type RecordTable = {
-  /** The rows of a record and of its school, and those of its references that belong to another school or account. */
+  /** The rows of a record, its school and its typed references, and of other references that are outside the school. */
   findAround: (lookup: Lookup) => Promise<Row[]>;
   /** How many live records count towards a limit (up to the highest), and the account's revision as of that count. */
   countLive: (userId: string, type: SyncedType, schoolId: string) => Promise<{ count: number; revision: number }[]>;
@@ -23,15 +23,11 @@ const given = sql.placeholder;
 /** Each step is one prepared statement, since a write's cost is mostly its round trips. */
 export const createRecordTable = (db: Database): RecordTable => {
   const isForeign = or(ne(records.userId, given('userId')), ne(records.schoolId, given('schoolId')));
+  const isAmong = (list: string): SQL => sql`${records.id} = any(${given(list)}::uuid[])`;
   const findAround = db
     .select()
     .from(records)
-    .where(
-      and(
-        sql`${records.id} = any(${given('ids')}::uuid[])`,
-        or(eq(records.id, given('id')), eq(records.id, given('schoolId')), isForeign),
-      ),
-    )
+    .where(and(isAmong('ids'), or(isAmong('wanted'), isForeign)))
     .prepare('find_records_around');
 
   const counter = (name: string, scope?: SQL) => {
@@ -83,8 +79,10 @@ export const createRecordTable = (db: Database): RecordTable => {
     .prepare('write_record');
 
   return {
-    findAround: ({ userId, id, schoolId, references }) =>
-      findAround.execute({ userId, id, schoolId, ids: [id, schoolId ?? id, ...references] }),
+    findAround: ({ userId, id, schoolId, references }) => {
+      const wanted = [id, schoolId ?? id, ...references.flatMap((each) => (each.type ? each.id : []))];
+      return findAround.execute({ userId, schoolId, wanted, ids: [...wanted, ...references.map((each) => each.id)] });
+    },
     countLive: (userId, type, schoolId) =>
       (type === 'school' ? countInAccount : countInSchool).execute({ userId, type, schoolId }),
     writeIfUnchanged: async (row, seen) => (await write.execute({ ...row, ...seen })).length > 0,

@@ -109,6 +109,15 @@ describe('what offline devices produce', () => {
     await expect(borrowing).rejects.toMatchObject({ code: 'invalid', field: 'roomId' });
   });
 
+  test('a field points at a record of its own type', async () => {
+    const owner = await newOwner('month');
+    const room = await owner.add('room');
+    for (const teacherId of [room.id, room.schoolId]) {
+      await expect(owner.add('requirement', { teacherId })).rejects.toMatchObject({ status: 400, field: 'teacherId' });
+    }
+    expect(await owner.add('requirement', { roomId: room.id })).toMatchObject({ roomId: room.id });
+  });
+
   test('text in any script comes back as it went', async () => {
     const owner = await newOwner();
     const teacher = await owner.add('teacher', { name: `معلم 老师 🎓 "'); drop table records; \\ \0 \ud800` });

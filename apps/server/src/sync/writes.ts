@@ -3,13 +3,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { limitOf, stampAfter, type SyncedType, type WrittenRecord } from '@school-timetable/api';
 import { type Week, weekOf } from '@school-timetable/timetable';
 
-import { signedOut } from '../accounts/sessions';
+import { accountDeleted } from '../accounts/sessions';
 import type { Entitlements } from '../billing/entitlements';
 import { invalid, type Refusal, refusal } from '../refusal';
 import type { Clock } from '../time';
 import { schoolNotFound } from './changes';
 import type { RecordTable, Row } from './recordTable';
-import { referencesOf } from './references';
+import { checkReferences, referencesOf } from './references';
 import { completeVersion, liftsLock, passLock, type StoredVersion } from './versionRules';
 
 type Deletion = { type: SyncedType; id: string; updatedAt?: string; unlockedAt?: string | null };
@@ -59,7 +59,7 @@ export const createWrites = ({ table, entitlements, now }: Needs): Writes => {
   const checkLimit = async (userId: string, type: SyncedType, schoolId: string): Promise<number | null> => {
     if (limitOf(type, false) === Infinity) return null;
     const [live] = await table.countLive(userId, type, schoolId);
-    if (!live) throw signedOut();
+    if (!live) throw accountDeleted();
     if (live.count < limitOf(type, false)) return live.revision;
     const { isPro } = await entitlements.read(userId);
     const limit = limitOf(type, isPro);
@@ -73,7 +73,7 @@ export const createWrites = ({ table, entitlements, now }: Needs): Writes => {
     const isAddition = row.json !== null && !replaced?.json;
     const account = isAddition ? await checkLimit(row.userId, row.type, row.schoolId!) : null;
     if (await table.writeIfUnchanged(row, { record: replaced?.revision ?? 0, account })) return true;
-    if (!(await table.hasUser(row.userId))) throw signedOut();
+    if (!(await table.hasUser(row.userId))) throw accountDeleted();
     return false;
   };
 
@@ -81,14 +81,13 @@ export const createWrites = ({ table, entitlements, now }: Needs): Writes => {
     const { id, updatedAt } = record;
     const schoolId = 'schoolId' in record ? record.schoolId : id;
     const references = referencesOf(record);
-    const rows = await table.findAround({ userId, id, schoolId, references: [...references.keys()] });
+    const rows = await table.findAround({ userId, id, schoolId, references });
 
     const row = ownRow(rows, userId, type, id);
     const school = rows.find((each) => each.id === schoolId && each.type === 'school' && each.userId === userId);
     if (!school && type !== 'school') throw schoolNotFound('schoolId');
     if (row?.schoolId && row.schoolId !== schoolId) throw invalid('schoolId', 'cannot change');
-    const foreign = rows.find((each) => each !== row && each !== school);
-    if (foreign) throw invalid(references.get(foreign.id)!, 'points at a record of another school');
+    checkReferences(references, rows, { userId, schoolId });
 
     const owned = type === 'school' ? { ...record, ownerId: userId } : record;
     const json = JSON.stringify('lessons' in owned ? versionToStore(owned, row, school!) : owned);

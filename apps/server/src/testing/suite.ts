@@ -14,7 +14,7 @@ import { type StandIn, startStandIn } from './standIn';
 let opening: Promise<OpenDatabase> | undefined;
 
 /** Tests keep apart by making accounts of their own. */
-export const sharedDatabase = async (): Promise<Database> => {
+const sharedDatabase = async (): Promise<Database> => {
   const url = inject('postgresUrl');
   opening ??= url ? openPostgres(url, MIGRATIONS_DIR, () => {}) : openInMemory(MIGRATIONS_DIR);
   return (await opening).db;
