@@ -7,6 +7,7 @@ import {
   type SyncedRecord,
   type SyncedType,
 } from '@school-timetable/api';
+import isEqual from 'fast-deep-equal';
 
 /** A record without what its entry and its school already say. */
 export type Fields<Type extends SyncedType = SyncedType> = {
@@ -75,5 +76,10 @@ export const emptySchoolCopy = (id: string): SchoolCopy => ({
     version: new Map(),
   },
 });
+
+export const withSettings = (data: DeviceData, changes: Partial<AccountSettings>): DeviceData => {
+  const settings = { ...data.settings, ...changes };
+  return isEqual(settings, data.settings) ? data : { ...data, settings };
+};
 
 export const userIdOf = ({ profile }: DeviceData): string | undefined => profile.session?.user.id;

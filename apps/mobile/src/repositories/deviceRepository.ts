@@ -7,5 +7,7 @@ export type DeviceRepository = {
   write: (before: DeviceData, after: DeviceData) => Promise<void>;
   /** Whether another tab has written since this one last read or wrote. */
   isOutdated: () => Promise<boolean>;
+  /** Drops the whole profile, and the session with it. Unlike a write, this needs no free space. */
+  eraseProfile: () => Promise<void>;
   eraseAccount: (userId: string) => Promise<void>;
 };

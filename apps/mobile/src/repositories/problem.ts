@@ -22,6 +22,16 @@ export const failure = (problem: Problem, cause?: unknown): Error =>
 export const problemOf = (error: unknown): Problem =>
   error instanceof Error && 'problem' in error ? (error.problem as Problem) : { kind: 'unexpected' };
 
+/** For work that goes on when storage is full. */
+export const throwUnlessStorage = (error: unknown): void => {
+  if (problemOf(error).kind !== 'storage') throw error;
+};
+
+export const isAccountDeleted = (error: unknown): boolean => {
+  const problem = problemOf(error);
+  return problem.kind === 'refused' && problem.accountDeleted === true;
+};
+
 export const isRefusedWith = (error: unknown, code: ErrorCode): boolean => {
   const problem = problemOf(error);
   return problem.kind === 'refused' && problem.code === code;

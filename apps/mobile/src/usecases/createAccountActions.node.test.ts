@@ -3,7 +3,7 @@ import { startStandIn } from '@school-timetable/server/testing';
 import { afterAll, expect, test } from 'vitest';
 
 import { createTestDevice } from '../infrastructures/testing/createTestDevice';
-import { enterSchool, newUser, problemFrom } from '../infrastructures/testing/samples';
+import { anotherDevice, enterSchool, newUser, problemFrom } from '../infrastructures/testing/samples';
 
 const server = await startStandIn();
 afterAll(server.close);
@@ -55,6 +55,34 @@ test("deleting the account erases its data and no other account's, and needs the
   expect(await problemFrom(app.account.signIn(leaving))).toMatchObject({ code: 'wrongCredentials' });
   await app.account.signIn(credentials);
   expect(app.read().schools).toMatchObject([{ name: 'Kept school' }]);
+});
+
+const tracesOn = (device, { email }) => [...device.values.values()].join().match(new RegExp(`Erased school|${email}`));
+
+test.each([
+  ['the next sync', (app) => app.sync.now()],
+  ['a second try', (app) => app.account.deleteAccount()],
+  ['signing out', (app) => app.account.signOut()],
+])('when the reply to deleting the account is lost, %s erases the device', async (_, goOn) => {
+  const { app, device, credentials } = await newUser(server.url);
+  await app.schools.create('Erased school');
+  device.network = () => 'loseReply';
+  expect(await problemFrom(app.account.deleteAccount())).toEqual({ kind: 'offline' });
+
+  device.network = () => 'deliver';
+  await goOn(await device.launch());
+  await expect.poll(() => tracesOn(device, credentials)).toBeNull();
+});
+
+test("an account's other devices erase their copies when they hear that it was deleted", async () => {
+  const { app, credentials } = await newUser(server.url);
+  await app.schools.create('Erased school');
+  await app.sync.now();
+  const other = await anotherDevice(server.url, credentials);
+  await app.account.deleteAccount();
+  await other.app.sync.now();
+  expect(tracesOn(other.device, credentials)).toBeNull();
+  expect(other.app.read()).toMatchObject({ schools: [], syncPhase: 'idle' });
 });
 
 test('a slow reply about the entitlement does not undo a purchase', async () => {

@@ -1,8 +1,8 @@
 import type { CallInput, CallReply, Entitlement, Language, Receipt, Session, Ticket } from '@school-timetable/api';
 
 import type { Backend } from '../repositories/backend';
-import { userIdOf } from '../repositories/deviceData';
-import { failure } from '../repositories/problem';
+import { withSettings } from '../repositories/deviceData';
+import { failure, isAccountDeleted } from '../repositories/problem';
 import type { DeviceStore } from './createDeviceStore';
 import { createSignedInCall, type SignedInCall } from './createSignedInCall';
 
@@ -49,9 +49,12 @@ export const createAccountActions = (store: DeviceStore, backend: Backend): Acco
 
     signOut: async () => {
       const { session } = store.state.getState().stored.profile;
-      await store.changeProfile(() => ({ session: null }));
+      if (!session) return;
+      await store.endSession(session.token, null);
       // The device has forgotten the token, which expires by itself if the server cannot be told.
-      if (session) backend('logout', {}, session.token).catch(() => undefined);
+      backend('logout', {}, session.token)
+        .catch((error: unknown) => (isAccountDeleted(error) ? store.eraseAccount(session.user.id) : undefined))
+        .catch(() => undefined);
     },
 
     setPassword: async (password) => {
@@ -59,19 +62,20 @@ export const createAccountActions = (store: DeviceStore, backend: Backend): Acco
     },
 
     deleteAccount: async () => {
-      const { stored } = store.state.getState();
-      const userId = userIdOf(stored);
-      if (!userId) throw failure({ kind: 'missing' });
-      // Not `call`: a sync may meet its 401 and end the session first, and the device must be erased all the same.
-      await backend('deleteAccount', {}, stored.profile.session?.token);
-      await store.eraseAccount(userId);
+      const { session } = store.state.getState().stored.profile;
+      if (!session) throw failure({ kind: 'missing' });
+      // Not `call`, which would fail when a sync hears of the deletion first and ends the session.
+      await backend('deleteAccount', {}, session.token).catch((error: unknown) => {
+        if (!isAccountDeleted(error)) throw error;
+      });
+      await store.eraseAccount(session.user.id);
     },
 
     sendTicket: (ticket) => call('createTicket', ticket),
 
     verifyReceipt: async (receipt) => {
       const entitlement = await call('verifyReceipt', receipt);
-      await store.changeAccount((data) => ({ ...data, settings: { ...data.settings, entitlement } }));
+      await store.changeAccount((data) => withSettings(data, { entitlement }));
       return entitlement;
     },
 

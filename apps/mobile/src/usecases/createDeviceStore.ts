@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type DeviceData, NO_DEVICE_DATA, type Profile, userIdOf } from '../repositories/deviceData';
+import { type DeviceData, NO_DEVICE_DATA, type Profile, userIdOf, withSettings } from '../repositories/deviceData';
 import type { DeviceRepository } from '../repositories/deviceRepository';
-import { failure, problemOf } from '../repositories/problem';
+import { failure, problemOf, throwUnlessStorage } from '../repositories/problem';
 import type { Surroundings } from '../repositories/surroundings';
 import { type AppView, viewApp } from './views/appView';
 
@@ -19,6 +19,10 @@ export type DeviceStore = {
   changeProfile: (changes: (profile: Profile) => Partial<Profile>) => Promise<void>;
   /** Stores the result of `change`, provided that the account which is signed in now still is when its turn comes. */
   changeAccount: (change: (data: DeviceData) => DeviceData) => Promise<void>;
+  /** With full storage, the choice lasts until the app closes. */
+  openSchool: (id: string | null) => Promise<void>;
+  /** Ends the session with this token, if it is still the device's. It works with full storage too. */
+  endSession: (token: string, expiredEmail: string | null) => Promise<void>;
   eraseAccount: (userId: string) => Promise<void>;
 };
 
@@ -44,7 +48,7 @@ export const createDeviceStore = ({ repository, surroundings, now }: Dependencie
       const data = await repository.read();
       // Each tab stays in the school that it has open.
       const { openSchoolId } = (userIdOf(data) === userIdOf(stored()) ? stored() : data).settings;
-      show({ ...data, settings: { ...data.settings, openSchoolId } });
+      show(withSettings(data, { openSchoolId }));
     } catch (error) {
       state.setState({ startup: problemOf(error).kind === 'needsNewerApp' ? 'needsNewerApp' : 'unreadable' });
       asStorageFailure(error);
@@ -70,6 +74,16 @@ export const createDeviceStore = ({ repository, surroundings, now }: Dependencie
   const commitProfile = (changes: Partial<Profile>): Promise<void> =>
     commit({ ...stored(), profile: { ...stored().profile, ...changes } });
 
+  const dropSession = async (expiredEmail: string | null): Promise<void> => {
+    const profile = { ...stored().profile, session: null, expiredEmail };
+    await commitProfile(profile).catch(async (error: unknown) => {
+      throwUnlessStorage(error);
+      await repository.eraseProfile().catch(asStorageFailure);
+      surroundings.announceWrite();
+      show({ ...NO_DEVICE_DATA, profile });
+    });
+  };
+
   return {
     state,
     // Showing the same data again lets an entitlement expire.
@@ -82,10 +96,19 @@ export const createDeviceStore = ({ repository, surroundings, now }: Dependencie
         return commit(change(stored()));
       });
     },
+    openSchool: (openSchoolId) =>
+      inTurn(async () => {
+        const after = withSettings(stored(), { openSchoolId });
+        await commit(after).catch(throwUnlessStorage);
+        show(after);
+      }),
+    endSession: (token, expiredEmail) =>
+      inTurn(() => (stored().profile.session?.token === token ? dropSession(expiredEmail) : undefined)),
     eraseAccount: (userId) =>
       inTurn(async () => {
         await repository.eraseAccount(userId).catch(asStorageFailure);
-        await commitProfile(userIdOf(stored()) === userId ? { session: null } : { expiredEmail: null });
+        // The session goes last: if the app stops before, the next sync hears of the deletion again.
+        if ((userIdOf(stored()) ?? userId) === userId) await dropSession(null);
       }),
   };
 };

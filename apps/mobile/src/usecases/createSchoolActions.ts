@@ -1,7 +1,7 @@
 import { isProAt } from '@school-timetable/api';
 import type { School, Week } from '@school-timetable/timetable';
 
-import { type DeviceData, emptySchoolCopy } from '../repositories/deviceData';
+import { emptySchoolCopy, withSettings } from '../repositories/deviceData';
 import { schoolOf, withEdits, withSchool } from './copy/entries';
 import { checkLimit, validFields } from './copy/validation';
 import type { DeviceStore } from './createDeviceStore';
@@ -28,9 +28,6 @@ export const DEFAULT_WEEK: Week = {
 
 type Dependencies = { store: DeviceStore; editor: SchoolEditor; newId: () => string; now: () => number };
 
-const withOpen = (data: DeviceData, openSchoolId: string | null): DeviceData =>
-  data.settings.openSchoolId === openSchoolId ? data : { ...data, settings: { ...data.settings, openSchoolId } };
-
 export const createSchoolActions = ({ store, editor, newId, now }: Dependencies): SchoolActions => ({
   create: async (name) => {
     const id = newId();
@@ -39,12 +36,12 @@ export const createSchoolActions = ({ store, editor, newId, now }: Dependencies)
       const count = [...data.schools.values()].filter(schoolOf).length;
       checkLimit('school', count, count + 1, isProAt(data.settings.entitlement, now()));
       const copy = withEdits(emptySchoolCopy(id), [{ type: 'school', id, record }], now());
-      return withOpen(withSchool(data, id, copy), id);
+      return withSettings(withSchool(data, id, copy), { openSchoolId: id });
     });
     return id;
   },
 
-  open: (id) => store.changeAccount((data) => withOpen(data, id)),
+  open: store.openSchool,
 
   save: (changes) =>
     editor.edit((copy) => [
@@ -55,7 +52,7 @@ export const createSchoolActions = ({ store, editor, newId, now }: Dependencies)
     store.changeAccount((data) => {
       const copy = data.schools.get(id);
       if (!copy) return data;
-      const closed = data.settings.openSchoolId === id ? withOpen(data, null) : data;
+      const closed = data.settings.openSchoolId === id ? withSettings(data, { openSchoolId: null }) : data;
       return withSchool(closed, id, withEdits(copy, [{ type: 'school', id, record: null }], now()));
     }),
 });

@@ -1,5 +1,5 @@
 /** A file is held in memory whole, and again as base64 on its way to the share sheet. */
-export const PAGES_PER_FILE = 60;
+const PAGES_PER_FILE = 60;
 
 export const splitIntoFiles = <Page>(pages: readonly Page[]): Page[][] =>
   Array.from({ length: Math.ceil(pages.length / PAGES_PER_FILE) }, (_, file) =>

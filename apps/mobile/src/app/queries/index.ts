@@ -42,9 +42,6 @@ export const useDeleteAccount = (): AccountMutation<'deleteAccount'> =>
 export const useSendTicket = (): AccountMutation<'sendTicket'> =>
   useMutation({ mutationFn: useServices().account.sendTicket });
 
-export const useVerifyReceipt = (): AccountMutation<'verifyReceipt'> =>
-  useMutation({ mutationFn: useServices().account.verifyReceipt });
-
 export const useAccountDetails = (): UseQueryResult<CallReply<'readAccount'>> => {
   const userId = useSession()?.id;
   return useQuery({ queryKey: ['account', userId], queryFn: useServices().account.readDetails, enabled: !!userId });

@@ -9,4 +9,5 @@ export type { RecordState } from '../../usecases/views/recordState';
 export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
+export { useKeptForForm } from './useKeptForForm';
 export { useWork } from './useWork';

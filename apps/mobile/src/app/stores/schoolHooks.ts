@@ -2,7 +2,7 @@ import { type LimitedType, limitOf, type SyncedType } from '@school-timetable/ap
 import type { RecordType, SchoolData, TimetableVersion } from '@school-timetable/timetable';
 
 import { emptySchoolCopy, type Fields } from '../../repositories/deviceData';
-import { liveRecord, liveRecords, schoolOf } from '../../usecases/copy/entries';
+import { liveRecords, schoolOf } from '../../usecases/copy/entries';
 import type { AppState } from '../../usecases/createDeviceStore';
 import { DEFAULT_WEEK } from '../../usecases/createSchoolActions';
 import { type GenerationTarget, generationTargetOf } from '../../usecases/generationTarget';
@@ -25,9 +25,6 @@ export const useSchoolData = (): SchoolData => useAppState((state) => openOf(sta
 /** By name. Requirements come oldest first, and include those that point at a missing record. */
 export const useRecords = <Type extends RecordType>(type: Type): readonly Fields<Type>[] =>
   useAppState((state) => openOf(state).records[type]);
-
-export const useRecord = <Type extends RecordType>(type: Type, id: string | null | undefined): Fields<Type> | null =>
-  useAppState((state) => liveRecord(openOf(state).copy, type, id ?? ''));
 
 /** For any school, or any record or version of the open one. */
 export const useRecordState = (type: SyncedType, id: string): RecordState =>

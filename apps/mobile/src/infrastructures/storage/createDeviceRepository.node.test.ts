@@ -77,6 +77,69 @@ describe('with storage full', () => {
     expect(app.read().syncPhase).toBe('idle');
     expect(teacherNames(app)).toContain('New');
   });
+
+  // As on a real device, removing still works.
+  const fill = (device) => {
+    device.beforeWrite = (values) => Object.keys(values).length > 0 && fail('database or disk is full')();
+  };
+
+  test('the whole queue is sent all the same, and only once', async () => {
+    const { app, device, credentials } = await aPhone();
+    fill(device);
+    await app.sync.now();
+    expect(app.read().syncPhase).toBe('storageFailed');
+    const other = await anotherDevice(server.url, credentials);
+    expect(dataOf(other.app)).toEqual(dataOf(app));
+    expect(other.app.read().open.versions).toEqual(app.read().open.versions);
+
+    const requests = [];
+    device.network = (request) => (requests.push(request), 'deliver');
+    await app.sync.now();
+    device.beforeWrite = () => {};
+    await app.sync.now();
+    expect(app.read()).toMatchObject({ syncPhase: 'idle', pending: 0 });
+    expect(requests.filter((request) => !request.startsWith('GET'))).toEqual([]);
+  });
+
+  test('sent work still brings back a school that was deleted elsewhere', async () => {
+    const { app, device, credentials } = await aPhone();
+    await app.sync.now();
+    const other = await anotherDevice(server.url, credentials);
+    await other.app.schools.remove(other.app.read().schools[0].id);
+    await other.app.sync.now();
+    await app.records.save('teacher', aTeacher('New'));
+    fill(device);
+    await app.sync.now();
+    device.beforeWrite = () => {};
+    await app.sync.now();
+    expect(teacherNames((await anotherDevice(server.url, credentials)).app)).toContain('New');
+  });
+
+  test('another school opens', async () => {
+    const { app, device } = await aPhone();
+    const first = app.read().open.copy.id;
+    await app.schools.create('Second');
+    fill(device);
+    await app.schools.open(first);
+    await app.sync.now();
+    expect(app.read().open.copy.id).toBe(first);
+  });
+
+  test.each(['the user', 'a 401'])('%s ends the session for good, and the unsent work is kept', async (who) => {
+    const { app, device, credentials } = await aPhone();
+    const { pending } = app.read();
+    const tab = await device.launch();
+    fill(device);
+    server.switches.unauthorized = who === 'a 401';
+    await (who === 'a 401' ? app.sync.now() : app.account.signOut());
+    server.switches.unauthorized = false;
+    await tab.device.reopen();
+    for (const each of [app, tab, await device.launch()]) expect(each.read().stored.profile.session).toBeNull();
+
+    device.beforeWrite = () => {};
+    await app.account.signIn(credentials);
+    expect(app.read().pending).toBe(pending);
+  });
 });
 
 describe('killed in the middle', () => {

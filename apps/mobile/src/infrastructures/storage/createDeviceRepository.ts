@@ -76,6 +76,7 @@ export const createDeviceRepository = (storage: KeyValueStorage, newId: () => st
     },
 
     isOutdated: documents.isOutdated,
+    eraseProfile: () => documents.erase(PROFILE_KEY),
     eraseAccount: (userId) => documents.erase(`${userId}/`),
   };
 };

@@ -115,7 +115,9 @@ export const createDocuments = (storage: KeyValueStorage, newId: () => string): 
     },
 
     erase: async (prefix) => {
-      await inSlices(await keysUnder(prefix), storage.removeMany);
+      // The revision goes too, so that other tabs read again.
+      await inSlices([...(await keysUnder(prefix)), REVISION_KEY], storage.removeMany);
+      revision = null;
     },
 
     isOutdated: async () => (await storedRevision()) !== revision,

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { Backend } from '../../repositories/backend';
 import type { DeviceData } from '../../repositories/deviceData';
-import { problemOf } from '../../repositories/problem';
+import { failure, problemOf, throwUnlessStorage } from '../../repositories/problem';
 import type { Surroundings } from '../../repositories/surroundings';
 import type { DeviceStore, SyncPhase } from '../createDeviceStore';
 import { createSignedInCall } from '../createSignedInCall';
@@ -33,9 +33,22 @@ export const createSync = ({ store, backend, surroundings }: Dependencies): Sync
 
   const exchange = async (): Promise<void> => {
     const call = createSignedInCall(store, backend);
-    await pull(store, call);
+    let isStorageFull = false;
+    const goOnWithoutStorage = (error: unknown): void => {
+      throwUnlessStorage(error);
+      isStorageFull = true;
+    };
+    // Work that only this device has is sent even when nothing can be stored.
+    await pull(store, call).catch(goOnWithoutStorage);
     const atStart = circumstancesOf(state.getState().stored);
-    await push(store, call, () => !isEqual(lastTriedUnder, circumstancesOf(state.getState().stored)));
+    await push({
+      store,
+      call,
+      areRefusedDue: () => !isEqual(lastTriedUnder, circumstancesOf(state.getState().stored)),
+      // Sent work stays queued until a pull is stored, which needs it to bring back a school that was deleted elsewhere.
+      keep: async (change) => (isStorageFull ? undefined : store.changeAccount(change).catch(goOnWithoutStorage)),
+    });
+    if (isStorageFull) throw failure({ kind: 'storage' });
     lastTriedUnder = atStart;
   };
 

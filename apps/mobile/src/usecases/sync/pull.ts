@@ -1,7 +1,7 @@
 import type { Change } from '@school-timetable/api';
 import isEqual from 'fast-deep-equal';
 
-import { emptySchoolCopy } from '../../repositories/deviceData';
+import { emptySchoolCopy, withSettings } from '../../repositories/deviceData';
 import { withSchool } from '../copy/entries';
 import type { DeviceStore } from '../createDeviceStore';
 import type { SignedInCall } from '../createSignedInCall';
@@ -12,9 +12,7 @@ const pullEntitlement = async (store: DeviceStore, call: SignedInCall): Promise<
   const entitlement = await call('readEntitlement', {});
   // A purchase that was verified meanwhile is newer than this reply.
   await store.changeAccount((data) =>
-    isEqual(data.settings.entitlement, known) && !isEqual(known, entitlement)
-      ? { ...data, settings: { ...data.settings, entitlement } }
-      : data,
+    isEqual(data.settings.entitlement, known) ? withSettings(data, { entitlement }) : data,
   );
 };
 
@@ -42,7 +40,5 @@ export const pull = async (store: DeviceStore, call: SignedInCall): Promise<void
   for (const { id } of [...deleted.filter((school) => held.has(school.id)), ...schools]) {
     await pullSchool(store, call, id);
   }
-  await store.changeAccount((data) =>
-    data.settings.hasPulled ? data : { ...data, settings: { ...data.settings, hasPulled: true } },
-  );
+  await store.changeAccount((data) => withSettings(data, { hasPulled: true }));
 };

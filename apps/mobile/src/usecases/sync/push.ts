@@ -1,6 +1,6 @@
 import { type CallInput, changeSchema, ERROR_STATUS } from '@school-timetable/api';
 
-import { userIdOf } from '../../repositories/deviceData';
+import { type DeviceData, type Entry, userIdOf } from '../../repositories/deviceData';
 import { failure, problemOf } from '../../repositories/problem';
 import { type TypedEntry, withSchool } from '../copy/entries';
 import { queueOf } from '../copy/queue';
@@ -31,26 +31,29 @@ const outcomeOfFailure = (queued: TypedEntry, error: unknown): Outcome => {
   return standing.success ? { ...queued, kind: 'superseded', by: standing.data } : { ...queued, kind, refusal };
 };
 
+/** An accepted entry stays queued while storage is full, and need not be sent at every retry. */
+const accepted = new WeakSet<Entry>();
+
 const send = async (call: SignedInCall, schoolId: string, queued: TypedEntry): Promise<Outcome> => {
   const { type, entry } = queued;
   const { id, updatedAt, record, unlockedAt } = entry;
+  if (accepted.has(entry)) return { ...queued, kind: 'accepted' };
   try {
     if (record) await call('putRecord', { ...record, type, schoolId, updatedAt } as CallInput<'putRecord'>);
     else await call('deleteRecord', { type, id, updatedAt, unlockedAt });
+    accepted.add(entry);
     return { ...queued, kind: 'accepted' };
   } catch (error) {
     return outcomeOfFailure(queued, error);
   }
 };
 
-/** Stores the answers that it got even when others fail. */
+/** Gives the answers that it got even when others fail. */
 const sendGroup = async (
-  store: DeviceStore,
   call: SignedInCall,
   schoolId: string,
   group: TypedEntry[],
-): Promise<void> => {
-  const userId = userIdOf(store.state.getState().stored);
+): Promise<{ outcomes: Outcome[]; errors: unknown[] }> => {
   const outcomes: Outcome[] = [];
   const errors: unknown[] = [];
   let next = 0;
@@ -58,22 +61,32 @@ const sendGroup = async (
     while (next < group.length) outcomes.push(await send(call, schoolId, group[next++]!));
   };
   await Promise.all(Array.from({ length: WRITES_AT_ONCE }, () => sendInTurn().catch((error) => errors.push(error))));
-  await store.changeAccount((data) => {
-    if (userIdOf(data) !== userId) throw failure({ kind: 'missing' });
-    const copy = data.schools.get(schoolId);
-    return copy ? withSchool(data, schoolId, withOutcomes(copy, outcomes)) : data;
-  });
-  if (errors.length > 0) throw errors[0];
+  return { outcomes, errors };
 };
 
-/** Sends the queue. Refused records are passed over unless `areRefusedDue` says otherwise. */
-export const push = async (store: DeviceStore, call: SignedInCall, areRefusedDue: () => boolean): Promise<void> => {
+type Request = {
+  store: DeviceStore;
+  call: SignedInCall;
+  /** Refused records are passed over unless this says otherwise. */
+  areRefusedDue: () => boolean;
+  keep: (change: (data: DeviceData) => DeviceData) => Promise<void>;
+};
+
+/** Sends the queue, and hands what the answers change to `keep`. */
+export const push = async ({ store, call, areRefusedDue, keep }: Request): Promise<void> => {
+  const userId = userIdOf(store.state.getState().stored);
   for (const isInStage of STAGES) {
     const retryRefused = areRefusedDue();
     for (const copy of store.state.getState().stored.schools.values()) {
       const due = queueOf(copy).filter((queued) => isInStage(queued) && (retryRefused || !queued.entry.refusal));
       for (let start = 0; start < due.length; start += WRITES_A_GROUP) {
-        await sendGroup(store, call, copy.id, due.slice(start, start + WRITES_A_GROUP));
+        const { outcomes, errors } = await sendGroup(call, copy.id, due.slice(start, start + WRITES_A_GROUP));
+        await keep((data) => {
+          if (userIdOf(data) !== userId) throw failure({ kind: 'missing' });
+          const latest = data.schools.get(copy.id);
+          return latest ? withSchool(data, copy.id, withOutcomes(latest, outcomes)) : data;
+        });
+        if (errors.length > 0) throw errors[0];
       }
     }
   }
