@@ -1,11 +1,8 @@
 export type { Fields, Refusal } from '../../repositories/deviceData';
-export { type Problem, problemOf } from '../../repositories/problem';
-export type { RecordToSave, Removal } from '../../usecases/createRecordActions';
-export type { GeneratedTimetable, Timetable } from '../../usecases/createVersionActions';
+export { problemOf } from '../../repositories/problem';
+export type { GeneratedTimetable } from '../../usecases/createVersionActions';
 export type { GenerationTarget } from '../../usecases/generationTarget';
-export type { SchoolRecord } from '../../usecases/views/appView';
 export type { LostEdits } from '../../usecases/views/openSchool';
-export type { RecordState } from '../../usecases/views/recordState';
 export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
