@@ -27,5 +27,3 @@ export type GapReason =
   | { kind: 'closable'; lesson: number }
   /** One refusal for each of the class's unplaced lessons and last lessons of a day. */
   | { kind: 'nothingFits'; refusals: Conflict[] };
-
-export type Reason = UnplacedReason | GapReason;

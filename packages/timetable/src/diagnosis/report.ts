@@ -8,9 +8,9 @@ import { finish, type Work } from '../work';
 import { tryToClose, tryToPlace } from './byHand';
 import { type Causes, createCauses } from './causes';
 import { groupsOf } from './lists';
+import { createPace } from './pace';
 import type { Proof } from './proof';
 import type { GapReason, UnplacedReason } from './reason';
-import { createPace } from './shortages';
 
 export type ExplainedUnplaced = Unplaced & { reason: UnplacedReason };
 export type ExplainedGap = ClassCell & { reason: GapReason };

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { finish } from '../work';
-import { createPace, findShortages } from './shortages';
+import { createPace } from './pace';
+import { findShortages } from './shortages';
 
 const PLACES = [0, 1, 2, 3, 4];
 const total = (numbers) => numbers.reduce((a, b) => a + b, 0);

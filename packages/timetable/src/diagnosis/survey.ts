@@ -4,7 +4,7 @@ import type { NumberedSchool } from '../numbering/numberSchool';
 import { filled, NONE } from '../numbering/slots';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
-import type { Pace } from './shortages';
+import type { Pace } from './pace';
 
 /** What every proof starts from: when teachers can teach, and how long each class's days can and must be. */
 export type Survey = NumberedSchool & {

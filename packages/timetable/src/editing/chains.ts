@@ -15,7 +15,7 @@ import { type Quest, searchChains } from './search/searchChains';
 import { addObstacle, createWorkbench, toLesson, type Workbench } from './search/workbench';
 import { sourcesOf, unplacedIn, type View } from './unplaced';
 
-export const MAX_CHAIN_MOVES = 4;
+const MAX_CHAIN_MOVES = 4;
 const CHAINS_OFFERED = 3;
 /** More are found than offered, so that the most comfortable of the shortest can be chosen. */
 const RIVALS = { wanted: 9, steps: 1_500 };

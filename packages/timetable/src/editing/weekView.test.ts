@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { LIST_OF } from '../entities';
 import { inspect } from '../rules';
 import { buildLesson, buildSchool, damagedTimetables } from '../testing';
-import { showLesson, troubleByView, viewOfConflict, weekView } from './weekView';
+import { troubleByView, viewOfConflict, weekView } from './weekView';
 
 const data = buildSchool({
   week: { days: [0, 2], periodsPerDay: 5, lunchPeriod: 4, halfDays: [{ day: 2, lastPeriod: 2 }] },
@@ -38,10 +38,15 @@ test("a teacher's view has both lessons of a clash, gaps and unavailable cells",
 });
 
 test('a lesson is shown with its records, or without those that were deleted', () => {
-  expect(showLesson(data, lessons, 0)).toMatchObject({ schoolClass: { name: 'A' }, room: { name: 'Annex' } });
-  expect(showLesson(data, lessons, 3)).toMatchObject({ isCommon: true, schoolClass: null, teacher: { name: 'T2' } });
+  const shown = (among, index) =>
+    weekView(data, among, { type: 'class', id: 'A' })
+      .days.flat()
+      .flatMap((cell) => cell.lessons)
+      .find((each) => each.index === index);
+  expect(shown(lessons, 0)).toMatchObject({ schoolClass: { name: 'A' }, room: { name: 'Annex' } });
+  expect(shown(lessons, 3)).toMatchObject({ isCommon: true, schoolClass: null, teacher: { name: 'T2' } });
   const orphan = at('q0', 0, 1, { requirementId: 'gone', teacherId: 'gone' });
-  expect(showLesson(data, [orphan], 0)).toMatchObject({ subject: null, teacher: null, schoolClass: { name: 'A' } });
+  expect(shown([orphan], 0)).toMatchObject({ subject: null, teacher: null, schoolClass: { name: 'A' } });
 });
 
 test('a conflict leads to the record at fault, or else to its class', () => {

@@ -63,9 +63,6 @@ const show = (board: Board, index: number): ShownLesson => {
   };
 };
 
-export const showLesson = (data: SchoolData, lessons: readonly Lesson[], index: number): ShownLesson =>
-  show(boardOf(data, lessons), index);
-
 const isShownIn = ({ type, id }: View, lesson: Lesson): boolean => {
   if (type === 'class') return lesson.classId === id || lesson.classId === null;
   return (type === 'teacher' ? lesson.teacherId : lesson.roomId) === id;

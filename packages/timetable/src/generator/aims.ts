@@ -1,4 +1,4 @@
-import { FREE_BETWEEN, LESSONS_IN } from '../numbering/dayMasks';
+import { FREE_BETWEEN, LESSONS_IN, periodsBefore, spanOf } from '../numbering/dayMasks';
 import type { Random } from '../random';
 import type { Comfort } from './comfort';
 import type { Plan } from './plan';
@@ -28,12 +28,10 @@ export const createAims = (
   const { count, dayCount, dayOf, dayLength, firstOfDay } = slots;
   const { classBusy, teacherBusy, classCost, courseDays, courseSpare } = comfort;
 
-  const firstOf = (mask: number): number => LESSONS_IN[(mask & -mask) - 1]!;
-  const lengthOf = (mask: number): number => 32 - Math.clz32(mask);
-  const edgeOf = (mask: number): number => (random(2) === 0 ? firstOf(mask) : lengthOf(mask) - 1);
+  const edgeOf = (mask: number): number => (random(2) === 0 ? periodsBefore(mask) : spanOf(mask) - 1);
   const anyOf = (mask: number): number => {
     for (let skip = random(LESSONS_IN[mask]!); skip > 0; skip--) mask &= mask - 1;
-    return firstOf(mask);
+    return periodsBefore(mask);
   };
 
   const tryMove = (row: number, from: number, to: number, odds = ROTATION_ODDS.aimed): boolean => {
@@ -71,8 +69,8 @@ export const createAims = (
 
   /** Moves the last lesson of one day to the end of another. */
   const moveDayEnd = (row: number, days: number, fromDay: number, toDay: number): void => {
-    const fromLength = lengthOf(classBusy[days + fromDay]!);
-    const toLength = lengthOf(classBusy[days + toDay]!);
+    const fromLength = spanOf(classBusy[days + fromDay]!);
+    const toLength = spanOf(classBusy[days + toDay]!);
     if (fromDay === toDay || fromLength === 0 || toLength === dayLength[toDay]) return;
     tryMove(row, firstOfDay[fromDay]! + fromLength - 1, firstOfDay[toDay]! + toLength);
   };

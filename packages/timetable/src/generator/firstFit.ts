@@ -1,5 +1,4 @@
-import { LESSONS_IN } from '../numbering/dayMasks';
-import type { NumberedSchool } from '../numbering/numberSchool';
+import { availableSlotCount, type NumberedSchool } from '../numbering/numberSchool';
 import type { Slots } from '../numbering/slots';
 import type { Random } from '../random';
 import { editorOf, EMPTY, type Plan } from './plan';
@@ -11,10 +10,9 @@ const TIE_BREAKS = 16;
  * fewer again where a room is needed. The first `constrained` have under a quarter of the week to spare.
  */
 export const rankRequirements = (school: NumberedSchool, random: Random): { order: number[]; constrained: number } => {
-  const { slots, unavailable, teacherHours, teacherOf, roomChoices } = school;
+  const { slots, teacherHours, teacherOf, roomChoices } = school;
   const spareOfTeacher = teacherHours.map((hours, teacher) => {
-    let spare = slots.count - hours;
-    for (let day = 0; day < slots.dayCount; day++) spare -= LESSONS_IN[unavailable[teacher * slots.dayCount + day]!]!;
+    const spare = availableSlotCount(school, teacher) - hours;
     return Math.max(0, spare) * TIE_BREAKS + random(TIE_BREAKS);
   });
   const count = teacherOf.length;

@@ -1,4 +1,3 @@
-import type { HolderType } from '../entities/records';
 import type { NumberedSchool } from '../numbering/numberSchool';
 import { filled, NONE } from '../numbering/slots';
 
@@ -56,13 +55,4 @@ export const createLayout = (school: NumberedSchool, roomChoices: NumberedSchool
 
   const holderCount = firstRoom + data.rooms.length;
   return { school, firstTeacher, firstRoom, holderCount, classRow, teacherRow, roomRow, poolRow, pools };
-};
-
-export const recordOfHolder = (
-  { school: { data }, firstTeacher, firstRoom }: Layout,
-  holder: number,
-): { type: HolderType; id: string } => {
-  if (holder < firstTeacher) return { type: 'class', id: data.classes[holder]!.id };
-  if (holder < firstRoom) return { type: 'teacher', id: data.teachers[holder - firstTeacher]!.id };
-  return { type: 'room', id: data.rooms[holder - firstRoom]!.id };
 };

@@ -1,4 +1,5 @@
 import type { Lesson } from '../entities/version';
+import { markUnavailable } from '../numbering/holders';
 import { filled, NONE } from '../numbering/slots';
 import type { Random } from '../random';
 import type { Layout } from './layout';
@@ -25,16 +26,9 @@ export type Plan = {
 };
 
 export const createPlan = (layout: Layout): Plan => {
-  const { slots, unavailable } = layout.school;
-  const { count, dayCount, firstOfDay } = slots;
+  const { count } = layout.school.slots;
   const grid = filled(layout.holderCount * count, EMPTY);
-  for (let teacherDay = 0; teacherDay < unavailable.length; teacherDay++) {
-    let mask = unavailable[teacherDay]!;
-    if (mask === 0) continue;
-    const day = teacherDay % dayCount;
-    let cell = (layout.firstTeacher + (teacherDay - day) / dayCount) * count + firstOfDay[day]!;
-    for (; mask !== 0; mask >>= 1, cell++) if (mask & 1) grid[cell] = BLOCKED;
-  }
+  markUnavailable(layout.school, grid, BLOCKED);
   const freeRooms = filled(layout.pools.length * count, 0);
   layout.pools.forEach(({ rooms }, pool) => freeRooms.fill(rooms.length, pool * count, (pool + 1) * count));
   return { layout, grid, freeRooms, fixed: [], waiting: [], movableCount: 0 };

@@ -1,11 +1,11 @@
 import type { SchoolData } from '../entities/records';
-import { numberSchool } from '../numbering/numberSchool';
+import { recordOfHolder } from '../numbering/holders';
+import { type NumberedSchool, numberSchool } from '../numbering/numberSchool';
 import { filled } from '../numbering/slots';
 import { createRandom } from '../random';
 import { finish, type Work } from '../work';
 import { LESSON_WORTH } from './dayWorth';
 import type { Bottleneck, Draft, GenerationOptions, GenerationProgress } from './generation';
-import { type Layout, recordOfHolder } from './layout';
 import { lessonsOf } from './lessonsOf';
 import { runPasses } from './passes';
 import { lessonCountOf } from './plan';
@@ -30,9 +30,9 @@ export type Search = {
   best: () => Draft;
 };
 
-const findBottlenecks = (layout: Layout, evictions: number[]): Bottleneck[] =>
+const findBottlenecks = (school: NumberedSchool, evictions: number[]): Bottleneck[] =>
   evictions
-    .map((count, holder) => ({ ...recordOfHolder(layout, holder), evictions: count }))
+    .map((count, holder) => ({ ...recordOfHolder(school, holder), evictions: count }))
     .filter((bottleneck) => bottleneck.evictions > 0)
     .sort((a, b) => b.evictions - a.evictions || (a.id < b.id ? -1 : 1))
     .slice(0, BOTTLENECKS_NAMED);
@@ -85,7 +85,7 @@ export const createSearch = (data: SchoolData, options: SearchOptions): Search =
     const isComplete = kept.worth === LESSON_WORTH * required;
     return {
       lessons: lessonsOf(kept.plan),
-      bottlenecks: isComplete ? [] : findBottlenecks(kept.plan.layout, run!.evictions),
+      bottlenecks: isComplete ? [] : findBottlenecks(run!.school, run!.evictions),
     };
   };
 

@@ -5,12 +5,13 @@ import { gapDebt } from '../search/gaps';
 import { type Chain, type Effort, type Quest, searchChains } from '../search/searchChains';
 import { classesOf, takeSteps } from '../search/workbench';
 import { awkwardnessOf } from './awkwardness';
-import type { Site } from './site';
+import { hasTimeFor, type Site } from './site';
 
 export type Tactic = Pick<Quest, 'weights' | 'steps' | 'maxMoves' | 'roams'>;
 
 /** From short chains, looked for everywhere, to long ones that will do. */
 export const TACTICS = {
+  quick: { weights: { made: 1, needed: 3, stray: 2 }, steps: 300, maxMoves: 12 },
   near: { weights: { made: 1, needed: 3, stray: 2 }, steps: 3_000, maxMoves: 12 },
   far: { weights: { made: 1, needed: 3, stray: 1 }, steps: 10_000, maxMoves: 40, roams: true },
   farthest: { weights: { made: 1, needed: 12, stray: 0 }, steps: 40_000, maxMoves: 100, roams: true },
@@ -34,7 +35,7 @@ export type Mender = {
   isComplete: () => boolean;
 };
 
-export const createMender = (site: Site, effort: Effort): Mender => {
+export const createMender = (site: Site, effort: Effort, shouldStop: () => boolean): Mender => {
   const { bench } = site;
   const { requirementOf, slotOf, home, everyClass } = bench;
   const slotCount = bench.school.slots.count;
@@ -42,6 +43,8 @@ export const createMender = (site: Site, effort: Effort): Mender => {
   const debts = everyClass.map((schoolClass) => gapDebt(bench, schoolClass, tolerated));
   const waitingIn = filled(debts.length, 0);
   for (const lesson of site.waiting) for (const schoolClass of classesOf(bench, lesson)) waitingIn[schoolClass]!++;
+
+  const isSpent = (): boolean => effort.left <= 0 || shouldStop();
 
   const bestOf = (chains: Chain[]): Chain =>
     chains.length === 1
@@ -52,7 +55,7 @@ export const createMender = (site: Site, effort: Effort): Mender => {
 
   /** The `indebted` classes have to come at least one step closer to having no gap. */
   function* tryChain(wishes: Wish[], indebted: number[], terms: Tactic & Partial<Quest>): Work<boolean> {
-    if (effort.left <= 0) return false;
+    if (isSpent()) return false;
     const allowedDebt = debts.slice();
     for (const schoolClass of indebted) allowedDebt[schoolClass]!--;
     const quest = {
@@ -81,7 +84,8 @@ export const createMender = (site: Site, effort: Effort): Mender => {
     for (const lesson of site.waiting) {
       const classes = classesOf(bench, lesson);
       const indebted = classes.filter((schoolClass) => debts[schoolClass]! >= waitingIn[schoolClass]!);
-      if (!stuck.has(requirementOf[lesson]!) && (yield* tryChain([{ lesson }], indebted, tactic))) {
+      const isWorthTrying = !stuck.has(requirementOf[lesson]!) && hasTimeFor(bench, lesson);
+      if (isWorthTrying && (yield* tryChain([{ lesson }], indebted, tactic))) {
         for (const schoolClass of classes) waitingIn[schoolClass]!--;
       } else {
         stuck.add(requirementOf[lesson]!);

@@ -1,31 +1,27 @@
 import type { SchoolData } from '../../entities/records';
 import type { Lesson } from '../../entities/version';
-import { createGeneration } from '../../generator';
-import { inspect } from '../../rules/inspect';
+import { createSearch } from '../../generator/search';
+import type { Inspection } from '../../rules/inspect';
 import type { Work } from '../../work';
+import { inspectInSlices, type Job } from './job';
 
-/** The generator's clock moves on by this much each time it is read, which turns its time limit into a step count. */
-const TICK_MS = 3;
-const LIMIT_MS = { part: 450, hopeless: 1_500, whole: 6_000 };
+/** The generator's limit is counted in slices, never in time, so that a repair is the same on every device. */
+const SLICES = { part: 150, hopeless: 500, whole: 2_000 };
 
-function* generateAround(data: SchoolData, pinned: Lesson[], limitMs: number): Work<Lesson[]> {
-  let now = 0;
-  const generation = createGeneration(data, {
+function* generateAround({ board, shouldStop }: Job, pinned: Lesson[], slices: number): Work<Lesson[]> {
+  let used = 0;
+  const search = createSearch(board.school.data, {
     seed: 1,
-    clock: () => (now += TICK_MS),
     pinned,
-    limitMs,
     stopAtFirst: true,
+    usedShare: () => used / slices,
   });
-  while (!generation.advance().done) yield;
-  const { lessons } = generation.best();
-  yield;
-  return lessons;
+  for (; used < slices && !shouldStop() && !search.work.next().done; used++) yield;
+  return search.best().lessons;
 }
 
 /** The classes in trouble, then those too that share a teacher with an unplaced lesson, then all their neighbours. */
-const widerCircles = (data: SchoolData, lessons: readonly Lesson[]): Set<string | null>[] => {
-  const { unplaced, classGaps } = inspect(data, lessons);
+const widerCircles = (data: SchoolData, { unplaced, classGaps }: Inspection): Set<string | null>[] => {
   const unplacedIds = new Set(unplaced.map(({ requirementId }) => requirementId));
   const stuck = data.requirements.filter(({ id }) => unplacedIds.has(id));
   const troubled = new Set([...stuck, ...classGaps].map(({ classId }) => classId));
@@ -52,18 +48,18 @@ type Terms = {
 };
 
 /** The last resort: the generator starts afresh on ever more of the school, around the rest. */
-export function* regenerate(data: SchoolData, lessons: readonly Lesson[], terms: Terms): Work<Lesson[] | null> {
-  const tries = widerCircles(data, lessons).map((circle) => ({
+export function* regenerate(job: Job, lessons: readonly Lesson[], terms: Terms): Work<Lesson[] | null> {
+  const tries = widerCircles(job.board.school.data, yield* inspectInSlices(job, lessons)).map((circle) => ({
     pinned: lessons.filter(({ manual, classId }) => manual || !circle.has(classId)),
-    limitMs: LIMIT_MS.part,
+    slices: SLICES.part,
   }));
-  tries.push({ pinned: terms.kept, limitMs: terms.isHopeless ? LIMIT_MS.hopeless : LIMIT_MS.whole });
+  tries.push({ pinned: terms.kept, slices: terms.isHopeless ? SLICES.hopeless : SLICES.whole });
   let { leastScore } = terms;
   let best: Lesson[] | null = null;
-  for (const { pinned, limitMs } of tries) {
-    const fresh = yield* generateAround(data, pinned, limitMs);
-    const { score } = inspect(data, fresh);
-    yield;
+  for (const { pinned, slices } of tries) {
+    if (job.shouldStop()) break;
+    const fresh = yield* generateAround(job, pinned, slices);
+    const { score } = yield* inspectInSlices(job, fresh);
     if (score < leastScore) continue;
     if (score === 100 || terms.isHopeless) return fresh;
     best = fresh;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { usableCells } from '../../entities';
+import { boardOf } from '../../rules/board';
 import {
   arriveLegally,
   buildLesson,
@@ -16,6 +17,8 @@ import {
 import { finish } from '../../work';
 import { applyMoves } from '../moves';
 import { applyRepair } from '../versionEdits';
+import { repairByChains } from './byChains';
+import { listMoves } from './listMoves';
 import { repair } from './repair';
 
 const repaired = (data, lessons) => finish(repair(data, lessons));
@@ -118,10 +121,62 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
     expectComplete(later, lessons, 1.05 * lessons.filter(({ period }) => period === 6).length);
   });
 
+  test('a week that has become too short is filled without a gap, for little work', () => {
+    const shorter = { ...data, school: { ...data.school, days: [1, 2, 3, 4] } };
+    const work = repair(shorter, lessons);
+    let slices = 0;
+    let step;
+    while (!(step = work.next()).done) slices++;
+    expect(slices).toBeLessThan(500);
+    expect(judge(shorter, step.value.lessons)).toMatchObject({ broken: [], classGaps: 0 });
+    expect(step.value.lessons.length).toBeGreaterThan(lessons.filter(({ day }) => day !== 0).length);
+  });
+
+  test.for([0, 1, 20])('stopped after %i searches, it still clears every conflict', (searches) => {
+    const saturday = lessons.map((lesson) => (lesson.day === 2 ? { ...lesson, day: 5 } : lesson));
+    const result = finish(repair(data, saturday, () => searches-- <= 0));
+    expect(judge(data, result.lessons).broken).toEqual([]);
+    expect(result.lessons.length).toBeLessThan(lessons.length);
+    expect(applyMoves(saturday, result.moves)).toEqual(result.lessons);
+  });
+
+  test('stopped at once, it does no worse than leaving out a common lesson in conflict', () => {
+    const common = lessons.find(({ classId }) => classId === null);
+    const away = withAbsence(
+      changeTeacher(data, common.teacherId, () => ({ unavailable: [] })),
+      common,
+    );
+    const { lessons: after } = finish(repair(away, lessons, () => true));
+    const without = lessons.filter((lesson) => lesson !== common);
+    expect(judge(away, after).points).toBeGreaterThanOrEqual(judge(away, without).points);
+  });
+
   test('the same input gives the same repair', () => {
     const shorter = lessons.filter((_, i) => i % 9 > 0);
     expect(repaired(data, shorter)).toEqual(repaired({ ...data }, shorter.slice()));
   });
+});
+
+test('a common lesson that strands a gap moves to the start of a day, without the generator', () => {
+  const classes = [...'ABCDEFGHIJKL'];
+  const data = buildSchool({
+    week: { days: [0, 1], periodsPerDay: 3 },
+    rows: [[null, 'Assembly', 'Head', 1], ...classes.map((id) => [id, 'Maths', `T${id}`, 2])],
+    teachers: {
+      TA: { unavailable: [1, 2, 3].map((period) => ({ day: 0, period })) },
+      Head: {
+        unavailable: [
+          { day: 1, period: 2 },
+          { day: 1, period: 3 },
+        ],
+      },
+    },
+  });
+  const maths = classes.flatMap((_, i) => [0, 1].map((day) => buildLesson(data, `q${i + 1}`, day, 1)));
+  const board = boardOf(data, [buildLesson(data, 'q0', 0, 2), ...maths]);
+  const { site, points } = finish(repairByChains({ board, shouldStop: () => false }));
+  expect(points).toBe(100);
+  expect(finish(listMoves(site))[0]).toMatchObject({ index: 0, to: { period: 1 } });
 });
 
 test('clears every conflict, lists what moved and keeps what was placed by hand', { timeout: 120_000 }, () => {

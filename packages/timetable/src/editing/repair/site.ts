@@ -1,6 +1,7 @@
 import { NONE } from '../../numbering/slots';
 import { type Board, EVERY_CLASS, holdersOf } from '../../rules/board';
 import { inspectBoard } from '../../rules/inspect';
+import type { Work } from '../../work';
 import { addObstacle, createWorkbench, type Step, type Workbench } from '../search/workbench';
 
 /** A timetable under repair. It breaks no rule at any time. */
@@ -12,6 +13,9 @@ export type Site = {
   waiting: number[];
 };
 
+/** Going through this many lessons takes about as long as a slice of the search. */
+export const LESSONS_A_SLICE = 500;
+
 const holdersOfStep = ({ board, school, requirementOf }: Workbench, { lesson, room }: Step): number[] => {
   const requirement = requirementOf[lesson]!;
   const own = school.classOf[requirement]!;
@@ -22,6 +26,12 @@ export const isFree = (bench: Workbench, holder: number, slot: number): boolean 
   const cell = holder * bench.school.slots.count + slot;
   return bench.grid[cell] === NONE && bench.blocked[cell] === 0;
 };
+
+/** No chain can place a lesson while its teacher or one of its classes is busy all week. */
+export const hasTimeFor = (bench: Workbench, lesson: number): boolean =>
+  holdersOfStep(bench, { lesson, slot: NONE, room: NONE }).every((holder) =>
+    bench.school.slots.cells.some((_, slot) => isFree(bench, holder, slot)),
+  );
 
 /** A lesson that needs no room may keep the one it has. */
 export const mayUseRoom = ({ school }: Workbench, requirement: number, room: number): boolean =>
@@ -48,14 +58,17 @@ const stayingPut = (bench: Workbench, lesson: number): Step | null => {
  */
 const rankClaims = (board: Board, lessons: number[]): number[] => {
   const { dayCount, dayOf, bitOf } = board.school.slots;
-  const weakness = (lesson: number): number => {
+  const weaknessOf = (lesson: number): number => {
     const slot = board.slotOf[lesson]!;
     const schoolClass = board.classOf[lesson]!;
     const endsDay =
       slot !== NONE && schoolClass >= 0 && board.busy[schoolClass * dayCount + dayOf[slot]!]! < 2 * bitOf[slot]!;
     return (board.lessons[lesson]!.manual ? 0 : 4) + (schoolClass === EVERY_CLASS ? 0 : 2) + (endsDay ? 1 : 0);
   };
-  return lessons.sort((a, b) => weakness(a) - weakness(b) || a - b);
+  return lessons
+    .map((lesson) => ({ lesson, weakness: weaknessOf(lesson) }))
+    .sort((a, b) => a.weakness - b.weakness || a.lesson - b.lesson)
+    .map(({ lesson }) => lesson);
 };
 
 const seat = ({ bench, pins }: Site, lesson: number, slot: number, room: number, isPinned: boolean): void => {
@@ -66,10 +79,11 @@ const seat = ({ bench, pins }: Site, lesson: number, slot: number, room: number,
 };
 
 /** Keeps every lesson that can stay where it is. The others wait, along with the hours that have no lesson. */
-export const openSite = (board: Board): Site => {
+export function* openSite(board: Board): Work<Site> {
   const { school, lessons } = board;
   const { conflictsOfLesson } = inspectBoard(board);
   const bench = createWorkbench(board);
+  yield;
   const site: Site = { bench, pins: [], waiting: [] };
   const hoursLeft = school.hoursOf.slice();
   const loadLeft = school.data.teachers.map(({ maxWeeklyHours }) => maxWeeklyHours);
@@ -87,12 +101,17 @@ export const openSite = (board: Board): Site => {
 
   for (let lesson = 0; lesson < lessons.length; lesson++) {
     if (!conflictsOfLesson.has(lesson)) keep(lesson, board.slotOf[lesson]!, board.roomOf[lesson]!);
+    if (lesson % LESSONS_A_SLICE === 0) yield;
   }
-  const homeless = rankClaims(board, [...conflictsOfLesson.keys()]).filter((lesson) => {
+  const homeless: number[] = [];
+  const claims = rankClaims(board, [...conflictsOfLesson.keys()]);
+  for (let i = 0; i < claims.length; i++) {
+    if (i % LESSONS_A_SLICE === 0) yield;
+    const lesson = claims[i]!;
     const step = isWanted(board.requirementOf[lesson]!) ? stayingPut(bench, lesson) : null;
     if (step) keep(lesson, step.slot, step.room);
-    return step === null;
-  });
+    else homeless.push(lesson);
+  }
   const wait = (lesson: number): void => {
     count(bench.requirementOf[lesson]!);
     site.waiting.push(lesson);
@@ -102,14 +121,15 @@ export const openSite = (board: Board): Site => {
     while (isWanted(requirement)) wait(bench.addLesson(requirement));
   }
   return site;
-};
+}
 
 /** A legal timetable from elsewhere, to be compared with the board and brought closer to it. */
-export const siteFrom = (board: Board, other: Board): Site => {
+export function* siteFrom(board: Board, other: Board): Work<Site> {
   const site: Site = { bench: createWorkbench(board), pins: [], waiting: [] };
-  other.lessons.forEach(({ manual }, index) => {
+  for (let index = 0; index < other.lessons.length; index++) {
+    if (index % LESSONS_A_SLICE === 0) yield;
     const lesson = site.bench.addLesson(other.requirementOf[index]!);
-    seat(site, lesson, other.slotOf[index]!, other.roomOf[index]!, manual);
-  });
+    seat(site, lesson, other.slotOf[index]!, other.roomOf[index]!, other.lessons[index]!.manual);
+  }
   return site;
-};
+}

@@ -160,6 +160,9 @@ export function* searchChains(bench: Workbench, quest: Quest, effort: Effort): W
   yield* explore(quest.wanted, Math.min(quest.steps, effort.left), Infinity);
   if (chains.length === quest.wanted) yield* explore(quest.wanted + rivals.wanted, spent + rivals.steps, lowest);
   goTo(root);
+  // V8 holds on to an inner generator's variables until a full collection, and each minor one would copy these.
+  queue.length = 0;
+  seen.clear();
   effort.left -= spent;
   effort.sinceYield = STEPS_PER_SLICE - (sliceEnd - spent);
   return chains;
