@@ -5,7 +5,7 @@ import { runCheck } from './commands/check';
 import { runGenerate } from './commands/generate';
 import { runServe } from './commands/serve';
 import { MAX_FILE_MEGABYTES } from './files/readJson';
-import { SCHOOL_LIMITS } from './files/schoolFile';
+import { MAX_CLASSES } from './files/schoolFile';
 import { seconds, wholeNumber } from './options';
 
 /** The package's version, which the bundler fills in. */
@@ -18,7 +18,7 @@ Example:
   school-timetable generate examples/small-school.json --out timetable.json
 
 Ctrl+C stops early and keeps the best timetable so far.
-A school file may have up to ${SCHOOL_LIMITS.classes} classes and ${MAX_FILE_MEGABYTES} MB.
+A school file may have up to ${MAX_CLASSES} classes and ${MAX_FILE_MEGABYTES} MB.
 Exit status: 0 when a timetable was written, complete or not; 1 when the
 pre-check blocks generation; 2 for a bad file or option.`;
 
@@ -43,7 +43,7 @@ export const createProgram = (): Command => {
       'where to write the result, or - for the standard output (default: a new timetable.json)',
     )
     .option('--seed <number>', 'the same seed gives the same timetable', wholeNumber(0, 2 ** 32 - 1), 1)
-    .option('--seconds <number>', 'stop generating after this long', seconds, TIME_LIMIT_MS / 1000)
+    .option('--seconds <number>', 'stop after this long', seconds, TIME_LIMIT_MS / 1000)
     .option('--first', 'stop at the first timetable with every lesson and no class gap')
     .option('--from <result>', 'instead, repair this result, moving as few lessons as possible')
     .addHelpText('after', GENERATE_NOTES)

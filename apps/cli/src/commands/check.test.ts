@@ -88,3 +88,13 @@ describe('the files of release 0.1', () => {
     expect(cli.read('out.json').lessons.filter((each) => each.manual)).toHaveLength(1);
   });
 });
+
+test('a common lesson counts towards the limit once for each class', ({ cli }) => {
+  const rows = Array.from({ length: 100 }, (_, i) => [`Class ${i}`, 'Art', 'Teacher 1', 1]);
+  cli.write('school.json', buildSchool({ rows: [[null, 'Assembly', 'Teacher 2', 1], ...rows] }));
+  cli.write('result.json', { lessons: Array(2001).fill({ requirementId: 'q0', day: 0, period: 1 }) });
+  expect(cli.run('check', 'school.json', 'result.json')).toMatchObject({
+    status: 2,
+    stderr: 'result.json has 200100 lessons, counting a common one for every class, and the limit is 200000.\n',
+  });
+});

@@ -51,6 +51,22 @@ describe('generate', () => {
     expect(stdout).toMatch(/Unplaced lessons:\n.*Science.*\n.*Lab/);
   });
 
+  test('says how to try again when it found no way in time', ({ cli }) => {
+    expect(cli.run('generate', EXAMPLE, '--first').stdout).not.toContain('another --seed');
+    // Class A's 2 hours cannot fill the 5 periods before the assembly, which no proof says.
+    const unavailable = [1, 2, 3, 4, 5].map((period) => ({ day: 0, period }));
+    const rows = [
+      [null, 'Assembly', 'Head', 1],
+      ['A', 'Art', 'Teacher 1', 2],
+      ['B', 'Art', 'Teacher 2', 5],
+    ];
+    cli.write(
+      'school.json',
+      buildSchool({ week: { days: [0], periodsPerDay: 6 }, rows, teachers: { Head: { unavailable } } }),
+    );
+    expect(cli.run('generate', 'school.json').stdout).toMatch(/No way was found in time[^]*give another --seed/);
+  });
+
   test('lists every class and teacher that blocks it, and writes nothing', ({ cli }) => {
     const rows = [
       ['7A', 'Maths', 'Teacher 1', 12],
@@ -95,6 +111,18 @@ describe('generate', () => {
   });
 });
 
+/** Presses Ctrl+C at the first progress line, and gives what was printed. The interpreter leaves time for that. */
+const interruptAt = async (cli, progress, args) => {
+  cli.write('terminal.cjs', 'process.stderr.isTTY = true;');
+  const flags = ['--no-opt', '--no-sparkplug', '--no-maglev', '--require', './terminal.cjs'];
+  const child = spawn(process.execPath, [...flags, PROGRAM, ...args], { cwd: cli.path('.') });
+  const printed = child.stdout.toArray();
+  expect(String(await once(child.stderr, 'data'))).toMatch(progress);
+  child.kill('SIGINT');
+  expect(await once(child, 'exit')).toEqual([0, null]);
+  return (await printed).join('');
+};
+
 describe('generate --from', () => {
   test('moves a few lessons to clear a conflict, and lists them', ({ cli }) => {
     const { data, lessons } = madeUpTimetable({ classes: 3, seed: 1, tightness: 0 });
@@ -113,6 +141,25 @@ describe('generate --from', () => {
     expect(moved.length).toBeLessThanOrEqual(4);
     expect(after.moves.map((move) => move.to)).toEqual(expect.arrayContaining(moved));
     expect(stdout).toContain('Mathematics for 7A moves from');
+  });
+
+  const writeLongRepair = (cli) => {
+    const { data, lessons } = madeUpTimetable({ classes: 300, seed: 1 });
+    cli.write('school.json', data);
+    cli.write('before.json', { lessons: lessons.map((lesson) => ({ ...lesson, day: lesson.day || 5 })) });
+    return ['generate', 'school.json', '--from', 'before.json', '--out', 'out.json'];
+  };
+
+  test('stops after --seconds, with no conflict left', ({ cli }) => {
+    const { status, stdout } = cli.run(...writeLongRepair(cli), '--seconds', '0.001');
+    expect(status).toBe(0);
+    expect(stdout).toContain('Stopped early');
+    expect(judge(cli.read('school.json'), cli.read('out.json').lessons).broken).toEqual([]);
+  });
+
+  test('writes the repair so far after Ctrl+C', async ({ cli }) => {
+    expect(await interruptAt(cli, /Repairing/, writeLongRepair(cli))).toContain('Stopped early');
+    expect(judge(cli.read('school.json'), cli.read('out.json').lessons).broken).toEqual([]);
   });
 });
 
@@ -169,14 +216,10 @@ describe('the output', () => {
   test('holds the best timetable so far after Ctrl+C at the progress line', async ({ cli }) => {
     const data = madeUpSchool({ classes: 300, seed: 1, tightness: 0.8 });
     cli.write('school.json', data);
-    cli.write('terminal.cjs', 'process.stderr.isTTY = true;');
-    const args = ['--require', './terminal.cjs', PROGRAM, 'generate', 'school.json', '--out', 'out.json'];
-    const child = spawn(process.execPath, args, { cwd: cli.path('.') });
-    const printed = child.stdout.toArray();
-    expect(String(await once(child.stderr, 'data'))).toMatch(/Pass \d\/3, \d+%: \d+ of \d+ lessons placed/);
-    child.kill('SIGINT');
-    expect(await once(child, 'exit')).toEqual([0, null]);
-    expect((await printed).join('')).toContain('Stopped early');
+    const progress = /Pass \d\/3, \d+%: \d+ of \d+ lessons placed/;
+    expect(await interruptAt(cli, progress, ['generate', 'school.json', '--out', 'out.json'])).toContain(
+      'Stopped early',
+    );
     expect(cli.read('out.json').report.conflicts).toEqual([]);
   });
 });

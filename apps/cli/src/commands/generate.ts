@@ -2,6 +2,7 @@ import {
   type Bottleneck,
   createGeneration,
   createReport,
+  finish,
   type GenerationProgress,
   type Lesson,
   precheck,
@@ -27,6 +28,8 @@ type Outcome = { lessons: readonly Lesson[]; bottlenecks?: Bottleneck[]; origin:
 
 const STANDARD_OUTPUT = '-';
 const MOST_LISTED = 10;
+const STOPPED_EARLY = ['', 'Stopped early, with the best timetable so far.'];
+const TRY_ANOTHER_SEED = ['', 'To generate again, give another --seed: the same one gives the same timetable.'];
 const clock = (): number => performance.now();
 
 const generateAfresh = async (data: SchoolData, { seed, seconds, first }: GenerateOptions): Promise<Outcome> => {
@@ -39,23 +42,26 @@ const generateAfresh = async (data: SchoolData, { seed, seconds, first }: Genera
       return `Pass ${pass}/3, ${Math.floor(fraction * 100)}%: ${placed} of ${required} lessons placed`;
     },
   );
-  const notes = wasStopped ? ['', 'Stopped early, with the best timetable so far.'] : [];
+  const notes = wasStopped ? STOPPED_EARLY : [];
   return { ...generation.best(), origin: { seed }, notes };
 };
 
-const repairEarlier = async (data: SchoolData, path: string): Promise<Outcome> => {
+const repairEarlier = async (data: SchoolData, path: string, seconds: number): Promise<Outcome> => {
   const earlier = readLessons(path, data);
-  const work = repair(data, earlier);
+  const deadline = clock() + seconds * 1000;
+  let isStopped = false;
+  const work = repair(data, earlier, () => (isStopped ||= clock() > deadline));
   let step: IteratorResult<void, Repair> | undefined;
-  await drive(
+  const wasInterrupted = await drive(
     () => (step = work.next()).done === true,
     () => 'Repairing…',
   );
-  if (!step?.done) throw new Error('Stopped before the repair was finished. Nothing was written.');
-  const { lessons, moves } = step.value;
+  isStopped ||= wasInterrupted;
+  const repaired = step?.done ? step.value : finish(work);
+  const { lessons, moves } = repaired;
   const words = createWording('en', data, earlier);
-  const notes = ['', words.repair(step.value), ...bulleted(moves.map(words.move), inWords)];
-  return { lessons, origin: { moves }, notes };
+  const notes = ['', words.repair(repaired), ...bulleted(moves.map(words.move), inWords)];
+  return { lessons, origin: { moves }, notes: isStopped ? [...notes, ...STOPPED_EARLY] : notes };
 };
 
 export const runGenerate = async (schoolPath: string, options: GenerateOptions): Promise<void> => {
@@ -74,12 +80,13 @@ export const runGenerate = async (schoolPath: string, options: GenerateOptions):
   if (out !== STANDARD_OUTPUT) checkOutput(out, from === undefined ? [schoolPath] : [schoolPath, from]);
 
   const start = clock();
-  const outcome = from === undefined ? generateAfresh(data, options) : repairEarlier(data, from);
+  const outcome = from === undefined ? generateAfresh(data, options) : repairEarlier(data, from, options.seconds);
   const { lessons, bottlenecks, origin, notes } = await outcome;
   const report = createReport(data, lessons, bottlenecks);
   const words = createWording('en', data, lessons);
   const text = formatResult({ score: report.score, report: reportData(report, words), ...origin, lessons });
-  const summary = [...summarise(report, words, MOST_LISTED), ...notes];
+  const isWorthRetrying = [...report.unplaced, ...report.classGaps].some(({ reason }) => reason.kind === 'notFound');
+  const summary = [...summarise(report, words, MOST_LISTED), ...notes, ...(isWorthRetrying ? TRY_ANOTHER_SEED : [])];
 
   if (out === STANDARD_OUTPUT) {
     process.stdout.write(text);

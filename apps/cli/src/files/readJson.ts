@@ -36,10 +36,13 @@ const readText = (path: string): string => {
   }
 };
 
-export const readJson = (path: string): unknown => {
+/** `length` is that of the text. */
+export type JsonFile = { path: string; json: unknown; length: number };
+
+export const readJson = (path: string): JsonFile => {
   const text = readText(path);
   try {
-    return JSON.parse(text);
+    return { path, json: JSON.parse(text), length: text.length };
   } catch (error) {
     if (text.trim() === '') throw new Error(`${path} is empty.`);
     throw new Error(`${path} is not valid JSON: ${locateSyntaxFault(text) ?? (error as Error).message}.`);

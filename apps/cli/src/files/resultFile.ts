@@ -2,37 +2,34 @@ import type { Lesson, SchoolData } from '@school-timetable/timetable';
 import * as z from 'zod';
 
 import { readJson } from './readJson';
-import { checkListLengths, validate } from './validate';
+import { checkLimit, validate } from './validate';
 
 const FORMAT = 1;
 const MAX_LESSONS = 200_000;
 
 // Days, periods and ids are not bounded here: a lesson outside the week is a conflict to report, not a bad file.
-const createResultSchema = () =>
-  z.compile(
-    z.object({
-      format: z.literal(FORMAT, `must be ${FORMAT}; a higher one needs a newer release of this command`).optional(),
-      lessons: z.array(
-        z.object({
-          requirementId: z.string(),
-          classId: z.string().nullish(),
-          teacherId: z.string().nullish(),
-          roomId: z.string().nullish(),
-          day: z.int(),
-          period: z.int(),
-          manual: z.boolean().default(false),
-        }),
-      ),
-    }),
-  );
+const createFormat = () => {
+  const lesson = z.object({
+    requirementId: z.string(),
+    classId: z.string().nullish(),
+    teacherId: z.string().nullish(),
+    roomId: z.string().nullish(),
+    day: z.int(),
+    period: z.int(),
+    manual: z.boolean().default(false),
+  });
+  const schema = z.object({
+    format: z.literal(FORMAT, `must be ${FORMAT}; a higher one needs a newer release of this command`).optional(),
+    lessons: z.array(lesson),
+  });
+  return { kind: 'result', schema, lists: { lessons: { most: MAX_LESSONS, record: lesson } } };
+};
 
 /** A lesson that names no class or teacher takes those of its requirement. */
 export const readLessons = (path: string, data: SchoolData): Lesson[] => {
-  const json = readJson(path);
-  checkListLengths(json, { lessons: MAX_LESSONS }, path);
-  const { lessons } = validate(createResultSchema(), json, `${path} is not a valid result file:`);
+  const { lessons } = validate(readJson(path), createFormat());
   const requirements = new Map(data.requirements.map((requirement) => [requirement.id, requirement]));
-  return lessons.map(({ requirementId, classId, teacherId, roomId, day, period, manual }) => {
+  const read = lessons.map(({ requirementId, classId, teacherId, roomId, day, period, manual }) => {
     const requirement = requirements.get(requirementId) ?? { classId: '', teacherId: '' };
     return {
       requirementId,
@@ -44,6 +41,9 @@ export const readLessons = (path: string, data: SchoolData): Lesson[] => {
       manual,
     };
   });
+  const attended = read.reduce((count, { classId }) => count + (classId === null ? data.classes.length : 1), 0);
+  checkLimit(path, attended, 'lessons, counting a common one for every class', MAX_LESSONS);
+  return read;
 };
 
 type Result = { score: number; report: object; lessons: readonly Lesson[] };

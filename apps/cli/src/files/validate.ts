@@ -1,65 +1,60 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { bulleted } from '../text';
+import { describeIssue } from './describeIssue';
+import type { JsonFile } from './readJson';
 
-const TYPE_NAMES: Partial<Record<string, string>> = {
-  array: 'a list in [ ]',
-  boolean: 'true or false',
-  int: 'a whole number',
-  number: 'a number',
-  object: 'a record in { }',
-  string: 'text in quotes',
+const FAULTS_LISTED = 20;
+/** A longer text could hold so many faults that collecting them all would take seconds. */
+const LONGEST_UNSCREENED = 200_000;
+
+/** `lists` are those at the top of the file, each with its limit and the schema of one record. */
+type Format<Output> = {
+  kind: string;
+  schema: z.ZodType<Output>;
+  lists: Record<string, { most: number; record: z.ZodType }>;
 };
 
-const quote = (value: unknown): string => {
-  if (typeof value === 'object' && value !== null) return Array.isArray(value) ? 'a list' : 'a record';
-  const text = typeof value === 'string' ? JSON.stringify(value) : String(value);
-  return text.length > 50 ? `${text.slice(0, 50)}…` : text;
+/** For JSON of any shape. */
+export const fieldOf = (parent: unknown, name: string): unknown => (parent as Record<string, unknown> | null)?.[name];
+
+export const listIn = (parent: unknown, name: string): unknown[] => {
+  const list = fieldOf(parent, name);
+  return Array.isArray(list) ? list : [];
 };
 
-const complaint = (issue: z.core.$ZodIssue, value: unknown): string => {
-  switch (issue.code) {
-    case 'invalid_type':
-      if (value === undefined) return 'is missing';
-      return `must be ${TYPE_NAMES[issue.expected] ?? issue.expected}, not ${quote(value)}`;
-    case 'too_small':
-      return typeof value === 'number' ? `must be at least ${issue.minimum}, not ${value}` : 'must not be empty';
-    case 'too_big':
-      if (typeof value === 'number') return `must be at most ${issue.maximum}, not ${value}`;
-      return `must have at most ${issue.maximum} characters`;
-    case 'invalid_format':
-      return `${issue.message}, not ${quote(value)}`;
-    default:
-      return issue.message;
-  }
+export const checkLimit = (path: string, count: number, name: string, most: number): void => {
+  if (count > most) throw new Error(`${path} has ${count} ${name}, and the limit is ${most}.`);
 };
 
-/** Such as `teachers[3].maxWeeklyHours ("Teacher 4"): must be at most 60, not 75`. */
-const describeIssue = (issue: z.core.$ZodIssue, json: unknown): string => {
-  let place = '';
-  let label: unknown;
-  let value = json as Record<PropertyKey, unknown> | undefined;
-  for (const key of issue.path) {
-    value = value?.[key] as typeof value;
-    if (typeof key === 'number') label ??= value?.name || value?.id;
-    place += typeof key === 'number' ? `[${key}]` : `${place && '.'}${String(key)}`;
-  }
-  return `${place || 'the file'}${label ? ` (${quote(label)})` : ''}: ${complaint(issue, value)}`;
-};
-
-/** Throws `heading` and, below it, each fault with its place. */
-export const validate = <Output>(schema: z.ZodType<Output>, json: unknown, heading: string): Output => {
-  const { data, error } = schema.safeParse(json);
-  if (!error) return data;
-  throw new Error([heading, ...bulleted(error.issues, (issue) => describeIssue(issue, json), 20)].join('\n'));
-};
-
-/** Checked before validation, so that a file far beyond real use is refused at once. */
-export const checkListLengths = (json: unknown, limits: Record<string, number>, path: string): void => {
-  for (const [name, limit] of Object.entries(limits)) {
-    const list = (json as Record<string, unknown> | null)?.[name];
-    if (Array.isArray(list) && list.length > limit) {
-      throw new Error(`${path} has ${list.length} ${name}, and the limit is ${limit}.`);
+/** Goes record by record, and stops once it has more faults than are listed. */
+const firstFaults = (json: unknown, lists: Format<unknown>['lists']): z.core.$ZodIssue[] => {
+  const faults: z.core.$ZodIssue[] = [];
+  for (const [name, { record }] of Object.entries(lists)) {
+    const schema = z.compile(record);
+    const list = listIn(json, name);
+    for (let i = 0; i < list.length && faults.length <= FAULTS_LISTED; i++) {
+      const issues = schema.safeParse(list[i]).error?.issues ?? [];
+      faults.push(...issues.map((issue) => ({ ...issue, path: [name, i, ...issue.path] })));
     }
   }
+  return faults;
+};
+
+/** Throws the first faults, each with its place. */
+export const validate = <Output>(file: JsonFile, { kind, schema, lists }: Format<Output>): Output => {
+  const { path, json, length } = file;
+  const refusal = (faults: z.core.$ZodIssue[]): Error => {
+    const listed = bulleted(faults.slice(0, FAULTS_LISTED), (fault) => describeIssue(fault, json));
+    const more = faults.length > FAULTS_LISTED ? ['  … and more'] : [];
+    return new Error([`${path} is not a valid ${kind} file:`, ...listed, ...more].join('\n'));
+  };
+
+  for (const [name, { most }] of Object.entries(lists)) checkLimit(path, listIn(json, name).length, name, most);
+  const faults = length > LONGEST_UNSCREENED ? firstFaults(json, lists) : [];
+  if (faults.length > FAULTS_LISTED) throw refusal(faults);
+  // On an interpreter, the compiled schema is about six times as fast.
+  const { data, error } = z.compile(schema).safeParse(json);
+  if (error) throw refusal(error.issues);
+  return data;
 };
