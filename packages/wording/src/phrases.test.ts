@@ -20,6 +20,10 @@ test('each French phrase takes the same values as the English one', () => {
   expect(placeholdersIn(fr)).toEqual(placeholdersIn(en));
 });
 
+test('no French punctuation mark can wrap onto a line of its own', () => {
+  expect(flatten(fr).filter(([, text]) => /[^\u00a0][:?!;»]|«[^\u00a0]/.test(text))).toEqual([]);
+});
+
 test('every singular has its plural', () => {
   const keysEnding = (suffix) =>
     flatten(en).flatMap(([key]) => (key.endsWith(suffix) ? key.slice(0, -suffix.length) : []));

@@ -8,6 +8,7 @@ import {
   type SchoolData,
 } from '@school-timetable/timetable';
 
+import { days } from './en/terms';
 import { type Destination, toTimetable } from './finding';
 import { isolateName } from './isolateName';
 import { type Day, type Say, sayIn, type WordingLanguage } from './say';
@@ -75,7 +76,9 @@ export const createVocabulary = (
       : say('terms.and', { first, last: word(items[shown]!) });
   };
 
-  const day = (number: number): string => say(`daysInSentence.${number as Day}`);
+  // A file can name any number as a day.
+  const day = (number: number, names: 'days' | 'daysInSentence' = 'daysInSentence'): string =>
+    number in days ? say(`${names}.${number as Day}`) : say('terms.noSuchDay', { number });
   const cell = (at: Cell): string => say('terms.cell', { day: day(at.day), period: at.period });
 
   return {
@@ -90,10 +93,10 @@ export const createVocabulary = (
     list: (items, longest) => listOf(items, String, longest),
     hours: (count) => say('terms.hours', { count }),
     periods: (count) => say('terms.periods', { count }),
-    day,
+    day: (number) => day(number),
     cell,
     cells: (cells) => listOf(cells, cell),
-    cellTitle: (at) => say('terms.cell', { day: say(`days.${at.day as Day}`), period: at.period }),
+    cellTitle: (at) => say('terms.cell', { day: day(at.day, 'days'), period: at.period }),
     placeOf: ({ classId, teacherId }, at) => {
       if (classId !== null && find(data.classes, classId)) return toTimetable('class', classId, at);
       return find(data.teachers, teacherId) ? toTimetable('teacher', teacherId, at) : null;

@@ -178,3 +178,10 @@ test('a right-to-left name is isolated from its sentence, once', () => {
   expect(sentence).toBe('Maths for \u2068صف ٧\u2069');
   expect(isolateName(sentence)).toBe(sentence);
 });
+
+test('a day that no week has goes by its number', () => {
+  const lessons = lessonsOf(school, [school.requirements[0].id, 6, 1]);
+  const [conflict] = inspect(school, lessons).conflicts;
+  expect(createWording('en', school, lessons).conflict(conflict).text).toContain('is on day 6 period 1');
+  expect(createWording('fr', school).cell(at(-1, 2))).toBe('jour -1 en période 2');
+});

@@ -6,6 +6,7 @@ export const shortDays = { 0: 'Mon', 1: 'Tue', 2: 'Wed', 3: 'Thu', 4: 'Fri', 5: 
 
 export const terms = {
   cell: '{{day}} period {{period}}',
+  noSuchDay: 'day {{number}}',
   lesson: '{{subject}} for {{className}}',
   commonLesson: '{{subject}} for all classes',
   deletedLesson: 'A deleted course for {{className}}',

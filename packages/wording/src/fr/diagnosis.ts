@@ -28,7 +28,7 @@ export const proof: typeof en.proof = {
   noRoomOfType_other: '{{subjects}} demandent une salle de type {{roomType}}, mais l’établissement n’en a pas.',
   noRoomOfTypeAdvice: 'Ajoutez une salle de ce type, ou changez le type que demande la matière.',
   roomOfWrongType:
-    '{{subject}} demande une salle de type {{roomType}}, mais la salle choisie, {{room}}, n’en est pas une.',
+    '{{subject}} demande une salle de type {{roomType}}, mais {{room}}, la salle choisie, n’est pas de ce type.',
   roomOfWrongTypeAdvice: 'Choisissez une autre salle dans le programme, ou changez le type de celle-ci.',
   roomsOverbooked_one: '{{rooms}} doit accueillir {{hours}}, mais peut en contenir {{available}}.',
   roomsOverbooked_other:

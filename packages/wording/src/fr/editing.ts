@@ -20,7 +20,7 @@ export const effect: typeof en.effect = {
 
 export const move: typeof en.move = {
   add: '{{lesson}} prend place {{to}}.',
-  move: '{{lesson}} passe de {{from}} à {{to}}.',
+  move: '{{lesson}} a lieu {{to}} au lieu de {{from}}.',
   stay: '{{lesson}} reste {{to}}.',
   remove: '{{lesson}} n’a plus lieu {{from}}.',
   newTeacher: 'Enseignant : {{teacher}}.',

@@ -15,6 +15,7 @@ export const shortDays: typeof en.shortDays = { 0: 'Lun', 1: 'Mar', 2: 'Mer', 3:
 
 export const terms: typeof en.terms = {
   cell: '{{day}} en période {{period}}',
+  noSuchDay: 'jour {{number}}',
   lesson: '{{subject}} en {{className}}',
   commonLesson: '{{subject}} pour toutes les classes',
   deletedLesson: 'Un cours supprimé pour {{className}}',

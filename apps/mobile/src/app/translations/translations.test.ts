@@ -18,6 +18,9 @@ const blanksOf = (language) =>
 
 it('has every sentence in French, with the same blanks to fill', () => expect(blanksOf(fr)).toEqual(blanksOf(en)));
 
+it('lets no French punctuation mark wrap onto a line of its own', () =>
+  expect(sentencesOf(fr).filter(([, sentence]) => /[^\u00a0\d][:?!;»]|«[^\u00a0]/.test(sentence))).toEqual([]));
+
 it.each(['R&D <b>/</b>', '$t(common.save) {{name}} $&'])('leaves the name %s as it was typed', (name) =>
   expect(i18n.t('records.deleteTitle', { name, lng: 'en' })).toBe(`Delete ${name}?`),
 );

@@ -35,7 +35,7 @@ export const setup = {
   endsAfter: '{{day}} ends after',
   slots_one: '{{count}} usable slot per class',
   slots_other: '{{count}} usable slots per class',
-  makesStale: 'Your timetables will be marked stale until you generate again.',
+  makesStale: 'Your timetables will be marked stale until you repair them or generate again.',
   delete: 'Delete school',
   deleteMessage: 'Its classes, teachers, subjects, rooms and timetables go with it, on all your devices.',
 };
@@ -51,7 +51,7 @@ export const dashboard = {
   score: 'Score',
   emptySlots: 'Empty slots',
   conflicts: 'Conflicts',
-  stale: 'This timetable is stale: the week has changed. Generate again.',
+  stale: 'This timetable is stale: the week has changed. Repair it, or generate again.',
   view: 'View timetable',
   show: 'Show',
   addCourses: 'Add courses to {{name}}',

@@ -7,10 +7,10 @@ export const signIn: typeof en.signIn = {
   password: 'Se connecter',
   newAccount: 'Créer un compte',
   link: 'Recevoir un lien de connexion',
-  linkHint: 'Le lien ne demande pas de mot de passe : il sert aussi en cas d’oubli.',
+  linkHint: 'Le lien ne demande pas de mot de passe : il sert aussi en cas d’oubli.',
   linkSent: 'Un lien a été envoyé à {{email}}. Ouvrez-le sur cet appareil dans les {{minutes}} minutes.',
   checkingLink: 'Vérification du lien…',
-  expired: 'Votre session a pris fin. Reconnectez-vous : vos modifications sont toujours sur cet appareil.',
+  expired: 'Votre session a pris fin. Reconnectez-vous : vos modifications sont toujours sur cet appareil.',
 };
 
 export const schools: typeof en.schools = {
@@ -34,16 +34,16 @@ export const setup: typeof en.setup = {
   startTime: 'Heure de début',
   periodMinutes: 'Minutes par période',
   halfDays: 'Demi-journées',
-  endsAfter: '{{day}} : fin après',
+  endsAfter: '{{day}} : fin après',
   slots_one: '{{count}} créneau par classe',
   slots_other: '{{count}} créneaux par classe',
-  makesStale: 'Vos emplois du temps seront marqués comme périmés jusqu’à la prochaine génération.',
+  makesStale: 'Vos emplois du temps seront marqués comme périmés jusqu’à leur réparation ou à la prochaine génération.',
   delete: 'Supprimer l’établissement',
   deleteMessage: 'Ses classes, enseignants, matières, salles et emplois du temps disparaîtront de tous vos appareils.',
 };
 
 export const dashboard: typeof en.dashboard = {
-  figure: '{{label}} : {{value}}',
+  figure: '{{label}} : {{value}}',
   required: 'Heures requises',
   hoursInSlots_one: '{{hours}} h pour {{count}} créneau',
   hoursInSlots_other: '{{hours}} h pour {{count}} créneaux',
@@ -53,7 +53,7 @@ export const dashboard: typeof en.dashboard = {
   score: 'Score',
   emptySlots: 'Créneaux vides',
   conflicts: 'Conflits',
-  stale: 'Cet emploi du temps est périmé : la semaine a changé. Générez-le de nouveau.',
+  stale: 'Cet emploi du temps est périmé : la semaine a changé. Réparez-le, ou générez-le de nouveau.',
   view: 'Voir l’emploi du temps',
   show: 'Voir',
   addCourses: 'Ajouter des cours à {{name}}',
