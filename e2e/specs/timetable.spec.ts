@@ -174,6 +174,8 @@ test('making a teacher unavailable shows a conflict everywhere, and Repair clear
   await expect(button(page, /^(Class|Teacher): .*, 1 conflict/)).toBeVisible();
 
   await button(page, '1 conflict').click();
+  await button(page, 'Repair').click({ trial: true });
+  await expect(shown(sheet(page), 'Teacher 5 is unavailable')).toHaveCount(1);
   await button(page, 'Repair').click();
   await expect(shown(page, /^Sport for 7B moves from Monday period 3/)).toBeVisible();
   await expect(button(page, /^Score 100/)).toHaveCount(0);

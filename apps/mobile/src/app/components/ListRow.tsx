@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
   accessory: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
   swatch: { width: 18, height: 18 },
   texts: { flex: 1, gap: 2 },
-  remark: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  remark: { flexDirection: 'row', gap: 5, marginTop: 2 },
   value: { maxWidth: '45%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

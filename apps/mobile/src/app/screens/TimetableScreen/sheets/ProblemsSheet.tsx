@@ -1,4 +1,4 @@
-import { composeReport, inspect, isStale, repair } from '@school-timetable/timetable';
+import { composeReport, inspect, isStale, repair, type Report } from '@school-timetable/timetable';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,12 @@ import { useSchoolData, useWork } from '../../../stores';
 import type { Workspace } from '../useWorkspace';
 import { RepairPreview } from './RepairPreview';
 
+/** A lesson in conflict counts as unplaced, but this list has already named it among the conflicts. */
+const withoutConflicts = (report: Report): Report => {
+  const unplaced = report.unplaced.filter(({ missing }) => missing > 0);
+  return { ...report, unplaced, placed: report.required - unplaced.reduce((sum, { hours }) => sum + hours, 0) };
+};
+
 const Problems = ({ workspace }: { workspace: Workspace }): ReactElement => {
   const { t } = useTranslation();
   const data = useSchoolData();
@@ -20,7 +26,7 @@ const Problems = ({ workspace }: { workspace: Workspace }): ReactElement => {
   const report = useWork(useCallback(() => composeReport(data, lessons), [data, lessons]));
   const groups = [
     ...conflictGroups(t, words, inspect(data, lessons).conflicts),
-    ...(report ? emptyHourGroups(t, words, report).filter(hasFindings) : []),
+    ...(report ? emptyHourGroups(t, words, withoutConflicts(report)).filter(hasFindings) : []),
   ];
   if (groups.length > 0) return <FindingList groups={groups} onFollow={follow} />;
   if (!report) return <Waiting message={t('report.composing')} />;
