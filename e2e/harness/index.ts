@@ -29,10 +29,14 @@ export const test = base.extend<Fixtures, { server: LocalServer }>({
   baseURL: ({ server }, use) => use(server.url),
   account: async ({ server }, use) => use(await createAccount(server.url)),
   page: async ({ page }, use) => {
-    const uncaught: Error[] = [];
-    page.on('pageerror', (error) => uncaught.push(error));
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(String(error.stack)));
+    // The browser's own messages, such as that a request failed, have no arguments.
+    page.on('console', (message) => {
+      if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+    });
     await use(page);
-    expect(uncaught).toEqual([]);
+    expect(errors).toEqual([]);
   },
   newDevice: async ({ browser, baseURL }, use) => {
     const pages: Page[] = [];

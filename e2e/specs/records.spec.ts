@@ -276,3 +276,34 @@ test('a sentence that starts with an Arabic name still runs left to right', asyn
   await enter(page, account, buildSchool({ rows: [['7A', 'Maths', 'Teacher 1', 4]], classes: { 'الصف 7': {} } }));
   await expect(shown(page, 'has no courses yet.')).toHaveCSS('direction', 'ltr');
 });
+
+test('the browser’s Back closes a sheet, asks about typed text, and only then leaves the screen', async ({
+  page,
+  account,
+}) => {
+  await enter(page, account);
+  await openSection(page, 'Manage data');
+  await button(page, 'Add class').click();
+  await field(page, 'Name').fill('7C');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Name')).toHaveValue('7C');
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(heading(page, 'Manage data')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+});
+
+test('the browser asks before a tab with typed text is closed', async ({ page, account }) => {
+  await enter(page, account);
+  await openSection(page, 'Manage data');
+  await button(page, 'Add class').click();
+  await field(page, 'Name').fill('7C');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
+  await expect(field(page, 'Name')).toHaveValue('7C');
+});

@@ -110,3 +110,13 @@ test('deleting the school asks first, and leads back to the empty list', async (
   await expect(heading(page, 'Create your first school')).toBeVisible();
   await expect.poll(async () => (await account.call('listSchools', {})).schools).toEqual([]);
 });
+
+test('the browser’s Back takes a question away with the screen that asked it', async ({ page, account }) => {
+  await enterSchool(page, account, await seedSchool(account, buildSchool({ rows: [] })));
+  await openSection(page, 'Setup');
+  await button(page, 'Delete school').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+});

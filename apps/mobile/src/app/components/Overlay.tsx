@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import Modal from 'react-native-modal';
 
 import { useTheme } from '../styles/theme';
+import { Modal } from './Modal';
 
 type Props = {
   label: string;

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackInstead } from '../navigation/useBackInstead';
+import { useCloseGuard } from '../navigation/useCloseGuard';
 import { MARGIN, READABLE_WIDTH } from '../styles/metrics';
 import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
@@ -41,6 +43,8 @@ export const Sheet = (props: Props): ReactElement | null => {
     if (asked) asked.answer(false);
     else if (!hasChanges || (await confirmDiscard())) onClose();
   };
+  useBackInstead(close);
+  useCloseGuard(!!hasChanges);
 
   if (!useIsFocused()) return null;
   return (

@@ -20,11 +20,13 @@ type Asking = {
 
 export const useAsking = create<Asking>(() => ({ asked: null, hosts: [] }));
 
+export const withdrawQuestion = (): void => useAsking.getState().asked?.answer(false);
+
 /** Asks in the app's own dialog, and resolves to whether the user agreed. */
 export const confirm = (question: Question): Promise<boolean> =>
   new Promise((resolve) => {
     Keyboard.dismiss();
-    useAsking.getState().asked?.answer(false);
+    withdrawQuestion();
     const answer = (agreed: boolean): void => {
       useAsking.setState({ asked: null });
       resolve(agreed);

@@ -32,7 +32,8 @@ export const Menu = ({ container, onClose }: Props): ReactElement => {
       aria-selected={name === current}
       onPress={() => {
         onClose();
-        container.dispatch(showSection(name, school ? 'Dashboard' : 'Schools'));
+        // As a step of its own, the section gets a place in a browser's history, so that Back stays in the app.
+        setTimeout(() => container.dispatch(showSection(name, school ? 'Dashboard' : 'Schools')));
       }}
       style={[styles.entry, name === current && { backgroundColor: wash.plain }]}
     >

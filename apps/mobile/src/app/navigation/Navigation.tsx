@@ -9,6 +9,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { withdrawQuestion } from '../components/confirm';
 import { TOUCH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { linking, STACK_ROUTE } from './linking';
@@ -32,6 +33,8 @@ export const Navigation = (): ReactElement => {
       ref={container}
       theme={theme}
       linking={linking}
+      // A browser's Back can leave the screen that asked.
+      onStateChange={withdrawQuestion}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Drawer.Navigator

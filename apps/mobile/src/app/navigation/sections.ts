@@ -1,4 +1,4 @@
-import { CommonActions, type NavigationAction } from '@react-navigation/native';
+import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
 
 import type { IconName } from '../components/Icon';
 import type { Routes } from './routes';
@@ -25,6 +25,10 @@ const sectionRoute = (name: Section) => ({ name, key: `section-${name}` });
 
 export const isSectionRoute = (route: { key?: string; name: string }): boolean => route.key === `section-${route.name}`;
 
-/** Shows a section with only the home screen behind it, for Android's back button. */
-export const showSection = (name: Section, home: 'Dashboard' | 'Schools' = 'Dashboard'): NavigationAction =>
-  CommonActions.reset({ routes: [...new Set([home, name])].map(sectionRoute) });
+/** Shows a section with only the home screen behind it, for Back. The stack keeps its key, or a browser's history would not grow. */
+export const showSection =
+  (name: Section, home: 'Dashboard' | 'Schools' = 'Dashboard') =>
+  (stack: NavigationState): NavigationAction => {
+    const routes = [...new Set([home, name])].map(sectionRoute);
+    return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });
+  };
