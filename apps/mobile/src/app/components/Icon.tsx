@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { type Tone, useTheme } from '../styles/theme';
@@ -54,7 +54,7 @@ export type IconName = keyof typeof STROKES;
 
 type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
 
-export const Icon = ({ name, size = 22, tone = 'plain', color }: Props): ReactElement => {
+const Strokes = ({ name, size = 22, tone = 'plain', color }: Props): ReactElement => {
   const theme = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
@@ -69,3 +69,5 @@ export const Icon = ({ name, size = 22, tone = 'plain', color }: Props): ReactEl
     </Svg>
   );
 };
+
+export const Icon = memo(Strokes);

@@ -1,5 +1,5 @@
 import { nameKey } from '@school-timetable/timetable';
-import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,34 @@ const searchKey = (text: string): string =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u064b-\u065f]/g, '');
 
+const Field = ({ typed, onType }: { typed: string; onType: (text: string) => void }): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.search}>
+      <LineInput
+        role="searchbox"
+        aria-label={t('common.search')}
+        placeholder={t('common.search')}
+        value={typed}
+        onChangeText={onType}
+        autoCapitalize="none"
+        returnKeyType="search"
+        style={styles.input}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" size={18} tone="muted" />
+      </View>
+      {typed !== '' && (
+        <View style={styles.clear}>
+          <IconButton icon="close" tone="muted" label={t('common.clearSearch')} onPress={() => onType('')} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const SearchField = memo(Field);
+
 /** A virtualised list under a search field. Give it a parent of bounded height. */
 export const SearchList = <Item extends { id: string }>(props: Props<Item>): ReactElement => {
   const { items, textOf, renderRow, whenEmpty } = props;
@@ -44,26 +72,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
   if (items.length === 0 && whenEmpty) return whenEmpty;
   return (
     <View style={styles.fill}>
-      <View style={styles.search}>
-        <LineInput
-          role="searchbox"
-          aria-label={t('common.search')}
-          placeholder={t('common.search')}
-          value={typed}
-          onChangeText={setTyped}
-          autoCapitalize="none"
-          returnKeyType="search"
-          style={styles.input}
-        />
-        <View style={styles.lens}>
-          <Icon name="search" size={18} tone="muted" />
-        </View>
-        {typed !== '' && (
-          <View style={styles.clear}>
-            <IconButton icon="close" tone="muted" label={t('common.clearSearch')} onPress={() => setTyped('')} />
-          </View>
-        )}
-      </View>
+      <SearchField typed={typed} onType={setTyped} />
       {found.length === 0 ? (
         <NothingYet icon="search" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
       ) : (

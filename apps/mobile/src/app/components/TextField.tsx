@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Labelled, type LabelProps } from './Labelled';
 import { LineInput, type LineInputProps } from './LineInput';
 
 export type TextFieldProps = LabelProps & Omit<LineInputProps, 'style'>;
 
-export const TextField = ({ label, hint, error, style, ...input }: TextFieldProps): ReactElement => (
+const Field = ({ label, hint, error, style, ...input }: TextFieldProps): ReactElement => (
   <Labelled label={label} hint={hint} error={error} style={style}>
     <LineInput aria-label={label} invalid={!!error} {...input} />
   </Labelled>
 );
+
+export const TextField = memo(Field);

@@ -3,6 +3,7 @@ import { type Control, type FieldPathByValue, type FieldValues, useController } 
 
 import { PickerField, type PickerFieldProps } from '../components/PickerField';
 import { TextField, type TextFieldProps } from '../components/TextField';
+import { useSteady } from '../components/useSteady';
 
 type Bound<Typed extends FieldValues, Output> = {
   control: Control<Typed, unknown, Output>;
@@ -18,10 +19,10 @@ export const FormText = <Typed extends FieldValues, Output>(
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const change = (text: string): void => {
+  const change = useSteady((text: string) => {
     onChange(text);
     onChangeText?.(text);
-  };
+  });
   return <TextField {...rest} ref={ref} value={value} onChangeText={change} error={error?.message} />;
 };
 

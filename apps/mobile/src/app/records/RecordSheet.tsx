@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../components/ActionButton';
+import { Frozen } from '../components/Frozen';
 import { RemarkLine } from '../components/ListRow';
 import { Sheet } from '../components/Sheet';
 import { Words } from '../components/Words';
@@ -37,7 +38,7 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
   const confirmRemoval = useConfirmRemoval();
   const remark = useSyncRemark(type, existing?.id ?? '');
   const [lastAdded, setLastAdded] = useState<string>();
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
 
   const saveThen = (next: (saved: Checked, name: string) => void, onFaults?: () => void): void =>
     void form.handleSubmit((checked) => attempt(async () => next(checked, await save(checked))), onFaults)();
@@ -67,18 +68,21 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
       <ActionButton label={t('records.saveAndAdd')} onPress={() => saveThen(goOnAfter)} />
     </>
   );
+  // The save changes the store that the form reads, just before the form closes or starts again.
   return (
-    <Sheet
-      title={t(`records.${type}.${existing ? 'edit' : 'new'}`)}
-      onClose={onClose}
-      onSave={submit}
-      busy={busy}
-      hasChanges={isDirty}
-      error={error}
-      footer={footer}
-    >
-      {remark && <RemarkLine {...remark} />}
-      {children(submit)}
-    </Sheet>
+    <Frozen when={isSubmitting && !busy}>
+      <Sheet
+        title={t(`records.${type}.${existing ? 'edit' : 'new'}`)}
+        onClose={onClose}
+        onSave={submit}
+        busy={busy}
+        hasChanges={isDirty}
+        error={error}
+        footer={footer}
+      >
+        {remark && <RemarkLine {...remark} />}
+        {children(submit)}
+      </Sheet>
+    </Frozen>
   );
 };

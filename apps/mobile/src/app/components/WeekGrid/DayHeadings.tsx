@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { GridSpot } from './GridSpot';
 
 type Props = { days: readonly number[]; metrics: GridMetrics; height: number; onPressDay?: (day: number) => void };
 
-export const DayHeadings = ({ days, metrics, height, onPressDay }: Props): ReactElement => {
+const Headings = ({ days, metrics, height, onPressDay }: Props): ReactElement => {
   const { t } = useTranslation();
   const { timeWidth, columnWidth, scale } = metrics;
   const borderColor = useTheme().line.hairline;
@@ -36,5 +37,7 @@ export const DayHeadings = ({ days, metrics, height, onPressDay }: Props): React
     </View>
   );
 };
+
+export const DayHeadings = memo(Headings, isEqual);
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, heading: { justifyContent: 'center' } });

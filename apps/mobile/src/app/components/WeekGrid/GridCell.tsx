@@ -1,10 +1,8 @@
 import type { Cell, CellKind } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { dayName } from '../../translations/days';
 import type { CellLook, GridMetrics } from './cellLook';
 import { CellWords } from './CellWords';
 import { GridSpot } from './GridSpot';
@@ -13,23 +11,25 @@ import { PrintedCellWords } from './PrintedWords';
 export type PlacedCell = { cell: Cell; kind: CellKind; look: CellLook | undefined; x: number; y: number };
 
 type Props = PlacedCell & {
+  /** Its day and period, in words. */
+  place: string;
+  /** What a cell of its kind is called while it has no look. */
+  kindName: string;
   metrics: GridMetrics;
   isPrinted: boolean;
   onPress?: (cell: Cell) => void;
   onLongPress?: (cell: Cell) => void;
 };
 
-const CellOfGrid = ({ cell, kind, look, x, y, metrics, isPrinted, onPress, onLongPress }: Props): ReactElement => {
-  const { t } = useTranslation();
+const CellOfGrid = (props: Props): ReactElement => {
+  const { cell, kind, look, x, y, place, kindName, metrics, isPrinted, onPress, onLongPress } = props;
   const isActive = kind === 'usable' || look !== undefined;
-  const shown = look ?? (kind === 'lunch' ? { title: t('grid.lunch'), wash: 'muted' as const } : undefined);
+  const shown = look ?? (kind === 'lunch' ? { title: kindName, wash: 'muted' as const } : undefined);
   const Content = isPrinted ? PrintedCellWords : CellWords;
-  const content =
-    (look?.description ?? [look?.title, look?.detail].filter(Boolean).join(', ')) ||
-    t(kind === 'lunch' ? 'grid.lunch' : kind === 'usable' ? 'grid.free' : 'grid.pastHalfDay');
+  const content = (look?.description ?? [look?.title, look?.detail].filter(Boolean).join(', ')) || kindName;
   return (
     <GridSpot
-      label={t('grid.cell', { day: dayName(t, cell.day), period: cell.period, content })}
+      label={`${place} ${content}`}
       onPress={isActive && onPress ? () => onPress(cell) : undefined}
       onLongPress={look?.isHoldable && onLongPress ? () => onLongPress(cell) : undefined}
       style={[styles.cell, { left: x, top: y, width: metrics.columnWidth, height: metrics.rowHeight }]}

@@ -57,11 +57,8 @@ export const GridShapes = ({ cells, metrics, width, height }: Props): ReactEleme
     <Svg width={width} height={height} style={StyleSheet.absoluteFill} aria-hidden>
       <Path d={[...columns, ...rows].join('')} stroke={line.hairline} strokeWidth={scale} />
       {hatching.length > 0 && <Path d={hatching.join('')} stroke={line.strong} strokeWidth={scale} />}
-      {blocks.map(([color, path]) => (
-        <Path key={color} d={path} fill={color} />
-      ))}
-      {dimmed.map(([color, path]) => (
-        <Path key={color} d={path} fill={color} opacity={DIMMED_OPACITY} />
+      {[...blocks, ...dimmed].map(([color, path], i) => (
+        <Path key={i} d={path} fill={color} opacity={i < blocks.length ? 1 : DIMMED_OPACITY} />
       ))}
       {crosses.length > 0 && <Path d={crosses.join('')} stroke={ink.muted} strokeWidth={1.4} strokeLinecap="round" />}
       {outlines.map(([color, path]) => (

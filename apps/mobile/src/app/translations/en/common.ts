@@ -35,10 +35,10 @@ export const sections = {
 };
 
 export const grid = {
-  cell: '{{day}}, period {{period}}: {{content}}',
+  cell: '{{day}}, period {{period}}:',
   periodHeading: 'Period {{period}}, {{start}} to {{end}}',
   lunch: 'Lunch',
-  free: 'Free',
+  usable: 'Free',
   pastHalfDay: 'No school',
 };
 

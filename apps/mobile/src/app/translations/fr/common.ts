@@ -15,7 +15,7 @@ export const common: typeof en.common = {
   clearSearch: 'Effacer la recherche',
   noMatch: 'Aucun résultat',
   noMatchHint: 'Essayez avec moins de lettres ou une autre orthographe.',
-  discardTitle: 'Abandonner vos modifications ?',
+  discardTitle: 'Abandonner vos modifications ?',
   discard: 'Abandonner',
   keepEditing: 'Continuer',
   crashed: 'Une erreur est survenue',
@@ -37,10 +37,10 @@ export const sections: typeof en.sections = {
 };
 
 export const grid: typeof en.grid = {
-  cell: '{{day}}, période {{period}} : {{content}}',
+  cell: '{{day}}, période {{period}} :',
   periodHeading: 'Période {{period}}, de {{start}} à {{end}}',
   lunch: 'Déjeuner',
-  free: 'Libre',
+  usable: 'Libre',
   pastHalfDay: 'Pas de cours',
 };
 
