@@ -5,7 +5,7 @@ import { gapDebt } from '../search/gaps';
 import { type Chain, type Effort, type Quest, searchChains } from '../search/searchChains';
 import { classesOf, takeSteps } from '../search/workbench';
 import { awkwardnessOf } from './awkwardness';
-import { hasTimeFor, type Site } from './site';
+import { hasTimeFor, LESSONS_A_SLICE, type Site } from './site';
 
 export type Tactic = Pick<Quest, 'weights' | 'steps' | 'maxMoves' | 'roams'>;
 
@@ -105,6 +105,7 @@ export const createMender = (site: Site, effort: Effort, shouldStop: () => boole
     const terms = { ...HOMECOMING, steps, maxFinalStrays: -1 };
     let hasGained = false;
     for (let lesson = 0; lesson < slotOf.length && effort.left > 0; lesson++) {
+      if (lesson % LESSONS_A_SLICE === 0) yield;
       const row = requirementOf[lesson]! * slotCount;
       if (slotOf[lesson] === NONE || home[row + slotOf[lesson]!] === 1) continue;
       const wishes: Wish[] = [];

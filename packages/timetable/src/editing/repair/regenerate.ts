@@ -6,7 +6,9 @@ import type { Work } from '../../work';
 import { inspectInSlices, type Job } from './job';
 
 /** The generator's limit is counted in slices, never in time, so that a repair is the same on every device. */
-const SLICES = { part: 150, hopeless: 500, whole: 2_000 };
+const SLICES = { part: 150, hopeless: 400, whole: 700 };
+/** A large school needs more than that for its first timetable. */
+const WHOLE_SLICES_AN_HOUR = 0.25;
 
 function* generateAround({ board, shouldStop }: Job, pinned: Lesson[], slices: number): Work<Lesson[]> {
   let used = 0;
@@ -53,7 +55,8 @@ export function* regenerate(job: Job, lessons: readonly Lesson[], terms: Terms):
     pinned: lessons.filter(({ manual, classId }) => manual || !circle.has(classId)),
     slices: SLICES.part,
   }));
-  tries.push({ pinned: terms.kept, slices: terms.isHopeless ? SLICES.hopeless : SLICES.whole });
+  const whole = Math.max(SLICES.whole, WHOLE_SLICES_AN_HOUR * job.board.school.requiredHours);
+  tries.push({ pinned: terms.kept, slices: terms.isHopeless ? SLICES.hopeless : whole });
   let { leastScore } = terms;
   let best: Lesson[] | null = null;
   for (const { pinned, slices } of tries) {

@@ -132,6 +132,12 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
     expect(step.value.lessons.length).toBeGreaterThan(lessons.filter(({ day }) => day !== 0).length);
   });
 
+  test('a large timetable is gone through in slices, even when little is wrong', () => {
+    const large = madeUpTimetable({ classes: 300, seed: 1 });
+    const slices = [...repair(large.data, large.lessons.slice(1))].length;
+    expect(slices).toBeGreaterThan((4 * large.lessons.length) / 500);
+  });
+
   test.for([0, 1, 20])('stopped after %i searches, it still clears every conflict', (searches) => {
     const saturday = lessons.map((lesson) => (lesson.day === 2 ? { ...lesson, day: 5 } : lesson));
     const result = finish(repair(data, saturday, () => searches-- <= 0));
