@@ -15,7 +15,7 @@ import { inOrderOf } from '../../records/inOrderOf';
 import { LoadSummary } from '../../records/LoadSummary';
 import { SyncNotice } from '../../records/SyncNotice';
 import { workloadOf } from '../../records/workload';
-import { useRecords, useSchoolData } from '../../stores';
+import { useKeptForForm, useRecords, useSchoolData } from '../../stores';
 import { CopySheet } from './CopySheet';
 import { CourseForm } from './CourseForm';
 import { CourseRow } from './CourseRow';
@@ -28,7 +28,8 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
   const classes = useRecords('class');
   const allCourses = useRecords('requirement');
   const [sheet, setSheet] = useState<'class' | 'copy'>();
-  const schoolClass = findById(classes, classId);
+  const schoolClass = useKeptForForm(findById(classes, classId), form ?? sheet);
+  const edited = useKeptForForm(findById(allCourses, form ?? null), form);
   if (!schoolClass) return <LeaveScreen />;
 
   const { ofClass, hasCourses } = workloadOf(requirements);
@@ -40,7 +41,6 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
     allCourses.filter((course) => course.isCommon || course.classId === classId),
   );
   const models = hasCourses(classId) ? [] : classes.filter(({ id }) => hasCourses(id));
-  const edited = findById(allCourses, form ?? null);
   const closeSheet = (): void => setSheet(undefined);
 
   return (

@@ -6,6 +6,7 @@ import { NothingYet } from '../../components/NothingYet';
 import { SearchList } from '../../components/SearchList';
 import { type NamedType, NEW_RECORD } from '../../navigation/routes';
 import type { RecordFormProps } from '../../records/useNamedForm';
+import { useKeptForForm } from '../../stores';
 import type { RowProps } from './RecordRows';
 
 export type ListControls = { form: string | undefined; setForm: (form: string | undefined) => void; onAdd: () => void };
@@ -26,7 +27,10 @@ export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): R
   const { type, records, Row, Form, form, setForm, onAdd } = props;
   const { t } = useTranslation();
   const renderRow = useCallback((record: Shape) => <Row record={record} onEdit={setForm} />, [Row, setForm]);
-  const edited = records.find(({ id }) => id === form);
+  const edited = useKeptForForm(
+    records.find(({ id }) => id === form),
+    form,
+  );
   return (
     <>
       <SearchList

@@ -16,7 +16,7 @@ import { LoadSummary } from '../../records/LoadSummary';
 import { SyncNotice } from '../../records/SyncNotice';
 import { TeacherForm } from '../../records/TeacherForm';
 import { workloadOf } from '../../records/workload';
-import { useSchoolData } from '../../stores';
+import { useKeptForForm, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { Availability } from './Availability';
 
@@ -25,7 +25,7 @@ export const TeacherScreen = ({ route }: ScreenProps<'Teacher'>): ReactElement =
   const openRecord = useOpenRecord();
   const { school, classes, teachers, subjects, requirements } = useSchoolData();
   const [isEditing, setIsEditing] = useState(false);
-  const teacher = findById(teachers, route.params.id);
+  const teacher = useKeptForForm(findById(teachers, route.params.id), isEditing);
   if (!teacher) return <LeaveScreen />;
 
   const { id, name, maxWeeklyHours: limit } = teacher;
