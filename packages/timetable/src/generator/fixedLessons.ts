@@ -3,7 +3,7 @@ import type { Random } from '../random';
 import type { Layout } from './layout';
 import { BLOCKED, editorOf, EMPTY, type FixedLesson, type Plan, poolUser } from './plan';
 
-export const classRowsOf = ({ school, classRow }: Layout, requirement: number): number[] =>
+const classRowsOf = ({ school, classRow }: Layout, requirement: number): number[] =>
   classRow[requirement] === NONE
     ? school.data.classes.map((_, schoolClass) => schoolClass * school.slots.count)
     : [classRow[requirement]!];

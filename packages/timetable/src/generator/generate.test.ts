@@ -192,6 +192,11 @@ describe('a school that cannot be completed', { timeout: 60_000 }, () => {
     expect(judge(data, lessonsFor(data))).toMatchObject({ placed: 3, classGaps: 1, score: 98 });
   });
 
+  it.each([1, 2, 3, 4])('starts a class late when only that places its lessons (seed %i)', (seed) => {
+    const data = buildSchool({ week: { days: [0] }, rows: ['7A', '7B'].map((name) => [name, 'Maths', 'T1', 2]) });
+    expect(judge(data, lessonsFor(data, { seed }))).toMatchObject({ placed: 4, classGaps: 2, score: 96 });
+  });
+
   it('leaves lessons out when a gap would cost more', () => {
     const rows = [...Array.from({ length: 10 }, (_, i) => [`C${i}`, 'Art', `A${i}`, 20]), ['7A', 'Maths', 'T1', 3]];
     const data = buildSchool({ rows, teachers: { T1: lateOnly(buildSchool({ rows })) } });

@@ -81,7 +81,7 @@ export function* runPasses(run: Run, stopAtFirst: boolean): Work<void> {
   );
   if (isComplete) return;
 
-  // The swaps may have opened a slot for a lesson that was left out.
+  // The swaps may have opened slots for lessons that were left out.
   const polished = copyPlan(run.best!.plan);
   createTrades(polished, yield* weighClassDays(polished), run.random).topUp();
   yield* keepIfBetter(run, polished);

@@ -13,7 +13,7 @@ const BUNCHING = DISCOMFORT_WEIGHT.bunching;
 export type Rotations = {
   /** Keeps the rotation if it adds no more than `allowance` to the cost, and gives whether it did. */
   tryRotation: (requirement: number, from: number, to: number, allowance: number) => boolean;
-  /** In the same measure as a chain's. */
+  /** In the same measure as a swap's. */
   steps: () => number;
 };
 

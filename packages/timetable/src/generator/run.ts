@@ -14,7 +14,7 @@ export type Run = {
   random: Random;
   /** By holder: how many lessons were evicted to get at it. */
   evictions: number[];
-  /** Below 0 while time is plentiful, and 1 at the limit. Searches cool at least this far, so they end in time. */
+  /** Below 0 while time is plentiful, and 1 just before the limit. Searches cool at least this far, so they end in time. */
   hurry: () => number;
   report: (pass: GenerationProgress['pass'], fraction: number, placed: number) => void;
   /** The plan of the placing passes, while they are at work on it. */

@@ -12,8 +12,8 @@ import { lessonCountOf } from './plan';
 import { keepIfBetter, type Run } from './run';
 import { measureWorkload } from './workload';
 
-/** The last part of the caller's allowance, in which the search is hurried. */
-const HURRIED_SHARE = 0.2;
+/** The part of the caller's allowance in which the search is hurried. It ends early enough for the last steps to run. */
+const HURRY = { from: 0.8, to: 0.98 };
 const BOTTLENECKS_NAMED = 5;
 
 export type SearchOptions = Omit<GenerationOptions, 'clock' | 'limitMs'> & {
@@ -61,7 +61,7 @@ export const createSearch = (data: SchoolData, options: SearchOptions): Search =
       workload: measureWorkload(school, pinned),
       random: createRandom(seed),
       evictions: filled(data.classes.length + data.teachers.length + data.rooms.length, 0),
-      hurry: () => 1 + (usedShare() - 1) / HURRIED_SHARE,
+      hurry: () => (usedShare() - HURRY.from) / (HURRY.to - HURRY.from),
       report,
       current: null,
       best: null,

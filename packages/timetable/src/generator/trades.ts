@@ -1,7 +1,7 @@
 import { LESSONS_IN } from '../numbering/dayMasks';
 import { filled, NONE } from '../numbering/slots';
 import type { Random } from '../random';
-import type { ClassDays } from './dayWorth';
+import { type ClassDays, gapWorth, LESSON_WORTH } from './dayWorth';
 import { BLOCKED, editorOf, EMPTY, type Plan, poolUser } from './plan';
 
 /** A lesson stranded behind a gap still counts for a little, since the gap may yet be passed on to a day's end. */
@@ -29,6 +29,8 @@ export const createTrades = (plan: Plan, days: ClassDays, random: Random): Trade
   const hoursWaiting = filled(classOf.length, 0);
   for (const requirement of waiting) hoursWaiting[requirement]!++;
   const hoursListed = hoursWaiting.slice();
+  // In a small school a lesson is worth more than several gaps, so one may go well past a day's end.
+  const mayBuyGaps = gapWorth(layout.school) < LESSON_WORTH;
   let { worth } = days;
   let gain = 0;
   /** The change under way: requirement and slot of each lesson put or lifted, and of those evicted. */
@@ -153,7 +155,7 @@ export const createTrades = (plan: Plan, days: ClassDays, random: Random): Trade
     const from = isPlacing ? NONE : reachableSlot(schoolClass);
     const requirement = isPlacing ? unplaced : grid[schoolClass * count + from]!;
     if (requirement < 0) return worth;
-    const slot = reachableSlot(schoolClass);
+    const slot = mayBuyGaps && random(4) === 0 ? random(count) : reachableSlot(schoolClass);
     if (isBlocked(requirement, slot) || grid[schoolClass * count + slot] === requirement) return worth;
 
     gain = toggled.length = evicted.length = 0;
@@ -172,11 +174,14 @@ export const createTrades = (plan: Plan, days: ClassDays, random: Random): Trade
   };
 
   const topUp = (): void => {
-    for (const requirement of waiting) {
-      const opening = openingFor(requirement, false);
-      if (opening !== NONE) change(requirement, opening);
+    // A lesson that lengthens a day can bring another's only slot within reach.
+    for (let before = Infinity; waiting.length < before; commit()) {
+      before = waiting.length;
+      for (const requirement of waiting) {
+        const opening = openingFor(requirement, false);
+        if (opening !== NONE) change(requirement, opening);
+      }
     }
-    commit();
   };
 
   return { attempt, topUp };
