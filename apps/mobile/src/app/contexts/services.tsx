@@ -26,7 +26,8 @@ export const useServices = (): Services => {
 const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
+      // Replies are few and small, and collecting them takes a timer that outlives the app's screens.
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
