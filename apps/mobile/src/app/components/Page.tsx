@@ -1,5 +1,5 @@
 import { DrawerActions, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ type Props = {
   children: ReactNode;
 };
 
-const WayOut = (): ReactElement => {
+const MenuOrBack = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
   const route = useRoute();
@@ -37,6 +37,8 @@ const WayOut = (): ReactElement => {
     <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />
   );
 };
+
+const WayOut = memo(MenuOrBack);
 
 /** The frame of every signed-in screen: safe areas, the top bar with its menu or back button, and the sync banner. */
 export const Page = ({ title, action, error, scrolls, footer, children }: Props): ReactElement => {

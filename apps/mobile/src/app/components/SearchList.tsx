@@ -80,7 +80,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
           data={found}
           renderItem={renderItem}
           initialNumToRender={14}
-          windowSize={3}
+          windowSize={2}
           keyboardShouldPersistTaps="handled"
         />
       )}

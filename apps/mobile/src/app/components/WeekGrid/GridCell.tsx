@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CellLook, GridMetrics } from './cellLook';
-import { CellWords } from './CellWords';
+import { CellWords, frameOfWords } from './CellWords';
 import { GridSpot } from './GridSpot';
 import { PrintedCellWords } from './PrintedWords';
 
@@ -32,7 +32,11 @@ const CellOfGrid = (props: Props): ReactElement => {
       label={`${place} ${content}`}
       onPress={isActive && onPress ? () => onPress(cell) : undefined}
       onLongPress={look?.isHoldable && onLongPress ? () => onLongPress(cell) : undefined}
-      style={[styles.cell, { left: x, top: y, width: metrics.columnWidth, height: metrics.rowHeight }]}
+      style={[
+        styles.cell,
+        !isPrinted && frameOfWords(shown, metrics),
+        { left: x, top: y, width: metrics.columnWidth, height: metrics.rowHeight },
+      ]}
     >
       {shown && <Content look={shown} metrics={metrics} />}
     </GridSpot>
