@@ -265,7 +265,10 @@ test('edits that lose to another device can be restored', async ({ page, context
   const school = await enter(page, account);
   await context.setOffline(true);
   await act(page, 3, 'Remove');
-  await expect(shown(page, 'Offline – changes will sync')).toBeVisible();
+  // An edit is drawn before it is saved, and it has to be in the queue to lose.
+  await openSection(page, 'Dashboard');
+  await expect(shown(page, 'Waiting to sync')).toBeVisible();
+  await button(page, 'View timetable').click();
   const [version] = await school.stored('version');
   const updatedAt = new Date(Date.now() + 5000).toISOString();
   await account.call('putRecord', { ...version, type: 'version', name: 'Autumn', updatedAt });
