@@ -1,6 +1,6 @@
 import {
   classSchema,
-  requirementSchema,
+  requirementSchemaWith,
   roomSchema,
   schoolSchema,
   subjectSchema,
@@ -55,13 +55,7 @@ export const recordSchemas = {
   teacher: teacherSchema.safeExtend(inSchool),
   subject: subjectSchema.safeExtend(inSchool),
   room: roomSchema.safeExtend(inSchool),
-  requirement: requirementSchema.safeExtend({
-    ...inSchool,
-    classId: optionalUuid,
-    subjectId: uuidSchema,
-    teacherId: uuidSchema,
-    roomId: optionalUuid,
-  }),
+  requirement: requirementSchemaWith(uuidSchema).safeExtend(inSchool),
   version: versionSchema.extend({ lessons: sentLessonsSchema.transform(asPacked) }),
 };
 

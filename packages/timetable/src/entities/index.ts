@@ -1,3 +1,4 @@
+export * from './courses';
 export * from './integrity';
 export * from './names';
 export * from './records';

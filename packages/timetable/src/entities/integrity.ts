@@ -1,5 +1,6 @@
+import { findSplitFault, fixedTimesOf, lengthsOf } from './courses';
 import { nameKey } from './names';
-import type { RecordType, SchoolData } from './records';
+import type { Requirement, SchoolData } from './records';
 
 /** `position` is the later record's place in the list, `firstPosition` that of the one it repeats. */
 export type Repeat = { position: number; firstPosition: number };
@@ -18,21 +19,72 @@ export const findRepeats = (keys: readonly string[]): Repeat[] => {
 export const findRepeatedNames = (records: readonly { name: string }[]): Repeat[] =>
   findRepeats(records.map((record) => nameKey(record.name)));
 
+/** The fields in which a course names other records. The last two hold lists. */
+export const COURSE_REFERENCES = {
+  classId: 'class',
+  subjectId: 'subject',
+  teacherId: 'teacher',
+  roomId: 'room',
+  sharedWith: 'class',
+  coTeacherIds: 'teacher',
+} as const;
+
+type ReferenceField = keyof typeof COURSE_REFERENCES;
+
+export type Reference = { field: ReferenceField; type: (typeof COURSE_REFERENCES)[ReferenceField]; id: string };
+
+const REFERENCE_FIELDS = Object.keys(COURSE_REFERENCES) as ReferenceField[];
+
+export const referencesOf = (course: Requirement): Reference[] =>
+  REFERENCE_FIELDS.flatMap((field) =>
+    [course[field] ?? []].flat().map((id) => ({ field, type: COURSE_REFERENCES[field], id })),
+  );
+
 /** The requirement at `position` points at a record that is not there. */
-export type DanglingReference = { position: number; type: Exclude<RecordType, 'requirement'>; id: string };
+export type DanglingReference = Reference & { position: number };
 
 export const findDanglingReferences = (data: Omit<SchoolData, 'school'>): DanglingReference[] => {
   const idsOf = (records: readonly { id: string }[]): Set<string> => new Set(records.map((record) => record.id));
-  const classes = idsOf(data.classes);
-  const subjects = idsOf(data.subjects);
-  const teachers = idsOf(data.teachers);
-  const rooms = idsOf(data.rooms);
+  const known = {
+    class: idsOf(data.classes),
+    subject: idsOf(data.subjects),
+    teacher: idsOf(data.teachers),
+    room: idsOf(data.rooms),
+  };
+  const { requirements } = data;
   const dangling: DanglingReference[] = [];
-  data.requirements.forEach(({ classId, subjectId, teacherId, roomId }, position) => {
-    if (classId !== null && !classes.has(classId)) dangling.push({ position, type: 'class', id: classId });
-    if (!subjects.has(subjectId)) dangling.push({ position, type: 'subject', id: subjectId });
-    if (!teachers.has(teacherId)) dangling.push({ position, type: 'teacher', id: teacherId });
-    if (roomId !== null && !rooms.has(roomId)) dangling.push({ position, type: 'room', id: roomId });
+  // Field by field, which is several times as fast as `referencesOf` on an interpreter.
+  for (const field of REFERENCE_FIELDS) {
+    const type = COURSE_REFERENCES[field];
+    const ids = known[type];
+    for (let position = 0; position < requirements.length; position++) {
+      const named = requirements[position]![field];
+      if (!named || ids.has(named as string)) continue;
+      for (const id of typeof named === 'string' ? [named] : named) {
+        if (!ids.has(id)) dangling.push({ position, field, type, id });
+      }
+    }
+  }
+  return dangling.sort((a, b) => a.position - b.position);
+};
+
+/** The course at `position` cannot run together with the one at `firstPosition`, because of its `field`. */
+export type TogetherMismatch = Repeat & { field: 'weeklyHours' | 'longLessons' | 'fixed' };
+
+export const findTogetherMismatches = (courses: readonly Requirement[]): TogetherMismatch[] => {
+  const matched = new Map<string, { firstPosition: number; partners: Requirement[] }>();
+  const mismatches: TogetherMismatch[] = [];
+  courses.forEach((course, position) => {
+    if (!course.togetherId) return;
+    const set = matched.get(course.togetherId);
+    if (!set) return matched.set(course.togetherId, { firstPosition: position, partners: [course] });
+    const { firstPosition, partners } = set;
+    const first = partners[0]!;
+    const differ = (field: TogetherMismatch['field']): unknown => mismatches.push({ position, firstPosition, field });
+    if (course.weeklyHours !== first.weeklyHours) differ('weeklyHours');
+    else if (lengthsOf(course).join() !== lengthsOf(first).join()) differ('longLessons');
+    else if (course.fixed && findSplitFault(first, [...fixedTimesOf(partners), ...course.fixed])) differ('fixed');
+    else partners.push(course);
   });
-  return dangling;
+  return mismatches;
 };

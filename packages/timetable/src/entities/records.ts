@@ -1,25 +1,37 @@
 import * as z from 'zod';
 
-import { cellSchema, refineWeek, weekShape } from './week';
+import { findSplitFault, SPLIT_FAULTS } from './courses';
+import { cellSchema, DAYS_A_WEEK, MAX_PERIODS, refineWeek, weekShape } from './week';
 
 const id = z.string().min(1);
 const text = (longest: number): z.ZodString => z.string().trim().min(1).max(longest);
 const optionalText = z.string().trim().max(40).nullable().default(null);
 const optionalCount = z.int().min(0).max(100_000).nullable().default(null);
+const cells = z.array(cellSchema);
 
 export const MAX_TEACHER_HOURS = 60;
 export const MAX_REQUIREMENT_HOURS = 20;
+export const MAX_LESSON_LENGTH = 6;
 
 export const schoolSchema = z.object({ name: text(80), ...weekShape }).superRefine(refineWeek);
 
-export const classSchema = z.object({ id, name: text(40), level: optionalText, studentCount: optionalCount });
+export const classSchema = z.object({
+  id,
+  name: text(40),
+  level: optionalText,
+  studentCount: optionalCount,
+  unavailable: cells.optional(),
+  gapsAllowed: z.boolean().optional(),
+});
 
 export const teacherSchema = z.object({
   id,
   name: text(80),
   shortCode: text(6),
   maxWeeklyHours: z.int().min(1).max(MAX_TEACHER_HOURS),
-  unavailable: z.array(cellSchema).default([]),
+  maxDailyHours: z.int().min(1).max(MAX_PERIODS).nullish(),
+  maxDays: z.int().min(1).max(DAYS_A_WEEK).nullish(),
+  unavailable: cells.default([]),
 });
 
 export const subjectSchema = z.object({
@@ -31,30 +43,77 @@ export const subjectSchema = z.object({
     .toLowerCase()
     .regex(/^#[0-9a-f]{6}$/, 'must be a colour such as #1d99e9'),
   requiresRoomType: optionalText,
+  unavailable: cells.optional(),
+  prefersMorning: z.boolean().optional(),
 });
 
-export const roomSchema = z.object({ id, name: text(80), capacity: optionalCount, roomType: optionalText });
+export const roomSchema = z.object({
+  id,
+  name: text(80),
+  capacity: optionalCount,
+  roomType: optionalText,
+  unavailable: cells.optional(),
+});
 
-export const requirementSchema = z
-  .object({
-    id,
-    classId: id.nullable().default(null),
-    subjectId: id,
-    teacherId: id,
-    roomId: id.nullable().default(null),
-    weeklyHours: z.int().min(1).max(MAX_REQUIREMENT_HOURS),
-    isCommon: z.boolean().default(false),
-  })
-  .refine(({ classId, isCommon }) => isCommon === (classId === null), {
-    path: ['classId'],
-    message: 'must name a class, or be null for a common course',
-  });
+export const lessonLengthSchema = z.int().min(1).max(MAX_LESSON_LENGTH);
+const fixedTimeSchema = cellSchema.extend({ length: lessonLengthSchema.optional() });
+
+/** Stands for a `classId` that was left out, which only a common course may do. No id is empty. */
+const LEFT_OUT = '';
+
+const COURSE_FAULTS = {
+  classLeftOut: 'must name a class, or be null for a course without one',
+  commonWithClass: 'must be null for a common course',
+  nobody: 'must name a teacher when the course has no class',
+  ...SPLIT_FAULTS,
+};
+
+/** Found in the `params.fault` of a validation issue, for wording in the user's language. */
+export type CourseFault = keyof typeof COURSE_FAULTS;
+
+/** A course whose references have the form of `reference`. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the course's type is inferred from this
+export const requirementSchemaWith = (reference: z.ZodType<string, string>) =>
+  z
+    .object({
+      id: reference,
+      classId: reference.nullable().default(LEFT_OUT),
+      sharedWith: z.array(reference).optional(),
+      isCommon: z.boolean().default(false),
+      subjectId: reference,
+      teacherId: reference.nullable(),
+      coTeacherIds: z.array(reference).optional(),
+      roomId: reference.nullable().default(null),
+      weeklyHours: z.int().min(1).max(MAX_REQUIREMENT_HOURS),
+      longLessons: z.array(lessonLengthSchema.min(2)).max(MAX_REQUIREMENT_HOURS).optional(),
+      togetherId: text(80).nullish(),
+      group: z.string().trim().max(40).nullish(),
+      unavailable: cells.optional(),
+      fixed: z.array(fixedTimeSchema).max(MAX_REQUIREMENT_HOURS).optional(),
+    })
+    .check(({ value: course, issues }) => {
+      const refuse = (field: keyof typeof course, fault: CourseFault): unknown =>
+        issues.push({ code: 'custom', input: course, path: [field], message: COURSE_FAULTS[fault], params: { fault } });
+
+      if (course.isCommon) {
+        if (course.classId) refuse('classId', 'commonWithClass');
+        course.classId = null;
+      } else if (course.classId === LEFT_OUT) refuse('classId', 'classLeftOut');
+      else if (!course.classId && !course.teacherId && !course.sharedWith?.length && !course.coTeacherIds?.length) {
+        refuse('teacherId', 'nobody');
+      }
+      const fault = (course.longLessons || course.fixed) && findSplitFault(course, course.fixed ?? []);
+      if (fault) refuse(fault === 'longLessonsOverHours' ? 'longLessons' : 'fixed', fault);
+    });
+
+export const requirementSchema = requirementSchemaWith(id);
 
 export type School = z.output<typeof schoolSchema>;
 export type SchoolClass = z.output<typeof classSchema>;
 export type Teacher = z.output<typeof teacherSchema>;
 export type Subject = z.output<typeof subjectSchema>;
 export type Room = z.output<typeof roomSchema>;
+export type FixedTime = z.output<typeof fixedTimeSchema>;
 export type Requirement = z.output<typeof requirementSchema>;
 
 /**

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { findDanglingReferences, findRepeatedNames, findRepeats } from './integrity';
+import { findDanglingReferences, findRepeatedNames, findRepeats, findTogetherMismatches } from './integrity';
 import {
   classSchema,
   LIST_OF,
@@ -25,8 +25,16 @@ const refineSchoolData = (data: SchoolData, context: z.RefinementCtx): void => {
       refuse([list, position, 'name'], `repeats the name of ${list}[${firstPosition}]`);
     }
   }
-  for (const { position, type, id } of findDanglingReferences(data)) {
-    refuse(['requirements', position, `${type}Id`], `no ${type} has the id ${JSON.stringify(id)}`);
+  for (const { position, field, type, id } of findDanglingReferences(data)) {
+    refuse(['requirements', position, field], `no ${type} has the id ${JSON.stringify(id)}`);
+  }
+  for (const { position, firstPosition, field } of findTogetherMismatches(data.requirements)) {
+    const partner = `requirements[${firstPosition}], which runs together with it`;
+    const message =
+      field === 'fixed'
+        ? `sets a time that no lesson matches, counting the times set for ${partner}`
+        : `differs from ${partner}`;
+    refuse(['requirements', position, field], message);
   }
 };
 

@@ -1,13 +1,19 @@
 import { isSameWeek, type Week } from './week';
 
-/** One hour of a requirement. It keeps the class and teacher that it was placed for, so later changes show. */
+/**
+ * One lesson of a course, at its first period. It keeps the course's `classId` and `teacherId` as they were when it was
+ * placed, so later changes show.
+ */
 export type Lesson = {
   requirementId: string;
   classId: string | null;
-  teacherId: string;
+  teacherId: string | null;
   roomId: string | null;
   day: number;
   period: number;
+  /** In periods; absent for 1. */
+  length?: number;
+  /** Placed or pinned by the user. */
   manual: boolean;
 };
 
