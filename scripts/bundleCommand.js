@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 import { root } from './run.js';
 
 const SERVER = '@school-timetable/server';
+const EXCHANGE = '@school-timetable/exchange';
 const { version, dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
 
 // The CommonJS libraries in a bundle expect `require`.
@@ -14,19 +15,32 @@ const require = createBundleRequire(import.meta.url);`;
 
 const forNode = { absWorkingDir: root, bundle: true, platform: 'node', target: 'node20', logLevel: 'warning' };
 
-/** CommonJS starts sooner than a module does. The server stays in a file of its own, which only `serve` loads. */
+/**
+ * CommonJS starts sooner than a module does. The server stays in a file of its own, which only `serve` loads, and so
+ * does what only `import` and `export` need.
+ */
 export const bundleCommand = (folder) =>
-  build({
-    ...forNode,
-    entryPoints: ['apps/cli/src/main.ts'],
-    outfile: join(folder, 'school-timetable.cjs'),
-    format: 'cjs',
-    mainFields: ['module', 'main'],
-    minify: true,
-    define: { VERSION: JSON.stringify(version) },
-    alias: { [SERVER]: './server.mjs' },
-    external: ['./server.mjs'],
-  });
+  Promise.all([
+    build({
+      ...forNode,
+      entryPoints: ['apps/cli/src/main.ts'],
+      outfile: join(folder, 'school-timetable.cjs'),
+      format: 'cjs',
+      mainFields: ['module', 'main'],
+      minify: true,
+      define: { VERSION: JSON.stringify(version) },
+      alias: { [SERVER]: './server.mjs', [EXCHANGE]: './exchange.mjs' },
+      external: ['./server.mjs', './exchange.mjs'],
+    }),
+    build({
+      ...forNode,
+      entryPoints: ['packages/exchange/src/index.ts'],
+      outfile: join(folder, 'exchange.mjs'),
+      format: 'esm',
+      minify: true,
+      banner: { js: REQUIRE },
+    }),
+  ]);
 
 /** The root package's dependencies are left out: they load WebAssembly or native code from their own folders. */
 export const bundleServer = async (folder) => {
