@@ -2,7 +2,7 @@ import type { Language } from '@school-timetable/api';
 import * as wording from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
 
-const DAYS = [0, 1, 2, 3, 4, 5] as const;
+const DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 type Day = (typeof DAYS)[number];
 type DayNames = Record<`${Day}`, string>;
 

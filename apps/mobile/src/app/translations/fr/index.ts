@@ -1,4 +1,5 @@
 export * from './common';
+export * from './dashboard';
 export * from './generate';
 export * from './lesson';
 export * from './pdf';
@@ -7,4 +8,5 @@ export * from './problems';
 export * from './records';
 export * from './school';
 export * from './settings';
+export * from './setup';
 export * from './timetable';

@@ -1,0 +1,17 @@
+export const setup = {
+  days: 'Working days',
+  noDay: 'Choose at least one day.',
+  periodsPerDay: 'Periods per day',
+  lunch: 'Lunch break',
+  noLunch: 'None',
+  period: 'Period {{period}}',
+  startTime: 'Start time',
+  periodMinutes: 'Minutes per period',
+  halfDays: 'Half days',
+  endsAfter: '{{day}} ends after',
+  slots_one: '{{count}} usable slot per class',
+  slots_other: '{{count}} usable slots per class',
+  makesStale: 'Your timetables will be marked stale until you repair them or generate again.',
+  delete: 'Delete school',
+  deleteMessage: 'Its classes, teachers, subjects, rooms and timetables go with it, on all your devices.',
+};
