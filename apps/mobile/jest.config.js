@@ -4,6 +4,6 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testPathIgnorePatterns: ['\\.node\\.test\\.ts$'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transformIgnorePatterns: ['node_modules/(?!(react-native|@react-native|@react-navigation|uuid))'],
+  transformIgnorePatterns: ['node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|uuid))'],
   testTimeout: 120_000,
 };
