@@ -1,8 +1,10 @@
 export * from './cachedByIdentity';
+export { compile, type Compiled, countAll, type Holder } from './compile';
 export * from './diagnosis';
 export * from './editing';
 export * from './entities';
 export * from './generator';
 export * from './random';
 export * from './rules';
+export { DISCOMFORT_WEIGHTS, type DiscomfortName } from './terms';
 export * from './work';

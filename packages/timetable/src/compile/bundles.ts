@@ -1,0 +1,90 @@
+import { fixedTimesOf, lengthOf, lengthsOf } from '../entities/courses';
+import type { Bundle, Compiled, Course, Holder, Kind } from './compiled';
+import { filled, NONE } from './masks';
+import { slotAt, type Slots, startsIn, without } from './slots';
+
+/** The teachers and rooms that two of the courses need at once. */
+export const wantedTwice = (courses: readonly Course[]): Holder[] => {
+  const wanted = courses.flatMap(({ teachers, rooms }) => (rooms?.length === 1 ? teachers.concat(rooms) : teachers));
+  return [...new Set(wanted.filter((holder, i) => wanted.indexOf(holder) < i))];
+};
+
+const listHolders = (bundle: Bundle): void => {
+  const { courses } = bundle;
+  const classes = courses.length === 1 ? courses[0]!.classes : [...new Set(courses.flatMap(({ classes }) => classes))];
+  const holders = classes.concat(
+    courses.length === 1 ? courses[0]!.teachers : courses.flatMap((each) => each.teachers),
+  );
+  for (let i = 0; i < courses.length; i++) {
+    const { rooms } = courses[i]!;
+    if (rooms?.length === 1) holders.push(rooms[0]!);
+    else if (rooms !== null) bundle.picking = [...bundle.picking, courses[i]!];
+  }
+  bundle.holders = courses.length === 1 ? holders : [...new Set(holders)];
+  bundle.classCount = classes.length;
+};
+
+const openToAll = (slots: Slots, { holders, courses }: Bundle): number[] => {
+  const { usable } = slots;
+  if (courses.length > 1 && wantedTwice(courses).length > 0) return filled(slots.dayCount, 0);
+  let open = usable;
+  for (let i = 0; i < holders.length; i++) {
+    const own = holders[i]!.open;
+    if (own !== usable) open = open === usable ? own : open.map((mask, day) => mask & own[day]!);
+  }
+  for (let i = 0; i < courses.length; i++) {
+    const { subject, record, rooms } = courses[i]!;
+    if (subject.unavailable) open = without(slots, open, subject.unavailable);
+    if (record.unavailable) open = without(slots, open, record.unavailable);
+    if (rooms !== null && rooms.length !== 1 && !rooms.some((room) => room.open === usable)) {
+      open = open.map((mask, day) => mask & rooms.reduce((any, room) => any | room.open[day]!, 0));
+    }
+  }
+  return open;
+};
+
+const addKind = ({ slots, kinds }: Compiled, bundle: Bundle, length: number, count: number): Kind => {
+  const starts = length === 1 ? bundle.open : bundle.open.map((open) => startsIn(slots, open, length));
+  const kind = { number: kinds.length, bundle, length, count, starts, fixedAt: null };
+  kinds.push(kind);
+  bundle.kinds.push(kind);
+  return kind;
+};
+
+const addKinds = (school: Compiled, bundle: Bundle): void => {
+  const { slots } = school;
+  const { record } = bundle.courses[0]!;
+  if (bundle.courses.length === 1 && !record.longLessons && !record.fixed) {
+    addKind(school, bundle, 1, bundle.hours);
+    return;
+  }
+  const lengths = lengthsOf(record);
+  for (const time of fixedTimesOf(bundle.courses.map((course) => course.record))) {
+    if (!lengths.includes(lengthOf(time))) continue;
+    lengths.splice(lengths.indexOf(lengthOf(time)), 1);
+    const slot = slotAt(slots, time);
+    const kind = addKind(school, bundle, lengthOf(time), 1);
+    kind.starts = kind.starts.map((mask, day) =>
+      slot !== NONE && day === slots.dayOf[slot] ? mask & slots.bitOf[slot]! : 0,
+    );
+    kind.fixedAt = { day: time.day, period: time.period };
+  }
+  for (let first = 0, end = 0; first < lengths.length; first = end) {
+    end = lengths.lastIndexOf(lengths[first]!) + 1;
+    addKind(school, bundle, lengths[first]!, end - first);
+  }
+};
+
+/** Works out the rest of a bundle from its courses, and enters it with its holders. */
+export const completeBundle = (school: Compiled, bundle: Bundle): void => {
+  listHolders(bundle);
+  const { holders, courses, hours } = bundle;
+  for (let i = 0; i < holders.length; i++) {
+    const holder = holders[i]!;
+    holder.bundles.push(bundle);
+    holder.hours += hours;
+  }
+  if (courses.length > 1) for (const course of courses) course.pupils = 0;
+  bundle.open = openToAll(school.slots, bundle);
+  addKinds(school, bundle);
+};

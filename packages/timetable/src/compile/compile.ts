@@ -1,0 +1,95 @@
+import { cachedByIdentity } from '../cachedByIdentity';
+import { classIdsOf, lengthsOf, teacherIdsOf } from '../entities/courses';
+import { nameKey } from '../entities/names';
+import type { Requirement, SchoolData } from '../entities/records';
+import { finish, type Work } from '../work';
+import { completeBundle } from './bundles';
+import type { Bundle, Compiled, Course } from './compiled';
+import { compileHolders } from './holders';
+import { numberSlots } from './slots';
+
+const COURSES_A_YIELD = 400;
+const NOTHING: never[] = [];
+
+function* build(data: SchoolData): Work<Compiled> {
+  const slots = numberSlots(data.school);
+  const school: Compiled = {
+    data,
+    slots,
+    ...compileHolders(data, slots),
+    courses: [],
+    courseById: new Map(),
+    bundles: [],
+    kinds: [],
+    requiredHours: 0,
+  };
+  const { courses, courseById, bundles } = school;
+  const { class: classById, teacher: teacherById, room: roomById } = school.holderById;
+  const subjects = new Map(
+    data.subjects.map((subject) => {
+      const type = subject.requiresRoomType;
+      return [subject.id, { subject, typedRooms: type ? (school.roomsOfType.get(nameKey(type)) ?? []) : null }];
+    }),
+  );
+  const together = new Map<string, Bundle>();
+
+  const bundleFor = (record: Requirement): Bundle => {
+    // Courses that disagree on their lessons fail the pre-check. Until they are mended, each runs by itself.
+    const key = record.togetherId && `${lengthsOf(record)} ${record.togetherId}`;
+    if (key && together.has(key)) return together.get(key)!;
+    const bundle: Bundle = {
+      number: bundles.length,
+      courses: [],
+      hours: record.weeklyHours,
+      holders: NOTHING,
+      classCount: 0,
+      picking: NOTHING,
+      open: NOTHING,
+      kinds: [],
+    };
+    bundles.push(bundle);
+    if (key) together.set(key, bundle);
+    return bundle;
+  };
+
+  for (let number = 0; number < data.requirements.length; number++) {
+    const record = data.requirements[number]!;
+    const { classId, teacherId, roomId } = record;
+    const { subject, typedRooms } = subjects.get(record.subjectId)!;
+    const room = roomId === null ? null : roomById.get(roomId)!;
+    const classes =
+      classId !== null && !record.sharedWith
+        ? [classById.get(classId)!]
+        : classIdsOf(record, data.classes).map((id) => classById.get(id)!);
+    const teachers =
+      teacherId !== null && !record.coTeacherIds
+        ? [teacherById.get(teacherId)!]
+        : teacherIdsOf(record).map((id) => teacherById.get(id)!);
+    const rooms = room === null ? typedRooms : typedRooms === null || typedRooms.includes(room) ? [room] : [];
+    let pupils = 0;
+    for (let i = 0; i < classes.length; i++) pupils += data.classes[classes[i]!.number]!.studentCount ?? 0;
+    const bundle = bundleFor(record);
+    const course: Course = { number, record, subject, classes, teachers, rooms, pupils, bundle };
+    bundle.courses.push(course);
+    courses.push(course);
+    courseById.set(record.id, course);
+    school.requiredHours += record.weeklyHours;
+    if (number % COURSES_A_YIELD === COURSES_A_YIELD - 1) yield;
+  }
+  for (let number = 0; number < bundles.length; number++) {
+    completeBundle(school, bundles[number]!);
+    if (number % COURSES_A_YIELD === COURSES_A_YIELD - 1) yield;
+  }
+  return school;
+}
+
+const memoOf = cachedByIdentity<SchoolData, { school?: Compiled }>(() => ({}));
+
+export function* compileInSlices(data: SchoolData): Work<Compiled> {
+  const memo = memoOf(data);
+  const school = memo.school ?? (yield* build(data));
+  return (memo.school ??= school);
+}
+
+/** Cached by the identity of `data`. */
+export const compile = (data: SchoolData): Compiled => memoOf(data).school ?? finish(compileInSlices(data));

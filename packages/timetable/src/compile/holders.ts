@@ -1,0 +1,48 @@
+import { nameKey } from '../entities/names';
+import type { HolderType, Room, SchoolClass, SchoolData, Teacher } from '../entities/records';
+import type { Compiled, Holder } from './compiled';
+import { type Slots, without } from './slots';
+
+type Holders = Pick<Compiled, 'holders' | 'classes' | 'teachers' | 'rooms' | 'holderById' | 'roomsOfType'>;
+
+const groupByType = (records: readonly Room[], rooms: Holder[]): Map<string, Holder[]> => {
+  const groups = new Map<string, Holder[]>();
+  const smallestFirst = rooms.map((_, i) => i).sort((a, b) => rooms[a]!.seats - rooms[b]!.seats || a - b);
+  for (const i of smallestFirst) {
+    const key = nameKey(records[i]!.roomType ?? '');
+    if (key && !groups.get(key)?.push(rooms[i]!)) groups.set(key, [rooms[i]!]);
+  }
+  return groups;
+};
+
+export const compileHolders = (data: SchoolData, slots: Slots): Holders => {
+  const holders: Holder[] = [];
+  const holderById: Holders['holderById'] = { class: new Map(), teacher: new Map(), room: new Map() };
+
+  const add = (type: HolderType, record: { id: string } & Partial<SchoolClass & Teacher & Room>): Holder => {
+    const number = holders.length;
+    const holder: Holder = {
+      number,
+      type,
+      id: record.id,
+      slotRow: number * slots.count,
+      dayRow: number * slots.dayCount,
+      open: without(slots, slots.usable, record.unavailable),
+      bundles: [],
+      hours: 0,
+      gapsAllowed: type !== 'class' || record.gapsAllowed === true,
+      maxWeeklyHours: record.maxWeeklyHours ?? Infinity,
+      maxDailyHours: record.maxDailyHours ?? Infinity,
+      maxDays: record.maxDays ?? Infinity,
+      seats: record.capacity ?? Infinity,
+    };
+    holders.push(holder);
+    holderById[type].set(record.id, holder);
+    return holder;
+  };
+
+  const classes = data.classes.map((record) => add('class', record));
+  const teachers = data.teachers.map((record) => add('teacher', record));
+  const rooms = data.rooms.map((record) => add('room', record));
+  return { holders, classes, teachers, rooms, holderById, roomsOfType: groupByType(data.rooms, rooms) };
+};

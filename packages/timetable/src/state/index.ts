@@ -1,0 +1,5 @@
+export * from './lessons';
+export * from './limits';
+export * from './rooms';
+export * from './state';
+export * from './trail';

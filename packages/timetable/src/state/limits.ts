@@ -1,0 +1,57 @@
+import { cachedByIdentity } from '../cachedByIdentity';
+import { type Compiled, COUNT, filled, type Holder } from '../compile';
+import { type Applied, applying, isLimit, TERMS } from '../terms';
+import { type Block, periodsAt, type State } from './state';
+
+/** The hard terms that hold for one holder. */
+export type Limits = { holder: Holder; day: Applied<Holder>[]; week: Applied<Holder>[] };
+
+/** By bundle: the limits of those of its holders that have any. */
+export const limitsOf = cachedByIdentity(({ holders, bundles }: Compiled): Limits[][] => {
+  const ofBundle = filled<Limits[]>(bundles.length, []);
+  const dayTerms = TERMS.holderDay.filter(({ name }) => isLimit(name));
+  const weekTerms = TERMS.holderWeek.filter(({ name }) => isLimit(name));
+  for (const holder of holders) {
+    const limits = { holder, day: applying(dayTerms, holder), week: applying(weekTerms, holder) };
+    if (limits.day.length + limits.week.length === 0) continue;
+    for (const { number } of holder.bundles) ofBundle[number] = [...ofBundle[number]!, limits];
+  }
+  return ofBundle;
+});
+
+/** By how much a day of this mask would pass the holder's limits. */
+export const dayExcess = ({ holder, day: terms }: Limits, day: number, busy: number): number => {
+  let excess = 0;
+  for (let i = 0; i < terms.length; i++) excess += terms[i]!.term.count(busy, terms[i]!.norm, holder.open[day]!);
+  return excess;
+};
+
+/** By how much the holder's week would pass its limits, with a lesson on this day too. */
+export const weekExcess = ({ school, busy }: State, { holder, week: terms }: Limits, day: number): number => {
+  if (terms.length === 0 || busy[holder.dayRow + day] !== 0) return 0;
+  const { weekBitOf } = school.slots;
+  let days = weekBitOf[day]!;
+  for (let each = 0; each < weekBitOf.length; each++) if (busy[holder.dayRow + each] !== 0) days |= weekBitOf[each]!;
+  let excess = 0;
+  for (let i = 0; i < terms.length; i++) excess += terms[i]!.term.count(days, terms[i]!.norm, 0);
+  return excess;
+};
+
+/** Whether a waiting block, put there, would take a holder past one of `limits`, which are its bundle's. */
+export const passesLimit = (state: State, limits: readonly Limits[], block: Block, start: number): boolean => {
+  const day = state.school.slots.dayOf[start]!;
+  for (let i = 0; i < limits.length; i++) {
+    const each = limits[i]!;
+    const busy = state.busy[each.holder.dayRow + day]! | periodsAt(state, block, start);
+    if (dayExcess(each, day, busy) > 0 || weekExcess(state, each, day) > 0) return true;
+  }
+  return false;
+};
+
+/** Whether a waiting block would take a teacher past the weekly maximum. Only a school that fails the pre-check can. */
+export const passesWeeklyMaximum = ({ school, busy }: State, { kind, length }: Block): boolean =>
+  kind.bundle.holders.some(
+    ({ hours, maxWeeklyHours, dayRow }) =>
+      hours > maxWeeklyHours &&
+      school.slots.usable.reduce((sum, _, day) => sum + COUNT[busy[dayRow + day]!]!, length) > maxWeeklyHours,
+  );

@@ -1,0 +1,143 @@
+// Every rule and discomfort that can be read off a mask, stated once. The report, the effect of a move and the search
+// all read this table.
+import { COUNT, freeBeforeLast, freeBetween, type Holder, openDaysOf, type Topic } from '../compile';
+import { MAX_PERIODS } from '../entities/week';
+
+export const DISCOMFORT_WEIGHTS = {
+  bunching: 10,
+  freePeriods: 3,
+  loneLessons: 3,
+  unevenness: 2,
+  longDays: 2,
+  teacherGaps: 1,
+  scatter: 1,
+  closeDays: 1,
+  lateLessons: 1,
+} as const;
+
+export type DiscomfortName = keyof typeof DISCOMFORT_WEIGHTS;
+/** Hard rules. */
+export type LimitName = 'dailyMaximum' | 'daysMaximum';
+export type TermName = DiscomfortName | LimitName | 'classGaps';
+
+export const isDiscomfort = (name: TermName): name is DiscomfortName => name in DISCOMFORT_WEIGHTS;
+export const isLimit = (name: TermName): name is LimitName => name !== 'classGaps' && !isDiscomfort(name);
+
+export type Term<Owner> = {
+  name: TermName;
+  /** All that the term needs to know of its owner, and the figure that explains it. Null where it does not apply. */
+  normOf: (owner: Owner) => number | null;
+  /** The cases in one value of its scope. `open` is the holder's, or the topic's class's, open periods of that day. */
+  count: (value: number, norm: number, open: number) => number;
+  /** The periods to point at, where they are not the day's lessons. */
+  periods?: (busy: number, norm: number, open: number) => number;
+};
+
+/** A term that counts the periods which it points at. */
+const eachOf = (periods: Term<never>['count']): Pick<Term<never>, 'count' | 'periods'> => ({
+  periods,
+  count: (busy, norm, open) => COUNT[periods(busy, norm, open)]!,
+});
+
+const when = (applies: boolean, norm = 0): number | null => (applies ? norm : null);
+
+const waits = eachOf((busy, _, open) => freeBetween(busy) & open);
+
+const USUAL_LONGEST_DAY = 6;
+
+/** The length of a class's longest day when its days are as level as they can be. */
+const levelOf = ({ open, hours }: Holder): number => {
+  let level = 0;
+  for (let room = 0; room < hours && level < MAX_PERIODS; level++) {
+    for (let day = 0; day < open.length; day++) if (COUNT[open[day]!]! > level) room++;
+  }
+  return level;
+};
+
+const longestFairDay = (teacher: Holder): number =>
+  Math.max(USUAL_LONGEST_DAY, 1 + Math.ceil(teacher.hours / Math.min(teacher.maxDays, openDaysOf(teacher) || 1)));
+
+/** The value is the day mask of a class's or teacher's lessons, within its open periods. */
+const holderDay: Term<Holder>[] = [
+  {
+    name: 'dailyMaximum',
+    normOf: ({ maxDailyHours }) => when(maxDailyHours < Infinity, maxDailyHours),
+    count: (busy, most) => Math.max(0, COUNT[busy]! - most),
+  },
+  {
+    name: 'classGaps',
+    normOf: ({ gapsAllowed }) => when(!gapsAllowed),
+    ...eachOf((busy, _, open) => freeBeforeLast(busy) & open),
+  },
+  { name: 'freePeriods', normOf: ({ type, gapsAllowed }) => when(type === 'class' && gapsAllowed), ...waits },
+  {
+    name: 'unevenness',
+    normOf: (holder) => (holder.type === 'class' ? levelOf(holder) : null),
+    count: (busy, level, open) => Math.max(0, COUNT[busy]! - level, Math.min(COUNT[open]!, level - 1) - COUNT[busy]!),
+  },
+  { name: 'teacherGaps', normOf: ({ type }) => when(type === 'teacher'), ...waits },
+  {
+    name: 'loneLessons',
+    normOf: ({ type, hours }) => when(type === 'teacher' && hours > 1),
+    count: (busy) => (COUNT[busy] === 1 ? 1 : 0),
+  },
+  {
+    name: 'longDays',
+    normOf: (holder) => (holder.type === 'teacher' ? longestFairDay(holder) : null),
+    count: (busy, longest) => Math.max(0, COUNT[busy]! - longest),
+  },
+];
+
+/** The value is the week mask of the days on which a holder has lessons. */
+const holderWeek: Term<Holder>[] = [
+  {
+    name: 'daysMaximum',
+    normOf: ({ maxDays }) => when(maxDays < Infinity, maxDays),
+    count: (days, most) => Math.max(0, COUNT[days]! - most),
+  },
+];
+
+/** The value is the day mask of a topic's lessons. */
+const topicDay: Term<Topic>[] = [
+  {
+    name: 'scatter',
+    normOf: ({ lessons }) => when(lessons > 1),
+    count: (busy) => (busy === 0 ? 0 : COUNT[busy & ~(busy << 1)]! - 1),
+  },
+  { name: 'lateLessons', normOf: ({ late }) => when(late !== 0, late), ...eachOf((busy, late) => busy & late) },
+];
+
+/** The value is the number of a topic's lessons on a day. */
+const topicLessons: Term<Topic>[] = [
+  {
+    name: 'bunching',
+    normOf: ({ lessons, openDays }) => lessons / openDays,
+    count: (lessons, share, open) =>
+      open === 0 ? 0 : Math.max(0, lessons - Math.ceil(share), Math.floor(share) - lessons),
+  },
+];
+
+/** The value is the week mask of the days on which a topic has lessons. */
+const topicWeek: Term<Topic>[] = [
+  {
+    name: 'closeDays',
+    normOf: ({ lessons, openDays }) => when((lessons === 2 || lessons === 3) && openDays > lessons, lessons),
+    count: (days, lessons) => (COUNT[days] === lessons && freeBetween(days) === 0 ? 1 : 0),
+  },
+];
+
+/** By scope. */
+export const TERMS = { holderDay, holderWeek, topicDay, topicLessons, topicWeek };
+
+/** A term as it holds for one owner. */
+export type Applied<Owner> = { term: Term<Owner>; norm: number };
+
+export const applying = <Owner>(terms: readonly Term<Owner>[], owner: Owner): Applied<Owner>[] => {
+  const applied: Applied<Owner>[] = [];
+  for (let i = 0; i < terms.length; i++) {
+    const term = terms[i]!;
+    const norm = term.normOf(owner);
+    if (norm !== null) applied.push({ term, norm });
+  }
+  return applied;
+};
