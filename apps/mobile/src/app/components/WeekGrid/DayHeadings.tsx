@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../styles/theme';
 import { dayName, shortDayName } from '../../translations/days';
 import { Words } from '../Words';
-import type { GridMetrics } from './cellLook';
 import { GridSpot } from './GridSpot';
+import type { WeekLayout } from './weekLayout';
 
-type Props = { days: readonly number[]; metrics: GridMetrics; height: number; onPressDay?: (day: number) => void };
+type Props = { layout: WeekLayout; height: number; onPressDay?: (day: number) => void };
 
-const Headings = ({ days, metrics, height, onPressDay }: Props): ReactElement => {
+const Headings = ({ layout, height, onPressDay }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { timeWidth, columnWidth, scale } = metrics;
+  const { days, timeWidth, columnWidth, scale } = layout;
   const borderColor = useTheme().line.hairline;
   return (
-    <View style={[styles.row, { height, paddingLeft: timeWidth, borderColor, borderBottomWidth: scale }]}>
+    <View style={[styles.row, { height, paddingLeft: timeWidth, borderColor, borderBottomWidth: scale.line }]}>
       {days.map((day) => (
         <GridSpot
           key={day}
@@ -28,7 +27,7 @@ const Headings = ({ days, metrics, height, onPressDay }: Props): ReactElement =>
             tone={onPressDay ? 'accent' : 'muted'}
             centered
             allowFontScaling={false}
-            style={{ fontSize: 12 * scale }}
+            style={{ fontSize: 12 * scale.line * scale.text }}
           >
             {shortDayName(t, day)}
           </Words>
@@ -38,6 +37,6 @@ const Headings = ({ days, metrics, height, onPressDay }: Props): ReactElement =>
   );
 };
 
-export const DayHeadings = memo(Headings, isEqual);
+export const DayHeadings = memo(Headings);
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, heading: { justifyContent: 'center' } });

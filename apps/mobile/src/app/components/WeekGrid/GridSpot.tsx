@@ -3,23 +3,16 @@ import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 
-type Props = {
-  label: string;
-  onPress?: () => void;
-  onLongPress?: () => void;
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-};
+type Props = { label: string; onPress?: () => void; style: StyleProp<ViewStyle>; children?: ReactNode };
 
 /** A cell or a heading: named for screen readers, and a button when it has something to do. */
-export const GridSpot = ({ label, onPress, onLongPress, style, children }: Props): ReactElement => {
+export const GridSpot = ({ label, onPress, style, children }: Props): ReactElement => {
   const veil = `${useTheme().ink.plain}22`;
-  return onPress || onLongPress ? (
+  return onPress ? (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      onLongPress={onLongPress}
       style={({ pressed }) => [style, pressed && { backgroundColor: veil }]}
     >
       {children}

@@ -1,39 +1,44 @@
-import { periodTimes, type Week } from '@school-timetable/timetable';
-import isEqual from 'fast-deep-equal';
+import { periodTimes } from '@school-timetable/timetable';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Words } from '../Words';
-import type { GridMetrics } from './cellLook';
 import { GridSpot } from './GridSpot';
+import type { WeekLayout } from './weekLayout';
 
-type Props = { week: Week; metrics: GridMetrics; isPrinted: boolean; onPress?: (period: number) => void };
+/** A row of this height has room for the time at which it ends. */
+const ROOMY_ROW = 48;
 
-const Headings = ({ week, metrics: { timeWidth, rowHeight, scale }, isPrinted, onPress }: Props): ReactElement[] => {
+type Props = { layout: WeekLayout; onPress?: (period: number) => void };
+
+const Headings = ({ layout, onPress }: Props): ReactElement[] => {
   const { t } = useTranslation();
+  const { week, days, timeWidth, rowHeight, scale, boxOf } = layout;
+  const zoom = scale.line * scale.text;
   return Array.from({ length: week.periodsPerDay }, (_, i) => {
     const period = i + 1;
     const { start, end } = periodTimes(week, period);
     const isActive = onPress && period !== week.lunchPeriod;
+    const times = scale.isPrinted ? `${start}–${end}` : rowHeight >= ROOMY_ROW * zoom ? `${start}\n${end}` : start;
     return (
       <GridSpot
         key={period}
         label={t('grid.periodHeading', { period, start, end })}
         onPress={isActive ? () => onPress(period) : undefined}
-        style={[styles.heading, { width: timeWidth, height: rowHeight }]}
+        style={[styles.heading, { top: boxOf({ day: days[0]!, period })?.y, width: timeWidth, height: rowHeight }]}
       >
-        <Words tone={isActive ? 'accent' : 'plain'} centered allowFontScaling={false} style={{ fontSize: 12 * scale }}>
+        <Words tone={isActive ? 'accent' : 'plain'} centered allowFontScaling={false} style={{ fontSize: 12 * zoom }}>
           {period}
         </Words>
-        <Words tone="muted" centered allowFontScaling={false} style={{ fontSize: 10 * scale }}>
-          {isPrinted ? `${start}–${end}` : start}
+        <Words tone="muted" centered allowFontScaling={false} style={{ fontSize: 10 * zoom }}>
+          {times}
         </Words>
       </GridSpot>
     );
   });
 };
 
-export const PeriodHeadings = memo(Headings, isEqual);
+export const PeriodHeadings = memo(Headings);
 
-const styles = StyleSheet.create({ heading: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ heading: { position: 'absolute', left: 0, justifyContent: 'center' } });

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Words } from '../Words';
-import type { CellLook, GridMetrics } from './cellLook';
-import { LINE_HEIGHT } from './fitText';
-import { fitWhole, type SizedText } from './fitWhole';
+import { fitTexts, LINE_HEIGHT, type SizedText } from './fitTexts';
 
 type Props = {
   texts: readonly (SizedText & { bold?: boolean })[];
@@ -18,7 +16,7 @@ type Props = {
 /** Texts one above another, shrunk until all are whole: on paper, no tap can show the rest. */
 export const PrintedWords = ({ texts, width, height, scale, align }: Props): ReactElement => (
   <View style={[styles.box, { width: width * scale, height: height * scale }]}>
-    {fitWhole(texts, { width, height }).map((size, i) => (
+    {fitTexts(texts, { width, height }).map(({ size }, i) => (
       <Words
         key={i}
         bold={texts[i]!.bold}
@@ -30,24 +28,5 @@ export const PrintedWords = ({ texts, width, height, scale, align }: Props): Rea
     ))}
   </View>
 );
-
-export const PrintedCellWords = ({ look, metrics }: { look: CellLook; metrics: GridMetrics }): ReactElement => {
-  const { columnWidth, rowHeight, scale } = metrics;
-  const { title = '', detail = '', note = '' } = look;
-  const texts = [
-    { text: title, size: detail ? 13 : 11, bold: !!detail },
-    { text: detail, size: 11 },
-    { text: note, size: 10 },
-  ];
-  return (
-    <PrintedWords
-      texts={texts.filter(({ text }) => text)}
-      width={columnWidth / scale - 4}
-      height={rowHeight / scale - 4}
-      scale={scale}
-      align="center"
-    />
-  );
-};
 
 const styles = StyleSheet.create({ box: { marginVertical: 'auto', alignSelf: 'center', justifyContent: 'center' } });

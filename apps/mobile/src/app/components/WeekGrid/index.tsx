@@ -1,23 +1,31 @@
-import type { Cell } from '@school-timetable/timetable';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { Cell, Week } from '@school-timetable/timetable';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
 import { PAPER_THEME, ThemeScope } from '../../styles/theme';
 import { Surface } from '../Surface';
 import { DayHeadings } from './DayHeadings';
-import { GridBody, type GridContent } from './GridBody';
+import { type GridContent, GridLayers } from './GridLayers';
+import { BREAK_HEIGHT, layOutWeek, periodsBeforeBreaks } from './weekLayout';
 
-export type { CellLook, LookOf } from './cellLook';
+export type { CellLook, GridBlock, GridMark, Look, LookOf } from './look';
 export { PrintedWords } from './PrintedWords';
 export { companyOf, printedLookOf, screenLookOf, subjectNameOf } from './timetableLook';
 
 const DAY_ROW_HEIGHT = 26;
 const TIME_WIDTH = 36;
 const PRINTED_TIME_WIDTH = 72;
-const TALLEST_ROW = 96;
+const TALLEST_ROW = 110;
+/** Type has its usual size in a cell up to this size, and grows with a larger one. */
+const USUAL_CELL = { width: 80, height: 48 };
+const MOST_ZOOM = 1.35;
+
+const rowHeightToFill = (week: Week, height: number, line = 1): number =>
+  (height - periodsBeforeBreaks(week).length * BREAK_HEIGHT * line) / week.periodsPerDay;
 
 type Props = GridContent & {
+  week: Week;
   onPressDay?: (day: number) => void;
   /** Fixes the rows' height, for a grid inside a page that scrolls. Without it the grid fills its parent. */
   rowHeight?: number;
@@ -29,66 +37,66 @@ type Props = GridContent & {
 
 /** The week on screen. It scrolls under its day row when rows would be too low to tap. */
 export const WeekGrid = (props: Props): ReactElement => {
-  const { onPressDay, rowHeight, leastRowHeight = TOUCH, revealed, ...content } = props;
-  const { days, periodsPerDay } = content.week;
+  const { week, onPressDay, rowHeight: fixedHeight, leastRowHeight = TOUCH, revealed, ...content } = props;
   const window = useWindowDimensions();
   const [measured, setMeasured] = useState<{ width: number; height: number }>();
   const { width, height } = measured ?? window;
   const dayRowHeight = onPressDay ? TOUCH : DAY_ROW_HEIGHT;
-  const timeWidth = content.onPressPeriod ? TOUCH : TIME_WIDTH;
-  const fillingHeight = Math.floor((height - dayRowHeight) / periodsPerDay);
-  const metrics = {
-    timeWidth,
-    columnWidth: (width - timeWidth) / days.length,
-    rowHeight: rowHeight ?? Math.min(TALLEST_ROW, Math.max(leastRowHeight, fillingHeight)),
-    scale: 1,
-  };
+  const fillingHeight = Math.floor(rowHeightToFill(week, height - dayRowHeight));
+  const rowHeight = fixedHeight ?? Math.min(TALLEST_ROW, Math.max(leastRowHeight, fillingHeight));
+  const leastTimeWidth = content.onPressPeriod ? TOUCH : TIME_WIDTH;
+  const layout = useMemo(() => {
+    const growth = Math.min(width / week.days.length / USUAL_CELL.width, rowHeight / USUAL_CELL.height);
+    const text = Math.min(MOST_ZOOM, Math.max(1, growth));
+    const scale = { line: 1, text, isPrinted: false };
+    return layOutWeek(week, { width, rowHeight, timeWidth: Math.round(leastTimeWidth * text), scale });
+  }, [week, width, rowHeight, leastTimeWidth]);
+
   const scroller = useRef<ScrollView>(null);
   const isMeasured = measured !== undefined;
-  const reveal = useEffectEvent(({ period }: Cell) =>
-    scroller.current?.scrollTo({ y: Math.max(0, (period - 0.5) * metrics.rowHeight - (height - dayRowHeight) / 2) }),
-  );
+  const reveal = useEffectEvent((cell: Cell) => {
+    const box = layout.boxOf(cell);
+    if (box) scroller.current?.scrollTo({ y: Math.max(0, box.y + (box.height - height + dayRowHeight) / 2) });
+  });
   useEffect(() => {
     if (revealed && isMeasured) reveal(revealed);
   }, [revealed, isMeasured]);
 
-  const body = <GridBody {...content} metrics={metrics} />;
+  const layers = <GridLayers {...content} layout={layout} />;
   return (
     <View
-      style={[styles.frame, !rowHeight && styles.fill]}
+      style={[styles.frame, !fixedHeight && styles.fill]}
       // A covered screen measures 0 in a browser.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout)}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasured(nativeEvent.layout)}
     >
-      <DayHeadings days={days} metrics={metrics} height={dayRowHeight} onPressDay={onPressDay} />
-      {rowHeight ? (
-        body
+      <DayHeadings layout={layout} height={dayRowHeight} onPressDay={onPressDay} />
+      {fixedHeight ? (
+        layers
       ) : (
         <ScrollView ref={scroller} persistentScrollbar>
-          {body}
+          {layers}
         </ScrollView>
       )}
     </View>
   );
 };
 
-type PrintedProps = Pick<GridContent, 'week' | 'lookOf'> & { width: number; height: number; scale: number };
+type PrintedProps = Pick<Props, 'week' | 'lookOf' | 'blocks'> & { width: number; height: number; scale: number };
 
-/** The same week at an exact size, always light. `scale` multiplies text and lines: at 1, a title is 11 high. */
-export const PrintedWeekGrid = ({ width, height, scale, ...content }: PrintedProps): ReactElement => {
-  const { days, periodsPerDay } = content.week;
-  const dayRowHeight = DAY_ROW_HEIGHT * scale;
-  const timeWidth = PRINTED_TIME_WIDTH * scale;
-  const metrics = {
-    timeWidth,
-    columnWidth: (width - timeWidth) / days.length,
-    rowHeight: (height - dayRowHeight) / periodsPerDay,
-    scale,
-  };
+/** The same week at an exact size, always light. `scale` multiplies text and lines: at 1, a title is 13 high. */
+export const PrintedWeekGrid = ({ week, width, height, scale: line, ...content }: PrintedProps): ReactElement => {
+  const dayRowHeight = DAY_ROW_HEIGHT * line;
+  const layout = layOutWeek(week, {
+    width,
+    timeWidth: PRINTED_TIME_WIDTH * line,
+    rowHeight: rowHeightToFill(week, height - dayRowHeight, line),
+    scale: { line, text: 1, isPrinted: true },
+  });
   return (
     <ThemeScope value={PAPER_THEME}>
       <Surface style={{ width, height }}>
-        <DayHeadings days={days} metrics={metrics} height={dayRowHeight} />
-        <GridBody {...content} metrics={metrics} isPrinted />
+        <DayHeadings layout={layout} height={dayRowHeight} />
+        <GridLayers {...content} layout={layout} />
       </Surface>
     </ThemeScope>
   );

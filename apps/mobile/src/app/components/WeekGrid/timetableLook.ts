@@ -10,7 +10,7 @@ import {
 import type { TFunction } from 'i18next';
 
 import { paleForPaper } from '../../styles/contrast';
-import type { CellLook, LookOf } from './cellLook';
+import type { CellLook, LookOf } from './look';
 
 /** The two things about a lesson that its view does not already say. Either may be missing. */
 export const companyOf = (

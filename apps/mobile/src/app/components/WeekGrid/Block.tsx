@@ -1,0 +1,44 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
+
+import type { Box, GridBlock, Look, Scale } from './look';
+import { Tile } from './Tile';
+
+/** In points, for one of the courses that share a block. */
+const LEAST_WIDTH = 52;
+const LEAST_HEIGHT = 14;
+
+/** Side by side where there is room, and otherwise one above another. */
+const shareOut = (parts: readonly Look[], box: Box, { line, isPrinted }: Scale): { look: Look; box: Box }[] => {
+  const isAcross = box.width / line / parts.length >= LEAST_WIDTH;
+  const most = isAcross || isPrinted ? parts.length : Math.max(1, Math.floor(box.height / LEAST_HEIGHT));
+  const shown = parts.slice(0, most);
+  const hidden = parts.length - shown.length;
+  const [width, height] = isAcross ? [box.width / shown.length, box.height] : [box.width, box.height / shown.length];
+  return shown.map((look, i) => ({
+    // The count comes first, where no ellipsis can take it.
+    look: hidden > 0 && i === most - 1 ? { ...look, title: `(+${hidden}) ${look.title}` } : look,
+    box: { x: box.x + (isAcross ? i * width : 0), y: box.y + (isAcross ? 0 : i * height), width, height },
+  }));
+};
+
+type Props = Pick<GridBlock, 'parts' | 'icons'> & { box: Box; scale: Scale; time?: string };
+
+const Tiles = ({ parts, icons, box, scale, time }: Props): ReactElement[] => {
+  const inset = scale.line / 2;
+  const inner = { x: box.x + inset, y: box.y + inset, width: box.width - scale.line, height: box.height - scale.line };
+  const tiles = shareOut(parts, inner, scale);
+  const inCorner = tiles.filter((tile) => tile.box.y === inner.y).length - 1;
+  return tiles.map((tile, i) => (
+    <Tile
+      key={i}
+      look={i === tiles.length - 1 ? { ...tile.look, time } : tile.look}
+      box={tile.box}
+      scale={scale}
+      icons={i === inCorner ? icons : undefined}
+    />
+  ));
+};
+
+/** A lesson, or the courses that run together. Compared by value, so an edit redraws only the blocks that it changes. */
+export const Block = memo(Tiles, isEqual);

@@ -1,0 +1,104 @@
+import { type Cell, cellKind } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Block } from './Block';
+import { inLanes } from './lanes';
+import { type CellLook, covers, type GridBlock, type GridMark, type Look, type LookOf } from './look';
+import { Marks, type PlacedMark } from './Marks';
+import { PeriodHeadings } from './PeriodHeadings';
+import { Spots } from './Spots';
+import { StillGrid } from './StillGrid';
+import type { WeekLayout } from './weekLayout';
+
+export type GridContent = {
+  lookOf?: LookOf;
+  blocks?: readonly GridBlock[];
+  marks?: readonly GridMark[];
+  /** For usable cells, and any other that holds something. */
+  onPressCell?: (cell: Cell) => void;
+  onPressPeriod?: (period: number) => void;
+};
+
+const NONE: never[] = [];
+
+const descriptionOf = ({ description, title, detail }: CellLook = {}): string =>
+  description ?? [title, detail].filter(Boolean).join(', ');
+
+const isVisible = ({ color, wash, title, icon }: Look): boolean => !!(color || wash || title || icon);
+
+type GroundProps = Required<Pick<GridContent, 'blocks'>> & Pick<GridContent, 'lookOf'> & { layout: WeekLayout };
+
+/** The cells' own looks, then the lessons. */
+const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
+  const { t } = useTranslation();
+  const { week, cells, scale, boxOf, ownTimeOf } = layout;
+  const lunch: Look = { title: t('grid.lunch'), ink: 'muted' };
+  return (
+    <View aria-hidden style={styles.layer}>
+      {cells.map((cell) => {
+        const kind = cellKind(week, cell);
+        const look = lookOf?.(cell) ?? (kind === 'lunch' ? lunch : {});
+        const time = kind === 'pastHalfDay' ? undefined : ownTimeOf(cell);
+        if ((!isVisible(look) && !time) || blocks.some((block) => covers(block, cell))) return null;
+        const parts = [isVisible(look) ? look : { ink: 'muted' as const }];
+        return <Block key={`${cell.day} ${cell.period}`} parts={parts} box={boxOf(cell)!} scale={scale} time={time} />;
+      })}
+      {inLanes(blocks).map(({ block, lane, lanes }) => {
+        const box = boxOf(block);
+        return (
+          box && (
+            <Block
+              key={`${block.day} ${block.period} ${lane}`}
+              parts={block.parts}
+              icons={block.icons}
+              box={{ ...box, x: box.x + (lane * box.width) / lanes, width: box.width / lanes }}
+              scale={scale}
+              time={ownTimeOf(block)}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+};
+
+/** From the bottom up: a still grid, blocks, marks, and the spots that take taps. */
+export const GridLayers = (props: GridContent & { layout: WeekLayout }): ReactElement => {
+  const { layout, lookOf, blocks = NONE, marks = NONE, onPressCell, onPressPeriod } = props;
+  const { cells, width, height, scale, boxOf } = layout;
+  const placed: (PlacedMark & { label?: string })[] = [
+    ...cells.map((cell) => ({ ...cell, kind: lookOf?.(cell)?.outline })),
+    ...blocks.map((block) => ({ ...block, kind: block.isAlert ? ('alert' as const) : undefined })),
+    ...marks,
+  ].flatMap((mark) => {
+    const box = mark.kind && boxOf(mark);
+    return box ? [{ ...mark, kind: mark.kind!, box }] : [];
+  });
+  const describe = (cell: Cell): string => {
+    const verdict = marks.find((mark) => mark.description && covers(mark, cell))?.description;
+    const lessons = blocks.flatMap((block) => (covers(block, cell) ? [block.description] : [])).join('; ');
+    return [verdict, lessons].filter(Boolean).join(', ') || descriptionOf(lookOf?.(cell));
+  };
+
+  return (
+    <View style={{ width, height }}>
+      <StillGrid layout={layout} />
+      <PeriodHeadings layout={layout} onPress={onPressPeriod} />
+      <Blocks layout={layout} lookOf={lookOf} blocks={blocks} />
+      <Marks marks={placed} width={width} height={height} />
+      <View aria-hidden style={styles.layer}>
+        {placed.map(({ label, kind, box }) => {
+          const look: Look = { title: label, ink: kind === 'costly' ? 'warning' : 'accent' };
+          return !!label && <Block key={`${box.x} ${box.y}`} parts={[look]} box={box} scale={scale} />;
+        })}
+      </View>
+      {!scale.isPrinted && <Spots layout={layout} describe={describe} onPress={onPressCell} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+});

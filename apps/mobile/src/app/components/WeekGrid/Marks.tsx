@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path, type PathProps } from 'react-native-svg';
+
+import { type Theme, useTheme } from '../../styles/theme';
+import type { Box, MarkKind } from './look';
+import { boxPath } from './shapes';
+
+export type PlacedMark = { kind: MarkKind; box: Box };
+
+type Stroke = { kinds: MarkKind[]; shape: (box: Box) => string; paint: (theme: Theme) => PathProps };
+
+const outline = (box: Box): string => boxPath(box, 1.5);
+const drawn = (stroke: string, strokeWidth: number): PathProps => ({ fill: 'none', stroke, strokeWidth });
+/** A sign is drawn from the top left of a square of 14 in the top left corner, where blocks have no icons. */
+const sign =
+  (strokes: string): Stroke['shape'] =>
+  ({ x, y }) =>
+    `M${x + 1} ${y + 1}${strokes}`;
+
+/** From the bottom up. Signs say the same as the colours. */
+const STROKES: Stroke[] = [
+  { kinds: ['faded', 'blocked'], shape: boxPath, paint: ({ page }) => ({ fill: page, opacity: 0.72 }) },
+  { kinds: ['free'], shape: (box) => boxPath(box, 0.5), paint: ({ wash }) => ({ fill: wash.accent }) },
+  { kinds: ['costly'], shape: (box) => boxPath(box, 0.5), paint: ({ wash }) => ({ fill: wash.warning }) },
+  { kinds: ['swap'], shape: sign('h15v15h-15z'), paint: ({ page }) => ({ fill: page }) },
+  { kinds: ['blocked'], shape: sign('m4 4l6 6m0 -6l-6 6'), paint: ({ ink }) => drawn(ink.muted, 1.4) },
+  {
+    kinds: ['swap'],
+    shape: sign('m5 2l-2.5 2.5l2.5 2.5m-2.5 -2.5h9m-2 3l2.5 2.5l-2.5 2.5m2.5 -2.5h-9'),
+    paint: ({ ink }) => drawn(ink.plain, 1.3),
+  },
+  { kinds: ['free'], shape: sign('m4 9l3 3l6 -7'), paint: ({ ink }) => drawn(ink.accent, 1.6) },
+  { kinds: ['costly'], shape: sign('m7 4v5.5m0 1.5v1.6'), paint: ({ ink }) => drawn(ink.warning, 1.6) },
+  { kinds: ['free', 'focus'], shape: outline, paint: ({ line }) => drawn(line.focus, 2) },
+  { kinds: ['alert'], shape: outline, paint: ({ line }) => drawn(line.alert, 2) },
+  { kinds: ['chosen'], shape: (box) => boxPath(box, 3), paint: ({ page }) => drawn(page, 1.5) },
+  { kinds: ['chosen'], shape: (box) => boxPath(box, 1.25), paint: ({ ink }) => drawn(ink.plain, 2.5) },
+];
+
+type Props = { marks: readonly PlacedMark[]; width: number; height: number };
+
+/** Verdicts and outlines. Each stroke is one path, however many cells have it. */
+export const Marks = ({ marks, width, height }: Props): ReactElement | null => {
+  const theme = useTheme();
+  if (marks.length === 0) return null;
+  return (
+    <Svg width={width} height={height} style={styles.layer} aria-hidden>
+      {STROKES.map(({ kinds, shape, paint }, i) => {
+        const path = marks.reduce((drawing, { kind, box }) => drawing + (kinds.includes(kind) ? shape(box) : ''), '');
+        return path !== '' && <Path key={i} d={path} {...paint(theme)} />;
+      })}
+    </Svg>
+  );
+};
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' } });

@@ -1,0 +1,46 @@
+import { type Cell, cellKind } from '@school-timetable/timetable';
+import { memo, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { dayName } from '../../translations/days';
+import { GridSpot } from './GridSpot';
+import type { Box } from './look';
+import { frameOf } from './shapes';
+import type { WeekLayout } from './weekLayout';
+
+type SpotProps = { cell: Cell; box: Box; label: string; onPress?: (cell: Cell) => void };
+
+const CellSpot = ({ cell, box, label, onPress }: SpotProps): ReactElement => (
+  <GridSpot label={label} onPress={onPress && (() => onPress(cell))} style={[styles.spot, frameOf(box)]} />
+);
+
+const Spot = memo(CellSpot);
+
+type Props = { layout: WeekLayout; describe: (cell: Cell) => string; onPress?: (cell: Cell) => void };
+
+/** The top layer: a clear box on each cell, which takes its taps and names it for screen readers. */
+export const Spots = ({ layout, describe, onPress }: Props): ReactElement[] => {
+  const { t } = useTranslation();
+  const spots = useMemo(
+    () =>
+      layout.cells.map((cell) => {
+        const kind = cellKind(layout.week, cell);
+        return {
+          cell,
+          box: layout.boxOf(cell)!,
+          isUsable: kind === 'usable',
+          place: t('grid.cell', { day: dayName(t, cell.day), period: cell.period }),
+          whenBare: t(kind === 'lunch' || kind === 'usable' ? `grid.${kind}` : 'grid.pastHalfDay'),
+        };
+      }),
+    [t, layout],
+  );
+  return spots.map(({ cell, box, isUsable, place, whenBare }) => {
+    const content = describe(cell);
+    const label = `${place} ${content || whenBare}`;
+    return <Spot key={place} cell={cell} box={box} label={label} onPress={isUsable || content ? onPress : undefined} />;
+  });
+};
+
+const styles = StyleSheet.create({ spot: { position: 'absolute' } });
