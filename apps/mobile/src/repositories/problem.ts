@@ -1,5 +1,16 @@
 import type { ErrorBody, ErrorCode, LimitedType } from '@school-timetable/api';
+import type { TimetableVersion } from '@school-timetable/timetable';
 import type * as z from 'zod';
+
+/** What the user has to agree to before a generated timetable takes a version's place. */
+export type Replacement = {
+  version: TimetableVersion;
+  /** The user was not told of it, as when Pro ended or another device changed the version during the run. */
+  isUnannounced: boolean;
+  hasHandEdits: boolean;
+  /** Null unless the new timetable is the worse one. With equal scores, it is less comfortable. */
+  worse: { before: number; after: number } | null;
+};
 
 /** Why an action failed, for the screens to put into words. */
 export type Problem =
@@ -10,6 +21,7 @@ export type Problem =
   | { kind: 'nameTaken' }
   | { kind: 'invalid'; issues: z.core.$ZodIssue[] }
   | { kind: 'locked' }
+  | ({ kind: 'wouldReplace' } & Replacement)
   /** The record, its school or the session has gone meanwhile. */
   | { kind: 'missing' }
   | { kind: 'offline' }

@@ -1,19 +1,28 @@
 import { isProAt } from '@school-timetable/api';
 import type { School, Week } from '@school-timetable/timetable';
 
-import { emptySchoolCopy, withSettings } from '../repositories/deviceData';
+import { type DeviceData, emptySchoolCopy, withSettings } from '../repositories/deviceData';
+import { type Problem, problemOf } from '../repositories/problem';
+import { editsOf, type RecordChange } from './copy/changes';
 import { schoolOf, withEdits, withSchool } from './copy/entries';
-import { checkLimit, validFields } from './copy/validation';
+import { checkLimit } from './copy/validation';
+import { changesToEnter, type WholeSchool } from './copy/wholeSchool';
 import type { DeviceStore } from './createDeviceStore';
-import type { SchoolEditor } from './createSchoolEditor';
+import { type SchoolEditor, withCheckedEdits } from './createSchoolEditor';
 
 export type SchoolActions = {
   /** Makes a school with the default week, opens it, and gives its id. */
   create: (name: string) => Promise<string>;
+  /** The same with all that it holds, under fresh ids. All of it or none. */
+  createFrom: (whole: WholeSchool) => Promise<string>;
   /** Null closes the open school. */
   open: (id: string | null) => Promise<void>;
-  /** Changes the open school's name or week. */
-  save: (changes: Partial<School>) => Promise<void>;
+  /** Changes the open school's name or week. With `from`, the school as its form opened it, only what differs is saved. */
+  save: (changes: Partial<School>, from?: School) => Promise<void>;
+  /** Adds, changes and deletes records of the open school. All of them or none, also on the server if any is deleted. */
+  apply: (changes: readonly RecordChange[]) => Promise<void>;
+  /** What `apply` or `createFrom` would fail with, such as a limit. It changes nothing. */
+  problemWith: (changes: readonly RecordChange[] | WholeSchool) => Problem | null;
   remove: (id: string) => Promise<void>;
 };
 
@@ -28,31 +37,49 @@ export const DEFAULT_WEEK: Week = {
 
 type Dependencies = { store: DeviceStore; editor: SchoolEditor; newId: () => string; now: () => number };
 
-export const createSchoolActions = ({ store, editor, newId, now }: Dependencies): SchoolActions => ({
-  create: async (name) => {
+export const createSchoolActions = ({ store, editor, newId, now }: Dependencies): SchoolActions => {
+  const momentOf = (data: DeviceData) => ({ now: now(), isPro: isProAt(data.settings.entitlement, now()) });
+
+  const withNewSchool = (data: DeviceData, id: string, changes: readonly RecordChange[]): DeviceData => {
+    const count = [...data.schools.values()].filter(schoolOf).length;
+    checkLimit('school', count, count + 1, momentOf(data).isPro);
+    const empty = emptySchoolCopy(id);
+    const copy = withCheckedEdits(empty, editsOf(empty, changes), momentOf(data));
+    return withSettings(withSchool(data, id, copy), { openSchoolId: id });
+  };
+
+  const create = async (changes: readonly RecordChange[]): Promise<string> => {
     const id = newId();
-    const record = validFields('school', id, { id, name, ...DEFAULT_WEEK });
-    await store.changeAccount((data) => {
-      const count = [...data.schools.values()].filter(schoolOf).length;
-      checkLimit('school', count, count + 1, isProAt(data.settings.entitlement, now()));
-      const copy = withEdits(emptySchoolCopy(id), [{ type: 'school', id, record }], now());
-      return withSettings(withSchool(data, id, copy), { openSchoolId: id });
-    });
+    await store.changeAccount((data) => withNewSchool(data, id, changes));
     return id;
-  },
+  };
 
-  open: store.openSchool,
+  const apply: SchoolActions['apply'] = (changes) => editor.edit((copy) => editsOf(copy, changes));
 
-  save: (changes) =>
-    editor.edit((copy) => [
-      { type: 'school', id: copy.id, record: validFields('school', copy.id, { ...schoolOf(copy), ...changes }) },
-    ]),
+  return {
+    create: (name) => create([{ type: 'school', record: { name, ...DEFAULT_WEEK } }]),
+    createFrom: (whole) => create(changesToEnter(whole, newId)),
+    open: store.openSchool,
+    save: (record, from) => apply([{ type: 'school', record, from }]),
+    apply,
 
-  remove: (id) =>
-    store.changeAccount((data) => {
-      const copy = data.schools.get(id);
-      if (!copy) return data;
-      const closed = data.settings.openSchoolId === id ? withSettings(data, { openSchoolId: null }) : data;
-      return withSchool(closed, id, withEdits(copy, [{ type: 'school', id, record: null }], now()));
-    }),
-});
+    problemWith: (changes) => {
+      const { stored } = store.state.getState();
+      try {
+        if ('data' in changes) withNewSchool(stored, newId(), changesToEnter(changes, newId));
+        else withCheckedEdits(editor.current(), editsOf(editor.current(), changes), momentOf(stored));
+        return null;
+      } catch (error) {
+        return problemOf(error);
+      }
+    },
+
+    remove: (id) =>
+      store.changeAccount((data) => {
+        const copy = data.schools.get(id);
+        if (!copy) return data;
+        const closed = data.settings.openSchoolId === id ? withSettings(data, { openSchoolId: null }) : data;
+        return withSchool(closed, id, withEdits(copy, [{ type: 'school', id, record: null }], now()));
+      }),
+  };
+};

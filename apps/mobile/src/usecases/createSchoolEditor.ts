@@ -5,6 +5,7 @@ import { failure } from '../repositories/problem';
 import { type Edit, liveRecords, schoolOf, withEdits, withSchool } from './copy/entries';
 import { checkLimit, checkNames, type NamedType } from './copy/validation';
 import type { DeviceStore } from './createDeviceStore';
+import { type OpenSchool, viewOpenSchool } from './views/openSchool';
 
 type Moment = { now: number; isPro: boolean };
 
@@ -13,12 +14,21 @@ export type SchoolEditor = {
   current: () => SchoolCopy;
   /** Checks names and limits, then stores and queues the edits that `plan` makes of the latest copy. */
   edit: (
-    plan: (copy: SchoolCopy, moment: Moment) => Edit[],
+    plan: (copy: SchoolCopy, moment: Moment & { open: OpenSchool }) => Edit[],
     finish?: (copy: SchoolCopy) => SchoolCopy,
   ) => Promise<void>;
 };
 
 const NAMED_TYPES: NamedType[] = ['class', 'teacher', 'subject', 'room', 'version'];
+
+export const withCheckedEdits = (before: SchoolCopy, edits: readonly Edit[], { now, isPro }: Moment): SchoolCopy => {
+  const after = withEdits(before, edits, now);
+  for (const type of NAMED_TYPES.filter((each) => before.entries[each] !== after.entries[each])) {
+    checkLimit(type, liveRecords(before, type).length, liveRecords(after, type).length, isPro);
+    checkNames(type, before, after);
+  }
+  return after;
+};
 
 export const createSchoolEditor = (store: DeviceStore, clock: () => number): SchoolEditor => {
   const current = (): SchoolCopy => {
@@ -34,14 +44,14 @@ export const createSchoolEditor = (store: DeviceStore, clock: () => number): Sch
       await store.changeAccount((data) => {
         const before = data.schools.get(id);
         if (!before || !schoolOf(before)) throw failure({ kind: 'missing' });
+        const open = viewOpenSchool(before, schoolOf(before)!, store.state.getState().open ?? undefined);
         const now = clock();
         const isPro = isProAt(data.settings.entitlement, now);
-        const after = withEdits(before, plan(before, { now, isPro }), now);
-        for (const type of NAMED_TYPES.filter((each) => before.entries[each] !== after.entries[each])) {
-          checkLimit(type, liveRecords(before, type).length, liveRecords(after, type).length, isPro);
-          checkNames(type, before, after);
-        }
-        return withSchool(data, id, finish(after));
+        return withSchool(
+          data,
+          id,
+          finish(withCheckedEdits(before, plan(before, { now, isPro, open }), { now, isPro })),
+        );
       });
     },
   };

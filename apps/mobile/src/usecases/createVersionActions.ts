@@ -1,13 +1,14 @@
 import { stampAfter } from '@school-timetable/api';
-import { nameKey, type TimetableVersion, type Week, weekOf } from '@school-timetable/timetable';
+import { type TimetableVersion, type Week, weekOf } from '@school-timetable/timetable';
 
 import type { Fields, SchoolCopy } from '../repositories/deviceData';
 import { failure } from '../repositories/problem';
-import { type Edit, liveRecord, liveRecords, schoolOf, withEntries } from './copy/entries';
+import { type Edit, liveRecord, schoolOf, withEntries } from './copy/entries';
 import { validVersionName } from './copy/validation';
+import { freeName, nextName } from './copy/versionNames';
 import { lessonsOf, packRemembering, versionsNewestFirst } from './copy/versions';
 import type { SchoolEditor } from './createSchoolEditor';
-import { generationTargetOf } from './generationTarget';
+import { checkReplacement, generationTargetOf } from './generationTarget';
 
 type Version = Fields<'version'>;
 
@@ -16,15 +17,18 @@ export type Timetable = Pick<TimetableVersion, 'lessons' | 'score' | 'report'>;
 export type GeneratedTimetable = Timetable & {
   /** The week that it was made for. */
   week: Week;
-  /** For a new version; a number is added if it is taken. A replaced version keeps its own. */
-  name: string;
+  /** Names a new version by its number. A replaced version keeps its own name. */
+  nameFor: (number: number) => string;
+  /** The version that the user was told it would replace, as it was then. */
+  replacing?: TimetableVersion | null;
+  evenIfWorse?: boolean;
   /** The version that the user chose to delete, to make room. */
   deleteId?: string;
 };
 
 /** These work on the open school. Each that would change a locked version fails with the problem `locked`. */
 export type VersionActions = {
-  /** Saves it where `generationTargetOf` says, makes it active, and gives its id. */
+  /** Saves it where `generationTargetOf` says, makes it active, and gives its id. See the problem `wouldReplace`. */
   saveGenerated: (timetable: GeneratedTimetable) => Promise<string>;
   /** Marks it edited and keeps its week, unless an undo or a repair gives others. */
   saveEdits: (id: string, timetable: Timetable & Partial<Pick<TimetableVersion, 'status' | 'week'>>) => Promise<void>;
@@ -40,8 +44,6 @@ export type VersionActions = {
   discardLostEdits: (id: string) => Promise<void>;
 };
 
-const LONGEST_NAME_BEFORE_NUMBER = 70;
-
 const existing = (copy: SchoolCopy, id: string): Version => {
   const version = liveRecord(copy, 'version', id);
   if (!version) throw failure({ kind: 'missing' });
@@ -54,18 +56,10 @@ const unlocked = (copy: SchoolCopy, id: string): Version => {
   return version;
 };
 
-const withoutLock = (version: Version): Version =>
+const withoutLock = ({ snapshot, ...version }: Version): Version =>
   version.status === 'locked'
     ? { ...version, status: version.statusBeforeLock ?? 'generated', statusBeforeLock: null }
     : version;
-
-const freeName = (copy: SchoolCopy, wanted: string): string => {
-  const taken = new Set(liveRecords(copy, 'version').map(({ name }) => nameKey(name)));
-  const stem = [...wanted.trim()].slice(0, LONGEST_NAME_BEFORE_NUMBER).join('');
-  let name = wanted;
-  for (let number = 2; taken.has(nameKey(name)); number++) name = `${stem} (${number})`;
-  return validVersionName(name);
-};
 
 const put = (record: Version): Edit => ({ type: 'version', id: record.id, record });
 const deletion = (copy: SchoolCopy, id: string): Edit => ({ type: 'version', id: unlocked(copy, id).id, record: null });
@@ -95,15 +89,17 @@ const forgetLostEdits =
   };
 
 export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string): VersionActions => ({
-  saveGenerated: async ({ week, name, deleteId, ...timetable }) => {
+  saveGenerated: async ({ week, nameFor, replacing, evenIfWorse, deleteId, ...timetable }) => {
     let id = newId();
-    await edit((copy, { now, isPro }) => {
+    await edit((copy, { now, isPro, open }) => {
       const target = generationTargetOf(copy, isPro);
       const replaced = 'versionId' in target ? unlocked(copy, target.versionId) : null;
+      if (replaced) checkReplacement(open, timetable.lessons, { replacing, evenIfWorse });
       id = replaced?.id ?? id;
       const version = put({
+        ...replaced,
         id,
-        name: replaced?.name ?? freeName(copy, name),
+        name: replaced?.name ?? nextName(copy, nameFor),
         createdAt: creationStamp(copy, now),
         status: 'generated',
         statusBeforeLock: null,
@@ -138,12 +134,12 @@ export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string
   rename: (id, name) => edit((copy) => [put({ ...unlocked(copy, id), name: validVersionName(name) })]),
 
   lock: (id) =>
-    edit((copy) => {
+    edit((copy, { open }) => {
       const version = existing(copy, id);
       if (version.status === 'locked') return [];
       // It is locked as the user sees it, without the lessons of requirements that are already deleted.
       const lessons = packRemembering(lessonsOf(version, copy));
-      return [put({ ...version, lessons, status: 'locked', statusBeforeLock: version.status })];
+      return [put({ ...version, lessons, status: 'locked', statusBeforeLock: version.status, snapshot: open.data })];
     }),
 
   unlock: (id) =>

@@ -1,3 +1,4 @@
+import type { SchoolData } from './records';
 import { isSameWeek, type Week } from './week';
 
 /**
@@ -32,11 +33,17 @@ export type TimetableVersion = {
   statusBeforeLock: UnlockedStatus | null;
   /** The week that it was made for. */
   week: Week;
-  /** Score and report as of the last save. What users see is derived from today's data. */
+  /** Score and report as of the last save. What users see is derived from `dataOfVersion`. */
   score: number;
   report: ReportSummary;
   lessons: readonly Lesson[];
+  /** The school as it was when the version was locked. */
+  snapshot?: SchoolData | null | undefined;
 };
+
+/** What a version shows, scores and prints by: its own copy while it is locked, and otherwise today's data. */
+export const dataOfVersion = (version: Pick<TimetableVersion, 'status' | 'snapshot'>, today: SchoolData): SchoolData =>
+  (version.status === 'locked' && version.snapshot) || today;
 
 export const isStale = (version: Pick<TimetableVersion, 'week'>, week: Week): boolean =>
   !isSameWeek(version.week, week);

@@ -9,10 +9,11 @@ import { refusalText } from '../translations/problemText';
 /** What to say on a record that was refused, clashes with another, or has to wait. */
 export const useSyncRemark = (type: SyncedType, id: string): Remark | undefined => {
   const { t } = useTranslation();
-  const { refusal, nameClash, dangling, pending } = useRecordState(type, id);
+  const { refusal, nameClash, dangling, mismatched, pending } = useRecordState(type, id);
   const isSyncBehind = useSyncTrouble() !== null;
   if (refusal) return { tone: 'danger', text: t('sync.refused', { reason: refusalText(t, refusal.code) }) };
   if (nameClash) return { tone: 'warning', text: t('sync.nameClash') };
   if (dangling) return { tone: 'danger', text: t('sync.dangling') };
+  if (mismatched) return { tone: 'danger', text: t('sync.mismatched') };
   return pending && isSyncBehind ? { tone: 'muted', icon: 'clock', text: t('sync.pending') } : undefined;
 };

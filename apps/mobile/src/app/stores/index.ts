@@ -1,5 +1,7 @@
 export type { Fields, Refusal } from '../../repositories/deviceData';
 export { problemOf } from '../../repositories/problem';
+export type { RecordChange } from '../../usecases/copy/changes';
+export type { WholeSchool } from '../../usecases/copy/wholeSchool';
 export type { GeneratedTimetable } from '../../usecases/createVersionActions';
 export type { GenerationTarget } from '../../usecases/generationTarget';
 export type { LostEdits } from '../../usecases/views/openSchool';
@@ -8,3 +10,4 @@ export * from './deviceHooks';
 export * from './schoolHooks';
 export { useKeptForForm } from './useKeptForForm';
 export { useWork } from './useWork';
+export * from './versionHooks';

@@ -56,7 +56,14 @@ export const dataOf = (app: TestApp): SchoolData => app.read().open!.data;
 export const teacherNames = (app: TestApp): string[] => dataOf(app).teachers.map(({ name }) => name);
 
 export const saveGenerated = (app: TestApp, lessons: readonly Lesson[], deleteId?: string): Promise<string> =>
-  app.versions.saveGenerated({ ...aTimetable(lessons), week: dataOf(app).school, name: 'Version', deleteId });
+  app.versions.saveGenerated({
+    ...aTimetable(lessons),
+    week: dataOf(app).school,
+    nameFor: (number) => `Version ${number}`,
+    replacing: app.read().open!.activeVersion,
+    evenIfWorse: true,
+    deleteId,
+  });
 
 /** Enters a made-up school with one version. */
 export const enterSchool = async (app: TestApp, classes = 2): Promise<{ versionId: string; lessons: Lesson[] }> => {

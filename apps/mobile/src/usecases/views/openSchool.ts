@@ -1,5 +1,6 @@
 import {
   findDanglingReferences,
+  findTogetherMismatches,
   type Lesson,
   LIST_OF,
   type RecordType,
@@ -25,7 +26,7 @@ export type LostEdits = { versionId: string; name: string };
 export type OpenSchool = {
   copy: SchoolCopy;
   data: SchoolData;
-  /** Unlike `data`, these include requirements that point at a missing record. */
+  /** Unlike `data`, these include requirements that point at a missing record, or differ from those they run with. */
   records: RecordLists;
   /** Newest first. */
   versions: readonly TimetableVersion[];
@@ -44,6 +45,11 @@ const viewRecords = (copy: SchoolCopy, previous?: OpenSchool): RecordLists => {
   return keepIdentity(previous?.records, lists);
 };
 
+const without = <Item>(items: readonly Item[], faults: readonly { position: number }[]): readonly Item[] => {
+  const positions = new Set(faults.map(({ position }) => position));
+  return positions.size > 0 ? items.filter((_, position) => !positions.has(position)) : items;
+};
+
 const viewData = (fields: School, records: RecordLists, previous?: OpenSchool): SchoolData => {
   const current = { name: fields.name, ...weekOf(fields) };
   const school = previous && isEqual(previous.data.school, current) ? previous.data.school : current;
@@ -51,9 +57,9 @@ const viewData = (fields: School, records: RecordLists, previous?: OpenSchool): 
 
   const { class: classes, teacher: teachers, subject: subjects, room: rooms, requirement: requirements } = records;
   const lists = { classes, teachers, subjects, rooms, requirements };
-  const dangling = new Set(findDanglingReferences(lists).map(({ position }) => position));
-  const sound = dangling.size > 0 ? requirements.filter((_, position) => !dangling.has(position)) : requirements;
-  return { school, ...lists, requirements: sound };
+  const whole = without(requirements, findDanglingReferences(lists));
+  const sound = without(whole, findTogetherMismatches(whole));
+  return { school, ...lists, requirements: keepIdentity(previous?.data.requirements, sound) };
 };
 
 const viewVersion = (version: Fields<'version'>, copy: SchoolCopy): TimetableVersion => {

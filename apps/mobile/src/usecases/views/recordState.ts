@@ -1,5 +1,5 @@
 import type { SyncedType } from '@school-timetable/api';
-import { cachedByIdentity, findRepeatedNames, type SchoolData } from '@school-timetable/timetable';
+import { cachedByIdentity, findRepeatedNames, referencesOf, type SchoolData } from '@school-timetable/timetable';
 
 import type { Refusal, SchoolCopy } from '../../repositories/deviceData';
 import { liveRecord, liveRecords } from '../copy/entries';
@@ -12,6 +12,8 @@ export type RecordState = {
   nameClash: boolean;
   /** A requirement whose class, subject, teacher or room another device deleted. */
   dangling: boolean;
+  /** A requirement whose hours, long lessons or fixed times no longer fit those of the courses that it runs with. */
+  mismatched: boolean;
 };
 
 const clashingIds = cachedByIdentity(
@@ -32,10 +34,14 @@ const soundIds = cachedByIdentity(
 export const recordStateOf = (type: SyncedType, id: string, copy?: SchoolCopy, data?: SchoolData): RecordState => {
   const entry = copy?.entries[type].get(id);
   const isLive = copy !== undefined && liveRecord(copy, type, id) !== null;
+  const leftOut =
+    type === 'requirement' && copy && data && !soundIds(data.requirements).has(id) && liveRecord(copy, type, id);
+  const dangling = !!leftOut && referencesOf(leftOut).some((named) => !liveRecord(copy, named.type, named.id));
   return {
     pending: Boolean(entry?.queued && !entry.refusal),
     refusal: entry?.refusal ?? null,
     nameClash: isLive && type !== 'school' && type !== 'requirement' && clashingIds(liveRecords(copy, type)).has(id),
-    dangling: isLive && type === 'requirement' && data !== undefined && !soundIds(data.requirements).has(id),
+    dangling,
+    mismatched: !!leftOut && !dangling,
   };
 };

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type GenerationRun, runGeneration } from '../../../usecases/runGeneration';
-import { type GeneratedTimetable, useSchoolData, useServices, useVersions } from '../../stores';
+import { type GeneratedTimetable, useSchoolData, useServices, useVersionToReplace } from '../../stores';
 import { problemText } from '../../translations/problemText';
 
 /** What the user decided before the start. `deleteId` is deleted only once the new timetable is saved. */
@@ -27,7 +27,7 @@ export const useGenerating = (): Generating => {
   const { t } = useTranslation();
   const services = useServices();
   const data = useSchoolData();
-  const versionCount = useVersions().length;
+  const replacing = useVersionToReplace();
   const [stage, setStage] = useState<Stage>({ name: 'ready' });
   const run = useRef<GenerationRun>(null);
   useEffect(() => () => run.current?.cancel(), []);
@@ -49,9 +49,9 @@ export const useGenerating = (): Generating => {
       (generated) => {
         if (!generated) return;
         const { lessons, report } = generated;
-        const name = t('generate.versionName', { number: versionCount + 1 });
+        const nameFor = (number: number): string => t('generate.versionName', { number });
         const summary = { score: report.score, report: summariseReport(report) };
-        save(generated, { lessons, ...summary, week: data.school, name, deleteId });
+        save(generated, { lessons, ...summary, week: data.school, nameFor, replacing, deleteId });
       },
       (failure: unknown) => setStage({ name: 'ready', error: problemText(t, failure) }),
     );

@@ -42,16 +42,6 @@ export const grid = {
   pastHalfDay: 'No school',
 };
 
-export const sync = {
-  offline: 'Offline – changes will sync',
-  storageFailed: 'This device could not store what was synced. Free some space.',
-  slow: 'Syncing…',
-  pending: 'Waiting to sync',
-  refused: 'Not synced. {{reason}}',
-  nameClash: 'Has the same name as another. Rename or delete one.',
-  dangling: 'Uses something that was deleted. Choose again, or delete it.',
-};
-
 export const startup = {
   unreadable: 'Your data could not be read',
   unreadableHint: 'Nothing was changed or erased. Try again, or restart the device.',

@@ -9,4 +9,5 @@ export * from './records';
 export * from './school';
 export * from './settings';
 export * from './setup';
+export * from './sync';
 export * from './timetable';

@@ -52,21 +52,3 @@ export const paywall = {
 };
 
 export const ad = { label: 'Advertisement', message: 'Pro removes ads and limits' };
-
-export const versions = {
-  noneHint: 'Generate one, and it will be kept here.',
-  withPro: 'Pro keeps up to {{limit}} versions to compare.',
-  kept: '{{count}} of {{limit}} versions.',
-  activeHint: 'The active version is the one that you view, edit and export.',
-  active: 'Active',
-  stale: 'Stale: the week has changed',
-  lock: 'Lock {{name}}',
-  unlock: 'Unlock {{name}}',
-  lockedHint: 'Unlock this version to rename or delete it.',
-  setActive: 'Set active',
-  duplicate: 'Duplicate',
-  rename: 'Rename',
-  name: 'Name',
-  deleteTitle: 'Delete {{name}}?',
-  deleteHint: 'This timetable goes for good. Your classes, teachers and courses stay.',
-};

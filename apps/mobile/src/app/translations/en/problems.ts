@@ -8,6 +8,7 @@ export const problems = {
   versionsFull: 'This school has as many versions as it can hold. Delete one first.',
   nameTaken: 'This name is already in use.',
   invalid: 'Some of the values are not allowed.',
+  wouldReplace: 'The new timetable was not saved, so that the current one is kept.',
   locked: 'This version is locked.',
   missing: 'This was deleted, perhaps on another device.',
   offline: 'The server cannot be reached. Check your connection and try again.',

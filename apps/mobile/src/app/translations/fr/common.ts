@@ -44,16 +44,6 @@ export const grid: typeof en.grid = {
   pastHalfDay: 'Pas de cours',
 };
 
-export const sync: typeof en.sync = {
-  offline: 'Hors ligne – les modifications seront synchronisées',
-  storageFailed: 'Cet appareil n’a pas pu stocker les données synchronisées. Libérez de l’espace.',
-  slow: 'Synchronisation…',
-  pending: 'En attente de synchronisation',
-  refused: 'Non synchronisé. {{reason}}',
-  nameClash: 'Ce nom existe en double. Renommez ou supprimez l’un des deux.',
-  dangling: 'Utilise un élément supprimé. Choisissez-en un autre, ou supprimez cette ligne.',
-};
-
 export const startup: typeof en.startup = {
   unreadable: 'Impossible de lire vos données',
   unreadableHint: 'Rien n’a été modifié ni effacé. Réessayez, ou redémarrez l’appareil.',

@@ -55,21 +55,3 @@ export const paywall: typeof en.paywall = {
 };
 
 export const ad: typeof en.ad = { label: 'Publicité', message: 'Avec Pro, ni publicité ni limites' };
-
-export const versions: typeof en.versions = {
-  noneHint: 'Générez-en un : il sera conservé ici.',
-  withPro: 'Avec Pro, comparez jusqu’à {{limit}} versions.',
-  kept: 'Versions : {{count}} sur {{limit}}.',
-  activeHint: 'La version active est celle que vous consultez, modifiez et exportez.',
-  active: 'Active',
-  stale: 'Périmée : la semaine a changé',
-  lock: 'Verrouiller {{name}}',
-  unlock: 'Déverrouiller {{name}}',
-  lockedHint: 'Déverrouillez cette version pour la renommer ou la supprimer.',
-  setActive: 'Activer',
-  duplicate: 'Dupliquer',
-  rename: 'Renommer',
-  name: 'Nom',
-  deleteTitle: 'Supprimer {{name}} ?',
-  deleteHint: 'Cet emploi du temps sera supprimé définitivement. Vos classes, enseignants et cours sont conservés.',
-};

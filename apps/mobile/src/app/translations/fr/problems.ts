@@ -7,6 +7,7 @@ export const problems: typeof en.problems = {
   versionsFull: 'Cet établissement a le nombre maximal de versions. Supprimez-en une d’abord.',
   nameTaken: 'Ce nom est déjà utilisé.',
   invalid: 'Certaines valeurs ne sont pas admises.',
+  wouldReplace: 'Le nouvel emploi du temps n’a pas été enregistré, afin de garder l’actuel.',
   locked: 'Cette version est verrouillée.',
   missing: 'Cet élément a été supprimé, peut-être sur un autre appareil.',
   offline: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
