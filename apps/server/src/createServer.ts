@@ -7,7 +7,7 @@ import { createRateLimits, type RateLimits } from './accounts/rateLimits';
 import { PASSWORD_COST, type ScryptCost } from './accounts/secrets';
 import { createSessions } from './accounts/sessions';
 import { createEntitlements, type StoreClients } from './billing/entitlements';
-import type { Database } from './database/database';
+import type { Database, OpenDatabase } from './database/database';
 import { removeExpiredRows } from './database/expiry';
 import { addCallRoutes } from './http/callRoutes';
 import { createHttp } from './http/createHttp';
@@ -16,13 +16,14 @@ import { addOperatorRoutes } from './http/operatorRoutes';
 import { addPages } from './http/pages';
 import { type Log, rootCause } from './log';
 import { createChanges } from './sync/changes';
-import { createRecordTable } from './sync/recordTable';
+import { eraseDeletedSchools } from './sync/erasure';
 import { createWrites } from './sync/writes';
 import { createTickets } from './tickets';
 import { type Clock, HOUR } from './time';
 
 export type ServerParts = {
   db: Database;
+  makeRoom?: OpenDatabase['makeRoom'];
   log: Log;
   testReceipts: boolean;
   stores?: StoreClients;
@@ -38,6 +39,7 @@ export type ServerParts = {
 /** Wires the services to each other and to their routes. */
 export const createServer = (parts: ServerParts): FastifyInstance => {
   const { db, log, testReceipts, stores = {}, sendLink, now = Date.now, passwordCost = PASSWORD_COST } = parts;
+  const { makeRoom = async () => {} } = parts;
   const rateLimits = parts.rateLimits ?? createRateLimits(db, now);
   const sessions = createSessions(db, now);
   const entitlements = createEntitlements({ db, stores, testReceipts, now, log });
@@ -54,8 +56,8 @@ export const createServer = (parts: ServerParts): FastifyInstance => {
     tickets,
     accounts: createAccounts({ db, sessions, rateLimits, passwordCost }),
     magicLinks: createMagicLinks({ db, sessions, rateLimits, sendLink, now }),
-    changes: createChanges(db),
-    writes: createWrites({ table: createRecordTable(db), entitlements, now }),
+    changes: createChanges(db, now),
+    writes: createWrites({ db, entitlements, makeRoom, now }),
   });
 
   const app = createHttp(parts.trustedProxies, log);
@@ -63,9 +65,17 @@ export const createServer = (parts: ServerParts): FastifyInstance => {
   addOperatorRoutes(app, tickets, parts.operatorToken);
   addPages(app, parts.webRoot);
 
-  const sweep = setInterval(() => {
-    removeExpiredRows(db, now()).catch((error: unknown) => log(`Expired rows remain: ${rootCause(error).message}`));
-  }, HOUR).unref();
-  app.addHook('onClose', async () => clearInterval(sweep));
+  let sweeping = Promise.resolve();
+  const sweep = (): void => {
+    sweeping = removeExpiredRows(db, now())
+      .then(() => eraseDeletedSchools(db, now()))
+      .catch((error: unknown) => log(`Expired rows remain: ${rootCause(error).message}`));
+  };
+  const timer = setInterval(sweep, HOUR).unref();
+  app.addHook('onListen', async () => sweep());
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await sweeping;
+  });
   return app;
 };

@@ -9,6 +9,16 @@ export const refusal = (code: ErrorCode, message: string, details: Omit<ErrorBod
 
 export const isRefusal = (error: unknown): error is Refusal => error instanceof Error && error.name === 'Refusal';
 
+/** The action's result, or the refusal that it throws. */
+export const orRefusal = <Result>(act: () => Result): Result | Refusal => {
+  try {
+    return act();
+  } catch (error) {
+    if (isRefusal(error)) return error;
+    throw error;
+  }
+};
+
 export const invalid = (field: string, fault: string): Refusal => refusal('invalid', `${field}: ${fault}`, { field });
 
 /** Within a union, the fault is in the alternative that the value at least resembles. */

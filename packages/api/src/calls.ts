@@ -2,10 +2,11 @@ import * as z from 'zod';
 
 import { loginSchema, newPasswordSchema, registrationSchema, sessionSchema, userSchema } from './account';
 import { entitlementSchema, receiptSchema } from './entitlement';
-import { stampSchema, uuidSchema } from './fields';
+import { revisionSchema, stampSchema, uuidSchema } from './fields';
 import { deviceKeySchema, linkRequestSchema } from './magicLink';
 import { changeSchema, recordSchemas, SYNCED_TYPES } from './records';
 import { ticketRequestSchema, ticketSchema } from './tickets';
+import { writeResultSchema, writesSchema } from './writes';
 
 export type Call = {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -20,6 +21,23 @@ export type Call = {
 
 const nothing = z.object({});
 const recordAddress = z.object({ type: z.enum(SYNCED_TYPES), id: uuidSchema });
+
+/** The highest `revision` of the account that a reply has given. A server that has lost that state says so. */
+const seen = z
+  .union(
+    [
+      revisionSchema,
+      z
+        .string()
+        .regex(/^\d{1,16}$/)
+        .transform(Number),
+    ],
+    'must be a revision from an earlier reply',
+  )
+  .optional();
+/** The server's time, and the account's revision. */
+const serverState = z.object({ now: stampSchema, revision: revisionSchema });
+const stampedId = z.looseObject({ id: uuidSchema, updatedAt: stampSchema });
 
 export const calls = {
   health: {
@@ -62,11 +80,9 @@ export const calls = {
   listSchools: {
     method: 'GET',
     path: '/schools',
-    input: nothing,
-    reply: z.object({
-      schools: z.array(recordSchemas.school),
-      deleted: z.array(z.object({ id: uuidSchema, updatedAt: stampSchema })),
-    }),
+    input: z.object({ seen }),
+    /** The schools' other fields are not checked, so that one that cannot be read holds up no other. */
+    reply: serverState.extend({ schools: z.array(stampedId), deleted: z.array(stampedId) }),
   },
   createSchool: { method: 'POST', path: '/schools', input: recordSchemas.school, reply: recordSchemas.school },
   listChanges: {
@@ -76,10 +92,18 @@ export const calls = {
       id: uuidSchema,
       since: z
         .string()
-        .regex(/^\d{0,15}$/, 'must be empty, or a cursor from an earlier reply')
+        .regex(/^\d{0,16}$/, 'must be empty, or a cursor from an earlier reply')
         .default(''),
+      seen,
     }),
-    reply: z.object({ changes: z.array(changeSchema), cursor: z.string(), more: z.boolean() }),
+    reply: serverState.extend({ changes: z.array(changeSchema), cursor: z.string(), more: z.boolean() }),
+  },
+  writeRecords: {
+    method: 'POST',
+    path: '/schools/:id/writes',
+    input: z.object({ id: uuidSchema, writes: writesSchema, seen }),
+    /** One result for each write, in their order. */
+    reply: serverState.extend({ results: z.array(writeResultSchema) }),
   },
   putRecord: {
     method: 'PUT',
@@ -87,7 +111,7 @@ export const calls = {
     /** The record's fields beside its `type`, which picks the one of `writeSchemas` that checks them. */
     input: recordAddress.loose(),
     /** The record as stored. */
-    reply: z.looseObject({ id: uuidSchema, updatedAt: stampSchema }),
+    reply: stampedId,
   },
   deleteRecord: {
     method: 'DELETE',

@@ -46,6 +46,9 @@ export type LimitedType = keyof typeof FREE_LIMITS;
 
 export const MAX_VERSIONS = 20;
 
+/** What an account may store in all. One that has had Pro keeps its allowance. */
+export const ALLOWANCE_BYTES = { free: 20_000_000, pro: 1_000_000_000 } as const;
+
 /** How many records of a type there may be; `Infinity` when there is no cap. */
 export const limitOf = (type: SyncedType, isPro: boolean): number => {
   if (isPro) return type === 'version' ? MAX_VERSIONS : Infinity;

@@ -8,9 +8,14 @@ export const stampSchema = z.iso
   .overwrite((stamp) => new Date(stamp).toISOString())
   .regex(/^\d{4}-/, 'must be in the years 0000 to 9999');
 
+/** Names one state of a record or an account. The server gives it, and it only rises; 0 is before any write. */
+export const revisionSchema = z.int().min(0);
+
+const LAST_STAMP = Date.parse('9999-12-31T23:59:59.999Z');
+
 /** The stamp for an edit: now, or just after the record that it replaces when the clock is behind. */
 export const stampAfter = (replaced: string | null | undefined, now: number): string =>
-  new Date(replaced ? Math.max(now, Date.parse(replaced) + 1) : now).toISOString();
+  new Date(replaced ? Math.min(Math.max(now, Date.parse(replaced) + 1), LAST_STAMP) : now).toISOString();
 
 /** A list that stops at its first bad item. `z.array` reports them all, which takes seconds when they are millions. */
 export const longListOf = <Item extends z.ZodType>(item: Item): z.ZodType<z.output<Item>[], z.input<Item>[]> =>

@@ -7,3 +7,4 @@ export * from './lessons';
 export * from './magicLink';
 export * from './records';
 export * from './tickets';
+export * from './writes';

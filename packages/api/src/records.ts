@@ -1,5 +1,6 @@
 import {
   classSchema,
+  requirementSchema,
   requirementSchemaWith,
   roomSchema,
   schoolSchema,
@@ -10,7 +11,7 @@ import {
 } from '@school-timetable/timetable';
 import * as z from 'zod';
 
-import { longListOf, stampSchema, uuidSchema } from './fields';
+import { longListOf, revisionSchema, stampSchema, uuidSchema } from './fields';
 import { asPacked, sentLessonsSchema } from './lessons';
 
 export const SYNCED_TYPES = ['school', 'class', 'teacher', 'subject', 'room', 'requirement', 'version'] as const;
@@ -23,6 +24,16 @@ const reportSchema = z.object({
   unplaced: longListOf(z.object({ requirementId: uuidSchema, reason: z.string().max(500) })),
   gaps: z.int().min(0),
   overCap: longListOf(z.string().max(80)),
+});
+
+/** A school as it was, so with any repeated names that it had. */
+const snapshotSchema = z.object({
+  school: schoolSchema,
+  classes: longListOf(classSchema),
+  teachers: longListOf(teacherSchema),
+  subjects: longListOf(subjectSchema),
+  rooms: longListOf(roomSchema),
+  requirements: longListOf(requirementSchema),
 });
 
 const versionSchema = z.object({
@@ -40,6 +51,8 @@ const versionSchema = z.object({
   score: z.int().min(0).max(100),
   report: reportSchema,
   lessons: sentLessonsSchema,
+  /** A locked version's own copy of the school. */
+  snapshot: snapshotSchema.nullish(),
 });
 
 /** Records as a device holds them. */
@@ -67,11 +80,27 @@ export type WrittenRecord<Type extends SyncedType = SyncedType> = z.output<(type
 
 /** A record's latest state. `record` is null once it is deleted, and `updatedAt` is then the time of the deletion. */
 export type Change<Type extends SyncedType = SyncedType> = {
-  [Each in Type]: { type: Each; id: string; updatedAt: string; record: SyncedRecord<Each> | null };
+  [Each in Type]: { type: Each; id: string; updatedAt: string; revision: number; record: SyncedRecord<Each> | null };
 }[Type];
 
-const changeOf = <Type extends SyncedType>(type: Type) =>
-  z.object({ type: z.literal(type), id: uuidSchema, updatedAt: stampSchema, record: recordSchemas[type].nullable() });
+/** Checks a stored record and strips nothing from it, since a later release may have added fields at any depth. */
+const keptWhole = (schema: z.ZodType<object>): z.ZodType<object> =>
+  z.unknown().transform((stored, context) => {
+    const { data, error } = schema.safeParse(stored);
+    if (data) return { ...data, ...stored!, ...('lessons' in data && { lessons: data.lessons }) };
+    const { path, message } = error!.issues[0]!;
+    context.addIssue({ code: 'custom', path, message });
+    return z.NEVER;
+  });
+
+const changeOf = (type: SyncedType) =>
+  z.object({
+    type: z.literal(type),
+    id: uuidSchema,
+    updatedAt: stampSchema,
+    revision: revisionSchema,
+    record: keptWhole(recordSchemas[type]).nullable(),
+  });
 
 export const changeSchema = z.discriminatedUnion('type', [
   changeOf('school'),

@@ -12,9 +12,16 @@ type Purchase = typeof purchases.$inferSelect;
 
 export type StoreClients = Partial<Record<Store, StoreClient>>;
 
+/** What an account may store. */
+export type Standing = { hasProLimits: boolean; hasHadPro: boolean };
+
+/** Pro's limits outlast it by this much, so that work which was queued offline still arrives. */
+const GRACE = 7 * DAY;
+
 export type Entitlements = {
   /** Asks the store again when that is due, and keeps the last answer when the store gives none. */
   read: (userId: string) => Promise<Entitlement>;
+  standingOf: (userId: string) => Promise<Standing>;
   verify: (userId: string, receipt: Receipt) => Promise<Entitlement>;
 };
 
@@ -105,6 +112,13 @@ export const createEntitlements = ({ db, stores, testReceipts, now, log }: Needs
 
   return {
     read,
+    standingOf: async (userId) => {
+      const { expiresAt } = await read(userId);
+      return {
+        hasProLimits: expiresAt !== null && now() < Date.parse(expiresAt) + GRACE,
+        hasHadPro: expiresAt !== null,
+      };
+    },
     verify: async (userId, receipt) => {
       if (await claim(userId, receipt.store, await subscriptionOf(userId, receipt))) return read(userId);
       throw refusal('purchaseTaken', 'This purchase belongs to another account.');

@@ -1,5 +1,6 @@
 import type { Plan, Store, SyncedType, Ticket } from '@school-timetable/api';
-import { bigint, boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 const time = (name: string) => timestamp(name, { withTimezone: true }).notNull();
 const wholeNumber = (name: string) => bigint(name, { mode: 'number' }).notNull();
@@ -12,6 +13,10 @@ export const users = pgTable('users', {
   /** Rises with each of the account's writes to `records`. */
   revision: wholeNumber('revision').default(0),
   createdAt: time('created_at').defaultNow(),
+  /** How many calls have written to `records`. */
+  writeCount: wholeNumber('write_count').default(0),
+  /** Of its allowance: the sum of `bytesOf` over its records. */
+  bytesUsed: wholeNumber('bytes_used').default(0),
 });
 
 const owner = () =>
@@ -35,6 +40,10 @@ export const magicLinks = pgTable('magic_links', {
   deviceKeyHash: text('device_key_hash').notNull(),
   email: text('email').notNull(),
   expiresAt: time('expires_at'),
+  /** Once used: the session that it began. While that is unused, the reply may have been lost. */
+  sessionHash: text('session_hash'),
+  /** Once used: whether it dropped the account's password. */
+  droppedPassword: boolean('dropped_password').notNull().default(false),
 });
 
 export const attempts = pgTable('attempts', {
@@ -58,11 +67,21 @@ export const records = pgTable(
     revision: wholeNumber('revision'),
     /** The record as JSON text, which is served without parsing. Null is a tombstone. */
     json: text('json'),
+    /** On a school's tombstone: when its contents go. */
+    eraseAt: timestamp('erase_at', { withTimezone: true }),
   },
   (table) => [
     index('records_by_revision').on(table.schoolId, table.revision),
     index('records_by_type').on(table.userId, table.type, table.schoolId),
+    index('records_by_erasure').on(table.eraseAt).where(isNotNull(table.eraseAt)),
   ],
+);
+
+/** The revisions that an account has gone through, in a ring of slots. A restored backup lacks the ones that it lost. */
+export const pastRevisions = pgTable(
+  'past_revisions',
+  { userId: owner(), slot: integer('slot').notNull(), revision: wholeNumber('revision') },
+  (table) => [primaryKey({ columns: [table.userId, table.slot] })],
 );
 
 export const purchases = pgTable(
@@ -75,6 +94,8 @@ export const purchases = pgTable(
     plan: text('plan').$type<Plan>().notNull(),
     expiresAt: time('expires_at'),
     checkedAt: time('checked_at'),
+    /** The store may yet resume it, or awaits our acknowledgement, so it is asked about however long ago it ended. */
+    isUnsettled: boolean('is_unsettled').notNull().default(false),
   },
   (table) => [index('purchases_by_user').on(table.userId)],
 );

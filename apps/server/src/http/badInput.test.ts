@@ -12,7 +12,7 @@ const packed = (rows) => ({ format: 1, ids: [randomUUID()], rows });
 test.each([
   ['school', { periodsPerDay: 13 }, 'periodsPerDay'],
   ['school', { startTime: '23:00' }, 'startTime'],
-  ['school', { halfDays: [{ day: 6, lastPeriod: 3 }] }, 'halfDays.0.day'],
+  ['school', { halfDays: [{ day: 7, lastPeriod: 3 }] }, 'halfDays.0.day'],
   ['class', { name: '  ' }, 'name'],
   ['class', { id: '7A' }, 'id'],
   ['class', { schoolId: undefined }, 'schoolId'],
@@ -27,7 +27,7 @@ test.each([
   ['version', { lessons: [sampleLesson({ period: 0 })] }, 'lessons.0.period'],
   ['version', { lessons: packed([0, 0, 1, -1, 0, 1, 0]) }, 'lessons.rows.2'],
   ['version', { lessons: packed([0]) }, 'lessons.rows'],
-  ['version', { lessons: { ...packed([]), format: 2 } }, 'lessons.format'],
+  ['version', { lessons: { ...packed([]), format: 3 } }, 'lessons.format'],
 ])('a %s with %j is refused, naming %s', async (type, changes, field) => {
   const owner = await signUpOwner(await startTestServer());
   await expect(owner.add(type, changes)).rejects.toMatchObject({ status: 400, code: 'invalid', field });

@@ -1,11 +1,10 @@
-import { type Call, type CallName, calls } from '@school-timetable/api';
+import { type Call, type CallName, calls, MAX_WRITE_BYTES } from '@school-timetable/api';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Caller, Sessions } from '../accounts/sessions';
 import { invalid, parseOrRefuse } from '../refusal';
 import type { Handlers, Visitor } from './handlers';
 
-const MAX_RECORD_BYTES = 10_000_000;
 const MAX_OTHER_BYTES = 100_000;
 
 export const bearerTokenOf = (request: FastifyRequest): string | undefined =>
@@ -34,7 +33,7 @@ export const addCallRoutes = (app: FastifyInstance, handlers: Handlers, sessions
     app.route({
       method: call.method,
       url: call.path,
-      bodyLimit: name === 'putRecord' ? MAX_RECORD_BYTES : MAX_OTHER_BYTES,
+      bodyLimit: name === 'putRecord' || name === 'writeRecords' ? MAX_WRITE_BYTES : MAX_OTHER_BYTES,
       // Before the body is read, so that strangers cannot make the server parse a large one.
       onRequest: async (request) => {
         const from = call.open

@@ -7,7 +7,6 @@ import type { RateLimits } from '../accounts/rateLimits';
 import type { Caller, Sessions } from '../accounts/sessions';
 import type { Entitlements } from '../billing/entitlements';
 import type { Changes } from '../sync/changes';
-import { parseRecord } from '../sync/parseRecord';
 import type { Writes } from '../sync/writes';
 import type { Tickets } from '../tickets';
 
@@ -59,10 +58,11 @@ export const createHandlers = (services: Services): Handlers => {
     readAccount: (_, { userId }) => accounts.read(userId),
     deleteAccount: (_, { userId }) => accounts.remove(userId),
 
-    listSchools: (_, { userId }) => changes.listSchools(userId),
+    listSchools: ({ seen }, { userId }) => changes.listSchools(userId, seen),
     createSchool: (school, { userId }) => writes.put(userId, 'school', school),
-    listChanges: ({ id, since }, { userId }) => changes.listSince(userId, id, since),
-    putRecord: (record, { userId }) => writes.put(userId, record.type, parseRecord(record)),
+    listChanges: (call, { userId }) => changes.listSince(userId, call),
+    writeRecords: (call, { userId }) => writes.writeMany(userId, call),
+    putRecord: (record, { userId }) => writes.put(userId, record.type, record),
     deleteRecord: (deletion, { userId }) => writes.remove(userId, deletion),
 
     readEntitlement: (_, { userId }) => entitlements.read(userId),

@@ -2,20 +2,33 @@ import { type SyncedType, writeSchemas, type WrittenRecord } from '@school-timet
 
 import { invalid, parseOrRefuse } from '../refusal';
 
-const LISTS_OF_A_WEEK = ['days', 'halfDays', 'unavailable'];
-/** A week has at most 72 cells. */
-const LONGEST = 1000;
+/** A week has at most 84 cells. */
+const LONGEST_LIST = 1000;
+const MOST_VALUES = 10_000;
 
-const refuseLongLists = (fields: unknown, prefix: string): void => {
-  for (const name of LISTS_OF_A_WEEK) {
-    const list = (fields as Record<string, unknown> | null | undefined)?.[name];
-    if (Array.isArray(list) && list.length > LONGEST) throw invalid(prefix + name, `has over ${LONGEST} entries`);
+/** A version's lists that grow with its school. Their schemas stop at the first bad entry. */
+const LONG_LISTS = /^(lessons(\.ids|\.rows)?|report\.(unplaced|overCap)|snapshot\.\w+)$/;
+
+/**
+ * A body may be large for those lists' sake, so the rest is measured before a schema reports on every entry of it. An
+ * entry of a long list is measured by itself.
+ */
+const checkBulk = (type: SyncedType, value: unknown, path: string, budget = { left: MOST_VALUES }): void => {
+  if (--budget.left < 0) throw invalid(path, `takes the record over ${MOST_VALUES} values`);
+  if (typeof value === 'string' && value.includes('\0')) throw invalid(path, 'must not hold a NUL character');
+  if (typeof value !== 'object' || value === null) return;
+  const prefix = path && `${path}.`;
+  if (type === 'version' && Array.isArray(value) && LONG_LISTS.test(path)) {
+    // Lessons hold no text or list that a schema would go into.
+    if (!path.startsWith('lessons')) value.forEach((entry, i) => checkBulk(type, entry, prefix + i));
+    return;
   }
+  const keys = Array.isArray(value) ? value : Object.keys(value);
+  if (keys.length > LONGEST_LIST) throw invalid(path || 'body', `has over ${LONGEST_LIST} entries`);
+  for (const [key, inner] of Object.entries(value)) checkBulk(type, inner, prefix + key, budget);
 };
 
-/** A body may be large for its lessons' sake, so other lists are measured before each entry is checked. */
-export const parseRecord = (fields: { type: SyncedType; week?: unknown }): WrittenRecord => {
-  refuseLongLists(fields, '');
-  refuseLongLists(fields.week, 'week.');
-  return parseOrRefuse(writeSchemas[fields.type], fields);
+export const parseRecord = (type: SyncedType, fields: object): WrittenRecord => {
+  checkBulk(type, fields, '');
+  return parseOrRefuse(writeSchemas[type], fields);
 };

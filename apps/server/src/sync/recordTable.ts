@@ -1,69 +1,74 @@
-import { MAX_VERSIONS, type SyncedType } from '@school-timetable/api';
-import { and, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import type { SyncedType } from '@school-timetable/api';
+import { and, count, eq, inArray, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
-import { records, users } from '../database/schema';
+import { records } from '../database/schema';
+import { refusal } from '../refusal';
 
 export type Row = typeof records.$inferSelect;
 
-type Lookup = { userId: string; id: string; schoolId: string | null; references: { id: string; type?: SyncedType }[] };
+/** Whose a record is. */
+export type Home = Pick<Row, 'id' | 'userId' | 'type' | 'schoolId'>;
 
-export type RecordTable = {
-  /** The rows of a record, its school and its typed references, and of other references that are outside the school. */
-  findAround: (lookup: Lookup) => Promise<Row[]>;
-  /** How many live records count towards a limit (up to the highest), and the account's revision as of that count. */
-  countLive: (userId: string, type: SyncedType, schoolId: string) => Promise<{ count: number; revision: number }[]>;
-  /** Writes the row unless it, or the account when a revision is given for that, has changed since it was read. */
-  writeIfUnchanged: (row: Omit<Row, 'revision'>, seen: { record: number; account: number | null }) => Promise<boolean>;
-  hasUser: (userId: string) => Promise<boolean>;
+/** What a row counts for beside its JSON: its other columns, and its entries in the indexes. */
+export const ROW_BYTES = 250;
+
+export const bytesOf = (row: Row | undefined): number => (row ? ROW_BYTES + Buffer.byteLength(row.json ?? '') : 0);
+
+export const jsonBytes = sql`coalesce(octet_length(${records.json}), 0)`.mapWith(Number);
+
+export const contentOf = <Content = object>(row: Row | undefined): Content | undefined =>
+  row?.json ? (JSON.parse(row.json) as Content) : undefined;
+
+const hasIdAmong = (ids: string[]): SQL => sql`${records.id} = any(${sql.param(ids)}::uuid[])`;
+
+export const findRows = (db: Database, ids: string[]): Promise<Row[]> =>
+  db.select().from(records).where(hasIdAmong(ids));
+
+/** With `outside`, only those that are not in that school. */
+export const findHomes = async (
+  db: Database,
+  ids: string[],
+  outside?: { userId: string; schoolId: string },
+): Promise<Home[]> => {
+  if (ids.length === 0) return [];
+  const isOutside = outside && or(ne(records.userId, outside.userId), ne(records.schoolId, outside.schoolId));
+  return db
+    .select({ id: records.id, userId: records.userId, type: records.type, schoolId: records.schoolId })
+    .from(records)
+    .where(and(hasIdAmong(ids), isOutside));
 };
 
-const given = sql.placeholder;
+export type Counts = Partial<Record<SyncedType, number>>;
 
-/** Each step is one prepared statement, since a write's cost is mostly its round trips. */
-export const createRecordTable = (db: Database): RecordTable => {
-  const isForeign = or(ne(records.userId, given('userId')), ne(records.schoolId, given('schoolId')));
-  const isAmong = (list: string): SQL => sql`${records.id} = any(${given(list)}::uuid[])`;
-  const findAround = db
-    .select()
+/** Schools count for the account, and the rest for the school. */
+export const countLive = async (
+  db: Database,
+  userId: string,
+  schoolId: string,
+  types: SyncedType[],
+): Promise<Counts> => {
+  if (types.length === 0) return {};
+  const isInScope = or(eq(records.type, 'school'), eq(records.schoolId, schoolId));
+  const counts = await db
+    .select({ type: records.type, live: count() })
     .from(records)
-    .where(and(isAmong('ids'), or(isAmong('wanted'), isForeign)))
-    .prepare('find_records_around');
+    .where(and(eq(records.userId, userId), inArray(records.type, types), isInScope, isNotNull(records.json)))
+    .groupBy(records.type);
+  return Object.fromEntries(counts.map(({ type, live }) => [type, live]));
+};
 
-  const counter = (name: string, scope?: SQL) => {
-    const live = db
-      .select({ id: records.id })
-      .from(records)
-      .where(and(eq(records.userId, given('userId')), eq(records.type, given('type')), isNotNull(records.json), scope))
-      .limit(MAX_VERSIONS);
-    return db
-      .select({ count: sql`(select count(*) from ${live} as live)`.mapWith(Number), revision: users.revision })
-      .from(users)
-      .where(eq(users.id, given('userId')))
-      .prepare(name);
-  };
-  const countInAccount = counter('count_in_account');
-  const countInSchool = counter('count_in_school', eq(records.schoolId, given('schoolId')));
-
-  // Never behind the clock, so that writes after a backup is restored still come after the cursors that devices hold.
-  const nextRevision = sql`greatest(${users.revision} + 1, (extract(epoch from now()) * 1000)::bigint)`;
-  // The account's row stays locked until the write commits, so revisions become visible in order and no cursor can
-  // pass a write that is still on its way.
-  const turn = db.$with('turn').as(
-    db
-      .update(users)
-      .set({ revision: nextRevision })
-      .where(
-        and(eq(users.id, given('userId')), sql`${users.revision} = coalesce(${given('account')}, ${users.revision})`),
-      )
-      .returning({ userId: users.id, revision: users.revision }),
-  );
-  const write = db
-    .with(turn)
+export const writeRows = async (db: Database, userId: string, rows: Row[]): Promise<void> => {
+  const column = (valueOf: (row: Row) => unknown): SQL => sql`${sql.param(rows.map(valueOf))}`;
+  const written = await db
     .insert(records)
     .select(
-      sql`select ${given('id')}::uuid, ${turn.userId}, ${given('type')}::text, ${given('schoolId')}::uuid,
-        ${given('updatedAt')}::text, ${turn.revision}, ${given('json')}::text from ${turn}`,
+      sql`select id, ${userId}::uuid, type, school_id, updated_at, revision, json, erase_at from unnest(
+        ${column((row) => row.id)}::uuid[], ${column((row) => row.type)}::text[],
+        ${column((row) => row.schoolId)}::uuid[], ${column((row) => row.updatedAt)}::text[],
+        ${column((row) => row.revision)}::bigint[], ${column((row) => row.json)}::text[],
+        ${column((row) => row.eraseAt?.toISOString() ?? null)}::timestamptz[]
+      ) as given (id, type, school_id, updated_at, revision, json, erase_at)`,
     )
     .onConflictDoUpdate({
       target: records.id,
@@ -72,20 +77,11 @@ export const createRecordTable = (db: Database): RecordTable => {
         updatedAt: sql`excluded.updated_at`,
         revision: sql`excluded.revision`,
         json: sql`excluded.json`,
+        eraseAt: sql`excluded.erase_at`,
       },
-      setWhere: eq(records.revision, given('record')),
+      setWhere: eq(records.userId, userId),
     })
-    .returning({ id: records.id })
-    .prepare('write_record');
-
-  return {
-    findAround: ({ userId, id, schoolId, references }) => {
-      const wanted = [id, schoolId ?? id, ...references.flatMap((each) => (each.type ? each.id : []))];
-      return findAround.execute({ userId, schoolId, wanted, ids: [...wanted, ...references.map((each) => each.id)] });
-    },
-    countLive: (userId, type, schoolId) =>
-      (type === 'school' ? countInAccount : countInSchool).execute({ userId, type, schoolId }),
-    writeIfUnchanged: async (row, seen) => (await write.execute({ ...row, ...seen })).length > 0,
-    hasUser: async (userId) => (await db.$count(users, eq(users.id, userId))) > 0,
-  };
+    .returning({ id: records.id });
+  // Another account took one of the ids since they were read.
+  if (written.length < rows.length) throw refusal('notFound', 'This account has no such record.', { field: 'id' });
 };

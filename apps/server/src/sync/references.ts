@@ -1,46 +1,39 @@
 import { asPacked, type SyncedType, type WrittenRecord } from '@school-timetable/api';
+import { referencesOf as referencesOfCourse } from '@school-timetable/timetable';
 
 import { invalid } from '../refusal';
-import type { Row } from './recordTable';
+import type { Home } from './recordTable';
 
 /** An id that a record points at. It has no `type` among a version's lessons, which are only kept to their school. */
 export type Reference = { id: string; field: string; type?: SyncedType };
 
-const POINTING_FIELDS: Record<string, SyncedType> = {
-  activeVersionId: 'version',
-  classId: 'class',
-  subjectId: 'subject',
-  teacherId: 'teacher',
-  roomId: 'room',
-};
-
-/** What a record points at, besides its school. */
-export const referencesOf = (record: WrittenRecord): Reference[] => {
-  if ('lessons' in record) {
-    return [
-      ...asPacked(record.lessons).ids.map((id) => ({ id, field: 'lessons' })),
-      ...record.report.unplaced.map(({ requirementId: id }) => ({ id, field: 'report.unplaced' })),
-    ];
+/** What a record points at, besides its school. A version's snapshot holds its own records, and points at none. */
+export const referencesOf = (type: SyncedType, record: WrittenRecord): Reference[] => {
+  if (type === 'requirement') return referencesOfCourse(record as WrittenRecord<'requirement'>);
+  if (type === 'school') {
+    const { activeVersionId: id } = record as WrittenRecord<'school'>;
+    return id ? [{ id, field: 'activeVersionId', type: 'version' }] : [];
   }
-  return Object.entries(record).flatMap(([field, id]) => {
-    const type = POINTING_FIELDS[field];
-    return type && typeof id === 'string' ? [{ id, field, type }] : [];
-  });
+  if (type !== 'version') return [];
+  const { lessons, report } = record as WrittenRecord<'version'>;
+  return [
+    ...asPacked(lessons).ids.map((id) => ({ id, field: 'lessons' })),
+    ...report.unplaced.map(({ requirementId: id }) => ({ id, field: 'report.unplaced' })),
+  ];
 };
 
 /** A reference with no row passes, since its record may still be on its way. */
 export const checkReferences = (
   references: Reference[],
-  rows: Row[],
-  home: { userId: string; schoolId: string },
+  homeOf: (id: string) => Home | undefined,
+  own: Pick<Home, 'userId' | 'schoolId'>,
 ): void => {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
   for (const { id, field, type } of references) {
-    const row = rowsById.get(id);
-    if (!row) continue;
-    if (row.userId !== home.userId || (row.schoolId ?? home.schoolId) !== home.schoolId) {
+    const home = homeOf(id);
+    if (!home) continue;
+    if (home.userId !== own.userId || (home.schoolId ?? own.schoolId) !== own.schoolId) {
       throw invalid(field, 'points at a record of another school');
     }
-    if (type && row.type !== type) throw invalid(field, `must be the id of a ${type}, not of a ${row.type}`);
+    if (type && home.type !== type) throw invalid(field, `must be the id of a ${type}, not of a ${home.type}`);
   }
 };

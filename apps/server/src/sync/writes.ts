@@ -1,117 +1,172 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { limitOf, stampAfter, type SyncedType, type WrittenRecord } from '@school-timetable/api';
-import { type Week, weekOf } from '@school-timetable/timetable';
+import {
+  type CallReply,
+  limitOf,
+  type SyncedType,
+  type Write,
+  type WriteResult,
+  type WrittenRecord,
+} from '@school-timetable/api';
+import { findRepeats } from '@school-timetable/timetable';
 
-import { accountDeleted } from '../accounts/sessions';
-import type { Entitlements } from '../billing/entitlements';
-import { invalid, type Refusal, refusal } from '../refusal';
+import type { Entitlements, Standing } from '../billing/entitlements';
+import type { Database } from '../database/database';
+import { createPause } from '../pause';
+import { invalid, isRefusal, orRefusal, type Refusal, refusal } from '../refusal';
 import type { Clock } from '../time';
-import { schoolNotFound } from './changes';
-import type { RecordTable, Row } from './recordTable';
-import { checkReferences, referencesOf } from './references';
-import { completeVersion, liftsLock, passLock, type StoredVersion } from './versionRules';
-
-type Deletion = { type: SyncedType; id: string; updatedAt?: string; unlockedAt?: string | null };
+import type { CheckedWrite } from './decide';
+import { createDraft, type Draft, type Stored } from './draft';
+import { advanceAccount, readAccount } from './history';
+import { parseRecord } from './parseRecord';
+import { bytesOf, contentOf, countLive, findHomes, findRows, type Home, type Row, writeRows } from './recordTable';
+import { referencesOf } from './references';
 
 export type Writes = {
   /** Gives the record as stored, in JSON. */
-  put: (userId: string, type: SyncedType, record: WrittenRecord) => Promise<string>;
-  remove: (userId: string, deletion: Deletion) => Promise<void>;
+  put: (userId: string, type: SyncedType, fields: object) => Promise<string>;
+  remove: (userId: string, deletion: Omit<Write, 'record'>) => Promise<void>;
+  writeMany: (
+    userId: string,
+    call: { id: string; writes: Write[]; seen?: number },
+  ) => Promise<CallReply<'writeRecords'>>;
 };
 
-const contentOf = <Content>(row: Row | undefined): Content | undefined =>
-  row?.json ? (JSON.parse(row.json) as Content) : undefined;
+/** A write, and the refusal of its record if that is invalid. */
+type Entry = CheckedWrite & { fault?: Refusal };
+type Call = { userId: string; schoolId: string | null; entries: Entry[]; seen?: number };
 
-const CONFLICTS = {
-  staleWrite: 'A write with the same or a later time stands.',
-  versionLocked: 'This version is locked. Unlock it first.',
+/** Ids or rows in one statement, which holds up the embedded database for some tens of milliseconds. */
+const IDS_AT_ONCE = 5000;
+const ROWS_AT_ONCE = 1000;
+
+const piecesOf = <Item>(items: Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) => items.slice(i * size, (i + 1) * size));
+
+const checked = (write: Omit<Write, 'record'>, record: WrittenRecord | null): CheckedWrite => ({
+  ...write,
+  record,
+  references: record ? referencesOf(write.type, record) : [],
+});
+
+/** A write with a base comes from a device that holds the whole record, so fields of a later release are kept. */
+const checkedInSchool = (write: Write, schoolId: string, now: number): CheckedWrite => {
+  const { type, id, base, updatedAt = new Date(now).toISOString() } = write;
+  if (type === 'school' && id !== schoolId) throw invalid('id', 'differs from the one in the path');
+  if (!write.record) return checked(write, null);
+  const { schoolId: _, ...sent } = write.record as { schoolId?: unknown };
+  const record = parseRecord(type, { ...sent, id, schoolId, updatedAt });
+  return checked(write, base === undefined ? record : { ...sent, ...record });
 };
 
-const conflict = (code: keyof typeof CONFLICTS, standing: Row): Refusal =>
-  refusal(code, CONFLICTS[code], { record: contentOf(standing) ?? null, updatedAt: standing.updatedAt });
-
-const ownRow = (rows: Row[], userId: string, type: SyncedType, id: string): Row | undefined => {
-  const row = rows.find((each) => each.id === id);
-  if (row && row.userId !== userId) throw refusal('notFound', `This account has no such ${type}.`, { field: 'id' });
-  if (row && row.type !== type) throw invalid('id', `is already the id of a ${row.type}`);
-  return row;
+/** The places of the writes that stand or fall together, in the order of each group's first. */
+const groupsOf = (entries: Entry[]): number[][] => {
+  const groups = new Map<string | number, number[]>();
+  entries.forEach(({ group }, place) => groups.get(group ?? place)?.push(place) ?? groups.set(group ?? place, [place]));
+  return [...groups.values()];
 };
 
-const versionToStore = (written: WrittenRecord<'version'>, row: Row | undefined, school: Row): StoredVersion => {
-  const stored = contentOf<StoredVersion>(row);
-  const schoolRecord = contentOf<Week>(school);
-  const { week, ...rest } = completeVersion(written, stored, schoolRecord && weekOf(schoolRecord));
-  if (!week) throw invalid('week', 'is needed, because the school is deleted');
-  const version = { ...rest, week };
-  // A write that is not newer is a repeat or stale, whatever the lock.
-  if (stored?.status !== 'locked' || version.updatedAt <= stored.updatedAt) return version;
-  const unlocked = passLock(stored, version);
-  if (!unlocked) throw conflict('versionLocked', row!);
-  return unlocked;
+const applyGroup = (draft: Draft, group: Entry[]): (Row | Refusal)[] => {
+  const undo = draft.mark();
+  const outcomes = group.map((entry) => entry.fault ?? orRefusal(() => draft.apply(entry)));
+  if (!outcomes.some(isRefusal)) return outcomes;
+  undo();
+  const fallen = refusal('groupRefused', 'Another write of its group was refused.');
+  return outcomes.map((outcome) => (isRefusal(outcome) ? outcome : fallen));
 };
 
-type Needs = { table: RecordTable; entitlements: Entitlements; now: Clock };
+const resultOf = (outcome: Row | Refusal, { type, record: sent }: Entry): WriteResult => {
+  if (isRefusal(outcome)) return { error: outcome.body };
+  const { revision, updatedAt } = outcome;
+  const record = type === 'version' ? contentOf(outcome) : undefined;
+  return { revision, updatedAt, ...(record && !isDeepStrictEqual(record, { ...sent, updatedAt }) && { record }) };
+};
 
-/** Last write wins. A write reads, decides, and starts again if another write got in between. */
-export const createWrites = ({ table, entitlements, now }: Needs): Writes => {
-  /** Refuses a record past its limit. Gives the account's revision for as long as which the answer holds, if any. */
-  const checkLimit = async (userId: string, type: SyncedType, schoolId: string): Promise<number | null> => {
-    if (limitOf(type, false) === Infinity) return null;
-    const [live] = await table.countLive(userId, type, schoolId);
-    if (!live) throw accountDeleted();
-    if (live.count < limitOf(type, false)) return live.revision;
-    const { isPro } = await entitlements.read(userId);
-    const limit = limitOf(type, isPro);
-    if (live.count < limit) return limit === Infinity ? null : live.revision;
-    if (isPro) throw refusal('versionLimit', `A school keeps at most ${limit} versions. Delete one first.`, { limit });
-    throw refusal('freeLimit', `The free plan's limit for the type ${type} is ${limit}.`, { limit });
-  };
+const readAround = async (
+  db: Database,
+  { userId, schoolId, entries, seen }: Call,
+  standing: Standing,
+): Promise<Stored> => {
+  const account = await readAccount(db, userId, { seen, toWrite: true });
+  const rows = await findRows(db, [...entries.map(({ id }) => id), ...(schoolId ? [schoolId] : [])]);
+  if (!schoolId) return { account, rows, homes: [], counts: {} };
 
-  /** False when the write has to be decided again. */
-  const commit = async (row: Omit<Row, 'revision'>, replaced: Row | undefined): Promise<boolean> => {
-    const isAddition = row.json !== null && !replaced?.json;
-    const account = isAddition ? await checkLimit(row.userId, row.type, row.schoolId!) : null;
-    if (await table.writeIfUnchanged(row, { record: replaced?.revision ?? 0, account })) return true;
-    if (!(await table.hasUser(row.userId))) throw accountDeleted();
-    return false;
-  };
-
-  const put: Writes['put'] = async (userId, type, record) => {
-    const { id, updatedAt } = record;
-    const schoolId = 'schoolId' in record ? record.schoolId : id;
-    const references = referencesOf(record);
-    const rows = await table.findAround({ userId, id, schoolId, references });
-
-    const row = ownRow(rows, userId, type, id);
-    const school = rows.find((each) => each.id === schoolId && each.type === 'school' && each.userId === userId);
-    if (!school && type !== 'school') throw schoolNotFound('schoolId');
-    if (row?.schoolId && row.schoolId !== schoolId) throw invalid('schoolId', 'cannot change');
-    checkReferences(references, rows, { userId, schoolId });
-
-    const owned = type === 'school' ? { ...record, ownerId: userId } : record;
-    const json = JSON.stringify('lessons' in owned ? versionToStore(owned, row, school!) : owned);
-    if (row && updatedAt <= row.updatedAt) {
-      if (isDeepStrictEqual(contentOf(row), JSON.parse(json))) return json;
-      throw conflict('staleWrite', row);
+  const [typed, untyped] = [new Set<string>(), new Set<string>()];
+  for (const { references } of entries) for (const { id, type } of references) (type ? typed : untyped).add(id);
+  const pause = createPause();
+  const homes: Home[] = [];
+  for (const ids of [typed, untyped]) {
+    for (const piece of piecesOf([...ids], IDS_AT_ONCE)) {
+      homes.push(...(await findHomes(db, piece, ids === untyped ? { userId, schoolId } : undefined)));
+      await pause();
     }
-    return (await commit({ id, userId, type, schoolId, updatedAt, json }, row)) ? json : put(userId, type, record);
+  }
+
+  const live = new Set(rows.flatMap(({ id, json }) => (json ? id : [])));
+  const added = new Set(entries.flatMap(({ id, type, record }) => (record && !live.has(id) ? type : [])));
+  const limited = [...added].filter((type) => limitOf(type, standing.hasProLimits) < Infinity);
+  return { account, rows, homes, counts: await countLive(db, userId, schoolId, limited) };
+};
+
+type Needs = { db: Database; entitlements: Entitlements; makeRoom: (bytes: number) => Promise<void>; now: Clock };
+
+/** Every call is one transaction: it reads what its writes touch, decides them in memory, and stores the outcome. */
+export const createWrites = ({ db, entitlements, makeRoom, now }: Needs): Writes => {
+  const run = async (call: Call): Promise<{ outcomes: (Row | Refusal)[]; revision: number }> => {
+    const { userId, schoolId, entries } = call;
+    const standing = await entitlements.standingOf(userId);
+    return db.transaction(async (transaction) => {
+      const stored = await readAround(transaction, call, standing);
+      const draft = createDraft(stored, schoolId, standing, now());
+      const pause = createPause();
+      const outcomes: (Row | Refusal)[] = [];
+      for (const places of groupsOf(entries)) {
+        const group = places.map((place) => entries[place]!);
+        applyGroup(draft, group).forEach((outcome, i) => (outcomes[places[i]!] = outcome));
+        await pause();
+      }
+      const { changed, ...after } = draft.outcome();
+      if (changed.length > 0) {
+        await makeRoom(changed.reduce((bytes, row) => bytes + bytesOf(row), 0));
+        for (const piece of piecesOf(changed, ROWS_AT_ONCE)) {
+          await writeRows(transaction, userId, piece);
+          await pause();
+        }
+        await advanceAccount(transaction, stored.account, after);
+      }
+      return { outcomes, revision: after.revision };
+    });
   };
 
-  const remove: Writes['remove'] = async (userId, deletion) => {
-    const { type, id, unlockedAt } = deletion;
-    const row = ownRow(await table.findAround({ userId, id, schoolId: null, references: [] }), userId, type, id);
-    const updatedAt = deletion.updatedAt ?? stampAfter(row?.updatedAt, now());
-    if (row && updatedAt <= row.updatedAt) {
-      if (row.json === null) return;
-      throw conflict('staleWrite', row);
-    }
-    const version = type === 'version' ? contentOf<StoredVersion>(row) : undefined;
-    if (version?.status === 'locked' && !liftsLock(version, unlockedAt)) throw conflict('versionLocked', row!);
-    // Even an unknown record leaves a tombstone, since its creation may still be on its way.
-    const schoolId = type === 'school' ? id : (row?.schoolId ?? null);
-    if (!(await commit({ id, userId, type, schoolId, updatedAt, json: null }, row))) await remove(userId, deletion);
+  const runOne = async (userId: string, schoolId: string | null, write: CheckedWrite): Promise<Row> => {
+    const [outcome] = (await run({ userId, schoolId, entries: [write] })).outcomes;
+    if (isRefusal(outcome)) throw outcome;
+    return outcome!;
   };
 
-  return { put, remove };
+  return {
+    put: async (userId, type, fields) => {
+      const record = parseRecord(type, fields);
+      const { id, updatedAt } = record;
+      const schoolId = 'schoolId' in record ? record.schoolId : id;
+      return (await runOne(userId, schoolId, checked({ type, id, updatedAt }, record))).json!;
+    },
+
+    remove: async (userId, deletion) => void (await runOne(userId, null, checked(deletion, null))),
+
+    writeMany: async (userId, { id: schoolId, writes, seen }) => {
+      const [repeat] = findRepeats(writes.map(({ id }) => id));
+      if (repeat) throw invalid(`writes.${repeat.position}.id`, `repeats that of writes.${repeat.firstPosition}`);
+      const pause = createPause();
+      const entries: Entry[] = [];
+      for (const write of writes) {
+        const entry = orRefusal(() => checkedInSchool(write, schoolId, now()));
+        entries.push(isRefusal(entry) ? { ...checked(write, null), fault: entry } : entry);
+        await pause();
+      }
+      const { outcomes, revision } = await run({ userId, schoolId, entries, seen });
+      const results = outcomes.map((outcome, place) => resultOf(outcome, entries[place]!));
+      return { now: new Date(now()).toISOString(), revision, results };
+    },
+  };
 };

@@ -10,6 +10,7 @@ import { openInMemory } from '../database/embedded';
 import { purchases, users } from '../database/schema';
 import { MIGRATIONS_DIR } from '../migrationsDir';
 import { refusal } from '../refusal';
+import { backUp } from './backUp';
 import { createTestClient, type TestClient } from './client';
 
 /** They act on the API's calls, never on pages, and can be changed at any time. */
@@ -28,6 +29,8 @@ export type StandIn = TestClient & {
   lastLinkFor: (email: string) => string | undefined;
   /** Replaces the account's purchases. `expiresAt` may be in the past, and null makes it free. */
   setEntitlement: (email: string, pro: { plan: Plan; expiresAt: string } | null) => Promise<void>;
+  /** Notes the records of one account, or of all, and gives a function that restores them as a backup would. */
+  backUp: (userId?: string) => Promise<() => Promise<void>>;
   close: () => Promise<void>;
 };
 
@@ -80,6 +83,7 @@ export const startStandIn = async (options: Partial<ServerParts> & { port?: numb
         .insert(purchases)
         .values({ reference: `local:${user.id}`, store: 'local', userId: user.id, plan: pro.plan, ...times });
     },
+    backUp: (userId) => backUp(db, userId),
     close: async () => {
       const closing = app.close();
       // A browser may hold a connection open on which it never sends anything.
