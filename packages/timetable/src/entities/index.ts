@@ -1,4 +1,5 @@
 export * from './courses';
+export * from './defaults';
 export * from './integrity';
 export * from './names';
 export * from './records';

@@ -1,3 +1,4 @@
+import { SUBJECT_COLORS } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { Icon } from '../components/Icon';
 import { Labelled } from '../components/Labelled';
 import { Tappable } from '../components/Tappable';
 import { inkOn } from '../styles/contrast';
-import { SUBJECT_COLORS } from '../styles/palette';
 
 type Props = { value: string; original?: string; onChange: (color: string) => void };
 

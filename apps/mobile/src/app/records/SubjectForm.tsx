@@ -1,4 +1,4 @@
-import { type Subject, subjectSchema } from '@school-timetable/timetable';
+import { nextColor, type Subject, subjectSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { FormText } from '../forms/FormFields';
 import { readOptionalText } from '../forms/typedValues';
 import { useRecords } from '../stores';
 import { ColorChoice } from './ColorChoice';
-import { nextColor } from './defaults';
 import { RecordSheet } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
 import { type RecordFormProps, useNamedForm } from './useNamedForm';

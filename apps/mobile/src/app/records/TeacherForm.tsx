@@ -1,4 +1,4 @@
-import { type Teacher, teacherSchema } from '@school-timetable/timetable';
+import { defaultMaximum, shortCodeFor, type Teacher, teacherSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { FieldRow } from '../forms/FieldRow';
 import { FormNumber, FormText } from '../forms/FormFields';
 import { readWholeNumber } from '../forms/typedValues';
 import { useSchoolData } from '../stores';
-import { defaultMaximum, shortCodeFor } from './defaults';
 import { RecordSheet } from './RecordSheet';
 import { type RecordFormProps, useNamedForm } from './useNamedForm';
 

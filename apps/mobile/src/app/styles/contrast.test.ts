@@ -1,5 +1,6 @@
+import { SUBJECT_COLORS } from '@school-timetable/timetable';
+
 import { contrastOf, inkOn } from './contrast';
-import { SUBJECT_COLORS } from './palette';
 import { DARK_THEME, LIGHT_THEME } from './theme';
 
 it('gives the ratios that WCAG lists', () => {

@@ -26,10 +26,3 @@ export const PALETTE = {
   amberDeep: '#805500',
   amberNight: '#453c22',
 } as const;
-
-/** Handed to new subjects in turn. */
-// prettier-ignore
-export const SUBJECT_COLORS = [
-  '#e54459', '#f58d3d', '#fac52d', '#a6d930', '#2bc366', '#1bd0c9', '#1d99e9', '#4f48c4', '#af56b3',
-  '#b82e31', '#db701c', '#998f36', '#89c291', '#266f55', '#13808f', '#366689', '#fd79a8', '#aabdcf',
-] as const;

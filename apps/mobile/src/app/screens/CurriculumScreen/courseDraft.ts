@@ -1,8 +1,11 @@
 import {
+  defaultMaximum,
   nameKey,
+  nextColor,
   type Requirement,
   requirementSchema,
   type SchoolData,
+  shortCodeFor,
   type Subject,
   subjectSchema,
   type Teacher,
@@ -12,7 +15,6 @@ import * as z from 'zod';
 
 import { readWholeNumber } from '../../forms/typedValues';
 import { NEW_RECORD } from '../../navigation/routes';
-import { defaultMaximum, nextColor, shortCodeFor } from '../../records/defaults';
 
 /** `subjectId` and `teacherId` are `NEW_RECORD` while the user names a new one. */
 export type TypedCourse = {

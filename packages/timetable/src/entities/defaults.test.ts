@@ -1,8 +1,6 @@
-import { teacherSchema } from '@school-timetable/timetable';
-import fc from 'fast-check';
 
-import { SUBJECT_COLORS } from '../styles/palette';
-import { nextColor, shortCodeFor } from './defaults';
+import { nextColor, shortCodeFor, SUBJECT_COLORS } from './defaults';
+import { teacherSchema } from './records';
 
 describe('shortCodeFor', () => {
   it.each([
