@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`. The worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // React Compiler must come first and the worklets plugin last. zod uses `export * as`.
+  plugins: [
+    'babel-plugin-react-compiler',
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
 };
