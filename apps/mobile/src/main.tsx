@@ -14,9 +14,9 @@ import { createHttpBackend } from './infrastructures/createHttpBackend';
 import { createPacer } from './infrastructures/createPacer';
 import { createSurroundings } from './infrastructures/createSurroundings';
 import { capture } from './infrastructures/printing/capture';
-import { createSharing } from './infrastructures/printing/createSharing';
 import { startPdf } from './infrastructures/printing/startPdf';
 import { serverUrl } from './infrastructures/serverUrl';
+import { createSharing } from './infrastructures/sharing/createSharing';
 import { createDeviceRepository } from './infrastructures/storage/createDeviceRepository';
 import { createDataServices } from './usecases/createDataServices';
 import { createPurchases } from './usecases/createPurchases';
@@ -34,7 +34,8 @@ const createServices = (): Services => {
     ...data,
     pacer: createPacer(),
     purchases: createPurchases({ ...data, shops: createShops(approveTestPurchase), onWake: surroundings.onWake }),
-    printing: { capture, startPdf, sharing: createSharing() },
+    printing: { capture, startPdf },
+    sharing: createSharing(),
     legalLinks,
   };
 };

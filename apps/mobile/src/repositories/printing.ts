@@ -18,12 +18,4 @@ export type PdfDraft = {
   finish: () => Promise<Uint8Array<ArrayBuffer>>;
 };
 
-/** `name` is safe for any file system, and has no extension. */
-export type PdfFile = { name: string; bytes: Uint8Array<ArrayBuffer> };
-
-export type HandOver = (file: PdfFile) => Promise<'done' | 'cancelled'>;
-
-/** `save` is null where saving is a choice in the share sheet. */
-export type Sharing = { share: HandOver; save: HandOver | null };
-
-export type Printing = { capture: Capture; startPdf: (title: string) => Promise<PdfDraft>; sharing: Sharing };
+export type Printing = { capture: Capture; startPdf: (title: string) => Promise<PdfDraft> };

@@ -18,4 +18,5 @@ const cleaned = (part: string): string => {
 };
 
 /** Joins up to three names that users typed into one that is safe in any folder. It has no extension. */
-export const fileNameOf = (parts: readonly string[]): string => parts.map(cleaned).filter(Boolean).join(' - ') || 'PDF';
+export const fileNameOf = (parts: readonly string[]): string =>
+  parts.map(cleaned).filter(Boolean).join(' - ') || 'School Timetable';

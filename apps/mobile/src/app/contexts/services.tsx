@@ -3,6 +3,7 @@ import { createContext, type ReactElement, type ReactNode, useContext, useEffect
 
 import type { Pacer } from '../../repositories/pacer';
 import type { Printing } from '../../repositories/printing';
+import type { Sharing } from '../../repositories/sharing';
 import type { DataServices } from '../../usecases/createDataServices';
 import type { Purchases } from '../../usecases/createPurchases';
 
@@ -10,6 +11,7 @@ export type Services = DataServices & {
   pacer: Pacer;
   purchases: Purchases;
   printing: Printing;
+  sharing: Sharing;
   /** Empty until the publisher sets them. */
   legalLinks: { termsUrl: string; privacyUrl: string };
 };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { HandOver } from '../../../repositories/printing';
+import type { HandOver } from '../../../repositories/sharing';
 import { ActionButton } from '../../components/ActionButton';
 import { Meter } from '../../components/Meter';
 import { Words } from '../../components/Words';
@@ -14,7 +14,7 @@ type Props = { state: ExportState; onExport: (handOver: HandOver) => void; onCan
 /** Progress shows here and not in a dialog, because iOS opens no share sheet over a dialog that is closing. */
 export const ExportFooter = ({ state, onExport, onCancel }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { save, share } = useServices().printing.sharing;
+  const { save, share } = useServices().sharing;
   if (state.phase === 'working') {
     const { done, total } = state;
     const label = t('pdf.creating', { page: Math.min(done + 1, total), pages: total });

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { HandOver } from '../../../repositories/printing';
+import type { HandOver } from '../../../repositories/sharing';
 import { Banner } from '../../components/Banner';
 import { confirm } from '../../components/confirm';
 import { NothingYet } from '../../components/NothingYet';

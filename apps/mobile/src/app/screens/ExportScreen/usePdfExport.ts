@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
-import type { HandOver } from '../../../repositories/printing';
+import type { HandOver } from '../../../repositories/sharing';
 import { useServices } from '../../stores';
 import type { Staged } from './CaptureStage';
 import type { PageContent } from './PaperPage';
@@ -46,7 +46,7 @@ export const usePdfExport = (): PdfExport => {
       }
       report(job.pages.length, null);
       const bytes = await pdf.finish();
-      const outcome = isWanted() && (await job.handOver({ name: job.name, bytes }));
+      const outcome = isWanted() && (await job.handOver([{ name: job.name, kind: 'pdf', bytes }]));
       if (isWanted()) end('idle');
       return outcome === 'done';
     } catch {
