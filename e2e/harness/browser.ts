@@ -23,4 +23,5 @@ export const launchOptions = (): LaunchOptions => ({
   executablePath: process.env.CHROMIUM_PATH ?? findBrowser() ?? installBrowser(),
 });
 
+export const LAPTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false };
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true, locale: 'en-GB' };

@@ -5,6 +5,7 @@ import { PHONE } from './browser';
 import { type LocalServer, startLocalServer } from './server';
 
 export * from './account';
+export { LAPTOP, PHONE } from './browser';
 export * from './seed';
 export * from './steps';
 export { expect };

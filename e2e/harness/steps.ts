@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { LAPTOP } from './browser';
+
 /** The button that a user can see, by its whole name or a pattern. */
 export const button = (within: Page | Locator, name: string | RegExp): Locator =>
   within.getByRole('button', { name, exact: true });
@@ -40,7 +42,10 @@ export const enterSchool = async (
 /** Goes to an entry of the drawer, such as "Timetable", backing out of any screen that has no menu. */
 export const openSection = async (page: Page, name: string): Promise<void> => {
   const wayOut = button(page, /^(Menu|Back)$/);
-  while ((await wayOut.getAttribute('aria-label')) === 'Back') await wayOut.click();
-  await wayOut.click();
+  const isMenuOpen = page.viewportSize()!.width >= LAPTOP.viewport.width;
+  if (!isMenuOpen) {
+    while ((await wayOut.getAttribute('aria-label')) === 'Back') await wayOut.click();
+    await wayOut.click();
+  }
   await page.getByRole('menuitem', { name, exact: true }).click();
 };

@@ -12,7 +12,7 @@ test('a new account reaches a timetable for three classes through the screens al
   const effort = { taps: 0, typedFields: 0 };
   const tap = async (name) => {
     effort.taps++;
-    await button(page, name).tap();
+    await button(page, name).click();
   };
   const type = async (label, text) => {
     effort.typedFields++;

@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ActionButton } from './components/ActionButton';
 import { ConfirmHost } from './components/ConfirmHost';
 import { CrashGuard } from './components/CrashGuard';
+import { noteTouch } from './components/noteTouch';
 import { NothingYet } from './components/NothingYet';
 import { Surface } from './components/Surface';
 import { SyncWatch } from './components/SyncBanner';
@@ -50,7 +51,7 @@ export const App = (): ReactElement => {
         <GestureHandlerRootView style={styles.fill}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-            <Surface style={styles.fill}>
+            <Surface style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
               <CrashGuard>
                 <OnceOpened />
                 <ConfirmHost />

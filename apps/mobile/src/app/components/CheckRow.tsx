@@ -13,7 +13,7 @@ export const CheckRow = ({ label, hint, checked, onChange }: Props): ReactElemen
   const { mainAction, ink } = useTheme();
   const box = checked ? { backgroundColor: mainAction.fill, borderColor: mainAction.fill } : { borderColor: ink.muted };
   return (
-    <Tappable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
+    <Tappable repeats role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
       <View style={[styles.box, box]}>{checked && <Icon name="check" size={15} color={mainAction.ink} />}</View>
       <View style={styles.texts}>
         <Words>{label}</Words>

@@ -1,13 +1,14 @@
 import { DrawerActions, useNavigationState, useRoute } from '@react-navigation/native';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useRoutes } from '../navigation/routes';
 import { isSectionRoute } from '../navigation/sections';
-import { MARGIN } from '../styles/metrics';
+import { MARGIN, READABLE_WIDTH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
+import { useIsWide } from '../styles/useIsWide';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 import { SyncBanner } from './SyncBanner';
@@ -21,42 +22,48 @@ type Props = {
   error?: string;
   /** Without it, the children fill the page and do their own scrolling. */
   scrolls?: boolean;
+  /** For grids. Any other page keeps to a readable column on a wide screen. */
+  fullWidth?: boolean;
   /** Stays in sight at the foot, above the keyboard and the home bar. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-const MenuOrBack = (): ReactElement => {
+const MenuOrBack = (): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useRoutes();
   const route = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0]?.key === route.key);
-  return isFirst || isSectionRoute(route) ? (
+  const isWide = useIsWide();
+  if (!isFirst && !isSectionRoute(route))
+    return <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />;
+  return isWide ? null : (
     <IconButton icon="menu" label={t('common.menu')} onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
-  ) : (
-    <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />
   );
 };
 
-const WayOut = memo(MenuOrBack);
-
 /** The frame of every signed-in screen: safe areas, the top bar with its menu or back button, and the sync banner. */
-export const Page = ({ title, action, error, scrolls, footer, children }: Props): ReactElement => {
+export const Page = ({ title, action, error, scrolls, fullWidth, footer, children }: Props): ReactElement => {
   const { line } = useTheme();
+  const column = !fullWidth && styles.column;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <TopBar title={title} left={<WayOut />} right={action} />
+        <TopBar title={title} left={<MenuOrBack />} right={action} />
         <SyncBanner />
         {!!error && <Banner tone="danger" message={error} />}
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrolled, column]}>
             {children}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={[styles.fill, column]}>{children}</View>
         )}
-        {!!footer && <View style={[styles.footer, { borderColor: line.hairline }]}>{footer}</View>}
+        {!!footer && (
+          <View style={[styles.foot, { borderColor: line.hairline }]}>
+            <View style={[styles.footer, column]}>{footer}</View>
+          </View>
+        )}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -65,5 +72,7 @@ export const Page = ({ title, action, error, scrolls, footer, children }: Props)
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrolled: { flexGrow: 1, paddingBottom: MARGIN },
-  footer: { paddingHorizontal: MARGIN, paddingVertical: 10, gap: 8, borderTopWidth: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH },
+  foot: { borderTopWidth: 1 },
+  footer: { paddingHorizontal: MARGIN, paddingVertical: 10, gap: 8 },
 });

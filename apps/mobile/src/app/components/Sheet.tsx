@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackInstead } from '../navigation/useBackInstead';
 import { useCloseGuard } from '../navigation/useCloseGuard';
-import { MARGIN, READABLE_WIDTH } from '../styles/metrics';
+import { MARGIN, PANEL_WIDTH, READABLE_WIDTH } from '../styles/metrics';
+import { useTheme } from '../styles/theme';
+import { useIsWide } from '../styles/useIsWide';
 import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
-import { confirmDiscard, useAsking } from './confirm';
-import { ConfirmHost } from './ConfirmHost';
+import { confirmDiscard } from './confirm';
 import { Overlay } from './Overlay';
+import { dismissUppermost } from './overlayStack';
 import { Surface } from './Surface';
 import { TopBar } from './TopBar';
 
@@ -28,60 +30,77 @@ type Props = {
   error?: string;
   /** `form` pads and spaces fields, `rows` runs list rows edge to edge, and `tall` makes room for a `SearchList`. */
   layout?: 'form' | 'rows' | 'tall';
+  /** On a wide screen it covers nothing, and is a column where it stands. Put it last in a row. */
+  docks?: boolean;
   /** Stays in sight under the content. */
   footer?: ReactNode;
   children: ReactNode;
 };
 
-/** Rises from the bottom while it is mounted. It steps aside while another screen covers its own. */
+/**
+ * Rises from the bottom while it is mounted, or is a side panel on a wide screen. It steps aside while another screen
+ * covers its own.
+ */
 export const Sheet = (props: Props): ReactElement | null => {
-  const { title, onClose, onSave, saveLabel, busy, hasChanges, error, layout = 'form', footer, children } = props;
+  const {
+    title,
+    onClose,
+    onSave,
+    saveLabel,
+    busy,
+    hasChanges,
+    error,
+    layout = 'form',
+    docks,
+    footer,
+    children,
+  } = props;
   const { t } = useTranslation();
+  const { line } = useTheme();
   const insets = useSafeAreaInsets();
-  const asked = useAsking((asking) => asking.asked);
+  const isWide = useIsWide();
   const close = async (): Promise<void> => {
-    if (asked) asked.answer(false);
-    else if (!hasChanges || (await confirmDiscard())) onClose();
+    if (!hasChanges || (await confirmDiscard())) onClose();
   };
-  useBackInstead(close);
+  useBackInstead(() => dismissUppermost() || close());
   useCloseGuard(!!hasChanges);
 
   if (!useIsFocused()) return null;
-  return (
-    <Overlay label={title} place="bottom" onDismiss={close}>
-      <Surface
-        aria-hidden={asked !== null}
-        style={[
-          styles.sheet,
-          layout === 'tall' && styles.fill,
-          { marginTop: insets.top + 24, paddingBottom: Math.max(insets.bottom, 8) },
-        ]}
-      >
-        <TopBar
-          title={title}
-          left={
-            <ActionButton
-              kind="bare"
-              tone="muted"
-              label={t(onSave ? 'common.cancel' : 'common.close')}
-              onPress={close}
-            />
-          }
-          right={
-            onSave && <ActionButton kind="bare" label={saveLabel ?? t('common.save')} busy={busy} onPress={onSave} />
-          }
-        />
-        {!!error && <Banner tone="danger" message={error} />}
-        {layout === 'tall' ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout === 'form' && styles.form}>
-            {children}
-          </ScrollView>
-        )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+  const content = (
+    <>
+      <TopBar
+        title={title}
+        left={
+          <ActionButton kind="bare" tone="muted" label={t(onSave ? 'common.cancel' : 'common.close')} onPress={close} />
+        }
+        right={
+          onSave && <ActionButton kind="bare" label={saveLabel ?? t('common.save')} busy={busy} onPress={onSave} />
+        }
+      />
+      {!!error && <Banner tone="danger" message={error} />}
+      {layout === 'tall' ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout === 'form' && styles.form}>
+          {children}
+        </ScrollView>
+      )}
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+
+  if (isWide && docks)
+    return (
+      <Surface role="dialog" aria-label={title} style={[styles.docked, { borderColor: line.hairline }]}>
+        {content}
       </Surface>
-      <ConfirmHost inPlace />
+    );
+  const frame = isWide
+    ? [styles.panel, { paddingTop: insets.top, paddingRight: insets.right }]
+    : [styles.sheet, layout === 'tall' && styles.fill, { marginTop: insets.top + 24 }];
+  return (
+    <Overlay label={title} place={isWide ? 'side' : 'bottom'} onDismiss={close}>
+      <Surface style={[frame, { paddingBottom: Math.max(insets.bottom, 8) }]}>{content}</Surface>
     </Overlay>
   );
 };
@@ -95,6 +114,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
   },
+  panel: { flex: 1, width: PANEL_WIDTH },
+  docked: { width: PANEL_WIDTH, maxWidth: '40%', borderLeftWidth: 1 },
   fill: { flex: 1 },
   form: { padding: MARGIN, gap: 18 },
   footer: { paddingHorizontal: MARGIN, paddingVertical: 8, gap: 8 },

@@ -1,14 +1,12 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Labelled, type LabelProps } from './Labelled';
 import { LineInput, type LineInputProps } from './LineInput';
 
 export type TextFieldProps = LabelProps & Omit<LineInputProps, 'style'>;
 
-const Field = ({ label, hint, error, style, ...input }: TextFieldProps): ReactElement => (
+export const TextField = ({ label, hint, error, style, ...input }: TextFieldProps): ReactElement => (
   <Labelled label={label} hint={hint} error={error} style={style}>
     <LineInput aria-label={label} invalid={!!error} {...input} />
   </Labelled>
 );
-
-export const TextField = memo(Field);

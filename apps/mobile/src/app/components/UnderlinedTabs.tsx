@@ -1,10 +1,8 @@
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../styles/theme';
 import { Tappable } from './Tappable';
-import { useSteady } from './useSteady';
 import { Words } from './Words';
 
 type Props<Value> = {
@@ -13,7 +11,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-const Tabs = <Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement => {
+export const UnderlinedTabs = <Value extends string>({ tabs, value, onChange }: Props<Value>): ReactElement => {
   const { line } = useTheme();
   return (
     <View role="tablist" style={styles.tabs}>
@@ -36,12 +34,6 @@ const Tabs = <Value extends string>({ tabs, value, onChange }: Props<Value>): Re
     </View>
   );
 };
-
-const SteadyTabs = memo(Tabs, isEqual) as typeof Tabs;
-
-export const UnderlinedTabs = <Value extends string>(props: Props<Value>): ReactElement => (
-  <SteadyTabs {...props} onChange={useSteady(props.onChange)} />
-);
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type Tone, useTheme } from '../styles/theme';
@@ -9,7 +9,8 @@ type Props = TextProps & { size?: keyof typeof sizes; tone?: Tone; bold?: boolea
 const leftToRight = (text: ReactNode): ReactNode =>
   typeof text === 'string' && text.includes('\u2068') ? `\u200e${text}` : text;
 
-const StyledText = ({
+/** All text in the app. */
+export const Words = ({
   size = 'body',
   tone = 'plain',
   bold,
@@ -28,9 +29,6 @@ const StyledText = ({
     </Text>
   );
 };
-
-/** All text in the app. */
-export const Words = memo(StyledText);
 
 const sizes = StyleSheet.create({
   figure: { fontSize: 28 },

@@ -12,27 +12,28 @@ export type Question = {
   destructive?: boolean;
 };
 
-type Asking = {
-  asked: (Question & { answer: (agreed: boolean) => void }) | null;
-  /** The mounted dialog hosts, innermost last. */
-  hosts: string[];
-};
+/** `alternative` is a second, milder way to go ahead. */
+type Choice = Question & { alternative?: string };
+type Answer = 'action' | 'alternative' | null;
 
-export const useAsking = create<Asking>(() => ({ asked: null, hosts: [] }));
+export const useAsked = create<(Choice & { answer: (answer: Answer) => void }) | null>(() => null);
 
-export const withdrawQuestion = (): void => useAsking.getState().asked?.answer(false);
+export const withdrawQuestion = (): void => useAsked.getState()?.answer(null);
 
-/** Asks in the app's own dialog, and resolves to whether the user agreed. */
-export const confirm = (question: Question): Promise<boolean> =>
+/** Asks in the app's own dialog. Resolves to null if the user cancels. */
+export const choose = (choice: Choice): Promise<Answer> =>
   new Promise((resolve) => {
     Keyboard.dismiss();
     withdrawQuestion();
-    const answer = (agreed: boolean): void => {
-      useAsking.setState({ asked: null });
-      resolve(agreed);
+    const answer = (given: Answer): void => {
+      useAsked.setState(null, true);
+      resolve(given);
     };
-    useAsking.setState({ asked: { ...question, answer } });
+    useAsked.setState({ ...choice, answer }, true);
   });
+
+/** Resolves to whether the user agreed. */
+export const confirm = async (question: Question): Promise<boolean> => (await choose(question)) === 'action';
 
 export const confirmDiscard = (): Promise<boolean> =>
   confirm({

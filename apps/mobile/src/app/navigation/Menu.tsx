@@ -1,6 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,35 +13,59 @@ import { Words } from '../components/Words';
 import { useOpenSchool, useSession } from '../stores';
 import { CORNER, MARGIN } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
-import { ACCOUNT_SECTIONS, SCHOOL_SECTIONS, type Section, showSection } from './sections';
+import { ACCOUNT_SECTIONS, isSection, SCHOOL_SECTIONS, type Section, showSection } from './sections';
 
-type Props = { container: NavigationContainerRef<ParamListBase>; onClose: () => void };
+type Props = { container: NavigationContainerRef<ParamListBase>; staysOpen: boolean; onClose: () => void };
 
-export const Menu = ({ container, onClose }: Props): ReactElement => {
+type EntryProps = { name: Section; icon: IconName; isCurrent: boolean; onChoose: (name: Section) => void };
+
+const Entry = ({ name, icon, isCurrent, onChoose }: EntryProps): ReactElement => {
   const { t } = useTranslation();
-  const { line, wash } = useTheme();
-  const school = useOpenSchool();
-  const email = useSession()?.email;
-  const isOpen = useDrawerStatus() === 'open';
-  const current = isOpen ? container.getCurrentRoute()?.name : undefined;
-
-  const entry = ({ name, icon }: { name: Section; icon: IconName }): ReactElement => (
+  const { wash } = useTheme();
+  return (
     <Tappable
-      key={name}
       role="menuitem"
-      aria-selected={name === current}
-      onPress={() => {
-        onClose();
-        // As a step of its own, the section gets a place in a browser's history, so that Back stays in the app.
-        setTimeout(() => container.dispatch(showSection(name, school ? 'Dashboard' : 'Schools')));
-      }}
-      style={[styles.entry, name === current && { backgroundColor: wash.plain }]}
+      aria-selected={isCurrent}
+      onPress={() => onChoose(name)}
+      style={[styles.entry, isCurrent && { backgroundColor: wash.plain }]}
     >
-      <Icon name={icon} tone={name === current ? 'accent' : 'muted'} />
-      <Words bold={name === current} style={styles.fill}>
+      <Icon name={icon} tone={isCurrent ? 'accent' : 'muted'} />
+      <Words bold={isCurrent} style={styles.fill}>
         {t(`sections.${name}`)}
       </Words>
     </Tappable>
+  );
+};
+
+/** The section on screen, or the one that the screen was reached from. */
+const useCurrentSection = (container: Props['container']): string | undefined =>
+  useSyncExternalStore(
+    (onChange) => container.addListener('state', onChange),
+    () => {
+      const stack = container.isReady() ? container.getRootState()?.routes[0]?.state?.routes : undefined;
+      return stack
+        ?.map(({ name }) => name)
+        .filter(isSection)
+        .at(-1);
+    },
+  );
+
+export const Menu = ({ container, staysOpen, onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { line } = useTheme();
+  const school = useOpenSchool();
+  const email = useSession()?.email;
+  const isOpen = useDrawerStatus() === 'open' || staysOpen;
+  const current = useCurrentSection(container);
+  const home = school ? 'Dashboard' : 'Schools';
+
+  const choose = (name: Section): void => {
+    onClose();
+    // As a step of its own, the section gets a place in a browser's history, so that Back stays in the app.
+    setTimeout(() => container.dispatch(showSection(name, home)));
+  };
+  const entry = (section: { name: Section; icon: IconName }): ReactElement => (
+    <Entry key={section.name} {...section} isCurrent={section.name === current} onChoose={choose} />
   );
   const divider = <View style={[styles.divider, { borderColor: line.hairline }]} />;
 
@@ -51,14 +75,14 @@ export const Menu = ({ container, onClose }: Props): ReactElement => {
         <View style={styles.head}>
           <AppMark size={32} />
           <View style={styles.fill}>
-            <Words size="title" bold numberOfLines={2}>
+            <Words size={staysOpen ? 'body' : 'title'} bold numberOfLines={2}>
               {school?.name ?? t('common.appName')}
             </Words>
             <Words size="hint" tone="muted" numberOfLines={1}>
               {email}
             </Words>
           </View>
-          <IconButton icon="close" label={t('common.closeMenu')} onPress={onClose} />
+          {!staysOpen && <IconButton icon="close" label={t('common.closeMenu')} onPress={onClose} />}
         </View>
         {divider}
         {school && SCHOOL_SECTIONS.map(entry)}

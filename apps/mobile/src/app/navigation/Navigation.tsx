@@ -5,13 +5,15 @@ import {
   type ParamListBase,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { withdrawQuestion } from '../components/confirm';
-import { TOUCH } from '../styles/metrics';
+import { useSession } from '../stores';
+import { MENU_WIDTH, TOUCH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
+import { useIsWide } from '../styles/useIsWide';
 import { linking, STACK_ROUTE } from './linking';
 import { Menu } from './Menu';
 import { ScreenStack } from './ScreenStack';
@@ -21,13 +23,13 @@ const DRAWER_WIDTH = 320;
 
 export const Navigation = (): ReactElement => {
   const { t } = useTranslation();
-  const { isDark, page } = useTheme();
+  const { isDark, page, line } = useTheme();
   const container = useNavigationContainerRef<ParamListBase>();
   const width = Math.min(DRAWER_WIDTH, useWindowDimensions().width - TOUCH);
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: page, card: page } }),
-    [isDark, page],
-  );
+  const isSignedIn = !!useSession();
+  const isWide = useIsWide() && isSignedIn;
+  const colors = { ...DefaultTheme.colors, background: page, card: page, border: line.hairline };
+  const theme = { ...DefaultTheme, dark: isDark, colors };
   return (
     <NavigationContainer
       ref={container}
@@ -38,11 +40,13 @@ export const Navigation = (): ReactElement => {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Drawer.Navigator
-        drawerContent={({ navigation }) => <Menu container={container} onClose={() => navigation.closeDrawer()} />}
+        drawerContent={({ navigation }) => (
+          <Menu container={container} staysOpen={isWide} onClose={() => navigation.closeDrawer()} />
+        )}
         screenOptions={{
           headerShown: false,
-          drawerType: 'front',
-          drawerStyle: { width, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+          drawerType: isWide ? 'permanent' : 'front',
+          drawerStyle: { width: isWide ? MENU_WIDTH : width, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
           overlayAccessibilityLabel: t('common.closeMenu'),
           // A swipe from the edge means "back" on both platforms.
           swipeEdgeWidth: 0,

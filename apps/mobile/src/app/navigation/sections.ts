@@ -21,6 +21,9 @@ export const ACCOUNT_SECTIONS = [
 
 export type Section = (typeof SCHOOL_SECTIONS | typeof ACCOUNT_SECTIONS)[number]['name'];
 
+export const isSection = (name: string): boolean =>
+  [...SCHOOL_SECTIONS, ...ACCOUNT_SECTIONS].some((section) => section.name === name);
+
 const sectionRoute = (name: Section) => ({ name, key: `section-${name}` });
 
 export const isSectionRoute = (route: { key?: string; name: string }): boolean => route.key === `section-${route.name}`;

@@ -1,6 +1,6 @@
 import type { RecordType } from '@school-timetable/timetable';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../components/ActionButton';
@@ -38,7 +38,7 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
   const confirmRemoval = useConfirmRemoval();
   const remark = useSyncRemark(type, existing?.id ?? '');
   const [lastAdded, setLastAdded] = useState<string>();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
 
   const saveThen = (next: (saved: Checked, name: string) => void, onFaults?: () => void): void =>
     void form.handleSubmit((checked) => attempt(async () => next(checked, await save(checked))), onFaults)();

@@ -3,5 +3,8 @@ export const TOUCH = 44;
 /** The side margin of pages, sheets and the drawer. */
 export const MARGIN = 20;
 export const CORNER = 3;
-/** Sheets, dialogs and forms stop growing here, on tablets and in wide browsers. */
-export const READABLE_WIDTH = 560;
+/** Pages and sheets stop growing here, on tablets and in wide browsers. */
+export const READABLE_WIDTH = 680;
+/** On a wide screen: the menu that stays open, and a sheet as a side panel. */
+export const MENU_WIDTH = 220;
+export const PANEL_WIDTH = 400;

@@ -1,0 +1,85 @@
+import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
+
+import { button, enterSchool, expect, field, goPro, heading, LAPTOP, openSection, seedSchool, test } from '../harness';
+
+const SCHOOL = buildSchool({ rows: [['7A', 'Maths', 'Teacher 1', 4]] });
+
+const enter = async (page, account) => {
+  await goPro(account);
+  const school = await seedSchool(account, SCHOOL);
+  await school.addVersion([0, 1, 2, 3].map((day) => buildLesson(SCHOOL, 'q0', day, 1)));
+  await enterSchool(page, account, school);
+};
+
+/** Two touches 150 ms apart by their own stamps, however slow this machine is. `between` waits for the first to act. */
+const doubleTap = async (page, control, between) => {
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const tapAt = async (timestamp) => {
+    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.05 });
+  };
+  const start = Date.now() / 1000;
+  await tapAt(start);
+  await between();
+  await tapAt(start + 0.15);
+};
+
+const dialog = (page) => page.getByRole('dialog');
+
+test('on a phone the menu slides in, sheets rise from the bottom, and a double tap is one press', async ({
+  page,
+  account,
+}) => {
+  await enter(page, account);
+  await expect(page.getByRole('menuitem')).toHaveCount(0);
+  await openSection(page, 'Versions');
+
+  // The second tap falls on the backdrop, which would close the sheet.
+  await doubleTap(page, button(page, /^Version 1/), () => button(page, 'Rename').hover());
+  await expect(button(page, 'Rename')).toBeVisible();
+  expect(await button(page, 'Rename').boundingBox()).toMatchObject({ x: 0, width: 390 });
+
+  await button(page, 'Rename').click();
+  await field(page, 'Name').fill('Spring');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expect(dialog(page)).toHaveCount(1);
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Name')).toHaveValue('Spring');
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toHaveCount(0);
+
+  // Unlock appears in the place of Lock.
+  await doubleTap(page, button(page, /^Lock .?Spring/), () => button(page, /^Unlock/).waitFor());
+  await openSection(page, 'Dashboard');
+  await openSection(page, 'Versions');
+  await expect(button(page, /^Unlock/)).toBeVisible();
+});
+
+test.describe('on a laptop', () => {
+  test.use(LAPTOP);
+
+  test('the menu stays open, forms keep a readable width, and sheets are side panels', async ({ page, account }) => {
+    await enter(page, account);
+    await expect(button(page, 'Menu')).toHaveCount(0);
+    for (const section of ['Generate', 'Manage data', 'Setup', 'Versions', 'Export', 'Schools', 'Settings']) {
+      await openSection(page, section);
+      await expect(heading(page, section).first()).toBeVisible();
+      await expect(page.getByRole('menuitem', { name: section })).toHaveAttribute('aria-selected', 'true');
+      const widths = await page
+        .locator('input, select, button')
+        .evaluateAll((controls) => controls.map((control) => control.getBoundingClientRect().width));
+      expect(Math.max(...widths), section).toBeLessThanOrEqual(680);
+    }
+
+    // The second click falls on the backdrop, or on a language.
+    await button(page, /^Language/).dblclick({ delay: 100 });
+    await expect(button(page, 'Français')).toBeVisible();
+    expect(await button(page, 'Français').boundingBox()).toMatchObject({ x: 880, width: 400 });
+    await page.mouse.click(500, 600);
+    await expect(dialog(page)).toHaveCount(0);
+  });
+});
