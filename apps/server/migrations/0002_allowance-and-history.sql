@@ -9,6 +9,7 @@ ALTER TABLE "magic_links" ADD COLUMN "session_hash" text;--> statement-breakpoin
 ALTER TABLE "magic_links" ADD COLUMN "dropped_password" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "purchases" ADD COLUMN "is_unsettled" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "records" ADD COLUMN "erase_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "is_unused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "write_count" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "bytes_used" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "past_revisions" ADD CONSTRAINT "past_revisions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

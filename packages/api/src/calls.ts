@@ -61,7 +61,8 @@ export const calls = {
     path: '/auth/magic-link/verify',
     open: true,
     input: z.object({ token: z.string().trim().min(1), deviceKey: deviceKeySchema }),
-    reply: sessionSchema,
+    /** The first link to an address drops the account's password and its other sessions. */
+    reply: sessionSchema.extend({ passwordDropped: z.boolean().default(false) }),
   },
   logout: { method: 'POST', path: '/auth/logout', input: nothing, reply: nothing },
   setPassword: {

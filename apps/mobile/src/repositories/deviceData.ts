@@ -52,6 +52,8 @@ export type Profile = {
   language: Language | null;
   /** Whether damaged values were set aside since the user was last told. */
   foundDamage: boolean;
+  /** Sessions that were left here, which the server has yet to end. */
+  unsentSignOuts?: { token: string; userId: string }[];
 };
 
 /** `settings` and `schools` are those of the account that is signed in. */

@@ -8,6 +8,14 @@ import { anotherDevice, enterSchool, newUser, problemFrom } from '../infrastruct
 const server = await startStandIn();
 afterAll(server.close);
 
+const tracesOn = (device, { email }) => [...device.values.values()].join().match(new RegExp(`Erased school|${email}`));
+
+const statusOfSession = (token) =>
+  server.call('readAccount', {}, token).then(
+    () => 200,
+    ({ status }) => status,
+  );
+
 test('a magic link works after a restart, on the device that asked for it', async () => {
   const email = 'link@example.org';
   const device = createTestDevice(server.url);
@@ -20,6 +28,48 @@ test('a magic link works after a restart, on the device that asked for it', asyn
   await app.account.verifyMagicLink(token);
   await app.account.setPassword('a new password');
   expect(await app.account.readDetails()).toMatchObject({ email, hasPassword: true });
+});
+
+test('a link works after its reply was lost, says that the password went, and ends the session that it replaces', async () => {
+  const { app, device } = await newUser(server.url);
+  const { token: replaced } = app.read().stored.profile.session;
+  const { email } = (await server.signUp()).user;
+  await app.account.requestMagicLink({ email, language: 'en' });
+  const token = linkTokenOf(server.lastLinkFor(email));
+  device.network = () => 'loseReply';
+  expect(await problemFrom(app.account.verifyMagicLink(token))).toEqual({ kind: 'offline' });
+
+  device.network = () => 'deliver';
+  expect(await app.account.verifyMagicLink(token)).toEqual({ passwordDropped: true });
+  expect(await app.account.readDetails()).toMatchObject({ email });
+  await app.sync.now();
+  await expect.poll(() => statusOfSession(replaced)).toBe(401);
+});
+
+test('signing out offline ends the session once the server is back, also after a restart', async () => {
+  const { app, device } = await newUser(server.url);
+  const { token } = app.read().stored.profile.session;
+  device.network = () => 'loseRequest';
+  await app.account.signOut();
+  await app.sync.now();
+  app.kill();
+  expect(await statusOfSession(token)).toBe(200);
+
+  device.network = () => 'deliver';
+  await (await device.launch()).sync.now();
+  await expect.poll(() => [...device.values.values()].join()).not.toContain(token);
+  expect(await statusOfSession(token)).toBe(401);
+});
+
+test("signing out can remove the account's data from the device, and leaves it on the server", async () => {
+  const { app, device, credentials } = await newUser(server.url);
+  await app.schools.create('Erased school');
+  await app.sync.now();
+  await app.account.signOut({ removeData: true });
+  expect(tracesOn(device, credentials)).toBeNull();
+  await app.account.signIn(credentials);
+  await app.sync.now();
+  expect(app.read().schools).toMatchObject([{ name: 'Erased school' }]);
 });
 
 test('another account on the device neither sees nor uploads the unsent work of the first', async () => {
@@ -56,8 +106,6 @@ test("deleting the account erases its data and no other account's, and needs the
   await app.account.signIn(credentials);
   expect(app.read().schools).toMatchObject([{ name: 'Kept school' }]);
 });
-
-const tracesOn = (device, { email }) => [...device.values.values()].join().match(new RegExp(`Erased school|${email}`));
 
 test.each([
   ['the next sync', (app) => app.sync.now()],

@@ -2,18 +2,22 @@ import type { CallInput, CallReply, Entitlement, Language, Receipt, Session, Tic
 
 import type { Backend } from '../repositories/backend';
 import { withSettings } from '../repositories/deviceData';
-import { failure, isAccountDeleted } from '../repositories/problem';
+import { failure, isAccountDeleted, throwUnlessStorage } from '../repositories/problem';
 import type { DeviceStore } from './createDeviceStore';
 import { createSignedInCall, type SignedInCall } from './createSignedInCall';
+import { notingSignOut, sendSignOuts } from './signOuts';
 
 export type AccountActions = {
   register: (credentials: CallInput<'register'>) => Promise<void>;
   signIn: (credentials: CallInput<'login'>) => Promise<void>;
   requestMagicLink: (request: { email: string; language: Language }) => Promise<void>;
-  /** Takes the token that `linkTokenOf` finds in the link. */
-  verifyMagicLink: (token: string) => Promise<void>;
-  /** Works offline. Unsynced edits stay on the device, and are sent when the same account signs in again. */
-  signOut: () => Promise<void>;
+  /** Takes the token that `linkTokenOf` finds in the link. It signs out whoever is signed in, once it has worked. */
+  verifyMagicLink: (token: string) => Promise<{ passwordDropped: boolean }>;
+  /**
+   * Works offline, and tells the server later. Unless the account's data is removed from the device, unsynced edits
+   * stay, and are sent when the same account signs in again.
+   */
+  signOut: (options?: { removeData: boolean }) => Promise<void>;
   setPassword: (password: string) => Promise<void>;
   /** On the server first, then on the device. */
   deleteAccount: () => Promise<void>;
@@ -26,7 +30,8 @@ export type AccountActions = {
 
 export const createAccountActions = (store: DeviceStore, backend: Backend): AccountActions => {
   const call: SignedInCall = (name, input) => createSignedInCall(store, backend)(name, input);
-  const begin = (session: Session): Promise<void> => store.changeProfile(() => ({ session, expiredEmail: null }));
+  const begin = (session: Session): Promise<void> =>
+    store.changeProfile((profile) => ({ ...notingSignOut(profile), session, expiredEmail: null }));
   const deviceKey = async (): Promise<string | undefined> => {
     await store.refresh();
     return store.state.getState().stored.profile.deviceKey ?? undefined;
@@ -44,17 +49,17 @@ export const createAccountActions = (store: DeviceStore, backend: Backend): Acco
     verifyMagicLink: async (token) => {
       const key = await deviceKey();
       if (!key) throw failure({ kind: 'refused', code: 'linkOtherDevice', message: 'This device asked for no link.' });
-      await begin(await backend('verifyMagicLink', { token, deviceKey: key }));
+      const { passwordDropped, ...session } = await backend('verifyMagicLink', { token, deviceKey: key });
+      await begin(session);
+      return { passwordDropped };
     },
 
-    signOut: async () => {
+    signOut: async (options) => {
       const { session } = store.state.getState().stored.profile;
       if (!session) return;
-      await store.endSession(session.token, null);
-      // The device has forgotten the token, which expires by itself if the server cannot be told.
-      backend('logout', {}, session.token)
-        .catch((error: unknown) => (isAccountDeleted(error) ? store.eraseAccount(session.user.id) : undefined))
-        .catch(() => undefined);
+      await store.changeProfile(notingSignOut).catch(throwUnlessStorage);
+      await (options?.removeData ? store.eraseAccount(session.user.id) : store.endSession(session.token, null));
+      void sendSignOuts(store, backend, session);
     },
 
     setPassword: async (password) => {

@@ -13,7 +13,7 @@ export const LINK_WORDS: Record<Language, Words> = {
     openWeb: 'Continue in this browser',
   },
   fr: {
-    title: 'Connexion à School Timetable',
+    title: 'Connexion à Emploi du temps',
     openLink: 'Ouvrez ce lien pour vous connecter\u00a0:',
     terms: `Le lien fonctionne une seule fois, pendant ${MAGIC_LINK_MINUTES} minutes, sur l’appareil qui l’a demandé.`,
     notYou: 'Si vous ne l’avez pas demandé, ignorez ce message.',

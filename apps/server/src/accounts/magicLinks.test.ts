@@ -23,10 +23,22 @@ test('a link makes an account, once, however often its page is opened', async ()
     `/sign-in?token=${link.token}`,
   ]);
 
-  const results = await Promise.allSettled([1, 2, 3].map(() => server.call('verifyMagicLink', link)));
-  expect(results.map(({ reason }) => reason?.code ?? 'ok').sort()).toEqual(['linkInvalid', 'linkInvalid', 'ok']);
-  const { token } = results.find(({ value }) => value).value;
+  const { token, passwordDropped } = await server.call('verifyMagicLink', link);
+  expect(passwordDropped).toBe(false);
   expect(await server.call('readAccount', {}, token)).toMatchObject({ email, hasPassword: false });
+  await expect(server.call('verifyMagicLink', link)).rejects.toMatchObject({ code: 'linkInvalid' });
+});
+
+test('after lost replies, the device that asked can use the link again, and one session results', async () => {
+  const server = await startTestServer();
+  const link = await askForLink(server, (await server.signUp()).user.email);
+  const replies = await Promise.all([1, 2, 3].map(() => server.call('verifyMagicLink', link)));
+  expect(replies.map(({ passwordDropped }) => passwordDropped)).toEqual([true, true, true]);
+  const elsewhere = server.call('verifyMagicLink', { ...link, deviceKey: 'k'.repeat(43) });
+  await expect(elsewhere).rejects.toMatchObject({ code: 'linkInvalid' });
+
+  const uses = await Promise.allSettled(replies.map(({ token }) => server.call('readAccount', {}, token)));
+  expect(uses.map(({ reason }) => reason?.status ?? 200).sort()).toEqual([200, 401, 401]);
 });
 
 test('the page is in the language asked for, offers only what exists, and repeats no other text', async () => {
@@ -34,7 +46,8 @@ test('the page is in the language asked for, offers only what exists, and repeat
   const { url } = await askForLink(server, newEmail(), { language: 'fr' });
   const page = await (await fetch(url)).text();
   expect(page).toContain('Ouvrir l’application');
-  expect(page).not.toContain('href="/sign-in');
+  expect(page).toContain('Emploi du temps');
+  expect(page).not.toMatch(/href="\/sign-in|School Timetable/);
   expect((await fetch(`${url}"><b>`)).status).toBe(400);
 });
 
@@ -71,7 +84,8 @@ test('the first proof of an address drops the password and sessions from before,
   await expect(login(TEST_PASSWORD)).rejects.toMatchObject({ status: 401 });
 
   await server.call('setPassword', { password: 'set by the owner' }, owner.token);
-  await server.call('verifyMagicLink', await askForLink(server, email));
+  const later = await server.call('verifyMagicLink', await askForLink(server, email));
+  expect([owner.passwordDropped, later.passwordDropped]).toEqual([true, false]);
   await server.call('readAccount', {}, owner.token);
   expect((await login('set by the owner')).user).toEqual(claimant.user);
 });

@@ -1,9 +1,9 @@
-import { type Language, MAGIC_LINK_MINUTES, type Session } from '@school-timetable/api';
+import { type CallReply, type Language, MAGIC_LINK_MINUTES } from '@school-timetable/api';
 import { and, eq, gt } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import * as tables from '../database/schema';
-import { refusal } from '../refusal';
+import { type Refusal, refusal } from '../refusal';
 import { type Clock, MINUTE } from '../time';
 import type { RateLimits } from './rateLimits';
 import { digest, newSecret } from './secrets';
@@ -19,10 +19,29 @@ export type SendLink = (link: { email: string; language: Language; path: string;
 export type MagicLinks = {
   /** Sends a link, and gives the key without which it does not work. */
   request: (input: { email: string; language: Language; deviceKey?: string }, askedAt: string) => Promise<string>;
-  verify: (input: { token: string; deviceKey: string }) => Promise<Session>;
+  verify: (input: { token: string; deviceKey: string }) => Promise<CallReply<'verifyMagicLink'>>;
 };
 
 type Needs = { db: Database; sessions: Sessions; rateLimits: RateLimits; sendLink?: SendLink; now: Clock };
+
+const linkInvalid = (): Refusal => refusal('linkInvalid', 'This link has expired or was used. Ask for a new one.');
+
+/** Marks the address as proven, making its account if there is none. Gives whether a password was dropped. */
+const proveAddress = async (transaction: Database, email: string): Promise<boolean> => {
+  await transaction.insert(users).values({ email }).onConflictDoNothing();
+  const [user] = await transaction.select().from(users).where(eq(users.email, email)).for('update');
+  if (user!.emailProven) return false;
+  // Whoever set a password before now may not own the address.
+  await transaction.update(users).set({ emailProven: true, passwordHash: null }).where(eq(users.id, user!.id));
+  await transaction.delete(tables.sessions).where(eq(tables.sessions.userId, user!.id));
+  return user!.passwordHash !== null;
+};
+
+/** A link's session that was never used may never have reached the device, which then gets another in its place. */
+const takeBackSession = async (transaction: Database, tokenHash: string): Promise<void> => {
+  const isUnused = and(eq(tables.sessions.tokenHash, tokenHash), eq(tables.sessions.isUnused, true));
+  if ((await transaction.delete(tables.sessions).where(isUnused).returning()).length === 0) throw linkInvalid();
+};
 
 export const createMagicLinks = ({ db, sessions, rateLimits, sendLink, now }: Needs): MagicLinks => ({
   request: async ({ email, language, deviceKey = newSecret() }, askedAt) => {
@@ -41,28 +60,26 @@ export const createMagicLinks = ({ db, sessions, rateLimits, sendLink, now }: Ne
 
   verify: ({ token, deviceKey }) =>
     db.transaction(async (transaction) => {
+      const isThis = eq(magicLinks.tokenHash, digest(token));
       const [link] = await transaction
-        .delete(magicLinks)
-        .where(and(eq(magicLinks.tokenHash, digest(token)), gt(magicLinks.expiresAt, new Date(now()))))
-        .returning();
-      if (!link) throw refusal('linkInvalid', 'This link has expired or was used. Ask for a new one.');
-      // Throwing rolls the deletion back, so the link still works on the right device.
+        .select()
+        .from(magicLinks)
+        .where(and(isThis, gt(magicLinks.expiresAt, new Date(now()))))
+        .for('update');
+      if (!link) throw linkInvalid();
       if (link.deviceKeyHash !== digest(deviceKey)) {
-        throw refusal('linkOtherDevice', 'Open this link on the device that asked for it.');
+        throw link.sessionHash
+          ? linkInvalid()
+          : refusal('linkOtherDevice', 'Open this link on the device that asked for it.');
       }
-      const { email } = link;
-      const [newlyProven] = await transaction
-        .insert(users)
-        .values({ email, emailProven: true })
-        .onConflictDoUpdate({
-          target: users.email,
-          set: { emailProven: true, passwordHash: null },
-          setWhere: eq(users.emailProven, false),
-        })
-        .returning();
-      // Whoever set a password before now may not own the address.
-      if (newlyProven) await transaction.delete(tables.sessions).where(eq(tables.sessions.userId, newlyProven.id));
-      const [user] = await transaction.select().from(users).where(eq(users.email, email));
-      return sessions.start(transaction, user!);
+      const droppedPassword = (await proveAddress(transaction, link.email)) || link.droppedPassword;
+      if (link.sessionHash) await takeBackSession(transaction, link.sessionHash);
+      const [user] = await transaction.select().from(users).where(eq(users.email, link.email));
+      const session = await sessions.start(transaction, user!, true);
+      await transaction
+        .update(magicLinks)
+        .set({ sessionHash: digest(session.token), droppedPassword })
+        .where(isThis);
+      return { ...session, passwordDropped: droppedPassword };
     }),
 });

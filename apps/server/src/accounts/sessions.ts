@@ -17,7 +17,8 @@ export const accountDeleted = (): Refusal =>
   refusal('unauthenticated', 'This account was deleted.', { accountDeleted: true });
 
 export type Sessions = {
-  start: (transaction: Database, user: User) => Promise<Session>;
+  /** With `watchUse`, the session is marked as unused until it is. */
+  start: (transaction: Database, user: User, watchUse?: boolean) => Promise<Session>;
   /** Who holds the token. Using a session keeps it alive. */
   identify: (token: string | undefined) => Promise<Caller>;
   end: (caller: Caller) => Promise<void>;
@@ -25,16 +26,18 @@ export type Sessions = {
 
 export const createSessions = (db: Database, now: Clock): Sessions => {
   const find = db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt, isUnused: sessions.isUnused })
     .from(sessions)
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('find_session');
   const nextExpiry = (): Date => new Date(now() + LIFETIME);
 
   return {
-    start: async (transaction, { id, email }) => {
+    start: async (transaction, { id, email }, watchUse = false) => {
       const token = newSecret();
-      await transaction.insert(sessions).values({ tokenHash: digest(token), userId: id, expiresAt: nextExpiry() });
+      await transaction
+        .insert(sessions)
+        .values({ tokenHash: digest(token), userId: id, expiresAt: nextExpiry(), isUnused: watchUse });
       return { token, user: { id, email } };
     },
     identify: async (token) => {
@@ -43,8 +46,11 @@ export const createSessions = (db: Database, now: Clock): Sessions => {
       const [session] = await find.execute({ tokenHash });
       if (!session || session.expiresAt.getTime() <= now()) throw signedOut();
       if (!session.userId) throw accountDeleted();
-      if (session.expiresAt.getTime() < now() + LIFETIME - DAY) {
-        await db.update(sessions).set({ expiresAt: nextExpiry() }).where(eq(sessions.tokenHash, tokenHash));
+      if (session.isUnused || session.expiresAt.getTime() < now() + LIFETIME - DAY) {
+        await db
+          .update(sessions)
+          .set({ expiresAt: nextExpiry(), isUnused: false })
+          .where(eq(sessions.tokenHash, tokenHash));
       }
       return { userId: session.userId, tokenHash };
     },

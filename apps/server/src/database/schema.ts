@@ -31,6 +31,8 @@ export const sessions = pgTable(
     /** Null once the account is deleted, so that its devices can be told until the session expires. */
     userId: uuid('user_id').references(() => users.id, { onDelete: 'set null' }),
     expiresAt: time('expires_at'),
+    /** Until its first use, the reply with its token may have been lost. */
+    isUnused: boolean('is_unused').notNull().default(false),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
 );
@@ -40,7 +42,7 @@ export const magicLinks = pgTable('magic_links', {
   deviceKeyHash: text('device_key_hash').notNull(),
   email: text('email').notNull(),
   expiresAt: time('expires_at'),
-  /** Once used: the session that it began. While that is unused, the reply may have been lost. */
+  /** Once used: the session that it began. */
   sessionHash: text('session_hash'),
   /** Once used: whether it dropped the account's password. */
   droppedPassword: boolean('dropped_password').notNull().default(false),

@@ -22,6 +22,7 @@ const profileSchema: z.ZodType<Profile> = z.object({
   deviceKey: z.string().nullable(),
   language: z.enum(LANGUAGES).nullable(),
   foundDamage: z.boolean(),
+  unsentSignOuts: z.array(z.object({ token: z.string(), userId: z.string() })).optional(),
 });
 
 const settingsSchema: z.ZodType<AccountSettings> = z.object({

@@ -7,6 +7,7 @@ import { failure, problemOf, throwUnlessStorage } from '../../repositories/probl
 import type { Surroundings } from '../../repositories/surroundings';
 import type { DeviceStore, SyncPhase } from '../createDeviceStore';
 import { createSignedInCall } from '../createSignedInCall';
+import { sendSignOuts } from '../signOuts';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -61,6 +62,7 @@ export const createSync = ({ store, backend, surroundings }: Dependencies): Sync
   return () =>
     surroundings.exclusively('sync', async () => {
       await store.refresh();
+      void sendSignOuts(store, backend);
       const { startup, stored, syncPhase } = state.getState();
       if (startup !== 'ready' || !stored.profile.session) return state.setState({ syncPhase: 'idle' });
       // A failure stays on show until a sync gets through.
