@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
 
 import { nextColor, shortCodeFor, SUBJECT_COLORS } from './defaults';
 import { teacherSchema } from './records';
