@@ -70,6 +70,15 @@ test('signing out warns about unsynced edits, which are sent at the next sign-in
   await expect.poll(() => school.stored('class')).toMatchObject([{ name: '7B' }]);
 });
 
+test("signing out can remove the account's data from the device", async ({ page, context, account }) => {
+  await enterSchool(page, account, await seedSchool(account, SCHOOL));
+  await openSection(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out and remove data').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => storedText(context)).not.toMatch(new RegExp(`Hill School|${account.id}`));
+});
+
 test('a new password is checked, saved, and signs in', async ({ page, account }) => {
   await openSettings(page, account);
   await expect(shown(page, account.email).last()).toBeVisible();
@@ -78,10 +87,14 @@ test('a new password is checked, saved, and signs in', async ({ page, account })
   await button(page, 'Save').click();
   await expect(shown(page, 'Use at least 8 characters.')).toBeVisible();
   await field(page, 'New password').fill('a longer password');
+  await expect(field(page, 'New password')).toHaveAttribute('type', 'password');
+  await button(page, 'Show password').click();
+  await expect(field(page, 'New password')).not.toHaveAttribute('type', 'password');
   await button(page, 'Save').click();
   await expect(shown(page, 'Your new password is saved.')).toBeVisible();
 
   await button(page, 'Sign out').click();
+  await button(page.getByRole('alertdialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await signIn(page, { ...account, password: 'a longer password' });
 });

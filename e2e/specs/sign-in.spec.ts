@@ -1,4 +1,4 @@
-import { button, expect, field, heading, newCredentials, shown, signIn, test } from '../harness';
+import { button, expect, field, heading, newCredentials, openSection, shown, signIn, test } from '../harness';
 
 test('acceptance 1: a new account opens on an empty list of schools, with no sample records', async ({
   page,
@@ -43,23 +43,59 @@ test('a wrong password, a taken address and an unreachable server are each named
   await expect(page.getByRole('alert')).toContainText('cannot be reached');
 });
 
-test('a magic link signs in on the device that asked for it, and on no other', async ({ page, server, newDevice }) => {
-  const { email } = newCredentials();
+const askForLink = async (page, server, email) => {
   await page.goto('/');
   await field(page, 'E-mail').fill(email);
   await button(page, 'E-mail me a sign-in link').click();
   await expect(shown(page, `We sent a link to ${email}`)).toBeVisible();
-  const link = server.linkFor(email)!;
+  return server.linkFor(email);
+};
 
-  const other = await newDevice();
-  await other.goto(link);
-  await other.locator('a[href^="/sign-in"]').click();
-  await expect(other.getByRole('alert')).toContainText('on the device that asked for it');
-
+const openLink = async (page, link) => {
   await page.goto(link);
   await page.locator('a[href^="/sign-in"]').click();
+};
+
+test('a magic link signs in on the device that asked for it, and on no other', async ({ page, server, newDevice }) => {
+  const link = await askForLink(page, server, newCredentials().email);
+
+  const other = await newDevice();
+  await openLink(other, link);
+  await expect(other.getByRole('alert')).toContainText('on the device that asked for it');
+
+  await openLink(page, link);
   await expect(heading(page, 'Create your first school')).toBeVisible();
   await expect(page).toHaveURL('/');
+});
+
+test('a first link outlives a lost reply, says that the password went, and takes a new one', async ({
+  page,
+  server,
+  account,
+}) => {
+  const link = await askForLink(page, server, account.email);
+  await page.route('**/magic-link/verify', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await openLink(page, link);
+  await button(page, 'Retry').click();
+
+  await expect(shown(page, 'the old password was removed')).toBeVisible();
+  await field(page, 'New password').fill('chosen afresh');
+  await button(page, 'Save').click();
+  await expect(field(page, 'New password')).toBeHidden();
+  expect((await account.call('login', { ...account, password: 'chosen afresh' })).user.id).toBe(account.id);
+});
+
+test('a link for another address asks before it changes accounts', async ({ page, server, account }) => {
+  const { email } = newCredentials();
+  const link = await askForLink(page, server, email);
+  await signIn(page, account);
+  await openLink(page, link);
+  await expect(shown(page, `You are already signed in as ${account.email}`)).toBeVisible();
+  await expect(page).toHaveURL('/');
+  await button(page, 'Use link').click();
+  await expect(button(page, 'Use link')).toBeHidden();
+  await openSection(page, 'Settings');
+  await expect(shown(page, email).last()).toBeVisible();
 });
 
 test.describe('on a French device', () => {

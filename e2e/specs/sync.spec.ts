@@ -141,13 +141,13 @@ test('a second account on the device neither sees nor uploads the edits of the f
   const signOut = async () => {
     await openSection(page, 'Settings');
     await button(page, 'Sign out').click();
+    await button(page.getByRole('alertdialog'), 'Sign out').click();
   };
   const school = await seedSchool(account, SCHOOL);
   await openTeachers(page, account, school);
   await context.setOffline(true);
   await rename(page, 'Teacher 1', 'Teacher 5');
   await signOut();
-  await button(page.getByRole('alertdialog'), 'Sign out').click();
   await field(page, 'E-mail').waitFor();
   await context.setOffline(false);
 

@@ -11,6 +11,7 @@ import { SchoolsScreen } from '../screens/SchoolsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SetupScreen } from '../screens/SetupScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { LinkPrompts } from '../screens/SignInScreen/LinkPrompts';
 import { TeacherScreen } from '../screens/TeacherScreen';
 import { TimetableScreen } from '../screens/TimetableScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
@@ -27,6 +28,12 @@ export const ScreenStack = (): ReactElement => {
     <Stack.Navigator
       initialRouteName={accountId && hasOpenSchool ? 'Dashboard' : undefined}
       screenOptions={{ headerShown: false }}
+      layout={({ children }) => (
+        <>
+          {children}
+          {accountId && <LinkPrompts key={accountId} />}
+        </>
+      )}
     >
       {accountId ? (
         <Stack.Group navigationKey={accountId}>

@@ -1,6 +1,8 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { linkTokenOf } from '@school-timetable/api';
 
+import { useLinkNews } from './openedLink';
+
 export const STACK_ROUTE = 'Stack';
 
 /** A magic link is the only address that leads into the app. A browser's address stays `/`, with no token left in it. */
@@ -9,8 +11,7 @@ export const linking: LinkingOptions<ParamListBase> = {
   getPathFromState: () => '/',
   getStateFromPath: (path) => {
     const token = linkTokenOf(path);
-    return token
-      ? { routes: [{ name: STACK_ROUTE, state: { routes: [{ name: 'SignIn', params: { token } }] } }] }
-      : undefined;
+    if (token) useLinkNews.setState({ token });
+    return undefined;
   },
 };

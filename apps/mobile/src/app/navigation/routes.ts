@@ -8,7 +8,7 @@ export type NamedType = (typeof NAMED_TYPES)[number];
 
 /** Every screen and what it takes. They share one stack, so going back always retraces the user's steps. */
 export type Routes = {
-  SignIn: { token?: string } | undefined;
+  SignIn: undefined;
   Schools: undefined;
   Dashboard: undefined;
   Setup: undefined;

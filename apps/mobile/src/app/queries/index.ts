@@ -9,6 +9,7 @@ import {
 
 import type { AccountActions } from '../../usecases/createAccountActions';
 import { useServices } from '../contexts/services';
+import { useLinkNews } from '../navigation/openedLink';
 import { useSession } from '../stores';
 
 type AccountMutation<Name extends keyof AccountActions> = UseMutationResult<
@@ -26,7 +27,10 @@ export const useRequestMagicLink = (): AccountMutation<'requestMagicLink'> =>
   useMutation({ mutationFn: useServices().account.requestMagicLink });
 
 export const useVerifyMagicLink = (): AccountMutation<'verifyMagicLink'> =>
-  useMutation({ mutationFn: useServices().account.verifyMagicLink });
+  useMutation({
+    mutationFn: useServices().account.verifyMagicLink,
+    onSuccess: ({ passwordDropped }) => useLinkNews.setState({ passwordDropped }),
+  });
 
 export const useSetPassword = (): AccountMutation<'setPassword'> => {
   const queryClient = useQueryClient();

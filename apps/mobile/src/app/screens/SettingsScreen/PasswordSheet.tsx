@@ -4,14 +4,22 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
-import { FormText } from '../../forms/FormFields';
+import { Words } from '../../components/Words';
+import { FormPassword } from '../../forms/FormPassword';
 import { resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';
 import { useSetPassword } from '../../queries';
 
 const resolver = resolverFor<{ password: string }, { password: string }>(registrationSchema.pick({ password: true }));
 
-export const PasswordSheet = ({ onDone, onClose }: { onDone: () => void; onClose: () => void }): ReactElement => {
+type Props = {
+  /** Why it is asked for, when the user did not ask. */
+  reason?: string;
+  onDone: () => void;
+  onClose: () => void;
+};
+
+export const PasswordSheet = ({ reason, onDone, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { mutateAsync: setPassword } = useSetPassword();
   const { attempt, busy, error } = useAttempt();
@@ -28,14 +36,13 @@ export const PasswordSheet = ({ onDone, onClose }: { onDone: () => void; onClose
       error={error}
       hasChanges={formState.isDirty}
     >
-      <FormText
+      {!!reason && <Words>{reason}</Words>}
+      <FormPassword
         control={control}
         name="password"
         label={t('settings.newPassword')}
         hint={t('settings.passwordHint', { least: MIN_PASSWORD_LENGTH })}
-        secureTextEntry
         autoComplete="new-password"
-        autoCapitalize="none"
         autoFocus
         onSubmitEditing={() => save()}
       />

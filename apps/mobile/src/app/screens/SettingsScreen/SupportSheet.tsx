@@ -1,4 +1,4 @@
-import { ticketRequestSchema } from '@school-timetable/api';
+import { type Ticket, ticketRequestSchema } from '@school-timetable/api';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,9 @@ type Typed = { subject: string; message: string };
 
 const resolver = resolverFor<Typed, Typed>(ticketRequestSchema);
 
-export const SupportSheet = ({ onDone, onClose }: { onDone: () => void; onClose: () => void }): ReactElement => {
+type Props = { onDone: (ticket: Ticket) => void; onClose: () => void };
+
+export const SupportSheet = ({ onDone, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const email = useSession()?.email;
   // The same id at each try, so that sending again after a lost reply files one ticket.
@@ -25,9 +27,7 @@ export const SupportSheet = ({ onDone, onClose }: { onDone: () => void; onClose:
     defaultValues: { subject: '', message: '' },
     resolver,
   });
-  const send = handleSubmit(async (ticket) => {
-    if (await attempt(() => sendTicket({ ...ticket, id }))) onDone();
-  });
+  const send = handleSubmit((typed) => attempt(() => sendTicket({ ...typed, id }).then(onDone)));
   return (
     <Sheet
       title={t('settings.support')}

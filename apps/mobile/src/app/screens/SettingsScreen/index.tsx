@@ -15,7 +15,7 @@ import { SupportSheet } from './SupportSheet';
 import { useLeaving } from './useLeaving';
 
 /** A sheet that is open, or the news that one left behind. */
-type Showing = 'password' | 'language' | 'support' | 'passwordSaved' | 'ticketSent' | null;
+type Showing = 'password' | 'language' | 'support' | 'passwordSaved' | 'ticketSent' | 'plainTicketSent' | null;
 
 export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <Page title={t('sections.Settings')} error={error} scrolls>
-      {(showing === 'passwordSaved' || showing === 'ticketSent') && (
+      {(showing === 'passwordSaved' || showing === 'ticketSent' || showing === 'plainTicketSent') && (
         <Banner tone="accent" icon="check" message={t(`settings.${showing}`, { email })} />
       )}
       <SectionTitle>{t('settings.account')}</SectionTitle>
@@ -67,7 +67,9 @@ export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactEl
       <ListRow title={t('settings.delete')} tone="danger" disabled={busy} onPress={deleteAccount} />
 
       {showing === 'password' && <PasswordSheet onDone={() => show('passwordSaved')} onClose={close} />}
-      {showing === 'support' && <SupportSheet onDone={() => show('ticketSent')} onClose={close} />}
+      {showing === 'support' && (
+        <SupportSheet onDone={({ priority }) => show(priority ? 'ticketSent' : 'plainTicketSent')} onClose={close} />
+      )}
       {showing === 'language' && <LanguageSheet onClose={close} />}
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirm } from '../../components/confirm';
+import { choose, confirm } from '../../components/confirm';
 import { type Attempt, useAttempt } from '../../forms/useAttempt';
 import { useDeleteAccount } from '../../queries';
 import { useEntitlement, useServices, useSession, useSyncStatus } from '../../stores';
@@ -19,12 +19,16 @@ export const useLeaving = (): Leaving => {
 
   const signOut = async (): Promise<void> => {
     const count = pending + refused;
-    const question = {
-      title: t('settings.unsyncedTitle', { count }),
-      message: t('settings.unsyncedHint', { count, email }),
+    const answer = await choose({
+      title: count > 0 ? t('settings.unsyncedTitle', { count }) : t('settings.signOutTitle'),
+      message: count > 0 ? t('settings.unsyncedHint', { count, email }) : t('settings.signOutHint'),
       action: t('settings.signOut'),
-    };
-    if (count === 0 || (await confirm(question))) await attempt(account.signOut);
+      alternative: t('settings.signOutAndRemove'),
+    });
+    const removeData = answer === 'alternative';
+    const losing = { title: t('settings.loseTitle', { count }), action: t('settings.lose'), destructive: true };
+    if (!answer || (removeData && count > 0 && !(await confirm(losing)))) return;
+    await attempt(() => account.signOut({ removeData }));
   };
 
   const deleteAccount = async (): Promise<void> => {

@@ -9,20 +9,17 @@ import { AppMark } from '../../components/AppMark';
 import { Banner } from '../../components/Banner';
 import { Words } from '../../components/Words';
 import { FormText } from '../../forms/FormFields';
-import type { ScreenProps } from '../../navigation/routes';
+import { FormPassword } from '../../forms/FormPassword';
 import { useServerFeatures } from '../../queries';
 import { useExpiredEmail } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { problemText } from '../../translations/problemText';
 import { useWaysIn, type WayIn } from './useWaysIn';
 
-export const SignInScreen = ({ route }: ScreenProps<'SignIn'>): ReactElement => {
+export const SignInScreen = (): ReactElement => {
   const { t } = useTranslation();
   const expiredEmail = useExpiredEmail();
-  const { control, submit, focusPassword, underWay, failure, linkSentTo } = useWaysIn(
-    expiredEmail ?? '',
-    route.params?.token,
-  );
+  const { control, submit, focusPassword, underWay, failure, retryLink, linkSentTo } = useWaysIn(expiredEmail ?? '');
   const sendsLinks = useServerFeatures().data?.magicLinks ?? true;
   const sendsBy = (way: WayIn) => ({
     label: t(`signIn.${way}`),
@@ -31,7 +28,10 @@ export const SignInScreen = ({ route }: ScreenProps<'SignIn'>): ReactElement => 
     onPress: () => submit(way),
   });
   const news = (): ReactElement | null => {
-    if (failure) return <Banner tone="danger" message={problemText(t, failure)} />;
+    if (failure) {
+      const action = retryLink && { label: t('common.retry'), onPress: retryLink };
+      return <Banner tone="danger" message={problemText(t, failure)} action={action} />;
+    }
     if (underWay === 'openedLink') return <Banner message={t('signIn.checkingLink')} />;
     if (linkSentTo) {
       const message = t('signIn.linkSent', { email: linkSentTo, minutes: MAGIC_LINK_MINUTES });
@@ -63,13 +63,11 @@ export const SignInScreen = ({ route }: ScreenProps<'SignIn'>): ReactElement => 
             returnKeyType="next"
             onSubmitEditing={focusPassword}
           />
-          <FormText
+          <FormPassword
             control={control}
             name="password"
             label={t('signIn.passwordField')}
-            secureTextEntry
             autoComplete="current-password"
-            autoCapitalize="none"
             returnKeyType="go"
             onSubmitEditing={() => submit('password')}
           />

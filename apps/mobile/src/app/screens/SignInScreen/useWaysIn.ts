@@ -1,10 +1,12 @@
 import { emailSchema, loginSchema, registrationSchema } from '@school-timetable/api';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { resolverFor } from '../../forms/resolverFor';
+import { useOpenedLink } from '../../navigation/openedLink';
 import { useRegister, useRequestMagicLink, useSignIn, useVerifyMagicLink } from '../../queries';
+import { problemOf } from '../../stores';
 import { currentLanguage } from '../../translations/i18n';
 
 type Credentials = { email: string; password: string };
@@ -23,11 +25,13 @@ type WaysIn = {
   /** What the server is being asked for. */
   underWay: WayIn | 'openedLink' | undefined;
   failure: unknown;
+  /** Checks the opened link again, when it got no answer. */
+  retryLink: (() => void) | undefined;
   linkSentTo: string | undefined;
 };
 
 /** One form with three ways to send it, and the token of a magic link that opened the app. */
-export const useWaysIn = (knownEmail: string, linkToken: string | undefined): WaysIn => {
+export const useWaysIn = (knownEmail: string): WaysIn => {
   const requests = {
     password: useSignIn(),
     newAccount: useRegister(),
@@ -35,34 +39,36 @@ export const useWaysIn = (knownEmail: string, linkToken: string | undefined): Wa
     openedLink: useVerifyMagicLink(),
   };
   const checkedAs = useRef<WayIn>('password');
-  const [latest, setLatest] = useState<{ way: WayIn; email: string; afterToken: string | undefined }>();
+  const [way, setWay] = useState<keyof typeof requests>('password');
   const { control, handleSubmit, setFocus } = useForm<Credentials>({
     defaultValues: { email: knownEmail, password: '' },
     resolver: (...given) => resolverFor<Credentials, Credentials>(SCHEMAS[checkedAs.current])(...given),
   });
 
-  const verifyLink = requests.openedLink.mutate;
-  useEffect(() => {
-    if (linkToken) verifyLink(linkToken);
-  }, [linkToken, verifyLink]);
+  const openLink = (token: string): void => {
+    setWay('openedLink');
+    requests.openedLink.mutate(token);
+  };
+  useOpenedLink(openLink);
 
-  const submit = (way: WayIn): void => {
-    checkedAs.current = way;
+  const submit = (chosen: WayIn): void => {
+    checkedAs.current = chosen;
     void handleSubmit((credentials) => {
-      setLatest({ way, email: credentials.email, afterToken: linkToken });
-      if (way === 'link') requests.link.mutate({ email: credentials.email, language: currentLanguage() });
-      else requests[way].mutate(credentials);
+      setWay(chosen);
+      if (chosen === 'link') requests.link.mutate({ email: credentials.email, language: currentLanguage() });
+      else requests[chosen].mutate(credentials);
     })();
   };
 
-  const way = latest && latest.afterToken === linkToken ? latest.way : 'openedLink';
   const { isPending, isSuccess, error } = requests[way];
+  const mayRetryLink = way === 'openedLink' && !!error && problemOf(error).kind !== 'refused';
   return {
     control,
     submit,
     focusPassword: () => setFocus('password'),
     underWay: isPending ? way : undefined,
     failure: error,
-    linkSentTo: way === 'link' && isSuccess ? latest?.email : undefined,
+    retryLink: mayRetryLink ? () => openLink(requests.openedLink.variables!) : undefined,
+    linkSentTo: way === 'link' && isSuccess ? requests.link.variables?.email : undefined,
   };
 };
