@@ -104,7 +104,7 @@ test('a free user gets the preview, and the paywall for Save and Share', async (
 
   for (const label of ['Save', 'Share']) {
     await button(page, label).click();
-    await expect(heading(page, 'Saving and sharing PDFs comes with Pro')).toBeVisible();
+    await expect(heading(page, 'Saving and sharing timetables comes with Pro')).toBeVisible();
     await button(page, 'Back').click();
   }
 });

@@ -10,6 +10,8 @@ export type ReceiptResult =
   | { kind: 'paid'; purchases: PaidPurchase[] }
   /** The store waits for a cash payment or for a parent's approval. */
   | { kind: 'pending' }
+  /** A plan is paused, or on hold after a failed payment. It is resumed in the store. */
+  | { kind: 'suspended' }
   | { kind: 'cancelled' }
   | { kind: 'nothingOwned' }
   | { kind: 'storeUnreachable' }

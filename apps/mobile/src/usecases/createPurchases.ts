@@ -28,13 +28,33 @@ type Dependencies = Pick<DataServices, 'state' | 'account'> & { shops: Shops; on
 
 const FINAL_REFUSALS = ['receiptInvalid', 'purchaseTaken', 'testReceiptRefused'] as const;
 
+const FIRST_RETRY_MS = 10_000;
+const LONGEST_RETRY_MS = 300_000;
+
 export const createPurchases = ({ state, account, shops: { store, test }, onWake }: Dependencies): Purchases => {
   const accountId = (): string | undefined => userIdOf(state.getState().stored);
 
   const chooseShop = async (): Promise<Billing | null> =>
     test && (await account.readServerFeatures()).testReceipts ? test : store;
 
-  const redeem = async ({ receipt, finish }: PaidPurchase): Promise<PurchaseOutcome> => {
+  /** The timers of the receipts that wait for another try. */
+  const retries = new Map<string, ReturnType<typeof setTimeout>>();
+
+  const stopRetrying = (): void => {
+    retries.forEach((timer) => clearTimeout(timer));
+    retries.clear();
+  };
+
+  const redeem = async (purchase: PaidPurchase, retryMs = FIRST_RETRY_MS): Promise<PurchaseOutcome> => {
+    const { receipt, finish } = purchase;
+    const key = JSON.stringify(receipt);
+    const buyer = accountId();
+    const retryLater = (): void => {
+      const retry = (): void => redeemQuietly(purchase, Math.min(2 * retryMs, LONGEST_RETRY_MS));
+      clearTimeout(retries.get(key));
+      if (accountId() === buyer) retries.set(key, setTimeout(retry, retryMs));
+    };
+    clearTimeout(retries.get(key));
     try {
       const { isPro } = await account.verifyReceipt(receipt);
       // If this fails, the store presents the purchase again at the next pick-up.
@@ -42,10 +62,10 @@ export const createPurchases = ({ state, account, shops: { store, test }, onWake
       return isPro ? 'pro' : 'ended';
     } catch (error) {
       if (FINAL_REFUSALS.some((code) => isRefusedWith(error, code))) throw error;
-      if (isRefusedWith(error, 'purchasePending')) return 'pending';
       // Nothing presents a test purchase again, so there is no retry to promise.
       if (receipt.store === 'local') throw error;
-      return 'unverified';
+      retryLater();
+      return isRefusedWith(error, 'purchasePending') ? 'pending' : 'unverified';
     }
   };
 
@@ -55,19 +75,19 @@ export const createPurchases = ({ state, account, shops: { store, test }, onWake
     if (!shop || !buyer) throw failure({ kind: 'missing' });
     const result = await ask(shop, buyer);
     if (result.kind !== 'paid') return result.kind;
-    const redemptions = result.purchases.map(redeem);
+    const redemptions = result.purchases.map((purchase) => redeem(purchase));
     const settled = await Promise.allSettled(redemptions);
     return settled.some((each) => each.status === 'fulfilled' && each.value === 'pro') ? 'pro' : redemptions[0]!;
   };
 
-  const redeemQuietly = (purchase: PaidPurchase): void => {
-    if (accountId()) redeem(purchase).catch(() => undefined);
+  const redeemQuietly = (purchase: PaidPurchase, retryMs?: number): void => {
+    if (accountId()) redeem(purchase, retryMs).catch(() => undefined);
   };
 
   const pickUp = (): void => {
     if (!accountId()) return;
     store?.listUnfinished().then(
-      (purchases) => purchases.forEach(redeemQuietly),
+      (purchases) => purchases.forEach((purchase) => redeemQuietly(purchase)),
       () => undefined,
     );
   };
@@ -80,9 +100,12 @@ export const createPurchases = ({ state, account, shops: { store, test }, onWake
       const stops = [
         store?.onLatePurchase(redeemQuietly),
         onWake(pickUp),
+        stopRetrying,
         state.subscribe((now, before) => {
           const isBackOnline = before.syncPhase === 'offline' && now.syncPhase === 'idle';
-          if (isBackOnline || userIdOf(now.stored) !== userIdOf(before.stored)) pickUp();
+          const isOtherAccount = userIdOf(now.stored) !== userIdOf(before.stored);
+          if (isOtherAccount) stopRetrying();
+          if (isBackOnline || isOtherAccount) pickUp();
         }),
       ];
       pickUp();

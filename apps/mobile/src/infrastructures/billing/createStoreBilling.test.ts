@@ -66,15 +66,21 @@ describe.each([
     store,
     ...changes,
   });
-  let shop, account, state, wake, purchases;
+  let shop, account, state, wake, purchases, stop;
 
   const launch = () => {
+    stop?.();
     resetListenerState();
     const onWake = (listener) => ((wake = listener), () => {});
     purchases = createPurchases({ state, account, onWake, shops: createShops(async () => true) });
-    purchases.start();
+    stop = purchases.start();
     return settle();
   };
+
+  afterEach(() => {
+    stop();
+    jest.useRealTimers();
+  });
 
   beforeEach(() => {
     Platform.OS = platform;
@@ -90,6 +96,7 @@ describe.each([
     const isFinished = ({ id, purchaseToken }) => shop.finished.includes(platform === 'ios' ? id : purchaseToken);
     Object.assign(mockNative, {
       initConnection: async () => true,
+      endConnection: async () => true,
       addPurchaseUpdatedListener: (listener) => ((shop.onPurchase = listener), 1),
       addPurchaseErrorListener: (listener) => void (shop.onError = listener),
       fetchProducts: async () => PRODUCTS[platform],
@@ -99,7 +106,10 @@ describe.each([
       getAvailablePurchases: async ({ android }) =>
         android?.type === 'in-app'
           ? []
-          : shop.owned.map((each) => ({ ...each, isAcknowledgedAndroid: isFinished(each) })),
+          : shop.owned
+              // HybridRnIap.kt passes the option on only when no type is named.
+              .filter((each) => !each.isSuspendedAndroid || (android?.includeSuspended && !android.type))
+              .map((each) => ({ ...each, isAcknowledgedAndroid: isFinished(each) })),
       finishTransaction: async ({ ios, android }) => {
         if (android?.isConsumable) throw nativeError('developer-error');
         shop.finished.push(ios?.transactionId ?? android.purchaseToken);
@@ -197,6 +207,27 @@ describe.each([
       expect(shop.finished).toEqual([]);
     },
   );
+
+  it('checks a purchase again, ever less often, while the app stays open and the store is out', async () => {
+    jest.useFakeTimers();
+    shop.owned = [transaction()];
+    account.verifyReceipt.mockRejectedValue(refusal('storeUnreachable'));
+    expect(await purchases.buy('year')).toBe('unverified');
+    await jest.advanceTimersByTimeAsync(70_000);
+    expect(account.verifyReceipt).toHaveBeenCalledTimes(4);
+
+    account.verifyReceipt.mockResolvedValue(PRO);
+    await jest.advanceTimersByTimeAsync(3_600_000);
+    expect(account.verifyReceipt).toHaveBeenCalledTimes(5);
+    expect(shop.finished).toHaveLength(1);
+  });
+
+  if (platform === 'android')
+    it('sells no plan on top of one that is paused or on hold', async () => {
+      shop.owned = [transaction({ productId: 'pro_monthly', isSuspendedAndroid: true })];
+      expect([await purchases.buy('year'), await purchases.restore()]).toEqual(['suspended', 'suspended']);
+      expect(mockNative.requestPurchase).not.toHaveBeenCalled();
+    });
 
   it('keeps a purchase that arrives while nobody is signed in', async () => {
     state.setState(signedIn(null));

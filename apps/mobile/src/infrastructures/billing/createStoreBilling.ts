@@ -16,6 +16,7 @@ import {
 } from 'react-native-iap';
 
 import type { PaidPurchase, ReceiptResult, StoreBilling } from '../../repositories/billing';
+import { hasSuspendedPlan } from './hasSuspendedPlan';
 import { fetchOffers, type StoreOffer } from './storeOffers';
 
 const isOurs = ({ productId }: Purchase): boolean => planOfProduct(productId) !== undefined;
@@ -36,6 +37,12 @@ const resultOf = (purchases: Purchase[]): ReceiptResult => {
   return {
     kind: purchases.some((each) => isOurs(each) && each.purchaseState === 'pending') ? 'pending' : 'nothingOwned',
   };
+};
+
+const findOwned = async (): Promise<ReceiptResult> => {
+  const owned = resultOf(await getAvailablePurchases());
+  const isSuspended = owned.kind === 'nothingOwned' && Platform.OS === 'android' && (await hasSuspendedPlan());
+  return isSuspended ? { kind: 'suspended' } : owned;
 };
 
 const resultOfError = (error: unknown): ReceiptResult => {
@@ -104,7 +111,7 @@ export const createStoreBilling = (): StoreBilling => {
     purchase: (plan, accountId) =>
       connected(async () => {
         // Play would sell the other plan on top of one that is owned, and charge for both.
-        const owned = resultOf(await getAvailablePurchases());
+        const owned = await findOwned();
         if (owned.kind !== 'nothingOwned') return owned;
         const offer = (await fetchOffers()).find((each) => each.plan === plan);
         return offer ? pay(offer, accountId) : { kind: 'storeRefused' };
@@ -113,7 +120,7 @@ export const createStoreBilling = (): StoreBilling => {
     restore: () =>
       connected(async () => {
         if (Platform.OS === 'ios') await syncIOS();
-        return resultOf(await getAvailablePurchases());
+        return findOwned();
       }),
 
     listUnfinished: async () => {

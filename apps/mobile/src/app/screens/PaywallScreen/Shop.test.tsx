@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { ServicesProvider } from '../../contexts/services';
 import { i18n } from '../../translations/i18n';
@@ -12,12 +12,12 @@ const OFFERS = [
   { plan: 'year', price: '€39.99' },
 ];
 
-const openShop = (purchases) => {
+const openShop = (purchases, lastSource = null) => {
   const legalLinks = { termsUrl: 'https://example.org/terms', privacyUrl: '' };
   render(
     <ServicesProvider services={{ purchases, legalLinks, device: { start: () => undefined } }}>
       <I18nextProvider i18n={i18n}>
-        <Shop />
+        <Shop lastSource={lastSource} />
       </I18nextProvider>
     </ServicesProvider>,
   );
@@ -39,6 +39,25 @@ it("shows the store's prices, the renewal terms and the legal links that are set
   await press('button', 'Subscribe');
   await screen.findByText(/waiting for the payment/, {}, SLOW);
   expect(buy).toHaveBeenCalledWith('month');
+});
+
+it.each([
+  ['ios', 'google', /App Store/, /Google|Android/],
+  ['android', 'apple', /Google Play/, /App Store|iPhone/],
+])('on %s names only its own store, even for a plan from %s', async (system, source, own, other) => {
+  Platform.OS = system;
+  openShop({ listOffers: async () => OFFERS }, source);
+  await screen.findByText(own, {}, SLOW);
+  expect(screen.queryByText(other)).toBeNull();
+  expect(screen.getByText(/on the device where you bought it/)).toBeTruthy();
+});
+
+it('leads to the store when a plan is suspended', async () => {
+  Platform.OS = 'android';
+  openShop({ listOffers: async () => OFFERS, buy: async () => 'suspended' });
+  await press('button', 'Subscribe');
+  await press('button', 'Manage subscription');
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://play.google.com/store/account/subscriptions');
 });
 
 it('still offers Restore when the store lists no plan, and can ask again', async () => {

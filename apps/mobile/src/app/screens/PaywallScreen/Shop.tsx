@@ -1,19 +1,23 @@
-import type { Plan } from '@school-timetable/api';
+import type { Plan, Store } from '@school-timetable/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Waiting } from '../../components/Waiting';
 import { Words } from '../../components/Words';
 import { useServices } from '../../stores';
 import { problemText } from '../../translations/problemText';
+import { ManagePlan } from './ManagePlan';
+import { ownStore, STORES } from './ownStore';
 import { PlanChoice } from './PlanChoice';
 
 const OUTCOME_TONES = {
   pending: 'plain',
+  suspended: 'warning',
   unverified: 'warning',
   nothingOwned: 'plain',
   ended: 'plain',
@@ -22,9 +26,9 @@ const OUTCOME_TONES = {
 } as const;
 
 /** The plans, with what the stores require beside them: price and period, renewal terms, Restore and legal links. */
-export const Shop = (): ReactElement => {
+export const Shop = ({ lastSource }: { lastSource: Store | null }): ReactElement => {
   const { t } = useTranslation();
-  const { purchases, legalLinks } = useServices();
+  const { purchases } = useServices();
   const [preferred, setPreferred] = useState<Plan>('year');
   const offers = useQuery({ queryKey: ['offers'], queryFn: purchases.listOffers, gcTime: 0 });
   const order = useMutation({
@@ -32,7 +36,13 @@ export const Shop = (): ReactElement => {
   });
 
   if (offers.isPending) return <Waiting message={t('common.loading')} />;
-  if (offers.data === null) return <Banner message={t('paywall.soldOnPhones')} />;
+  if (offers.data === null)
+    return (
+      <View style={styles.shop}>
+        <Banner message={t('paywall.soldOnPhones')} />
+        <ManagePlan source={lastSource} />
+      </View>
+    );
 
   const chosen = offers.data?.find(({ plan }) => plan === preferred) ?? offers.data?.[0];
   const ordering = (wish: Plan | 'restore') => ({
@@ -41,6 +51,7 @@ export const Shop = (): ReactElement => {
     onPress: () => order.mutate(wish),
   });
   const outcome = order.data === 'pro' || order.data === 'cancelled' ? undefined : order.data;
+  const store = ownStore();
 
   return (
     <View style={styles.shop}>
@@ -66,28 +77,15 @@ export const Shop = (): ReactElement => {
         />
       )}
       <ActionButton kind="bare" label={t('paywall.restore')} {...ordering('restore')} />
+      <ManagePlan source={outcome === 'suspended' && store ? store : lastSource} />
       <Words size="hint" tone="muted">
-        {t(chosen?.price === null ? 'paywall.testHint' : 'paywall.renewal')}
+        {store && chosen?.price !== null ? t('paywall.renewal', { store: STORES[store].name }) : t('paywall.testHint')}
       </Words>
-      <View style={styles.links}>
-        {(['termsUrl', 'privacyUrl'] as const).map(
-          (link) =>
-            !!legalLinks[link] && (
-              <ActionButton
-                key={link}
-                kind="bare"
-                tone="muted"
-                label={t(`paywall.${link}`)}
-                onPress={() => Linking.openURL(legalLinks[link])}
-              />
-            ),
-        )}
-      </View>
+      <LegalLinks />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   shop: { gap: 10 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -1,30 +1,24 @@
 import { FREE_LIMITS } from '@school-timetable/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import type { ScreenProps } from '../../navigation/routes';
 import { useEntitlement } from '../../stores';
-import { MARGIN, READABLE_WIDTH } from '../../styles/metrics';
+import { MARGIN } from '../../styles/metrics';
 import { Benefits } from './Benefits';
+import { ManagePlan } from './ManagePlan';
 import { planStatus } from './planStatus';
 import { Shop } from './Shop';
-
-const SUBSCRIPTION_PAGES = {
-  apple: 'https://apps.apple.com/account/subscriptions',
-  google: 'https://play.google.com/store/account/subscriptions',
-  local: null,
-};
 
 export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElement => {
   const { t } = useTranslation();
   const entitlement = useEntitlement();
   const { isPro, source } = entitlement;
   const { limit, feature } = route.params ?? {};
-  const subscriptionPage = source && SUBSCRIPTION_PAGES[source];
 
   const headline = (): string => {
     if (isPro) return t('paywall.active');
@@ -45,12 +39,10 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): Re
         {isPro ? (
           <View style={styles.group}>
             <ActionButton kind="main" label={t('paywall.continue')} onPress={navigation.goBack} />
-            {subscriptionPage && (
-              <ActionButton kind="bare" label={t('paywall.manage')} onPress={() => Linking.openURL(subscriptionPage)} />
-            )}
+            <ManagePlan source={source} />
           </View>
         ) : (
-          <Shop />
+          <Shop lastSource={source} />
         )}
       </View>
     </Page>
@@ -58,6 +50,6 @@ export const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): Re
 };
 
 const styles = StyleSheet.create({
-  page: { alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH, padding: MARGIN, paddingBottom: 0, gap: 26 },
+  page: { padding: MARGIN, paddingBottom: 0, gap: 26 },
   group: { gap: 8 },
 });

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ActionButton } from '../../components/ActionButton';
 import { AppMark } from '../../components/AppMark';
 import { Banner } from '../../components/Banner';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Words } from '../../components/Words';
 import { FormText } from '../../forms/FormFields';
 import { FormPassword } from '../../forms/FormPassword';
@@ -84,6 +85,7 @@ export const SignInScreen = (): ReactElement => {
               </>
             )}
           </View>
+          <LegalLinks />
         </ScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -12,13 +12,13 @@ export const paywall = {
     version: 'The free plan keeps {{limit}} version',
   },
   features: {
-    export: 'Saving and sharing PDFs comes with Pro',
+    export: 'Saving and sharing timetables comes with Pro',
     lock: 'Locking a version comes with Pro',
     support: 'Priority support comes with Pro',
   },
   benefits: {
     unlimited: 'Unlimited schools, classes, teachers, subjects and rooms',
-    export: 'PDFs to save, print and share',
+    export: 'PDFs and spreadsheets to save, print and share',
     versions: 'Up to {{limit}} versions of each timetable',
     support: 'Priority support',
     noAds: 'No ads',
@@ -28,7 +28,7 @@ export const paywall = {
   subscribe: 'Subscribe',
   restore: 'Restore purchases',
   renewal:
-    'Your App Store or Google Play account is charged when you confirm. The subscription renews automatically at the same price, each month or year, unless you cancel at least 24 hours before the period ends. You can cancel at any time in your store account’s subscriptions.',
+    'Your {{store}} account is charged when you confirm. The subscription renews automatically at the same price, each month or year, unless you cancel at least 24 hours before the period ends. You can cancel at any time in your store account’s subscriptions.',
   termsUrl: 'Terms of use',
   privacyUrl: 'Privacy policy',
   test: 'Test purchase',
@@ -38,6 +38,7 @@ export const paywall = {
   noPlans: 'The plans could not be loaded. Check your connection.',
   outcomes: {
     pending: 'The store is waiting for the payment or its approval. Pro starts by itself once that is done.',
+    suspended: 'Your subscription is paused, or its payment failed. Resume it under Manage subscription.',
     unverified: 'Your purchase is safe, but could not be confirmed yet. The app will try again, with no new charge.',
     nothingOwned: 'There is no subscription to restore on this store account.',
     ended: 'Your earlier subscription has ended. Subscribe to start a new one.',
@@ -49,6 +50,7 @@ export const paywall = {
   endedOn: 'Pro ended on {{date}}. All your data is still here.',
   continue: 'Continue',
   manage: 'Manage subscription',
+  manageElsewhere: 'Manage this subscription on the device where you bought it.',
 };
 
 export const ad = { label: 'Advertisement', message: 'Pro removes ads and limits' };

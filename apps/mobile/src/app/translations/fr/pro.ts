@@ -14,13 +14,13 @@ export const paywall: typeof en.paywall = {
     version: 'L’offre gratuite est limitée à {{limit}} version',
   },
   features: {
-    export: 'Enregistrez et partagez vos PDF avec Pro',
+    export: 'Enregistrez et partagez vos emplois du temps avec Pro',
     lock: 'Verrouillez vos versions avec Pro',
     support: 'L’assistance prioritaire est incluse dans Pro',
   },
   benefits: {
     unlimited: 'Établissements, classes, enseignants, matières et salles illimités',
-    export: 'Des PDF à enregistrer, imprimer et partager',
+    export: 'Des PDF et des tableaux à enregistrer, imprimer et partager',
     versions: 'Jusqu’à {{limit}} versions de chaque emploi du temps',
     support: 'Assistance prioritaire',
     noAds: 'Aucune publicité',
@@ -30,7 +30,7 @@ export const paywall: typeof en.paywall = {
   subscribe: 'S’abonner',
   restore: 'Restaurer les achats',
   renewal:
-    'Votre compte App Store ou Google Play est débité à la confirmation. L’abonnement se renouvelle automatiquement au même prix, chaque mois ou chaque année, sauf résiliation au moins 24 heures avant l’échéance. Vous pouvez le résilier à tout moment dans les abonnements de ce compte.',
+    'Votre compte {{store}} est débité à la confirmation. L’abonnement se renouvelle automatiquement au même prix, chaque mois ou chaque année, sauf résiliation au moins 24 heures avant l’échéance. Vous pouvez le résilier à tout moment dans les abonnements de ce compte.',
   termsUrl: 'Conditions d’utilisation',
   privacyUrl: 'Politique de confidentialité',
   test: 'Achat de test',
@@ -41,6 +41,7 @@ export const paywall: typeof en.paywall = {
   noPlans: 'Impossible de charger les offres. Vérifiez votre connexion.',
   outcomes: {
     pending: 'La boutique attend le paiement ou son approbation. Pro s’activera ensuite automatiquement.',
+    suspended: 'Votre abonnement est en pause, ou son paiement a échoué. Reprenez-le dans Gérer l’abonnement.',
     unverified: 'Votre achat est enregistré, mais pas encore confirmé. L’application réessaiera, sans nouveau débit.',
     nothingOwned: 'Aucun abonnement à restaurer sur ce compte de la boutique.',
     ended: 'Votre ancien abonnement a pris fin. Abonnez-vous pour en commencer un nouveau.',
@@ -52,6 +53,7 @@ export const paywall: typeof en.paywall = {
   endedOn: 'Pro a pris fin le {{date}}. Toutes vos données sont conservées.',
   continue: 'Continuer',
   manage: 'Gérer l’abonnement',
+  manageElsewhere: 'Gérez cet abonnement sur l’appareil où vous l’avez acheté.',
 };
 
 export const ad: typeof en.ad = { label: 'Publicité', message: 'Avec Pro, ni publicité ni limites' };
