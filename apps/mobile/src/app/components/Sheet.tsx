@@ -23,6 +23,7 @@ type Props = {
   /** Puts Save at the right, and names the left button Cancel instead of Close. */
   onSave?: () => void;
   saveLabel?: string;
+  /** It cannot be closed meanwhile, since what it is sending cannot be taken back. */
   busy?: boolean;
   /** Closing asks first. */
   hasChanges?: boolean;
@@ -60,6 +61,7 @@ export const Sheet = (props: Props): ReactElement | null => {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const close = async (): Promise<void> => {
+    if (busy) return;
     if (!hasChanges || (await confirmDiscard())) onClose();
   };
   useBackInstead(() => dismissUppermost() || close());
@@ -71,7 +73,13 @@ export const Sheet = (props: Props): ReactElement | null => {
       <TopBar
         title={title}
         left={
-          <ActionButton kind="bare" tone="muted" label={t(onSave ? 'common.cancel' : 'common.close')} onPress={close} />
+          <ActionButton
+            kind="bare"
+            tone="muted"
+            label={t(onSave ? 'common.cancel' : 'common.close')}
+            disabled={busy}
+            onPress={close}
+          />
         }
         right={
           onSave && <ActionButton kind="bare" label={saveLabel ?? t('common.save')} busy={busy} onPress={onSave} />

@@ -6,43 +6,51 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
 import { FormText } from '../../forms/FormFields';
 import { resolverFor } from '../../forms/resolverFor';
-import { useAttempt } from '../../forms/useAttempt';
 import { useSendTicket } from '../../queries';
 import { useServices, useSession } from '../../stores';
+import { problemText } from '../../translations/problemText';
+import { keepDraft, useSupportDrafts } from './supportDraft';
 
 type Typed = { subject: string; message: string };
 
 const resolver = resolverFor<Typed, Typed>(ticketRequestSchema);
 
-type Props = { onDone: (ticket: Ticket) => void; onClose: () => void };
+type Props = { accountId: string; onDone: (ticket: Ticket) => void; onClose: () => void };
 
-export const SupportSheet = ({ onDone, onClose }: Props): ReactElement => {
+export const SupportSheet = ({ accountId, onDone, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const email = useSession()?.email;
-  // The same id at each try, so that sending again after a lost reply files one ticket.
-  const [id] = useState(useServices().records.newId);
-  const { mutateAsync: sendTicket } = useSendTicket();
-  const { attempt, busy, error } = useAttempt();
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    defaultValues: { subject: '', message: '' },
-    resolver,
-  });
-  const send = handleSubmit((typed) => attempt(() => sendTicket({ ...typed, id }).then(onDone)));
+  const { newId } = useServices().records;
+  const [draft] = useState(() => useSupportDrafts.getState()[accountId] ?? { id: newId(), subject: '', message: '' });
+  const hasText = useSupportDrafts((drafts) => !!drafts[accountId]);
+  const { mutate: sendTicket, isPending, error } = useSendTicket();
+  const { control, handleSubmit, setFocus, getValues } = useForm<Typed>({ defaultValues: draft, resolver });
+
+  const keep = (): void => {
+    const { subject, message } = getValues();
+    keepDraft(accountId, subject || message ? { id: draft.id, subject, message } : undefined);
+  };
+  const finish = (ticket?: Ticket): void => {
+    keepDraft(accountId, undefined);
+    if (ticket) onDone(ticket);
+    else onClose();
+  };
   return (
     <Sheet
       title={t('settings.support')}
-      onClose={onClose}
-      onSave={send}
+      onClose={() => finish()}
+      onSave={handleSubmit((typed) => sendTicket({ ...typed, id: draft.id }, { onSuccess: finish }))}
       saveLabel={t('settings.send')}
-      busy={busy}
-      error={error}
-      hasChanges={formState.isDirty}
+      busy={isPending}
+      error={error ? problemText(t, error) : undefined}
+      hasChanges={hasText}
     >
       <FormText
         control={control}
         name="subject"
         label={t('settings.subject')}
         autoFocus
+        onChangeText={keep}
         autoCorrect
         returnKeyType="next"
         onSubmitEditing={() => setFocus('message')}
@@ -52,6 +60,7 @@ export const SupportSheet = ({ onDone, onClose }: Props): ReactElement => {
         name="message"
         label={t('settings.message')}
         hint={t('settings.supportHint', { email })}
+        onChangeText={keep}
         autoCorrect
         multiline
       />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -11,6 +12,7 @@ import { useEntitlement, useLanguage, useSession } from '../../stores';
 import { planStatus } from '../PaywallScreen/planStatus';
 import { languageName, LanguageSheet } from './LanguageSheet';
 import { PasswordSheet } from './PasswordSheet';
+import { useSupportDrafts } from './supportDraft';
 import { SupportSheet } from './SupportSheet';
 import { useLeaving } from './useLeaving';
 
@@ -19,7 +21,8 @@ type Showing = 'password' | 'language' | 'support' | 'passwordSaved' | 'ticketSe
 
 export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
   const { t } = useTranslation();
-  const email = useSession()?.email;
+  const { id: accountId = '', email } = useSession() ?? {};
+  const hasDraft = useSupportDrafts((drafts) => !!drafts[accountId]);
   const entitlement = useEntitlement();
   const { isPro } = entitlement;
   const language = useLanguage();
@@ -57,18 +60,24 @@ export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactEl
       />
       <ListRow
         title={t('settings.support')}
+        remark={hasDraft ? { text: t('settings.unsentTicket'), tone: 'warning' } : undefined}
         value={isPro ? undefined : t('paywall.title')}
         leadsOn
-        onPress={() => (isPro ? show('support') : navigation.navigate('Paywall', { feature: 'support' }))}
+        onPress={() => (isPro || hasDraft ? show('support') : navigation.navigate('Paywall', { feature: 'support' }))}
       />
 
       <SectionTitle>{t('settings.leave')}</SectionTitle>
       <ListRow title={t('settings.signOut')} disabled={busy} onPress={signOut} />
       <ListRow title={t('settings.delete')} tone="danger" disabled={busy} onPress={deleteAccount} />
+      <LegalLinks />
 
       {showing === 'password' && <PasswordSheet onDone={() => show('passwordSaved')} onClose={close} />}
       {showing === 'support' && (
-        <SupportSheet onDone={({ priority }) => show(priority ? 'ticketSent' : 'plainTicketSent')} onClose={close} />
+        <SupportSheet
+          accountId={accountId}
+          onDone={({ priority }) => show(priority ? 'ticketSent' : 'plainTicketSent')}
+          onClose={close}
+        />
       )}
       {showing === 'language' && <LanguageSheet onClose={close} />}
     </Page>

@@ -19,7 +19,8 @@ export const settings = {
   supportHint: 'The answer will come to {{email}}.',
   send: 'Send',
   ticketSent: 'Your message was sent with priority. The answer will come to {{email}}.',
-  plainTicketSent: 'Your message was sent, without priority since Pro has ended. The answer will come to {{email}}.',
+  plainTicketSent: 'Your message was sent, but without priority, as Pro has ended. The answer will come to {{email}}.',
+  unsentTicket: 'You have a message that is not sent yet.',
   leave: 'Leave',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
@@ -36,6 +37,6 @@ export const settings = {
   deleteTitle: 'Delete your account?',
   deleteHint:
     '{{email}} and all its schools and timetables will be erased from the server and from this device. This cannot be undone.',
-  stillBilled: 'This does not end your Pro subscription. Cancel it in the App Store or Google Play.',
+  stillBilled: 'This does not end your Pro subscription. Cancel it in the store where you bought it.',
   deleteForGood: 'Delete everything',
 };

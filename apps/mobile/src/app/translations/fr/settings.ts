@@ -22,7 +22,8 @@ export const settings: typeof en.settings = {
   send: 'Envoyer',
   ticketSent: 'Votre message a été transmis en priorité. La réponse sera envoyée à {{email}}.',
   plainTicketSent:
-    'Votre message a été transmis, sans priorité car Pro a pris fin. La réponse sera envoyée à {{email}}.',
+    'Votre message a été transmis, mais sans priorité, car Pro a pris fin. La réponse sera envoyée à {{email}}.',
+  unsentTicket: 'Vous avez un message qui n’est pas encore envoyé.',
   leave: 'Quitter',
   signOut: 'Se déconnecter',
   signOutTitle: 'Se déconnecter ?',
@@ -40,6 +41,6 @@ export const settings: typeof en.settings = {
   deleteTitle: 'Supprimer votre compte ?',
   deleteHint:
     'Le compte {{email}}, ses établissements et ses emplois du temps seront effacés du serveur et de cet appareil. Cette action est irréversible.',
-  stillBilled: 'Cela ne met pas fin à votre abonnement Pro. Résiliez-le dans l’App Store ou Google Play.',
+  stillBilled: 'Cela ne met pas fin à votre abonnement Pro. Résiliez-le dans la boutique où vous l’avez acheté.',
   deleteForGood: 'Tout supprimer',
 };
