@@ -1,93 +1,106 @@
-import { LAST_DAY, MAX_PERIODS, type School, type Week } from '@school-timetable/timetable';
+import { daysInOrder, MAX_PERIODS } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type Choice, PickerField } from '../../components/PickerField';
+import { PickerField } from '../../components/PickerField';
 import { FieldRow } from '../../forms/FieldRow';
-import { FormNumber, FormPicker, FormText } from '../../forms/FormFields';
+import { Fold } from '../../forms/Fold';
+import { detailLine } from '../../records/detailLine';
 import { dayName } from '../../translations/days';
+import { BellsFields, StartAndLength } from './BellsFields';
 import { DayToggles } from './DayToggles';
-import { type TypedSchool, usualHalfDayEnd } from './typedSchool';
+import { OtherBells } from './OtherBells';
+import { PeriodPicker } from './PeriodPicker';
+import { type Part, periodsUpTo, type TypedSchool, usualHalfDayEnd, weekdaysFrom } from './typedSchool';
 
-const ALL_DAYS = Array.from({ length: LAST_DAY + 1 }, (_, day) => day);
-
-const periodChoices = (last: number, labelOf: (period: number) => string): Choice[] =>
-  Array.from({ length: last }, (_, i) => ({ value: String(i + 1), label: labelOf(i + 1) }));
-
-type Props = { form: UseFormReturn<TypedSchool, unknown, School>; week: Week };
-
-export const WeekFields = ({ form, week }: Props): ReactElement => {
+const HalfDays = ({ typed, week, onChange, faultAt }: Part<TypedSchool>): ReactElement => {
   const { t } = useTranslation();
-  const { control } = form;
-  const days = useController({ control, name: 'days' });
-  const halfDays = useController({ control, name: 'halfDays' });
-  const periodName = (period: number): string => t('setup.period', { period });
-
-  const toggleDay = (toggled: number): void =>
-    days.field.onChange(ALL_DAYS.filter((day) => week.days.includes(day) !== (day === toggled)));
-  const setHalfDay = (day: number, lastPeriod: number | undefined): void => {
-    const others = week.halfDays.filter((half) => half.day !== day);
-    halfDays.field.onChange(lastPeriod ? [...others, { day, lastPeriod }].sort((a, b) => a.day - b.day) : others);
-  };
   const halves = week.halfDays.map(({ day }) => day);
-  const dropLateLunch = (periods: string): void => {
-    if ((week.lunchPeriod ?? 0) > Number(periods)) form.setValue('lunchPeriod', '', { shouldDirty: true });
+  const setEnd = (day: number, lastPeriod: number | undefined): void => {
+    const others = typed.halfDays.filter((half) => half.day !== day);
+    onChange({ halfDays: lastPeriod ? [...others, { day, lastPeriod }].sort((a, b) => a.day - b.day) : others });
   };
+  const toggle = (chosen: number[]): void => {
+    const day = week.days.find((each) => chosen.includes(each) !== halves.includes(each))!;
+    setEnd(day, halves.includes(day) ? undefined : usualHalfDayEnd(week));
+  };
+  return (
+    <>
+      <DayToggles
+        label={t('setup.halfDays')}
+        days={daysInOrder(week)}
+        chosen={halves}
+        onChange={toggle}
+        error={faultAt('halfDays')}
+      />
+      {week.halfDays.map(({ day, lastPeriod }) => (
+        <PeriodPicker
+          key={day}
+          label={t('setup.endsAfter', { day: dayName(t, day) })}
+          periods={periodsUpTo(week.periodsPerDay - 1)}
+          value={lastPeriod}
+          onChange={(period) => setEnd(day, period)}
+        />
+      ))}
+    </>
+  );
+};
 
+export const WeekFields = (props: Part<TypedSchool> & { hasFoldedFault: boolean }): ReactElement => {
+  const { t } = useTranslation();
+  const { typed, week, onChange, faultAt, hasFoldedFault } = props;
+  const firstDay = Number(typed.firstDay);
+  const summary = detailLine(
+    typed.breaks.length > 0 && t('setup.breakCount', { count: typed.breaks.length }),
+    typed.lunchMinutes !== '' && t('setup.lunchSummary', { minutes: typed.lunchMinutes }),
+    typed.ownTimes.length > 0 && t('setup.ownTimes'),
+    typed.otherBells.length > 0 && t('setup.otherBells'),
+  );
   return (
     <>
       <DayToggles
         label={t('setup.days')}
-        days={ALL_DAYS}
-        chosen={week.days}
-        onToggle={toggleDay}
-        error={days.fieldState.error && t('setup.noDay')}
+        days={weekdaysFrom(firstDay)}
+        chosen={typed.days}
+        onChange={(days) => onChange({ days })}
+        error={faultAt('days')}
       />
-      <FieldRow>
-        <FormPicker
-          control={control}
-          name="periodsPerDay"
-          label={t('setup.periodsPerDay')}
-          choices={periodChoices(MAX_PERIODS, String)}
-          onChange={dropLateLunch}
-        />
-        <FormPicker
-          control={control}
-          name="lunchPeriod"
-          label={t('setup.lunch')}
-          choices={[{ value: '', label: t('setup.noLunch') }, ...periodChoices(week.periodsPerDay, periodName)]}
-        />
-      </FieldRow>
-      <FieldRow>
-        <FormText
-          control={control}
-          name="startTime"
-          label={t('setup.startTime')}
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="none"
-          selectTextOnFocus
-        />
-        <FormNumber control={control} name="periodMinutes" label={t('setup.periodMinutes')} />
-      </FieldRow>
-      {week.periodsPerDay > 1 && week.days.length > 0 && (
-        <DayToggles
-          label={t('setup.halfDays')}
-          days={week.days}
-          chosen={halves}
-          onToggle={(day) => setHalfDay(day, halves.includes(day) ? undefined : usualHalfDayEnd(week))}
-          error={halfDays.fieldState.error?.message}
+      {/* Without a weekend day, nothing comes before Monday. */}
+      {(firstDay !== 0 || typed.days.some((day) => day > 4)) && (
+        <PickerField
+          label={t('setup.firstDay')}
+          choices={weekdaysFrom(0).map((day) => ({ value: String(day), label: dayName(t, day) }))}
+          value={typed.firstDay}
+          onChange={(day) => onChange({ firstDay: day })}
         />
       )}
-      {week.halfDays.map(({ day, lastPeriod }) => (
+      <FieldRow>
         <PickerField
-          key={day}
-          label={t('setup.endsAfter', { day: dayName(t, day) })}
-          choices={periodChoices(week.periodsPerDay - 1, periodName)}
-          value={String(lastPeriod)}
-          onChange={(period) => setHalfDay(day, Number(period))}
+          label={t('setup.periodsPerDay')}
+          choices={periodsUpTo(MAX_PERIODS).map((count) => ({ value: String(count), label: String(count) }))}
+          value={typed.periodsPerDay}
+          onChange={(periodsPerDay) => onChange({ periodsPerDay })}
         />
-      ))}
+        <PickerField
+          label={t('setup.lunch')}
+          choices={[
+            { value: '', label: t('setup.noLunch') },
+            ...periodsUpTo(week.periodsPerDay).map((period) => ({
+              value: String(period),
+              label: t('setup.period', { period }),
+            })),
+          ]}
+          value={String(week.lunchPeriod ?? '')}
+          onChange={(lunchPeriod) => onChange({ lunchPeriod })}
+          error={faultAt('lunchPeriod')}
+        />
+      </FieldRow>
+      <StartAndLength {...props} />
+      {week.periodsPerDay > 1 && week.days.length > 0 && <HalfDays {...props} />}
+      <Fold title={t('setup.bells')} summary={summary} needsAttention={hasFoldedFault}>
+        <BellsFields {...props} isUsual />
+        <OtherBells {...props} />
+      </Fold>
     </>
   );
 };

@@ -1,6 +1,6 @@
-import { isSameWeek, type School, schoolSchema, usableCells } from '@school-timetable/timetable';
+import { isSameWeek, periodTimes, type School, schoolSchema, usableCells, weekSchema } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,19 +10,22 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { WeekGrid } from '../../components/WeekGrid';
 import { Words } from '../../components/Words';
+import { changedFields } from '../../forms/changedFields';
 import { FormText } from '../../forms/FormFields';
-import { resolverFor } from '../../forms/resolverFor';
+import { faultsOf, resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';
+import { useCheckedForm } from '../../forms/useCheckedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showSection } from '../../navigation/sections';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { SyncNotice } from '../../records/SyncNotice';
 import { useOpenSchool, useSchoolData, useServices, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
-import { previewOf, readSchool, type TypedSchool, typedSchoolOf } from './typedSchool';
+import { readSchool, type TypedSchool, typedSchoolOf, untouched } from './typedSchool';
 import { WeekFields } from './WeekFields';
 
 const PREVIEW_ROW_HEIGHT = 30;
+const FOLDED_FIELDS = ['lunchMinutes', 'breaks', 'ownTimes', 'otherBells'];
 const resolver = resolverFor(schoolSchema, readSchool);
 
 export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement => {
@@ -33,21 +36,29 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const versions = useVersions();
   const { attempt, busy, error } = useAttempt();
   const [isSaved, setIsSaved] = useState(false);
-  const form = useForm<TypedSchool, unknown, School>({
+  const form = useCheckedForm<TypedSchool, unknown, School>({
     values: typedSchoolOf(school),
     resetOptions: { keepDirtyValues: true },
     resolver,
   });
-  const { control, formState } = form;
-  const week = previewOf(useWatch({ control }) as TypedSchool, school);
+  const { control } = form;
+  const { isDirty, errors } = useFormState({ control });
+  const typed = useWatch({ control }) as TypedSchool;
+  const week = readSchool(typed);
+  const { data: preview, error: faults } = weekSchema.safeParse(week, { reportInput: true });
+  const change = (changes: Partial<TypedSchool>): void =>
+    Object.entries(changes).forEach(([name, value]) =>
+      form.setValue(name as keyof TypedSchool, value, { shouldDirty: true }),
+    );
 
-  useLeaveGuard(formState.isDirty && !isSaved);
+  useLeaveGuard(isDirty && !isSaved);
   // Leaves only once the guard has let go.
   useEffect(() => {
     if (isSaved) navigation.dispatch(showSection('Dashboard'));
   }, [isSaved, navigation]);
 
-  const save = form.handleSubmit(async (checked) => setIsSaved(await attempt(() => schools.save(checked))));
+  const save = form.handleSubmit(async (checked) =>
+ setIsSaved(await attempt(() => schools.save(changedFields(untouched(school), checked)))));
   const remove = async (): Promise<void> => {
     const title = t('records.deleteTitle', { name: school.name });
     if (await confirm({ title, message: t('setup.deleteMessage'), action: t('common.delete'), destructive: true })) {
@@ -63,15 +74,20 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
       action={<IconButton icon="delete" tone="muted" label={t('setup.delete')} onPress={remove} />}
       footer={
         <>
-          {versions.length > 0 && !isSameWeek(week, school) && (
+          {versions.length > 0 && preview && !isSameWeek(preview, school) && (
             <Words size="small" tone="warning">
               {t('setup.makesStale')}
             </Words>
           )}
           <View style={styles.foot}>
-            <Words aria-live="polite" bold style={styles.slots}>
+            <View aria-live="polite" style={styles.slots}>
+            <Words bold>
               {t('setup.slots', { count: usableCells(week).length })}
             </Words>
+            <Words size="small" tone={preview ? 'muted' : 'danger'}>
+            {preview ? t('setup.dayRuns', { start: periodTimes(preview, 1).start, end: periodTimes(preview, preview.periodsPerDay).end }) : Object.values(faultsOf(faults))[0]}
+            </Words>
+            </View>
             <ActionButton kind="main" label={t('common.save')} busy={busy} onPress={save} style={styles.save} />
           </View>
         </>
@@ -80,9 +96,9 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
       <SyncNotice type="school" id={id} />
       <View style={styles.form}>
         <FormText control={control} name="name" label={t('schools.name')} />
-        <WeekFields form={form} week={week} />
+        <WeekFields typed={typed} week={week} onChange={change} faultAt={(path) => get(errors, path)?.message} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
-      {week.days.length > 0 && <WeekGrid week={week} rowHeight={PREVIEW_ROW_HEIGHT} />}
+      {preview ? <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} /> : <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>{t('setup.noPreview')}</Words>}
     </Page>
   );
 };

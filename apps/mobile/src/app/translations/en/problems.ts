@@ -63,4 +63,6 @@ export const faults = {
   halfDayRepeated: 'A day is listed twice.',
   pastMidnight: 'The day would pass midnight.',
   noUsableSlot: 'This leaves no period for lessons.',
+  timesOutOfOrder: 'Each period must end after it starts, and before the next one starts.',
+  bellsRepeated: 'A day has two sets of bells.',
 };

@@ -60,4 +60,6 @@ export const faults: typeof en.faults = {
   halfDayRepeated: 'Un jour figure deux fois.',
   pastMidnight: 'La journée dépasserait minuit.',
   noUsableSlot: 'Il ne reste aucune période de cours.',
+  timesOutOfOrder: 'Chaque période doit finir après son début, et avant le début de la suivante.',
+  bellsRepeated: 'Un jour a deux séries de sonneries.',
 };
