@@ -1,63 +1,121 @@
-import type { RecordType, Requirement } from '@school-timetable/timetable';
+import { recordSchemas } from '@school-timetable/api';
+import type { RecordRef, RecordType, Requirement } from '@school-timetable/timetable';
+import type * as z from 'zod';
 
 import type { Fields, SchoolCopy } from '../repositories/deviceData';
-import { type Edit, liveRecords } from './copy/entries';
+import { type Edit, liveRecord, liveRecords } from './copy/entries';
 import { validFields } from './copy/validation';
 import { activeVersionOf, lessonsOf, versionsNewestFirst } from './copy/versions';
 import type { SchoolEditor } from './createSchoolEditor';
+import { changedFields, stated } from './records/changedFields';
+import { courseWithout } from './records/courses';
+import { courseChange, type RecordChange, type RecordToSave } from './records/recordChange';
 
-export type RecordToSave = { [Type in RecordType]: { type: Type; record: Fields<Type> } }[RecordType];
+export type { RecordToSave };
 
-/** What else a deletion touches. `lessons` counts those in the active version, and `lockedVersions` holds names. */
-export type Removal = { requirements: number; lessons: number; lockedVersions: string[] };
+/** What else a deletion touches. */
+export type Removal = {
+  /** The courses that go with it, and how many of those could stay without it. */
+  deleted: number;
+  keepable: number;
+  /** The courses that have other classes or teachers, and only lose this one. */
+  reduced: number;
+  /** Those that leave the active version. */
+  lessons: number;
+  /** The names of the locked versions that use it and have no copy of their own yet. */
+  lockedVersions: string[];
+};
 
 /** These work on the open school. */
 export type RecordActions = {
   newId: () => string;
-  save: <Type extends RecordType>(type: Type, record: Fields<Type>) => Promise<void>;
+  save: <Type extends RecordType>(type: Type, record: Fields<Type>, opened?: Fields<Type>) => Promise<void>;
   /** All of them or none. */
-  saveMany: (records: readonly RecordToSave[]) => Promise<void>;
+  saveMany: (changes: readonly RecordChange[]) => Promise<void>;
   previewRemoval: (type: RecordType, id: string) => Removal;
-  /** Deletes the record and the requirements that use it. */
-  remove: (type: RecordType, id: string) => Promise<void>;
+  /** Deletes the record and, unless they are kept, the courses that depend on it. */
+  remove: (type: RecordType, id: string, options?: { keepsCourses: boolean }) => Promise<void>;
 };
 
-const requirementsUsing = (copy: SchoolCopy, type: RecordType, id: string): Requirement[] =>
-  type === 'requirement' ? [] : liveRecords(copy, 'requirement').filter((each) => each[`${type}Id`] === id);
+/** A new record holds only those of the optional fields that it uses. */
+const withoutUnused = ({ type, record }: RecordToSave): object => {
+  const shape: Record<string, z.ZodType> = recordSchemas[type].shape;
+  return Object.fromEntries(
+    Object.entries(record).filter(([field, value]) => stated(value) !== undefined || shape[field]?.type !== 'optional'),
+  );
+};
+
+const editOf = (copy: SchoolCopy, change: RecordChange): Edit => {
+  if (!change.record) return change;
+  const { type, record, opened } = change;
+  const stored = liveRecord(copy, type, record.id);
+  const fields = opened
+    ? { ...(stored ?? opened), ...changedFields(opened, record) }
+    : stored
+      ? record
+      : withoutUnused(change);
+  const valid = validFields(type, copy.id, fields);
+  return { type, id: valid.id, record: valid };
+};
+
+/** A course whose partners have all gone runs together with nothing. */
+const leftAlone = (copy: SchoolCopy, edits: readonly Edit[]): RecordChange[] => {
+  const edited = new Map(edits.map(({ id, record }) => [id, record as Requirement | null]));
+  const setsLeft = new Set<string>();
+  edited.forEach((after, id) => {
+    const togetherId = liveRecord(copy, 'requirement', id)?.togetherId;
+    if (togetherId && after?.togetherId !== togetherId) setsLeft.add(togetherId);
+  });
+  return [...setsLeft].flatMap((togetherId) => {
+    const [last, ...more] = liveRecords(copy, 'requirement').filter(
+      (course) => (edited.has(course.id) ? edited.get(course.id) : course)?.togetherId === togetherId,
+    );
+    const isAlone = last && more.length === 0 && !edited.has(last.id);
+    return isAlone ? [courseChange(last, { ...last, togetherId: null })] : [];
+  });
+};
+
+const coursesWithout = (copy: SchoolCopy, gone: RecordRef, isKept: boolean): RecordChange[] =>
+  liveRecords(copy, 'requirement').flatMap((course) => {
+    const after = courseWithout(course, gone, isKept);
+    return after === course ? [] : [courseChange(course, after)];
+  });
+
+const deletedIds = (changes: readonly RecordChange[]): string[] =>
+  changes.flatMap((change) => (change.record ? [] : [change.id]));
 
 export const createRecordActions = (editor: SchoolEditor, newId: () => string): RecordActions => {
-  const saveMany: RecordActions['saveMany'] = (records) =>
-    editor.edit((copy) =>
-      records.map(({ type, record: input }) => {
-        const record = validFields(type, copy.id, input);
-        return { type, id: record.id, record };
-      }),
-    );
+  const apply = (plan: (copy: SchoolCopy) => readonly RecordChange[]): Promise<void> =>
+    editor.edit((copy) => {
+      const edits = plan(copy).map((change) => editOf(copy, change));
+      return [...edits, ...leftAlone(copy, edits).map((change) => editOf(copy, change))];
+    });
 
   return {
     newId,
-    saveMany,
-    save: (type, record) => saveMany([{ type, record } as RecordToSave]),
+    saveMany: (changes) => apply(() => changes),
+    save: (type, record, opened) => apply(() => [{ type, record, opened } as RecordToSave]),
 
     previewRemoval: (type, id) => {
       const copy = editor.current();
-      const requirements = requirementsUsing(copy, type, id);
-      const going = new Set([id, ...requirements.map((requirement) => requirement.id)]);
+      const touched = coursesWithout(copy, { type, id }, false);
+      const deleted = deletedIds(touched);
+      const going = new Set([id, ...deleted]);
       const active = activeVersionOf(copy);
       const lessons = active && active.status !== 'locked' ? lessonsOf(active, copy) : [];
       return {
-        requirements: requirements.length,
+        deleted: deleted.length,
+        keepable: deleted.length - deletedIds(coursesWithout(copy, { type, id }, true)).length,
+        reduced: touched.length - deleted.length,
         lessons: lessons.filter(({ requirementId }) => going.has(requirementId)).length,
         lockedVersions: versionsNewestFirst(copy)
-          .filter((version) => version.status === 'locked' && version.lessons.ids.some((used) => going.has(used)))
+          .filter(({ status, snapshot }) => status === 'locked' && !snapshot)
+          .filter((version) => version.lessons.ids.some((used) => going.has(used)))
           .map(({ name }) => name),
       };
     },
 
-    remove: (type, id) =>
-      editor.edit((copy) => [
-        { type, id, record: null },
-        ...requirementsUsing(copy, type, id).map((each): Edit => ({ type: 'requirement', id: each.id, record: null })),
-      ]),
+    remove: (type, id, options) =>
+      apply((copy) => [{ type, id, record: null }, ...coursesWithout(copy, { type, id }, !!options?.keepsCourses)]),
   };
 };

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { WeekGrid } from '../../components/WeekGrid';
 import { Words } from '../../components/Words';
-import { changedFields } from '../../forms/changedFields';
+import { changedFields } from '../../../usecases/records/changedFields';
 import { FormText } from '../../forms/FormFields';
 import { faultsOf, resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';

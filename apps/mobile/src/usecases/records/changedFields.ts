@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 /** A field that is left out says the same as one that is null, false or empty. */
-const stated = (value: unknown): unknown =>
+export const stated = (value: unknown): unknown =>
   value === null || value === false || (Array.isArray(value) && value.length === 0) ? undefined : value;
 
 /** The fields of `after` that say something else than in `before`. */
