@@ -4,14 +4,12 @@ import type * as z from 'zod';
 
 import type { Fields, SchoolCopy } from '../repositories/deviceData';
 import { type Edit, liveRecord, liveRecords } from './copy/entries';
-import { validFields } from './copy/validation';
+import { editsOf, type RecordChange } from './copy/changes';
 import { activeVersionOf, lessonsOf, versionsNewestFirst } from './copy/versions';
 import type { SchoolEditor } from './createSchoolEditor';
-import { changedFields, stated } from './records/changedFields';
-import { courseWithout } from './records/courses';
-import { courseChange, type RecordChange, type RecordToSave } from './records/recordChange';
+import { courseChange, courseWithout } from './records/courses';
 
-export type { RecordToSave };
+export type RecordToSave = { [Type in RecordType]: { type: Type; record: Fields<Type> } }[RecordType];
 
 /** What else a deletion touches. */
 export type Removal = {
@@ -29,7 +27,8 @@ export type Removal = {
 /** These work on the open school. */
 export type RecordActions = {
   newId: () => string;
-  save: <Type extends RecordType>(type: Type, record: Fields<Type>, opened?: Fields<Type>) => Promise<void>;
+  /** With `from`, the record as it was opened, only what differs is saved. */
+  save: <Type extends RecordType>(type: Type, record: Fields<Type>, from?: Fields<Type>) => Promise<void>;
   /** All of them or none. */
   saveMany: (changes: readonly RecordChange[]) => Promise<void>;
   previewRemoval: (type: RecordType, id: string) => Removal;
@@ -37,25 +36,18 @@ export type RecordActions = {
   remove: (type: RecordType, id: string, options?: { keepsCourses: boolean }) => Promise<void>;
 };
 
-/** A new record holds only those of the optional fields that it uses. */
-const withoutUnused = ({ type, record }: RecordToSave): object => {
-  const shape: Record<string, z.ZodType> = recordSchemas[type].shape;
-  return Object.fromEntries(
-    Object.entries(record).filter(([field, value]) => stated(value) !== undefined || shape[field]?.type !== 'optional'),
-  );
-};
+const saysNothing = (value: unknown): boolean =>
+  value === undefined || value === null || value === false || (Array.isArray(value) && value.length === 0);
 
-const editOf = (copy: SchoolCopy, change: RecordChange): Edit => {
-  if (!change.record) return change;
-  const { type, record, opened } = change;
-  const stored = liveRecord(copy, type, record.id);
-  const fields = opened
-    ? { ...(stored ?? opened), ...changedFields(opened, record) }
-    : stored
-      ? record
-      : withoutUnused(change);
-  const valid = validFields(type, copy.id, fields);
-  return { type, id: valid.id, record: valid };
+/** A record gains none of the optional fields that it has no use for. */
+const withoutUnused = (copy: SchoolCopy, change: RecordChange): RecordChange => {
+  if (!change.record || !('id' in change.record)) return change;
+  const shape: Record<string, z.ZodType> = recordSchemas[change.type].shape;
+  const before: Record<string, unknown> = change.from ?? liveRecord(copy, change.type, change.record.id!) ?? {};
+  const used = Object.entries(change.record).filter(
+    ([field, value]) => shape[field]?.type !== 'optional' || !saysNothing(value) || !saysNothing(before[field]),
+  );
+  return { ...change, record: Object.fromEntries(used) } as RecordChange;
 };
 
 /** A course whose partners have all gone runs together with nothing. */
@@ -87,14 +79,14 @@ const deletedIds = (changes: readonly RecordChange[]): string[] =>
 export const createRecordActions = (editor: SchoolEditor, newId: () => string): RecordActions => {
   const apply = (plan: (copy: SchoolCopy) => readonly RecordChange[]): Promise<void> =>
     editor.edit((copy) => {
-      const edits = plan(copy).map((change) => editOf(copy, change));
-      return [...edits, ...leftAlone(copy, edits).map((change) => editOf(copy, change))];
+      const edits = editsOf(copy, plan(copy).map((change) => withoutUnused(copy, change)));
+      return [...edits, ...editsOf(copy, leftAlone(copy, edits))];
     });
 
   return {
     newId,
     saveMany: (changes) => apply(() => changes),
-    save: (type, record, opened) => apply(() => [{ type, record, opened } as RecordToSave]),
+    save: (type, record, from) => apply(() => [{ type, record, from } as RecordChange]),
 
     previewRemoval: (type, id) => {
       const copy = editor.current();

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 
+import { CheckRow } from '../components/CheckRow';
 import { PickerField, type PickerFieldProps } from '../components/PickerField';
 import { TextField, type TextFieldProps } from '../components/TextField';
-import { useSteady } from '../components/useSteady';
 
-type Bound<Typed extends FieldValues, Output> = {
+type Bound<Typed extends FieldValues, Output, Value = string> = {
   control: Control<Typed, unknown, Output>;
-  name: FieldPathByValue<Typed, string>;
+  name: FieldPathByValue<Typed, Value>;
 };
 
 /** A text field that keeps its value and error in a react-hook-form. */
@@ -19,10 +19,10 @@ export const FormText = <Typed extends FieldValues, Output>(
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const change = useSteady((text: string) => {
+  const change = (text: string): void => {
     onChange(text);
     onChangeText?.(text);
-  });
+  };
   return <TextField {...rest} ref={ref} value={value} onChangeText={change} error={error?.message} />;
 };
 
@@ -40,4 +40,12 @@ export const FormPicker = <Typed extends FieldValues, Output>(
     onChange?.(value);
   };
   return <PickerField {...rest} value={field.value} onChange={change} error={fieldState.error?.message} />;
+};
+
+export const FormCheck = <Typed extends FieldValues, Output>(
+  props: Bound<Typed, Output, boolean> & { label: string; hint?: string },
+): ReactElement => {
+  const { control, name, ...texts } = props;
+  const { value, onChange } = useController({ control, name }).field;
+  return <CheckRow {...texts} checked={value} onChange={onChange} />;
 };

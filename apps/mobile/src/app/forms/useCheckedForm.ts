@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { type FieldValues, useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, get, type Path, useForm, type UseFormProps, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
 /** `useForm`, but any change checks every field that is at fault again, since one field can put another right. */
 export const useCheckedForm = <Typed extends FieldValues, Checked>(
@@ -18,4 +18,24 @@ export const useCheckedForm = <Typed extends FieldValues, Checked>(
     [subscribe, trigger],
   );
   return form;
+};
+
+export type TypedFields<Typed> = {
+  typed: Typed;
+  onChange: (changes: Partial<Typed>) => void;
+  faultAt: (path: string) => string | undefined;
+};
+
+/** The whole form at once, for fields that depend on each other. */
+export const useTyped = <Typed extends FieldValues, Checked>({
+  control,
+  setValue,
+}: UseFormReturn<Typed, unknown, Checked>): TypedFields<Typed> => {
+  const { errors } = useFormState({ control });
+  return {
+    typed: useWatch({ control }) as Typed,
+    onChange: (changes) =>
+      Object.entries(changes).forEach(([name, value]) => setValue(name as Path<Typed>, value, { shouldDirty: true })),
+    faultAt: (path) => get(errors, path)?.message,
+  };
 };

@@ -4,56 +4,73 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../components/ActionButton';
-import { Frozen } from '../components/Frozen';
-import { RemarkLine } from '../components/ListRow';
 import { Sheet } from '../components/Sheet';
 import { Words } from '../components/Words';
 import { useAttempt } from '../forms/useAttempt';
 import { useServices } from '../stores';
+import { SyncNotice } from './SyncNotice';
 import { useConfirmRemoval } from './useConfirmRemoval';
-import { useSyncRemark } from './useSyncRemark';
 
-type Props<Typed extends FieldValues, Checked> = {
+export type Saved = { id: string; name: string };
+
+export type RecordFormProps<Shape> = {
+  /** Left out for a new record. */
+  record?: Shape;
+  /** After each save, also when another is to be added. */
+  onSaved?: (saved: Saved) => void;
+  onClose: () => void;
+};
+
+type Props<Typed extends FieldValues, Checked> = Omit<RecordFormProps<never>, 'record'> & {
   type: RecordType;
   /** The record that is being edited; left out for a new one. */
-  existing?: { id: string; name: string };
+  existing?: Saved;
   form: UseFormReturn<Typed, unknown, Checked>;
-  /** Resolves to the name of what it saved. */
-  save: (checked: Checked) => Promise<string>;
+  /** Asks what has to be asked first. Resolves to what to save, or to null if the user thinks better of it. */
+  ask?: (checked: Checked) => Promise<Checked | null>;
+  save: (checked: Checked) => Promise<Saved>;
   /** Readies the form for one more record. */
   startAnother: (saved: Checked) => void;
   /** After Save, but not after "Save and add another". */
-  onSaved?: (saved: Checked) => void;
-  onClose: () => void;
+  onDone?: (saved: Saved) => void;
   /** Given the Save action, for the keyboard's return key. */
   children: (submit: () => void) => ReactNode;
 };
 
 /** What the forms of all records share: Save, "Save and add another", Delete, and how the record stands with sync. */
 export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactElement => {
-  const { type, existing, form, save, startAnother, onSaved, onClose, children } = props;
+  const { type, existing, form, ask, save, startAnother, onSaved, onDone, onClose, children } = props;
   const { t } = useTranslation();
   const { records } = useServices();
   const { attempt, busy, error } = useAttempt();
   const confirmRemoval = useConfirmRemoval();
-  const remark = useSyncRemark(type, existing?.id ?? '');
   const [lastAdded, setLastAdded] = useState<string>();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
+  // After "Save and add another", a form that is still untouched holds nothing to save.
+  const isSpare = lastAdded !== undefined && !isDirty;
 
-  const saveThen = (next: (saved: Checked, name: string) => void, onFaults?: () => void): void =>
-    void form.handleSubmit((checked) => attempt(async () => next(checked, await save(checked))), onFaults)();
-  const closeAfter = (saved: Checked): void => {
+  const saveThen = (next: (saved: Saved, checked: Checked) => void): void =>
+    void form.handleSubmit(async (checked) => {
+      const agreed = ask ? await ask(checked) : checked;
+      if (!agreed) return;
+      await attempt(async () => {
+        const saved = await save(agreed);
+        onSaved?.(saved);
+        next(saved, agreed);
+      });
+    })();
+  const closeAfter = (saved: Saved): void => {
     onClose();
-    onSaved?.(saved);
+    onDone?.(saved);
   };
-  const goOnAfter = (saved: Checked, name: string): void => {
-    setLastAdded(name);
-    startAnother(saved);
+  const goOnAfter = (saved: Saved, checked: Checked): void => {
+    setLastAdded(saved.name);
+    startAnother(checked);
   };
-  // After "Save and add another", Save on a form that is still blank means "that was the last one".
-  const submit = (): void => saveThen(closeAfter, lastAdded !== undefined && !isDirty ? onClose : undefined);
-  const remove = async ({ id, name }: { id: string; name: string }): Promise<void> => {
-    if ((await confirmRemoval(type, id, name)) && (await attempt(() => records.remove(type, id)))) onClose();
+  const submit = (): void => (isSpare ? onClose() : saveThen(closeAfter));
+  const remove = async ({ id, name }: Saved): Promise<void> => {
+    const options = await confirmRemoval(type, id, name);
+    if (options && (await attempt(() => records.remove(type, id, options)))) onClose();
   };
 
   const footer = existing ? (
@@ -65,24 +82,21 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typ
           {t('records.added', { name: lastAdded })}
         </Words>
       )}
-      <ActionButton label={t('records.saveAndAdd')} onPress={() => saveThen(goOnAfter)} />
+      <ActionButton label={t('records.saveAndAdd')} disabled={isSpare} onPress={() => saveThen(goOnAfter)} />
     </>
   );
-  // The save changes the store that the form reads, just before the form closes or starts again.
   return (
-    <Frozen when={isSubmitting && !busy}>
-      <Sheet
-        title={t(`records.${type}.${existing ? 'edit' : 'new'}`)}
-        onClose={onClose}
-        onSave={submit}
-        busy={busy}
-        hasChanges={isDirty}
-        error={error}
-        footer={footer}
-      >
-        {remark && <RemarkLine {...remark} />}
-        {children(submit)}
-      </Sheet>
-    </Frozen>
+    <Sheet
+      title={t(`records.${type}.${existing ? 'edit' : 'new'}`)}
+      onClose={onClose}
+      onSave={submit}
+      busy={busy}
+      hasChanges={isDirty}
+      error={error}
+      footer={footer}
+    >
+      {existing && <SyncNotice type={type} id={existing.id} />}
+      {children(submit)}
+    </Sheet>
   );
 };

@@ -1,38 +1,43 @@
-import { nextColor, type Subject, subjectSchema } from '@school-timetable/timetable';
+import { type Cell, nextColor, type Subject, subjectSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormText } from '../forms/FormFields';
-import { readOptionalText } from '../forms/typedValues';
-import { useRecords } from '../stores';
+import { Fold } from '../forms/Fold';
+import { AvailabilityFold } from './AvailabilityGrid';
+import { detailLine } from './detailLine';
+import { FormCheck, FormText } from '../forms/FormFields';
+import { readRoomType } from './roomTypes';
+import { useSchoolData } from '../stores';
 import { ColorChoice } from './ColorChoice';
-import { RecordSheet } from './RecordSheet';
+import { type RecordFormProps, RecordSheet } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
-import { type RecordFormProps, useNamedForm } from './useNamedForm';
+import { useNamedForm } from './useNamedForm';
 
-type Typed = { name: string; color: string; requiresRoomType: string };
+type Typed = { name: string; color: string; requiresRoomType: string; prefersMorning: boolean; unavailable: Cell[] };
 
-export const SubjectForm = ({ record, onClose }: RecordFormProps<Subject>): ReactElement => {
+const typedOf = (subject: Partial<Subject> & Pick<Subject, 'color'>): Typed => ({
+  name: subject.name ?? '', color: subject.color, requiresRoomType: subject.requiresRoomType ?? '', prefersMorning: subject.prefersMorning ?? false, unavailable: subject.unavailable ?? [] });
+
+export const SubjectForm = ({ record, ...handlers }: RecordFormProps<Subject>): ReactElement => {
   const { t } = useTranslation();
-  const subjects = useRecords('subject');
+  const data = useSchoolData();
+  const { subjects } = data;
   const sheet = useNamedForm<Typed, Subject>({
     type: 'subject',
     schema: subjectSchema,
     record,
-    typed: {
-      name: record?.name ?? '',
-      color: record?.color ?? nextColor(subjects),
-      requiresRoomType: record?.requiresRoomType ?? '',
-    },
-    read: (typed) => ({ ...typed, requiresRoomType: readOptionalText(typed.requiresRoomType) }),
-    typedAfter: (saved) => ({ name: '', color: nextColor([...subjects, saved]), requiresRoomType: '' }),
+    typed: typedOf(record ?? { color: nextColor(subjects) }),
+    read: (typed) => ({ ...typed, requiresRoomType: readRoomType(typed.requiresRoomType, data) }),
+    typedAfter: (_, saved) => typedOf({ color: nextColor([...subjects, saved]) }),
   });
   const { control, setValue } = sheet.form;
   const { value: color, onChange: setColor } = useController({ control, name: 'color' }).field;
+  const { value: unavailable, onChange: setUnavailable } = useController({ control, name: 'unavailable' }).field;
+  const prefersMorning = useWatch({ control, name: 'prefersMorning' });
 
   return (
-    <RecordSheet {...sheet} onClose={onClose}>
+    <RecordSheet {...sheet} {...handlers}>
       {(submit) => (
         <>
           <FormText
@@ -50,6 +55,10 @@ export const SubjectForm = ({ record, onClose }: RecordFormProps<Subject>): Reac
           />
           <RoomTypeHints onChoose={(type) => setValue('requiresRoomType', type, { shouldDirty: true })} />
           <ColorChoice value={color} original={record?.color} onChange={setColor} />
+<Fold title={t('records.more')} summary={detailLine(prefersMorning && t('records.prefersMorning'), unavailable.length > 0 && t('records.avoid'))}>
+<FormCheck control={control} name="prefersMorning" label={t('records.prefersMorning')} hint={t('records.prefersMorningHint')} />
+<AvailabilityFold title={t('records.avoid')} hint={t('records.subjectAwayHint')} unavailable={unavailable} onChange={setUnavailable} />
+</Fold>
         </>
       )}
     </RecordSheet>

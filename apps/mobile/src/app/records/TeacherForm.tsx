@@ -1,25 +1,27 @@
-import { defaultMaximum, shortCodeFor, type Teacher, teacherSchema } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { cachedByIdentity, defaultMaximum, lookAlikeKey, shortCodeAmong, type Teacher, teacherSchema } from '@school-timetable/timetable';
+import { type ReactElement, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '../forms/FieldRow';
 import { FormNumber, FormText } from '../forms/FormFields';
-import { readWholeNumber } from '../forms/typedValues';
+import { Fold } from '../forms/Fold';
+import { limitsLine, readLimit, TEACHER_LIMITS, type TeacherLimit } from './teacherLimits';
 import { useSchoolData } from '../stores';
-import { RecordSheet } from './RecordSheet';
-import { type RecordFormProps, useNamedForm } from './useNamedForm';
+import { type RecordFormProps, RecordSheet } from './RecordSheet';
+import { useNamedForm } from './useNamedForm';
 
-type Typed = { name: string; shortCode: string; maxWeeklyHours: string };
+type Typed = Record<'name' | 'shortCode' | TeacherLimit, string>;
 
-export const TeacherForm = ({ record, onClose }: RecordFormProps<Teacher>): ReactElement => {
+const codeKeyOf = cachedByIdentity(({ shortCode }: Teacher) => lookAlikeKey(shortCode));
+
+export const TeacherForm = ({ record, ...handlers }: RecordFormProps<Teacher>): ReactElement => {
   const { t } = useTranslation();
   const { school, teachers } = useSchoolData();
-  const codeFor = (name: string): string =>
-    shortCodeFor(
-      name,
-      teachers.filter(({ id }) => id !== record?.id),
-    );
+  const [opened] = useState(record);
+  const others = teachers.filter(({ id }) => id !== record?.id);
+ const takenCodes = others.map(codeKeyOf);
+  const codeFor = (name: string): string => shortCodeAmong(name, new Set(takenCodes));
   const sheet = useNamedForm<Typed, Teacher>({
     type: 'teacher',
     schema: teacherSchema,
@@ -28,21 +30,27 @@ export const TeacherForm = ({ record, onClose }: RecordFormProps<Teacher>): Reac
       name: record?.name ?? '',
       shortCode: record?.shortCode ?? '',
       maxWeeklyHours: String(record?.maxWeeklyHours ?? defaultMaximum(school)),
+ maxDailyHours: String(record?.maxDailyHours ?? ''), maxDays: String(record?.maxDays ?? ''),
     },
-    read: ({ name, shortCode, maxWeeklyHours }) => ({
-      name,
+    read: (typed) => ({
+      name: typed.name,
       // With no name either, only the name is at fault.
-      shortCode: shortCode.trim() || codeFor(name) || '?',
-      maxWeeklyHours: readWholeNumber(maxWeeklyHours, 'hours'),
-      unavailable: record?.unavailable,
+      shortCode: lookAlikeKey(typed.shortCode) ? typed.shortCode : codeFor(typed.name) || '?',
+      ...Object.fromEntries(TEACHER_LIMITS.map((limit) => [limit, readLimit(limit, typed[limit])])),
+      unavailable: opened?.unavailable,
     }),
-    typedAfter: ({ maxWeeklyHours }) => ({ name: '', shortCode: '', maxWeeklyHours: String(maxWeeklyHours) }),
+    findMore: ({ shortCode }) => {
+      const holder = shortCode === opened?.shortCode ? undefined : others[takenCodes.indexOf(lookAlikeKey(shortCode))];
+      return { shortCode: holder && t('records.codeTaken', { name: holder.name }) };
+    },
+    typedAfter: (typed) => ({ ...typed, name: '', shortCode: '', maxDailyHours: '', maxDays: '' }),
   });
   const { control } = sheet.form;
-  const suggestedCode = codeFor(useWatch({ control, name: 'name' }));
+  const { errors } = useFormState({ control });
+  const [name, maxDailyHours, maxDays] = useWatch({ control, name: ['name', 'maxDailyHours', 'maxDays'] });
 
   return (
-    <RecordSheet {...sheet} onClose={onClose}>
+    <RecordSheet {...sheet} {...handlers}>
       {(submit) => (
         <>
           <FormText
@@ -59,7 +67,7 @@ export const TeacherForm = ({ record, onClose }: RecordFormProps<Teacher>): Reac
               name="shortCode"
               label={t('records.shortCode')}
               hint={t('records.shortCodeHint')}
-              placeholder={suggestedCode}
+              placeholder={codeFor(name)}
               autoCapitalize="characters"
             />
             <FormNumber
@@ -70,6 +78,12 @@ export const TeacherForm = ({ record, onClose }: RecordFormProps<Teacher>): Reac
               onSubmitEditing={submit}
             />
           </FieldRow>
+<Fold title={t('records.more')} summary={limitsLine(t, { maxDailyHours: readLimit('maxDailyHours', maxDailyHours), maxDays: readLimit('maxDays', maxDays) })} needsAttention={!!(errors.maxDailyHours ?? errors.maxDays)}>
+<FieldRow>
+<FormNumber control={control} name="maxDailyHours" label={t('teacher.maxDailyHours')} hint={t('records.optional')} />
+<FormNumber control={control} name="maxDays" label={t('teacher.maxDays')} hint={t('teacher.maxDaysHint')} />
+</FieldRow>
+</Fold>
         </>
       )}
     </RecordSheet>

@@ -1,17 +1,15 @@
-import { nameKey } from '@school-timetable/timetable';
-import { type DefaultValues, type FieldErrors, type Path, useForm, type UseFormReturn } from 'react-hook-form';
+import { lookAlikeKey } from '@school-timetable/timetable';
+import { useState } from 'react';
+import type { DefaultValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-import { resolverFor } from '../forms/resolverFor';
+import { type Faults, resolverFor } from '../forms/resolverFor';
+import { useCheckedForm } from '../forms/useCheckedForm';
 import type { NamedType } from '../navigation/routes';
 import { type Fields, useRecords, useServices } from '../stores';
-
-export type RecordFormProps<Shape> = {
-  /** Left out for a new record. */
-  record?: Shape;
-  onClose: () => void;
-};
+import { findByName } from './naming';
+import type { Saved } from './RecordSheet';
 
 type Options<Typed, Shape> = {
   type: NamedType;
@@ -20,46 +18,48 @@ type Options<Typed, Shape> = {
   typed: DefaultValues<Typed>;
   /** The record's fields, but for its id, from what was typed. */
   read: (typed: Typed) => object;
+  findMore?: (typed: Typed) => Faults;
   /** What the form holds after "Save and add another". */
-  typedAfter: (saved: Shape) => Typed;
+  typedAfter: (typed: Typed, saved: Shape) => Typed;
 };
 
-/** The props of a `RecordSheet`, but for its `onClose`. */
+/** The props of a `RecordSheet`, but for those that its screen gives. */
 type NamedForm<Typed extends { name: string }, Shape> = {
   type: NamedType;
   existing: Shape | undefined;
   form: UseFormReturn<Typed, unknown, Shape>;
-  save: (checked: Shape) => Promise<string>;
+  save: (checked: Shape) => Promise<Saved>;
   startAnother: (saved: Shape) => void;
 };
 
-/** The form of a class, teacher, subject or room. It also refuses a name that another of the type has. */
+/** The form of a class, teacher, subject or room. It also refuses a name that looks like another's. */
 export const useNamedForm = <Typed extends { name: string }, Shape extends Fields<NamedType>>(
   options: Options<Typed, Shape>,
 ): NamedForm<Typed, Shape> => {
-  const { type, schema, record, typed, read, typedAfter } = options;
+  const { type, schema, record, typed, read, findMore, typedAfter } = options;
   const { t } = useTranslation();
   const { records } = useServices();
   const others = useRecords(type);
-  const check = resolverFor<Typed, Shape>(schema, (values) => ({ ...read(values), id: record?.id ?? records.newId() }));
-  const form = useForm<Typed, unknown, Shape>({
+  const [opened] = useState(record);
+  const isTaken = (name: string): boolean =>
+    !(record && lookAlikeKey(record.name) === lookAlikeKey(name)) &&
+    !(opened && opened.name === name) &&
+    findByName(others, name) !== undefined;
+  const form = useCheckedForm<Typed, Shape>({
     defaultValues: typed,
-    resolver: async (values, ...rest) => {
-      const result = await check(values, ...rest);
-      const key = nameKey(values.name);
-      const isRenamed = !record || nameKey(record.name) !== key;
-      if (!isRenamed || !others.some((other) => nameKey(other.name) === key)) return result;
-      const name = { type: 'nameTaken', message: t('problems.nameTaken') };
-      return { values: {}, errors: { ...result.errors, name } as FieldErrors<Typed> };
-    },
+    resolver: resolverFor<Typed, Shape>(
+      schema,
+      (values) => ({ ...read(values), id: record?.id ?? records.newId() }),
+      (values) => ({ name: isTaken(values.name) && t('problems.nameTaken'), ...findMore?.(values) }),
+    ),
   });
   return {
     type,
     existing: record,
     form,
-    save: (checked) => records.save(type, checked).then(() => checked.name),
+    save: (checked) => records.save(type, checked, opened).then(() => checked),
     startAnother: (saved) => {
-      form.reset(typedAfter(saved), { keepFieldsRef: true });
+      form.reset(typedAfter(form.getValues(), saved), { keepFieldsRef: true });
       form.setFocus('name' as Path<Typed>);
     },
   };

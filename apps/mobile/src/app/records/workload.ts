@@ -1,27 +1,36 @@
-import { cachedByIdentity, type Requirement } from '@school-timetable/timetable';
+import { cachedByIdentity, compile, countAll, type Holder, type SchoolClass, type SchoolData } from '@school-timetable/timetable';
 
-type Workload = {
-  /** With the common courses. */
-  ofClass: (id: string) => number;
-  ofTeacher: (id: string) => number;
-  ofSubject: (id: string) => number;
-  /** Whether the class has a course of its own. */
-  hasCourses: (classId: string) => boolean;
+export type Load = { hours: number; limit: number };
+
+const NO_LOAD: Load = { hours: 0, limit: 0 };
+
+const holderOf = (data: SchoolData, type: 'class' | 'teacher', id: string): Holder | undefined =>
+  compile(data).holderById[type].get(id);
+
+/** A class's hours against its open periods, as the pre-check counts them. */
+export const classLoad = (data: SchoolData, id: string): Load => {
+  const holder = holderOf(data, 'class', id);
+  return holder ? { hours: holder.hours, limit: countAll(holder.open) } : NO_LOAD;
 };
 
-const hoursBy = (requirements: readonly Requirement[], field: 'classId' | 'teacherId' | 'subjectId') => {
-  const hours = new Map<string | null, number>();
-  for (const row of requirements) hours.set(row[field], (hours.get(row[field]) ?? 0) + row.weeklyHours);
-  return (id: string | null): number => hours.get(id) ?? 0;
+/** A teacher's hours against their weekly maximum. */
+export const teacherLoad = (data: SchoolData, id: string): Load => {
+  const holder = holderOf(data, 'teacher', id);
+  return holder ? { hours: holder.hours, limit: holder.maxWeeklyHours } : NO_LOAD;
 };
 
-/** The weekly hours that the curriculum asks of each record. */
-export const workloadOf = cachedByIdentity((requirements: readonly Requirement[]): Workload => {
-  const ownHours = hoursBy(requirements, 'classId');
-  return {
-    ofClass: (id) => ownHours(id) + ownHours(null),
-    ofTeacher: hoursBy(requirements, 'teacherId'),
-    ofSubject: hoursBy(requirements, 'subjectId'),
-    hasCourses: (classId) => ownHours(classId) > 0,
-  };
+const hoursBySubject = cachedByIdentity((courses: SchoolData['requirements']) => {
+  const hours = new Map<string, number>();
+  for (const { subjectId, weeklyHours } of courses) hours.set(subjectId, (hours.get(subjectId) ?? 0) + weeklyHours);
+  return hours;
 });
+
+export const subjectHours = (data: SchoolData, id: string): number => hoursBySubject(data.requirements).get(id) ?? 0;
+
+/** The classes that have more than the common courses. */
+export const classesToCopy = (data: SchoolData): SchoolClass[] => {
+  const { classes } = compile(data);
+  return data.classes.filter((_, i) =>
+    classes[i]!.bundles.some(({ courses }) => courses.some(({ record }) => !record.isCommon)),
+  );
+};

@@ -1,7 +1,7 @@
 import { groupTogether, type Requirement } from '@school-timetable/timetable';
 
 import { attends, handedOver, withClasses } from './courses';
-import type { RecordToSave } from './recordChange';
+import type { RecordChange } from '../copy/changes';
 
 /** The courses of the class `from` in the subjects that `to` lacks. A class that is yet to be made has no id. */
 export const coursesToCopy = (courses: readonly Requirement[], from: string, to = ''): Requirement[] => {
@@ -15,7 +15,7 @@ type Copying = { from: string; to: string; successors: ReadonlyMap<string, strin
 export const copyCurriculum = (
   courses: readonly Requirement[],
   { from, to, successors, newId }: Copying,
-): RecordToSave[] =>
+): RecordChange[] =>
   groupTogether(coursesToCopy(courses, from, to)).flatMap((set) => {
     const togetherId = set.length > 1 ? newId() : null;
     return set.map((course) => ({

@@ -6,7 +6,11 @@ import {
   teacherIdsOf,
 } from '@school-timetable/timetable';
 
-import { courseChange, type RecordChange } from './recordChange';
+import type { RecordChange } from '../copy/changes';
+
+/** A `record` of null deletes the course. */
+export const courseChange = (from: Requirement, record: Requirement | null): RecordChange =>
+  record ? { type: 'requirement', record, from } : { type: 'requirement', id: from.id, record };
 
 export const attends = (course: Requirement, classId: string): boolean =>
   course.isCommon || course.classId === classId || !!course.sharedWith?.includes(classId);

@@ -1,41 +1,91 @@
-import type { SchoolClass } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
-import { SearchList } from '../../components/SearchList';
+import { copyCurriculum, coursesToCopy } from '../../../usecases/records/copyCurriculum';
+import { PickerField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
+import { Words } from '../../components/Words';
+import { Fold } from '../../forms/Fold';
 import { useAttempt } from '../../forms/useAttempt';
-import { copyCurriculum } from '../../records/copyCurriculum';
-import { workloadOf } from '../../records/workload';
+import { findById } from '../../records/findById';
+import { hasNameFault, startNaming, successorIds, type Successors, successorsOf } from '../../records/naming';
+import { choicesOf } from '../../records/PickOrName';
+import { RecordChips } from '../../records/RecordChips';
+import { SuccessorFields, teachersOf } from '../../records/SuccessorFields';
+import { classesToCopy } from '../../records/workload';
 import { useSchoolData, useServices } from '../../stores';
 
-type Props = { classId: string; models: readonly SchoolClass[]; onClose: () => void };
-
-const nameOf = ({ name }: SchoolClass): string => name;
-
-export const CopySheet = ({ classId, models, onClose }: Props): ReactElement => {
+/** Starts on a copy from this class or, if it has nothing of its own, to it. */
+export const CopySheet = ({ classId, onClose }: { classId: string; onClose: () => void }): ReactElement => {
   const { t } = useTranslation();
   const { records } = useServices();
-  const { requirements } = useSchoolData();
-  const { attempt, error } = useAttempt();
-  const copy = async (from: string): Promise<void> => {
-    const copies = copyCurriculum(requirements, { from, to: classId, newId: records.newId });
-    if (await attempt(() => records.saveMany(copies))) onClose();
+  const data = useSchoolData();
+  const { attempt, busy, error } = useAttempt();
+  const models = classesToCopy(data);
+  const [from, setFrom] = useState((findById(models, classId) ?? models[0])?.id ?? '');
+  const [chosen, setChosen] = useState(from === classId ? [] : [classId]);
+  const [successors, setSuccessors] = useState<Record<string, Successors>>({});
+  const [isTried, setIsTried] = useState(false);
+
+  const others = data.classes.filter(({ id }) => id !== from);
+  const targets = others
+    .filter(({ id }) => chosen.includes(id))
+    .map(({ id, name }) => {
+      const courses = coursesToCopy(data.requirements, from, id);
+      return { id, name, courses, successors: successorsOf(teachersOf(courses), successors[id]) };
+    });
+
+  const copy = async (): Promise<void> => {
+    setIsTried(true);
+    if (targets.length === 0 || targets.some((target) => hasNameFault(target.successors))) return;
+    const { newId } = records;
+    const naming = startNaming(data, newId);
+    const copies = targets.flatMap((target) =>
+      copyCurriculum(data.requirements, {
+        from,
+        to: target.id,
+        successors: successorIds(target.successors, naming),
+        newId,
+      }),
+    );
+    if (await attempt(() => records.saveMany([...naming.added, ...copies]))) onClose();
   };
+
   return (
-    <Sheet title={t('curriculum.copyFrom')} layout="tall" error={error} onClose={onClose}>
-      <SearchList
-        items={models}
-        textOf={nameOf}
-        renderRow={({ id, name }) => (
-          <ListRow
-            title={name}
-            value={t('common.hours', { count: workloadOf(requirements).ofClass(id) })}
-            onPress={() => copy(id)}
-          />
-        )}
+    <Sheet
+      title={t('curriculum.copyTitle')}
+      onSave={copy}
+      saveLabel={t('curriculum.copyAction')}
+      hasChanges={Object.keys(successors).length > 0}
+      {...{ onClose, busy, error }}
+    >
+      <PickerField searches label={t('curriculum.from')} choices={choicesOf(models)} value={from} onChange={setFrom} />
+      <RecordChips
+        label={t('curriculum.to')}
+        hint={t('curriculum.copyHint')}
+        records={others}
+        chosen={chosen}
+        onChange={setChosen}
+        error={isTried && targets.length === 0 ? t('faults.choose') : undefined}
       />
+      {targets.map((target) => (
+        <View key={target.id} role="group" aria-label={target.name}>
+          <Fold
+            title={t('curriculum.teachersOf', { name: target.name })}
+            summary={t('curriculum.courseCount', { count: target.courses.length })}
+            needsAttention={target.id === chosen[0] || (isTried && hasNameFault(target.successors))}
+          >
+            {target.courses.length === 0 && <Words tone="muted">{t('curriculum.nothingToCopy')}</Words>}
+            <SuccessorFields
+              courses={target.courses}
+              value={target.successors}
+              onChange={(next) => setSuccessors({ ...successors, [target.id]: next })}
+              showsFaults={isTried}
+            />
+          </Fold>
+        </View>
+      ))}
     </Sheet>
   );
 };

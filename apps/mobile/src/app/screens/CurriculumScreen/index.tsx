@@ -1,46 +1,66 @@
-import { usableCells } from '@school-timetable/timetable';
+import { groupTogether, type Requirement } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { attends } from '../../../usecases/records/courses';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { LeaveScreen } from '../../navigation/LeaveScreen';
 import { NEW_RECORD, type ScreenProps } from '../../navigation/routes';
 import { ClassForm } from '../../records/ClassForm';
+import { CourseRow } from '../../records/CourseRow';
 import { findById } from '../../records/findById';
 import { inOrderOf } from '../../records/inOrderOf';
 import { LoadSummary } from '../../records/LoadSummary';
+import { splitText } from '../../records/splits';
 import { SyncNotice } from '../../records/SyncNotice';
-import { workloadOf } from '../../records/workload';
+import { useCourseSheet } from '../../records/useCourseSheet';
+import { classesToCopy, classLoad } from '../../records/workload';
 import { useKeptForForm, useRecords, useSchoolData } from '../../stores';
+import { MARGIN } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
 import { CopySheet } from './CopySheet';
-import { CourseForm } from './CourseForm';
-import { CourseRow } from './CourseRow';
+
+/** A course, or those that run together under their one count of hours. */
+const CourseSet = ({ set, onOpen }: { set: Requirement[]; onOpen: (id: string) => void }): ReactElement => {
+  const { t } = useTranslation();
+  const borderColor = useTheme().line.focus;
+  const first = set[0]!;
+  const isGrouped = set.length > 1;
+  const rows = set.map((course) => (
+    <CourseRow key={course.id} course={course} within="class" isGrouped={isGrouped} onPress={() => onOpen(course.id)} />
+  ));
+  if (!isGrouped) return rows[0]!;
+  return (
+    <View role="group" aria-label={t('course.atOnce')}>
+      <ListRow
+        title={t('course.atOnce')}
+        detail={first.longLessons?.length ? splitText(first) : undefined}
+        value={t('common.hours', { count: first.weeklyHours })}
+        valueTone="plain"
+      />
+      <View style={[styles.members, { borderColor }]}>{rows}</View>
+    </View>
+  );
+};
 
 export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'>): ReactElement => {
   const { t } = useTranslation();
   const { classId } = params;
-  const [form, setForm] = useState(params.form);
-  const { school, subjects, requirements } = useSchoolData();
-  const classes = useRecords('class');
+  const data = useSchoolData();
   const allCourses = useRecords('requirement');
+  const { openCourse, courseSheet } = useCourseSheet({ classId }, params.form);
   const [sheet, setSheet] = useState<'class' | 'copy'>();
-  const schoolClass = useKeptForForm(findById(classes, classId), form ?? sheet);
-  const edited = useKeptForForm(findById(allCourses, form ?? null), form);
+  const schoolClass = useKeptForForm(findById(data.classes, classId), courseSheet?.key ?? sheet);
   if (!schoolClass) return <LeaveScreen />;
 
-  const { ofClass, hasCourses } = workloadOf(requirements);
-  const hours = ofClass(classId);
-  const limit = usableCells(school).length;
-  const courses = inOrderOf(
-    subjects,
-    'subjectId',
-    allCourses.filter((course) => course.isCommon || course.classId === classId),
-  );
-  const models = hasCourses(classId) ? [] : classes.filter(({ id }) => hasCourses(id));
+  const { hours, limit } = classLoad(data, classId);
+  const courses = allCourses.filter((course) => attends(course, classId));
+  const canCopy = data.classes.length > 1 && classesToCopy(data).length > 0;
   const closeSheet = (): void => setSheet(undefined);
 
   return (
@@ -49,14 +69,12 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
       action={<IconButton icon="edit" label={t('records.class.edit')} onPress={() => setSheet('class')} />}
       footer={
         <>
-          {models.length > 0 && (
-            <ActionButton icon="copy" label={t('curriculum.copyFrom')} onPress={() => setSheet('copy')} />
-          )}
+          {canCopy && <ActionButton icon="copy" label={t('curriculum.copy')} onPress={() => setSheet('copy')} />}
           <ActionButton
             kind="main"
             icon="add"
             label={t('records.requirement.add')}
-            onPress={() => setForm(NEW_RECORD)}
+            onPress={() => openCourse(NEW_RECORD)}
           />
         </>
       }
@@ -72,17 +90,17 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
       {courses.length === 0 ? (
         <NothingYet icon="subject" title={t('curriculum.empty')} hint={t('curriculum.emptyHint')} />
       ) : (
-        <FlatList
-          data={courses}
-          initialNumToRender={14}
-          renderItem={({ item }) => <CourseRow course={item} onPress={() => setForm(item.id)} />}
-        />
+        <ScrollView>
+          {groupTogether(inOrderOf(data.subjects, 'subjectId', courses)).map((set) => (
+            <CourseSet key={set[0]!.id} set={set} onOpen={openCourse} />
+          ))}
+        </ScrollView>
       )}
-      {(edited || form === NEW_RECORD) && (
-        <CourseForm key={form} classId={classId} record={edited} onClose={() => setForm(undefined)} />
-      )}
+      {courseSheet}
       {sheet === 'class' && <ClassForm record={schoolClass} onClose={closeSheet} />}
-      {sheet === 'copy' && <CopySheet classId={classId} models={models} onClose={closeSheet} />}
+      {sheet === 'copy' && <CopySheet classId={classId} onClose={closeSheet} />}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ members: { marginLeft: MARGIN, borderLeftWidth: 2 } });

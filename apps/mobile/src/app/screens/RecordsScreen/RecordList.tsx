@@ -1,11 +1,11 @@
-import { type ComponentType, type ReactElement, useCallback } from 'react';
+import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { SearchList } from '../../components/SearchList';
 import { type NamedType, NEW_RECORD } from '../../navigation/routes';
-import type { RecordFormProps } from '../../records/useNamedForm';
+import type { RecordFormProps, Saved } from '../../records/RecordSheet';
 import { useKeptForForm } from '../../stores';
 import type { RowProps } from './RecordRows';
 
@@ -26,7 +26,7 @@ const textOf = (record: Record<string, unknown>): string =>
 export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): ReactElement => {
   const { type, records, Row, Form, form, setForm, onAdd } = props;
   const { t } = useTranslation();
-  const renderRow = useCallback((record: Shape) => <Row record={record} onEdit={setForm} />, [Row, setForm]);
+  const [saved, setSaved] = useState<Saved>();
   const edited = useKeptForForm(
     records.find(({ id }) => id === form),
     form,
@@ -36,14 +36,15 @@ export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): R
       <SearchList
         items={records}
         textOf={textOf}
-        renderRow={renderRow}
+        renderRow={(record) => <Row record={record} onEdit={setForm} />}
+ revealed={saved}
         whenEmpty={
           <NothingYet icon={type} title={t(`records.${type}.none`)} hint={t(`records.${type}.noneHint`)}>
             <ActionButton kind="main" label={t(`records.${type}.addFirst`)} onPress={onAdd} />
           </NothingYet>
         }
       />
-      {(edited || form === NEW_RECORD) && <Form key={form} record={edited} onClose={() => setForm(undefined)} />}
+      {(edited || form === NEW_RECORD) && <Form key={form} record={edited} onSaved={setSaved} onClose={() => setForm(undefined)} />}
     </>
   );
 };

@@ -1,12 +1,9 @@
 import {
-  cachedByIdentity,
   type Room,
   type SchoolClass,
   type SchoolData,
   type Subject,
   type Teacher,
-  usableCells,
-  type Week,
 } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +12,9 @@ import { IconButton } from '../../components/IconButton';
 import { useRoutes } from '../../navigation/routes';
 import { detailLine } from '../../records/detailLine';
 import { roomsFor } from '../../records/roomTypes';
+import { limitsLine } from '../../records/teacherLimits';
 import { SyncedRow } from '../../records/SyncedRow';
-import { workloadOf } from '../../records/workload';
+import { classLoad, subjectHours, teacherLoad } from '../../records/workload';
 import { useRecords } from '../../stores';
 import { useAppState } from '../../stores/useAppState';
 
@@ -25,8 +23,6 @@ export type RowProps<Shape> = { record: Shape; onEdit: (id: string) => void };
 /** One number from the school, so that a row sits out the changes that leave it as it is. */
 const useSchoolValue = (select: (data: SchoolData) => number): number =>
   useAppState(({ open }) => (open ? select(open.data) : 0));
-
-const capacityOf = cachedByIdentity((week: Week): number => usableCells(week).length);
 
 const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>): ReactElement => {
   const { t } = useTranslation();
@@ -44,8 +40,8 @@ export const ClassRow = ({ record, onEdit }: RowProps<SchoolClass>): ReactElemen
   const { t } = useTranslation();
   const navigation = useRoutes();
   const { id, name, level, studentCount } = record;
-  const hours = useSchoolValue(({ requirements }) => workloadOf(requirements).ofClass(id));
-  const limit = useSchoolValue(({ school }) => capacityOf(school));
+  const hours = useSchoolValue((data) => classLoad(data, id).hours);
+  const limit = useSchoolValue((data) => classLoad(data, id).limit);
   return (
     <SyncedRow
       type="class"
@@ -67,13 +63,13 @@ export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement 
   const { t } = useTranslation();
   const navigation = useRoutes();
   const { id, name, shortCode, maxWeeklyHours: limit } = record;
-  const hours = useSchoolValue(({ requirements }) => workloadOf(requirements).ofTeacher(id));
+  const hours = useSchoolValue((data) => teacherLoad(data, id).hours);
   return (
     <SyncedRow
       type="teacher"
       id={id}
       title={name}
-      detail={detailLine(t('common.hoursOf', { hours, limit }), shortCode)}
+      detail={detailLine(t('common.hoursOf', { hours, limit }), shortCode, limitsLine(t, record))}
       remark={hours > limit ? { tone: 'danger', text: t('teacher.over', { count: hours - limit }) } : undefined}
       onPress={() => navigation.navigate('Teacher', { id })}
       accessory={<EditButton record={record} onEdit={onEdit} />}
@@ -85,7 +81,7 @@ export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement 
   const { t } = useTranslation();
   const rooms = useRecords('room');
   const { id, name, color, requiresRoomType: roomType } = record;
-  const hours = useSchoolValue(({ requirements }) => workloadOf(requirements).ofSubject(id));
+  const hours = useSchoolValue((data) => subjectHours(data, id));
   const lacksRoom = !!roomType && roomsFor(record, rooms).length === 0;
   return (
     <SyncedRow

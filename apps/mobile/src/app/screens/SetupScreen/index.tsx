@@ -1,6 +1,6 @@
 import { isSameWeek, periodTimes, type School, schoolSchema, usableCells, weekSchema } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useState } from 'react';
-import { get, useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,14 +10,15 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { WeekGrid } from '../../components/WeekGrid';
 import { Words } from '../../components/Words';
-import { changedFields } from '../../../usecases/records/changedFields';
 import { FormText } from '../../forms/FormFields';
 import { faultsOf, resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';
-import { useCheckedForm } from '../../forms/useCheckedForm';
+import { useCheckedForm, useTyped } from '../../forms/useCheckedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { showSection } from '../../navigation/sections';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useLimitGuard } from '../../navigation/useLimitGuard';
+import { DuplicateSheet } from './DuplicateSheet';
 import { SyncNotice } from '../../records/SyncNotice';
 import { useOpenSchool, useSchoolData, useServices, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
@@ -32,9 +33,11 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const { t } = useTranslation();
   const { schools } = useServices();
   const id = useOpenSchool()?.id ?? '';
-  const { school } = useSchoolData();
+  const { school, requirements } = useSchoolData();
   const versions = useVersions();
   const { attempt, busy, error } = useAttempt();
+  const guard = useLimitGuard('school');
+  const [isDuplicating, setIsDuplicating] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const form = useCheckedForm<TypedSchool, unknown, School>({
     values: typedSchoolOf(school),
@@ -43,13 +46,9 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   });
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
-  const typed = useWatch({ control }) as TypedSchool;
-  const week = readSchool(typed);
+  const fields = useTyped(form);
+  const week = readSchool(fields.typed);
   const { data: preview, error: faults } = weekSchema.safeParse(week, { reportInput: true });
-  const change = (changes: Partial<TypedSchool>): void =>
-    Object.entries(changes).forEach(([name, value]) =>
-      form.setValue(name as keyof TypedSchool, value, { shouldDirty: true }),
-    );
 
   useLeaveGuard(isDirty && !isSaved);
   // Leaves only once the guard has let go.
@@ -58,7 +57,7 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   }, [isSaved, navigation]);
 
   const save = form.handleSubmit(async (checked) =>
- setIsSaved(await attempt(() => schools.save(changedFields(untouched(school), checked)))));
+ setIsSaved(await attempt(() => schools.save(checked, untouched(school)))));
   const remove = async (): Promise<void> => {
     const title = t('records.deleteTitle', { name: school.name });
     if (await confirm({ title, message: t('setup.deleteMessage'), action: t('common.delete'), destructive: true })) {
@@ -96,9 +95,11 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
       <SyncNotice type="school" id={id} />
       <View style={styles.form}>
         <FormText control={control} name="name" label={t('schools.name')} />
-        <WeekFields typed={typed} week={week} onChange={change} faultAt={(path) => get(errors, path)?.message} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
+        <WeekFields {...fields} week={week} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
       {preview ? <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} /> : <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>{t('setup.noPreview')}</Words>}
+{requirements.length > 0 && <ActionButton icon="copy" label={t('setup.duplicate')} disabled={isDirty} onPress={() => guard(() => setIsDuplicating(true))} style={styles.duplicate} />}
+{isDuplicating && <DuplicateSheet onClose={() => setIsDuplicating(false)} />}
     </Page>
   );
 };
@@ -106,6 +107,7 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
 const styles = StyleSheet.create({
   form: { paddingHorizontal: MARGIN, paddingVertical: 16, gap: 16 },
   foot: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  duplicate: { margin: MARGIN, marginBottom: 0 },
   slots: { flex: 1 },
   save: { minWidth: 110 },
 });

@@ -9,6 +9,7 @@ import {
 } from '@school-timetable/timetable';
 
 import { readClockTime, readWholeNumber } from '../../forms/typedValues';
+import type { TypedFields } from '../../forms/useCheckedForm';
 
 /** A break with no minutes only keeps long lessons from spanning it. */
 export type TypedBreak = { afterPeriod: number; minutes: string; canSpan: boolean };
@@ -113,9 +114,4 @@ export const weekdaysFrom = (first: number): number[] =>
   Array.from({ length: DAYS_A_WEEK }, (_, i) => (first + i) % DAYS_A_WEEK);
 
 /** The part of the form that a group of fields shows and changes. */
-export type Part<Typed> = {
-  typed: Typed;
-  week: Week;
-  onChange: (changes: Partial<Typed>) => void;
-  faultAt: (path: string) => string | undefined;
-};
+export type Part<Typed> = TypedFields<Typed> & { week: Week };

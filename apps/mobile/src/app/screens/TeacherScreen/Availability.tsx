@@ -1,20 +1,16 @@
 import { type Cell, type Teacher, usableCells, type Week } from '@school-timetable/timetable';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { SectionTitle } from '../../components/SectionTitle';
-import { type LookOf, WeekGrid } from '../../components/WeekGrid';
-import { Words } from '../../components/Words';
+import { AvailabilityGrid } from '../../records/AvailabilityGrid';
+import { includesCell } from '../../records/toggleCells';
 import { useServices } from '../../stores';
-import { MARGIN, TOUCH } from '../../styles/metrics';
 import { problemText } from '../../translations/problemText';
-import { includesCell, toggleCells } from './toggleCells';
 
-type Props = { teacher: Teacher; week: Week; plannedHours: number };
-
-export const Availability = ({ teacher, week, plannedHours }: Props): ReactElement => {
+/** Each tap is saved at once. */
+export const Availability = ({ teacher, week }: { teacher: Teacher; week: Week }): ReactElement => {
   const { t } = useTranslation();
   const { records } = useServices();
   // Taps can come faster than saves finish, so each builds on the one before.
@@ -22,46 +18,24 @@ export const Availability = ({ teacher, week, plannedHours }: Props): ReactEleme
   const savesUnderWay = useRef(0);
   const [error, setError] = useState<string>();
   const unavailable = unsaved ?? teacher.unavailable;
-  const usable = usableCells(week);
-  const availableCount = usable.filter((cell) => !includesCell(unavailable, cell)).length;
+  const count = usableCells(week).filter((cell) => !includesCell(unavailable, cell)).length;
 
-  const toggle = async (cells: Cell[]): Promise<void> => {
-    const next = toggleCells(unavailable, cells);
+  const save = async (next: Cell[]): Promise<void> => {
     setUnsaved(next);
     setError(undefined);
-    savesUnderWay.current++;
+    savesUnderWay.current += 1;
     await records
-      .save('teacher', { ...teacher, unavailable: next })
+      .save('teacher', { ...teacher, unavailable: next }, { ...teacher, unavailable })
       .catch((failure) => setError(problemText(t, failure)));
-    if (--savesUnderWay.current === 0) setUnsaved(undefined);
-  };
-  const lookOf: LookOf = (cell) => {
-    if (!includesCell(usable, cell)) return undefined;
-    return includesCell(unavailable, cell)
-      ? { wash: 'danger', icon: 'close', description: t('teacher.unavailable') }
-      : { description: t('teacher.available') };
+    savesUnderWay.current -= 1;
+    if (savesUnderWay.current === 0) setUnsaved(undefined);
   };
 
   return (
     <>
-      <SectionTitle>{t('teacher.availability', { count: availableCount })}</SectionTitle>
-      <Words size="small" tone="muted" style={styles.hint}>
-        {t('teacher.availabilityHint')}
-      </Words>
-      <WeekGrid
-        week={week}
-        rowHeight={TOUCH}
-        lookOf={lookOf}
-        onPressCell={(cell) => toggle([cell])}
-        onPressDay={(day) => toggle(usable.filter((cell) => cell.day === day))}
-        onPressPeriod={(period) => toggle(usable.filter((cell) => cell.period === period))}
-      />
+      <SectionTitle>{t('teacher.availability', { count })}</SectionTitle>
+      <AvailabilityGrid hint={t('teacher.availabilityHint')} unavailable={unavailable} onChange={save} />
       {error && <Banner tone="danger" message={error} />}
-      {plannedHours > availableCount && (
-        <Banner tone="danger" message={t('teacher.tooFewCells', { hours: plannedHours, available: availableCount })} />
-      )}
     </>
   );
 };
-
-const styles = StyleSheet.create({ hint: { paddingHorizontal: MARGIN } });

@@ -1,40 +1,61 @@
+import { precheck } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { teaches } from '../../../usecases/records/courses';
+import { ActionButton } from '../../components/ActionButton';
+import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Words } from '../../components/Words';
 import { LeaveScreen } from '../../navigation/LeaveScreen';
-import type { ScreenProps } from '../../navigation/routes';
-import { useOpenRecord } from '../../navigation/useOpenRecord';
+import { NEW_RECORD, type ScreenProps } from '../../navigation/routes';
+import { CourseRow } from '../../records/CourseRow';
 import { findById } from '../../records/findById';
 import { inOrderOf } from '../../records/inOrderOf';
 import { LoadSummary } from '../../records/LoadSummary';
 import { SyncNotice } from '../../records/SyncNotice';
 import { TeacherForm } from '../../records/TeacherForm';
-import { workloadOf } from '../../records/workload';
+import { limitsLine } from '../../records/teacherLimits';
+import { useCourseSheet } from '../../records/useCourseSheet';
+import { teacherLoad } from '../../records/workload';
 import { useKeptForForm, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useWording } from '../../translations/useWording';
 import { Availability } from './Availability';
+import { HandOverSheet } from './HandOverSheet';
 
-export const TeacherScreen = ({ route }: ScreenProps<'Teacher'>): ReactElement => {
+/** That the teacher's availability and daily limits leave too little room. The weekly maximum has its own meter. */
+const Shortfalls = ({ id }: { id: string }): ReactElement[] => {
+  const words = useWording();
+  return precheck(useSchoolData())
+    .filter((blocker) => 'teacherId' in blocker && blocker.teacherId === id && blocker.kind !== 'teacherOverMaximum')
+    .map((blocker) => <Banner key={blocker.kind} tone="danger" message={words.blocker(blocker).text} />);
+};
+
+export const TeacherScreen = ({ route: { params } }: ScreenProps<'Teacher'>): ReactElement => {
   const { t } = useTranslation();
-  const openRecord = useOpenRecord();
-  const { school, classes, teachers, subjects, requirements } = useSchoolData();
-  const [isEditing, setIsEditing] = useState(false);
-  const teacher = useKeptForForm(findById(teachers, route.params.id), isEditing);
+  const { id } = params;
+  const data = useSchoolData();
+  const { openCourse, courseSheet } = useCourseSheet({ teacherId: id });
+  const [sheet, setSheet] = useState<'teacher' | 'handOver'>();
+  const teacher = useKeptForForm(findById(data.teachers, id), courseSheet?.key ?? sheet);
   if (!teacher) return <LeaveScreen />;
 
-  const { id, name, maxWeeklyHours: limit } = teacher;
-  const hours = workloadOf(requirements).ofTeacher(id);
-  const taught = requirements.filter(({ teacherId }) => teacherId === id);
-  const courses = inOrderOf(subjects, 'subjectId', inOrderOf(classes, 'classId', taught));
-  const edit = (): void => setIsEditing(true);
+  const { hours, limit } = teacherLoad(data, id);
+  const taught = data.requirements.filter((course) => teaches(course, id));
+  const courses = inOrderOf(data.subjects, 'subjectId', inOrderOf(data.classes, 'classId', taught));
+  const edit = (): void => setSheet('teacher');
+  const closeSheet = (): void => setSheet(undefined);
   return (
-    <Page title={name} scrolls action={<IconButton icon="edit" label={t('records.teacher.edit')} onPress={edit} />}>
+    <Page
+      title={teacher.name}
+      scrolls
+      action={<IconButton icon="edit" label={t('records.teacher.edit')} onPress={edit} />}
+    >
       <SyncNotice type="teacher" id={id} />
       <LoadSummary
         label={t('teacher.planned')}
@@ -43,30 +64,31 @@ export const TeacherScreen = ({ route }: ScreenProps<'Teacher'>): ReactElement =
         limit={limit}
         fault={hours > limit ? t('teacher.over', { count: hours - limit }) : undefined}
       />
-      <ListRow title={t('teacher.maximum')} value={t('common.hours', { count: limit })} leadsOn onPress={edit} />
-      <Availability teacher={teacher} week={school} plannedHours={hours} />
+      <ListRow
+        title={t('teacher.maxWeeklyHours')}
+        detail={limitsLine(t, teacher)}
+        value={t('common.hours', { count: limit })}
+        leadsOn
+        onPress={edit}
+      />
+      <Availability teacher={teacher} week={data.school} />
+      <Shortfalls id={id} />
       <SectionTitle>{t('teacher.courses')}</SectionTitle>
-      {courses.map((course) => {
-        const subject = findById(subjects, course.subjectId)!;
-        return (
-          <ListRow
-            key={course.id}
-            color={subject.color}
-            title={subject.name}
-            detail={findById(classes, course.classId)?.name ?? t('curriculum.allClasses')}
-            value={t('common.hours', { count: course.weeklyHours })}
-            onPress={() => openRecord({ type: 'requirement', id: course.id })}
-          />
-        );
-      })}
-      {courses.length === 0 && (
-        <Words tone="muted" style={styles.none}>
-          {t('teacher.noCourses')}
-        </Words>
-      )}
-      {isEditing && <TeacherForm record={teacher} onClose={() => setIsEditing(false)} />}
+      {courses.map((course) => (
+        <CourseRow key={course.id} course={course} within="teacher" onPress={() => openCourse(course.id)} />
+      ))}
+      <View style={styles.foot}>
+        {courses.length === 0 && <Words tone="muted">{t('teacher.noCourses')}</Words>}
+        <ActionButton icon="add" label={t('records.requirement.add')} onPress={() => openCourse(NEW_RECORD)} />
+        {courses.length > 0 && (
+          <ActionButton icon="swap" label={t('teacher.handOver')} onPress={() => setSheet('handOver')} />
+        )}
+      </View>
+      {courseSheet}
+      {sheet === 'teacher' && <TeacherForm record={teacher} onClose={closeSheet} />}
+      {sheet === 'handOver' && <HandOverSheet teacher={teacher} courses={courses} onClose={closeSheet} />}
     </Page>
   );
 };
 
-const styles = StyleSheet.create({ none: { paddingHorizontal: MARGIN } });
+const styles = StyleSheet.create({ foot: { paddingHorizontal: MARGIN, paddingTop: 12, gap: 8 } });

@@ -1,0 +1,19 @@
+import { classIdsOf, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
+
+import { namesOf } from './detailLine';
+import { findById } from './findById';
+
+const namesAmong = (t: TFunction, records: readonly { id: string; name: string }[], ids: string[]): string =>
+  namesOf(ids.map((id) => findById(records, id) ?? { name: t('curriculum.deleted') }));
+
+export const subjectText = (t: TFunction, data: SchoolData, course: Requirement): string =>
+  findById(data.subjects, course.subjectId)?.name ?? t('curriculum.deleted');
+
+export const teachersText = (t: TFunction, data: SchoolData, course: Requirement): string =>
+  namesAmong(t, data.teachers, teacherIdsOf(course)) || t('course.noTeacher');
+
+export const classesText = (t: TFunction, data: SchoolData, course: Requirement): string =>
+  course.isCommon
+    ? t('curriculum.allClasses')
+    : namesAmong(t, data.classes, classIdsOf(course, [])) || t('course.noClass');
