@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AllocationScreen } from '../screens/AllocationScreen';
 import { CurriculumScreen } from '../screens/CurriculumScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { ExportScreen } from '../screens/ExportScreen';
@@ -46,6 +47,7 @@ export const ScreenStack = (): ReactElement => {
             <Stack.Screen name="Records" component={RecordsScreen} />
             <Stack.Screen name="Teacher" component={TeacherScreen} />
             <Stack.Screen name="Curriculum" component={CurriculumScreen} />
+            <Stack.Screen name="Allocation" component={AllocationScreen} />
             <Stack.Screen name="Generate" component={GenerateScreen} />
             <Stack.Screen name="Timetable" component={TimetableScreen} />
             <Stack.Screen name="Versions" component={VersionsScreen} />

@@ -16,6 +16,7 @@ export type Routes = {
   Records: { type: NamedType; form?: string } | undefined;
   Teacher: { id: string };
   Curriculum: { classId: string; form?: string };
+  Allocation: { form?: string } | undefined;
   Generate: undefined;
   /** `cell` is picked out in `view`, and `note` says why. */
   Timetable:

@@ -1,21 +1,21 @@
 import type { RecordRef } from '@school-timetable/timetable';
 
 import { findById } from '../records/findById';
-import { useRecords } from '../stores';
+import { useServices } from '../stores';
 import { useRoutes } from './routes';
 
 /** Gives a function that leads to the place where a record can be put right. */
 export const useOpenRecord = (): ((record: RecordRef) => void) => {
   const navigation = useRoutes();
-  const classes = useRecords('class');
-  const requirements = useRecords('requirement');
+  const { state } = useServices();
   return ({ type, id }) => {
     if (type === 'teacher') return navigation.navigate('Teacher', { id });
     if (type === 'class') return navigation.navigate('Curriculum', { classId: id });
     if (type !== 'requirement') return navigation.navigate('Records', { type, form: id });
-    // A common course opens in the first class's curriculum, as does one whose class was deleted.
-    const classId = (findById(classes, findById(requirements, id)?.classId ?? null) ?? classes[0])?.id;
+    const { records } = state.getState().open!;
+    const classId = findById(records.class, findById(records.requirement, id)?.classId ?? null)?.id;
+    // A course that is common, or has no class, belongs in no class's curriculum more than in another's.
     if (classId) navigation.navigate('Curriculum', { classId, form: id });
-    else navigation.navigate('Records', { type: 'class' });
+    else navigation.navigate('Allocation', { form: id });
   };
 };

@@ -6,7 +6,8 @@ import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { type Tone, useTheme } from '../../styles/theme';
 
-export type Figure = { label: string; value: number | undefined; tone?: Tone; onPress: () => void };
+/** `label` agrees with the number, and `name` is read out before it. */
+export type Figure = { label: string; name?: string; value: number | undefined; tone?: Tone; onPress: () => void };
 
 /** Large numbers side by side, each leading to what it counts. A dash stands for one that is not known yet. */
 export const Figures = ({ figures }: { figures: readonly Figure[] }): ReactElement => {
@@ -14,10 +15,10 @@ export const Figures = ({ figures }: { figures: readonly Figure[] }): ReactEleme
   const borderColor = useTheme().line.hairline;
   return (
     <View style={[styles.figures, { borderColor }]}>
-      {figures.map(({ label, value = '–', tone, onPress }, i) => (
+      {figures.map(({ label, name = label, value = '–', tone, onPress }, i) => (
         <Tappable
-          key={label}
-          aria-label={t('dashboard.figure', { label, value })}
+          key={name}
+          aria-label={t('dashboard.figure', { label: name, value })}
           onPress={onPress}
           style={[styles.figure, { borderColor }, i > 0 && styles.divided]}
         >

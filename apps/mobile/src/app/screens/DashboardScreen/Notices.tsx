@@ -1,12 +1,12 @@
-import { precheck, type Requirement, type SchoolData } from '@school-timetable/timetable';
-import { type ReactElement, useMemo } from 'react';
+import type { Requirement, SchoolData } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { useRoutes } from '../../navigation/routes';
+import { useShowRefused } from './useShowRefused';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
-import { workloadOf } from '../../records/workload';
+import { classLoad } from '../../records/workload';
 import { useFoundDamage, useServices, useSyncStatus } from '../../stores';
 
 /** What would otherwise go unseen until the user came upon the record. */
@@ -18,7 +18,7 @@ export const Notices = ({
   allCourses: readonly Requirement[];
 }): ReactElement => {
   const { t } = useTranslation();
-  const navigation = useRoutes();
+  const showRefused = useShowRefused();
   const openRecord = useOpenRecord();
   const { device } = useServices();
   const { classes, requirements } = data;
@@ -27,8 +27,7 @@ export const Notices = ({
 
   const danglingCount = allCourses.length - requirements.length;
   const dangling = danglingCount > 0 ? allCourses.find(({ id }) => !findById(requirements, id)) : undefined;
-  const idle = requirements.length > 0 ? classes.filter(({ id }) => !workloadOf(requirements).hasCourses(id)) : [];
-  const blockers = useMemo(() => precheck(data).filter(({ kind }) => kind !== 'nothingToPlace'), [data]);
+  const idle = requirements.length > 0 ? classes.filter(({ id }) => classLoad(data, id).hours === 0) : [];
   const show = (onPress: () => void) => ({ label: t('dashboard.show'), onPress });
   return (
     <>
@@ -43,14 +42,7 @@ export const Notices = ({
         <Banner
           tone="danger"
           message={t('dashboard.refused', { count: refused })}
-          action={show(() => navigation.navigate('Records'))}
-        />
-      )}
-      {blockers.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t('dashboard.blocked', { count: blockers.length })}
-          action={show(() => navigation.navigate('Generate'))}
+          action={show(showRefused)}
         />
       )}
       {dangling && (

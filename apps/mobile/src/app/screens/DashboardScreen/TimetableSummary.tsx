@@ -1,4 +1,4 @@
-import { isStale, type SchoolData, type TimetableVersion } from '@school-timetable/timetable';
+import { type Inspection, isStale, type SchoolData, type TimetableVersion } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,15 +7,17 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useRoutes } from '../../navigation/routes';
 import { SyncNotice } from '../../records/SyncNotice';
 import { Figures } from './Figures';
-import { useInspection } from './useInspection';
 
-export const TimetableSummary = ({ data, version }: { data: SchoolData; version: TimetableVersion }): ReactElement => {
+type Props = { data: SchoolData; version: TimetableVersion; inspection: Inspection | undefined };
+
+export const TimetableSummary = ({ data, version, inspection }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
-  const inspection = useInspection(data, version);
   const score = inspection?.score;
   const onPress = (): void => navigation.navigate('Timetable', { sheet: 'report' });
-  const faults = (value: number | undefined) => ({
+  const faults = (kind: 'emptySlots' | 'conflicts', value: number | undefined) => ({
+ label: t(`dashboard.${kind}`, { count: value ?? 2 }),
+ name: t(`dashboard.${kind}_other`),
     value,
     tone: value ? ('danger' as const) : undefined,
     onPress: () => navigation.navigate('Timetable', value ? { sheet: 'problems' } : undefined),
@@ -26,8 +28,8 @@ export const TimetableSummary = ({ data, version }: { data: SchoolData; version:
       <Figures
         figures={[
           { label: t('dashboard.score'), value: score, tone: score === 100 ? 'accent' : undefined, onPress },
-          { label: t('dashboard.emptySlots'), ...faults(inspection?.emptySlotCount) },
-          { label: t('dashboard.conflicts'), ...faults(inspection?.conflicts.length) },
+          faults('emptySlots', inspection?.emptySlotCount),
+          faults('conflicts', inspection?.conflicts.length),
         ]}
       />
       {isStale(version, data.school) && <Banner tone="warning" message={t('dashboard.stale')} />}

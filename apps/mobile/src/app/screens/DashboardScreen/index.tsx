@@ -16,11 +16,14 @@ import { Words } from '../../components/Words';
 import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
 import { useHeldWhileCovered } from '../../navigation/useHeldWhileCovered';
 import { LoadSummary } from '../../records/LoadSummary';
-import { workloadOf } from '../../records/workload';
+import { classLoad } from '../../records/workload';
 import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { Figures } from './Figures';
 import { FirstSteps } from './FirstSteps';
+import { ListRow } from '../../components/ListRow';
+import { useInspection } from './useInspection';
+import { Obstacles } from './Obstacles';
 import { Notices } from './Notices';
 import { TimetableSummary } from './TimetableSummary';
 
@@ -33,8 +36,10 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
   const hasCourses = classes.length > 0 && requirements.length > 0;
 
   const capacity = usableCells(school).length;
-  const hours = classes.reduce((sum, { id }) => sum + workloadOf(requirements).ofClass(id), 0);
-  const slots = capacity * classes.length;
+  const loads = classes.map(({ id }) => classLoad(data, id));
+  const hours = loads.reduce((sum, load) => sum + load.hours, 0);
+  const slots = loads.reduce((sum, load) => sum + load.limit, 0);
+  const inspection = useInspection(data, version);
 
   const generate = { label: t('sections.Generate'), onPress: () => navigation.navigate('Generate') };
   const view = { label: t('dashboard.view'), onPress: () => navigation.navigate('Timetable') };
@@ -57,6 +62,7 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
         </>
       }
     >
+      <Obstacles data={data} isInDoubt={!version || (!!inspection && inspection.score < 100)} />
       <Notices data={data} allCourses={allCourses} />
       <View style={styles.head}>
         <Words size="title" bold>
@@ -68,7 +74,8 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
       </View>
       <Figures
         figures={NAMED_TYPES.map((type) => ({
-          label: t(`records.${type}.all`),
+          label: t(`dashboard.${type}`, { count: data[LIST_OF[type]].length }),
+ name: t(`records.${type}.all`),
           value: data[LIST_OF[type]].length,
           onPress: () => navigation.navigate('Records', { type }),
         }))}
@@ -81,8 +88,9 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
           limit={slots}
         />
       )}
+      {hasCourses && <ListRow title={t('allocation.title')} detail={t('allocation.hint')} leadsOn onPress={() => navigation.navigate('Allocation')} />}
       {version ? (
-        <TimetableSummary data={data} version={version} />
+        <TimetableSummary data={data} version={version} inspection={inspection} />
       ) : (
         <FirstSteps firstClass={classes[0]} hasCourses={hasCourses} />
       )}

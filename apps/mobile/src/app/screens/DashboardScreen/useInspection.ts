@@ -2,9 +2,10 @@ import { inspect, type Inspection, type SchoolData, type TimetableVersion } from
 import { useEffect, useState } from 'react';
 
 /** The version judged against today's data. For a large school that takes a while, so the page is drawn first. */
-export const useInspection = (data: SchoolData, version: TimetableVersion): Inspection | undefined => {
+export const useInspection = (data: SchoolData, version: TimetableVersion | null): Inspection | undefined => {
   const [done, setDone] = useState<{ data: SchoolData; version: TimetableVersion; inspection: Inspection }>();
   useEffect(() => {
+    if (!version) return;
     const timer = setTimeout(() => setDone({ data, version, inspection: inspect(data, version.lessons) }));
     return () => clearTimeout(timer);
   }, [data, version]);

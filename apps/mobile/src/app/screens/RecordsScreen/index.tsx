@@ -1,6 +1,9 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StyleSheet, View } from 'react-native';
+import { AllTeachersSheet } from './AllTeachersSheet';
+import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { UnderlinedTabs } from '../../components/UnderlinedTabs';
@@ -35,10 +38,12 @@ const LISTS = { class: Classes, teacher: Teachers, subject: Subjects, room: Room
   unknown
 >;
 
-export const RecordsScreen = ({ route: { params } }: ScreenProps<'Records'>): ReactElement => {
+export const RecordsScreen = ({ navigation, route: { params } }: ScreenProps<'Records'>): ReactElement => {
   const { t } = useTranslation();
   const [type, setType] = useState(params?.type ?? 'class');
   const [form, setForm] = useState(params?.form);
+  const [isSettingAll, setIsSettingAll] = useState(false);
+  const hasTeachers = useRecords('teacher').length > 1;
   const List = LISTS[type];
   const guard = useLimitGuard(type);
   const add = (): void => guard(() => setForm(NEW_RECORD));
@@ -46,6 +51,10 @@ export const RecordsScreen = ({ route: { params } }: ScreenProps<'Records'>): Re
     <Page
       title={t('sections.Records')}
       action={<IconButton icon="add" tone="accent" label={t(`records.${type}.add`)} onPress={add} />}
+footer={<View style={styles.tools}>
+<ActionButton kind="bare" label={t('allocation.short')} onPress={() => navigation.navigate('Allocation')} />
+{type === 'teacher' && hasTeachers && <ActionButton kind="bare" label={t('teacher.setForAll')} onPress={() => setIsSettingAll(true)} />}
+</View>}
     >
       <UnderlinedTabs
         tabs={NAMED_TYPES.map((value) => ({ value, label: t(`records.${value}.all`) }))}
@@ -53,6 +62,9 @@ export const RecordsScreen = ({ route: { params } }: ScreenProps<'Records'>): Re
         onChange={setType}
       />
       <List form={form} setForm={setForm} onAdd={add} />
+{isSettingAll && <AllTeachersSheet onClose={() => setIsSettingAll(false)} />}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', marginVertical: -8, marginHorizontal: -12 } });

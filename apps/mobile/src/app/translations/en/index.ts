@@ -1,4 +1,5 @@
 export * from './common';
+export * from './course';
 export * from './dashboard';
 export * from './generate';
 export * from './lesson';

@@ -65,4 +65,6 @@ export const faults = {
   noUsableSlot: 'This leaves no period for lessons.',
   timesOutOfOrder: 'Each period must end after it starts, and before the next one starts.',
   bellsRepeated: 'A day has two sets of bells.',
+  nobody: 'A course with no class needs a teacher.',
+  fixedWithoutLesson: 'The set times no longer match the course’s lessons. Remove one, or clear them.',
 };

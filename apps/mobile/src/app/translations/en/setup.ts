@@ -40,5 +40,6 @@ export const setup = {
   duplicate: 'Duplicate for next year',
   duplicateTitle: 'Duplicate school',
   duplicateHint: 'The copy has the same week, classes, teachers, subjects, rooms and courses, and no timetable.',
-  copyName: '{{name}} (copy)',
+  copyName: 'Name of the copy',
+  copySuffix: '(copy)',
 };

@@ -62,4 +62,6 @@ export const faults: typeof en.faults = {
   noUsableSlot: 'Il ne reste aucune période de cours.',
   timesOutOfOrder: 'Chaque période doit finir après son début, et avant le début de la suivante.',
   bellsRepeated: 'Un jour a deux séries de sonneries.',
+  nobody: 'Un cours sans classe demande un enseignant.',
+  fixedWithoutLesson: 'Les horaires fixés ne correspondent plus aux séances. Retirez-en un, ou effacez-les.',
 };

@@ -42,5 +42,6 @@ export const setup: typeof en.setup = {
   duplicate: 'Dupliquer pour l’an prochain',
   duplicateTitle: 'Dupliquer',
   duplicateHint: 'La copie a les mêmes semaine, classes, enseignants, matières, salles et cours, sans emploi du temps.',
-  copyName: '{{name}} (copie)',
+  copyName: 'Nom de la copie',
+  copySuffix: '(copie)',
 };

@@ -1,0 +1,78 @@
+import { groupTogether, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Tappable } from '../../components/Tappable';
+import { Words } from '../../components/Words';
+import { findById } from '../../records/findById';
+import { teacherLoad } from '../../records/workload';
+import { useTheme } from '../../styles/theme';
+import { COLUMN_WIDTH, ROW_HEIGHT } from './allocation';
+
+type Content = { hours: number; codes: string; names: string; isOver: boolean; isJoint: boolean };
+
+export const contentOf = (data: SchoolData, courses: readonly Requirement[] = []): Content => {
+  const teachers = [...new Set(courses.flatMap(teacherIdsOf))].map((id) => findById(data.teachers, id)!);
+  return {
+    hours: groupTogether(courses).reduce((sum, [first]) => sum + first!.weeklyHours, 0),
+    codes: teachers.map(({ shortCode }) => shortCode).join(' '),
+    names: teachers.map(({ name }) => name).join(', '),
+    isOver: teachers.some(({ id, maxWeeklyHours }) => teacherLoad(data, id).hours > maxWeeklyHours),
+    isJoint: courses.some(({ togetherId }) => togetherId),
+  };
+};
+
+type Props = Content & {
+  place: string;
+  column: number;
+  classId: string;
+  subjectId: string;
+  onPress: (classId: string, subjectId: string) => void;
+};
+
+const Cell = (props: Props): ReactElement => {
+  const { hours, codes, names, isOver, isJoint, place, column, classId, subjectId, onPress } = props;
+  const { t } = useTranslation();
+  const { line, wash } = useTheme();
+  const hoursText = hours > 0 ? t('common.hours', { count: hours }) : undefined;
+  const spoken = hoursText
+    ? [hoursText, names || t('course.noTeacher'), isJoint && t('course.atOnce'), isOver && t('allocation.teacherOver')]
+    : [t('allocation.none')];
+  return (
+    <Tappable
+      aria-label={`${place}: ${spoken.filter(Boolean).join(', ')}`}
+      onPress={() => onPress(classId, subjectId)}
+      style={[
+        styles.cell,
+        { left: column * COLUMN_WIDTH, borderColor: line.hairline },
+        (isOver || isJoint) && { backgroundColor: isOver ? wash.danger : wash.accent },
+      ]}
+    >
+      {hoursText && (
+        <>
+          <Words size="small" bold centered allowFontScaling={false}>
+            {isJoint ? `${hoursText} ∥` : hoursText}
+          </Words>
+          <Words size="hint" tone={isOver ? 'danger' : 'muted'} centered numberOfLines={1} allowFontScaling={false}>
+            {isOver ? `! ${codes}` : codes || '–'}
+          </Words>
+        </>
+      )}
+    </Tappable>
+  );
+};
+
+/** Scrolling and saving draw only the cells that are new or changed. */
+export const AllocationCell = memo(Cell);
+
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    width: COLUMN_WIDTH,
+    height: ROW_HEIGHT,
+    paddingHorizontal: 3,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+  },
+});
