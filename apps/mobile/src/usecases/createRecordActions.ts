@@ -3,8 +3,8 @@ import type { RecordRef, RecordType, Requirement } from '@school-timetable/timet
 import type * as z from 'zod';
 
 import type { Fields, SchoolCopy } from '../repositories/deviceData';
-import { type Edit, liveRecord, liveRecords } from './copy/entries';
 import { editsOf, type RecordChange } from './copy/changes';
+import { type Edit, liveRecord, liveRecords } from './copy/entries';
 import { activeVersionOf, lessonsOf, versionsNewestFirst } from './copy/versions';
 import type { SchoolEditor } from './createSchoolEditor';
 import { courseChange, courseWithout } from './records/courses';
@@ -79,7 +79,10 @@ const deletedIds = (changes: readonly RecordChange[]): string[] =>
 export const createRecordActions = (editor: SchoolEditor, newId: () => string): RecordActions => {
   const apply = (plan: (copy: SchoolCopy) => readonly RecordChange[]): Promise<void> =>
     editor.edit((copy) => {
-      const edits = editsOf(copy, plan(copy).map((change) => withoutUnused(copy, change)));
+      const edits = editsOf(
+        copy,
+        plan(copy).map((change) => withoutUnused(copy, change)),
+      );
       return [...edits, ...editsOf(copy, leftAlone(copy, edits))];
     });
 

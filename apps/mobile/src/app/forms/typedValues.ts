@@ -16,7 +16,11 @@ const plain = (typed: string): string =>
     .toLowerCase();
 
 const WHOLE_NUMBER = /^\+?(-?\d+|\d{1,3}(?:[ ']\d{3})+)(?:[.,]0{0,2})?$/;
-const UNITS = { hours: /\s*(h|hrs?|hours?|heures?)$/, minutes: /\s*(m|mn|mins?|minutes?)$/, days: /\s*(d|j|days?|jours?)$/ };
+const UNITS = {
+  hours: /\s*(h|hrs?|hours?|heures?)$/,
+  minutes: /\s*(m|mn|mins?|minutes?)$/,
+  days: /\s*(d|j|days?|jours?)$/,
+};
 
 /** Null when nothing is typed, and NaN when it is no whole number. The field's own `unit` may follow the digits. */
 export const readWholeNumber = (typed: string, unit?: keyof typeof UNITS): number | null => {

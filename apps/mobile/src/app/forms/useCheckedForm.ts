@@ -1,5 +1,15 @@
 import { useEffect } from 'react';
-import { type FieldValues, get, type Path, useForm, type UseFormProps, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import {
+  type FieldError,
+  type FieldValues,
+  get,
+  type Path,
+  useForm,
+  type UseFormProps,
+  type UseFormReturn,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 
 /** `useForm`, but any change checks every field that is at fault again, since one field can put another right. */
 export const useCheckedForm = <Typed extends FieldValues, Checked>(
@@ -36,6 +46,6 @@ export const useTyped = <Typed extends FieldValues, Checked>({
     typed: useWatch({ control }) as Typed,
     onChange: (changes) =>
       Object.entries(changes).forEach(([name, value]) => setValue(name as Path<Typed>, value, { shouldDirty: true })),
-    faultAt: (path) => get(errors, path)?.message,
+    faultAt: (path) => (get(errors, path) as FieldError | undefined)?.message,
   };
 };

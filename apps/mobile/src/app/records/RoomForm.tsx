@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RemarkLine } from '../components/ListRow';
 import { FieldRow } from '../forms/FieldRow';
 import { FormNumber, FormText } from '../forms/FormFields';
-import { useSchoolData } from '../stores';
-import { RemarkLine } from '../components/ListRow';
-import { AvailabilityFold } from './AvailabilityGrid';
-import { readRoomType, roomsFor, subjectsRelyingOn } from './roomTypes';
 import { readWholeNumber } from '../forms/typedValues';
-import { type RecordFormProps, RecordSheet } from './RecordSheet';
+import { useSchoolData } from '../stores';
+import { AvailabilityFold } from './AvailabilityGrid';
 import { namesOf } from './detailLine';
+import { type RecordFormProps, RecordSheet } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
+import { readRoomType, roomsFor, subjectsRelyingOn } from './roomTypes';
 import { useNamedForm } from './useNamedForm';
 
 type Typed = { name: string; capacity: string; roomType: string; unavailable: Cell[] };
@@ -42,7 +42,9 @@ export const RoomForm = ({ record, ...handlers }: RecordFormProps<Room>): ReactE
   const { control, setValue } = sheet.form;
   const { value: unavailable, onChange: setUnavailable } = useController({ control, name: 'unavailable' }).field;
   const roomType = readRoomType(useWatch({ control, name: 'roomType' }), data);
-  const stranded = record ? subjectsRelyingOn(record, data).filter((subject) => roomsFor(subject, [{ ...record, roomType }]).length === 0) : [];
+  const stranded = record
+    ? subjectsRelyingOn(record, data).filter((subject) => roomsFor(subject, [{ ...record, roomType }]).length === 0)
+    : [];
 
   return (
     <RecordSheet {...sheet} {...handlers}>
@@ -65,8 +67,18 @@ export const RoomForm = ({ record, ...handlers }: RecordFormProps<Room>): ReactE
             <FormNumber control={control} name="capacity" label={t('records.seats')} hint={t('records.optional')} />
           </FieldRow>
           <RoomTypeHints onChoose={(type) => setValue('roomType', type, { shouldDirty: true })} />
-{stranded.length > 0 && <RemarkLine tone="warning" text={t('records.lastOfType', { roomType: record?.roomType, names: namesOf(stranded) })} />}
-<AvailabilityFold title={t('records.roomAway')} hint={t('records.roomAwayHint')} unavailable={unavailable} onChange={setUnavailable} />
+          {stranded.length > 0 && (
+            <RemarkLine
+              tone="warning"
+              text={t('records.lastOfType', { roomType: record?.roomType, names: namesOf(stranded) })}
+            />
+          )}
+          <AvailabilityFold
+            title={t('records.roomAway')}
+            hint={t('records.roomAwayHint')}
+            unavailable={unavailable}
+            onChange={setUnavailable}
+          />
         </>
       )}
     </RecordSheet>

@@ -4,20 +4,25 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Fold } from '../forms/Fold';
-import { AvailabilityFold } from './AvailabilityGrid';
-import { detailLine } from './detailLine';
 import { FormCheck, FormText } from '../forms/FormFields';
-import { readRoomType } from './roomTypes';
 import { useSchoolData } from '../stores';
+import { AvailabilityFold } from './AvailabilityGrid';
 import { ColorChoice } from './ColorChoice';
+import { detailLine } from './detailLine';
 import { type RecordFormProps, RecordSheet } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
+import { readRoomType } from './roomTypes';
 import { useNamedForm } from './useNamedForm';
 
 type Typed = { name: string; color: string; requiresRoomType: string; prefersMorning: boolean; unavailable: Cell[] };
 
 const typedOf = (subject: Partial<Subject> & Pick<Subject, 'color'>): Typed => ({
-  name: subject.name ?? '', color: subject.color, requiresRoomType: subject.requiresRoomType ?? '', prefersMorning: subject.prefersMorning ?? false, unavailable: subject.unavailable ?? [] });
+  name: subject.name ?? '',
+  color: subject.color,
+  requiresRoomType: subject.requiresRoomType ?? '',
+  prefersMorning: subject.prefersMorning ?? false,
+  unavailable: subject.unavailable ?? [],
+});
 
 export const SubjectForm = ({ record, ...handlers }: RecordFormProps<Subject>): ReactElement => {
   const { t } = useTranslation();
@@ -55,10 +60,26 @@ export const SubjectForm = ({ record, ...handlers }: RecordFormProps<Subject>): 
           />
           <RoomTypeHints onChoose={(type) => setValue('requiresRoomType', type, { shouldDirty: true })} />
           <ColorChoice value={color} original={record?.color} onChange={setColor} />
-<Fold title={t('records.more')} summary={detailLine(prefersMorning && t('records.prefersMorning'), unavailable.length > 0 && t('records.avoid'))}>
-<FormCheck control={control} name="prefersMorning" label={t('records.prefersMorning')} hint={t('records.prefersMorningHint')} />
-<AvailabilityFold title={t('records.avoid')} hint={t('records.subjectAwayHint')} unavailable={unavailable} onChange={setUnavailable} />
-</Fold>
+          <Fold
+            title={t('records.more')}
+            summary={detailLine(
+              prefersMorning && t('records.prefersMorning'),
+              unavailable.length > 0 && t('records.avoid'),
+            )}
+          >
+            <FormCheck
+              control={control}
+              name="prefersMorning"
+              label={t('records.prefersMorning')}
+              hint={t('records.prefersMorningHint')}
+            />
+            <AvailabilityFold
+              title={t('records.avoid')}
+              hint={t('records.subjectAwayHint')}
+              unavailable={unavailable}
+              onChange={setUnavailable}
+            />
+          </Fold>
         </>
       )}
     </RecordSheet>

@@ -1,14 +1,21 @@
-import { cachedByIdentity, defaultMaximum, lookAlikeKey, shortCodeAmong, type Teacher, teacherSchema } from '@school-timetable/timetable';
+import {
+  cachedByIdentity,
+  defaultMaximum,
+  lookAlikeKey,
+  shortCodeAmong,
+  type Teacher,
+  teacherSchema,
+} from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '../forms/FieldRow';
-import { FormNumber, FormText } from '../forms/FormFields';
 import { Fold } from '../forms/Fold';
-import { limitsLine, readLimit, TEACHER_LIMITS, type TeacherLimit } from './teacherLimits';
+import { FormNumber, FormText } from '../forms/FormFields';
 import { useSchoolData } from '../stores';
 import { type RecordFormProps, RecordSheet } from './RecordSheet';
+import { limitsLine, readLimit, TEACHER_LIMITS, type TeacherLimit } from './teacherLimits';
 import { useNamedForm } from './useNamedForm';
 
 type Typed = Record<'name' | 'shortCode' | TeacherLimit, string>;
@@ -20,7 +27,7 @@ export const TeacherForm = ({ record, ...handlers }: RecordFormProps<Teacher>): 
   const { school, teachers } = useSchoolData();
   const [opened] = useState(record);
   const others = teachers.filter(({ id }) => id !== record?.id);
- const takenCodes = others.map(codeKeyOf);
+  const takenCodes = others.map(codeKeyOf);
   const codeFor = (name: string): string => shortCodeAmong(name, new Set(takenCodes));
   const sheet = useNamedForm<Typed, Teacher>({
     type: 'teacher',
@@ -30,7 +37,8 @@ export const TeacherForm = ({ record, ...handlers }: RecordFormProps<Teacher>): 
       name: record?.name ?? '',
       shortCode: record?.shortCode ?? '',
       maxWeeklyHours: String(record?.maxWeeklyHours ?? defaultMaximum(school)),
- maxDailyHours: String(record?.maxDailyHours ?? ''), maxDays: String(record?.maxDays ?? ''),
+      maxDailyHours: String(record?.maxDailyHours ?? ''),
+      maxDays: String(record?.maxDays ?? ''),
     },
     read: (typed) => ({
       name: typed.name,
@@ -78,12 +86,29 @@ export const TeacherForm = ({ record, ...handlers }: RecordFormProps<Teacher>): 
               onSubmitEditing={submit}
             />
           </FieldRow>
-<Fold title={t('records.more')} summary={limitsLine(t, { maxDailyHours: readLimit('maxDailyHours', maxDailyHours), maxDays: readLimit('maxDays', maxDays) })} needsAttention={!!(errors.maxDailyHours ?? errors.maxDays)}>
-<FieldRow>
-<FormNumber control={control} name="maxDailyHours" label={t('teacher.maxDailyHours')} hint={t('records.optional')} />
-<FormNumber control={control} name="maxDays" label={t('teacher.maxDays')} hint={t('teacher.maxDaysHint')} />
-</FieldRow>
-</Fold>
+          <Fold
+            title={t('records.more')}
+            summary={limitsLine(t, {
+              maxDailyHours: readLimit('maxDailyHours', maxDailyHours),
+              maxDays: readLimit('maxDays', maxDays),
+            })}
+            needsAttention={!!(errors.maxDailyHours ?? errors.maxDays)}
+          >
+            <FieldRow>
+              <FormNumber
+                control={control}
+                name="maxDailyHours"
+                label={t('teacher.maxDailyHours')}
+                hint={t('records.optional')}
+              />
+              <FormNumber
+                control={control}
+                name="maxDays"
+                label={t('teacher.maxDays')}
+                hint={t('teacher.maxDaysHint')}
+              />
+            </FieldRow>
+          </Fold>
         </>
       )}
     </RecordSheet>

@@ -1,4 +1,12 @@
-import { cachedByIdentity, defaultMaximum, lookAlikeKey, nextColor, type SchoolData, shortCodeFor, teacherSchema } from '@school-timetable/timetable';
+import {
+  cachedByIdentity,
+  defaultMaximum,
+  lookAlikeKey,
+  nextColor,
+  type SchoolData,
+  shortCodeFor,
+  teacherSchema,
+} from '@school-timetable/timetable';
 
 import type { RecordToSave } from '../../usecases/createRecordActions';
 import { faultsOf } from '../forms/resolverFor';

@@ -8,7 +8,9 @@ const MOST_SPELT_OUT = 8;
 export const splitText = (split: { weeklyHours: number; longLessons?: readonly number[] }): string => {
   const lengths = lengthsOf(split);
   if (lengths.length <= MOST_SPELT_OUT) return lengths.join('+');
-  return [...new Set(lengths)].map((length) => `${length}×${lengths.filter((each) => each === length).length}`).join(' + ');
+  return [...new Set(lengths)]
+    .map((length) => `${length}×${lengths.filter((each) => each === length).length}`)
+    .join(' + ');
 };
 
 /** The lengths in "3+2", "3, 2" or "3 2", longest first. Null unless each is one that a lesson can have. */

@@ -11,7 +11,10 @@ export const readLimit = (limit: TeacherLimit, typed: string): number | null =>
   readWholeNumber(typed, limit === 'maxDays' ? 'days' : 'hours');
 
 /** The limits that a teacher has besides the weekly maximum. */
-export const limitsLine = (t: TFunction, { maxDailyHours, maxDays }: Pick<Teacher, 'maxDailyHours' | 'maxDays'>): string =>
+export const limitsLine = (
+  t: TFunction,
+  { maxDailyHours, maxDays }: Pick<Teacher, 'maxDailyHours' | 'maxDays'>,
+): string =>
   detailLine(
     !!maxDailyHours && t('teacher.hoursADay', { count: maxDailyHours }),
     !!maxDays && t('teacher.daysAWeek', { count: maxDays }),

@@ -1,4 +1,11 @@
-import { cachedByIdentity, compile, countAll, type Holder, type SchoolClass, type SchoolData } from '@school-timetable/timetable';
+import {
+  cachedByIdentity,
+  compile,
+  countAll,
+  type Holder,
+  type SchoolClass,
+  type SchoolData,
+} from '@school-timetable/timetable';
 
 export type Load = { hours: number; limit: number };
 

@@ -1,7 +1,7 @@
 import { groupTogether, type Requirement } from '@school-timetable/timetable';
 
-import { attends, handedOver, withClasses } from './courses';
 import type { RecordChange } from '../copy/changes';
+import { attends, handedOver, withClasses } from './courses';
 
 /** The courses of the class `from` in the subjects that `to` lacks. A class that is yet to be made has no id. */
 export const coursesToCopy = (courses: readonly Requirement[], from: string, to = ''): Requirement[] => {

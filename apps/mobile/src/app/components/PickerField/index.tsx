@@ -8,9 +8,11 @@ import { Chooser } from './Chooser';
 import { SearchChooser } from './SearchChooser';
 
 export type { Choice } from './choices';
-export type PickerFieldProps = LabelProps & ChooserProps & {
-  /** Offers a search in place of a long list. */
-  searches?: boolean };
+export type PickerFieldProps = LabelProps &
+  ChooserProps & {
+    /** Offers a search in place of a long list. */
+    searches?: boolean;
+  };
 
 const LONG_LIST = 40;
 

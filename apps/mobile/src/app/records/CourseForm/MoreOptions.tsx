@@ -30,7 +30,12 @@ export const ClassesField = ({ typed, onChange, faultAt }: CourseFieldsProps): R
   );
 };
 
-const SplitFields = ({ typed, draft: { course, hours, split }, onChange, faultAt }: CourseFieldsProps): ReactElement => {
+const SplitFields = ({
+  typed,
+  draft: { course, hours, split },
+  onChange,
+  faultAt,
+}: CourseFieldsProps): ReactElement => {
   const { t } = useTranslation();
   const usual = Array.from({ length: Math.floor(hours / 2) + 1 }, (_, count) => ({
     value: String(count),

@@ -58,7 +58,9 @@ const splitChoiceOf = (longLessons: readonly number[] = []): string =>
 /** No subject is chosen for the user: a new course asks for one, or for a name if its class has them all. */
 export const blankCourse = (data: SchoolData, preset: Preset, newId: () => string): TypedCourse => {
   const { classId } = preset;
-  const had = new Set(classId ? data.requirements.filter((row) => attends(row, classId)).map((row) => row.subjectId) : []);
+  const had = new Set(
+    classId ? data.requirements.filter((row) => attends(row, classId)).map((row) => row.subjectId) : [],
+  );
   return {
     id: newId(),
     subjectId: preset.subjectId ?? (data.subjects.every(({ id }) => had.has(id)) ? NEW_RECORD : ''),
@@ -165,7 +167,8 @@ export const draftOf = (typed: TypedCourse, { data, courses, opened }: Setting):
   );
   if (!isEqual(teacherIdsOf(course), teacherIds)) course = withTeachers(course, teacherIds);
   if (typed.isCommon) course = { ...withClasses(course, []), isCommon: true };
-  else if (course.isCommon || !isEqual(classIdsOf(course, []), typed.classIds)) course = withClasses(course, typed.classIds);
+  else if (course.isCommon || !isEqual(classIdsOf(course, []), typed.classIds))
+    course = withClasses(course, typed.classIds);
 
   return {
     course,
@@ -210,7 +213,8 @@ export const findCourseFaults = (typed: TypedCourse, setting: Setting): Faults =
     partnerId:
       partners.some(
         (other) =>
-          teacherIdsOf(other).some((id) => teacherIds.includes(id)) || (course.roomId && other.roomId === course.roomId),
+          teacherIdsOf(other).some((id) => teacherIds.includes(id)) ||
+          (course.roomId && other.roomId === course.roomId),
       ) && t('course.partnerClash'),
     fixed: findSplitFault(course, fixed) === 'fixedWithoutLesson' && t('faults.fixedWithoutLesson'),
   };

@@ -66,7 +66,9 @@ export const useCourseForm = (record: Requirement | undefined, preset: Preset): 
     .map((id) => findById(data.classes, id)!);
   const subject = subjectText(t, data, draft.course);
   const twinRemark =
-    twins.length > 0 ? t('course.twins', { count: twinClasses.length, names: namesOf(twinClasses), subject }) : undefined;
+    twins.length > 0
+      ? t('course.twins', { count: twinClasses.length, names: namesOf(twinClasses), subject })
+      : undefined;
 
   const ask = async (course: Agreed): Promise<Agreed | null> => {
     const losers = opened?.isCommon ? data.classes.filter(({ id }) => !attends(course, id)) : [];

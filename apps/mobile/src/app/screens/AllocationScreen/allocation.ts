@@ -14,7 +14,8 @@ export const coursesInRow = (data: SchoolData, classId: string): Map<string, Req
     ? holder.bundles.flatMap((bundle) => bundle.courses).filter(({ classes }) => classes.includes(holder))
     : courses.filter(({ classes, record }) => classes.length === 0 && !record.isCommon);
   const bySubject = new Map<string, Requirement[]>();
-  for (const { record } of attended) bySubject.set(record.subjectId, [...(bySubject.get(record.subjectId) ?? []), record]);
+  for (const { record } of attended)
+    bySubject.set(record.subjectId, [...(bySubject.get(record.subjectId) ?? []), record]);
   return bySubject;
 };
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { useShowRefused } from './useShowRefused';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
 import { classLoad } from '../../records/workload';
 import { useFoundDamage, useServices, useSyncStatus } from '../../stores';
+import { useShowRefused } from './useShowRefused';
 
 /** What would otherwise go unseen until the user came upon the record. */
 export const Notices = ({
@@ -39,11 +39,7 @@ export const Notices = ({
         />
       )}
       {refused > 0 && (
-        <Banner
-          tone="danger"
-          message={t('dashboard.refused', { count: refused })}
-          action={show(showRefused)}
-        />
+        <Banner tone="danger" message={t('dashboard.refused', { count: refused })} action={show(showRefused)} />
       )}
       {dangling && (
         <Banner

@@ -16,8 +16,8 @@ export const TimetableSummary = ({ data, version, inspection }: Props): ReactEle
   const score = inspection?.score;
   const onPress = (): void => navigation.navigate('Timetable', { sheet: 'report' });
   const faults = (kind: 'emptySlots' | 'conflicts', value: number | undefined) => ({
- label: t(`dashboard.${kind}`, { count: value ?? 2 }),
- name: t(`dashboard.${kind}_other`),
+    label: t(`dashboard.${kind}`, { count: value ?? 2 }),
+    name: t(`dashboard.${kind}_other`),
     value,
     tone: value ? ('danger' as const) : undefined,
     onPress: () => navigation.navigate('Timetable', value ? { sheet: 'problems' } : undefined),

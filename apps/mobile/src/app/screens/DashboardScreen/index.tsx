@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AdSlot } from '../../components/AdSlot';
+import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
@@ -21,11 +22,10 @@ import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { Figures } from './Figures';
 import { FirstSteps } from './FirstSteps';
-import { ListRow } from '../../components/ListRow';
-import { useInspection } from './useInspection';
-import { Obstacles } from './Obstacles';
 import { Notices } from './Notices';
+import { Obstacles } from './Obstacles';
 import { TimetableSummary } from './TimetableSummary';
+import { useInspection } from './useInspection';
 
 type Props = { data: SchoolData; allCourses: readonly Requirement[]; version: TimetableVersion | null };
 
@@ -75,7 +75,7 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
       <Figures
         figures={NAMED_TYPES.map((type) => ({
           label: t(`dashboard.${type}`, { count: data[LIST_OF[type]].length }),
- name: t(`records.${type}.all`),
+          name: t(`records.${type}.all`),
           value: data[LIST_OF[type]].length,
           onPress: () => navigation.navigate('Records', { type }),
         }))}
@@ -88,7 +88,14 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
           limit={slots}
         />
       )}
-      {hasCourses && <ListRow title={t('allocation.title')} detail={t('allocation.hint')} leadsOn onPress={() => navigation.navigate('Allocation')} />}
+      {hasCourses && (
+        <ListRow
+          title={t('allocation.title')}
+          detail={t('allocation.hint')}
+          leadsOn
+          onPress={() => navigation.navigate('Allocation')}
+        />
+      )}
       {version ? (
         <TimetableSummary data={data} version={version} inspection={inspection} />
       ) : (

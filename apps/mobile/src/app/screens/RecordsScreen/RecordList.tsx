@@ -37,14 +37,16 @@ export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): R
         items={records}
         textOf={textOf}
         renderRow={(record) => <Row record={record} onEdit={setForm} />}
- revealed={saved}
+        revealed={saved}
         whenEmpty={
           <NothingYet icon={type} title={t(`records.${type}.none`)} hint={t(`records.${type}.noneHint`)}>
             <ActionButton kind="main" label={t(`records.${type}.addFirst`)} onPress={onAdd} />
           </NothingYet>
         }
       />
-      {(edited || form === NEW_RECORD) && <Form key={form} record={edited} onSaved={setSaved} onClose={() => setForm(undefined)} />}
+      {(edited || form === NEW_RECORD) && (
+        <Form key={form} record={edited} onSaved={setSaved} onClose={() => setForm(undefined)} />
+      )}
     </>
   );
 };

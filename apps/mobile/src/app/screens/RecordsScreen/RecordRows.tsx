@@ -1,10 +1,4 @@
-import {
-  type Room,
-  type SchoolClass,
-  type SchoolData,
-  type Subject,
-  type Teacher,
-} from '@school-timetable/timetable';
+import type { Room, SchoolClass, SchoolData, Subject, Teacher } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +6,8 @@ import { IconButton } from '../../components/IconButton';
 import { useRoutes } from '../../navigation/routes';
 import { detailLine } from '../../records/detailLine';
 import { roomsFor } from '../../records/roomTypes';
-import { limitsLine } from '../../records/teacherLimits';
 import { SyncedRow } from '../../records/SyncedRow';
+import { limitsLine } from '../../records/teacherLimits';
 import { classLoad, subjectHours, teacherLoad } from '../../records/workload';
 import { useRecords } from '../../stores';
 import { useAppState } from '../../stores/useAppState';

@@ -1,8 +1,7 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { StyleSheet, View } from 'react-native';
-import { AllTeachersSheet } from './AllTeachersSheet';
+
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
@@ -14,6 +13,7 @@ import { RoomForm } from '../../records/RoomForm';
 import { SubjectForm } from '../../records/SubjectForm';
 import { TeacherForm } from '../../records/TeacherForm';
 import { useRecords } from '../../stores';
+import { AllTeachersSheet } from './AllTeachersSheet';
 import { type ListControls, RecordList } from './RecordList';
 import { ClassRow, RoomRow, SubjectRow, TeacherRow } from './RecordRows';
 
@@ -51,10 +51,14 @@ export const RecordsScreen = ({ navigation, route: { params } }: ScreenProps<'Re
     <Page
       title={t('sections.Records')}
       action={<IconButton icon="add" tone="accent" label={t(`records.${type}.add`)} onPress={add} />}
-footer={<View style={styles.tools}>
-<ActionButton kind="bare" label={t('allocation.short')} onPress={() => navigation.navigate('Allocation')} />
-{type === 'teacher' && hasTeachers && <ActionButton kind="bare" label={t('teacher.setForAll')} onPress={() => setIsSettingAll(true)} />}
-</View>}
+      footer={
+        <View style={styles.tools}>
+          <ActionButton kind="bare" label={t('allocation.short')} onPress={() => navigation.navigate('Allocation')} />
+          {type === 'teacher' && hasTeachers && (
+            <ActionButton kind="bare" label={t('teacher.setForAll')} onPress={() => setIsSettingAll(true)} />
+          )}
+        </View>
+      }
     >
       <UnderlinedTabs
         tabs={NAMED_TYPES.map((value) => ({ value, label: t(`records.${value}.all`) }))}
@@ -62,9 +66,17 @@ footer={<View style={styles.tools}>
         onChange={setType}
       />
       <List form={form} setForm={setForm} onAdd={add} />
-{isSettingAll && <AllTeachersSheet onClose={() => setIsSettingAll(false)} />}
+      {isSettingAll && <AllTeachersSheet onClose={() => setIsSettingAll(false)} />}
     </Page>
   );
 };
 
-const styles = StyleSheet.create({ tools: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', marginVertical: -8, marginHorizontal: -12 } });
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginVertical: -8,
+    marginHorizontal: -12,
+  },
+});

@@ -1,4 +1,11 @@
-import { isSameWeek, periodTimes, type School, schoolSchema, usableCells, weekSchema } from '@school-timetable/timetable';
+import {
+  isSameWeek,
+  periodTimes,
+  type School,
+  schoolSchema,
+  usableCells,
+  weekSchema,
+} from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +25,10 @@ import type { ScreenProps } from '../../navigation/routes';
 import { showSection } from '../../navigation/sections';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useLimitGuard } from '../../navigation/useLimitGuard';
-import { DuplicateSheet } from './DuplicateSheet';
 import { SyncNotice } from '../../records/SyncNotice';
 import { useOpenSchool, useSchoolData, useServices, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { DuplicateSheet } from './DuplicateSheet';
 import { readSchool, type TypedSchool, typedSchoolOf, untouched } from './typedSchool';
 import { WeekFields } from './WeekFields';
 
@@ -39,7 +46,7 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const guard = useLimitGuard('school');
   const [isDuplicating, setIsDuplicating] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const form = useCheckedForm<TypedSchool, unknown, School>({
+  const form = useCheckedForm<TypedSchool, School>({
     values: typedSchoolOf(school),
     resetOptions: { keepDirtyValues: true },
     resolver,
@@ -57,7 +64,8 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   }, [isSaved, navigation]);
 
   const save = form.handleSubmit(async (checked) =>
- setIsSaved(await attempt(() => schools.save(checked, untouched(school)))));
+    setIsSaved(await attempt(() => schools.save(checked, untouched(school)))),
+  );
   const remove = async (): Promise<void> => {
     const title = t('records.deleteTitle', { name: school.name });
     if (await confirm({ title, message: t('setup.deleteMessage'), action: t('common.delete'), destructive: true })) {
@@ -80,12 +88,15 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
           )}
           <View style={styles.foot}>
             <View aria-live="polite" style={styles.slots}>
-            <Words bold>
-              {t('setup.slots', { count: usableCells(week).length })}
-            </Words>
-            <Words size="small" tone={preview ? 'muted' : 'danger'}>
-            {preview ? t('setup.dayRuns', { start: periodTimes(preview, 1).start, end: periodTimes(preview, preview.periodsPerDay).end }) : Object.values(faultsOf(faults))[0]}
-            </Words>
+              <Words bold>{t('setup.slots', { count: usableCells(week).length })}</Words>
+              <Words size="small" tone={preview ? 'muted' : 'danger'}>
+                {preview
+                  ? t('setup.dayRuns', {
+                      start: periodTimes(preview, 1).start,
+                      end: periodTimes(preview, preview.periodsPerDay).end,
+                    })
+                  : Object.values(faultsOf(faults))[0]}
+              </Words>
             </View>
             <ActionButton kind="main" label={t('common.save')} busy={busy} onPress={save} style={styles.save} />
           </View>
@@ -97,9 +108,23 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
         <FormText control={control} name="name" label={t('schools.name')} />
         <WeekFields {...fields} week={week} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
-      {preview ? <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} /> : <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>{t('setup.noPreview')}</Words>}
-{requirements.length > 0 && <ActionButton icon="copy" label={t('setup.duplicate')} disabled={isDirty} onPress={() => guard(() => setIsDuplicating(true))} style={styles.duplicate} />}
-{isDuplicating && <DuplicateSheet onClose={() => setIsDuplicating(false)} />}
+      {preview ? (
+        <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
+      ) : (
+        <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>
+          {t('setup.noPreview')}
+        </Words>
+      )}
+      {requirements.length > 0 && (
+        <ActionButton
+          icon="copy"
+          label={t('setup.duplicate')}
+          disabled={isDirty}
+          onPress={() => guard(() => setIsDuplicating(true))}
+          style={styles.duplicate}
+        />
+      )}
+      {isDuplicating && <DuplicateSheet onClose={() => setIsDuplicating(false)} />}
     </Page>
   );
 };

@@ -1,4 +1,3 @@
-
 export const course = {
   noTeacher: 'No teacher',
   noClass: 'No class',

@@ -31,7 +31,8 @@ export const course: typeof en.course = {
   setTime: 'Horaire fixé',
   setTimeCount_one: '{{count}} horaire fixé',
   setTimeCount_other: '{{count}} horaires fixés',
-  setTimesHint: 'Touchez la case où une séance doit commencer, puis de nouveau pour la libérer. Les autres séances sont placées pour vous.',
+  setTimesHint:
+    'Touchez la case où une séance doit commencer, puis de nouveau pour la libérer. Les autres séances sont placées pour vous.',
   clearTimes: 'Effacer les horaires fixés',
   allSet: 'Chaque séance a son horaire. Touchez-en une pour la libérer.',
   doesNotFit: 'Une séance de {{count}} périodes ne tient pas ici.',

@@ -156,7 +156,8 @@ export const curriculum: typeof en.curriculum = {
   copyAction: 'Copier',
   from: 'De',
   to: 'Vers',
-  copyHint: 'Chaque classe reçoit les matières qui lui manquent, avec leurs salles et découpages. Les horaires fixés ne sont pas copiés.',
+  copyHint:
+    'Chaque classe reçoit les matières qui lui manquent, avec leurs salles et découpages. Les horaires fixés ne sont pas copiés.',
   teachersOf: 'Enseignants de {{name}}',
   courseCount_one: '{{count}} cours',
   courseCount_other: '{{count}} cours',
