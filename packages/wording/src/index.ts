@@ -1,4 +1,4 @@
 export type { Destination, Finding } from './finding';
 export * from './isolateName';
-export { dayName, shortDayName, type WordingLanguage } from './say';
+export { dayName, type PhraseKey, sayIn, shortDayName, type Values, type WordingLanguage } from './say';
 export * from './wording';

@@ -12,7 +12,7 @@ import {
   teacherSchema,
 } from './records';
 
-const refineSchoolData = (data: SchoolData, context: z.RefinementCtx): void => {
+export const refineSchoolData = (data: SchoolData, context: z.RefinementCtx): void => {
   const refuse = (path: (string | number)[], message: string): void =>
     context.addIssue({ code: 'custom', path, message });
 
