@@ -3,6 +3,7 @@ import { Command, Option } from 'commander';
 
 import { runCheck } from './commands/check';
 import { runGenerate } from './commands/generate';
+import { describeImport } from './commands/import';
 import { runServe } from './commands/serve';
 import { MAX_FILE_MEGABYTES } from './files/readJson';
 import { MAX_CLASSES } from './files/schoolFile';
@@ -58,6 +59,8 @@ export const createProgram = (): Command => {
     .option('--json', 'print data instead of words')
     .addHelpText('after', CHECK_NOTES)
     .action(runCheck);
+
+  describeImport(program.command('import'));
 
   program
     .command('serve')

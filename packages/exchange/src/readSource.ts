@@ -2,6 +2,7 @@ import type { Work } from '@school-timetable/timetable';
 import { strFromU8 } from 'fflate';
 
 import { incomingOf, readBackup } from './backup/readBackup';
+import type { Backup } from './backup/writeBackup';
 import { readFet } from './fet/readFet';
 import { decodeText } from './files/decodeText';
 import type { Incoming } from './incoming';
@@ -14,7 +15,9 @@ import { readWorkbook } from './xlsx/readWorkbook';
 
 /** A file as it has been read. There is at least one sheet, and its columns have no meaning yet. */
 export type Source =
-  { kind: 'sheets'; sheets: Sheet[] } | { kind: 'school'; incoming: Incoming } | { kind: 'refused'; faults: Remark[] };
+  | { kind: 'sheets'; sheets: Sheet[] }
+  | { kind: 'school'; incoming: Incoming; backup?: Backup }
+  | { kind: 'refused'; faults: Remark[] };
 
 const START_LENGTH = 1024;
 
@@ -36,7 +39,10 @@ function* read(content: Uint8Array | string, onProgress: OnProgress): Work<Sourc
   if (!isText && start.startsWith('\xd0\xcf\x11\xe0')) refuse({ kind: 'otherSpreadsheet' });
 
   const text = isText ? content : yield* decodeText(content);
-  if (isJson) return { kind: 'school', incoming: incomingOf(yield* readBackup(text, onProgress)) };
+  if (isJson) {
+    const backup = yield* readBackup(text, onProgress);
+    return { kind: 'school', incoming: incomingOf(backup), backup };
+  }
   if (XML.test(start)) return { kind: 'school', incoming: yield* readFet(text, onProgress) };
   return fromSheets([readDelimited(text)]);
 }

@@ -21,7 +21,7 @@ const readBytes = (path: string): Buffer | null => {
   }
 };
 
-const readText = (path: string): string => {
+export const readFile = (path: string): Buffer => {
   let bytes: Buffer | null;
   try {
     bytes = readBytes(path);
@@ -29,6 +29,11 @@ const readText = (path: string): string => {
     throw new Error(`Cannot read ${path}: ${causeOf(error)}.`);
   }
   if (!bytes) throw new Error(`${path} is larger than the limit of ${MAX_FILE_MEGABYTES} MB.`);
+  return bytes;
+};
+
+const readText = (path: string): string => {
+  const bytes = readFile(path);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {

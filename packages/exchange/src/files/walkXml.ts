@@ -48,5 +48,5 @@ export function* walkXml(xml: string, { open, close }: XmlVisitor, onProgress?: 
     onProgress?.(end / xml.length);
     yield;
   }
-  parser.end();
+  if (xml) parser.end();
 }
