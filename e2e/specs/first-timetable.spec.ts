@@ -1,5 +1,6 @@
-import { button, expect, field, newCredentials, shown, test } from '../harness';
+import { expect, field, newCredentials, shown, test } from '../harness';
 import { gridLabels } from '../harness/timetable';
+import { typistAt } from '../harness/typist';
 
 const COURSES = [
   ['Maths', 'Teacher 1', '5'],
@@ -9,28 +10,8 @@ const COURSES = [
 ];
 
 test('a new account reaches a timetable for three classes through the screens alone', async ({ page }) => {
-  const effort = { taps: 0, typedFields: 0 };
-  const tap = async (name) => {
-    effort.taps++;
-    await button(page, name).click();
-  };
-  const type = async (label, text) => {
-    effort.typedFields++;
-    await field(page, label).fill(text);
-  };
-  // One tap opens a picker, and one chooses.
-  const pick = async (label, option) => {
-    effort.taps += 2;
-    await field(page, label).selectOption(option);
-  };
-
-  const { email, password } = newCredentials();
-  await page.goto('/');
-  await type('E-mail', email);
-  await type('Password', password);
-  await tap('Create account');
-  await type('School name', 'School');
-  await tap('Create school');
+  const { effort, tap, type, pick, startSchool } = typistAt(page);
+  await startSchool(newCredentials());
   await tap('Save');
 
   await tap('Add your first class');

@@ -6,6 +6,7 @@ import {
   enterSchool,
   expect,
   field,
+  goPro,
   heading,
   openSection,
   seedSchool,
@@ -74,6 +75,7 @@ test('a week that cannot be is refused beside its field, and leaving asks first'
   await field(page, 'Minutes per period').fill('90');
   await field(page, 'Start time').fill('9 pm');
   await expect(page.getByRole('alert')).toHaveText(['The day would pass midnight.']);
+  await expect(shown(page, /2[5-9]:\d\d/)).toHaveCount(0);
 
   await openSection(page, 'Dashboard');
   await button(page, 'Keep editing').click();
@@ -119,4 +121,57 @@ test('the browser’s Back takes a question away with the screen that asked it',
   await page.goBack();
   await expect(page.getByRole('alertdialog')).toHaveCount(0);
   await expect(heading(page, 'Dashboard')).toBeVisible();
+});
+
+test('a week from Sunday takes breaks, a period’s own times and other bells', async ({ page, account }) => {
+  const week = { periodsPerDay: 6, lunchPeriod: 5 };
+  await enterSchool(page, account, await seedSchool(account, buildSchool({ week, rows: [] })));
+  await openSection(page, 'Setup');
+  await dayToggle(page, 'Working days', 'Sunday').click();
+  await field(page, 'The week starts on').selectOption('Sunday');
+  await field(page, 'Periods per day').selectOption('3');
+  await field(page, 'Periods per day').selectOption('6');
+  await expect(field(page, 'Lunch break')).toHaveValue('5');
+
+  await button(page, /^Breaks and bells/).click();
+  await button(page, 'Add a break').click();
+  await page.getByRole('checkbox', { name: 'A double lesson may span it' }).click();
+  await button(page, 'Set a period’s own times').click();
+  await expect(field(page, 'From')).toHaveValue('12:00');
+  await field(page, 'From').fill('11h30');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([/^Each period must end after it starts/]);
+  await field(page, 'Minutes for lunch').fill('15');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await button(page, 'Use other bells on some days').click();
+  const other = page.getByRole('group', { name: 'Other bells', exact: true });
+  await other.getByRole('checkbox', { name: 'Friday' }).click();
+  await field(other, 'Minutes per period').fill('40');
+  await expect(shown(page, 'From 08:00 to 12:45')).toBeVisible();
+  await button(page, 'Save').click();
+
+  const bells = { breaks: [{ afterPeriod: 2, minutes: 15 }], ownTimes: [{ period: 6, start: '11:30', end: '12:45' }] };
+  await expect
+    .poll(async () => (await account.call('listSchools', {})).schools)
+    .toMatchObject([
+      { ...bells, firstDay: 6, lunchPeriod: 5, lunchMinutes: 15, otherBells: [{ days: [4], periodMinutes: 40 }] },
+    ]);
+});
+
+test('a school is duplicated for next year, without its timetable', async ({ page, account }) => {
+  await goPro(account);
+  const { data, lessons } = madeUpTimetable({ classes: 2, seed: 1 });
+  const school = await seedSchool(account, data);
+  await school.addVersion(lessons);
+  await enterSchool(page, account, school);
+  await openSection(page, 'Setup');
+  await button(page, 'Duplicate for next year').click();
+  await field(page, 'Name of the copy').fill('Next year');
+  await button(page.getByRole('dialog'), 'Save').click();
+
+  await expect(shown(page, 'Next year')).toBeVisible();
+  await expect(button(page, 'Classes: 2')).toBeVisible();
+  await expect(button(page, 'View timetable')).toBeDisabled();
+  await expect.poll(async () => (await account.call('listSchools', {})).schools).toHaveLength(2);
 });
