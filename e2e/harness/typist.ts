@@ -28,11 +28,11 @@ export const typistAt = (page: Page) => {
       await expect(page.getByText(`Added ${name}`, { exact: true })).toBeVisible();
     },
     /** Ends in Setup. */
-    startSchool: async ({ email, password }: { email: string; password: string }): Promise<void> => {
+    startSchool: async ({ email, password }: { email: string; password: string }, wayIn = 'Sign in'): Promise<void> => {
       await page.goto('/');
       await type('E-mail', email);
       await type('Password', password);
-      await tap('Create account');
+      await tap(wayIn);
       await type('School name', 'School');
       await tap('Create school');
       await heading(page, 'Setup').waitFor();

@@ -11,7 +11,7 @@ const COURSES = [
 
 test('a new account reaches a timetable for three classes through the screens alone', async ({ page }) => {
   const { effort, tap, type, pick, startSchool } = typistAt(page);
-  await startSchool(newCredentials());
+  await startSchool(newCredentials(), 'Create account');
   await tap('Save');
 
   await tap('Add your first class');

@@ -2,8 +2,7 @@ import { unpackLessons } from '@school-timetable/api';
 import { classIdsOf, LIST_OF, periodTimes, teacherIdsOf } from '@school-timetable/timetable';
 import { judge } from '@school-timetable/timetable/testing';
 
-import { button, expect, field, newCredentials, shown, test } from '../harness';
-import { signInToApi } from '../harness/account';
+import { button, expect, field, shown, test } from '../harness';
 import { typistAt } from '../harness/typist';
 
 /** The account's one school as the server has it, once its timetable has arrived. */
@@ -73,10 +72,9 @@ const DAYS_AWAY = {
 };
 const YEARS = [1, 2, 3, 4, 5, 6];
 
-test('a primary of six classes with visiting teachers takes at most 100 taps', async ({ page, server }) => {
+test('a primary of six classes with visiting teachers takes at most 100 taps', async ({ page, account }) => {
   const { effort, tap, type, pick, tick, tab, tapCell, addAnother, startSchool } = typistAt(page);
-  const credentials = newCredentials();
-  await startSchool(credentials);
+  await startSchool(account);
   await type('Start time', '8:45');
   await type('Minutes per period', '45');
   await tap(/^Breaks and bells/);
@@ -142,7 +140,7 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
   await generate(page, tap);
   expect(effort.taps).toBe(63);
 
-  const stored = await storedSchool(await signInToApi(server.url, credentials));
+  const stored = await storedSchool(account);
   const { school, subjects } = stored.data;
   expect(judge(stored.data, stored.lessons)).toMatchObject({ broken: [], score: 100, classGaps: 0 });
   const typed = YEARS.flatMap((year) =>
@@ -159,10 +157,9 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
 
 test('a secondary with a double, a shared lesson, options, half classes, a set time and a part-timer', async ({
   page,
-  server,
+  account,
 }) => {
   const { tap, type, pick, tick, tab, tapCell, addAnother, startSchool } = typistAt(page);
-  const credentials = newCredentials();
   const course = async (subject, teacher, hours) => {
     await type('Subject name', subject);
     await (teacher ? type('Teacher name', teacher) : pick('Teacher', 'No teacher'));
@@ -174,7 +171,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
     if (partner) await pick('At the same time as', partner);
     if (group) await type('Group', group);
   };
-  await startSchool(credentials);
+  await startSchool(account);
   await tap('Save');
   await tap('Add your first class');
   await type('Name', '9A');
@@ -250,7 +247,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await tap('Back');
   await generate(page, tap);
 
-  const stored = await storedSchool(await signInToApi(server.url, credentials));
+  const stored = await storedSchool(account);
   expect(judge(stored.data, stored.lessons)).toMatchObject({ broken: [], score: 100, classGaps: 0 });
   const ofEach = [
     'French | Teacher 2 | 1+1+1',
