@@ -6,6 +6,7 @@ import { inspect, type Lesson, LIST_OF, type RecordType, type SchoolData, weekOf
 import type { Account } from './account';
 
 const PUTS_AT_ONCE = 20;
+const LISTS_OF_IDS: Partial<Record<string, RecordType>> = { sharedWith: 'class', coTeacherIds: 'teacher' };
 
 export type SeededSchool = {
   id: string;
@@ -28,8 +29,11 @@ export const seedSchool = async (account: Account, data: SchoolData): Promise<Se
     return uuids.get(key)!;
   };
   const withUuids = (fields: object): object => {
-    const references = Object.entries(fields).filter(([field, id]) => field.endsWith('Id') && id !== null);
-    const renamed = references.map(([field, id]) => [field, idOf(field.slice(0, -2) as RecordType, id)]);
+    const renamed = Object.entries(fields).flatMap(([field, value]) => {
+      const listed = LISTS_OF_IDS[field];
+      if (listed && value) return [[field, value.map((id: string) => idOf(listed, id))]];
+      return field.endsWith('Id') && value ? [[field, idOf(field.slice(0, -2) as RecordType, value)]] : [];
+    });
     return { ...fields, ...Object.fromEntries(renamed) };
   };
   const put = (type: SyncedType, id: string, fields: object): Promise<unknown> =>

@@ -39,7 +39,7 @@ export const checkOutput = (path: string, inputs: readonly string[]): void => {
 };
 
 /** An earlier file stays whole until the new one is. */
-const replaceFile = (path: string, text: string): void => {
+export const replaceFile = (path: string, text: string | Uint8Array): void => {
   const existing = statSync(path, { throwIfNoEntry: false });
   if (!existing?.isFile()) return writeFileSync(path, text);
   const target = realpathSync(path);
