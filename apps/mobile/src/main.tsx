@@ -13,12 +13,14 @@ import { createShops } from './infrastructures/billing/createShops';
 import { createHttpBackend } from './infrastructures/createHttpBackend';
 import { createPacer } from './infrastructures/createPacer';
 import { createSurroundings } from './infrastructures/createSurroundings';
+import { createFiles } from './infrastructures/files/createFiles';
 import { capture } from './infrastructures/printing/capture';
 import { startPdf } from './infrastructures/printing/startPdf';
 import { serverUrl } from './infrastructures/serverUrl';
 import { createSharing } from './infrastructures/sharing/createSharing';
 import { createDeviceRepository } from './infrastructures/storage/createDeviceRepository';
 import { createDataServices } from './usecases/createDataServices';
+import { createImports } from './usecases/createImports';
 import { createPurchases } from './usecases/createPurchases';
 
 const createServices = (): Services => {
@@ -36,6 +38,8 @@ const createServices = (): Services => {
     purchases: createPurchases({ ...data, shops: createShops(approveTestPurchase), onWake: surroundings.onWake }),
     printing: { capture, startPdf },
     sharing: createSharing(),
+    files: createFiles(),
+    imports: createImports(data, () => uuid()),
     legalLinks,
   };
 };

@@ -1,11 +1,11 @@
-import {
-  type Requirement,
-  type Room,
-  type School,
-  type SchoolClass,
-  type Subject,
-  type Teacher,
-  type TimetableVersion,
+import type {
+  Requirement,
+  Room,
+  School,
+  SchoolClass,
+  Subject,
+  Teacher,
+  TimetableVersion,
 } from '@school-timetable/timetable';
 
 import type { Remark } from './remark';

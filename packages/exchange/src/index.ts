@@ -1,13 +1,13 @@
 export { type Backup, writeBackup } from './backup/writeBackup';
-export { IMPORT_LIMITS } from './limits';
 export { type Change, changedFields, type Changes } from './plan/changes';
 export { createCourseNames } from './plan/courseNames';
 export { describeBlockers, describeWeek } from './plan/describePlan';
 export type { NewId } from './plan/ids';
 export { type Outcome, type Plan, planImport } from './plan/planImport';
-export { readSource, type Source } from './readSource';
+export { readSource, refusalBySize, type Source } from './readSource';
 export { describeRemark, type Remark } from './remark';
 export { COLUMN_ROLES, type ColumnRole } from './sheets/headings';
 export { type Column, describeColumns, guessLayout, type Layout, layoutOfSheet } from './sheets/layout';
+export type { Sheet } from './sheets/sheet';
 export { writeTemplate } from './sheets/template';
 export * from './xlsx/workbookBytes';

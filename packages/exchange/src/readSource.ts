@@ -6,7 +6,7 @@ import type { Backup } from './backup/writeBackup';
 import { readFet } from './fet/readFet';
 import { decodeText } from './files/decodeText';
 import type { Incoming } from './incoming';
-import { checkSize, IMPORT_LIMITS } from './limits';
+import { checkSize, IMPORT_LIMITS, MEGABYTE } from './limits';
 import type { OnProgress } from './progress';
 import { refusalIn, refuse, type Remark } from './remark';
 import { readDelimited } from './sheets/readDelimited';
@@ -55,3 +55,11 @@ export function* readSource(content: Uint8Array | string, onProgress: OnProgress
     return { kind: 'refused', faults: refusalIn(error) };
   }
 }
+
+/** For a file that is too large to be worth opening, whatever its kind. */
+export const refusalBySize = (bytes: number): Source | null => {
+  const megabytes = IMPORT_LIMITS.backupMegabytes;
+  return bytes > megabytes * MEGABYTE
+    ? { kind: 'refused', faults: [{ kind: 'tooLarge', values: { megabytes } }] }
+    : null;
+};

@@ -1,4 +1,5 @@
 import {
+  courseWithIds,
   findSplitFault,
   findTogetherMismatches,
   groupTogether,
@@ -12,7 +13,7 @@ import type { Incoming, IncomingCourse } from '../incoming';
 import { claimName } from '../names';
 import type { Remark } from '../remark';
 import { applied, type Change, changedFields, withStated } from './changes';
-import { type Ids, withReferences } from './ids';
+import type { Ids } from './ids';
 
 const LONGEST_TOGETHER_ID = 80;
 
@@ -87,7 +88,7 @@ export function* mergeCourses(
   const courses: IncomingCourse[] = [];
   const matches: (Requirement | undefined)[] = [];
   for (const course of incoming.requirements) {
-    courses.push(withReferences(course, ids));
+    courses.push(courseWithIds(course, ids.of));
     matches.push(free.size > 0 ? free.get(keyOf(courses[courses.length - 1]!))?.shift() : undefined);
     yield;
   }

@@ -1,12 +1,13 @@
 import {
   type Blocker,
   isSameWeek,
-  type Lesson,
   lengthOf,
+  type Lesson,
   precheck,
   type School,
   type SchoolData,
   type TimetableVersion,
+  versionWithIds,
   weekOf,
   type Work,
 } from '@school-timetable/timetable';
@@ -23,7 +24,7 @@ import { readCourses } from '../sheets/readCourses';
 import { applied, type Changes } from './changes';
 import { chooseWeek } from './chooseWeek';
 import { createCourseNames } from './courseNames';
-import { createIds, type Ids, type NewId, versionWithIds } from './ids';
+import { createIds, type Ids, type NewId } from './ids';
 import { mergeCourses } from './mergeCourses';
 import { mergeNamed } from './mergeNamed';
 
@@ -33,6 +34,8 @@ export type PlanOptions = {
   newId: NewId;
   /** For a spreadsheet. It is guessed when absent. */
   layout?: Layout;
+  /** Takes only the school from a backup. */
+  leavesVersions?: boolean;
   onProgress?: OnProgress;
 };
 
@@ -72,19 +75,23 @@ const timesOf = (lessons: readonly Lesson[]): string =>
   lessons.map((each) => `${each.day} ${each.period} ${lengthOf(each)}`).join();
 
 /** No version is ever replaced: one that was edited since the backup stands beside the restored one. */
-function* newVersionsOf(incoming: Incoming, existing: readonly TimetableVersion[], ids: Ids): Work<TimetableVersion[]> {
+function* newVersionsOf(
+  versions: readonly TimetableVersion[],
+  existing: readonly TimetableVersion[],
+  ids: Ids,
+): Work<TimetableVersion[]> {
   const byTime = groupedBy(existing, ({ createdAt }) => createdAt);
   const added: TimetableVersion[] = [];
-  for (const version of incoming.backup?.versions ?? []) {
+  for (const version of versions) {
     const match = byTime.get(version.createdAt)?.find(({ lessons }) => timesOf(lessons) === timesOf(version.lessons));
     if (match) ids.match('version', version.id, match.id);
-    else added.push(versionWithIds(version, ids));
+    else added.push(versionWithIds(version, ids.of));
     yield;
   }
   return added;
 }
 
-function* merge(incoming: Incoming, { into, newId }: PlanOptions): Work<Plan> {
+function* merge(incoming: Incoming, { into, newId, leavesVersions }: PlanOptions): Work<Plan> {
   const before = 'data' in into ? into : null;
   const records = before?.data ?? NO_RECORDS;
   checkCount('Classes', incoming.classes.length);
@@ -102,8 +109,9 @@ function* merge(incoming: Incoming, { into, newId }: PlanOptions): Work<Plan> {
   const courses = yield* mergeCourses(incoming, records.requirements, ids, createCourseNames(lists));
   const data: SchoolData = { school, ...lists, requirements: applied(records.requirements, courses.changes) };
 
-  const newVersions = yield* newVersionsOf(incoming, before?.versions ?? [], ids);
-  const active = incoming.backup?.versions.find(({ id }) => id === incoming.backup?.activeVersionId);
+  const versions = (!leavesVersions && incoming.backup?.versions) || [];
+  const newVersions = yield* newVersionsOf(versions, before?.versions ?? [], ids);
+  const active = versions.find(({ id }) => id === incoming.backup?.activeVersionId);
   const activeVersionId = before?.activeVersionId ?? (active ? ids.of('version', active.id) : null);
   const faults = [...incoming.faults, ...courses.faults].sort((a, b) => (a.row ?? 0) - (b.row ?? 0));
   const notes: Remark[] = [

@@ -6,3 +6,4 @@ export * from './records';
 export * from './schoolData';
 export * from './version';
 export * from './week';
+export * from './withIds';

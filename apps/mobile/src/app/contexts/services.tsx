@@ -1,10 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 
+import type { Files } from '../../repositories/files';
 import type { Pacer } from '../../repositories/pacer';
 import type { Printing } from '../../repositories/printing';
 import type { Sharing } from '../../repositories/sharing';
 import type { DataServices } from '../../usecases/createDataServices';
+import type { Imports } from '../../usecases/createImports';
 import type { Purchases } from '../../usecases/createPurchases';
 
 export type Services = DataServices & {
@@ -12,6 +14,8 @@ export type Services = DataServices & {
   purchases: Purchases;
   printing: Printing;
   sharing: Sharing;
+  files: Files;
+  imports: Imports;
   /** Empty until the publisher sets them. */
   legalLinks: { termsUrl: string; privacyUrl: string };
 };

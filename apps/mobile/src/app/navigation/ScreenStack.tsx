@@ -6,6 +6,7 @@ import { CurriculumScreen } from '../screens/CurriculumScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { ExportScreen } from '../screens/ExportScreen';
 import { GenerateScreen } from '../screens/GenerateScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { RecordsScreen } from '../screens/RecordsScreen';
 import { SchoolsScreen } from '../screens/SchoolsScreen';
@@ -52,6 +53,7 @@ export const ScreenStack = (): ReactElement => {
             <Stack.Screen name="Timetable" component={TimetableScreen} />
             <Stack.Screen name="Versions" component={VersionsScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
           </Stack.Group>
         </Stack.Group>
       ) : (

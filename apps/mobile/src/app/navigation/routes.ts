@@ -17,6 +17,7 @@ export type Routes = {
   Teacher: { id: string };
   Curriculum: { classId: string; form?: string };
   Allocation: { form?: string } | undefined;
+  Import: undefined;
   Generate: undefined;
   /** `cell` is picked out in `view`, and `note` says why. */
   Timetable:

@@ -12,6 +12,7 @@ export const SCHOOL_SECTIONS = [
   { name: 'Setup', icon: 'week' },
   { name: 'Versions', icon: 'versions' },
   { name: 'Export', icon: 'share' },
+  { name: 'Import', icon: 'import' },
 ] as const satisfies { name: keyof Routes; icon: IconName }[];
 
 export const ACCOUNT_SECTIONS = [

@@ -35,6 +35,16 @@ export const FirstSteps = ({ firstClass, hasCourses }: Props): ReactElement => {
   return (
     <>
       <SectionTitle>{t('dashboard.steps.title')}</SectionTitle>
+      {!hasCourses && (
+        <ListRow
+          icon="import"
+          tone="accent"
+          title={t('importing.firstStep')}
+          detail={t('importing.firstStepHint')}
+          leadsOn
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
       {step('class', firstClass !== undefined)}
       {step('subject', hasCourses)}
       {step('generate', false)}

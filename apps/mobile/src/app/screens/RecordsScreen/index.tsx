@@ -54,6 +54,7 @@ export const RecordsScreen = ({ navigation, route: { params } }: ScreenProps<'Re
       footer={
         <View style={styles.tools}>
           <ActionButton kind="bare" label={t('allocation.short')} onPress={() => navigation.navigate('Allocation')} />
+          <ActionButton kind="bare" label={t('importing.short')} onPress={() => navigation.navigate('Import')} />
           {type === 'teacher' && hasTeachers && (
             <ActionButton kind="bare" label={t('teacher.setForAll')} onPress={() => setIsSettingAll(true)} />
           )}

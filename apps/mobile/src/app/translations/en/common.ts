@@ -30,6 +30,7 @@ export const sections = {
   Setup: 'Setup',
   Versions: 'Versions',
   Export: 'Export',
+  Import: 'Import and backup',
   Schools: 'Schools',
   Settings: 'Settings',
 };

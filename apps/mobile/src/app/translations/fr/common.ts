@@ -32,6 +32,7 @@ export const sections: typeof en.sections = {
   Setup: 'Semaine',
   Versions: 'Versions',
   Export: 'Exporter',
+  Import: 'Import et sauvegarde',
   Schools: 'Établissements',
   Settings: 'Réglages',
 };

@@ -2,6 +2,7 @@ export * from './common';
 export * from './course';
 export * from './dashboard';
 export * from './generate';
+export * from './importing';
 export * from './lesson';
 export * from './pdf';
 export * from './pro';
