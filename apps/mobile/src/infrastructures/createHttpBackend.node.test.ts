@@ -8,7 +8,7 @@ afterEach(() => void vi.useRealTimers());
 test.each([
   ["a Wi-Fi network's sign-in page", 200, '<html>', { kind: 'offline' }],
   ["a proxy's 401", 401, 'Unauthorized', { kind: 'offline' }],
-  ["a proxy's 502", 502, '<html>', { kind: 'offline' }],
+  ["a proxy's 502", 502, '<html>', { kind: 'serverFailed' }],
   ["a proxy's size limit", 413, '<html>', { kind: 'refused', code: 'tooLarge' }],
   [
     'a refusal',

@@ -21,9 +21,13 @@ const problemOfReply = (status: number, body: unknown): Problem => {
   if (refusal.success) return { kind: 'refused', ...refusal.data };
   if (status === 413)
     return { kind: 'refused', code: 'tooLarge', message: 'A proxy refused the request as too large.' };
+  if (status >= 500 || status === 429) return { kind: 'serverFailed' };
   // Something else answered, such as a proxy or the sign-in page of a Wi-Fi network.
   return { kind: 'offline' };
 };
+
+/** The server's own reply, then, with a record that this release cannot read. */
+const holdsChanges = (body: unknown): boolean => Array.isArray((body as { changes?: unknown } | null)?.changes);
 
 export const createHttpBackend =
   (serverUrl: string, send: typeof fetch = fetch): Backend =>
@@ -44,7 +48,7 @@ export const createHttpBackend =
       const json: unknown = await response.json().catch(() => undefined);
       if (!response.ok) throw failure(problemOfReply(response.status, json));
       const reply = calls[name].reply.safeParse(json);
-      if (!reply.success) throw failure({ kind: 'offline' }, reply.error);
+      if (!reply.success) throw failure({ kind: holdsChanges(json) ? 'needsNewerApp' : 'offline' }, reply.error);
       return reply.data as CallReply<typeof name>;
     } finally {
       clearTimeout(timer);

@@ -7,40 +7,88 @@ import {
   type SyncedRecord,
   type SyncedType,
 } from '@school-timetable/api';
+import type { TimetableVersion } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 
 /** A record without what its entry and its school already say. */
 export type Fields<Type extends SyncedType = SyncedType> = {
-  [Each in SyncedType]: Omit<SyncedRecord<Each>, 'schoolId' | 'ownerId' | 'updatedAt'>;
+  [Each in SyncedType]: Omit<SyncedRecord<Each>, 'schoolId' | 'ownerId' | 'updatedAt' | 'snapshot'> &
+    (Each extends 'version' ? Pick<TimetableVersion, 'snapshot'> : unknown);
 }[Type];
 
 export type Refusal = Pick<ErrorBody, 'code' | 'message' | 'field' | 'limit'>;
 
-/** A record together with its place in the queue, so that one is never stored without the other. */
-export type Entry<Type extends SyncedType = SyncedType> = {
-  id: string;
+/** When each part of a record was last set, and `over` which edit, if its user had not seen that one. */
+export type PartStamps = Record<string, { at: string; over?: string | undefined }>;
+
+/** A record as one write left it. */
+export type Written<Type extends SyncedType = SyncedType> = {
   updatedAt: string;
   /** Null once deleted. */
   record: Fields<Type> | null;
-  /** The server has yet to accept it. */
-  queued?: true;
-  refusal?: Refusal;
-  /** On a deleted version: when it was last unlocked. */
-  unlockedAt?: string | null;
-  /** A version whose unsent hand edits lost to this write. */
-  lost?: Fields<'version'>;
+  edits?: PartStamps | undefined;
 };
 
-export type Entries<Type extends SyncedType = SyncedType> = ReadonlyMap<string, Entry<Type>>;
+/** A record together with its place in the queue, so that one is never stored without the other. */
+export type Entry<Type extends SyncedType = SyncedType> = Written<Type> & {
+  id: string;
+  /** The server's revision that this is, or builds on. It is 0 for a record that the server doesn't have. */
+  revision: number;
+  /**
+   * Why it has to be sent. `upkeep` holds no unsent work of the user's, and `unstamped` is a write that the first release
+   * queued, of which the changed parts are unknown.
+   */
+  queued?: 'edit' | 'upkeep' | 'unstamped' | undefined;
+  /** While queued: what the server has at `revision`, if that is known. */
+  base?: Written<Type> | undefined;
+  /** The parts that hold what was set on this device. */
+  own?: string[] | undefined;
+  refusal?: Refusal | undefined;
+  /** On a deleted version: when it was last unlocked. */
+  unlockedAt?: string | null | undefined;
+};
+
+export type TypedEntry = { type: SyncedType; entry: Entry };
+
+/** Entries by id, in buckets, so that an edit copies and stores one bucket however many records there are. */
+export type Entries<Type extends SyncedType = SyncedType> = ReadonlyMap<string, ReadonlyMap<string, Entry<Type>>>;
+
+/** An unsent action that deleted something, with each entry that it touched as it was before. */
+export type Deletion = { at: string; before: TypedEntry[] };
+
+/** Sets `parts` as `record` has them, or brings back `record` if it is deleted. A `record` of null deletes. */
+export type Step = { type: SyncedType; id: string; record: Fields | null; parts: string[] };
+
+/** Saved work that no longer stands, with the steps that restore it. The first step's record is the one to name. */
+export type LostWork = {
+  id: string;
+  /**
+   * Another device `replaced` an edit, `deleted` what was edited or `undeleted` what was deleted here, or this device
+   * `overruled` an edit whose own device cannot be told.
+   */
+  kind: 'replaced' | 'deleted' | 'undeleted' | 'overruled';
+  steps: Step[];
+};
 
 /** The device's copy of a school. Like everything here it is immutable, so that identity tells what has changed. */
 export type SchoolCopy = {
   id: string;
   cursor: string;
   entries: { [Type in SyncedType]: Entries<Type> };
+  deletions: readonly Deletion[];
+  lost: readonly LostWork[];
 };
 
-export type AccountSettings = { openSchoolId: string | null; entitlement: Entitlement; hasPulled: boolean };
+export type AccountSettings = {
+  openSchoolId: string | null;
+  entitlement: Entitlement;
+  hasPulled: boolean;
+  /** The account's highest revision that the server has given. */
+  seen: number;
+  /** A recent reading of the server's clock, and how far that is ahead of the device's. */
+  heardAt: number;
+  clockOffsetMs: number;
+};
 
 export type Profile = {
   session: Session | null;
@@ -61,9 +109,18 @@ export type DeviceData = { profile: Profile; settings: AccountSettings; schools:
 
 export const NO_DEVICE_DATA: DeviceData = {
   profile: { session: null, expiredEmail: null, deviceKey: null, language: null, foundDamage: false },
-  settings: { openSchoolId: null, entitlement: FREE_ENTITLEMENT, hasPulled: false },
+  settings: {
+    openSchoolId: null,
+    entitlement: FREE_ENTITLEMENT,
+    hasPulled: false,
+    seen: 0,
+    heardAt: 0,
+    clockOffsetMs: 0,
+  },
   schools: new Map(),
 };
+
+const NONE: readonly never[] = [];
 
 export const emptySchoolCopy = (id: string): SchoolCopy => ({
   id,
@@ -77,7 +134,15 @@ export const emptySchoolCopy = (id: string): SchoolCopy => ({
     requirement: new Map(),
     version: new Map(),
   },
+  deletions: NONE,
+  lost: NONE,
 });
+
+const BUCKETS = 32;
+
+/** A version is large, and has a bucket to itself. */
+export const bucketOf = (type: SyncedType, id: string): string =>
+  type === 'version' ? id : String(parseInt(id.slice(-2), 16) % BUCKETS);
 
 export const withSettings = (data: DeviceData, changes: Partial<AccountSettings>): DeviceData => {
   const settings = { ...data.settings, ...changes };

@@ -25,6 +25,8 @@ export type Problem =
   /** The record, its school or the session has gone meanwhile. */
   | { kind: 'missing' }
   | { kind: 'offline' }
+  /** Something in front of the server, such as a proxy, says that it is down. */
+  | { kind: 'serverFailed' }
   | ({ kind: 'refused' } & ErrorBody)
   | { kind: 'unexpected' };
 

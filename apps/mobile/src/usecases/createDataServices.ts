@@ -6,6 +6,7 @@ import type { DeviceRepository } from '../repositories/deviceRepository';
 import type { Surroundings } from '../repositories/surroundings';
 import { type AccountActions, createAccountActions } from './createAccountActions';
 import { type AppState, createDeviceStore } from './createDeviceStore';
+import { createLostWorkActions, type LostWorkActions } from './createLostWorkActions';
 import { createRecordActions, type RecordActions } from './createRecordActions';
 import { createSchoolActions, type SchoolActions } from './createSchoolActions';
 import { createSchoolEditor } from './createSchoolEditor';
@@ -19,6 +20,7 @@ export type DataServices = {
   schools: SchoolActions;
   records: RecordActions;
   versions: VersionActions;
+  lostWork: LostWorkActions;
   account: AccountActions;
   sync: { now: SyncOnce };
   device: {
@@ -43,13 +45,14 @@ type Dependencies = {
 export const createDataServices = ({ repository, backend, surroundings, newId, now }: Dependencies): DataServices => {
   const store = createDeviceStore({ repository, surroundings, now });
   const editor = createSchoolEditor(store, now);
-  const syncOnce = createSync({ store, backend, surroundings });
+  const syncOnce = createSync({ store, backend, surroundings, now });
 
   return {
     state: store.state,
     schools: createSchoolActions({ store, editor, newId, now }),
     records: createRecordActions(editor, newId),
     versions: createVersionActions(editor, newId),
+    lostWork: createLostWorkActions(store, newId, now),
     account: createAccountActions(store, backend),
     sync: { now: syncOnce },
     device: {

@@ -4,10 +4,11 @@ import { type DeviceData, NO_DEVICE_DATA, type Profile, userIdOf, withSettings }
 import type { DeviceRepository } from '../repositories/deviceRepository';
 import { failure, problemOf, throwUnlessStorage } from '../repositories/problem';
 import type { Surroundings } from '../repositories/surroundings';
+import { serverTimeOf } from './sync/clock';
 import { type AppView, viewApp } from './views/appView';
 
 export type Startup = 'opening' | 'ready' | 'unreadable' | 'needsNewerApp';
-export type SyncPhase = 'idle' | 'syncing' | 'offline' | 'storageFailed';
+export type SyncPhase = 'idle' | 'syncing' | 'offline' | 'serverFailed' | 'storageFailed' | 'needsNewerApp';
 
 export type AppState = AppView & { startup: Startup; stored: DeviceData; syncPhase: SyncPhase };
 
@@ -41,7 +42,11 @@ export const createDeviceStore = ({ repository, surroundings, now }: Dependencie
   }));
   const stored = (): DeviceData => state.getState().stored;
   const show = (data: DeviceData): void =>
-    state.setState((previous) => ({ ...viewApp(data, now(), previous), stored: data, startup: 'ready' }));
+    state.setState((previous) => ({
+      ...viewApp(data, serverTimeOf(data, now()), previous),
+      stored: data,
+      startup: 'ready',
+    }));
 
   const reload = async (): Promise<void> => {
     try {

@@ -102,7 +102,7 @@ export const createPurchases = ({ state, account, shops: { store, test }, onWake
         onWake(pickUp),
         stopRetrying,
         state.subscribe((now, before) => {
-          const isBackOnline = before.syncPhase === 'offline' && now.syncPhase === 'idle';
+          const isBackOnline = ['offline', 'serverFailed'].includes(before.syncPhase) && now.syncPhase === 'idle';
           const isOtherAccount = userIdOf(now.stored) !== userIdOf(before.stored);
           if (isOtherAccount) stopRetrying();
           if (isBackOnline || isOtherAccount) pickUp();

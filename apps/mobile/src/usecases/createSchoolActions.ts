@@ -1,14 +1,14 @@
-import { isProAt } from '@school-timetable/api';
 import type { School, Week } from '@school-timetable/timetable';
 
 import { type DeviceData, emptySchoolCopy, withSettings } from '../repositories/deviceData';
 import { type Problem, problemOf } from '../repositories/problem';
 import { editsOf, type RecordChange } from './copy/changes';
-import { schoolOf, withEdits, withSchool } from './copy/entries';
+import { withEdits } from './copy/edits';
+import { schoolOf, withSchool } from './copy/entries';
 import { checkLimit } from './copy/validation';
 import { changesToEnter, type WholeSchool } from './copy/wholeSchool';
 import type { DeviceStore } from './createDeviceStore';
-import { type SchoolEditor, withCheckedEdits } from './createSchoolEditor';
+import { momentOf, type SchoolEditor, withCheckedEdits } from './createSchoolEditor';
 
 export type SchoolActions = {
   /** Makes a school with the default week, opens it, and gives its id. */
@@ -38,13 +38,11 @@ export const DEFAULT_WEEK: Week = {
 type Dependencies = { store: DeviceStore; editor: SchoolEditor; newId: () => string; now: () => number };
 
 export const createSchoolActions = ({ store, editor, newId, now }: Dependencies): SchoolActions => {
-  const momentOf = (data: DeviceData) => ({ now: now(), isPro: isProAt(data.settings.entitlement, now()) });
-
   const withNewSchool = (data: DeviceData, id: string, changes: readonly RecordChange[]): DeviceData => {
     const count = [...data.schools.values()].filter(schoolOf).length;
-    checkLimit('school', count, count + 1, momentOf(data).isPro);
+    checkLimit('school', count, count + 1, momentOf(data, now()).isPro);
     const empty = emptySchoolCopy(id);
-    const copy = withCheckedEdits(empty, editsOf(empty, changes), momentOf(data));
+    const copy = withCheckedEdits(empty, editsOf(empty, changes), momentOf(data, now()));
     return withSettings(withSchool(data, id, copy), { openSchoolId: id });
   };
 
@@ -67,7 +65,7 @@ export const createSchoolActions = ({ store, editor, newId, now }: Dependencies)
       const { stored } = store.state.getState();
       try {
         if ('data' in changes) withNewSchool(stored, newId(), changesToEnter(changes, newId));
-        else withCheckedEdits(editor.current(), editsOf(editor.current(), changes), momentOf(stored));
+        else withCheckedEdits(editor.current(), editsOf(editor.current(), changes), momentOf(stored, now()));
         return null;
       } catch (error) {
         return problemOf(error);
@@ -77,9 +75,13 @@ export const createSchoolActions = ({ store, editor, newId, now }: Dependencies)
     remove: (id) =>
       store.changeAccount((data) => {
         const copy = data.schools.get(id);
-        if (!copy) return data;
+        if (!copy || !schoolOf(copy)) return data;
         const closed = data.settings.openSchoolId === id ? withSettings(data, { openSchoolId: null }) : data;
-        return withSchool(closed, id, withEdits(copy, [{ type: 'school', id, record: null }], now()));
+        return withSchool(
+          closed,
+          id,
+          withEdits(copy, [{ type: 'school', id, record: null }], momentOf(data, now()).now),
+        );
       }),
   };
 };

@@ -1,25 +1,30 @@
 import { isProAt } from '@school-timetable/api';
 
-import type { SchoolCopy } from '../repositories/deviceData';
+import type { DeviceData, SchoolCopy } from '../repositories/deviceData';
 import { failure } from '../repositories/problem';
-import { type Edit, liveRecords, schoolOf, withEdits, withSchool } from './copy/entries';
+import { withEdits } from './copy/edits';
+import { type Edit, liveRecords, schoolOf, withSchool } from './copy/entries';
 import { checkLimit, checkNames, type NamedType } from './copy/validation';
 import type { DeviceStore } from './createDeviceStore';
+import { serverTimeOf } from './sync/clock';
 import { type OpenSchool, viewOpenSchool } from './views/openSchool';
 
+/** `now` is by the server's clock. */
 type Moment = { now: number; isPro: boolean };
 
 /** How the user's changes reach the school that is open when they are asked for. */
 export type SchoolEditor = {
   current: () => SchoolCopy;
   /** Checks names and limits, then stores and queues the edits that `plan` makes of the latest copy. */
-  edit: (
-    plan: (copy: SchoolCopy, moment: Moment & { open: OpenSchool }) => Edit[],
-    finish?: (copy: SchoolCopy) => SchoolCopy,
-  ) => Promise<void>;
+  edit: (plan: (copy: SchoolCopy, moment: Moment & { open: OpenSchool }) => Edit[]) => Promise<void>;
 };
 
 const NAMED_TYPES: NamedType[] = ['class', 'teacher', 'subject', 'room', 'version'];
+
+export const momentOf = (data: DeviceData, deviceTime: number): Moment => {
+  const now = serverTimeOf(data, deviceTime);
+  return { now, isPro: isProAt(data.settings.entitlement, now) };
+};
 
 export const withCheckedEdits = (before: SchoolCopy, edits: readonly Edit[], { now, isPro }: Moment): SchoolCopy => {
   const after = withEdits(before, edits, now);
@@ -39,19 +44,15 @@ export const createSchoolEditor = (store: DeviceStore, clock: () => number): Sch
 
   return {
     current,
-    edit: async (plan, finish = (copy) => copy) => {
+    edit: async (plan) => {
       const { id } = current();
       await store.changeAccount((data) => {
         const before = data.schools.get(id);
-        if (!before || !schoolOf(before)) throw failure({ kind: 'missing' });
-        const open = viewOpenSchool(before, schoolOf(before)!, store.state.getState().open ?? undefined);
-        const now = clock();
-        const isPro = isProAt(data.settings.entitlement, now);
-        return withSchool(
-          data,
-          id,
-          finish(withCheckedEdits(before, plan(before, { now, isPro, open }), { now, isPro })),
-        );
+        const school = before && schoolOf(before);
+        if (!school) throw failure({ kind: 'missing' });
+        const open = viewOpenSchool(before, school, store.state.getState().open ?? undefined);
+        const moment = momentOf(data, clock());
+        return withSchool(data, id, withCheckedEdits(before, plan(before, { ...moment, open }), moment));
       });
     },
   };

@@ -25,7 +25,7 @@ const withVersion = async (plan?) => {
 test("generating reuses a free user's version, unless it is locked", async () => {
   const { app, versionId, names } = await withVersion('free');
   expect(await saveGenerated(app, [])).toBe(versionId);
-  expect(names()).toEqual(['Version']);
+  expect(names()).toEqual(['Version 1']);
   expect(await problemFrom(app.versions.duplicate(versionId))).toEqual({ kind: 'limit', limit: 'version' });
   await app.versions.lock(versionId);
   expect(await problemFrom(saveGenerated(app, []))).toEqual({ kind: 'locked' });
@@ -37,7 +37,7 @@ test('Pro adds versions up to the limit, and then one has to go', async () => {
   expect(await problemFrom(saveGenerated(app, []))).toEqual({ kind: 'versionsFull' });
   await app.sync.now();
   expect(await saveGenerated(app, [], versionId)).toBe(active().id);
-  expect(names().slice(0, 2)).toEqual(['Version (21)', 'Version (20)']);
+  expect(names().slice(0, 2)).toEqual(['Version 21', 'Version 20']);
   await app.sync.now();
   expect(app.read()).toMatchObject({ pending: 0, refused: 0 });
 });
@@ -69,7 +69,7 @@ test('deleting the active version makes the newest one active, or none', async (
   const { app, versionId, active } = await withVersion();
   const second = await app.versions.duplicate(versionId);
   const third = await app.versions.duplicate(versionId);
-  expect(await problemFrom(app.versions.rename(third, 'version'))).toEqual({ kind: 'nameTaken' });
+  expect(await problemFrom(app.versions.rename(third, 'version 1'))).toEqual({ kind: 'nameTaken' });
   for (const [id, successor] of [
     [versionId, third],
     [third, second],

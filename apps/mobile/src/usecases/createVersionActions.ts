@@ -1,9 +1,12 @@
 import { stampAfter } from '@school-timetable/api';
-import { type TimetableVersion, type Week, weekOf } from '@school-timetable/timetable';
+import { isSameWeek, type TimetableVersion, type Week, weekOf } from '@school-timetable/timetable';
+import isEqual from 'fast-deep-equal';
 
 import type { Fields, SchoolCopy } from '../repositories/deviceData';
 import { failure } from '../repositories/problem';
-import { type Edit, liveRecord, schoolOf, withEntries } from './copy/entries';
+import { isAhead, stampOfAction } from './copy/edits';
+import { type Edit, liveRecord, schoolOf } from './copy/entries';
+import { LESSONS } from './copy/parts';
 import { validVersionName } from './copy/validation';
 import { freeName, nextName } from './copy/versionNames';
 import { lessonsOf, packRemembering, versionsNewestFirst } from './copy/versions';
@@ -26,12 +29,18 @@ export type GeneratedTimetable = Timetable & {
   deleteId?: string;
 };
 
+export type EditedTimetable = Timetable &
+  Partial<Pick<TimetableVersion, 'status' | 'week'>> & {
+    /** The stored lessons that the edit was made on. If others have arrived since, their device is told. */
+    from?: TimetableVersion['lessons'];
+  };
+
 /** These work on the open school. Each that would change a locked version fails with the problem `locked`. */
 export type VersionActions = {
   /** Saves it where `generationTargetOf` says, makes it active, and gives its id. See the problem `wouldReplace`. */
   saveGenerated: (timetable: GeneratedTimetable) => Promise<string>;
   /** Marks it edited and keeps its week, unless an undo or a repair gives others. */
-  saveEdits: (id: string, timetable: Timetable & Partial<Pick<TimetableVersion, 'status' | 'week'>>) => Promise<void>;
+  saveEdits: (id: string, timetable: EditedTimetable) => Promise<void>;
   /** Gives the id of the copy, which is unlocked. A number is added to the name if it is taken. */
   duplicate: (id: string, name?: string) => Promise<string>;
   rename: (id: string, name: string) => Promise<void>;
@@ -39,9 +48,6 @@ export type VersionActions = {
   unlock: (id: string) => Promise<void>;
   remove: (id: string) => Promise<void>;
   setActive: (id: string) => Promise<void>;
-  /** Puts the hand edits that lost to a newer write back in that version's place. */
-  restoreLostEdits: (id: string) => Promise<void>;
-  discardLostEdits: (id: string) => Promise<void>;
 };
 
 const existing = (copy: SchoolCopy, id: string): Version => {
@@ -75,18 +81,9 @@ const packed = ({ lessons, score, report }: Timetable): Pick<Version, keyof Time
   report,
 });
 
-/** Later than every other version's, so that "newest" holds on a device whose clock is behind. */
+/** Later than every other version's, unless a wrong clock gave that, so that "newest" holds. */
 const creationStamp = (copy: SchoolCopy, now: number): string =>
-  stampAfter(versionsNewestFirst(copy)[0]?.createdAt, now);
-
-const forgetLostEdits =
-  (id: string) =>
-  (copy: SchoolCopy): SchoolCopy => {
-    const current = copy.entries.version.get(id);
-    if (!current?.lost) return copy;
-    const { lost, ...entry } = current;
-    return withEntries(copy, [{ type: 'version', entry }]);
-  };
+  stampAfter(versionsNewestFirst(copy).find(({ createdAt }) => !isAhead(createdAt, now))?.createdAt, now);
 
 export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string): VersionActions => ({
   saveGenerated: async ({ week, nameFor, replacing, evenIfWorse, deleteId, ...timetable }) => {
@@ -112,10 +109,12 @@ export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string
     return id;
   },
 
-  saveEdits: (id, { status = 'edited', week, ...timetable }) =>
+  saveEdits: (id, { status = 'edited', week, from, ...timetable }) =>
     edit((copy) => {
       const version = unlocked(copy, id);
-      return [put({ ...version, ...packed(timetable), status, week: weekOf(week ?? version.week) })];
+      const madeFor = week && !isSameWeek(week, version.week) ? weekOf(week) : version.week;
+      const unseen = from && !isEqual(from, lessonsOf(version, copy)) ? [LESSONS] : [];
+      return [{ ...put({ ...version, ...packed(timetable), status, week: madeFor }), unseen }];
     }),
 
   duplicate: async (originalId, name) => {
@@ -137,16 +136,14 @@ export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string
     edit((copy, { open }) => {
       const version = existing(copy, id);
       if (version.status === 'locked') return [];
-      // It is locked as the user sees it, without the lessons of requirements that are already deleted.
-      const lessons = packRemembering(lessonsOf(version, copy));
-      return [put({ ...version, lessons, status: 'locked', statusBeforeLock: version.status, snapshot: open.data })];
+      return [put({ ...version, status: 'locked', statusBeforeLock: version.status, snapshot: open.data })];
     }),
 
   unlock: (id) =>
     edit((copy, { now }) => {
       const version = existing(copy, id);
       if (version.status !== 'locked') return [];
-      return [put({ ...withoutLock(version), unlockedAt: stampAfter(copy.entries.version.get(id)?.updatedAt, now) })];
+      return [put({ ...withoutLock(version), unlockedAt: stampOfAction(copy, [put(version)], now) })];
     }),
 
   remove: (id) =>
@@ -157,14 +154,4 @@ export const createVersionActions = ({ edit }: SchoolEditor, newId: () => string
     }),
 
   setActive: (id) => edit((copy) => [activation(copy, existing(copy, id).id)]),
-
-  restoreLostEdits: (id) =>
-    edit((copy) => {
-      const { lost, record } = copy.entries.version.get(id) ?? {};
-      if (!lost) throw failure({ kind: 'missing' });
-      const { name, unlockedAt } = record ? unlocked(copy, id) : { ...lost, name: freeName(copy, lost.name) };
-      return [put({ ...withoutLock(lost), name, unlockedAt })];
-    }, forgetLostEdits(id)),
-
-  discardLostEdits: (id) => edit(() => [], forgetLostEdits(id)),
 });

@@ -10,6 +10,7 @@ import { openInMemory } from '../database/embedded';
 import { purchases, users } from '../database/schema';
 import { MIGRATIONS_DIR } from '../migrationsDir';
 import { refusal } from '../refusal';
+import { eraseDeletedSchools } from '../sync/erasure';
 import { backUp } from './backUp';
 import { createTestClient, type TestClient } from './client';
 
@@ -31,6 +32,8 @@ export type StandIn = TestClient & {
   setEntitlement: (email: string, pro: { plan: Plan; expiresAt: string } | null) => Promise<void>;
   /** Notes the records of one account, or of all, and gives a function that restores them as a backup would. */
   backUp: (userId?: string) => Promise<() => Promise<void>>;
+  /** What the server does every hour. */
+  eraseDeletedSchools: () => Promise<void>;
   close: () => Promise<void>;
 };
 
@@ -84,6 +87,7 @@ export const startStandIn = async (options: Partial<ServerParts> & { port?: numb
         .values({ reference: `local:${user.id}`, store: 'local', userId: user.id, plan: pro.plan, ...times });
     },
     backUp: (userId) => backUp(db, userId),
+    eraseDeletedSchools: () => eraseDeletedSchools(db, (options.now ?? Date.now)()),
     close: async () => {
       const closing = app.close();
       // A browser may hold a connection open on which it never sends anything.

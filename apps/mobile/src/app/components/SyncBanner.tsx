@@ -1,12 +1,12 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncStatus } from '../stores';
+import { type SyncStatus, useSyncStatus } from '../stores';
 import { Banner } from './Banner';
 
 const SLOW_AFTER_MS = 2000;
 
-type SyncTrouble = 'offline' | 'storageFailed' | 'slow' | null;
+type SyncTrouble = Exclude<SyncStatus['phase'], 'idle' | 'syncing'> | 'slow' | null;
 
 const SyncTroubleScope = createContext<SyncTrouble>(null);
 
@@ -24,11 +24,17 @@ export const SyncWatch = ({ children }: { children: ReactNode }): ReactElement =
       setIsSlow(false);
     };
   }, [phase]);
-  const trouble = phase === 'offline' || phase === 'storageFailed' ? phase : isSlow ? 'slow' : null;
+  const trouble = phase !== 'idle' && phase !== 'syncing' ? phase : isSlow ? 'slow' : null;
   return <SyncTroubleScope value={trouble}>{children}</SyncTroubleScope>;
 };
 
-const LOOKS = { offline: { icon: 'offline' }, slow: { icon: 'clock' }, storageFailed: { tone: 'danger' } } as const;
+const LOOKS = {
+  offline: { icon: 'offline' },
+  slow: { icon: 'clock' },
+  serverFailed: { icon: 'warning' },
+  needsNewerApp: { tone: 'warning' },
+  storageFailed: { tone: 'danger' },
+} as const;
 
 export const SyncBanner = (): ReactElement | null => {
   const { t } = useTranslation();

@@ -2,10 +2,16 @@ import type { SyncedType } from '@school-timetable/api';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../components/Banner';
+import { LostWork } from '../components/LostWork';
 import { useSyncRemark } from './useSyncRemark';
 
-/** On a record's own screen: that it was refused, or clashes with another. */
-export const SyncNotice = ({ type, id }: { type: SyncedType; id: string }): ReactElement | null => {
-  const remark = useSyncRemark(type, id);
-  return remark && remark.tone !== 'muted' ? <Banner tone={remark.tone} message={remark.text} /> : null;
+/** On a record's own screen: that it was refused, clashes with another, or lost an edit, which it offers back. */
+export const SyncNotice = ({ type, id }: { type: SyncedType; id: string }): ReactElement => {
+  const remark = useSyncRemark(type, id, { tellsLostWork: false });
+  return (
+    <>
+      {remark && remark.tone !== 'muted' && <Banner tone={remark.tone} message={remark.text} />}
+      <LostWork only={({ named }) => named.id === id} />
+    </>
+  );
 };

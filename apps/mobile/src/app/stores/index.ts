@@ -4,7 +4,7 @@ export type { RecordChange } from '../../usecases/copy/changes';
 export type { WholeSchool } from '../../usecases/copy/wholeSchool';
 export type { GeneratedTimetable } from '../../usecases/createVersionActions';
 export type { GenerationTarget } from '../../usecases/generationTarget';
-export type { LostEdits } from '../../usecases/views/openSchool';
+export type { Offer } from '../../usecases/views/appView';
 export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';

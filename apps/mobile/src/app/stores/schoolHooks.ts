@@ -6,8 +6,8 @@ import { liveRecords, schoolOf } from '../../usecases/copy/entries';
 import type { AppState } from '../../usecases/createDeviceStore';
 import { DEFAULT_WEEK } from '../../usecases/createSchoolActions';
 import { type GenerationTarget, generationTargetOf } from '../../usecases/generationTarget';
-import type { SchoolRecord } from '../../usecases/views/appView';
-import { type LostEdits, type OpenSchool, viewOpenSchool } from '../../usecases/views/openSchool';
+import type { Offer, SchoolRecord } from '../../usecases/views/appView';
+import { type OpenSchool, viewOpenSchool } from '../../usecases/views/openSchool';
 import { type RecordState, recordStateOf } from '../../usecases/views/recordState';
 import { useAppState, useAppSummary } from './useAppState';
 
@@ -39,7 +39,11 @@ export const useVersions = (): readonly TimetableVersion[] => useAppState((state
 
 export const useActiveVersion = (): TimetableVersion | null => useAppState((state) => openOf(state).activeVersion);
 
-export const useLostEdits = (): readonly LostEdits[] => useAppState((state) => openOf(state).lostEdits);
+/** The open school's lost work, and the deleted schools that can be brought back. */
+export const useOffers = (): readonly Offer[] => useAppState((state) => state.offers);
+
+export const useHasOffer = (id: string): boolean =>
+  useAppState((state) => state.offers.some(({ named }) => named.id === id));
 
 export const useGenerationTarget = (): GenerationTarget =>
   useAppSummary((state) => generationTargetOf(openOf(state).copy, state.entitlement.isPro));

@@ -31,7 +31,7 @@ test('opens a store that the first release wrote', async () => {
   expect(teacherNames(app)).toEqual(['Teacher 1', 'معلم 2']);
   expect(open.data.teachers[0].unavailable).toEqual([{ day: 4, period: 1 }]);
   expect(open.versions.map(({ status }) => status)).toEqual(['edited', 'locked']);
-  expect(open.lostEdits).toHaveLength(1);
+  expect(app.read().offers).toMatchObject([{ kind: 'replaced', named: { name: 'Version (2)' } }]);
   expect(inspect(open.data, open.versions[1].lessons)).toMatchObject({ score: 100, placed: 3 });
 });
 
@@ -151,7 +151,7 @@ describe('killed in the middle', () => {
     await app.sync.now();
     const before = dataOf(app);
     const { teacherId } = before.requirements[0];
-    const { requirements } = app.records.previewRemoval('teacher', teacherId);
+    const { deleted: requirements } = app.records.previewRemoval('teacher', teacherId);
     device[moment] = fail('killed');
     await problemFrom(app.records.remove('teacher', teacherId));
 
@@ -208,7 +208,7 @@ describe('unreadable data', () => {
 
   test('from a later release is left untouched', async () => {
     const { device } = await aPhone();
-    device.values.set(keyOfTeachers(device), '{"format":2,"value":{}}');
+    device.values.set(keyOfTeachers(device), '{"format":3,"value":{}}');
     const before = new Map(device.values);
 
     const reopened = await device.launch();

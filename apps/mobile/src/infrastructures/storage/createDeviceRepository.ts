@@ -10,6 +10,7 @@ import {
 } from '../../repositories/deviceData';
 import type { DeviceRepository } from '../../repositories/deviceRepository';
 import { createDocuments, type KeyValueStorage } from './createDocuments';
+import { fromFormat1 } from './fromFormat1';
 import { changedSchoolDocuments, cursorPath, isSoundSchoolDocument, schoolsFromDocuments } from './schoolDocuments';
 
 const PROFILE_KEY = 'profile';
@@ -29,27 +30,43 @@ const settingsSchema: z.ZodType<AccountSettings> = z.object({
   openSchoolId: z.string().nullable(),
   entitlement: entitlementSchema,
   hasPulled: z.boolean(),
+  seen: z.number().default(0),
+  heardAt: z.number().default(0),
+  clockOffsetMs: z.number().default(0),
 });
 
 export const createDeviceRepository = (storage: KeyValueStorage, newId: () => string): DeviceRepository => {
   const documents = createDocuments(storage, newId);
 
+  /** Migrated documents, which go with the next write. So a store opens even when full, and is never half migrated. */
+  let migrated = new Map<string, unknown>();
+
+  const write = async (changed: Iterable<[string, unknown]>): Promise<void> => {
+    await documents.write(new Map([...migrated, ...changed]));
+    migrated = new Map();
+  };
+
   const readOne = async <Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> => {
     const { found } = await documents.read(key, (_, value) => schema.safeParse(value).success);
-    return found.get(key) as Value | undefined;
+    return schema.safeParse(found.get(key)).data;
   };
 
   const readAccount = async (userId: string, profile: Profile): Promise<DeviceData> => {
     const settings = (await readOne(settingsKey(userId), settingsSchema)) ?? NO_DEVICE_DATA.settings;
     const prefix = schoolsPrefix(userId);
     const pathOf = (key: string): string => key.slice(prefix.length);
-    const { found, damaged } = await documents.read(prefix, (key, value) => isSoundSchoolDocument(pathOf(key), value));
+    const { found, damaged, inFormat1 } = await documents.read(prefix, (key, value) =>
+      isSoundSchoolDocument(pathOf(key), value),
+    );
+    const upgraded = fromFormat1(new Map(inFormat1.map((key) => [pathOf(key), found.get(key)])));
+    migrated = new Map([...upgraded].map(([path, value]) => [prefix + path, value]));
+    migrated.forEach((value, key) => (value === undefined ? found.delete(key) : found.set(key, value)));
 
     if (damaged.length > 0) {
       // Without its cursor, a school is pulled again from the start, which brings back all that the server has.
       const dropped = damaged.flatMap((key) => [key, prefix + cursorPath(pathOf(key).split('/')[0]!)]);
       profile = { ...profile, foundDamage: true };
-      await documents.write(new Map<string, unknown>(dropped.map((key) => [key, undefined])).set(PROFILE_KEY, profile));
+      await write(new Map<string, unknown>(dropped.map((key) => [key, undefined])).set(PROFILE_KEY, profile));
       dropped.forEach((key) => found.delete(key));
     }
     return { profile, settings, schools: schoolsFromDocuments([...found].map(([key, value]) => [pathOf(key), value])) };
@@ -57,6 +74,7 @@ export const createDeviceRepository = (storage: KeyValueStorage, newId: () => st
 
   return {
     read: async () => {
+      migrated = new Map();
       const profile = (await readOne(PROFILE_KEY, profileSchema)) ?? NO_DEVICE_DATA.profile;
       return profile.session ? readAccount(profile.session.user.id, profile) : { ...NO_DEVICE_DATA, profile };
     },
@@ -73,11 +91,14 @@ export const createDeviceRepository = (storage: KeyValueStorage, newId: () => st
           }
         }
       }
-      return documents.write(changed);
+      return write(changed);
     },
 
     isOutdated: documents.isOutdated,
     eraseProfile: () => documents.erase(PROFILE_KEY),
-    eraseAccount: (userId) => documents.erase(`${userId}/`),
+    eraseAccount: (userId) => {
+      migrated = new Map([...migrated].filter(([key]) => !key.startsWith(`${userId}/`)));
+      return documents.erase(`${userId}/`);
+    },
   };
 };

@@ -13,14 +13,14 @@ export type Documents = {
   read: (
     prefix: string,
     isSound: (key: string, value: unknown) => boolean,
-  ) => Promise<{ found: Map<string, unknown>; damaged: string[] }>;
+  ) => Promise<{ found: Map<string, unknown>; damaged: string[]; inFormat1: string[] }>;
   /** All or nothing. `undefined` removes a document. */
   write: (documents: ReadonlyMap<string, unknown>) => Promise<void>;
   erase: (prefix: string) => Promise<void>;
   isOutdated: () => Promise<boolean>;
 };
 
-const FORMAT = 1;
+const FORMAT = 2;
 const REVISION_KEY = 'revision';
 /** A character takes up to 3 bytes, and Android reads at most about 2 MB a value. */
 const PART_LENGTH = 250_000;
@@ -73,6 +73,7 @@ export const createDocuments = (storage: KeyValueStorage, newId: () => string): 
       const texts: Record<string, string | null> = Object.assign({}, ...(await inSlices(keys, storage.getMany)));
       const found = new Map<string, unknown>();
       const damaged: string[] = [];
+      const inFormat1: string[] = [];
       for (const key of keys.filter(isDocumentKey)) {
         const parts: string[] = [];
         for (let part; (part = texts[partKey(key, parts.length)]);) parts.push(part);
@@ -81,15 +82,16 @@ export const createDocuments = (storage: KeyValueStorage, newId: () => string): 
         if (parts.length === 0) continue;
         const { format, value } = parseEnvelope(parts.join(''));
         if (typeof format === 'number' && format > FORMAT) throw failure({ kind: 'needsNewerApp' });
-        if (format === FORMAT && isSound(key, value)) {
+        if ((format === FORMAT || format === 1) && isSound(key, value)) {
           found.set(key, value);
+          if (format === 1) inFormat1.push(key);
         } else {
           damaged.push(key);
           damagedParts.set(key, parts);
         }
       }
       revision = revisionRead;
-      return { found, damaged };
+      return { found, damaged, inFormat1 };
     },
 
     write: async (documents) => {

@@ -23,6 +23,8 @@ export type TestDevice = {
   beforeWrite: (values: Record<string, string>) => void;
   afterWrite: () => void;
   network: (request: string) => Delivery | Promise<Delivery>;
+  /** Rewrites the JSON of each reply. */
+  reply?: (json: unknown) => unknown;
   /** Starts the app. Two that are alive at once are two tabs. */
   launch: () => Promise<TestApp>;
 };
@@ -67,7 +69,8 @@ export const createTestDevice = (serverUrl: string, values: Record<string, strin
       if (delivery === 'loseRequest') throw new TypeError('Network request failed');
       const response = await fetch(url, init);
       if (delivery === 'loseReply') throw new TypeError('Network request failed');
-      return response;
+      if (!device.reply) return response;
+      return new Response(JSON.stringify(device.reply(await response.json())), { status: response.status });
     };
     const services = createDataServices({
       repository: createDeviceRepository(createStorage(device, checkAlive), uuid),

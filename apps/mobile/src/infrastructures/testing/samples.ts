@@ -1,16 +1,8 @@
-import {
-  type Lesson,
-  LIST_OF,
-  type RecordType,
-  type SchoolData,
-  type Teacher,
-  weekOf,
-} from '@school-timetable/timetable';
+import { type Lesson, type SchoolData, type Teacher, type TimetableVersion, weekOf } from '@school-timetable/timetable';
 import { madeUpTimetable } from '@school-timetable/timetable/testing';
 import { v7 as uuid } from 'uuid';
 
 import { type Problem, problemOf } from '../../repositories/problem';
-import type { RecordToSave } from '../../usecases/createRecordActions';
 import type { Timetable } from '../../usecases/createVersionActions';
 import { createTestDevice, type TestApp, type TestDevice } from './createTestDevice';
 
@@ -67,21 +59,47 @@ export const saveGenerated = (app: TestApp, lessons: readonly Lesson[], deleteId
 
 /** Enters a made-up school with one version. */
 export const enterSchool = async (app: TestApp, classes = 2): Promise<{ versionId: string; lessons: Lesson[] }> => {
-  const made = madeUpTimetable({ classes, seed: 1 });
-  const ids = new Map<string, string>();
-  const { data, lessons }: typeof made = JSON.parse(JSON.stringify(made), (field, value) => {
-    if (!/^id$|Id$/.test(field) || value === null) return value;
-    if (!ids.has(value)) ids.set(value, uuid());
-    return ids.get(value);
+  const { data, lessons } = madeUpTimetable({ classes, seed: 1 });
+  const version: TimetableVersion = {
+    ...aTimetable(lessons),
+    id: 'version',
+    name: 'Version 1',
+    createdAt: new Date().toISOString(),
+    status: 'generated',
+    statusBeforeLock: null,
+    week: weekOf(data.school),
+  };
+  await app.schools.createFrom({
+    data: { ...data, school: { ...data.school, name: 'School' } },
+    versions: [version],
+    activeVersionId: version.id,
   });
-  await app.schools.create('School');
-  await app.schools.save(weekOf(data.school));
-  await app.records.saveMany(
-    (Object.keys(LIST_OF) as RecordType[]).flatMap((type) =>
-      data[LIST_OF[type]].map((record) => ({ type, record }) as RecordToSave),
-    ),
-  );
-  return { versionId: await saveGenerated(app, lessons), lessons: [...lessons] };
+  const entered = app.read().open!.activeVersion!;
+  return { versionId: entered.id, lessons: [...entered.lessons] };
+};
+
+export const syncInTurn = async (...apps: TestApp[]): Promise<void> => {
+  for (const app of apps) await app.sync.now();
+};
+
+/** Long enough for the next edit to be the newer one, whatever the delay by which each device heard the server's time. */
+export const aMoment = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 250));
+
+type TwoDevices = Omit<SignedInDevice, 'app'> & {
+  a: TestApp;
+  b: TestApp;
+  otherDevice: TestDevice;
+  versionId: string;
+  lessons: Lesson[];
+};
+
+/** Two devices of one user, with the same school. `device` is that of `a`. */
+export const onTwoDevices = async (serverUrl: string): Promise<TwoDevices> => {
+  const { app: a, device, credentials } = await newUser(serverUrl);
+  const school = await enterSchool(a);
+  await a.sync.now();
+  const other = await anotherDevice(serverUrl, credentials);
+  return { a, b: other.app, device, otherDevice: other.device, credentials, ...school };
 };
 
 export const problemFrom = (action: Promise<unknown>): Promise<Problem | null> => action.then(() => null, problemOf);

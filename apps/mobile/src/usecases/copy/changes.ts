@@ -39,7 +39,7 @@ const editOf = (copy: SchoolCopy, change: RecordChange): Edit => {
   const parts = differingParts(type, validFields(type, copy.id, opened), saved);
   const record = withParts(type, current, saved, parts);
   if (change.from) validFields(type, copy.id, record);
-  return { type, id, record };
+  return { type, id, record, unseen: differingParts(type, opened, current) };
 };
 
 /** What the changes make of the records as they are now. A record that was deleted meanwhile comes back. */

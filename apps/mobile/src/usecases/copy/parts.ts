@@ -9,7 +9,10 @@ import type { Fields } from '../../repositories/deviceData';
 
 export const LESSONS = 'lessons';
 export const LOCK = 'lock';
-export const CELLS = 'unavailable';
+export const SNAPSHOT = 'snapshot';
+/** Stands for the record being there at all. */
+export const EXISTENCE = 'id';
+const CELLS = 'unavailable';
 
 type Parts = Record<string, unknown>;
 type Version = Fields<'version'>;
@@ -21,7 +24,7 @@ const isCellPart = (part: string): boolean => part.startsWith(`${CELLS}/`);
 export const fieldOfPart = (part: string): string => (isCellPart(part) ? CELLS : part);
 
 const splitVersion = (version: Version): Parts => {
-  const { lessons, score, report, week, createdAt, status, statusBeforeLock, unlockedAt, snapshot, ...rest } = version;
+  const { lessons, score, report, week, createdAt, status, statusBeforeLock, unlockedAt, ...rest } = version;
   const isLocked = status === 'locked';
   return {
     ...rest,
@@ -33,15 +36,15 @@ const splitVersion = (version: Version): Parts => {
       createdAt,
       status: isLocked ? (statusBeforeLock ?? 'generated') : status,
     },
-    [LOCK]: { isLocked, unlockedAt, ...(isLocked && snapshot && { snapshot }) },
+    [LOCK]: { isLocked, unlockedAt },
   };
 };
 
-const joinVersion = ({ [LESSONS]: timetable, [LOCK]: lock, ...rest }: Parts): Parts => {
+const joinVersion = ({ [LESSONS]: timetable, [LOCK]: lock, snapshot, ...rest }: Parts): Parts => {
   const { status, ...lessons } = timetable as Parts;
   const { isLocked, ...locking } = lock as Parts;
   const statuses = isLocked ? { status: 'locked', statusBeforeLock: status } : { status, statusBeforeLock: null };
-  return { ...rest, ...lessons, ...locking, ...statuses };
+  return { ...rest, ...lessons, ...locking, ...statuses, ...(isLocked && snapshot ? { snapshot } : {}) };
 };
 
 const split = (type: SyncedType, record: Fields): Parts => {

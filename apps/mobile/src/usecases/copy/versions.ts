@@ -1,5 +1,5 @@
 import { type PackedLessons, packLessons, unpackLessons } from '@school-timetable/api';
-import type { Lesson } from '@school-timetable/timetable';
+import { cachedByIdentity, type Lesson } from '@school-timetable/timetable';
 
 import type { Fields, SchoolCopy } from '../../repositories/deviceData';
 import { liveRecord, liveRecords, schoolOf } from './entries';
@@ -13,12 +13,22 @@ export const packRemembering = (lessons: readonly Lesson[]): PackedLessons => {
   return packed;
 };
 
-/** An unlocked version drops the lessons of deleted requirements. A locked one keeps them, as conflicts. */
-export const lessonsOf = (version: Fields<'version'>, copy: SchoolCopy): readonly Lesson[] => {
-  const lessons = unpacked.get(version.lessons) ?? unpackLessons(version.lessons);
-  unpacked.set(version.lessons, lessons);
-  if (version.status === 'locked') return lessons;
-  const kept = lessons.filter(({ requirementId }) => liveRecord(copy, 'requirement', requirementId));
+const idsOf = cachedByIdentity((records: readonly { id: string }[]) => new Set(records.map(({ id }) => id)));
+
+const unpack = (packed: PackedLessons): readonly Lesson[] => {
+  if (!unpacked.has(packed)) unpacked.set(packed, unpackLessons(packed));
+  return unpacked.get(packed)!;
+};
+
+/** Without the lessons of courses that are deleted or, in a locked version, were deleted when it took its snapshot. */
+export const lessonsOf = (
+  { lessons: packed, status, snapshot }: Fields<'version'>,
+  copy: SchoolCopy,
+): readonly Lesson[] => {
+  const lessons = unpack(packed);
+  const courses = (status === 'locked' && snapshot?.requirements) || liveRecords(copy, 'requirement');
+  const ids = idsOf(courses);
+  const kept = lessons.filter(({ requirementId }) => ids.has(requirementId));
   return kept.length === lessons.length ? lessons : kept;
 };
 

@@ -1,70 +1,133 @@
-import { SYNCED_TYPES } from '@school-timetable/api';
 import { startStandIn } from '@school-timetable/server/testing';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 
 import { anotherDevice, aTeacher, aTimetable, newUser, saveGenerated } from '../../infrastructures/testing/samples';
 import { problemOf } from '../../repositories/problem';
+import { allEntries, liveRecord } from '../copy/entries';
 
-const server = await startStandIn();
+let time = Date.now();
+const server = await startStandIn({ now: () => time });
 afterAll(server.close);
 
 const DEVICES = 3;
-const TEACHERS = 3;
+const HOUR = 3_600_000;
 
-const edits = fc.record({
-  kind: fc.oneof(
-    { weight: 12, arbitrary: fc.constantFrom('saveTeacher', 'saveTeacher', 'removeTeacher', 'renameSchool') },
-    {
-      weight: 12,
-      arbitrary: fc.constantFrom('editVersion', 'editVersion', 'lock', 'unlock', 'removeVersion', 'restore'),
-    },
-    { weight: 1, arbitrary: fc.constant('removeSchool') },
-  ),
-  teacher: fc.nat(TEACHERS - 1),
-});
-const mishaps = fc.oneof(fc.constantFrom('loseRequest', 'loseReply', 'kill'), fc.constant('editAgain'), edits);
-const moments = fc.oneof(fc.nat(7), fc.constant('firstWrite'));
-const steps = fc.record({
-  device: fc.nat(DEVICES - 1),
-  // No time passing makes equal stamps.
-  elapsedMs: fc.constantFrom(0, 0, 1, 5000),
-  action: fc.oneof(
-    { weight: 6, arbitrary: edits },
-    { weight: 4, arbitrary: fc.record({ kind: fc.constant('sync'), mishap: mishaps, moment: moments }) },
-    { weight: 1, arbitrary: fc.record({ kind: fc.constant('restart') }) },
-  ),
-});
-const clockErrors = fc.array(fc.constantFrom(0, 0, -3_600_000, 3_600_000), { minLength: DEVICES, maxLength: DEVICES });
+const editsOf = (...kinds) => fc.record({ kind: fc.constantFrom(...kinds), which: fc.nat(1) });
+const fieldEdits = editsOf('name', 'maximum', 'cell', 'cell', 'hours', 'renameSchool', 'lessons', 'renameVersion');
+const allEdits = fc.oneof(
+  { weight: 10, arbitrary: fieldEdits },
+  { weight: 8, arbitrary: editsOf('lessons', 'lock', 'unlock', 'removeTeacher', 'removeVersion', 'restore') },
+  { weight: 1, arbitrary: editsOf('removeSchool') },
+);
+const scriptOf = (edits, events) =>
+  fc.array(
+    fc.record({
+      device: fc.nat(DEVICES - 1),
+      elapsedMs: fc.constantFrom(100, 5000),
+      action: fc.oneof(
+        { weight: 12, arbitrary: edits },
+        {
+          weight: 9,
+          arbitrary: fc.record({
+            kind: fc.constant('sync'),
+            mishap: fc.oneof(fc.constantFrom('none', 'loseRequest', 'loseReply', 'kill', 'editAgain'), edits),
+            moment: fc.oneof(fc.nat(4), fc.constant('firstWrite')),
+          }),
+        },
+        {
+          weight: 3,
+          arbitrary: fc.record({
+            kind: fc.constantFrom(...events),
+            errorMs: fc.constantFrom(0, -HOUR, HOUR, 8760 * HOUR),
+          }),
+        },
+      ),
+    }),
+    { minLength: 8, maxLength: 32, size: 'max' },
+  );
 
-const entriesOf = (app) =>
-  [...app.read().stored.schools.values()].flatMap((copy) =>
-    SYNCED_TYPES.flatMap((type) => [...copy.entries[type].values()]),
+/** The fields that users change in this test, read without the code that merges them. */
+const factsOfRecord = (id, record) => ({
+  [`${id} exists`]: record !== null,
+  ...(record && {
+    [`${id} name`]: record.name,
+    [`${id} maximum`]: record.maxWeeklyHours,
+    [`${id} hours`]: record.weeklyHours,
+    [`${id} lessons`]: record.lessons && JSON.stringify(record.lessons),
+    ...Object.fromEntries(
+      [1, 2].map((period) => [`${id} cell${period}`, record.unavailable?.some((cell) => cell.period === period)]),
+    ),
+  }),
+});
+
+const factsOf = (app) =>
+  Object.assign(
+    {},
+    ...[...app.read().stored.schools.values()].flatMap((copy) =>
+      allEntries(copy).map(({ entry }) => factsOfRecord(entry.id, entry.record)),
+    ),
   );
 
 const liveRecordsOf = (app) =>
-  Object.fromEntries(
-    entriesOf(app).flatMap(({ id, updatedAt, record }) => (record ? [[id, { updatedAt, record }]] : [])),
+  app.read().schools.flatMap(({ id }) =>
+    allEntries(app.read().stored.schools.get(id))
+      .flatMap(({ entry }) => entry.record ?? [])
+      .sort((a, b) => a.id.localeCompare(b.id)),
   );
 
-const play = async (errorsMs, script) => {
+const setUp = async () => {
   const first = await newUser(server.url);
-  const schoolId = await first.app.schools.create('School');
-  const teachers = Array.from({ length: TEACHERS }, (_, i) => aTeacher(`Teacher ${i}`));
-  await first.app.records.save('teacher', teachers[0]);
-  const versionId = await saveGenerated(first.app, []);
-  await first.app.sync.now();
+  const { app } = first;
+  first.device.now = () => time;
+  const schoolId = await app.schools.create('School');
+  const subject = { id: app.records.newId(), name: 'Maths', color: '#1d99e9' };
+  const teachers = [aTeacher('First', { shortCode: 'F' }), aTeacher('Second', { shortCode: 'S' })];
+  const courses = teachers.map(({ id }) => ({
+    id: app.records.newId(),
+    classId: null,
+    subjectId: subject.id,
+    teacherId: id,
+    weeklyHours: 1,
+  }));
+  await app.schools.apply([
+    { type: 'subject', record: subject },
+    ...teachers.map((record) => ({ type: 'teacher', record })),
+    ...courses.map((record) => ({ type: 'requirement', record })),
+  ]);
+  const versionId = await saveGenerated(app, []);
+  await app.sync.now();
   const phones = [first];
   while (phones.length < DEVICES) phones.push(await anotherDevice(server.url, first.credentials));
+  for (const phone of phones) {
+    phone.device.now = () => time + (phone.errorMs ?? 0);
+    await phone.app.sync.now();
+  }
+  return { phones, schoolId, versionId, teachers, courses };
+};
 
-  let time = Date.now();
-  phones.forEach(({ device }, i) => (device.now = () => time + errorsMs[i]));
+const play = async (script) => {
+  const world = await setUp();
+  const { phones, schoolId, versionId, teachers, courses } = world;
   const saved = [];
   let serial = 0;
+  let restoreServer = await server.backUp(phones[0].app.read().stored.profile.session.user.id);
 
-  const edit = async (phone, { kind, teacher } = { kind: 'saveTeacher', teacher: 0 }) => {
-    const { app } = Object.assign(phone, { lastEdit: { kind, teacher } });
-    const { id } = teachers[teacher];
+  const edit = async (phone, { kind, which } = { kind: 'name', which: 0 }) => {
+    const { app } = Object.assign(phone, { lastEdit: { kind, which } });
+    time += 100;
+    serial++;
+    await app.schools.open(schoolId);
+    const change = async (type, id, fields) => {
+      const record = app.read().open && liveRecord(app.read().open.copy, type, id);
+      if (record) await app.schools.apply([{ type, record: { id, ...fields(record) }, from: record }]);
+    };
+    const { id } = teachers[which];
+    const period = 1 + (serial % 2);
+    const toggled = (cells) =>
+      cells.some((cell) => cell.period === period)
+        ? cells.filter((cell) => cell.period !== period)
+        : [...cells, { day: 0, period }];
     const lesson = {
       requirementId: app.records.newId(),
       classId: null,
@@ -72,97 +135,114 @@ const play = async (errorsMs, script) => {
       roomId: null,
       day: 0,
       period: 1,
+      manual: true,
     };
     const actions = {
-      saveTeacher: () => app.records.save('teacher', aTeacher(`Name ${++serial}`, { id })),
-      removeTeacher: () => app.records.remove('teacher', id),
-      renameSchool: () => app.schools.save({ name: `School ${++serial}` }),
+      name: () => change('teacher', id, () => ({ name: `Name ${serial}` })),
+      maximum: () => change('teacher', id, () => ({ maxWeeklyHours: 21 + (serial % 39) })),
+      cell: () => change('teacher', id, ({ unavailable }) => ({ unavailable: toggled(unavailable) })),
+      hours: () => change('requirement', courses[which].id, () => ({ weeklyHours: 2 + (serial % 19) })),
+      removeTeacher: () =>
+        app.schools.apply([
+          { type: 'teacher', id, record: null },
+          { type: 'requirement', id: courses[which].id, record: null },
+        ]),
+      renameSchool: () => app.schools.save({ name: `School ${serial}` }),
       removeSchool: () => app.schools.remove(schoolId),
-      editVersion: () => app.versions.saveEdits(versionId, aTimetable([{ ...lesson, manual: true }])),
+      lessons: () => app.versions.saveEdits(versionId, aTimetable([lesson])),
+      renameVersion: () => app.versions.rename(versionId, `Version ${serial}`),
       lock: () => app.versions.lock(versionId),
       unlock: () => app.versions.unlock(versionId),
       removeVersion: () => app.versions.remove(versionId),
-      restore: () => app.versions.restoreLostEdits(versionId),
+      restore: () => app.lostWork.restore(app.read().offers.slice(0, 1)),
     };
-    await app.schools.open(schoolId);
-    const before = new Map(entriesOf(app).map((entry) => [entry.id, entry]));
+    const before = factsOf(app);
     await actions[kind]().catch((error) => expect(['missing', 'locked']).toContain(problemOf(error).kind));
-    for (const entry of entriesOf(app).filter((each) => each.updatedAt !== before.get(each.id)?.updatedAt)) {
-      expect(entry.updatedAt > (before.get(entry.id)?.updatedAt ?? '')).toBe(true);
-      saved.push({ ...entry, kind });
+    for (const [fact, value] of Object.entries(factsOf(app))) {
+      if (value !== before[fact]) saved.push({ fact, value, was: before[fact], serial });
     }
   };
 
   const restart = async (phone) => {
-    const before = liveRecordsOf(phone.app);
+    const before = [liveRecordsOf(phone.app), phone.app.read().offers];
     phone.app.kill();
     phone.app = await phone.device.launch();
-    expect(liveRecordsOf(phone.app)).toEqual(before);
+    expect([liveRecordsOf(phone.app), phone.app.read().offers]).toEqual(before);
   };
 
   const sync = async (phone, { mishap, moment }) => {
-    const versionEntry = () => entriesOf(phone.app).find(({ id }) => id === versionId);
-    let unsent = versionEntry();
     let requests = 0;
     let writes = 0;
     phone.device.network = async (request) => {
       const isTheMoment =
         moment === 'firstWrite' ? !request.startsWith('GET') && writes++ === 0 : requests++ === moment;
-      if (!isTheMoment) return 'deliver';
+      if (!isTheMoment || mishap === 'none') return 'deliver';
       if (mishap === 'loseRequest' || mishap === 'loseReply') return mishap;
       if (mishap === 'kill') phone.app.kill();
-      else unsent = await edit(phone, mishap === 'editAgain' ? phone.lastEdit : mishap).then(versionEntry);
+      else await edit(phone, mishap === 'editAgain' ? phone.lastEdit : mishap);
       return 'deliver';
     };
     await phone.app.sync.now();
     phone.device.network = () => 'deliver';
     if (mishap === 'kill') await restart(phone);
-
-    // Hand edits still stand, or else can be restored.
-    const settled = versionEntry();
-    if (settled && unsent?.queued && unsent.record?.status === 'edited') {
-      expect([settled.record?.lessons, settled.lost?.lessons]).toContainEqual(unsent.record.lessons);
-    }
   };
 
+  const events = {
+    sync,
+    restart,
+    setClock: (phone, { errorMs }) => Object.assign(phone, { errorMs }),
+    backUp: async ({ app }) => (restoreServer = await server.backUp(app.read().stored.profile.session.user.id)),
+    restoreServer: () => restoreServer(),
+  };
   for (const { device, elapsedMs, action } of script) {
     time += elapsedMs;
-    await ({ sync, restart }[action.kind] ?? edit)(phones[device], action);
+    await (events[action.kind] ?? edit)(phones[device], action);
   }
   for (let round = 0; round < 3; round++) for (const { app } of phones) await app.sync.now();
-  const newcomer = await anotherDevice(server.url, first.credentials);
-  return { apps: phones.map(({ app }) => app), onServer: newcomer.app, saved, versionId };
+  const { app: onServer } = await anotherDevice(server.url, phones[0].credentials);
+
+  for (const { app } of phones) {
+    expect(app.read()).toMatchObject({ syncPhase: 'idle', pending: 0, refused: 0 });
+    expect(liveRecordsOf(app)).toEqual(liveRecordsOf(onServer));
+  }
+  const offers = phones.flatMap(({ app }) => [...app.read().stored.schools.values()].flatMap(({ lost }) => lost));
+  const onOffer = offers.flatMap(({ steps }) => steps.map(({ id, record }) => factsOfRecord(id, record)));
+  const standing = factsOf(onServer);
+  const isKept = ({ fact, value }) => [standing, ...onOffer].some((facts) => facts[fact] === value);
+  return { ...world, saved, standing, isKept };
 };
 
-test('devices converge, and no edit is lost except to a newer one', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      clockErrors,
-      fc.array(steps, { minLength: 8, maxLength: 30, size: 'max' }),
-      async (errorsMs, script) => {
-        const { apps, onServer, saved, versionId } = await play(errorsMs, script);
-
-        for (const app of apps) {
-          expect(app.read()).toMatchObject({ syncPhase: 'idle', pending: 0, refused: 0 });
-          expect(liveRecordsOf(app)).toEqual(liveRecordsOf(onServer));
-        }
-
-        // A school's deletion takes its records along, and a lock beats the edits of a device that has not seen it.
-        if (saved.some(({ kind }) => kind === 'removeSchool')) return;
-        const wasLocked = saved.some(({ kind }) => kind === 'lock');
-        const standing = new Map(entriesOf(onServer).map((entry) => [entry.id, entry]));
-        for (const id of new Set(saved.map((entry) => entry.id))) {
-          if (id === versionId && wasLocked) continue;
-          const writes = saved.filter((entry) => entry.id === id);
-          const newest = writes
-            .map(({ updatedAt }) => updatedAt)
-            .sort()
-            .at(-1);
-          const winners = writes.filter(({ updatedAt }) => updatedAt === newest).map(({ record }) => record);
-          expect(winners).toContainEqual(standing.get(id)?.record ?? null);
-        }
-      },
-    ),
-    { seed: Number(process.env.SYNC_SEED ?? 1), numRuns: Number(process.env.SYNC_RUNS ?? 40) },
+const holds = (scripts, check) =>
+  fc.assert(
+    fc.asyncProperty(scripts, async (script) => check(await play(script))),
+    { seed: Number(process.env.SYNC_SEED ?? 1), numRuns: Number(process.env.SYNC_RUNS ?? 15) },
   );
-});
+
+test('every saved change stands, was replaced by a later one to that field, or is on offer', () =>
+  holds(
+    scriptOf(allEdits, ['restart', 'setClock', 'setClock']),
+    ({ saved, standing, isKept, schoolId, teachers, courses }) => {
+      const schoolExists = `${schoolId} exists`;
+      const isSchoolOnOffer = !standing[schoolExists] && isKept({ fact: schoolExists, value: true });
+      const replaces = (later, { fact, serial }) =>
+        later.serial > serial && [fact, `${fact.split(' ')[0]} exists`, schoolExists].includes(later.fact);
+      expect(
+        saved.filter(
+          (change) => !isKept(change) && !isSchoolOnOffer && !saved.some((later) => replaces(later, change)),
+        ),
+      ).toEqual([]);
+      teachers.forEach(({ id }, at) => expect(standing[`${id} exists`]).toBe(standing[`${courses[at].id} exists`]));
+    },
+  ));
+
+test('an edit that another replaces unseen is on offer', () =>
+  holds(scriptOf(editsOf('name', 'renameSchool', 'lessons'), ['restart']), ({ saved, isKept }) => {
+    const wasSeen = ({ fact, value }) => saved.some((later) => later.fact === fact && later.was === value);
+    const unseen = saved.filter((change) => !isKept(change) && !wasSeen(change));
+    expect(unseen).toEqual([]);
+  }));
+
+test('with right clocks the last edit of each field stands, also across restores of the server', () =>
+  holds(scriptOf(fieldEdits, ['restart', 'backUp', 'restoreServer', 'restoreServer']), ({ saved, standing }) => {
+    expect(standing).toMatchObject(Object.fromEntries(saved.map(({ fact, value }) => [fact, value])));
+  }));

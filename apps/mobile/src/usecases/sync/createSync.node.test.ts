@@ -2,12 +2,15 @@ import { startStandIn } from '@school-timetable/server/testing';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
 import {
+  aMoment,
   anotherDevice,
   aTeacher,
   aTimetable,
   dataOf,
   enterSchool,
   newUser,
+  onTwoDevices,
+  syncInTurn,
   teacherNames,
 } from '../../infrastructures/testing/samples';
 import { recordStateOf } from '../views/recordState';
@@ -17,19 +20,8 @@ afterAll(server.close);
 afterEach(() => void Object.assign(server.switches, { failure: 'none', unauthorized: false }));
 
 const stateOf = (app, type, id) => recordStateOf(type, id, app.read().open.copy, dataOf(app));
-const syncInTurn = async (...apps) => {
-  for (const app of apps) await app.sync.now();
-};
 
-/** Two devices with the same school. The second one's clock is a minute ahead, so its edits are the newer ones. */
-const twoDevices = async (plan?) => {
-  const { app: a, device, credentials } = await newUser(server.url, plan);
-  const school = await enterSchool(a);
-  await a.sync.now();
-  const other = await anotherDevice(server.url, credentials);
-  other.device.now = () => Date.now() + 60_000;
-  return { a, b: other.app, device, credentials, ...school };
-};
+const twoDevices = () => onTwoDevices(server.url);
 
 test('a second device gets the whole school', async () => {
   const { a, b, lessons } = await twoDevices();
@@ -55,26 +47,20 @@ test('a sync with nothing new writes nothing', async () => {
   expect(device.values).toEqual(before);
 });
 
-test.each(['error', 'dropRequest', 'dropReply'])('edits wait through the failure %s', async (failure) => {
+test.each([
+  ['error', 'serverFailed'],
+  ['dropRequest', 'offline'],
+  ['dropReply', 'offline'],
+])('edits wait through the failure %s, shown as %s', async (failure, syncPhase) => {
   const { a, b } = await twoDevices();
   await a.records.save('teacher', aTeacher('New'));
   server.switches.failure = failure;
   await a.sync.now();
-  expect(a.read()).toMatchObject({ syncPhase: 'offline', pending: 1 });
+  expect(a.read()).toMatchObject({ syncPhase, pending: 1 });
   server.switches.failure = 'none';
   await syncInTurn(a, b);
   expect(a.read()).toMatchObject({ syncPhase: 'idle', pending: 0 });
   expect(teacherNames(b)).toContain('New');
-});
-
-test('a pull leaves a newer queued edit alone', async () => {
-  const { a, b } = await twoDevices();
-  const [teacher] = dataOf(a).teachers;
-  await a.records.save('teacher', { ...teacher, name: 'Older' });
-  await b.records.save('teacher', { ...teacher, name: 'Newer' });
-  await syncInTurn(a, b, a);
-  expect(teacherNames(a)).toContain('Newer');
-  expect(dataOf(b)).toEqual(dataOf(a));
 });
 
 test('a record edited while its write is under way stays queued', async () => {
@@ -82,7 +68,7 @@ test('a record edited while its write is under way stays queued', async () => {
   const teacher = aTeacher('First');
   await a.records.save('teacher', teacher);
   device.network = async (request) => {
-    if (request.startsWith('PUT')) await a.records.save('teacher', { ...teacher, name: 'Second' });
+    if (request.startsWith('POST')) await a.records.save('teacher', { ...teacher, name: 'Second' });
     return 'deliver';
   };
   await a.sync.now();
@@ -93,9 +79,10 @@ test('a 409 brings the newer record', async () => {
   const { a, b, device } = await twoDevices();
   const [teacher] = dataOf(a).teachers;
   await a.records.save('teacher', { ...teacher, name: 'Older' });
+  await aMoment();
   await b.records.save('teacher', { ...teacher, name: 'Newer' });
   device.network = async (request) => {
-    if (request.startsWith('PUT')) await b.sync.now();
+    if (request.startsWith('POST')) await b.sync.now();
     return 'deliver';
   };
   await a.sync.now();
@@ -128,36 +115,6 @@ describe('clashes between devices are kept and flagged', () => {
   });
 });
 
-describe('unsent hand edits that lose can be restored', () => {
-  test.each([
-    ['a newer edit', (b, id, lessons) => b.versions.saveEdits(id, aTimetable(lessons.slice(2)))],
-    ['a newer deletion', (b, id) => b.versions.remove(id)],
-  ])('to %s', async (_, overrule) => {
-    const { a, b, device, versionId, lessons } = await twoDevices();
-    await a.versions.saveEdits(versionId, aTimetable(lessons.slice(1)));
-    await overrule(b, versionId, lessons);
-    await syncInTurn(b, a);
-
-    const reopened = await device.launch();
-    expect(reopened.read().open.lostEdits).toEqual([{ versionId, name: 'Version' }]);
-    await reopened.versions.restoreLostEdits(versionId);
-    await syncInTurn(reopened, b);
-    expect(reopened.read().open.lostEdits).toEqual([]);
-    expect(b.read().open.activeVersion.lessons).toEqual(lessons.slice(1));
-  });
-
-  test('to an older lock', async () => {
-    const { a, b, versionId, lessons } = await twoDevices();
-    await a.versions.lock(versionId);
-    await b.versions.saveEdits(versionId, aTimetable(lessons.slice(1)));
-    await syncInTurn(a, b);
-    expect(b.read().open.activeVersion).toMatchObject({ status: 'locked', lessons });
-    expect(b.read().open.lostEdits).toHaveLength(1);
-    await b.versions.discardLostEdits(versionId);
-    expect(b.read()).toMatchObject({ pending: 0, open: { lostEdits: [] } });
-  });
-});
-
 test('an unlock reaches the server together with a later edit or deletion', async () => {
   const { a, b, versionId, lessons } = await twoDevices();
   await a.versions.lock(versionId);
@@ -186,6 +143,7 @@ describe('a school deleted on another device', () => {
     const { a, b } = await twoDevices();
     const { id } = a.read().schools[0];
     await a.schools.remove(id);
+    await aMoment();
     await b.records.save('teacher', aTeacher('New'));
     await syncInTurn(a, b, a);
     await a.schools.open(id);
@@ -214,7 +172,7 @@ describe('a refused record', () => {
     const requests = [];
     device.network = (request) => (requests.push(request), 'deliver');
     await app.sync.now();
-    expect(requests.filter((request) => request.startsWith('PUT'))).toEqual([]);
+    expect(requests.filter((request) => request.startsWith('POST'))).toEqual([]);
 
     await app.account.verifyReceipt({ store: 'local', plan: 'month' });
     await app.sync.now();
@@ -242,7 +200,7 @@ test('a 401 ends the session and keeps the queue for the next one', async () => 
   expect(teacherNames(b)).toContain('New');
 });
 
-test.each(['GET /schools/', 'PUT'])('a change of account during %s mixes nothing up', async (during) => {
+test.each(['GET /schools/', 'POST /schools/'])('a change of account during %s mixes nothing up', async (during) => {
   const { a, device, credentials } = await twoDevices();
   const stranger = await newUser(server.url);
   await a.records.save('teacher', aTeacher('New'));
@@ -256,4 +214,59 @@ test.each(['GET /schools/', 'PUT'])('a change of account during %s mixes nothing
   expect([a.read().schools, stranger.app.read().schools]).toEqual([[], []]);
   await a.account.signIn(credentials);
   expect(teacherNames(a)).toContain('New');
+});
+
+test('a 300-class school goes up in a few calls', async () => {
+  const { app, device, credentials } = await newUser(server.url);
+  await enterSchool(app, 300);
+  const requests = [];
+  device.network = (request) => (requests.push(request), 'deliver');
+  await app.sync.now();
+  expect(requests.filter((request) => !request.startsWith('GET')).length).toBeLessThan(10);
+  expect(dataOf((await anotherDevice(server.url, credentials)).app)).toEqual(dataOf(app));
+});
+
+describe('what a later release wrote', () => {
+  /** Changes what the server sends, as a later server would. */
+  const rewriting = (device, rewrite) => {
+    device.reply = (json) => (json.changes ? { ...json, changes: json.changes.map(rewrite) } : json);
+  };
+
+  test('keeps its unknown fields through an edit', async () => {
+    const { a, b, device } = await twoDevices();
+    const { id } = dataOf(a).teachers[0];
+    await b.schools.apply([{ type: 'teacher', record: { id, unavailable: [{ day: 0, period: 1 }] } }]);
+    await b.sync.now();
+    const unknown = { pronouns: 'they', unavailable: [{ day: 0, period: 1, reason: 'course' }] };
+    rewriting(device, (change) =>
+      change.id === id ? { ...change, record: { ...change.record, ...unknown } } : change,
+    );
+    await a.sync.now();
+    rewriting(device, (change) => change);
+
+    const from = dataOf(a).teachers[0];
+    const unavailable = [
+      { day: 0, period: 1 },
+      { day: 1, period: 1 },
+    ];
+    await a.schools.apply([{ type: 'teacher', record: { id, name: from.name, maxWeeklyHours: 7, unavailable }, from }]);
+    await syncInTurn(a, b);
+    expect(dataOf(a).teachers[0].unavailable).toEqual([...unknown.unavailable, { day: 1, period: 1 }]);
+    expect(dataOf(b).teachers[0]).toMatchObject({ pronouns: 'they', maxWeeklyHours: 7 });
+  });
+
+  test('asks for an update when it cannot be read, and holds up no other school', async () => {
+    const { a, b, device } = await twoDevices();
+    const before = dataOf(a);
+    await b.schools.save({ name: 'Unreadable' });
+    await b.schools.create('Readable');
+    await b.sync.now();
+    rewriting(device, (change) =>
+      change.record?.name === 'Unreadable' ? { ...change, record: { ...change.record, periodsPerDay: 16 } } : change,
+    );
+    await a.records.save('teacher', aTeacher('New'));
+    await a.sync.now();
+    expect(a.read()).toMatchObject({ syncPhase: 'needsNewerApp', pending: 0 });
+    expect(a.read().schools.map(({ name }) => name)).toEqual(['Readable', before.school.name]);
+  });
 });

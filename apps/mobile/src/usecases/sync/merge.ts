@@ -1,81 +1,60 @@
-import { type Change, type SyncedType, unpackLessons } from '@school-timetable/api';
-import isEqual from 'fast-deep-equal';
+import type { Change, SyncedType } from '@school-timetable/api';
+import * as z from 'zod';
 
-import type { Entry, Fields, Refusal, SchoolCopy } from '../../repositories/deviceData';
-import { schoolOf, type TypedEntry, withEntries } from '../copy/entries';
-import { queuedEntries } from '../copy/queue';
-import { fieldsOf } from '../copy/validation';
+import type { Entry, Fields, LostWork, SchoolCopy, TypedEntry } from '../../repositories/deviceData';
+import { entryOf, mapEntries, withEntries } from '../copy/entries';
+import { tidied, withLostWork } from '../copy/lostWork';
+import { settleOwnDeletions, settleTheirDeletions, withUndoneDeletions } from './deletions';
+import { adopted, hasMovedOn, isLive, type Merged, mergeRecord, rebased } from './mergeRecord';
 
-/** The server's answer to one queued write. */
-export type Outcome = TypedEntry &
-  ({ kind: 'accepted' } | { kind: 'superseded'; by: Change } | { kind: 'refused'; refusal: Refusal });
+/** The server stores these unchecked. */
+const partStampsSchema = z.record(z.string(), z.looseObject({ at: z.iso.datetime(), over: z.string().optional() }));
 
-const hasHandEdits = ({ status, statusBeforeLock, lessons }: Fields<'version'>): boolean =>
-  (statusBeforeLock ?? status) === 'edited' || unpackLessons(lessons).some((lesson) => lesson.manual);
-
-const lostEdits = (type: SyncedType, loser: Entry | undefined, winner: Fields | null): Entry['lost'] => {
-  if (type !== 'version' || !loser?.queued || !loser.record) return loser?.lost;
-  const version = loser.record as Fields<'version'>;
-  const areLost = hasHandEdits(version) && !isEqual(version.lessons, (winner as Fields<'version'> | null)?.lessons);
-  return areLost ? version : loser.lost;
+const arrivalOf = ({ type, id, updatedAt, revision, record: sent }: Change): TypedEntry => {
+  if (!sent) return { type, entry: { id, updatedAt, revision, record: null } };
+  const { schoolId, ownerId, updatedAt: _, edits, ...record } = sent as Record<string, unknown>;
+  const stamps = edits === undefined ? undefined : partStampsSchema.safeParse(edits).data;
+  return { type, entry: { id, updatedAt, revision, record: record as Fields, edits: stamps } };
 };
 
-const adopt = (local: Entry | undefined, { type, id, updatedAt, record: sent }: Change): Entry => {
-  const fields = sent && fieldsOf(sent);
-  const record = local && isEqual(local.record, fields) ? local.record : fields;
-  if (local && !local.queued && local.record === record && local.updatedAt === updatedAt) return local;
-  const lost = lostEdits(type, local, record);
-  return { id, updatedAt, record, ...(lost && { lost }) };
+const mergeEntry = (type: SyncedType, local: Entry | undefined, remote: Entry, now: number): Merged => {
+  if (isLive(local) && isLive(remote)) return mergeRecord(type, local, remote, now);
+  // A clash with a deletion is settled for all that the deletion takes, before or after this.
+  const isAhead = local?.queued && (local.record ? !hasMovedOn(local, remote) : remote.record !== null);
+  return { entry: isAhead ? rebased(local, remote) : adopted(local, remote), lost: [] };
 };
 
-const merge = (local: Entry | undefined, change: Change): Entry => {
-  if (!local || local.updatedAt <= change.updatedAt) return adopt(local, change);
-  // If the server had accepted it, the server has gone back in time, as after a restore from a backup.
-  return local.queued ? local : { ...local, queued: true };
+/** Takes in the server's latest state of some records. Gives null once the school is deleted. */
+export const withChanges = (held: SchoolCopy, changes: readonly Change[], now: number): SchoolCopy | null => {
+  if (changes.length === 0) return held;
+  const arrivals = new Map(changes.map((change) => [change.id, arrivalOf(change)]));
+  const before = settleOwnDeletions(held, arrivals, now);
+  const lost: LostWork[] = [];
+  const entries = [...arrivals.values()].map(({ type, entry: remote }) => {
+    const merged = mergeEntry(type, entryOf(before, type, remote.id), remote, now);
+    lost.push(...merged.lost);
+    return { type, entry: merged.entry };
+  });
+  const after = withLostWork(withEntries(before, entries), lost);
+  return tidied(withUndoneDeletions(before, settleTheirDeletions(before, after, arrivals, now), arrivals));
 };
 
-/** Unsent work that is newer than a school's deletion elsewhere brings the school back. */
-const keepingUnsentWork = (before: SchoolCopy, after: SchoolCopy): SchoolCopy | null => {
-  const school = after.entries.school.get(after.id);
-  if (!school || school.record || school.queued) return after;
-  const record = schoolOf(before);
-  const deletedAt = school.updatedAt;
-  const updatedAt = queuedEntries(after).reduce(
-    (latest, { entry }) => (entry.updatedAt > latest ? entry.updatedAt : latest),
-    deletedAt,
-  );
-  if (!record || updatedAt === deletedAt) return null;
-  return withEntries(after, [{ type: 'school', entry: { id: after.id, updatedAt, record, queued: true } }]);
-};
+/** An entry whose state the server has lost. What the server does have is at `revision` or before. */
+const sentAgain = (entry: Entry, revision: number): Entry => ({
+  ...entry,
+  revision,
+  base: undefined,
+  queued: entry.queued ?? 'upkeep',
+});
 
-/** The later write wins, and the server's on equal stamps. Gives null once the school is deleted. */
-export const withChanges = (copy: SchoolCopy, changes: readonly Change[]): SchoolCopy | null =>
-  keepingUnsentWork(
-    copy,
-    withEntries(
-      copy,
-      changes.map((change) => ({ type: change.type, entry: merge(copy.entries[change.type].get(change.id), change) })),
-    ),
-  );
+/** After the server was restored from a backup. */
+export const withHistoryLost = (copy: SchoolCopy, keptUntil: number): SchoolCopy => ({
+  ...mapEntries(copy, (entry) => (entry.revision > keptUntil ? sentAgain(entry, keptUntil) : entry)),
+  cursor: '',
+});
 
-const settle = (local: Entry, outcome: Outcome): Entry => {
-  if (outcome.kind === 'superseded') return adopt(local, outcome.by);
-  if (outcome.kind === 'refused')
-    return isEqual(local.refusal, outcome.refusal) ? local : { ...local, refusal: outcome.refusal };
-  const { queued, refusal, ...accepted } = local;
-  return accepted;
-};
-
-/** A record that was edited again while its write was under way stays queued. Gives null once the school is deleted. */
-export const withOutcomes = (copy: SchoolCopy, outcomes: readonly Outcome[]): SchoolCopy | null =>
-  keepingUnsentWork(
-    copy,
-    withEntries(
-      copy,
-      outcomes.flatMap((outcome) => {
-        const { type, entry: sent } = outcome;
-        const local = copy.entries[type].get(sent.id);
-        return local?.updatedAt === sent.updatedAt ? [{ type, entry: settle(local, outcome) }] : [];
-      }),
-    ),
+/** Queues as new the records that the server turns out not to have, as when it has erased a school that comes back. */
+export const withAbsences = (copy: SchoolCopy, isAbsent: (id: string) => boolean): SchoolCopy =>
+  mapEntries(copy, (entry) =>
+    isAbsent(entry.id) && (entry.queued ? entry.revision > 0 : entry.record) ? sentAgain(entry, 0) : entry,
   );

@@ -2,43 +2,60 @@ import type { Change } from '@school-timetable/api';
 import isEqual from 'fast-deep-equal';
 
 import { emptySchoolCopy, withSettings } from '../../repositories/deviceData';
-import { withSchool } from '../copy/entries';
-import type { DeviceStore } from '../createDeviceStore';
-import type { SignedInCall } from '../createSignedInCall';
-import { withChanges } from './merge';
+import { entryOf, withSchool } from '../copy/entries';
+import { withServerTime } from './clock';
+import { type Link, withReply } from './link';
+import { withAbsences, withChanges } from './merge';
 
-const pullEntitlement = async (store: DeviceStore, call: SignedInCall): Promise<void> => {
-  const known = store.state.getState().stored.settings.entitlement;
+export const pullEntitlement = async ({ call, read, keep }: Link): Promise<void> => {
+  const known = read().settings.entitlement;
   const entitlement = await call('readEntitlement', {});
   // A purchase that was verified meanwhile is newer than this reply.
-  await store.changeAccount((data) =>
-    isEqual(data.settings.entitlement, known) ? withSettings(data, { entitlement }) : data,
+  await keep((data) => (isEqual(data.settings.entitlement, known) ? withSettings(data, { entitlement }) : data));
+};
+
+/** Takes the server's time, and gives the ids of the schools to pull. */
+export const listSchools = async ({ call, read, keep }: Link, clock: () => number): Promise<string[]> => {
+  const { schools, deleted, now } = await call('listSchools', { seen: read().settings.seen });
+  const deviceTime = clock();
+  const listed = new Set([...deleted, ...schools].map(({ id }) => id));
+  await keep((stored) =>
+    [...stored.schools.values()].reduce(
+      (data, { id }) =>
+        listed.has(id)
+          ? data
+          : withSchool(
+              data,
+              id,
+              withAbsences(data.schools.get(id)!, () => true),
+            ),
+      withServerTime(stored, Date.parse(now), deviceTime),
+    ),
   );
+  const isNews = ({ id, updatedAt }: (typeof deleted)[number]): boolean => {
+    const copy = read().schools.get(id);
+    const held = copy && entryOf(copy, 'school', id);
+    return copy !== undefined && (held?.record !== null || held.queued !== undefined || held.updatedAt !== updatedAt);
+  };
+  return [...deleted.filter(isNews), ...schools].map(({ id }) => id);
 };
 
 /** All pages are stored at once, so that a version is never read without its requirements. */
-const pullSchool = async (store: DeviceStore, call: SignedInCall, id: string): Promise<void> => {
-  let cursor = store.state.getState().stored.schools.get(id)?.cursor ?? '';
+export const pullSchool = async ({ call, read, keep }: Link, id: string, fromStart = false): Promise<void> => {
+  const since = fromStart ? '' : (read().schools.get(id)?.cursor ?? '');
   const latest = new Map<string, Change>();
-  for (let more = true; more;) {
-    const page = await call('listChanges', { id, since: cursor });
-    for (const change of page.changes) latest.set(`${change.type}/${change.id}`, change);
-    ({ cursor, more } = page);
+  let page = { cursor: since, more: true, revision: read().settings.seen, now: '' };
+  while (page.more) {
+    const { changes, ...rest } = await call('listChanges', { id, since: page.cursor, seen: page.revision });
+    for (const change of changes) latest.set(change.id, change);
+    page = rest;
   }
-  const changes = [...latest.values()];
-  await store.changeAccount((data) => {
-    const copy = withChanges(data.schools.get(id) ?? emptySchoolCopy(id), changes);
-    return withSchool(data, id, copy && copy.cursor !== cursor ? { ...copy, cursor } : copy);
+  const { cursor, now } = page;
+  const isWhole = since === '' && Boolean(latest.get(id)?.record);
+  await keep((data) => {
+    const held = data.schools.get(id) ?? emptySchoolCopy(id);
+    const known = isWhole ? withAbsences(held, (each) => !latest.has(each)) : held;
+    const copy = withChanges(known, [...latest.values()], Date.parse(now));
+    return withReply(data, page, id, copy && copy.cursor !== cursor ? { ...copy, cursor } : copy);
   });
-};
-
-/** Brings the entitlement and every school up to date. */
-export const pull = async (store: DeviceStore, call: SignedInCall): Promise<void> => {
-  await pullEntitlement(store, call);
-  const { schools, deleted } = await call('listSchools', {});
-  const held = store.state.getState().stored.schools;
-  for (const { id } of [...deleted.filter((school) => held.has(school.id)), ...schools]) {
-    await pullSchool(store, call, id);
-  }
-  await store.changeAccount((data) => withSettings(data, { hasPulled: true }));
 };

@@ -4,6 +4,8 @@ import {
   type Lesson,
   LIST_OF,
   type RecordType,
+  referencesOf,
+  type Requirement,
   type School,
   type SchoolData,
   type TimetableVersion,
@@ -12,15 +14,12 @@ import {
 import isEqual from 'fast-deep-equal';
 
 import type { Fields, SchoolCopy } from '../../repositories/deviceData';
-import { liveRecord, liveRecords } from '../copy/entries';
+import { changedRecords, liveRecord, liveRecords } from '../copy/entries';
 import { activeVersionOf, lessonsOf, versionsNewestFirst } from '../copy/versions';
 import { keepIdentity } from './keepIdentity';
-import { inListOrder } from './recordOrder';
+import { inListOrder, withListChanges } from './recordOrder';
 
 export type RecordLists = { [Type in RecordType]: readonly Fields<Type>[] };
-
-/** Hand edits that lost to a newer write. `versionId` may have been deleted. */
-export type LostEdits = { versionId: string; name: string };
 
 /** A school as screens read it. Each part keeps its identity until it changes. */
 export type OpenSchool = {
@@ -31,18 +30,23 @@ export type OpenSchool = {
   /** Newest first. */
   versions: readonly TimetableVersion[];
   activeVersion: TimetableVersion | null;
-  lostEdits: readonly LostEdits[];
 };
 
 const RECORD_TYPES = Object.keys(LIST_OF) as RecordType[];
 
-const viewRecords = (copy: SchoolCopy, previous?: OpenSchool): RecordLists => {
-  const listOf = (type: RecordType): readonly Fields<RecordType>[] =>
-    previous?.copy.entries[type] === copy.entries[type]
-      ? previous.records[type]
-      : keepIdentity<readonly Fields<RecordType>[]>(previous?.records[type], inListOrder(liveRecords(copy, type)));
-  const lists = Object.fromEntries(RECORD_TYPES.map((type) => [type, listOf(type)])) as RecordLists;
-  return keepIdentity(previous?.records, lists);
+/** What changed since the previous view, so that the work after a save doesn't grow with the school. */
+type Changes = { [Type in RecordType]: { gone: Fields<Type>[]; come: Fields<Type>[] } };
+
+const changesBetween = (before: SchoolCopy, after: SchoolCopy): Changes =>
+  Object.fromEntries(
+    RECORD_TYPES.map((type) => [type, changedRecords(before.entries[type], after.entries[type])]),
+  ) as Changes;
+
+const idsOf = (records: readonly { id: string }[]): Set<string> => new Set(records.map(({ id }) => id));
+
+const hasRemovals = ({ gone, come }: Changes[RecordType]): boolean => {
+  const kept = idsOf(come);
+  return gone.some(({ id }) => !kept.has(id));
 };
 
 const without = <Item>(items: readonly Item[], faults: readonly { position: number }[]): readonly Item[] => {
@@ -50,16 +54,24 @@ const without = <Item>(items: readonly Item[], faults: readonly { position: numb
   return positions.size > 0 ? items.filter((_, position) => !positions.has(position)) : items;
 };
 
-const viewData = (fields: School, records: RecordLists, previous?: OpenSchool): SchoolData => {
-  const current = { name: fields.name, ...weekOf(fields) };
-  const school = previous && isEqual(previous.data.school, current) ? previous.data.school : current;
-  if (previous?.records === records) return keepIdentity(previous.data, { ...previous.data, school });
-
+const listsOf = (records: RecordLists): Omit<SchoolData, 'school'> => {
   const { class: classes, teacher: teachers, subject: subjects, room: rooms, requirement: requirements } = records;
-  const lists = { classes, teachers, subjects, rooms, requirements };
-  const whole = without(requirements, findDanglingReferences(lists));
-  const sound = without(whole, findTogetherMismatches(whole));
-  return { school, ...lists, requirements: keepIdentity(previous?.data.requirements, sound) };
+  return { classes, teachers, subjects, rooms, requirements };
+};
+
+const soundCourses = (records: RecordLists): readonly Requirement[] => {
+  const whole = without(records.requirement, findDanglingReferences(listsOf(records)));
+  return without(whole, findTogetherMismatches(whole));
+};
+
+/** Whether courses that were all sound still are. */
+const staySound = (copy: SchoolCopy, courses: readonly Requirement[], changes: Changes): boolean => {
+  const { come } = changes.requirement;
+  return (
+    !RECORD_TYPES.some((type) => type !== 'requirement' && hasRemovals(changes[type])) &&
+    come.every((course) => referencesOf(course).every(({ type, id }) => liveRecord(copy, type, id))) &&
+    (!come.some(({ togetherId }) => togetherId) || findTogetherMismatches(courses).length === 0)
+  );
 };
 
 const viewVersion = (version: Fields<'version'>, copy: SchoolCopy): TimetableVersion => {
@@ -71,27 +83,43 @@ const viewVersion = (version: Fields<'version'>, copy: SchoolCopy): TimetableVer
   }) as TimetableVersion;
 };
 
-export const viewOpenSchool = (copy: SchoolCopy, school: School, previous?: OpenSchool): OpenSchool => {
-  if (previous?.copy === copy) return previous;
-  const records = viewRecords(copy, previous);
+export const viewOpenSchool = (copy: SchoolCopy, fields: School, before?: OpenSchool): OpenSchool => {
+  if (before?.copy === copy) return before;
+  const previous = before?.copy.id === copy.id ? before : undefined;
+  const changes = previous && changesBetween(previous.copy, copy);
 
+  const listOf = (type: RecordType): readonly Fields<RecordType>[] =>
+    changes
+      ? withListChanges<Fields<RecordType>>(previous.records[type], changes[type])
+      : inListOrder(liveRecords(copy, type));
+  const lists = Object.fromEntries(RECORD_TYPES.map((type) => [type, listOf(type)])) as RecordLists;
+  const records = keepIdentity(previous?.records, lists);
+
+  const current = { name: fields.name, ...weekOf(fields) };
+  const school = previous && isEqual(previous.data.school, current) ? previous.data.school : current;
+  const wereSound = changes && previous.data.requirements.length === previous.records.requirement.length;
+  const requirements =
+    wereSound && staySound(copy, records.requirement, changes)
+      ? records.requirement
+      : keepIdentity(
+          previous?.data.requirements,
+          previous?.records === records ? previous.data.requirements : soundCourses(records),
+        );
+
+  const areSameCourses =
+    changes && !hasRemovals(changes.requirement) && records.requirement.length === previous.records.requirement.length;
   const versions = versionsNewestFirst(copy).map((version) =>
-    previous?.records.requirement === records.requirement &&
-    liveRecord(previous.copy, 'version', version.id) === version
+    previous && (areSameCourses || version.snapshot) && liveRecord(previous.copy, 'version', version.id) === version
       ? previous.versions.find(({ id }) => id === version.id)!
       : viewVersion(version, copy),
   );
   const activeId = activeVersionOf(copy)?.id;
-  const lostEdits = [...copy.entries.version.values()].flatMap(({ id, lost }) =>
-    lost ? [{ versionId: id, name: lost.name }] : [],
-  );
 
   return {
     copy,
-    data: viewData(school, records, previous),
+    data: keepIdentity(previous?.data, { school, ...listsOf(records), requirements }),
     records,
     versions: keepIdentity(previous?.versions, versions),
     activeVersion: versions.find(({ id }) => id === activeId) ?? null,
-    lostEdits: previous && isEqual(previous.lostEdits, lostEdits) ? previous.lostEdits : lostEdits,
   };
 };

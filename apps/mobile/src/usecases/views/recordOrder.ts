@@ -17,3 +17,33 @@ export const inListOrder = <Item extends Listed>(records: readonly Item[]): Item
     .map((record) => ({ record, key: sortKeyOf(record) }))
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ record }) => record);
+
+/** Beyond this many changes, sorting anew is the quicker way. */
+const MOST_INSERTIONS = 100;
+
+const placeFor = (list: readonly Listed[], record: Listed): number => {
+  const key = sortKeyOf(record);
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sortKeyOf(list[middle]!) < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+/** A list that is in order, without the records that are `gone` and with those that have `come`. */
+export const withListChanges = <Item extends Listed>(
+  list: readonly Item[],
+  { gone, come }: { gone: readonly Item[]; come: readonly Item[] },
+): readonly Item[] => {
+  if (gone.length + come.length === 0) return list;
+  if (gone.length + come.length > MOST_INSERTIONS) {
+    const going = new Set(gone);
+    return inListOrder([...list.filter((record) => !going.has(record)), ...come]);
+  }
+  const changed = list.slice();
+  for (const record of gone) changed.splice(placeFor(changed, record), 1);
+  for (const record of come) changed.splice(placeFor(changed, record), 0, record);
+  return changed;
+};

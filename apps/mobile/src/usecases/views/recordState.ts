@@ -2,7 +2,7 @@ import type { SyncedType } from '@school-timetable/api';
 import { cachedByIdentity, findRepeatedNames, referencesOf, type SchoolData } from '@school-timetable/timetable';
 
 import type { Refusal, SchoolCopy } from '../../repositories/deviceData';
-import { liveRecord, liveRecords } from '../copy/entries';
+import { entryOf, liveRecord, liveRecords } from '../copy/entries';
 
 export type RecordState = {
   /** Saved on the device, and waiting to be sent. */
@@ -32,7 +32,7 @@ const soundIds = cachedByIdentity(
 
 /** `data` is that of the open school, and only requirements need it. */
 export const recordStateOf = (type: SyncedType, id: string, copy?: SchoolCopy, data?: SchoolData): RecordState => {
-  const entry = copy?.entries[type].get(id);
+  const entry = copy && entryOf(copy, type, id);
   const isLive = copy !== undefined && liveRecord(copy, type, id) !== null;
   const leftOut =
     type === 'requirement' && copy && data && !soundIds(data.requirements).has(id) && liveRecord(copy, type, id);

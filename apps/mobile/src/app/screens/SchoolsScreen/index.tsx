@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
+import { LostWork } from '../../components/LostWork';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { Sheet } from '../../components/Sheet';
@@ -46,13 +47,27 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
       onSubmitEditing={create}
     />
   );
+  const deletedSchools = <LostWork only={({ schoolId }) => !schools.some(({ id }) => id === schoolId)} />;
 
   if (schools.length === 0) {
-    const mayStillArrive = !hasPulled && (phase === 'syncing' || phase === 'idle');
     return (
       <Page title={t('sections.Schools')} error={error}>
-        {mayStillArrive ? (
+        {deletedSchools}
+        {!hasPulled && (phase === 'syncing' || phase === 'idle') ? (
           <Waiting message={t('common.loading')} />
+        ) : !hasPulled || phase === 'needsNewerApp' ? (
+          <NothingYet
+            icon="school"
+            title={t('sync.notLoaded')}
+            hint={t(phase === 'needsNewerApp' ? 'problems.needsNewerApp' : 'sync.notLoadedHint')}
+          >
+            <ActionButton
+              kind="main"
+              label={t('common.retry')}
+              busy={opening.busy}
+              onPress={() => opening.attempt(services.sync.now)}
+            />
+          </NothingYet>
         ) : (
           <NothingYet icon="school" title={t('schools.first')} hint={t('schools.firstHint')}>
             <View style={styles.firstForm}>
@@ -74,6 +89,7 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
     >
       <FlatList
         data={schools}
+        ListHeaderComponent={deletedSchools}
         renderItem={({ item: school }) => (
           <SyncedRow
             type="school"

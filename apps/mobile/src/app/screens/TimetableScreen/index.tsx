@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
+import { LostWork } from '../../components/LostWork';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { useSteady } from '../../components/useSteady';
@@ -11,7 +12,6 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useActiveVersion, useSchoolData } from '../../stores';
 import { HandBar } from './HandBar';
 import { LessonGrid } from './LessonGrid';
-import { LostEdits } from './LostEdits';
 import { Notices } from './Notices';
 import { ScoreButton } from './ScoreButton';
 import { Sheets } from './sheets';
@@ -34,7 +34,7 @@ const VersionPage = ({ stored, params }: { stored: TimetableVersion; params: Rou
       title={t('sections.Timetable')}
       action={<ScoreButton score={inspection.score} status={version.status} onPress={() => open({ name: 'report' })} />}
     >
-      <LostEdits />
+      <LostWork only={({ steps }) => steps[0]!.type === 'version'} />
       <Notices version={version} failure={failure} onRepair={() => open({ name: 'repair' })} />
       <ViewChooser {...viewing} show={show} lessons={version.lessons} />
       {week ? (
@@ -65,7 +65,7 @@ export const TimetableScreen = ({ route, navigation }: ScreenProps<'Timetable'>)
   if (version) return <VersionPage key={version.id} stored={version} params={route.params} />;
   return (
     <Page title={t('sections.Timetable')}>
-      <LostEdits />
+      <LostWork only={({ steps }) => steps[0]!.type === 'version'} />
       <NothingYet icon="timetable" title={t('timetable.noVersion')} hint={t('timetable.noVersionHint')}>
         <ActionButton kind="main" label={t('generate.start')} onPress={() => navigation.navigate('Generate')} />
       </NothingYet>

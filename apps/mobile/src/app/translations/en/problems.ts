@@ -3,7 +3,7 @@ import type { ErrorCode } from '@school-timetable/api';
 /** Why an action failed on the device. */
 export const problems = {
   storage: 'Could not save on this device. Free some space and try again.',
-  needsNewerApp: 'The data on this device was saved by a newer version. Update the app.',
+  needsNewerApp: 'This data was saved by a newer version. Update the app.',
   limit: 'The free plan has no room for more.',
   versionsFull: 'This school has as many versions as it can hold. Delete one first.',
   nameTaken: 'This name is already in use.',
@@ -12,6 +12,7 @@ export const problems = {
   locked: 'This version is locked.',
   missing: 'This was deleted, perhaps on another device.',
   offline: 'The server cannot be reached. Check your connection and try again.',
+  serverFailed: 'The server had a problem. Try again later.',
   unexpected: 'Something went wrong. Try again.',
 };
 

@@ -2,7 +2,7 @@ import type * as en from '../en/problems';
 
 export const problems: typeof en.problems = {
   storage: 'Impossible d’enregistrer sur cet appareil. Libérez de l’espace, puis réessayez.',
-  needsNewerApp: 'Les données de cet appareil viennent d’une version plus récente. Mettez l’application à jour.',
+  needsNewerApp: 'Ces données viennent d’une version plus récente. Mettez l’application à jour.',
   limit: 'La limite de l’offre gratuite est atteinte.',
   versionsFull: 'Cet établissement a le nombre maximal de versions. Supprimez-en une d’abord.',
   nameTaken: 'Ce nom est déjà utilisé.',
@@ -11,6 +11,7 @@ export const problems: typeof en.problems = {
   locked: 'Cette version est verrouillée.',
   missing: 'Cet élément a été supprimé, peut-être sur un autre appareil.',
   offline: 'Le serveur est injoignable. Vérifiez votre connexion, puis réessayez.',
+  serverFailed: 'Le serveur a rencontré un problème. Réessayez plus tard.',
   unexpected: 'Une erreur est survenue. Réessayez.',
 };
 

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAttempt } from '../../forms/useAttempt';
+import { type Offer, useOffers, useSchoolData, useServices } from '../../stores';
+import { ActionButton } from '../ActionButton';
+import { Banner } from '../Banner';
+import { confirm } from '../confirm';
+import { Surface } from '../Surface';
+import { offerText } from './offerText';
+
+const SHOWN_ONE_BY_ONE = 3;
+
+/** Such as a name, which is quickly typed again. */
+const isSmall = ({ kind, steps }: Offer): boolean =>
+  kind === 'undeleted' || (kind === 'replaced' && steps[0]!.type !== 'version');
+
+const OfferBanner = ({ offers }: { offers: readonly Offer[] }): ReactElement => {
+  const { t } = useTranslation();
+  const { lostWork } = useServices();
+  const data = useSchoolData();
+  const { attempt, error } = useAttempt();
+  const only = offers.length === 1 ? offers[0] : undefined;
+  const message = only ? offerText(t, only, data) : t('lostWork.more', { count: offers.length });
+  const restore = !only ? 'restoreAll' : only.kind === 'undeleted' ? 'deleteAgain' : 'restore';
+
+  const discard = async (): Promise<void> => {
+    const question = { title: t('lostWork.discardTitle'), message: t('lostWork.discardHint'), destructive: true };
+    if ((only && isSmall(only)) || (await confirm({ ...question, action: t('common.discard') })))
+      await attempt(() => lostWork.discard(offers));
+  };
+  return (
+    <>
+      <Banner tone="warning" message={message} />
+      <Surface wash="warning" style={styles.choices}>
+        <ActionButton kind="bare" tone="warning" label={t('lostWork.dismiss')} onPress={discard} />
+        <ActionButton
+          kind="bare"
+          tone="warning"
+          label={t(`lostWork.${restore}`)}
+          onPress={() => attempt(() => lostWork.restore(offers))}
+        />
+      </Surface>
+      {!!error && <Banner tone="danger" message={error} />}
+    </>
+  );
+};
+
+/** Tells of saved work that lost to another device, and offers it back. `only` picks which. */
+export const LostWork = ({ only }: { only?: (offer: Offer) => boolean }): ReactElement => {
+  const offers = useOffers().filter((offer) => !only || only(offer));
+  const rest = offers.slice(SHOWN_ONE_BY_ONE);
+  return (
+    <>
+      {offers.slice(0, SHOWN_ONE_BY_ONE).map((offer) => (
+        <OfferBanner key={offer.id} offers={[offer]} />
+      ))}
+      {rest.length > 0 && <OfferBanner offers={rest} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', paddingHorizontal: 8 },
+});
