@@ -5,17 +5,25 @@ export const NONE = -1;
 
 export const filled = <Value>(length: number, value: Value): Value[] => new Array<Value>(length).fill(value);
 
-/** How many bits a mask has set. */
-export const COUNT = filled(1 << MAX_PERIODS, 0);
-for (let mask = 1; mask < COUNT.length; mask++) COUNT[mask] = COUNT[mask >> 1]! + (mask & 1);
+const MASKS = 1 << MAX_PERIODS;
 
-/** The place of the lowest bit, and of the highest. The mask must not be empty. */
-export const firstOf = (mask: number): number => 31 - Math.clz32(mask & -mask);
-export const lastOf = (mask: number): number => 31 - Math.clz32(mask);
+/** By mask: how many bits it has set, and the places of its lowest and its highest. */
+export const COUNT = filled(MASKS, 0);
+export const FIRST = filled(MASKS, NONE);
+export const LAST = filled(MASKS, NONE);
+/** By mask: every period up to its last. */
+export const UP_TO_LAST = filled(MASKS, 0);
 
-/** Every period up to the last one of the mask. */
-export const UP_TO_LAST = filled(COUNT.length, 0);
-for (let mask = 1; mask < COUNT.length; mask++) UP_TO_LAST[mask] = (UP_TO_LAST[mask >> 1]! << 1) | 1;
+for (let mask = 1; mask < MASKS; mask++) {
+  const rest = mask >> 1;
+  COUNT[mask] = COUNT[rest]! + (mask & 1);
+  FIRST[mask] = mask & 1 ? 0 : FIRST[rest]! + 1;
+  LAST[mask] = LAST[rest]! + 1;
+  UP_TO_LAST[mask] = (UP_TO_LAST[rest]! << 1) | 1;
+}
+
+export const firstOf = (mask: number): number => FIRST[mask]!;
+export const lastOf = (mask: number): number => LAST[mask]!;
 
 /** The free periods before a day's last lesson. */
 export const freeBeforeLast = (busy: number): number => UP_TO_LAST[busy]! & ~busy;

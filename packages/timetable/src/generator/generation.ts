@@ -9,6 +9,8 @@ export type GenerationOptions = {
   clock: () => number;
   /** Lessons that stay where they are. One that breaks a hard rule is placed afresh. */
   pinned?: readonly Lesson[];
+  /** A timetable to improve. Its `manual` lessons stay, and the result never scores less. */
+  from?: readonly Lesson[];
   limitMs?: number;
   /** Stop at the first timetable with every lesson placed and no class gap. */
   stopAtFirst?: boolean;

@@ -1,32 +1,26 @@
-import type { NumberedSchool } from '../numbering/numberSchool';
 import type { Random } from '../random';
-import type { Work } from '../work';
-import { trimDays } from './dayWorth';
+import { type Block, type Snapshot, snapshotOf, type State } from '../state';
 import type { GenerationProgress } from './generation';
-import { copyPlan, type Plan } from './plan';
-import { eraseShapes } from './shapes';
-import type { Workload } from './workload';
+import { lossOf, trimDays } from './loss';
 
 /** What the passes of one generation share. */
 export type Run = {
-  school: NumberedSchool;
-  workload: Workload;
+  state: State;
+  /** The blocks that the user pinned. */
+  manual: Set<Block>;
   random: Random;
-  /** By holder: how many lessons were evicted to get at it. */
+  /** By holder: how many blocks were evicted to get at it. */
   evictions: number[];
   /** Below 0 while time is plentiful, and 1 just before the limit. Searches cool at least this far, so they end in time. */
   hurry: () => number;
-  report: (pass: GenerationProgress['pass'], fraction: number, placed: number) => void;
-  /** The plan of the placing passes, while they are at work on it. */
-  current: Plan | null;
-  /** Trimmed, without shapes, and never changed once it is here. */
-  best: { plan: Plan; worth: number } | null;
+  report: (pass: GenerationProgress['pass'], fraction: number) => void;
+  /** Null until a search has ended. */
+  best: { snapshot: Snapshot; loss: number } | null;
 };
 
-/** Keeps a copy of the plan, cut to its best, if that beats the best so far. */
-export function* keepIfBetter(run: Pick<Run, 'best'>, plan: Plan): Work<void> {
-  const copy = copyPlan(plan);
-  eraseShapes(copy);
-  const worth = yield* trimDays(copy);
-  if (run.best === null || worth > run.best.worth) run.best = { plan: copy, worth };
-}
+/** Cuts the state to its best, and keeps it if that beats the best so far. */
+export const keepIfBetter = (run: Pick<Run, 'state' | 'best'>): void => {
+  trimDays(run.state);
+  const loss = lossOf(run.state);
+  if (run.best === null || loss < run.best.loss) run.best = { snapshot: snapshotOf(run.state), loss };
+};

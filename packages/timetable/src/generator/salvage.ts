@@ -1,43 +1,46 @@
+import { createTally, type Prices, restore } from '../state';
+import { isLimit } from '../terms';
 import type { Work } from '../work';
-import { createThermostat } from './annealing';
-import { dropCostlyCommonLessons, weighClassDays } from './dayWorth';
-import { stepsBetweenCopies } from './effort';
-import { copyPlan, type Plan } from './plan';
+import { anneal } from './annealing/anneal';
+import { gapLoss, PERIOD_LOSS } from './loss';
 import { keepIfBetter, type Run } from './run';
-import { createTrades } from './trades';
 
-const HOT = 40;
-const COLD = 8;
-const STEPS_A_LESSON_FOR_FULL_HEAT = 200;
-const STEPS_A_YIELD = 100;
+/** More than any change can gain. */
+export const FORBIDDEN = 100_000_000;
 
-/** Pass 3 for an incomplete plan: anneals over trades for the highest score, and stops at a worth of `goal`. */
-export function* salvage(
-  run: Run,
-  plan: Plan,
-  effort: number,
-  goal: number,
-  report: (fraction: number) => void,
-): Work<void> {
-  const { school, random } = run;
-  const days = yield* weighClassDays(plan);
-  const { attempt } = createTrades(plan, days, random);
-  const thermostat = createThermostat(random);
-  const heat = COLD + (HOT - COLD) * Math.min(1, effort / school.requiredHours / STEPS_A_LESSON_FOR_FULL_HEAT);
-  let best = { plan: copyPlan(plan), worth: days.worth };
-  let copyDue = 0;
-  for (let steps = 0, progress = 0; progress < 1 && best.worth < goal; steps += STEPS_A_YIELD) {
-    thermostat.set(heat, COLD, progress);
-    for (let i = 0; i < STEPS_A_YIELD; i++) {
-      const worth = attempt(thermostat.allowance());
-      if (worth <= best.worth || (steps + i < copyDue && worth < goal)) continue;
-      best = { plan: copyPlan(plan), worth };
-      copyDue = steps + i + stepsBetweenCopies(plan);
-    }
-    progress = Math.max(steps / effort, run.hurry());
-    report(progress);
+/** At its true price a gap can be a wall, so the first stage takes it lightly. `gap` is in periods of lessons. */
+const STAGES = [
+  { gap: 1.5, hot: 30, cold: 10, share: 0.5 },
+  { gap: Infinity, hot: 25, cold: 8, share: 1 - 0.5 },
+];
+
+/** Prices at which a state costs its loss, times `scale`. */
+export const lossPrices = (gap: number, scale: number): Prices => ({
+  weights: (name) => (isLimit(name) ? FORBIDDEN : name === 'classGaps' ? scale * gap : 0),
+  waiting: scale * PERIOD_LOSS,
+  waitingFixed: FORBIDDEN / 10,
+  smallRoom: 0,
+});
+
+/** Pass 3 for an incomplete timetable: anneals for the highest score, and stops at a loss of `floor`. */
+export function* salvage(run: Run, steps: number, floor: number, onProgress: (fraction: number) => void): Work<void> {
+  const { state, random, hurry } = run;
+  let done = 0;
+  for (const { gap, hot, cold, share } of STAGES) {
+    if (run.best!.loss <= floor) return;
+    const tally = yield* createTally(state, lossPrices(Math.min(gap * PERIOD_LOSS, gapLoss(state.school)), 1));
+    const best = yield* anneal(state, tally, random, {
+      steps: share * steps,
+      hot,
+      cold,
+      eviction: 100,
+      floor: gap === Infinity ? floor : 0,
+      hurry: () => (hurry() - done) / share,
+      onProgress: (fraction) => onProgress(done + share * fraction),
+    });
+    done += share;
+    restore(state, best, state);
     yield;
+    keepIfBetter(run);
   }
-  yield* dropCostlyCommonLessons(best.plan, random);
-  yield* keepIfBetter(run, best.plan);
 }

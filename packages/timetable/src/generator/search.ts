@@ -1,17 +1,18 @@
+import { compile, compileInSlices, filled, NONE } from '../compile';
+import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
-import { recordOfHolder } from '../numbering/holders';
-import { type NumberedSchool, numberSchool } from '../numbering/numberSchool';
-import { filled } from '../numbering/slots';
+import type { Lesson } from '../entities/version';
 import { createRandom } from '../random';
+import { addLessons, createState, restore, snapshotOf, type State } from '../state';
 import { finish, type Work } from '../work';
-import { LESSON_WORTH } from './dayWorth';
 import type { Bottleneck, Draft, GenerationOptions, GenerationProgress } from './generation';
-import { lessonsOf } from './lessonsOf';
+import { lossOf, placedHours } from './loss';
 import { runPasses } from './passes';
-import { lessonCountOf } from './plan';
+import { startFrom } from './pinning';
+import { handOutRooms } from './rooms';
 import { keepIfBetter, type Run } from './run';
-import { measureWorkload } from './workload';
 
+const BLOCKS_A_YIELD = 1000;
 /** The part of the caller's allowance in which the search is hurried. It ends early enough for the last steps to run. */
 const HURRY = { from: 0.8, to: 0.98 };
 const BOTTLENECKS_NAMED = 5;
@@ -30,69 +31,87 @@ export type Search = {
   best: () => Draft;
 };
 
-const findBottlenecks = (school: NumberedSchool, evictions: number[]): Bottleneck[] =>
-  evictions
-    .map((count, holder) => ({ ...recordOfHolder(school, holder), evictions: count }))
+const hoursOf = (lessons: Lesson[]): number => lessons.reduce((hours, lesson) => hours + lengthOf(lesson), 0);
+
+const findBottlenecks = ({ state, evictions }: Run): Bottleneck[] =>
+  state.school.holders
+    .map(({ type, id, number }) => ({ type, id, evictions: evictions[number]! }))
     .filter((bottleneck) => bottleneck.evictions > 0)
     .sort((a, b) => b.evictions - a.evictions || (a.id < b.id ? -1 : 1))
     .slice(0, BOTTLENECKS_NAMED);
 
-export const createSearch = (data: SchoolData, options: SearchOptions): Search => {
-  const { seed, usedShare, pinned = [], stopAtFirst = false } = options;
-  const required = data.requirements.reduce((hours, { weeklyHours }) => hours + weeklyHours, 0);
-  let progress: GenerationProgress = { pass: 1, fraction: 0, placed: 0, required, done: false };
-  let run: Run | undefined;
+/** `state` is the run's own, or a copy of it. */
+function* toDraft(run: Run, state: State, isComplete: boolean): Work<Draft> {
+  const { school, blocks } = state;
+  const manual = new Set([...run.manual].map(({ number }) => blocks[number]!));
+  const held = yield* handOutRooms(state, manual);
+  const lessons: Lesson[] = [];
+  for (let i = 0; i < blocks.length; i++) {
+    const block = blocks[i]!;
+    if (block.start !== NONE)
+      addLessons(lessons, school, block, block.start, held[i]!, block.isPinned && manual.has(block));
+    if (i % BLOCKS_A_YIELD === BLOCKS_A_YIELD - 1) yield;
+  }
+  return { lessons, bottlenecks: isComplete ? [] : findBottlenecks(run) };
+}
 
-  const report: Run['report'] = (pass, fraction, placed) => {
-    progress = {
-      pass: pass > progress.pass ? pass : progress.pass,
-      fraction: Math.min(1, Math.max(fraction, progress.fraction, usedShare())),
-      placed,
-      required,
-      done: false,
+/** The better of the best timetable and the one in the making, drawn up on a copy so that the run can go on. */
+const draftSoFar = (run: Run): Draft => {
+  const copy = { state: createState(run.state.school), best: run.best };
+  run.state.blocks.forEach(({ isPinned }, i) => (copy.state.blocks[i]!.isPinned = isPinned));
+  if (copy.best?.loss !== 0) {
+    restore(copy.state, snapshotOf(run.state), copy.state);
+    keepIfBetter(copy);
+  }
+  restore(copy.state, copy.best!.snapshot, copy.state);
+  return finish(toDraft(run, copy.state, copy.best!.loss === 0));
+};
+
+export const createSearch = (data: SchoolData, options: SearchOptions): Search => {
+  const { seed, usedShare, pinned = [], from = [], stopAtFirst = false } = options;
+  const required = data.requirements.reduce((hours, { weeklyHours }) => hours + weeklyHours, 0);
+  let pass: GenerationProgress['pass'] = 1;
+  let fraction = 0;
+  let run: Run | undefined;
+  let draft: Draft | undefined;
+
+  const startRun = (): Run => {
+    const school = compile(data);
+    return {
+      ...startFrom(school, [...pinned.map((lesson) => ({ ...lesson, manual: true })), ...from]),
+      random: createRandom(seed),
+      evictions: filled(school.holders.length, 0),
+      hurry: () => (usedShare() - HURRY.from) / (HURRY.to - HURRY.from),
+      report: (reached, done) => {
+        if (reached > pass) pass = reached;
+        if (done > fraction) fraction = done;
+      },
+      best: null,
     };
   };
 
   function* work(): Work<void> {
-    const school = numberSchool(data);
+    yield* compileInSlices(data);
     yield;
-    run = {
-      school,
-      workload: measureWorkload(school, pinned),
-      random: createRandom(seed),
-      evictions: filled(data.classes.length + data.teachers.length + data.rooms.length, 0),
-      hurry: () => (usedShare() - HURRY.from) / (HURRY.to - HURRY.from),
-      report,
-      current: null,
-      best: null,
-    };
+    run = startRun();
     yield;
+    if (from.length > 0) run.best = { snapshot: snapshotOf(run.state), loss: lossOf(run.state) };
     yield* runPasses(run, stopAtFirst);
+    draft = yield* toDraft(run, run.state, run.best!.loss === 0);
   }
 
-  const bestPlan = (): Run['best'] => {
-    const kept = { best: run?.best ?? null };
-    if (run?.current) finish(keepIfBetter(kept, run.current));
-    return kept.best;
-  };
+  const best = (): Draft => draft ?? draftSoFar(run ?? startRun());
 
-  const best = (): Draft => {
-    const kept = bestPlan();
-    if (!kept) {
-      const workload = measureWorkload(numberSchool(data), pinned);
-      return { lessons: workload.pinned.map((lesson) => lesson.pinned!), bottlenecks: [] };
-    }
-    const isComplete = kept.worth === LESSON_WORTH * required;
-    return {
-      lessons: lessonsOf(kept.plan),
-      bottlenecks: isComplete ? [] : findBottlenecks(run!.school, run!.evictions),
-    };
+  const progress = (): GenerationProgress => {
+    fraction = Math.min(1, Math.max(fraction, usedShare()));
+    const placed = run?.best?.loss === 0 ? required : run ? placedHours(run.state) : 0;
+    return { pass, fraction, placed, required, done: false };
   };
 
   const outcome = (): GenerationProgress => {
-    const kept = bestPlan();
-    return { pass: 3, fraction: 1, placed: kept ? lessonCountOf(kept.plan) : 0, required, done: true };
+    const placed = draft && run!.best!.loss === 0 ? required : hoursOf((draft ??= best()).lessons);
+    return { pass: 3, fraction: 1, placed, required, done: true };
   };
 
-  return { work: work(), progress: () => progress, outcome, best };
+  return { work: work(), progress, outcome, best };
 };

@@ -43,6 +43,13 @@ const when = (applies: boolean, norm = 0): number | null => (applies ? norm : nu
 
 const waits = eachOf((busy, _, open) => freeBetween(busy) & open);
 
+/** The one term that the score counts. */
+export const classGaps: Term<Holder> = {
+  name: 'classGaps',
+  normOf: ({ gapsAllowed }) => when(!gapsAllowed),
+  ...eachOf((busy, _, open) => freeBeforeLast(busy) & open),
+};
+
 const USUAL_LONGEST_DAY = 6;
 
 /** The length of a class's longest day when its days are as level as they can be. */
@@ -64,11 +71,7 @@ const holderDay: Term<Holder>[] = [
     normOf: ({ maxDailyHours }) => when(maxDailyHours < Infinity, maxDailyHours),
     count: (busy, most) => Math.max(0, COUNT[busy]! - most),
   },
-  {
-    name: 'classGaps',
-    normOf: ({ gapsAllowed }) => when(!gapsAllowed),
-    ...eachOf((busy, _, open) => freeBeforeLast(busy) & open),
-  },
+  classGaps,
   { name: 'freePeriods', normOf: ({ type, gapsAllowed }) => when(type === 'class' && gapsAllowed), ...waits },
   {
     name: 'unevenness',

@@ -1,0 +1,64 @@
+import type { Random } from '../../random';
+import { type Snapshot, snapshotOf, type State, type Tally } from '../../state';
+import type { Work } from '../../work';
+import { createAims } from './aims';
+import { createForcing } from './forcing';
+import { createSwaps } from './swaps';
+import { createThermostat } from './thermostat';
+
+const STEPS_A_YIELD = 300;
+/** A better state is copied at most once in this many steps a block, so that copying never outweighs the search. */
+const STEPS_A_COPY = 0.5;
+
+export type Cooling = {
+  steps: number;
+  hot: number;
+  cold: number;
+  /** The forcing move's guess at what an evicted block will cost. */
+  eviction: number;
+  /** No state costs less. */
+  floor: number;
+  /** The search is at least this far on, from 0 to 1, whatever steps it has left. */
+  hurry: () => number;
+  onBetter?: (better: Snapshot) => void;
+  onProgress?: (fraction: number) => void;
+};
+
+/** Anneals over swaps and forcing moves, and gives the cheapest state that it met, where it may not end. */
+export function* anneal(state: State, tally: Tally, random: Random, cooling: Cooling): Work<Snapshot> {
+  const { school, blocks } = state;
+  const { steps, hot, cold, floor } = cooling;
+  const effort = { steps: 0 };
+  const thermostat = createThermostat(random);
+  const trySwap = createSwaps(state, tally, effort);
+  const tryForcing = createForcing(state, tally, effort, cooling.eviction, random);
+  const moves = { trySwap, tryForcing, allowance: thermostat.allowance };
+  const { visitHolder, visitBlock } = createAims(state, tally, moves, effort, random);
+  const holders = school.classes.concat(school.teachers);
+  const visitCount = holders.length + blocks.length;
+  let best = snapshotOf(state);
+  let bestCost = tally.cost;
+  let copyDue = 0;
+
+  const keep = (): void => {
+    best = snapshotOf(state);
+    bestCost = tally.cost;
+    copyDue = effort.steps + STEPS_A_COPY * blocks.length;
+    cooling.onBetter?.(best);
+  };
+
+  for (let progress = 0, visit = 0; progress < 1 && bestCost > floor;) {
+    thermostat.set(hot, cold, progress);
+    for (const end = effort.steps + STEPS_A_YIELD; effort.steps < end && tally.cost > floor; visit++) {
+      if (visit === visitCount) visit = 0;
+      if (visit < holders.length) visitHolder(holders[visit]!);
+      else visitBlock(blocks[visit - holders.length]!);
+      if (tally.cost < bestCost && effort.steps >= copyDue) keep();
+    }
+    progress = Math.max(effort.steps / steps, cooling.hurry());
+    if (tally.cost < bestCost && (progress >= 1 || tally.cost <= floor)) keep();
+    cooling.onProgress?.(progress);
+    yield;
+  }
+  return best;
+}

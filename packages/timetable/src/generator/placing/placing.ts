@@ -1,0 +1,55 @@
+import { NONE } from '../../compile';
+import type { Block } from '../../state';
+import type { Work } from '../../work';
+import type { Run } from '../run';
+import { createEjection } from './ejection';
+import { createFirstFit } from './firstFit';
+import { rankKinds } from './order';
+import { createRefill, suitsRefilling } from './refill';
+
+const KINDS_A_YIELD = 200;
+export const STEPS_A_YIELD = 40;
+/** Where refilling suits, it takes turns with the ejections. */
+const REFILLS_A_YIELD = 1;
+
+/** `stranded`: the only blocks left have no start beside the pinned ones. */
+export type Placing = 'complete' | 'stranded' | 'stuck';
+
+/**
+ * Pass 1 fits the most constrained kinds, which are those of many holders and long lessons. Pass 2 fits the rest by
+ * fewest legal slots, and then makes room for the blocks that found none, while `goOn` says so. Placed blocks stay,
+ * until they are evicted.
+ */
+export function* placeBlocks(
+  { state, random, evictions }: Pick<Run, 'state' | 'random' | 'evictions'>,
+  goOn: (steps: number) => Work<boolean>,
+  onPass?: (pass: 1 | 2) => void,
+): Work<Placing> {
+  const { school } = state;
+  const waiting: Block[] = [];
+  const { order, constrained } = rankKinds(school, random);
+  const fit = createFirstFit(state, waiting, random);
+  for (let i = 0; i < order.length; i++) {
+    if (i % KINDS_A_YIELD === 0 || i === constrained) {
+      onPass?.(i === 0 || i < constrained ? 1 : 2);
+      yield;
+    }
+    fit(order[i]!);
+  }
+  onPass?.(2);
+  if (waiting.length > 0) {
+    yield;
+    const ejection = createEjection(state, waiting, evictions, random);
+    const refill = suitsRefilling(school) ? createRefill(state, waiting, random) : null;
+    for (let steps = 0; waiting.length > 0; steps += STEPS_A_YIELD) {
+      if (!(yield* goOn(steps))) return ejection.stranded.length > 0 ? 'stranded' : 'stuck';
+      ejection.run(STEPS_A_YIELD);
+      for (let i = 0; refill && i < REFILLS_A_YIELD && waiting.length > 0 && ejection.stranded.length === 0; i++) {
+        yield;
+        refill();
+      }
+      yield;
+    }
+  }
+  return state.blocks.some(({ start }) => start === NONE) ? 'stranded' : 'complete';
+}

@@ -1,0 +1,126 @@
+// What the search has learnt. Blocks that are hard to place, and cells that are hard to fill, both get heavier, so that
+// the easy ones give way to them.
+import { countAll, filled, FIRST, type Holder, type Kind, NONE, slotsIn, UP_TO_LAST } from '../../compile';
+import type { Block, State } from '../../state';
+
+/** The price of what cannot be done. */
+export const NEVER = 1_000_000;
+
+const EVICTION = { block: 100, furtherPeriod: 50, furtherHolder: 15 };
+const GROWTH = { history: 24, block: 8, hole: 8 };
+/** Each time that a hole has gained this much, the search takes stronger measures to fill it. */
+const SORE = 600;
+/** Everything halves once in so many steps a block. */
+const MEMORY = 4;
+const FEWEST_BLOCKS_REMEMBERED = 250;
+
+/** A kind's open starts, and by slot what it has come to cost to try one again. */
+export type History = { starts: number[]; price: number[] };
+
+export type Pressure = {
+  /** By block: the price of evicting it. That is its size, its `strain`, and the weight of the cells that it fills. */
+  weight: number[];
+  strain: number[];
+  /** By `holder.slotRow + slot`: how much it is worth to fill the cell. */
+  cellWeight: number[];
+  /** The weight of the cells that a placed block fills. */
+  filledBy: (block: Block) => number;
+  historyOf: (kind: Kind) => History;
+  noteEviction: (block: Block) => void;
+  notePlacing: (block: Block, hadToEvict: boolean) => void;
+  /** Weighs down the cells that the waiting block's holders must still fill. Gives one that is now sore, or `NONE`. */
+  noteWait: (block: Block) => number;
+};
+
+export const createPressure = ({ school, blocks, grid, busy }: State): Pressure => {
+  const { slots } = school;
+  const { dayCount, width } = slots;
+  const sizes = school.kinds.map(
+    ({ length, bundle }) =>
+      EVICTION.block + EVICTION.furtherPeriod * (length - 1) + EVICTION.furtherHolder * (bundle.holders.length - 2),
+  );
+  const weight = blocks.map((block) => (block.isPinned ? NEVER : sizes[block.kind.number]!));
+  const strain = filled(blocks.length, 0);
+  const cellWeight = filled(grid.length, 0);
+  const histories = filled<History | null>(school.kinds.length, null);
+  const isFull = school.holders.map(({ hours, open }) => hours >= countAll(open));
+  const weighedCells: number[] = [];
+  const forgetEvery = MEMORY * Math.max(FEWEST_BLOCKS_REMEMBERED, blocks.length);
+  let untilForgetting = forgetEvery;
+
+  const historyOf = ({ number, starts }: Kind): History =>
+    (histories[number] ??= { starts: slotsOf(starts), price: filled(slots.count, 0) });
+
+  const known = new Map<number[], number[]>();
+  const slotsOf = (starts: number[]): number[] => {
+    if (!known.has(starts))
+      known.set(
+        starts,
+        starts.flatMap((mask, day) => slotsIn(slots, day, mask)),
+      );
+    return known.get(starts)!;
+  };
+
+  const filledBy = ({ held, start, length }: Block): number => {
+    let sum = 0;
+    for (let h = held.length - 1; h >= 0; h--) {
+      for (let cell = held[h]!.slotRow + start, end = cell + length; cell < end; cell++) sum += cellWeight[cell]!;
+    }
+    return sum;
+  };
+
+  const reweigh = (block: Block): void => {
+    weight[block.number] = sizes[block.kind.number]! + strain[block.number]! + filledBy(block);
+  };
+
+  const forget = (): void => {
+    untilForgetting = forgetEvery;
+    for (const history of histories) if (history) for (const start of history.starts) history.price[start]! >>= 1;
+    for (const cell of weighedCells.splice(0)) if ((cellWeight[cell]! >>= 1) > 0) weighedCells.push(cell);
+    for (const block of blocks) {
+      strain[block.number]! >>= 1;
+      if (block.start !== NONE && !block.isPinned) reweigh(block);
+    }
+  };
+
+  const weighHoles = ({ number, open, dayRow, slotRow }: Holder): number => {
+    const isToBeFull = isFull[number]!;
+    let sore = NONE;
+    for (let day = 0; day < dayCount; day++) {
+      const mask = busy[dayRow + day]!;
+      for (let holes = open[day]! & ~mask & (isToBeFull ? -1 : UP_TO_LAST[mask]!); holes !== 0; holes &= holes - 1) {
+        const cell = slotRow + day * width + FIRST[holes]!;
+        if (cellWeight[cell] === 0) weighedCells.push(cell);
+        if ((cellWeight[cell]! += GROWTH.hole) % SORE < GROWTH.hole) sore = cell;
+      }
+    }
+    return sore;
+  };
+
+  return {
+    weight,
+    strain,
+    cellWeight,
+    filledBy,
+    historyOf,
+    noteEviction: ({ kind, start }) => {
+      historyOf(kind).price[start]! += GROWTH.history * (kind.bundle.classCount || 1);
+    },
+    notePlacing: (block, hadToEvict) => {
+      historyOf(block.kind).price[block.start]! += GROWTH.history;
+      if (hadToEvict) strain[block.number]! += GROWTH.block;
+      reweigh(block);
+    },
+    noteWait: ({ kind }) => {
+      if (--untilForgetting === 0) forget();
+      const { holders } = kind.bundle;
+      let sore = NONE;
+      for (let h = holders.length - 1; h >= 0; h--) {
+        const holder = holders[h]!;
+        const cell = isFull[holder.number] || !holder.gapsAllowed ? weighHoles(holder) : NONE;
+        if (cell !== NONE) sore = cell;
+      }
+      return sore;
+    },
+  };
+};
