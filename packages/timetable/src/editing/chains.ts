@@ -1,140 +1,172 @@
+import { type Bundle, filled, type Holder, NONE, slotAt, slotsIn } from '../compile';
+import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { FREE_BEFORE_LAST } from '../numbering/dayMasks';
-import { filled, NONE, slotAt } from '../numbering/slots';
-import { type Board, boardOf, holderNumber, holdersOfLesson } from '../rules/board';
-import { inspectBoard } from '../rules/inspect';
-import { overMaximumWith } from '../rules/placement';
+import { blockAtCell, type Board, type BoardBlock, boardOf, holderOf, isFixed, type View } from '../rules/board';
+import { uncountedOf } from '../rules/findConflicts';
+import { readingsOf } from '../rules/readings';
+import { type Arrival, tryChange } from '../rules/trial';
+import { type Block, createTrail, type Loaded, loadLessons, roomsOf, waitingBlock } from '../state';
 import type { Work } from '../work';
-import { compareEdits, type Edit, toEdit } from './effect';
-import { roomOfView } from './fill';
-import { moveTo } from './moves';
-import type { Wish } from './search/branches';
-import { type Quest, searchChains } from './search/searchChains';
-import { addObstacle, createWorkbench, toLesson, type Workbench } from './search/workbench';
-import { sourcesOf, unplacedIn, type View } from './unplaced';
+import { type Budget, type Goal, searchChains, type Step } from './chainSearch';
+import { compareEffects, type Edit, toEdit } from './effect';
+import { startsOver } from './fill';
+import { bundleOf, isWaiting, roomsWith, sourcesFor, waitingFor, type Wanted } from './waiting';
 
-const MAX_CHAIN_MOVES = 4;
 const CHAINS_OFFERED = 3;
 /** More are found than offered, so that the most comfortable of the shortest can be chosen. */
-const RIVALS = { wanted: 9, steps: 1_500 };
-const STEPS = 15_000;
+const CHAINS_COMPARED = 12;
+/** In blocks. A long or shared block has more in its way, so its chains may be longer. */
+const LONGEST_CHAIN = { usual: 4, most: 8 };
+const STEPS = 60_000;
 
 export type ChainGoal =
-  /** Place an unplaced lesson, anywhere or in one cell. */
-  | { kind: 'place'; requirementId: string; cell?: Cell }
+  /** Place an unplaced lesson, anywhere or to start in one cell. */
+  | ({ kind: 'place'; cell?: Cell } & Wanted)
   /** Fill a free cell with the help of an unplaced lesson or, if the cell is a class gap, close it in any way. */
   | { kind: 'fill'; view: View; cell: Cell }
   | { kind: 'move'; index: number; cell: Cell };
 
-/** Lessons in conflict stay as obstacles, except the one that is `lifted`. */
-const layOut = (board: Board, lifted: number): Workbench => {
-  const bench = createWorkbench(board);
-  const stuck = new Set(inspectBoard(board).uncounted);
-  board.slotOf.forEach((slot, lesson) => {
-    if (lesson === lifted || slot === NONE) return;
-    if (stuck.has(lesson)) addObstacle(bench, holdersOfLesson(board, lesson), slot);
-    else bench.put(lesson, slot, board.roomOf[lesson]!);
+/** A block that the user could mean: a waiting one, or `moved`. */
+type Candidate = { bundle: Bundle; length: number; cells?: Cell[]; room?: Holder; moved?: BoardBlock };
+
+/** One search. `from` are the blocks that leave for the one that it puts down. */
+type Attempt = { goal: Goal; from: BoardBlock[] };
+
+const presentGaps = (board: Board): number[] => {
+  const gaps = filled(board.school.classes.length * board.school.slots.dayCount, 0);
+  for (const { name, holder, day, mask } of readingsOf(board)) if (name === 'classGaps') gaps[holder.dayRow + day] = mask;
+  return gaps;
+};
+
+const attemptsFor = (board: Board, { state, blockOf }: Loaded, candidate: Candidate): Attempt[] => {
+  const { school } = board;
+  const { bundle, length, cells, room, moved } = candidate;
+  const from = sourcesFor(board, blockAtCell(school, bundle, cells?.[0] ?? { day: NONE, period: 0 }, length, []), moved);
+  const counted = moved && blockOf[moved.lessons[0]!];
+  const blocks = counted
+    ? [counted]
+    : bundle.kinds.flatMap((kind) => (kind.length === length && waitingBlock(state, kind)) || []);
+  const classes = from.flatMap(({ held }) => held.filter(({ type }) => type === 'class'));
+  const starts = cells?.map((cell) => slotAt(school.slots, cell));
+  return blocks.map((block) => ({
+    from,
+    goal: { request: { block, starts, room }, classes, tolerated: presentGaps(board) },
+  }));
+};
+
+/** Blocks in conflict stay where they are, as pinned stand-ins in each cell that nothing else has. */
+const addObstacles = (board: Board, { state }: Loaded): Map<BoardBlock, Block[]> => {
+  const obstacles = new Map<BoardBlock, Block[]>();
+  uncountedOf(board).forEach((stored) => {
+    const standIns: Block[] = [];
+    for (const slot of slotsIn(board.school.slots, stored.day, stored.periods)) {
+      const held = stored.held.filter(({ slotRow }) => state.grid[slotRow + slot] === null);
+      standIns.push({ ...state.blocks[0]!, length: 1, isPinned: true });
+      state.put(standIns[standIns.length - 1]!, slot, held);
+    }
+    obstacles.set(stored, standIns);
   });
-  return bench;
+  return obstacles;
 };
 
-const presentGaps = ({ busy, firstTeacher, school }: Board): number[] =>
-  busy.slice(0, firstTeacher * school.slots.dayCount).map((mask) => FREE_BEFORE_LAST[mask]!);
+/** The rule book has the last word on each chain, and gives its effect. */
+const toArrivals = (board: Board, { lessonsOf }: Loaded, { goal, from }: Attempt, chain: Step[]): Arrival[] =>
+  chain.map(({ block, start }) => {
+    const manual = block === goal.request?.block;
+    return {
+      bundle: block.kind.bundle,
+      length: block.length,
+      cell: board.school.slots.cells[start]!,
+      from: manual ? from : [board.blockOf[lessonsOf[block.number]![0]!]!],
+      manual,
+      rooms: roomsOf(block, block.held),
+    };
+  });
 
-function* findEdits(bench: Workbench, wishes: Wish[], terms: Partial<Quest>, steps: number): Work<Edit[]> {
-  const { board } = bench;
-  const quest: Quest = {
-    wishes,
-    indebted: [],
-    tolerated: presentGaps(board),
-    allowedDebt: filled(board.firstTeacher, 0),
-    maxMoves: MAX_CHAIN_MOVES,
-    maxStrays: Infinity,
-    weights: { made: 1, needed: 1, stray: 0 },
-    wanted: CHAINS_OFFERED,
-    rivals: RIVALS,
-    steps,
-    ...terms,
-  };
-  const edits: Edit[] = [];
-  for (const chain of yield* searchChains(bench, quest, { left: steps, sinceYield: 0 })) {
-    const moves = chain.steps.map((step) => moveTo(board.lessons, step.lesson, toLesson(bench, step, true)));
-    edits.push(toEdit(board, moves));
-    yield;
-  }
-  return edits;
-}
-
-/** `source` is the lesson to move, or `NONE` for a new one. */
-type Supply = { requirement: number; source: number };
-
-const suppliesOf = (board: Board, requirementId: string): Supply[] => {
-  const requirement = board.school.requirementNumber.get(requirementId);
-  return requirement === undefined ? [] : sourcesOf(board, requirement).map((source) => ({ requirement, source }));
+/** Chains that leave the same timetable have the same key, however they order their steps. */
+const keyOf = (arrivals: Arrival[]): string => {
+  const placeOf = ({ bundle, length, cell }: Arrival | BoardBlock): string =>
+    `${bundle!.number} ${length} ${cell.day} ${cell.period}`;
+  const left = arrivals.flatMap(({ from }) => from.map(placeOf));
+  const reached = arrivals.map(placeOf);
+  const only = (places: string[], others: string[]): string[] => places.filter((each) => !others.includes(each)).sort();
+  return `${only(left, reached)} ${only(reached, left)}`;
 };
 
-/** Chains that put down one of the supplies. */
-function* placeOneOf(
-  board: Board,
-  supplies: Supply[],
-  where: Omit<Wish, 'lesson'>,
-  mustFill?: Quest['mustFill'],
-): Work<Edit[]> {
-  const usable = supplies.filter(({ requirement, source }) => !overMaximumWith(board, requirement, source));
-  const sources = new Set(usable.map(({ source }) => source));
-  const edits: Edit[] = [];
-  for (const lifted of sources) {
-    const bench = layOut(board, lifted);
-    yield;
-    const wishes = usable
-      .filter(({ source }) => source === lifted)
-      .map(({ requirement }) => ({ lesson: lifted === NONE ? bench.addLesson(requirement) : lifted, ...where }));
-    const indebted = lifted === NONE ? [] : holdersOfLesson(board, lifted).filter((each) => each < board.firstTeacher);
-    edits.push(...(yield* findEdits(bench, wishes, { indebted, mustFill }, STEPS / sources.size)));
+function* findShortest(board: Board, loaded: Loaded, attempts: Attempt[], obstacles: Map<BoardBlock, Block[]>): Work<Edit[]> {
+  const trail = createTrail(loaded.state);
+  const budget: Budget = { left: STEPS };
+  const seen = new Set<string>();
+  const offered: Edit[] = [];
+  for (let length = 1; length <= LONGEST_CHAIN.most && offered.length < CHAINS_OFFERED; length++) {
+    const edits: Edit[] = [];
+    for (let i = 0; i < attempts.length && budget.left > 0 && edits.length < CHAINS_COMPARED; i++) {
+      const attempt = attempts[i]!;
+      const block = attempt.goal.request?.block;
+      const size = block ? block.length * Math.max(1, block.kind.bundle.classCount) : 1;
+      if (length > LONGEST_CHAIN.usual + 2 * (size - 1)) continue;
+      const granted = Math.ceil(budget.left / (attempts.length - i));
+      const share = { left: granted };
+      for (const source of attempt.from) obstacles.get(source)?.forEach(trail.lift);
+      yield* searchChains(loaded.state, trail, attempt.goal, length, share, (chain) => {
+        const arrivals = toArrivals(board, loaded, attempt, chain);
+        const key = keyOf(arrivals);
+        share.left -= 40 * length;
+        if (seen.has(key)) return;
+        const trial = tryChange(board, arrivals);
+        if (trial.conflicts.length > 0) return;
+        seen.add(key);
+        if (edits.push(toEdit(trial)) === CHAINS_COMPARED) share.left = 0;
+      });
+      trail.undoTo(0);
+      budget.left -= granted - share.left;
+    }
+    offered.push(...edits.sort((a, b) => compareEffects(a.effect, b.effect)));
   }
-  return edits;
+  return offered.slice(0, CHAINS_OFFERED);
 }
 
-function* closeGap(board: Board, schoolClass: number, slot: number): Work<Edit[]> {
-  const { dayCount, dayOf, bitOf } = board.school.slots;
-  const tolerated = presentGaps(board);
-  const key = schoolClass * dayCount + dayOf[slot]!;
-  if ((tolerated[key]! & bitOf[slot]!) === 0) return [];
-  tolerated[key]! &= ~bitOf[slot]!;
-  return yield* findEdits(layOut(board, NONE), [], { indebted: [schoolClass], tolerated }, STEPS);
-}
+const candidatesFor = (board: Board, goal: ChainGoal): Candidate[] => {
+  if (goal.kind === 'move') {
+    const moved = board.blockOf[goal.index]!;
+    const { bundle, length } = moved;
+    return bundle && !isFixed(moved) ? [{ bundle, length, cells: [goal.cell], moved }] : [];
+  }
+  if (goal.kind === 'place') {
+    const [bundle, length] = [bundleOf(board, goal), lengthOf(goal)];
+    return bundle && isWaiting(board, bundle, length) ? [{ bundle, length, cells: goal.cell && [goal.cell] }] : [];
+  }
+  const holder = holderOf(board.school, goal.view);
+  return waitingFor(board, holder).map(({ length, ...wanted }) => {
+    const bundle = bundleOf(board, wanted)!;
+    const cells = holder!.type === 'class' ? undefined : startsOver(goal.cell, length);
+    return { bundle, length, cells, room: roomsWith(bundle, holder) && holder };
+  });
+};
 
-const handPlacedIn = ({ moves }: Edit): number =>
-  moves.filter((move) => move.kind !== 'add' && move.from.manual).length;
-
-const bestOf = (edits: Edit[], count: number): Edit[] =>
-  edits
-    .sort((a, b) => a.moves.length - b.moves.length || handPlacedIn(a) - handPlacedIn(b) || compareEdits(a, b))
-    .slice(0, count);
-
-function* fillCell(board: Board, view: View, slot: number): Work<Edit[]> {
-  const holder = holderNumber(board, view);
-  if (holder === NONE) return [];
-  const supplies = unplacedIn(board, view).flatMap(({ requirementId }) => suppliesOf(board, requirementId));
-  if (view.type !== 'class') return yield* placeOneOf(board, supplies, { slot, room: roomOfView(board, view) });
-  // Placing a lesson is worth more than merely closing the gap, so those chains are never crowded out by shorter ones.
-  const placing = yield* placeOneOf(board, supplies, {}, { schoolClass: holder, slot });
-  if (placing.length > 0) return placing;
-  return yield* closeGap(board, holder, slot);
-}
-
-function* chainsFor(board: Board, goal: ChainGoal): Work<Edit[]> {
-  const slot = goal.cell ? slotAt(board.school.slots, goal.cell) : NONE;
-  if (goal.cell && slot === NONE) return [];
-  if (goal.kind === 'fill') return yield* fillCell(board, goal.view, slot);
-  if (goal.kind === 'place') return yield* placeOneOf(board, suppliesOf(board, goal.requirementId), { slot });
-  const requirement = board.requirementOf[goal.index]!;
-  return requirement === NONE ? [] : yield* placeOneOf(board, [{ requirement, source: goal.index }], { slot });
-}
-
-/** Up to three of the shortest chains of at most four moves that break no rule and open no new gap, best first. */
+/**
+ * Up to three of the shortest chains that break no rule, open no new gap and move no other pinned or fixed lesson, best
+ * first. Only the block that was asked for is pinned by them.
+ */
 export function* findChains(data: SchoolData, lessons: readonly Lesson[], goal: ChainGoal): Work<Edit[]> {
-  return bestOf(yield* chainsFor(boardOf(data, lessons), goal), CHAINS_OFFERED);
+  const board = boardOf(data, lessons);
+  const { school } = board;
+  const slot = goal.cell ? slotAt(school.slots, goal.cell) : NONE;
+  if ((goal.cell && slot === NONE) || school.kinds.length === 0) return [];
+  const loaded = loadLessons(school, lessons);
+  const obstacles = addObstacles(board, loaded);
+  yield;
+  const attempts = candidatesFor(board, goal).flatMap((candidate) => attemptsFor(board, loaded, candidate));
+  const holder = goal.kind === 'fill' && goal.view.type === 'class' && holderOf(school, goal.view);
+  if (holder) for (const attempt of attempts) attempt.goal.mustFill = { holder, slot };
+  const placing = yield* findShortest(board, loaded, attempts, obstacles);
+  // Placing a lesson is worth more than merely closing the gap, so those chains are never crowded out by shorter ones.
+  if (!holder || placing.length > 0) return placing;
+  const tolerated = presentGaps(board);
+  const [key, bit] = [holder.dayRow + school.slots.dayOf[slot]!, school.slots.bitOf[slot]!];
+  if ((tolerated[key]! & bit) === 0) return [];
+  tolerated[key]! &= ~bit;
+  return yield* findShortest(board, loaded, [{ goal: { request: null, classes: [holder], tolerated }, from: [] }], obstacles);
 }

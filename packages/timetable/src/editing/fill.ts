@@ -1,60 +1,63 @@
+import type { Holder } from '../compile';
+import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { NONE } from '../numbering/slots';
-import { type Board, boardOf } from '../rules/board';
+import { type Board, boardOf, holderOf, type View } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
-import { type Placement, tryPlacement } from '../rules/placement';
-import { compareEdits, type Edit, toEdit } from './effect';
-import { moveTo } from './moves';
-import { sourcesOf, unplacedIn, type View } from './unplaced';
-import type { Verdict } from './verdicts';
+import { type Trial, tryChange } from '../rules/trial';
+import { compareEffects, type Edit, toEdit } from './effect';
+import { usableCellsOf, type Verdict } from './verdicts';
+import { bundleOf, byHand, isWaiting, roomsWith, type Waiting, waitingFor, type Wanted } from './waiting';
 
 export type FillList = {
-  /** The unplaced lessons that can go in the cell, best first. `lesson` has its room, and `hours` are left to place. */
-  options: { lesson: Lesson; hours: number; edit: Edit }[];
-  /** The view's other unplaced lessons, with what blocks each. */
-  blocked: { requirementId: string; hours: number; conflicts: Conflict[] }[];
+  /** What can go in the cell, best first. `lesson` is the first course's, with its start and its room. */
+  options: (Waiting & { lesson: Lesson; edit: Edit })[];
+  /** The rest of what the view has left to place, with what blocks each. */
+  blocked: (Waiting & { conflicts: Conflict[] })[];
 };
 
-type Attempt = Placement & { source: number };
+/** In a room's view, the lesson goes in that room. */
+const tryPlacing = (board: Board, wanted: Wanted, cell: Cell, shown?: Holder): Trial => {
+  const bundle = bundleOf(board, wanted)!;
+  return tryChange(board, [{ ...byHand(board, bundle, lengthOf(wanted), cell), rooms: roomsWith(bundle, shown) }]);
+};
 
-/** The attempt that breaks least, from among the requirement's sources. */
-const tryFilling = (board: Board, requirement: number, sources: number[], cell: Cell, room: number): Attempt =>
-  sources
-    .map((source) => ({ source, ...tryPlacement(board, requirement, cell, { moving: source, room }) }))
-    .reduce((best, attempt) => (attempt.conflicts.length < best.conflicts.length ? attempt : best));
-
-const editFor = (board: Board, { source, lesson }: Attempt): Edit =>
-  toEdit(board, [moveTo(board.lessons, source, lesson)]);
-
-/** In a room's view, the lessons go in that room. */
-export const roomOfView = ({ school }: Board, { type, id }: View): number =>
-  type === 'room' ? (school.roomNumber.get(id) ?? NONE) : NONE;
+/** The starts from which a lesson of this length takes in the cell, the cell's own first. */
+export const startsOver = ({ day, period }: Cell, length: number): Cell[] =>
+  Array.from({ length: Math.max(1, Math.min(length, period)) }, (_, i) => ({ day, period: period - i }));
 
 export const fillList = (data: SchoolData, lessons: readonly Lesson[], view: View, cell: Cell): FillList => {
   const board = boardOf(data, lessons);
+  const holder = holderOf(board.school, view);
   const list: FillList = { options: [], blocked: [] };
-  for (const { requirementId, hours } of unplacedIn(board, view)) {
-    const requirement = board.school.requirementNumber.get(requirementId)!;
-    const attempt = tryFilling(board, requirement, sourcesOf(board, requirement), cell, roomOfView(board, view));
-    if (attempt.conflicts.length > 0) list.blocked.push({ requirementId, hours, conflicts: attempt.conflicts });
-    else list.options.push({ lesson: attempt.lesson, hours, edit: editFor(board, attempt) });
+  for (const waiting of waitingFor(board, holder)) {
+    const trials = startsOver(cell, waiting.length).map((start) => tryPlacing(board, waiting, start, holder));
+    const [best] = trials
+      .filter(({ conflicts }) => conflicts.length === 0)
+      .map((trial) => ({ ...waiting, lesson: trial.lessons[0]![0]!, edit: toEdit(trial) }))
+      .sort((a, b) => compareEffects(a.edit.effect, b.edit.effect));
+    const closest = trials.reduce((a, b) => (b.conflicts.length < a.conflicts.length ? b : a));
+    if (best) list.options.push(best);
+    else list.blocked.push({ ...waiting, conflicts: closest.conflicts });
   }
-  list.options.sort((a, b) => compareEdits(a.edit, b.edit) || b.hours - a.hours);
+  list.options.sort((a, b) => compareEffects(a.edit.effect, b.edit.effect) || b.count * b.length - a.count * a.length);
   return list;
 };
 
-/** Where an unplaced lesson can go: a verdict on every usable cell, or none when the requirement is fully placed. */
-export const verdictsForUnplaced = (data: SchoolData, lessons: readonly Lesson[], requirementId: string): Verdict[] => {
+/** What stops one more lesson of a course from starting in a cell; nothing when it can. */
+export const blockersAt = (data: SchoolData, lessons: readonly Lesson[], wanted: Wanted, cell: Cell): Conflict[] =>
+  tryPlacing(boardOf(data, lessons), wanted, cell).conflicts;
+
+/** Where an unplaced lesson can start: a verdict on every usable cell, or none when no such lesson is left to place. */
+export const verdictsForUnplaced = (data: SchoolData, lessons: readonly Lesson[], wanted: Wanted): Verdict[] => {
   const board = boardOf(data, lessons);
-  const requirement = board.school.requirementNumber.get(requirementId);
-  const sources = requirement === undefined ? [] : sourcesOf(board, requirement);
-  if (sources.length === 0) return [];
-  return board.school.slots.cells.map((cell) => {
-    const attempt = tryFilling(board, requirement!, sources, cell, NONE);
-    return attempt.conflicts.length > 0
-      ? { kind: 'refused', cell, conflicts: attempt.conflicts, swapConflicts: [] }
-      : { kind: 'free', cell, edit: editFor(board, attempt) };
+  const bundle = bundleOf(board, wanted);
+  if (!bundle || !isWaiting(board, bundle, lengthOf(wanted))) return [];
+  return usableCellsOf(board).map((cell) => {
+    const trial = tryPlacing(board, wanted, cell);
+    return trial.conflicts.length > 0
+      ? { kind: 'refused', cell, conflicts: trial.conflicts, swapConflicts: [] }
+      : { kind: 'free', cell, edit: toEdit(trial) };
   });
 };

@@ -1,41 +1,62 @@
-import { isSameLesson } from './moves';
+import { isSameLesson, type Move, movesBetween } from './moves';
 import type { Editable } from './versionEdits';
 
 export const HISTORY_LIMIT = 100;
 
 type Step = { before: Editable; after: Editable };
 
-/** The latest step is last in both lists. Steps share their unchanged lessons, so they are cheap to keep. */
+/**
+ * The latest step is last in both lists. Steps share their unchanged lessons, so they are cheap to keep, and they know
+ * nothing of the school, so they outlast a change to it.
+ */
 export type History = { done: readonly Step[]; undone: readonly Step[] };
 
-export type Travel<Version> = { history: History; version: Version };
+/** `moves` are those that the undo or redo makes, with the lesson that the user had asked for first. */
+export type Travel<Version> = { history: History; version: Version; moves: Move[] };
 
 export const EMPTY_HISTORY: History = { done: [], undone: [] };
 
 const editablePart = ({ lessons, status, week }: Editable): Editable => ({ lessons, status, week });
 
-const hasLessonsOf = ({ lessons }: Editable, other: Editable): boolean =>
-  lessons === other.lessons ||
-  (lessons.length === other.lessons.length && lessons.every((lesson, i) => isSameLesson(lesson, other.lessons[i])));
-
 /** A step leads on only from the lessons that it left, so it never overwrites a change that came from elsewhere. */
-const canLeave = (version: Editable, expected: Editable | undefined): boolean =>
-  expected !== undefined && version.status !== 'locked' && hasLessonsOf(version, expected);
+const canLeave = ({ status, lessons }: Editable, expected: Editable | undefined): boolean =>
+  expected !== undefined &&
+  status !== 'locked' &&
+  (lessons === expected.lessons ||
+    (lessons.length === expected.lessons.length && lessons.every((each, i) => isSameLesson(each, expected.lessons[i]))));
 
 export const recordStep = ({ done }: History, before: Editable, after: Editable): History => ({
   done: [...done, { before: editablePart(before), after: editablePart(after) }].slice(-HISTORY_LIMIT),
   undone: [],
 });
 
-/** Null when there is nothing to undo, the version is locked, or something else has changed its lessons since. */
-export const undo = <Version extends Editable>({ done, undone }: History, version: Version): Travel<Version> | null => {
-  const step = done[done.length - 1];
-  if (!canLeave(version, step?.after)) return null;
-  return { history: { done: done.slice(0, -1), undone: [...undone, step!] }, version: { ...version, ...step!.before } };
+/** False when there is nothing to undo, the version is locked, or something else has changed its lessons since. */
+export const canUndo = ({ done }: History, version: Editable): boolean =>
+  canLeave(version, done[done.length - 1]?.after);
+
+export const canRedo = ({ undone }: History, version: Editable): boolean =>
+  canLeave(version, undone[undone.length - 1]?.before);
+
+/** The step pinned what the user put down, which is at the `byHand` end of its move. */
+const travel = <Version extends Editable>(
+  history: History,
+  version: Version,
+  to: Editable,
+  byHand: 'from' | 'to',
+): Travel<Version> => {
+  const rankOf = (move: Move): number => (move.kind !== 'move' || move[byHand].manual ? 0 : 1);
+  const moves = movesBetween(version.lessons, to.lessons).sort((a, b) => rankOf(a) - rankOf(b));
+  return { history, version: { ...version, ...to }, moves };
 };
 
-export const redo = <Version extends Editable>({ done, undone }: History, version: Version): Travel<Version> | null => {
-  const step = undone[undone.length - 1];
-  if (!canLeave(version, step?.before)) return null;
-  return { history: { done: [...done, step!], undone: undone.slice(0, -1) }, version: { ...version, ...step!.after } };
+export const undo = <Version extends Editable>(history: History, version: Version): Travel<Version> | null => {
+  if (!canUndo(history, version)) return null;
+  const step = history.done[history.done.length - 1]!;
+  return travel({ done: history.done.slice(0, -1), undone: [...history.undone, step] }, version, step.before, 'from');
+};
+
+export const redo = <Version extends Editable>(history: History, version: Version): Travel<Version> | null => {
+  if (!canRedo(history, version)) return null;
+  const step = history.undone[history.undone.length - 1]!;
+  return travel({ done: [...history.done, step], undone: history.undone.slice(0, -1) }, version, step.after, 'to');
 };

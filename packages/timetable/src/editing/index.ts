@@ -1,10 +1,13 @@
 export * from './chains';
-export type { Edit, Effect } from './effect';
-export { type FillList, fillList, verdictsForUnplaced } from './fill';
+export * from './changes';
+export { type Edit, type Effect, effectBetween } from './effect';
+export { blockersAt, type FillList, fillList, verdictsForUnplaced } from './fill';
+export * from './freeAt';
 export * from './history';
-export { applyMoves, type Move } from './moves';
+export * from './inPlace';
+export { applyMoves, isPinning, type Move } from './moves';
 export * from './repair/repair';
-export type { View } from './unplaced';
-export * from './verdicts';
+export { type Verdict, verdictAt, verdictsFor } from './verdicts';
 export * from './versionEdits';
+export { type Waiting, waitingIn, type Wanted } from './waiting';
 export * from './weekView';

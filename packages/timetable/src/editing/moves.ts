@@ -1,17 +1,14 @@
+import { lengthOf } from '../entities/courses';
 import type { Lesson } from '../entities/version';
+import { groupBy } from '../groupBy';
+import { isSameCell } from '../rules/board';
 
 /** One lesson's part in a change. `index` is its place in the list before the change. */
 export type Move =
   | { kind: 'add'; to: Lesson }
-  /** `from` and `to` share their cell when only the room, teacher or class changes. */
+  /** `from` and `to` share their cell when only the room, teacher, class or pin changes. */
   | { kind: 'move'; index: number; from: Lesson; to: Lesson }
   | { kind: 'remove'; index: number; from: Lesson };
-
-/** A move of the lesson at `index`, or an added lesson when there is none there. */
-export const moveTo = (lessons: readonly Lesson[], index: number, to: Lesson): Move => {
-  const from = lessons[index];
-  return from ? { kind: 'move', index, from, to } : { kind: 'add', to };
-};
 
 /** All at once. Moved lessons keep their order, and added ones come last. */
 export const applyMoves = (lessons: readonly Lesson[], moves: readonly Move[]): Lesson[] => {
@@ -23,12 +20,58 @@ export const applyMoves = (lessons: readonly Lesson[], moves: readonly Move[]): 
   return next.filter((lesson) => lesson !== null);
 };
 
+const isSameButForPin = (a: Lesson, b: Lesson): boolean =>
+  a.requirementId === b.requirementId &&
+  isSameCell(a, b) &&
+  lengthOf(a) === lengthOf(b) &&
+  a.classId === b.classId &&
+  a.teacherId === b.teacherId &&
+  a.roomId === b.roomId;
+
 export const isSameLesson = (a: Lesson, b: Lesson | undefined): boolean =>
-  a === b ||
-  (a.requirementId === b?.requirementId &&
-    a.day === b.day &&
-    a.period === b.period &&
-    a.classId === b.classId &&
-    a.teacherId === b.teacherId &&
-    a.roomId === b.roomId &&
-    a.manual === b.manual);
+  a === b || (b !== undefined && a.manual === b.manual && isSameButForPin(a, b));
+
+/** Whether a move only pins or unpins its lesson. */
+export const isPinning = (move: Move): boolean => move.kind === 'move' && isSameButForPin(move.from, move.to);
+
+const inWeekOrder = (a: Lesson, b: Lesson): number => a.day - b.day || a.period - b.period;
+
+/** Each way to take two lessons of one course for the same one, the closest first. */
+const LIKENESSES = [
+  isSameLesson,
+  (a: Lesson, b: Lesson) => lengthOf(a) === lengthOf(b) && isSameCell(a, b),
+  (a: Lesson, b: Lesson) => lengthOf(a) === lengthOf(b),
+];
+
+/** The fewest moves that turn the lessons at `places` into `arriving`. A course's lessons are interchangeable. */
+export const movesTo = (lessons: readonly Lesson[], places: readonly number[], arriving: readonly Lesson[]): Move[] => {
+  const leaving = groupBy(places, (place) => lessons[place]!.requirementId);
+  const moves: Move[] = [];
+  let unmatched = arriving;
+  for (const isLike of LIKENESSES) {
+    unmatched = unmatched.filter((to) => {
+      const rivals = leaving.get(to.requirementId) ?? [];
+      const found = rivals.findIndex((place) => isLike(lessons[place]!, to));
+      if (found < 0) return true;
+      const index = rivals.splice(found, 1)[0]!;
+      if (isLike !== isSameLesson) moves.push({ kind: 'move', index, from: lessons[index]!, to });
+      return false;
+    });
+  }
+  for (const to of unmatched) moves.push({ kind: 'add', to });
+  leaving.forEach((left) => left.forEach((index) => moves.push({ kind: 'remove', index, from: lessons[index]! })));
+  return moves;
+};
+
+/** The fewest moves from one timetable to another. Lessons are paired in the week's order, so blocks stay whole. */
+export const movesBetween = (before: readonly Lesson[], after: readonly Lesson[]): Move[] => {
+  const isKept = (lesson: Lesson, place: number, other: readonly Lesson[]): boolean =>
+    isSameLesson(lesson, other[place]);
+  const places = before.map((_, place) => place).filter((place) => !isKept(before[place]!, place, after));
+  const arriving = after.filter((lesson, place) => !isKept(lesson, place, before));
+  return movesTo(
+    before,
+    places.sort((a, b) => inWeekOrder(before[a]!, before[b]!)),
+    arriving.sort(inWeekOrder),
+  );
+};

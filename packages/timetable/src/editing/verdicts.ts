@@ -1,41 +1,131 @@
+import { type Holder, NONE } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { NONE, slotAt } from '../numbering/slots';
-import { type Board, boardOf, holderNumber, occupantsAt } from '../rules/board';
+import {
+  blocksOf,
+  type Board,
+  type BoardBlock,
+  boardOf,
+  holderOf,
+  isSameCell,
+  overlaps,
+  type View,
+} from '../rules/board';
 import { type Conflict, toConflict } from '../rules/conflict';
 import { inspectBoard } from '../rules/inspect';
-import { tryPlacement } from '../rules/placement';
+import { type Arrival, type Trial, tryChange } from '../rules/trial';
 import { type Edit, toEdit } from './effect';
-import { moveTo } from './moves';
-import type { View } from './unplaced';
+import { byHand } from './waiting';
 
+/** On a block starting in `cell`. */
 export type Verdict = { cell: Cell } &
-  /** The lesson's own cell, or that of another hour of its requirement: going there would change nothing. */
+  /** The block's own cell, or that of another just like it: going there would change nothing. */
   (
     | { kind: 'current' }
-    /** A swap is with the lesson that the view shows in the cell, which is the edit's second move. */
+    /** A swap is with all that is in the way, whichever view shows it. */
     | { kind: 'free' | 'swap'; edit: Edit }
-    /** `conflicts` stop the move. If the view shows a lesson in the cell, `swapConflicts` stop the swap with it. */
+    /** `conflicts` stop the move. Where only other lessons are in the way, `swapConflicts` stop the swap with them. */
     | { kind: 'refused'; conflicts: Conflict[]; swapConflicts: Conflict[] }
   );
 
-/** The one lesson that the view shows in a cell. One that awaits a new teacher has to be settled by itself. */
-const swapPartner = (board: Board, view: View, slot: number): number => {
-  const holder = holderNumber(board, view);
-  const shown = holder === NONE || slot === NONE ? [] : occupantsAt(board, holder, slot);
-  if (shown.length !== 1) return NONE;
-  const partner = shown[0]!;
-  const requirement = board.requirementOf[partner]!;
-  return requirement !== NONE && board.school.teacherOf[requirement] === board.teacherOf[partner] ? partner : NONE;
+export const usableCellsOf = ({ school: { slots } }: Board): Cell[] =>
+  slots.cells.filter((_, slot) => (slots.usable[slots.dayOf[slot]!]! & slots.bitOf[slot]!) !== 0);
+
+const isClash = ({ kind }: Conflict): boolean => kind.endsWith('Clash');
+
+/** What taking other lessons away could cure. */
+const isCurable = (conflict: Conflict): boolean => conflict.lessons.length > 0 || 'maximum' in conflict;
+
+const hasCellConflict = (board: Board, { lessons }: BoardBlock): boolean =>
+  lessons.some((place) =>
+    inspectBoard(board)
+      .conflictsOfLesson.get(place)
+      ?.some(({ cell }) => cell !== null),
+  );
+
+const blocksInTheWay = (board: Board, conflicts: Conflict[]): BoardBlock[] => [
+  ...new Set(conflicts.filter(isClash).flatMap(({ lessons }) => lessons.map((place) => board.blockOf[place]!))),
+];
+
+/** Only a whole block that is as its courses ask can be displaced. Any other has to be settled by itself. */
+const canTrade = ({ school, lessons }: Board, block: BoardBlock): boolean =>
+  block.lessons.length === block.bundle?.courses.length &&
+  block.lessons.every((place) => {
+    const { requirementId, classId, teacherId } = lessons[place]!;
+    const { record } = school.courseById.get(requirementId)!;
+    return record.classId === classId && record.teacherId === teacherId;
+  });
+
+/** Those that have their room for sure come first, so that the others pick from what is left. */
+const displace = (blocks: BoardBlock[], day: number, shift: number): Arrival[] =>
+  blocks
+    .map((block): Arrival => {
+      const cell = { day, period: block.cell.period + shift };
+      return { bundle: block.bundle!, length: block.length, cell, from: [block], manual: false };
+    })
+    .sort((a, b) => a.bundle.picking.length - b.bundle.picking.length);
+
+/**
+ * The partners go where the moved block was, in their order. If one reaches beyond that, what it meets there goes the
+ * other way too, which is how a single and its neighbour trade with a double. Neighbours on one day close up instead.
+ */
+const trySwap = (board: Board, moved: BoardBlock, arrival: Arrival, partners: BoardBlock[]): Trial => {
+  const distance = arrival.cell.period - moved.cell.period;
+  const isBeside =
+    arrival.cell.day === moved.cell.day && partners.some(({ length }) => Math.abs(distance) < moved.length + length);
+  const shift = isBeside ? -Math.sign(distance) * moved.length : -distance;
+  let arrivals = [arrival, ...displace(partners, moved.cell.day, shift)];
+  for (;;) {
+    const trial = tryChange(board, arrivals);
+    const isPartnerRefused = trial.arrived.length > 1 && trial.arrived.length <= partners.length + 1;
+    if (isBeside || !isPartnerRefused || !trial.conflicts.every(isCurable)) return trial;
+    const met = blocksInTheWay(board, trial.conflicts);
+    const isNeighbour = (block: BoardBlock): boolean =>
+      !overlaps(block, moved) && !trial.leaving.includes(block) && canTrade(board, block);
+    if (met.length === 0 || !met.every(isNeighbour)) return trial;
+    arrivals = arrivals.concat(displace(met, arrival.cell.day, distance));
+  }
 };
 
-const hasCellConflict = (board: Board, index: number): boolean =>
-  !!inspectBoard(board)
-    .conflictsOfLesson.get(index)
-    ?.some(({ cell }) => cell !== null);
+const judge = (board: Board, moved: BoardBlock, shown: Holder | undefined, cell: Cell): Verdict => {
+  const { bundle, length } = moved;
+  const isCurrent = isSameCell(moved.cell, cell);
+  const isSettled = !hasCellConflict(board, moved);
+  if (bundle === null) {
+    const { requirementId } = board.lessons[moved.lessons[0]!]!;
+    const conflicts = [toConflict({ kind: 'requirementDeleted' }, cell, [], [requirementId])];
+    return isCurrent ? { kind: 'current', cell } : { kind: 'refused', cell, conflicts, swapConflicts: [] };
+  }
+  const isTwin = (block: BoardBlock): boolean => block.length === length && isSameCell(block.cell, cell);
+  if (isSettled && blocksOf(board, bundle).some(isTwin)) return { kind: 'current', cell };
 
-/** The verdict on moving a lesson to one cell, usable or not. */
+  // Put down where it stands, a block in conflict takes its new teacher or a free room, which may be all that it needs.
+  const arrival = byHand(board, bundle, length, cell, moved);
+  const direct = tryChange(board, [arrival]);
+  const { conflicts } = direct;
+  if (isCurrent && conflicts.length > 0) return { kind: 'current', cell };
+
+  let swapConflicts: Conflict[] = [];
+  if (!isCurrent && moved.day !== NONE && conflicts.every(isCurable)) {
+    const inTheWay = blocksInTheWay(board, conflicts);
+    // In a room's view, a block that is dropped on another is meant to trade with it, though another room may be free.
+    const underIt = (shown?.type === 'room' ? blocksOf(board, shown) : []).filter(
+      (block) => overlaps(block, direct.arrived[0]!) && !direct.leaving.includes(block) && !inTheWay.includes(block),
+    );
+    for (const partners of underIt.length > 0 ? [inTheWay.concat(underIt), inTheWay] : [inTheWay]) {
+      if (partners.length === 0 || !partners.every((block) => canTrade(board, block))) continue;
+      const swap = trySwap(board, moved, arrival, partners);
+      if (swap.conflicts.length === 0) return { kind: 'swap', cell, edit: toEdit(swap) };
+      swapConflicts = swap.conflicts;
+    }
+  }
+  return conflicts.length > 0
+    ? { kind: 'refused', cell, conflicts, swapConflicts }
+    : { kind: 'free', cell, edit: toEdit(direct) };
+};
+
+/** The verdict on moving the block of the lesson at `index` to start in one cell, usable or not. */
 export const verdictAt = (
   data: SchoolData,
   lessons: readonly Lesson[],
@@ -44,40 +134,9 @@ export const verdictAt = (
   cell: Cell,
 ): Verdict => {
   const board = boardOf(data, lessons);
-  const from = lessons[index]!;
-  const requirement = board.requirementOf[index]!;
-  const isCurrent = cell.day === from.day && cell.period === from.period;
-  if (requirement === NONE) {
-    const conflicts = [toConflict({ kind: 'requirementDeleted' }, cell, [], [from.requirementId])];
-    return isCurrent ? { kind: 'current', cell } : { kind: 'refused', cell, conflicts, swapConflicts: [] };
-  }
-
-  const { lesson, conflicts } = tryPlacement(board, requirement, cell, { moving: index });
-  // Put down where it stands, a lesson in conflict takes its new teacher or a free room, which may be all that it needs.
-  if (isCurrent && (conflicts.length > 0 || !hasCellConflict(board, index))) return { kind: 'current', cell };
-
-  const partner = isCurrent ? NONE : swapPartner(board, view, slotAt(board.school.slots, cell));
-  const isTwin = board.requirementOf[partner] === requirement;
-  if (isTwin && !hasCellConflict(board, index)) return { kind: 'current', cell };
-  let swapConflicts: Conflict[] = [];
-  if (partner !== NONE && !isTwin) {
-    const there = tryPlacement(board, requirement, cell, { moving: index, leaving: partner });
-    const back = tryPlacement(board, board.requirementOf[partner]!, from, { moving: partner, leaving: index });
-    swapConflicts = there.conflicts.concat(back.conflicts);
-    if (swapConflicts.length === 0) {
-      const moves = [moveTo(lessons, index, there.lesson), moveTo(lessons, partner, back.lesson)];
-      return { kind: 'swap', cell, edit: toEdit(board, moves) };
-    }
-  }
-  return conflicts.length > 0
-    ? { kind: 'refused', cell, conflicts, swapConflicts }
-    : { kind: 'free', cell, edit: toEdit(board, [moveTo(lessons, index, lesson)]) };
+  return judge(board, board.blockOf[index]!, holderOf(board.school, view), cell);
 };
 
-/** The verdict on moving a lesson to each usable cell. */
+/** The verdict on each usable cell. */
 export const verdictsFor = (data: SchoolData, lessons: readonly Lesson[], index: number, view: View): Verdict[] =>
-  boardOf(data, lessons).school.slots.cells.map((cell) => verdictAt(data, lessons, index, view, cell));
-
-/** A removal is never refused. */
-export const removalOf = (data: SchoolData, lessons: readonly Lesson[], index: number): Edit =>
-  toEdit(boardOf(data, lessons), [{ kind: 'remove', index, from: lessons[index]! }]);
+  usableCellsOf(boardOf(data, lessons)).map((cell) => verdictAt(data, lessons, index, view, cell));

@@ -1,137 +1,196 @@
+import { freeBetween, type Holder, NONE } from '../compile';
 import type { HolderType, Room, SchoolClass, SchoolData, Subject, Teacher } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { type Cell, type CellKind, cellKind } from '../entities/week';
-import { recordOfHolder } from '../numbering/holders';
-import { isUnavailable } from '../numbering/numberSchool';
-import { CELL_STRIDE, NONE, slotAt } from '../numbering/slots';
-import { type Board, boardOf, holderNumber, holdersOfLesson } from '../rules/board';
+import {
+  blocksOf,
+  type Board,
+  type BoardBlock,
+  boardOf,
+  holderOf,
+  holdersOfLesson,
+  isFixed,
+  isPinned,
+  lessonsHolding,
+  type View,
+  viewOf,
+} from '../rules/board';
 import type { Conflict } from '../rules/conflict';
-import { inspectBoard, type Unplaced } from '../rules/inspect';
+import { inspectBoard } from '../rules/inspect';
 import { isRoomTooSmall } from '../rules/lessonRules';
-import { unplacedIn, type View } from './unplaced';
+import { cachedByIdentity } from '../cachedByIdentity';
+import { groupBy } from '../groupBy';
+import { type Waiting, waitingFor } from './waiting';
 
-/** A lesson with its records. Each is null when the lesson has none or it was deleted. */
+/** One course's lesson in a block. Records that were deleted are null, or left out. */
 export type ShownLesson = {
   index: number;
   lesson: Lesson;
   subject: Subject | null;
-  schoolClass: SchoolClass | null;
-  teacher: Teacher | null;
+  group: string | null;
+  classes: SchoolClass[];
+  teachers: Teacher[];
   room: Room | null;
   isCommon: boolean;
   isRoomTooSmall: boolean;
+};
+
+/** Blocks that overlap are a clash. Lunch and cut-off cells can hold blocks too, after the week has changed. */
+export type ShownBlock = Cell & {
+  /** That of its first part. Any of its lessons stands for it in an edit. */
+  index: number;
+  length: number;
+  /** The lessons that have the view's class, teacher or room, and all that run together. */
+  parts: ShownLesson[];
+  allParts: ShownLesson[];
+  isFixed: boolean;
+  isPinned: boolean;
   conflicts: Conflict[];
 };
 
 export type ShownCell = Cell & {
   kind: CellKind;
-  /** More than one is a clash. Lunch and cut-off cells can hold lessons too, after the week has changed. */
-  lessons: ShownLesson[];
+  isTaken: boolean;
+  isUnavailable: boolean;
   /** Only in a class's view. */
   isEmptySlot: boolean;
-  /** These two, only in a teacher's view. */
-  isUnavailable: boolean;
+  /** Only in a teacher's view. */
   isTeacherGap: boolean;
 };
 
 export type WeekView = {
-  /** By place in `school.days`, then by period − 1. */
+  /** By place in `daysInOrder`, then by period − 1. */
   days: ShownCell[][];
+  /** In the order of the week. */
+  blocks: ShownBlock[];
   /** On a removed day, or after the last period. */
-  outsideWeek: ShownLesson[];
+  outsideWeek: ShownBlock[];
   conflicts: Conflict[];
-  unplaced: Unplaced[];
+  waiting: Waiting[];
 };
 
 export type Trouble = { conflicts: number; emptySlots: number };
 
-const show = (board: Board, index: number): ShownLesson => {
-  const { school, lessons } = board;
-  const { subjects, classes, teachers, rooms } = school.data;
-  const requirement = board.requirementOf[index]!;
-  const room = board.roomOf[index]!;
-  return {
+const showLesson = ({ school, lessons }: Board, index: number): ShownLesson => {
+  const { data, classes, teachers } = school;
+  const lesson = lessons[index]!;
+  const course = school.courseById.get(lesson.requirementId);
+  const shown: ShownLesson = {
     index,
-    lesson: lessons[index]!,
-    subject: requirement === NONE ? null : subjects[school.subjectOf[requirement]!]!,
-    schoolClass: classes[board.classOf[index]!] ?? null,
-    teacher: teachers[board.teacherOf[index]!] ?? null,
-    room: rooms[room] ?? null,
-    isCommon: lessons[index]!.classId === null,
-    isRoomTooSmall: requirement !== NONE && room !== NONE && isRoomTooSmall(school, requirement, room),
-    conflicts: inspectBoard(board).conflictsOfLesson.get(index) ?? [],
+    lesson,
+    subject: course?.subject ?? null,
+    group: course?.record.group || null,
+    classes: [],
+    teachers: [],
+    room: null,
+    isCommon: lesson.classId === null && course?.record.isCommon === true,
+    isRoomTooSmall: isRoomTooSmall(school, lesson),
   };
+  holdersOfLesson(school, lesson).forEach(({ type, number }) => {
+    if (type === 'class') shown.classes.push(data.classes[number]!);
+    else if (type === 'teacher') shown.teachers.push(data.teachers[number - classes.length]!);
+    else shown.room = data.rooms[number - classes.length - teachers.length]!;
+  });
+  return shown;
 };
 
-const isShownIn = ({ type, id }: View, lesson: Lesson): boolean => {
-  if (type === 'class') return lesson.classId === id || lesson.classId === null;
-  return (type === 'teacher' ? lesson.teacherId : lesson.roomId) === id;
+// A common course is in every class's row, so what does not depend on the view is worked out once.
+const wholeBlocksOf = cachedByIdentity((board: Board) =>
+  cachedByIdentity((block: BoardBlock): ShownBlock => {
+    const { conflictsOfLesson } = inspectBoard(board);
+    const parts = block.lessons.map((place) => showLesson(board, place));
+    return {
+      day: block.cell.day,
+      period: block.cell.period,
+      index: block.lessons[0]!,
+      length: block.length,
+      parts,
+      allParts: parts,
+      isFixed: isFixed(block),
+      isPinned: isPinned(board, block),
+      conflicts: [...new Set(block.lessons.flatMap((place) => conflictsOfLesson.get(place) ?? []))],
+    };
+  }),
+);
+
+const showBlock = (board: Board, block: BoardBlock, holder: Holder): ShownBlock => {
+  const whole = wholeBlocksOf(board)(block);
+  if (block.lessons.length === 1) return whole;
+  const own = lessonsHolding(board, block, holder);
+  return { ...whole, index: own[0]!, parts: whole.parts.filter(({ index }) => own.includes(index)) };
 };
 
-const keyOf = ({ day, period }: Cell): number => day * CELL_STRIDE + period;
+/** The block of the lesson at `index`, with all its parts. */
+export const blockAt = (data: SchoolData, lessons: readonly Lesson[], index: number): ShownBlock => {
+  const board = boardOf(data, lessons);
+  return wholeBlocksOf(board)(board.blockOf[index]!);
+};
 
-/** All that the grid of one class, teacher or room shows. */
+const emptySlotsOf = cachedByIdentity((board: Board) => groupBy(inspectBoard(board).emptySlots, (at) => at.classId));
+
+const showDays = (board: Board, holder: Holder | undefined): ShownCell[][] => {
+  const { slots, data } = board.school;
+  const empty = (holder?.type === 'class' && emptySlotsOf(board).get(holder.id)) || [];
+  return slots.usable.map((usable, number) => {
+    const busy = holder ? board.busy[holder.dayRow + number]! : 0;
+    const open = holder?.open[number] ?? usable;
+    const gaps = holder?.type === 'teacher' ? freeBetween(busy & open) & open : 0;
+    return slots.cells.slice(number * slots.width, (number + 1) * slots.width).map((cell, i) => ({
+      day: cell.day,
+      period: cell.period,
+      kind: usable & (1 << i) ? 'usable' : cellKind(data.school, cell),
+      isTaken: (busy & (1 << i)) !== 0,
+      isUnavailable: (usable & ~open & (1 << i)) !== 0,
+      isEmptySlot: empty.length > 0 && empty.some(({ day, period }) => day === cell.day && period === cell.period),
+      isTeacherGap: (gaps & (1 << i)) !== 0,
+    }));
+  });
+};
+
+/** A week shows the conflicts of every block in it. */
+const conflictsByHolder = cachedByIdentity((board: Board): Map<Holder, Conflict[]> => {
+  const groups = new Map<Holder, Conflict[]>();
+  for (const conflict of inspectBoard(board).conflicts) {
+    new Set(conflict.lessons.flatMap((place) => board.blockOf[place]!.held)).forEach((holder) => {
+      if (!groups.get(holder)?.push(conflict)) groups.set(holder, [conflict]);
+    });
+  }
+  return groups;
+});
+
+/** All that the grid of one class, teacher or room shows. After the first, a view costs only its own lessons. */
 export const weekView = (data: SchoolData, lessons: readonly Lesson[], view: View): WeekView => {
   const board = boardOf(data, lessons);
-  const { emptySlots, teacherGaps, conflicts } = inspectBoard(board);
-  const { school: week } = data;
-  const holder = holderNumber(board, view);
-  const teacher = view.type === 'teacher' && holder !== NONE ? holder - board.firstTeacher : NONE;
-  const empty = new Set(
-    view.type === 'class' ? emptySlots.filter(({ classId }) => classId === view.id).map(keyOf) : [],
-  );
-  const idle = new Set(teacher === NONE ? [] : teacherGaps.filter(({ teacherId }) => teacherId === view.id).map(keyOf));
-
-  const days = week.days.map((day) =>
-    Array.from({ length: week.periodsPerDay }, (_, i): ShownCell => {
-      const cell = { day, period: i + 1 };
-      const slot = slotAt(board.school.slots, cell);
-      return {
-        ...cell,
-        kind: cellKind(week, cell),
-        lessons: [],
-        isEmptySlot: empty.has(keyOf(cell)),
-        isUnavailable: teacher !== NONE && slot !== NONE && isUnavailable(board.school, teacher, slot),
-        isTeacherGap: idle.has(keyOf(cell)),
-      };
-    }),
-  );
-  const outsideWeek: ShownLesson[] = [];
-  lessons.forEach((lesson, index) => {
-    if (!isShownIn(view, lesson)) return;
-    (days[week.days.indexOf(lesson.day)]?.[lesson.period - 1]?.lessons ?? outsideWeek).push(show(board, index));
-  });
+  const holder = holderOf(board.school, view);
+  const blocks = (holder ? blocksOf(board, holder) : []).slice();
+  blocks.sort((a, b) => a.day - b.day || a.cell.period - b.cell.period);
+  const show = (block: BoardBlock): ShownBlock => showBlock(board, block, holder!);
   return {
-    days,
-    outsideWeek,
-    conflicts: conflicts.filter((conflict) => conflict.lessons.some((index) => isShownIn(view, lessons[index]!))),
-    unplaced: unplacedIn(board, view),
+    days: showDays(board, holder),
+    blocks: blocks.filter(({ day }) => day !== NONE).map(show),
+    outsideWeek: blocks.filter(({ day }) => day === NONE).map(show),
+    conflicts: (holder && conflictsByHolder(board).get(holder)) ?? [],
+    waiting: waitingFor(board, holder),
   };
 };
 
-/** By id, for the classes, teachers or rooms that have any: the conflicts and the outlined cells that their views show. */
+/** By id, for the classes, teachers or rooms that have any: the conflicts in their weeks, and a class's empty slots. */
 export const troubleByView = (data: SchoolData, lessons: readonly Lesson[], type: HolderType): Map<string, Trouble> => {
   const board = boardOf(data, lessons);
-  const { conflicts, emptySlots } = inspectBoard(board);
+  const { emptySlotsOfClass } = inspectBoard(board);
   const troubles = new Map<string, Trouble>();
-  const troubleOf = (id: string): Trouble => {
-    if (!troubles.has(id)) troubles.set(id, { conflicts: 0, emptySlots: 0 });
-    return troubles.get(id)!;
-  };
-  for (const conflict of conflicts) {
-    for (const holder of new Set(conflict.lessons.flatMap((lesson) => holdersOfLesson(board, lesson)))) {
-      const record = recordOfHolder(board.school, holder);
-      if (record.type === type) troubleOf(record.id).conflicts++;
-    }
-  }
-  if (type === 'class') for (const { classId } of emptySlots) troubleOf(classId).emptySlots++;
+  board.school.holderById[type].forEach((holder, id) => {
+    const conflicts = conflictsByHolder(board).get(holder)?.length ?? 0;
+    const emptySlots = (type === 'class' && emptySlotsOfClass.get(id)) || 0;
+    if (conflicts + emptySlots > 0) troubles.set(id, { conflicts, emptySlots });
+  });
   return troubles;
 };
 
-/** Where to look for a conflict: at the record at fault if its view shows the conflict, else at the first lesson's. */
+/** Where to look for a conflict: at a record at fault if its week shows the conflict, else at the first lesson's. */
 export const viewOfConflict = (data: SchoolData, lessons: readonly Lesson[], conflict: Conflict): View | null => {
-  const board = boardOf(data, lessons);
-  const views = holdersOfLesson(board, conflict.lessons[0]!).map((holder) => recordOfHolder(board.school, holder));
-  const [atFault] = conflict.records;
-  return views.find(({ type, id }) => type === atFault?.type && id === atFault.id) ?? views[0] ?? null;
+  const { held } = boardOf(data, lessons).blockOf[conflict.lessons[0]!]!;
+  const atFault = 'classIds' in conflict ? { type: 'class', id: conflict.classIds[0] } : conflict.records[0];
+  const holder = held.find(({ type, id }) => type === atFault?.type && id === atFault.id) ?? held[0];
+  return holder ? viewOf(holder) : null;
 };

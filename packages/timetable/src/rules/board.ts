@@ -1,155 +1,198 @@
 import { cachedByIdentity } from '../cachedByIdentity';
+import { type Bundle, compile, type Compiled, type Course, type Holder, NONE, slotAt } from '../compile';
+import { lengthOf } from '../entities/courses';
 import type { HolderType, RecordRef, SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
-import { type NumberedSchool, numberSchool } from '../numbering/numberSchool';
-import { CELL_STRIDE, filled, NONE } from '../numbering/slots';
+import type { Cell } from '../entities/week';
 
-/** In place of a class number, for the lesson of a common course. */
-export const EVERY_CLASS = -2;
+/** The class, teacher or room whose week is on screen. */
+export type View = RecordRef<HolderType>;
 
-/**
- * Who is where, in any timetable, however broken. Classes, teachers and rooms are numbered together as holders, in that
- * order. A lesson occupies the holders that it was placed for, even when its requirement has changed since.
- */
-export type Board = {
-  school: NumberedSchool;
-  lessons: readonly Lesson[];
-  firstTeacher: number;
-  firstRoom: number;
-  /** By lesson; `NONE` for a deleted record, an unusable cell or no room. */
-  requirementOf: number[];
-  slotOf: number[];
-  classOf: number[];
-  teacherOf: number[];
-  roomOf: number[];
-  /** By `holder * slots.count + slot`: the first lesson there, or `NONE`. */
-  occupant: number[];
-  /** By the same key, where there are several: all of them. */
-  crowds: Map<number, number[]>;
-  /** Day masks by `holder * slots.dayCount + day`. */
-  busy: number[];
-  /** Lessons by teacher, and by requirement. */
-  teacherLoad: number[];
-  lessonCount: number[];
-  /** The lessons that may break a rule by themselves. The others certainly do not. */
-  suspects: number[];
+/** A block as it is stored: the lessons of one bundle that have the same start and length. It may lack some. */
+export type BoardBlock = {
+  /** Places in the list of lessons. */
+  lessons: number[];
+  /** Null when the course was deleted. */
+  bundle: Bundle | null;
+  cell: Cell;
+  length: number;
+  /** As `Slots` numbers them. Outside the week the day is `NONE`, and there are no periods. */
+  day: number;
+  periods: number;
+  /** Each once. */
+  held: Holder[];
 };
 
-// This runs after every generation and every edit, so the loop calls nothing that it can do without.
-const build = (school: NumberedSchool, lessons: readonly Lesson[]): Board => {
-  const { data, slots, requirementNumber, roomNumber, roomChoices, unavailable } = school;
-  const { count: slotCount, dayCount, byCell, dayOf, bitOf } = slots;
-  const { requirements } = data;
-  const firstTeacher = data.classes.length;
-  const firstRoom = firstTeacher + data.teachers.length;
-  const holderCount = firstRoom + data.rooms.length;
-  const requirementOf = filled(lessons.length, NONE);
-  const slotOf = filled(lessons.length, NONE);
-  const classOf = filled(lessons.length, NONE);
-  const teacherOf = filled(lessons.length, NONE);
-  const roomOf = filled(lessons.length, NONE);
-  const occupant = filled(holderCount * slotCount, NONE);
-  const crowds = new Map<number, number[]>();
-  const busy = filled(holderCount * dayCount, 0);
-  const teacherLoad = filled(data.teachers.length, 0);
-  const lessonCount = filled(requirements.length, 0);
-  const suspects: number[] = [];
+/** Who is where, in any timetable, however broken. */
+export type Board = {
+  school: Compiled;
+  lessons: readonly Lesson[];
+  blocks: BoardBlock[];
+  /** By place in the list of lessons. */
+  blockOf: BoardBlock[];
+  /** Day masks by `holder.dayRow + day`. */
+  busy: Uint16Array;
+  /** The holders that may have two lessons at once, and the blocks that may break another rule. No others do. */
+  crowded: Set<Holder>;
+  suspects: BoardBlock[];
+};
 
-  const occupy = (holder: number, slot: number, lesson: number): void => {
-    const key = holder * slotCount + slot;
-    if (occupant[key] === NONE) {
-      occupant[key] = lesson;
-      busy[holder * dayCount + dayOf[slot]!]! |= bitOf[slot]!;
-    } else if (crowds.has(key)) crowds.get(key)!.push(lesson);
-    else crowds.set(key, [occupant[key]!, lesson]);
-  };
+export const viewOf = ({ type, id }: Holder): View => ({ type, id });
 
-  for (let lesson = 0; lesson < lessons.length; lesson++) {
-    const { requirementId, classId, teacherId, roomId, day, period } = lessons[lesson]!;
-    const requirement = (requirementOf[lesson] = requirementNumber.get(requirementId) ?? NONE);
-    const slot = (slotOf[lesson] =
-      period > 0 && period < CELL_STRIDE ? (byCell[day * CELL_STRIDE + period] ?? NONE) : NONE);
-    const room = roomId === null ? NONE : (roomOf[lesson] = roomNumber.get(roomId) ?? NONE);
-    const asked = requirement === NONE ? null : requirements[requirement]!;
-    let schoolClass: number;
-    let teacher: number;
+export const holderOf = ({ holderById }: Compiled, { type, id }: View): Holder | undefined => holderById[type].get(id);
 
-    if (asked !== null && asked.classId === classId && asked.teacherId === teacherId) {
-      schoolClass = classId === null ? EVERY_CLASS : school.classOf[requirement]!;
-      teacher = school.teacherOf[requirement]!;
-      const rooms = roomChoices[requirement]!;
-      if (
-        slot === NONE ||
-        (unavailable[teacher * dayCount + dayOf[slot]!]! & bitOf[slot]!) !== 0 ||
-        (rooms === null ? roomId !== null : !rooms.includes(room))
-      ) {
-        suspects.push(lesson);
-      }
-    } else {
-      schoolClass = classId === null ? EVERY_CLASS : (school.classNumber.get(classId) ?? NONE);
-      teacher = school.teacherNumber.get(teacherId) ?? NONE;
-      suspects.push(lesson);
-    }
-    classOf[lesson] = schoolClass;
-    teacherOf[lesson] = teacher;
-    if (asked !== null) lessonCount[requirement]!++;
-    if (teacher !== NONE) teacherLoad[teacher]!++;
+/** A lesson stays with the class and teacher that it was placed for, even when its course has changed since. */
+export const holdersOfLesson = ({ courseById, holderById }: Compiled, lesson: Lesson): Holder[] => {
+  const course = courseById.get(lesson.requirementId);
+  const named = (type: HolderType, ids: (string | null)[]): Holder[] =>
+    [...new Set(ids)].flatMap((id) => (id === null ? [] : (holderById[type].get(id) ?? [])));
+  const classes =
+    course?.record.classId === lesson.classId
+      ? course.classes
+      : named('class', [lesson.classId, ...(course?.record.sharedWith ?? [])]);
+  const teachers =
+    course?.record.teacherId === lesson.teacherId
+      ? course.teachers
+      : named('teacher', [lesson.teacherId, ...(course?.record.coTeacherIds ?? [])]);
+  return classes.concat(teachers, holderById.room.get(lesson.roomId ?? '') ?? []);
+};
 
-    if (slot === NONE) continue;
-    if (schoolClass >= 0) occupy(schoolClass, slot, lesson);
-    else if (schoolClass === EVERY_CLASS) for (let each = 0; each < firstTeacher; each++) occupy(each, slot, lesson);
-    if (teacher !== NONE) occupy(firstTeacher + teacher, slot, lesson);
-    if (room !== NONE) occupy(firstRoom + room, slot, lesson);
+/** A block that holds `held` at a cell, with no lessons yet. */
+export const blockAtCell = (
+  { slots }: Compiled,
+  bundle: Bundle | null,
+  at: Cell,
+  length: number,
+  held: Holder[],
+): BoardBlock => {
+  const start = slotAt(slots, at);
+  if (start === NONE) {
+    return { lessons: [], bundle, cell: { day: at.day, period: at.period }, length, day: NONE, periods: 0, held };
   }
+  const periods = (((1 << length) - 1) * slots.bitOf[start]!) & ((1 << slots.width) - 1);
+  return { lessons: [], bundle, cell: slots.cells[start]!, length, day: slots.dayOf[start]!, periods, held };
+};
 
-  return {
-    school,
-    lessons,
-    firstTeacher,
-    firstRoom,
-    requirementOf,
-    slotOf,
-    classOf,
-    teacherOf,
-    roomOf,
-    occupant,
-    crowds,
-    busy,
-    teacherLoad,
-    lessonCount,
-    suspects,
+/** Whether a lesson is as its course asks, and holds nothing but what the course always holds. */
+const isPlain = ({ record, rooms }: Course, { classId, teacherId, roomId }: Lesson): boolean =>
+  record.classId === classId &&
+  record.teacherId === teacherId &&
+  (rooms === null ? roomId === null : rooms.length === 1 && rooms[0]!.id === roomId);
+
+/** Whether a lesson is as its course asks, in a room that it may use and that is open then. */
+const isAsAsked = (school: Compiled, lesson: Lesson, { day, periods }: BoardBlock): boolean => {
+  const course = school.courseById.get(lesson.requirementId)!;
+  const room = school.holderById.room.get(lesson.roomId ?? '');
+  if (!room || !course.rooms?.includes(room)) return isPlain(course, lesson);
+  const { classId, teacherId } = course.record;
+  return classId === lesson.classId && teacherId === lesson.teacherId && (periods & ~room.open[day]!) === 0;
+};
+
+const gatherBlocks = (school: Compiled, lessons: readonly Lesson[]): Pick<Board, 'blocks' | 'blockOf'> => {
+  const blocks: BoardBlock[] = [];
+  const blockOf: BoardBlock[] = [];
+  const gathering = new Map<string, BoardBlock>();
+  for (let place = 0; place < lessons.length; place++) {
+    const lesson = lessons[place]!;
+    const course = school.courseById.get(lesson.requirementId);
+    const bundle = course?.bundle ?? null;
+    const isAlone = bundle === null || bundle.courses.length === 1;
+    const held = course && isAlone && isPlain(course, lesson) ? course.bundle.holders : holdersOfLesson(school, lesson);
+    const key = isAlone ? null : `${bundle.number} ${lesson.day} ${lesson.period} ${lengthOf(lesson)}`;
+    let block = key === null ? undefined : gathering.get(key);
+    if (block && !block.lessons.some((other) => lessons[other]!.requirementId === lesson.requirementId)) {
+      block.held = [...new Set(block.held.concat(held))];
+    } else {
+      const isFirst = !block;
+      blocks.push((block = blockAtCell(school, bundle, lesson, lesson.length ?? 1, held)));
+      if (key !== null && isFirst) gathering.set(key, block);
+    }
+    block.lessons = block.lessons.length === 0 ? [place] : [...block.lessons, place];
+    blockOf[place] = block;
+  }
+  return { blocks, blockOf };
+};
+
+// This runs after every generation and every edit, so a block that breaks no rule costs only a few look-ups.
+const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
+  const { blocks, blockOf } = gatherBlocks(school, lessons);
+  const busy = new Uint16Array(school.holders.length * school.slots.dayCount);
+  const used = new Uint8Array(school.kinds.length);
+  const crowded = new Set<Holder>();
+  const suspects: BoardBlock[] = [];
+
+  const isSound = (block: BoardBlock): boolean => {
+    const { bundle, length, day, periods, held } = block;
+    if (bundle === null || day === NONE || block.lessons.length < bundle.courses.length) return false;
+    if (held !== bundle.holders) {
+      if (!block.lessons.every((place) => isAsAsked(school, lessons[place]!, block))) return false;
+      if (held.length < bundle.holders.length + bundle.picking.length) return false;
+    }
+    for (let i = 0; i < bundle.kinds.length; i++) {
+      const kind = bundle.kinds[i]!;
+      if (kind.length !== length || (kind.starts[day]! & periods & -periods) === 0) continue;
+      if (used[kind.number]! < kind.count) return ++used[kind.number]! > 0;
+    }
+    return false;
   };
+
+  for (let b = 0; b < blocks.length; b++) {
+    const block = blocks[b]!;
+    const { held, day, periods } = block;
+    if (!isSound(block)) {
+      suspects.push(block);
+      if (block.lessons.length > 1) for (const holder of held) crowded.add(holder);
+    }
+    for (let i = day === NONE ? -1 : held.length - 1; i >= 0; i--) {
+      const key = held[i]!.dayRow + day;
+      if ((busy[key]! & periods) !== 0) crowded.add(held[i]!);
+      busy[key]! |= periods;
+    }
+  }
+  return { school, lessons, blocks, blockOf, busy, crowded, suspects };
 };
 
 const boardsOf = cachedByIdentity((data: SchoolData) =>
-  cachedByIdentity((lessons: readonly Lesson[]) => build(numberSchool(data), lessons)),
+  cachedByIdentity((lessons: readonly Lesson[]) => build(compile(data), lessons)),
 );
 
 /** Cached by the identity of both arguments. */
 export const boardOf = (data: SchoolData, lessons: readonly Lesson[]): Board => boardsOf(data)(lessons);
 
-export const occupantsAt = ({ school, occupant, crowds }: Board, holder: number, slot: number): readonly number[] => {
-  const key = holder * school.slots.count + slot;
-  return occupant[key] === NONE ? [] : (crowds.get(key) ?? [occupant[key]!]);
-};
+const indexOf = cachedByIdentity(({ school, blocks }: Board) => {
+  const ofHolder = school.holders.map((): BoardBlock[] => []);
+  const ofBundle = school.bundles.map((): BoardBlock[] => []);
+  for (let b = 0; b < blocks.length; b++) {
+    const block = blocks[b]!;
+    if (block.bundle !== null) ofBundle[block.bundle.number]!.push(block);
+    for (let i = 0; i < block.held.length; i++) ofHolder[block.held[i]!.number]!.push(block);
+  }
+  return { ofHolder, ofBundle };
+});
 
-/** The holders that a lesson of this class, teacher and room takes up. */
-export const holdersOf = (board: Board, schoolClass: number, teacher: number, room: number): number[] => {
-  const holders = schoolClass >= 0 ? [schoolClass] : [];
-  if (schoolClass === EVERY_CLASS) for (let each = 0; each < board.firstTeacher; each++) holders.push(each);
-  if (teacher !== NONE) holders.push(board.firstTeacher + teacher);
-  if (room !== NONE) holders.push(board.firstRoom + room);
-  return holders;
-};
+/** In stored order. */
+export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] =>
+  indexOf(board)['courses' in owner ? 'ofBundle' : 'ofHolder'][owner.number]!;
 
-export const holdersOfLesson = (board: Board, lesson: number): number[] =>
-  holdersOf(board, board.classOf[lesson]!, board.teacherOf[lesson]!, board.roomOf[lesson]!);
+export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce((sum, { length }) => sum + length, 0);
 
-/** `NONE` for a deleted record. */
-export const holderNumber = (
-  { school, firstTeacher, firstRoom }: Board,
-  { type, id }: RecordRef<HolderType>,
-): number => {
-  const number = school[`${type}Number`].get(id);
-  return number === undefined ? NONE : number + { class: 0, teacher: firstTeacher, room: firstRoom }[type];
-};
+export const overlaps = (a: BoardBlock, b: BoardBlock): boolean => a.day === b.day && (a.periods & b.periods) !== 0;
+
+/** The block's lesson of a course, if it has one. */
+export const lessonIn = ({ lessons }: Board, block: BoardBlock, { record }: Course): number | undefined =>
+  block.lessons.find((place) => lessons[place]!.requirementId === record.id);
+
+/** Those of a block's lessons that have this class, teacher or room. */
+export const lessonsHolding = ({ school, lessons }: Board, block: BoardBlock, holder: Holder): number[] =>
+  block.lessons.length === 1
+    ? block.lessons
+    : block.lessons.filter((place) => holdersOfLesson(school, lessons[place]!).includes(holder));
+
+/** Whether the block stands at one of its course's fixed times. */
+export const isFixed = ({ bundle, cell, length }: BoardBlock): boolean =>
+  bundle !== null && bundle.kinds.some((kind) => kind.length === length && isSameCell(kind.fixedAt, cell));
+
+export const isSameCell = (a: Cell | null, b: Cell): boolean => a !== null && a.day === b.day && a.period === b.period;
+
+export const isPinned = ({ lessons }: Board, block: BoardBlock): boolean =>
+  block.lessons.some((place) => lessons[place]!.manual);

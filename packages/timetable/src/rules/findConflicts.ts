@@ -1,119 +1,130 @@
-import type { Cell } from '../entities/week';
-import { recordOfHolder } from '../numbering/holders';
-import { filled } from '../numbering/slots';
-import { type Board, EVERY_CLASS, holdersOfLesson } from './board';
-import { type Breach, type Conflict, toConflict } from './conflict';
-import { breachesOfLesson } from './lessonRules';
-
-export const clashBreach = (board: Board, holder: number): Breach => {
-  const { type, id } = recordOfHolder(board.school, holder);
-  if (type === 'class') return { kind: 'classClash', classId: id };
-  return type === 'teacher' ? { kind: 'teacherClash', teacherId: id } : { kind: 'roomClash', roomId: id };
-};
+import { cachedByIdentity } from '../cachedByIdentity';
+import { type Bundle, firstOf, type Holder, lastOf, NONE } from '../compile';
+import { type Cell, placeInWeek } from '../entities/week';
+import { groupBy } from '../groupBy';
+import { loadLessons } from '../state';
+import { isLimit } from '../terms';
+import { blocksOf, type Board, type BoardBlock, hoursIn, isFixed, lessonIn, lessonsHolding, viewOf } from './board';
+import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
+import { breachesOfLesson, splitBreach } from './lessonRules';
+import { readingsOf } from './readings';
 
 const conflictAmong = (board: Board, breach: Breach, cell: Cell | null, lessons: number[]): Conflict =>
   toConflict(
     breach,
     cell,
     lessons,
-    lessons.map((lesson) => board.lessons[lesson]!.requirementId),
+    lessons.map((place) => board.lessons[place]!.requirementId),
   );
 
-const findLessonConflicts = (board: Board): Conflict[] =>
-  board.suspects.flatMap((lesson) => {
-    const { day, period } = board.lessons[lesson]!;
-    return breachesOfLesson(board.school, board.lessons[lesson]!).map((breach) =>
-      conflictAmong(board, breach, { day, period }, [lesson]),
-    );
-  });
+const cellAt = ({ school: { slots } }: Board, day: number, bit: number): Cell => slots.cells[day * slots.width + bit]!;
 
+const lessonsOfHolder = (board: Board, blocks: readonly BoardBlock[], holder: Holder): number[] =>
+  blocks.flatMap((block) => lessonsHolding(board, block, holder));
+
+/** A breach that several of the block's lessons have in common is one conflict. */
+const findInBlock = (board: Board, block: BoardBlock): Conflict[] => {
+  const found = block.lessons.flatMap((place) =>
+    breachesOfLesson(board.school, block, board.lessons[place]!).map((breach) => ({ breach, place })),
+  );
+  const conflicts = [...groupBy(found, ({ breach }) => JSON.stringify(breach)).values()].map((same) =>
+    conflictAmong(
+      board,
+      same[0]!.breach,
+      block.cell,
+      same.map(({ place }) => place),
+    ),
+  );
+  const absent = block.bundle?.courses.filter((course) => lessonIn(board, block, course) === undefined) ?? [];
+  if (absent.length === 0) return conflicts;
+  const breach: Breach = { kind: 'notTogether', absentIds: absent.map(({ record }) => record.id) };
+  return [...conflicts, conflictAmong(board, breach, block.cell, block.lessons)];
+};
+
+/** The same blocks that meet in several periods, or in several classes, are one conflict. */
 const findClashes = (board: Board): Conflict[] => {
-  const { count, cells } = board.school.slots;
-  const slotsWithCommonClash = new Set<number>();
-  const clashes: Conflict[] = [];
-  board.crowds.forEach((lessons, key) => {
-    const holder = Math.floor(key / count);
-    const slot = key % count;
-    if (holder >= board.firstTeacher || lessons.some((lesson) => board.classOf[lesson] !== EVERY_CLASS)) {
-      clashes.push(conflictAmong(board, clashBreach(board, holder), cells[slot]!, lessons));
-    } else if (!slotsWithCommonClash.has(slot)) {
-      slotsWithCommonClash.add(slot);
-      clashes.push(conflictAmong(board, { kind: 'classClash', classId: null }, cells[slot]!, lessons));
-    }
-  });
-  return clashes;
-};
-
-/** One conflict for each owner that has a breach, holding all the lessons that it owns. */
-const conflictsOfOwners = (board: Board, ownerOf: number[], breaches: Map<number, Breach>): Conflict[] => {
-  if (breaches.size === 0) return [];
-  const owned = new Map([...breaches.keys()].map((owner): [number, number[]] => [owner, []]));
-  ownerOf.forEach((owner, lesson) => owned.get(owner)?.push(lesson));
-  return [...breaches].map(([owner, breach]) => conflictAmong(board, breach, null, owned.get(owner)!));
-};
-
-const tooManyLessons = ({ school }: Board, requirement: number, hours: number): Breach => {
-  const { id, weeklyHours } = school.data.requirements[requirement]!;
-  return { kind: 'tooManyLessons', requirementId: id, hours, required: weeklyHours };
-};
-
-export const teacherOverMaximum = ({ school }: Board, teacher: number, hours: number): Breach => {
-  const { id, maxWeeklyHours } = school.data.teachers[teacher]!;
-  return { kind: 'teacherOverMaximum', teacherId: id, hours, maximum: maxWeeklyHours };
-};
-
-const findWeeklyConflicts = (board: Board): Conflict[] => {
-  const { lessonCount, teacherLoad } = board;
-  const { hoursOf, data } = board.school;
-  const surpluses = new Map<number, Breach>();
-  const overruns = new Map<number, Breach>();
-  for (let requirement = 0; requirement < hoursOf.length; requirement++) {
-    const hours = lessonCount[requirement]!;
-    if (hours > hoursOf[requirement]!) surpluses.set(requirement, tooManyLessons(board, requirement, hours));
+  const clashes = new Map<string, { holders: Set<Holder>; cell: Cell; lessons: Set<number> }>();
+  for (const holder of [...board.crowded].sort((a, b) => a.number - b.number)) {
+    groupBy(blocksOf(board, holder), ({ day }) => day).forEach((blocks, day) => {
+      for (let left = day === NONE ? 0 : board.busy[holder.dayRow + day]!; left !== 0; left &= left - 1) {
+        const met = blocks.filter(({ periods }) => (periods & left & -left) !== 0);
+        const lessons = lessonsOfHolder(board, met, holder);
+        if ((holder.type === 'class' ? met : lessons).length < 2) continue;
+        const key = `${holder.type === 'class' ? NONE : holder.number} ${met.map((block) => block.lessons[0])}`;
+        const clash = clashes.get(key) ?? {
+          holders: new Set(),
+          cell: cellAt(board, day, firstOf(left)),
+          lessons: new Set(),
+        };
+        clash.holders.add(holder);
+        for (const place of lessons) clash.lessons.add(place);
+        clashes.set(key, clash);
+      }
+    });
   }
-  for (let teacher = 0; teacher < teacherLoad.length; teacher++) {
-    const hours = teacherLoad[teacher]!;
-    if (hours > data.teachers[teacher]!.maxWeeklyHours)
-      overruns.set(teacher, teacherOverMaximum(board, teacher, hours));
-  }
-  return conflictsOfOwners(board, board.requirementOf, surpluses).concat(
-    conflictsOfOwners(board, board.teacherOf, overruns),
+  return [...clashes.values()].map(({ holders, cell, lessons }) =>
+    conflictAmong(board, holderBreach('Clash', [...holders]), cell, [...lessons]),
   );
 };
+
+/** A day's limit is shown at the day's last lesson. */
+const findOverLimits = (board: Board): Conflict[] =>
+  readingsOf(board).flatMap(({ name, holder, day, mask, amount, norm }) => {
+    if (!isLimit(name)) return [];
+    const blocks = blocksOf(board, holder).filter((block) => day === NONE || block.day === day);
+    const breach: Breach = { kind: name, holder: viewOf(holder), amount, maximum: norm };
+    const cell = day === NONE ? null : cellAt(board, day, lastOf(mask));
+    return conflictAmong(board, breach, cell, lessonsOfHolder(board, blocks, holder));
+  });
+
+const findSurplus = (board: Board, bundle: Bundle): Conflict[] =>
+  bundle.courses.flatMap((course) => {
+    const requirementId = course.record.id;
+    const among = (breach: Breach, blocks: BoardBlock[]): Conflict =>
+      conflictAmong(
+        board,
+        breach,
+        null,
+        blocks.map((block) => lessonIn(board, block, course)!),
+      );
+    const own = blocksOf(board, bundle).filter((block) => lessonIn(board, block, course) !== undefined);
+    const hours = hoursIn(own);
+    if (hours > bundle.hours) return among({ kind: 'tooManyLessons', requirementId, hours, required: bundle.hours }, own);
+    return [...groupBy(own, ({ length }) => length).values()].flatMap((blocks) => {
+      const breach = splitBreach(bundle, requirementId, blocks);
+      const unfixed = blocks.filter((block) => !isFixed(block));
+      return breach ? among(breach, unfixed) : [];
+    });
+  });
+
+export const weeklyBreach = ({ id, maxWeeklyHours }: Holder, hours: number): Breach | null =>
+  hours > maxWeeklyHours ? { kind: 'teacherOverMaximum', teacherId: id, hours, maximum: maxWeeklyHours } : null;
+
+const findOverruns = (board: Board): Conflict[] =>
+  board.school.teachers.flatMap((teacher) => {
+    if (board.suspects.length === 0 && teacher.hours <= teacher.maxWeeklyHours) return [];
+    const blocks = blocksOf(board, teacher);
+    const breach = weeklyBreach(teacher, hoursIn(blocks));
+    return breach ? conflictAmong(board, breach, null, lessonsOfHolder(board, blocks, teacher)) : [];
+  });
 
 /** In the order of the week, and those without a cell last. */
-export const findConflicts = (board: Board): Conflict[] =>
-  findLessonConflicts(board)
-    .concat(findClashes(board))
-    .sort((a, b) => a.cell!.day - b.cell!.day || a.cell!.period - b.cell!.period)
-    .concat(findWeeklyConflicts(board));
+export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
+  const { suspects, school } = board;
+  const rankOf = ({ cell }: Conflict): number =>
+    cell === null ? Number.MAX_SAFE_INTEGER : placeInWeek(school.data.school, cell.day) * 100 + cell.period;
+  return [
+    ...suspects.flatMap((block) => findInBlock(board, block)),
+    ...findClashes(board),
+    ...findOverLimits(board),
+    ...[...new Set(suspects.flatMap(({ bundle }) => bundle ?? []))].flatMap((bundle) => findSurplus(board, bundle)),
+    ...findOverruns(board),
+  ].sort((a, b) => rankOf(a) - rankOf(b));
+});
 
-/**
- * The lessons that do not count as placed. Taken in stored order, a lesson counts when it breaks no rule against those
- * counted before it. A teacher's maximum is left out, since the score charges for it separately.
- */
-export const findUncounted = (board: Board, conflicts: readonly Conflict[]): number[] => {
-  if (conflicts.length === 0) return [];
-  const { school, requirementOf, slotOf } = board;
-  const faulty = new Set<number>();
-  const clashing = new Set<number>();
-  for (const { cell, lessons } of conflicts) {
-    if (cell !== null) for (const lesson of lessons) (lessons.length === 1 ? faulty : clashing).add(lesson);
-  }
-  const counted = filled(school.hoursOf.length, 0);
-  const taken = new Set<number>();
-  const uncounted: number[] = [];
-  const claimsPlace = (lesson: number): boolean => {
-    const keys = holdersOfLesson(board, lesson).map((holder) => holder * school.slots.count + slotOf[lesson]!);
-    if (keys.some((key) => taken.has(key))) return false;
-    keys.forEach((key) => taken.add(key));
-    return true;
-  };
-  for (let lesson = 0; lesson < requirementOf.length; lesson++) {
-    const requirement = requirementOf[lesson]!;
-    const isWanted = !faulty.has(lesson) && counted[requirement]! < school.hoursOf[requirement]!;
-    if (isWanted && (!clashing.has(lesson) || claimsPlace(lesson))) counted[requirement]!++;
-    else uncounted.push(lesson);
-  }
-  return uncounted;
-};
+/** The blocks that are in the timetable, but do not count as placed. */
+export const uncountedOf = cachedByIdentity((board: Board): Set<BoardBlock> => {
+  if (conflictsOf(board).every(({ kind }) => kind === 'teacherOverMaximum')) return new Set();
+  const { blockOf } = loadLessons(board.school, board.lessons);
+  return new Set(board.blocks.filter(({ lessons }) => blockOf[lessons[0]!] === null));
+});

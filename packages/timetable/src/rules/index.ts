@@ -1,4 +1,5 @@
+export type { View } from './board';
 export type { Breach, Conflict, ConflictKind } from './conflict';
-export type { BunchedSubject, Discomfort, SmallRoom, TeacherCell, UnevenDay } from './findDiscomfort';
+export { type DiscomfortCase, discomfortCases, type SmallRoom } from './discomfort';
 export { type ClassCell, inspect, type Inspection, type Overrun, SCORE_PENALTY, type Unplaced } from './inspect';
-export { blockersAt } from './placement';
+export { type Discomfort, DISCOMFORT_NAMES } from './readings';

@@ -1,13 +1,15 @@
 import { cachedByIdentity } from '../cachedByIdentity';
+import { type Bundle, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
+import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { FREE_BEFORE_LAST, spanOf } from '../numbering/dayMasks';
-import { filled, NONE } from '../numbering/slots';
+import { groupBy } from '../groupBy';
 import { type Board, boardOf } from './board';
 import type { Conflict } from './conflict';
-import { findConflicts, findUncounted } from './findConflicts';
-import { type Discomfort, findDiscomfort, findSmallRooms, type SmallRoom } from './findDiscomfort';
+import { findSmallRooms, type SmallRoom } from './discomfort';
+import { conflictsOf, uncountedOf } from './findConflicts';
+import { type Discomfort, discomfortIn, readingsOf } from './readings';
 
 export const SCORE_PENALTY = { classGap: 2, capOverrun: 5 } as const;
 
@@ -18,103 +20,115 @@ export type Unplaced = { requirementId: string; hours: number; missing: number }
 
 export type Overrun = { teacherId: string; hours: number; maximum: number };
 
-/** Everything that can be said of a timetable against today's data. A lesson is named by its place in the list. */
-export type Inspection = Discomfort & {
-  /** From 0 to 100, rounded down, and at most 99 with any conflict. */
-  score: number;
-  /** The score neither rounded nor clamped, for ranking. */
-  points: number;
-  placed: number;
-  required: number;
-  conflicts: Conflict[];
-  /** Only the lessons that have any. */
-  conflictsOfLesson: Map<number, Conflict[]>;
-  /** The lessons that do not count as placed, in stored order. */
-  uncounted: number[];
-  unplaced: Unplaced[];
-  overCap: Overrun[];
+type EmptySlots = {
   classGaps: ClassCell[];
-  /** The cells to outline: class gaps and, for a class with more unplaced lessons than gaps, each day's next period. */
+  /** The cells to outline: class gaps and, for a class with more missing periods than gaps, where it could take them. */
   emptySlots: ClassCell[];
-  /** Summed over classes, the larger of gaps and unplaced lessons. */
+  /** By id, for the classes that have any: the larger of its gaps and its missing periods. */
+  emptySlotsOfClass: Map<string, number>;
   emptySlotCount: number;
-  smallRooms: SmallRoom[];
 };
 
-const findUnplaced = ({ school, lessonCount, requirementOf }: Board, uncounted: number[]): Unplaced[] => {
-  const { hoursOf, data } = school;
-  const counted = lessonCount.slice();
-  for (const lesson of uncounted) if (requirementOf[lesson] !== NONE) counted[requirementOf[lesson]!]!--;
-  const unplaced: Unplaced[] = [];
-  for (let requirement = 0; requirement < hoursOf.length; requirement++) {
-    const hours = hoursOf[requirement]! - counted[requirement]!;
-    if (hours === 0) continue;
-    const missing = Math.max(0, hoursOf[requirement]! - lessonCount[requirement]!);
-    unplaced.push({ requirementId: data.requirements[requirement]!.id, hours, missing });
-  }
-  return unplaced;
+/** Everything that can be said of a timetable against today's data. A lesson is named by its place in the list. */
+export type Inspection = Discomfort &
+  EmptySlots & {
+    /** From 0 to 100, rounded down, and at most 99 with any conflict. */
+    score: number;
+    /** The score neither rounded nor clamped, for ranking. */
+    points: number;
+    /** These three are in periods, summed over courses. */
+    placed: number;
+    required: number;
+    missing: number;
+    conflicts: Conflict[];
+    /** Only the lessons that have any. */
+    conflictsOfLesson: Map<number, Conflict[]>;
+    /** The lessons that do not count as placed, in stored order. */
+    uncounted: number[];
+    unplaced: Unplaced[];
+    overCap: Overrun[];
+    smallRooms: SmallRoom[];
+  };
+
+const findUnplaced = (board: Board): Unplaced[] => {
+  const { school, lessons, blockOf } = board;
+  const uncounted = uncountedOf(board);
+  const isComplete = (): boolean =>
+    lessons.reduce((sum, { length = 1 }) => sum + length, 0) === school.requiredHours;
+  if (uncounted.size === 0 && isComplete()) return [];
+  const stored = filled(school.courses.length, 0);
+  const counted = filled(school.courses.length, 0);
+  lessons.forEach((lesson, place) => {
+    const course = school.courseById.get(lesson.requirementId);
+    if (!course) return;
+    stored[course.number]! += lengthOf(lesson);
+    if (!uncounted.has(blockOf[place]!)) counted[course.number]! += lengthOf(lesson);
+  });
+  return school.courses
+    .filter(({ number, bundle }) => counted[number]! < bundle.hours)
+    .map(({ number, bundle: { hours }, record }) => ({
+      requirementId: record.id,
+      hours: hours - counted[number]!,
+      missing: Math.max(0, hours - stored[number]!),
+    }));
 };
 
-const findEmptySlots = (
-  { school, busy }: Board,
-  unplaced: Unplaced[],
-): Pick<Inspection, 'classGaps' | 'emptySlots' | 'emptySlotCount'> => {
-  const { classes } = school.data;
-  const { dayCount, dayLength, firstOfDay, cells } = school.slots;
-  const ownUnplaced = filled(classes.length, 0);
-  let commonUnplaced = 0;
-  for (const { requirementId, hours } of unplaced) {
-    const schoolClass = school.classOf[school.requirementNumber.get(requirementId)!]!;
-    if (schoolClass === NONE) commonUnplaced += hours;
-    else ownUnplaced[schoolClass]! += hours;
-  }
+/** By class. Courses that run together count once, and not for a period in which any of them has a lesson. */
+const missingOfClasses = ({ school }: Board, unplaced: Unplaced[]): number[] => {
+  const missing = filled(school.classes.length, 0);
+  const bundleOf = ({ requirementId }: Unplaced): Bundle => school.courseById.get(requirementId)!.bundle;
+  groupBy(unplaced, bundleOf).forEach((courses, { holders, classCount }) => {
+    const periods = Math.min(...courses.map((course) => course.missing));
+    for (let i = 0; i < classCount; i++) missing[holders[i]!.number]! += periods;
+  });
+  return missing;
+};
 
-  const classGaps: ClassCell[] = [];
-  const dayEnds: ClassCell[] = [];
-  let emptySlotCount = 0;
-  for (let schoolClass = 0; schoolClass < classes.length; schoolClass++) {
-    const classId = classes[schoolClass]!.id;
-    const gapsBefore = classGaps.length;
-    for (let day = 0; day < dayCount; day++) {
-      let free = FREE_BEFORE_LAST[busy[schoolClass * dayCount + day]!]!;
-      for (let slot = firstOfDay[day]!; free !== 0; slot++, free >>= 1) {
-        if (free & 1) classGaps.push({ classId, ...cells[slot]! });
-      }
-    }
-    const gaps = classGaps.length - gapsBefore;
-    const waiting = ownUnplaced[schoolClass]! + commonUnplaced;
-    emptySlotCount += Math.max(gaps, waiting);
-    for (let day = 0; waiting > gaps && day < dayCount; day++) {
-      const end = spanOf(busy[schoolClass * dayCount + day]!);
-      if (end < dayLength[day]!) dayEnds.push({ classId, ...cells[firstOfDay[day]! + end]! });
-    }
-  }
-  return { classGaps, emptySlots: classGaps.concat(dayEnds), emptySlotCount };
+const findEmptySlots = (board: Board, unplaced: Unplaced[]): EmptySlots => {
+  const { slots, classes } = board.school;
+  const cellsIn = ({ id }: Holder, day: number, mask: number): ClassCell[] =>
+    slotsIn(slots, day, mask).map((slot) => ({ classId: id, ...slots.cells[slot]! }));
+  const whereToAdd = (holder: Holder): ClassCell[] =>
+    holder.open.flatMap((open, day) => {
+      const busy = board.busy[holder.dayRow + day]! & open;
+      const after = open & ~UP_TO_LAST[busy]!;
+      return cellsIn(holder, day, (after & -after) | (holder.gapsAllowed ? freeBetween(busy) & open : 0));
+    });
+
+  const gaps = readingsOf(board).filter(({ name }) => name === 'classGaps');
+  const gapsOfClass = filled(classes.length, 0);
+  for (const { holder, count } of gaps) gapsOfClass[holder.number]! += count;
+  const missing = missingOfClasses(board, unplaced);
+  const classGaps = gaps.flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
+  const short = classes.filter(({ number }) => missing[number]! > gapsOfClass[number]!);
+  const counts = classes.map(({ number }) => Math.max(missing[number]!, gapsOfClass[number]!));
+  return {
+    classGaps,
+    emptySlots: classGaps.concat(short.flatMap(whereToAdd)),
+    emptySlotsOfClass: new Map(classes.flatMap(({ id, number }) => (counts[number] ? [[id, counts[number]]] : []))),
+    emptySlotCount: counts.reduce((sum, count) => sum + count, 0),
+  };
 };
 
 const groupByLesson = (conflicts: Conflict[]): Map<number, Conflict[]> => {
   const groups = new Map<number, Conflict[]>();
   for (const conflict of conflicts) {
-    for (const lesson of conflict.lessons) {
-      if (groups.has(lesson)) groups.get(lesson)!.push(conflict);
-      else groups.set(lesson, [conflict]);
-    }
+    for (const place of conflict.lessons) if (!groups.get(place)?.push(conflict)) groups.set(place, [conflict]);
   }
   return groups;
 };
 
 export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
-  const conflicts = findConflicts(board);
-  const uncounted = findUncounted(board, conflicts);
-  const unplaced = findUnplaced(board, uncounted);
+  const conflicts = conflictsOf(board);
+  const unplaced = findUnplaced(board);
   const empty = findEmptySlots(board, unplaced);
   const overCap = conflicts.flatMap((conflict): Overrun[] =>
     conflict.kind === 'teacherOverMaximum'
       ? [{ teacherId: conflict.teacherId, hours: conflict.hours, maximum: conflict.maximum }]
       : [],
   );
-  const placed = board.lessons.length - uncounted.length;
   const required = board.school.requiredHours;
+  const placed = unplaced.reduce((left, { hours }) => left - hours, required);
   const points =
     (100 * placed) / (required || 1) -
     SCORE_PENALTY.classGap * empty.classGaps.length -
@@ -124,13 +138,14 @@ export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
     points,
     placed,
     required,
+    missing: unplaced.reduce((sum, { missing }) => sum + missing, 0),
     conflicts,
     conflictsOfLesson: groupByLesson(conflicts),
-    uncounted,
+    uncounted: [...uncountedOf(board)].flatMap(({ lessons }) => lessons).sort((a, b) => a - b),
     unplaced,
     overCap,
     ...empty,
-    ...findDiscomfort(board),
+    ...discomfortIn(readingsOf(board)),
     smallRooms: findSmallRooms(board),
   };
 });

@@ -1,0 +1,175 @@
+// The shortest ways to put a block down, by deepening a search over the blocks that it displaces.
+import { COUNT, firstOf, freeBeforeLast, type Holder, lastOf, NONE, slotsIn } from '../compile';
+import {
+  type Block,
+  blocksInTheWay,
+  holdersAt,
+  limitsOf,
+  passesLimit,
+  periodsAt,
+  type State,
+  type Trail,
+} from '../state';
+import type { Work } from '../work';
+
+/** A block to put down, at one of `starts` and in `room` if they are given. */
+export type Request = { block: Block; starts?: number[]; room?: Holder };
+
+export type Goal = {
+  /** Without one, the chain only closes gaps. */
+  request: Request | null;
+  /** The classes that may have a gap too many before the first move. */
+  classes: Holder[];
+  /** By `dayRow + day`: the gaps that may stay. */
+  tolerated: number[];
+  /** A class's slot that has to end up with a lesson. */
+  mustFill?: { holder: Holder; slot: number };
+};
+
+/** A block going to `start`, once those in its way are lifted. */
+export type Step = { block: Block; start: number; evicted: Block[]; room?: Holder };
+
+/** Counted in steps and never in time, so that the result is the same on every device. */
+export type Budget = { left: number };
+
+type Node = { steps: Step[]; next: number; mark: number; lifted: Block[]; classes: Holder[] };
+
+/** When every room of a type is taken, only the first few are fought over. */
+const ROOMS_CONTESTED = 4;
+const STEPS_A_SLICE = 400;
+
+/** Calls `found` for each chain of exactly `length` steps, with the state as the chain leaves it. */
+export function* searchChains(
+  state: State,
+  trail: Trail,
+  goal: Goal,
+  length: number,
+  budget: Budget,
+  found: (chain: Step[]) => void,
+): Work<void> {
+  const { school, busy, grid } = state;
+  const { slots } = school;
+  const limits = limitsOf(school);
+  const chain: Step[] = [];
+
+  const isStuck = (block: Block): boolean =>
+    block.isPinned || block.kind.fixedAt !== null || chain.some((step) => step.block === block);
+
+  const addRoomFights = (steps: Step[], step: Step): void => {
+    const { block, start, evicted } = step;
+    const { picking } = block.kind.bundle;
+    for (let i = 0; i < picking.length; i++) {
+      const users = picking[i]!.rooms!.map((room) => blocksInTheWay(state, block, start, [room]));
+      const others = users.map((each) => each.filter((user) => !evicted.includes(user)));
+      if (others.some((each) => each.length === 0)) continue;
+      const movable = others.filter((each) => !each.some(isStuck)).slice(0, ROOMS_CONTESTED);
+      for (const each of movable) steps.push({ ...step, evicted: evicted.concat(each) });
+      return;
+    }
+  };
+
+  /** Adds each way to grant a request that evicts at most `most` blocks. */
+  const addSteps = (steps: Step[], { block, starts, room }: Request, most: number): void => {
+    const { kind } = block;
+    const holders = room ? [...kind.bundle.holders, room] : kind.bundle.holders;
+    for (let day = 0; day < slots.dayCount; day++) {
+      let open = kind.starts[day]!;
+      // With nothing to evict, the masks rule out nearly every start at once.
+      for (let i = 0; most === 0 && block.start === NONE && i < holders.length; i++) open &= ~busy[holders[i]!.dayRow + day]!;
+      for (; open !== 0; open &= open - 1) {
+        const start = day * slots.width + firstOf(open);
+        if (start === block.start || (starts && !starts.includes(start))) continue;
+        budget.left -= 1 + (holders.length >> 2);
+        const evicted = blocksInTheWay(state, block, start, holders);
+        if (evicted.length > most) continue;
+        // Two blocks of a kind gain nothing by trading places.
+        if (evicted.some((other) => isStuck(other) || (other.kind === kind && other.start === start))) continue;
+        steps.push({ block, start, evicted, room });
+        if (evicted.length < most && !room && kind.bundle.picking.length > 0) addRoomFights(steps, steps[steps.length - 1]!);
+      }
+    }
+  };
+
+  const newGaps = ({ dayRow, open }: Holder, day: number): number =>
+    freeBeforeLast(busy[dayRow + day]! & open[day]!) & open[day]! & ~goal.tolerated[dayRow + day]!;
+
+  const dayWithNewGap = (holder: Holder): number => {
+    for (let day = 0; day < slots.dayCount; day++) if (newGaps(holder, day) !== 0) return day;
+    return NONE;
+  };
+
+  /** Either one of the class's blocks fills the gap, or the last of that day has to leave. */
+  const addGapSteps = (steps: Step[], holder: Holder, most: number): void => {
+    const day = dayWithNewGap(holder);
+    const [gap] = slotsIn(slots, day, newGaps(holder, day));
+    const last = grid[holder.slotRow + day * slots.width + lastOf(busy[holder.dayRow + day]! & holder.open[day]!)];
+    for (let slot = 0; slot < slots.count; slot++) {
+      const block = grid[holder.slotRow + slot];
+      if (!block || block.start !== slot || isStuck(block)) continue;
+      const starts = block === last ? undefined : Array.from({ length: block.length }, (_, i) => gap! - i);
+      addSteps(steps, { block, starts }, most);
+    }
+  };
+
+  const take = ({ block, start, evicted, room }: Step): boolean => {
+    for (let i = 0; i < evicted.length; i++) trail.lift(evicted[i]!);
+    if (block.start !== NONE) trail.lift(block);
+    const { bundle } = block.kind;
+    let held = holdersAt(state, block, start);
+    if (held === null || passesLimit(state, limits[bundle.number]!, block, start)) return false;
+    if (room && !held.includes(room)) {
+      if (COUNT[periodsAt(state, block, start) & room.open[slots.dayOf[start]!]!]! < block.length) return false;
+      held = held.slice();
+      held[bundle.holders.length + bundle.picking.findIndex(({ rooms }) => rooms!.includes(room))] = room;
+    }
+    trail.put(block, start, held);
+    return true;
+  };
+
+  /** The classes with a new gap, out of those that had one and those that the step touched. */
+  const classesWithGaps = (before: Holder[], { block, evicted }: Step): Holder[] => {
+    const classes = before.slice();
+    for (let i = -1; i < evicted.length; i++) {
+      const { holders, classCount } = (i < 0 ? block : evicted[i]!).kind.bundle;
+      for (let c = 0; c < classCount; c++) if (!classes.includes(holders[c]!)) classes.push(holders[c]!);
+    }
+    budget.left -= 2 * classes.length;
+    return classes.filter((holder) => !holder.gapsAllowed && dayWithNewGap(holder) !== NONE);
+  };
+
+  const nodeOf = (lifted: Block[], classes: Holder[], request: Request | null): Node => {
+    const steps: Step[] = [];
+    const most = length - chain.length - Math.max(1, lifted.length);
+    if (request) addSteps(steps, request, most);
+    else if (classes.length > 0) addGapSteps(steps, classes[0]!, most);
+    return { steps, next: 0, mark: trail.mark(), lifted: lifted.slice(0, -1), classes };
+  };
+
+  const path = [nodeOf([], goal.classes, goal.request)];
+  const { mark } = path[0]!;
+  for (let sliceEnd = budget.left - STEPS_A_SLICE; path.length > 0 && budget.left > 0; ) {
+    const node = path[path.length - 1]!;
+    trail.undoTo(node.mark);
+    chain.length = path.length - 1;
+    const step = node.steps[node.next++];
+    if (!step) path.pop();
+    budget.left -= 4;
+    if (!step || !take(step)) continue;
+    chain.push(step);
+    const lifted = node.lifted.concat(step.evicted);
+    const classes = classesWithGaps(node.classes, step);
+    const isLeftToItself = (holder: Holder): boolean => !lifted.some(({ held }) => held.includes(holder));
+    const needed = lifted.length + Number(classes.some(isLeftToItself));
+    const { mustFill } = goal;
+    if (needed === 0) {
+      if (chain.length === length && (!mustFill || grid[mustFill.holder.slotRow + mustFill.slot])) found(chain);
+    } else if (chain.length + needed <= length) {
+      path.push(nodeOf(lifted, classes, lifted.length > 0 ? { block: lifted[lifted.length - 1]! } : null));
+    }
+    if (budget.left < sliceEnd) {
+      sliceEnd = budget.left - STEPS_A_SLICE;
+      yield;
+    }
+  }
+  trail.undoTo(mark);
+}

@@ -1,0 +1,76 @@
+import { cachedByIdentity } from '../cachedByIdentity';
+import { NONE, slotsIn } from '../compile';
+import type { SchoolData } from '../entities/records';
+import type { Lesson } from '../entities/version';
+import type { Cell } from '../entities/week';
+import { groupBy } from '../groupBy';
+import { type DiscomfortName, isDiscomfort } from '../terms';
+import { type Board, boardOf, type View, viewOf } from './board';
+import { isRoomTooSmall } from './lessonRules';
+import { DISCOMFORT_NAMES, masksOf, type Reading, readingsOf } from './readings';
+
+/** What one term counts for a class, a teacher or one of a class's subjects, on one day or in the week. */
+export type DiscomfortCase = {
+  name: DiscomfortName;
+  holder: View;
+  /** For a case of a subject, one of the class's courses in it. */
+  requirementId: string | null;
+  /** Where to look: the first of `cells` or, on a day without a lesson, the first open period. */
+  cell: Cell;
+  /** The periods that it is about; for the week, the first of each day. */
+  cells: Cell[];
+  /** Its share of the term's count. */
+  count: number;
+  /** The periods, lessons or days that there are, and the figure that the term holds them against. */
+  amount: number;
+  norm: number;
+};
+
+export type SmallRoom = {
+  requirementId: string;
+  roomId: string;
+  students: number;
+  capacity: number;
+  lessons: number[];
+};
+
+const toCase = (board: Board, name: DiscomfortName, reading: Reading): DiscomfortCase => {
+  const { holder, topic, day, mask, count, amount, norm } = reading;
+  const { slots } = board.school;
+  const cellsIn = (on: number, periods: number): Cell[] => slotsIn(slots, on, periods).map((at) => slots.cells[at]!);
+  const rows = masksOf(board)[topic ? 'topicBusy' : 'busy'];
+  const cells =
+    day === NONE
+      ? holder.open.flatMap((open, each) => cellsIn(each, rows[(topic ?? holder).dayRow + each]! & open).slice(0, 1))
+      : cellsIn(day, mask);
+  const requirementId = topic && topic.bundle.courses.find(({ classes }) => classes.includes(holder))!.record.id;
+  const cell = cells[0] ?? cellsIn(day, holder.open[day]!)[0] ?? slots.cells[day * slots.width]!;
+  return { name, holder: viewOf(holder), requirementId, cell, cells, count, amount, norm };
+};
+
+const casesOf = cachedByIdentity((board: Board) => {
+  const cases = {} as Record<DiscomfortName, DiscomfortCase[]>;
+  for (const name of DISCOMFORT_NAMES) cases[name] = [];
+  for (const reading of readingsOf(board)) {
+    if (isDiscomfort(reading.name)) cases[reading.name].push(toCase(board, reading.name, reading));
+  }
+  return cases;
+});
+
+/** By term, in the order of the school's classes or teachers. */
+export const discomfortCases = (
+  data: SchoolData,
+  lessons: readonly Lesson[],
+): Record<DiscomfortName, DiscomfortCase[]> => casesOf(boardOf(data, lessons));
+
+export const findSmallRooms = ({ school, lessons }: Board): SmallRoom[] => {
+  if (school.rooms.every(({ seats }) => seats === Infinity)) return [];
+  const cramped: number[] = [];
+  for (let place = 0; place < lessons.length; place++) if (isRoomTooSmall(school, lessons[place]!)) cramped.push(place);
+  const groups = groupBy(cramped, (place) => JSON.stringify([lessons[place]!.requirementId, lessons[place]!.roomId]));
+  return [...groups.values()].map((places) => {
+    const { requirementId, roomId } = lessons[places[0]!]!;
+    const students = school.courseById.get(requirementId)!.pupils;
+    return { requirementId, roomId: roomId!, students, capacity: school.holderById.room.get(roomId!)!.seats, lessons: places };
+  });
+};
