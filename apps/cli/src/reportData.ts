@@ -14,7 +14,7 @@ export const reportData = (report: Report, words: Wording): object => ({
   discomfort: report.discomfort,
   bunching: report.bunching,
   unevenness: report.unevenness,
-  teacherGaps: report.teacherGaps.length,
+  teacherGaps: report.teacherGaps,
   overCap: report.overCap.map(({ teacherId }) => teacherId),
   conflicts: withMessages(report.conflicts, words.conflict),
   unplaced: withMessages(report.unplaced, (unplaced) => words.unplaced(unplaced, report)),

@@ -26,7 +26,7 @@ export const summarise = (report: Report, words: Wording, most = Infinity): stri
   const faults = `${counted(conflicts.length, 'conflict')}, ${counted(classGaps.length, 'class gap')}`;
   return [
     `Score ${score}: ${placed} of ${counted(required, 'lesson')} placed, ${faults}.`,
-    `Discomfort ${discomfort}: bunching ${bunching}, unevenness ${unevenness}, teacher gaps ${teacherGaps.length}.`,
+    `Discomfort ${discomfort}: bunching ${bunching}, unevenness ${unevenness}, teacher gaps ${teacherGaps}.`,
     ...section('Conflicts', conflicts.map(words.conflict), most),
     ...section(
       'Unplaced lessons',

@@ -1,47 +1,33 @@
-import type { BunchedSubject, SmallRoom, TeacherCell, UnevenDay } from '@school-timetable/timetable';
+import type { DiscomfortCase, SmallRoom } from '@school-timetable/timetable';
 
+import { discomfortShort } from './en/discomfort';
 import { type Finding, toTimetable } from './finding';
 import type { Vocabulary } from './vocabulary';
 
-export const wordTeacherGap = ({ say, name, cell }: Vocabulary, gap: TeacherCell): Finding => ({
-  text: say('report.gap', { name: name('teacher', gap.teacherId), cell: cell(gap) }),
-  leadsTo: toTimetable('teacher', gap.teacherId, gap),
-});
+const hasShortForm = (name: string): name is keyof typeof discomfortShort => name in discomfortShort;
 
-export const wordBunchedSubject = (
-  words: Vocabulary,
-  { classId, subjectId, day, hours, fairShare }: BunchedSubject,
-): Finding => {
-  const lesson = words.lessons.find(
-    (each) =>
-      each.day === day &&
-      (each.classId ?? classId) === classId &&
-      words.requirement(each.requirementId)?.subjectId === subjectId,
-  );
-  return {
-    text: words.say('report.bunchedSubject', {
-      className: words.name('class', classId),
-      subject: words.name('subject', subjectId),
-      day: words.day(day),
-      hours: words.hours(hours),
-      fairShare,
-    }),
-    leadsTo: toTimetable('class', classId, lesson),
-  };
+export const wordDiscomfortCase = (words: Vocabulary, found: DiscomfortCase): Finding => {
+  const { name, holder, requirementId, cell, cells, count, amount, norm } = found;
+  const isShort = amount < norm && hasShortForm(name);
+  const text = words.say(isShort ? `discomfortShort.${name}` : `discomfortCase.${name}`, {
+    name: words.name(holder.type, holder.id),
+    subject: requirementId === null ? '' : words.subjectsOf(words.together(requirementId)),
+    day: words.day(cell.day),
+    days: words.list(cells.map(({ day }) => words.day(day))),
+    periods: words.list(
+      cells.map(({ period }) => String(period)),
+      Infinity,
+    ),
+    hours: words.hours(amount),
+    lessons: words.say('terms.lessons', { count: amount }),
+    fair: isShort ? amount + count : amount - count,
+    count,
+  });
+  return { text, leadsTo: toTimetable(holder.type, holder.id, cell) };
 };
 
-export const wordUnevenDay = (words: Vocabulary, { classId, day, hours, levelHours }: UnevenDay): Finding => ({
-  text: words.say('report.unevenDay', {
-    className: words.name('class', classId),
-    day: words.day(day),
-    hours: words.hours(hours),
-    levelHours,
-  }),
-  leadsTo: toTimetable('class', classId),
-});
-
 export const wordSmallRoom = ({ say, name, lessons }: Vocabulary, small: SmallRoom): Finding => ({
-  text: say('report.smallRoom', {
+  text: say('discomfortCase.smallRoom', {
     room: name('room', small.roomId),
     lesson: name('requirement', small.requirementId),
     capacity: small.capacity,

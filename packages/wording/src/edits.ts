@@ -1,94 +1,149 @@
-import type { Cell, Edit, Lesson, Move, Repair, Verdict } from '@school-timetable/timetable';
+import {
+  type Cell,
+  type Changes,
+  DISCOMFORT_NAMES,
+  type Edit,
+  isPinning,
+  type Lesson,
+  type Move,
+  movesByBlock,
+  type Verdict,
+} from '@school-timetable/timetable';
 
 import { requirementsOf, wordRefusal } from './conflicts';
 import { type Finding, paragraph } from './finding';
-import type { PhraseKey } from './say';
 import type { Vocabulary } from './vocabulary';
 
 const sideBySide = (notes: (string | false)[]): string => notes.filter(Boolean).join(' · ');
 
 const isSameCell = (a: Cell, b: Cell): boolean => a.day === b.day && a.period === b.period;
 
-/** The weightiest first; empty when there is nothing to tell. */
-export const wordEffect = ({ say, subjectOf }: Vocabulary, { moves: [first], effect }: Edit): string => {
-  const change = (amount: number, more: PhraseKey, less: PhraseKey): string | false =>
-    amount !== 0 && say(amount > 0 ? more : less, { count: Math.abs(amount) });
+/** Where the lesson ends up or, if it is removed, where it was. */
+const lessonOf = (move: Move): Lesson => (move.kind === 'remove' ? move.from : move.to);
+
+/** Every term that changes, the weightiest first; empty when there is nothing to tell. */
+export const wordEffect = (words: Vocabulary, { moves: [first], effect }: Edit): string => {
+  const { say } = words;
   const total = effect.sameSubjectThatDay;
   const repeats =
     total > 1 &&
-    first?.kind !== 'remove' &&
     say(total === 2 ? 'effect.secondThatDay' : 'effect.manyThatDay', {
       total,
-      subject: subjectOf(first!.to.requirementId),
+      subject: words.subjectsOf(words.together(lessonOf(first!).requirementId)),
     });
-
+  const terms = DISCOMFORT_NAMES.filter((name) => effect[name] !== 0).map((name) =>
+    say(effect[name] > 0 ? `worse.${name}` : `better.${name}`, { count: Math.abs(effect[name]) }),
+  );
   return sideBySide([
     effect.gapsClosed > 0 && say('effect.gapsClosed', { count: effect.gapsClosed }),
     effect.gapsOpened > 0 && say('effect.gapsOpened', { count: effect.gapsOpened }),
+    effect.pinsMoved > 0 && say('effect.pinsMoved', { count: effect.pinsMoved }),
     effect.roomTooSmall && say('effect.roomTooSmall'),
-    repeats || change(effect.bunching, 'effect.moreBunched', 'effect.lessBunched'),
-    change(effect.unevenness, 'effect.moreUneven', 'effect.lessUneven'),
-    change(effect.teacherGaps, 'effect.moreTeacherGaps', 'effect.fewerTeacherGaps'),
+    repeats,
+    ...terms,
   ]);
 };
 
-const wordChanges = ({ say, name }: Vocabulary, from: Lesson | null, { teacherId, roomId }: Lesson): string =>
-  paragraph(
-    from && from.teacherId !== teacherId && say('move.newTeacher', { teacher: name('teacher', teacherId) }),
-    (from?.roomId ?? null) !== roomId &&
-      (roomId === null ? say('move.noRoom') : say('move.newRoom', { room: name('room', roomId) })),
-  );
-
-const wordLesson = ({ requirement, name, say, className }: Vocabulary, { requirementId, classId }: Lesson): string =>
-  requirement(requirementId)
-    ? name('requirement', requirementId)
-    : say('terms.deletedLesson', { className: className(classId) });
-
-export const wordMove = (words: Vocabulary, move: Move): Finding => {
-  const { say, cell, placeOf } = words;
-  if (move.kind === 'remove') {
-    const text = say('move.remove', { lesson: wordLesson(words, move.from), from: cell(move.from) });
-    return { text, leadsTo: placeOf(move.from, move.from) };
+const wordBlock = (words: Vocabulary, moves: Move[]): string => {
+  const lesson = lessonOf(moves[0]!);
+  if (!words.requirement(lesson.requirementId)) {
+    return words.say('terms.deletedLesson', { className: words.placedFor(lesson) });
   }
-  const from = move.kind === 'move' ? move.from : null;
-  const text = say(from && isSameCell(from, move.to) ? 'move.stay' : `move.${move.kind}`, {
-    lesson: wordLesson(words, move.to),
-    from: from ? cell(from) : '',
-    to: cell(move.to),
-  });
-  return { text: paragraph(text, wordChanges(words, from, move.to)), leadsTo: placeOf(move.to, move.to) };
+  return words.courses([...new Set(moves.map((move) => lessonOf(move).requirementId))], lesson.length);
 };
+
+const wordNewRecords = (words: Vocabulary, moves: Move[]): string => {
+  const { say, list } = words;
+  const teachers = new Set<string>();
+  const rooms = new Set<string | null>();
+  for (const move of moves) {
+    if (move.kind === 'remove') continue;
+    const from = move.kind === 'move' ? move.from : null;
+    if (from && from.teacherId !== move.to.teacherId) teachers.add(words.teacherName(move.to.teacherId));
+    if ((from?.roomId ?? null) !== move.to.roomId) rooms.add(move.to.roomId);
+  }
+  const roomIds = [...rooms].filter((id) => id !== null);
+  return paragraph(
+    teachers.size > 0 && say('move.newTeacher', { teacher: list([...teachers]), count: teachers.size }),
+    roomIds.length > 0 && say('move.newRoom', { room: words.names('room', roomIds), count: roomIds.length }),
+    rooms.has(null) && say('move.noRoom'),
+  );
+};
+
+const CHANGES = ['moved', 'updated', 'added', 'removed', 'pinned', 'unpinned'] as const;
+
+/** `moves` are one block's. */
+const changeOf = (moves: Move[]): (typeof CHANGES)[number] => {
+  const move = moves[0]!;
+  if (move.kind !== 'move') return move.kind === 'add' ? 'added' : 'removed';
+  if (moves.every(isPinning)) return move.to.manual ? 'pinned' : 'unpinned';
+  return isSameCell(move.from, move.to) ? 'updated' : 'moved';
+};
+
+const wordMovesOfBlock = (words: Vocabulary, moves: Move[]): Finding => {
+  const move = moves[0]!;
+  const lesson = lessonOf(move);
+  const text = words.say(`move.${changeOf(moves)}`, {
+    lesson: wordBlock(words, moves),
+    from: move.kind === 'add' ? '' : words.cell(move.from),
+    to: words.cell(lesson),
+  });
+  return { text: paragraph(text, wordNewRecords(words, moves)), leadsTo: words.placeOf(lesson, lesson) };
+};
+
+export const wordMoves = (words: Vocabulary, moves: Move[]): Finding[] =>
+  movesByBlock(words.data, moves).map((block) => wordMovesOfBlock(words, block));
 
 export const wordChain = (words: Vocabulary, chain: Edit): string =>
-  sideBySide([words.say('edit.moves', { count: chain.moves.length }), wordEffect(words, chain)]);
+  sideBySide([
+    words.say('edit.moves', { count: movesByBlock(words.data, chain.moves).length }),
+    wordEffect(words, chain),
+  ]);
 
-const CHANGES = ['moved', 'updated', 'added', 'removed'] as const;
-
-const changeOf = (move: Move): (typeof CHANGES)[number] => {
-  if (move.kind === 'move') return isSameCell(move.from, move.to) ? 'updated' : 'moved';
-  return move.kind === 'add' ? 'added' : 'removed';
-};
-
-export const wordRepair = ({ say, list }: Vocabulary, { moves }: Pick<Repair, 'moves'>): string => {
+export const wordRepair = ({ say, list, data }: Vocabulary, { moves }: { moves: Move[] }): string => {
+  const kinds = movesByBlock(data, moves).map(changeOf);
   const changes = CHANGES.flatMap((change) => {
-    const count = moves.filter((move) => changeOf(move) === change).length;
+    const count = kinds.filter((kind) => kind === change).length;
     return count > 0 ? say(`repair.${change}`, { count }) : [];
   });
-  return changes.length > 0 ? say('repair.summary', { changes: list(changes) }) : say('repair.nothing');
+  return changes.length > 0 ? say('repair.summary', { changes: list(changes, Infinity) }) : say('repair.nothing');
 };
 
+/** An edit is told by its first block. Past a chain's length, no block stands for the rest. */
+const MOST_TOLD_BY_ONE = 8;
+
+export const wordSummary = (words: Vocabulary, moves: Move[]): string => {
+  const [first, ...others] = movesByBlock(words.data, moves);
+  if (!first || others.length >= MOST_TOLD_BY_ONE || (others.length > 0 && moves.every(isPinning))) {
+    return wordRepair(words, { moves });
+  }
+  const rest = others.length > 0 && words.say('edit.others', { count: others.length });
+  return paragraph(wordMovesOfBlock(words, first).text, rest);
+};
+
+export const wordChanged = (
+  { say, names, classNames }: Vocabulary,
+  { classIds, teacherIds }: Omit<Changes, 'moves'>,
+): string =>
+  paragraph(
+    classIds.length > 0 && say('changed.classes', { count: classIds.length, names: classNames(classIds) }),
+    teacherIds.length > 0 && say('changed.teachers', { count: teacherIds.length, names: names('teacher', teacherIds) }),
+  ) || say('changed.nobody');
+
 export const wordVerdict = (words: Vocabulary, verdict: Verdict): string => {
-  const { say, name } = words;
+  const { say } = words;
   if (verdict.kind === 'current') return say('edit.current');
   if (verdict.kind === 'refused') {
     // That the cell is taken is plain to see, so what stops the swap says more.
     const refusal = verdict.swapConflicts[0] ?? verdict.conflicts[0]!;
     const text = wordRefusal(words, refusal);
     if (refusal.cell === null || isSameCell(refusal.cell, verdict.cell)) return text;
-    return say('edit.noSwap', { lesson: name('requirement', requirementsOf(refusal)[0]!), refusal: text });
+    return say('edit.noSwap', { lesson: words.block(requirementsOf(refusal)[0]!), refusal: text });
   }
-  const partner = verdict.edit.moves[1];
-  const what =
-    partner?.kind === 'move' ? say('edit.swap', { lesson: wordLesson(words, partner.from) }) : say('edit.free');
-  return sideBySide([what, wordEffect(words, verdict.edit)]);
+  if (verdict.kind === 'free') return sideBySide([say('edit.free'), wordEffect(words, verdict.edit)]);
+  const partners = movesByBlock(words.data, verdict.edit.moves).filter(
+    ([move]) => move!.kind === 'move' && !move!.to.manual,
+  );
+  const lessons = words.list(partners.map((moves) => wordBlock(words, moves)));
+  return sideBySide([say('edit.swap', { lessons }), wordEffect(words, verdict.edit)]);
 };

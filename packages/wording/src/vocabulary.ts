@@ -1,11 +1,14 @@
 import {
   cachedByIdentity,
   type Cell,
+  classIdsOf,
+  compile,
   type Lesson,
   LIST_OF,
   type RecordType,
   type Requirement,
   type SchoolData,
+  teacherIdsOf,
 } from '@school-timetable/timetable';
 
 import { days } from './en/terms';
@@ -24,9 +27,22 @@ export type Vocabulary = {
   /** A requirement goes by its subject and class: "Maths for 7A". */
   name: (type: RecordType, id: string) => string;
   names: (type: RecordType, ids: readonly string[]) => string;
+  /** Several courses as one lesson: "French / German for 7A and 7B (2 periods)". */
+  courses: (ids: readonly string[], length?: number) => string;
+  /** The courses that run together with this one, itself included, and their name as one lesson. */
+  together: (requirementId: string) => string[];
+  block: (requirementId: string, length?: number) => string;
   /** Null is every class. */
   className: (id: string | null) => string;
+  classNames: (ids: readonly string[]) => string;
+  isEveryClass: (ids: readonly string[]) => boolean;
+  /** Empty for a course without a class. */
+  classesOf: (requirementId: string) => string;
+  /** Whom a lesson was placed for, when its course has changed or gone since. */
+  placedFor: (lesson: Lesson) => string;
+  teacherName: (id: string | null) => string;
   subjectOf: (requirementId: string) => string;
+  subjectsOf: (requirementIds: readonly string[]) => string;
   list: (items: readonly string[], longest?: number) => string;
   hours: (count: number) => string;
   periods: (count: number) => string;
@@ -35,8 +51,11 @@ export type Vocabulary = {
   cell: (cell: Cell) => string;
   cells: (cells: readonly Cell[]) => string;
   cellTitle: (cell: Cell) => string;
-  /** A common course is seen in its teacher's timetable. Null when neither class nor teacher is left. */
-  placeOf: (lesson: Pick<Lesson, 'classId' | 'teacherId'>, cell: Cell | null) => Destination | null;
+  /** Of a lesson or a course. A common course is seen in its teacher's timetable. Null when nobody is left. */
+  placeOf: (
+    lesson: Pick<Lesson, 'classId' | 'teacherId'> & ({ requirementId: string } | { id: string }),
+    cell: Cell | null,
+  ) => Destination | null;
 };
 
 const LONGEST_LIST = 5;
@@ -55,16 +74,9 @@ export const createVocabulary = (
   const requirement = (id: string): Requirement | undefined => find(data.requirements, id);
 
   const name = (type: RecordType, id: string): string => {
-    if (type !== 'requirement') {
-      const record = find<Listed & { name: string }>(data[LIST_OF[type]], id);
-      return record ? isolateName(record.name) : say(`deleted.${type}`);
-    }
-    const found = requirement(id);
-    if (!found) return say('deleted.requirement');
-    const subject = name('subject', found.subjectId);
-    return found.classId === null
-      ? say('terms.commonLesson', { subject })
-      : say('terms.lesson', { subject, className: name('class', found.classId) });
+    if (type === 'requirement') return courses([id]);
+    const record = find<Listed & { name: string }>(data[LIST_OF[type]], id);
+    return record ? isolateName(record.name) : say(`deleted.${type}`);
   };
 
   const listOf = <Item>(items: readonly Item[], word: (item: Item) => string, longest = LONGEST_LIST): string => {
@@ -74,6 +86,35 @@ export const createVocabulary = (
     return items.length > longest
       ? say('terms.andMore', { first, count: items.length - shown })
       : say('terms.and', { first, last: word(items[shown]!) });
+  };
+
+  const names = (type: RecordType, ids: readonly string[]): string => listOf(ids, (id) => name(type, id));
+  const isEveryClass = (ids: readonly string[]): boolean => ids.length > 2 && ids.length === data.classes.length;
+  const classNames = (ids: readonly string[]): string =>
+    isEveryClass(ids) ? say('terms.allClasses') : names('class', ids);
+  const classesIn = (records: Requirement[]): string =>
+    records.some(({ isCommon }) => isCommon)
+      ? say('terms.allClasses')
+      : classNames([...new Set(records.flatMap((record) => classIdsOf(record, data.classes)))]);
+  const recordsOf = (ids: readonly string[]): Requirement[] => ids.flatMap((id) => requirement(id) ?? []);
+  const subjectsOf = (ids: readonly string[]): string =>
+    [...new Set(recordsOf(ids).map(({ subjectId }) => name('subject', subjectId)))].join(' / ') ||
+    say('deleted.requirement');
+  const together = (id: string): string[] =>
+    compile(data)
+      .courseById.get(id)
+      ?.bundle.courses.map(({ record }) => record.id) ?? [id];
+
+  const courses = (ids: readonly string[], length = 1): string => {
+    const records = recordsOf(ids);
+    const group = records.length === 1 && records[0]!.group;
+    const subject = group
+      ? say('terms.group', { subject: subjectsOf(ids), group: isolateName(group) })
+      : subjectsOf(ids);
+    const className = classesIn(records);
+    const key = className === say('terms.allClasses') ? 'terms.commonLesson' : 'terms.lesson';
+    const lesson = className ? say(key, { subject, className }) : subject;
+    return length > 1 ? say('terms.longLesson', { lesson, count: length }) : lesson;
   };
 
   // A file can name any number as a day.
@@ -87,9 +128,18 @@ export const createVocabulary = (
     say,
     requirement,
     name,
-    names: (type, ids) => listOf(ids, (id) => name(type, id)),
+    names,
+    courses,
+    together,
+    block: (id, length) => courses(together(id), length),
     className: (id) => (id === null ? say('terms.allClasses') : name('class', id)),
-    subjectOf: (id) => (requirement(id) ? name('subject', requirement(id)!.subjectId) : say('deleted.requirement')),
+    classNames,
+    isEveryClass,
+    classesOf: (id) => classesIn(recordsOf([id])),
+    placedFor: ({ classId }) => (classId === null ? say('terms.noOneClass') : name('class', classId)),
+    teacherName: (id) => (id === null ? say('terms.noTeacher') : name('teacher', id)),
+    subjectOf: (id) => subjectsOf([id]),
+    subjectsOf,
     list: (items, longest) => listOf(items, String, longest),
     hours: (count) => say('terms.hours', { count }),
     periods: (count) => say('terms.periods', { count }),
@@ -97,9 +147,17 @@ export const createVocabulary = (
     cell,
     cells: (cells) => listOf(cells, cell),
     cellTitle: (at) => say('terms.cell', { day: day(at.day, 'days'), period: at.period }),
-    placeOf: ({ classId, teacherId }, at) => {
-      if (classId !== null && find(data.classes, classId)) return toTimetable('class', classId, at);
-      return find(data.teachers, teacherId) ? toTimetable('teacher', teacherId, at) : null;
+    placeOf: ({ classId, teacherId, ...rest }, at) => {
+      const course = requirement('id' in rest ? rest.id : rest.requirementId);
+      const first = (type: 'class' | 'teacher', ids: (string | null)[]): Destination | null => {
+        const id = ids.find((each) => each !== null && find<Listed>(data[LIST_OF[type]], each));
+        return id ? toTimetable(type, id, at) : null;
+      };
+      return (
+        first('class', [classId, ...(course?.sharedWith ?? [])]) ??
+        first('teacher', [teacherId, ...(course ? teacherIdsOf(course) : [])]) ??
+        first('class', course ? classIdsOf(course, data.classes) : [])
+      );
     },
   };
 };

@@ -1,8 +1,10 @@
 import type {
   Blocker,
-  BunchedSubject,
   Cell,
+  Changes,
   Conflict,
+  DiscomfortCase,
+  DiscomfortName,
   Edit,
   ExplainedGap,
   ExplainedUnplaced,
@@ -11,19 +13,16 @@ import type {
   Overrun,
   Proof,
   RecordRef,
-  Repair,
   Report,
   SchoolData,
   SmallRoom,
-  TeacherCell,
-  UnevenDay,
   Verdict,
 } from '@school-timetable/timetable';
 
 import { wordBlocker } from './blockers';
 import { wordConflict, wordOverMaximum, wordRefusal } from './conflicts';
-import { wordBunchedSubject, wordSmallRoom, wordTeacherGap, wordUnevenDay } from './discomfort';
-import { wordChain, wordEffect, wordMove, wordRepair, wordVerdict } from './edits';
+import { wordDiscomfortCase, wordSmallRoom } from './discomfort';
+import { wordChain, wordChanged, wordEffect, wordMoves, wordRepair, wordSummary, wordVerdict } from './edits';
 import type { Finding } from './finding';
 import { wordProof } from './proofs';
 import { wordGap, wordPromise, wordUnplaced } from './reasons';
@@ -34,6 +33,8 @@ export type Wording = {
   name: (record: RecordRef) => string;
   /** "Maths for 7A" */
   requirement: (id: string) => string;
+  /** With all that run together with it: "French / German for 7A (2 periods)". */
+  block: (requirementId: string, length?: number) => string;
   /** "Monday period 1" */
   cell: (cell: Cell) => string;
 
@@ -45,9 +46,9 @@ export type Wording = {
   gap: (gap: ExplainedGap, report: Report) => Finding;
   conflict: (conflict: Conflict) => Finding;
   overCap: (overrun: Overrun) => Finding;
-  teacherGap: (gap: TeacherCell) => Finding;
-  bunchedSubject: (bunched: BunchedSubject) => Finding;
-  unevenDay: (uneven: UnevenDay) => Finding;
+  /** "Teacher gaps" */
+  discomfortName: (name: DiscomfortName) => string;
+  discomfortCase: (found: DiscomfortCase) => Finding;
   smallRoom: (small: SmallRoom) => Finding;
 
   /** "Teacher 4 teaches 7B then" */
@@ -56,12 +57,16 @@ export type Wording = {
   effect: (edit: Edit) => string;
   /** "Swap with Art for 7A · Adds a teacher gap", or what refuses the move. */
   verdict: (verdict: Verdict) => string;
-  /** One step of a chain or a repair. */
-  move: (move: Move) => Finding;
+  /** The steps of a chain, a repair or a comparison: one for each block. */
+  moves: (moves: Move[]) => Finding[];
+  /** What an edit, an undo or a redo did, in one line. */
+  summary: (moves: Move[]) => string;
+  /** "2 classes need a new sheet: 7A and 7B." */
+  changed: (changes: Omit<Changes, 'moves'>) => string;
   /** "3 moves · Closes a gap" */
   chain: (chain: Edit) => string;
   /** "2 lessons move and 1 lesson is placed." */
-  repair: (repair: Pick<Repair, 'moves'>) => string;
+  repair: (repair: { moves: Move[] }) => string;
   notApplied: (refusal: 'locked' | 'outdated') => string;
 };
 
@@ -75,6 +80,7 @@ export const createWording = (
   return {
     name: ({ type, id }) => words.name(type, id),
     requirement: (id) => words.name('requirement', id),
+    block: words.block,
     cell: words.cellTitle,
     blocker: (blocker) => wordBlocker(words, blocker),
     proof: (proof) => wordProof(words, proof),
@@ -83,14 +89,15 @@ export const createWording = (
     gap: (gap, report) => wordGap(words, gap, report),
     conflict: (conflict) => wordConflict(words, conflict),
     overCap: ({ teacherId, hours, maximum }) => wordOverMaximum(words, teacherId, hours, maximum),
-    teacherGap: (gap) => wordTeacherGap(words, gap),
-    bunchedSubject: (bunched) => wordBunchedSubject(words, bunched),
-    unevenDay: (uneven) => wordUnevenDay(words, uneven),
+    discomfortName: (name) => words.say(`discomfortName.${name}`),
+    discomfortCase: (found) => wordDiscomfortCase(words, found),
     smallRoom: (small) => wordSmallRoom(words, small),
     refusal: (refusal) => wordRefusal(words, refusal),
     effect: (edit) => wordEffect(words, edit),
     verdict: (verdict) => wordVerdict(words, verdict),
-    move: (move) => wordMove(words, move),
+    moves: (moves) => wordMoves(words, moves),
+    summary: (moves) => wordSummary(words, moves),
+    changed: (changes) => wordChanged(words, changes),
     chain: (chain) => wordChain(words, chain),
     repair: (repair) => wordRepair(words, repair),
     notApplied: (refusal) => words.say(`edit.${refusal}`),

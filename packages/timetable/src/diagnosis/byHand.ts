@@ -1,9 +1,9 @@
 import type { Cell } from '../entities/week';
 import { spanOf } from '../numbering/dayMasks';
 import { NONE } from '../numbering/slots';
-import { type Board, occupantsAt } from '../rules/board';
-import type { Conflict } from '../rules/conflict';
-import { tryPlacement } from '../rules/placement';
+import { type Board, occupantsAt } from '../numbering/formerRules/board';
+import type { Conflict } from '../numbering/formerRules/conflict';
+import { tryPlacement } from '../numbering/formerRules/placement';
 import type { GapReason, UnplacedReason } from './reason';
 
 /**

@@ -2,8 +2,8 @@ import type { SchoolData } from '../entities/records';
 import type { Lesson, ReportSummary } from '../entities/version';
 import type { Bottleneck } from '../generator/generation';
 import { NONE } from '../numbering/slots';
-import { type Board, boardOf } from '../rules/board';
-import { type ClassCell, inspectBoard, type Inspection, type Unplaced } from '../rules/inspect';
+import { type Board, boardOf } from '../numbering/formerRules/board';
+import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules/inspect';
 import { finish, type Work } from '../work';
 import { tryToClose, tryToPlace } from './byHand';
 import { type Causes, createCauses } from './causes';
@@ -80,7 +80,7 @@ export function* composeReport(
   bottlenecks?: readonly Bottleneck[],
 ): Work<Report> {
   const board = boardOf(data, lessons);
-  const inspection = inspectBoard(board);
+  const inspection = inspect(data, lessons);
   if (inspection.unplaced.length === 0 && inspection.classGaps.length === 0) {
     return { ...inspection, unplaced: [], classGaps: [], proofs: [], promiseHolds: inspection.required > 0 };
   }

@@ -75,7 +75,8 @@ export function* searchChains(
     for (let day = 0; day < slots.dayCount; day++) {
       let open = kind.starts[day]!;
       // With nothing to evict, the masks rule out nearly every start at once.
-      for (let i = 0; most === 0 && block.start === NONE && i < holders.length; i++) open &= ~busy[holders[i]!.dayRow + day]!;
+      for (let i = 0; most === 0 && block.start === NONE && i < holders.length; i++)
+        open &= ~busy[holders[i]!.dayRow + day]!;
       for (; open !== 0; open &= open - 1) {
         const start = day * slots.width + firstOf(open);
         if (start === block.start || (starts && !starts.includes(start))) continue;
@@ -85,7 +86,8 @@ export function* searchChains(
         // Two blocks of a kind gain nothing by trading places.
         if (evicted.some((other) => isStuck(other) || (other.kind === kind && other.start === start))) continue;
         steps.push({ block, start, evicted, room });
-        if (evicted.length < most && !room && kind.bundle.picking.length > 0) addRoomFights(steps, steps[steps.length - 1]!);
+        if (evicted.length < most && !room && kind.bundle.picking.length > 0)
+          addRoomFights(steps, steps[steps.length - 1]!);
       }
     }
   };
@@ -147,7 +149,7 @@ export function* searchChains(
 
   const path = [nodeOf([], goal.classes, goal.request)];
   const { mark } = path[0]!;
-  for (let sliceEnd = budget.left - STEPS_A_SLICE; path.length > 0 && budget.left > 0; ) {
+  for (let sliceEnd = budget.left - STEPS_A_SLICE; path.length > 0 && budget.left > 0;) {
     const node = path[path.length - 1]!;
     trail.undoTo(node.mark);
     chain.length = path.length - 1;

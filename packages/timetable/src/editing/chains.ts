@@ -36,14 +36,19 @@ type Attempt = { goal: Goal; from: BoardBlock[] };
 
 const presentGaps = (board: Board): number[] => {
   const gaps = filled(board.school.classes.length * board.school.slots.dayCount, 0);
-  for (const { name, holder, day, mask } of readingsOf(board)) if (name === 'classGaps') gaps[holder.dayRow + day] = mask;
+  for (const { name, holder, day, mask } of readingsOf(board))
+    if (name === 'classGaps') gaps[holder.dayRow + day] = mask;
   return gaps;
 };
 
 const attemptsFor = (board: Board, { state, blockOf }: Loaded, candidate: Candidate): Attempt[] => {
   const { school } = board;
   const { bundle, length, cells, room, moved } = candidate;
-  const from = sourcesFor(board, blockAtCell(school, bundle, cells?.[0] ?? { day: NONE, period: 0 }, length, []), moved);
+  const from = sourcesFor(
+    board,
+    blockAtCell(school, bundle, cells?.[0] ?? { day: NONE, period: 0 }, length, []),
+    moved,
+  );
   const counted = moved && blockOf[moved.lessons[0]!];
   const blocks = counted
     ? [counted]
@@ -95,7 +100,12 @@ const keyOf = (arrivals: Arrival[]): string => {
   return `${only(left, reached)} ${only(reached, left)}`;
 };
 
-function* findShortest(board: Board, loaded: Loaded, attempts: Attempt[], obstacles: Map<BoardBlock, Block[]>): Work<Edit[]> {
+function* findShortest(
+  board: Board,
+  loaded: Loaded,
+  attempts: Attempt[],
+  obstacles: Map<BoardBlock, Block[]>,
+): Work<Edit[]> {
   const trail = createTrail(loaded.state);
   const budget: Budget = { left: STEPS };
   const seen = new Set<string>();
@@ -168,5 +178,10 @@ export function* findChains(data: SchoolData, lessons: readonly Lesson[], goal: 
   const [key, bit] = [holder.dayRow + school.slots.dayOf[slot]!, school.slots.bitOf[slot]!];
   if ((tolerated[key]! & bit) === 0) return [];
   tolerated[key]! &= ~bit;
-  return yield* findShortest(board, loaded, [{ goal: { request: null, classes: [holder], tolerated }, from: [] }], obstacles);
+  return yield* findShortest(
+    board,
+    loaded,
+    [{ goal: { request: null, classes: [holder], tolerated }, from: [] }],
+    obstacles,
+  );
 }

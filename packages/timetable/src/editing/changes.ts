@@ -10,7 +10,11 @@ export type Changes = { moves: Move[]; classIds: string[]; teacherIds: string[];
 /** What a sheet shows of a course that its lessons do not store. */
 const lookOf = (course: Course | undefined): string =>
   course
-    ? JSON.stringify([course.subject.id, course.record.group || null, course.classes.concat(course.teachers).map(({ id }) => id)])
+    ? JSON.stringify([
+        course.subject.id,
+        course.record.group || null,
+        course.classes.concat(course.teachers).map(({ id }) => id),
+      ])
     : '';
 
 /** A pin is no change. `dataBefore` is for a timetable that keeps its own copy of the school. */

@@ -62,7 +62,8 @@ const masksAfter = (trial: Trial, holders: Holder[]): Masks => {
   markTopics(board.school, masks, leaving, -1);
   markTopics(board.school, masks, arrived, 1);
   // A lesson that left a clash took the periods of the one that stays with it.
-  for (const holder of holders) if (board.crowded.has(holder)) markTopics(board.school, masks, blocksAfter(trial, holder), 0);
+  for (const holder of holders)
+    if (board.crowded.has(holder)) markTopics(board.school, masks, blocksAfter(trial, holder), 0);
   return masks;
 };
 

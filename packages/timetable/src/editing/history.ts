@@ -23,7 +23,8 @@ const canLeave = ({ status, lessons }: Editable, expected: Editable | undefined)
   expected !== undefined &&
   status !== 'locked' &&
   (lessons === expected.lessons ||
-    (lessons.length === expected.lessons.length && lessons.every((each, i) => isSameLesson(each, expected.lessons[i]))));
+    (lessons.length === expected.lessons.length &&
+      lessons.every((each, i) => isSameLesson(each, expected.lessons[i]))));
 
 export const recordStep = ({ done }: History, before: Editable, after: Editable): History => ({
   done: [...done, { before: editablePart(before), after: editablePart(after) }].slice(-HISTORY_LIMIT),

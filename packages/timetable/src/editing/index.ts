@@ -5,7 +5,7 @@ export { blockersAt, type FillList, fillList, verdictsForUnplaced } from './fill
 export * from './freeAt';
 export * from './history';
 export * from './inPlace';
-export { applyMoves, isPinning, type Move } from './moves';
+export { applyMoves, isPinning, type Move, movesByBlock } from './moves';
 export * from './repair/repair';
 export { type Verdict, verdictAt, verdictsFor } from './verdicts';
 export * from './versionEdits';

@@ -1,4 +1,6 @@
+import { compile } from '../compile';
 import { lengthOf } from '../entities/courses';
+import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { groupBy } from '../groupBy';
 import { isSameCell } from '../rules/board';
@@ -74,4 +76,16 @@ export const movesBetween = (before: readonly Lesson[], after: readonly Lesson[]
     places.sort((a, b) => inWeekOrder(before[a]!, before[b]!)),
     arriving.sort(inWeekOrder),
   );
+};
+
+/** Puts the moves of lessons that run together, and go the same way, in one list. */
+export const movesByBlock = (data: SchoolData, moves: readonly Move[]): Move[][] => {
+  const { courseById } = compile(data);
+  const keyOf = (move: Move): string => {
+    const ends = [move.kind === 'add' ? null : move.from, move.kind === 'remove' ? null : move.to];
+    const { requirementId } = (ends[0] ?? ends[1])!;
+    const times = ends.map((end) => end && `${end.day} ${end.period} ${lengthOf(end)}`);
+    return `${times} ${courseById.get(requirementId)?.bundle.number ?? `deleted ${requirementId}`}`;
+  };
+  return [...groupBy(moves, keyOf).values()];
 };

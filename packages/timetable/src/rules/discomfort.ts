@@ -71,6 +71,12 @@ export const findSmallRooms = ({ school, lessons }: Board): SmallRoom[] => {
   return [...groups.values()].map((places) => {
     const { requirementId, roomId } = lessons[places[0]!]!;
     const students = school.courseById.get(requirementId)!.pupils;
-    return { requirementId, roomId: roomId!, students, capacity: school.holderById.room.get(roomId!)!.seats, lessons: places };
+    return {
+      requirementId,
+      roomId: roomId!,
+      students,
+      capacity: school.holderById.room.get(roomId!)!.seats,
+      lessons: places,
+    };
   });
 };

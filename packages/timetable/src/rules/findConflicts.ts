@@ -89,7 +89,8 @@ const findSurplus = (board: Board, bundle: Bundle): Conflict[] =>
       );
     const own = blocksOf(board, bundle).filter((block) => lessonIn(board, block, course) !== undefined);
     const hours = hoursIn(own);
-    if (hours > bundle.hours) return among({ kind: 'tooManyLessons', requirementId, hours, required: bundle.hours }, own);
+    if (hours > bundle.hours)
+      return among({ kind: 'tooManyLessons', requirementId, hours, required: bundle.hours }, own);
     return [...groupBy(own, ({ length }) => length).values()].flatMap((blocks) => {
       const breach = splitBreach(bundle, requirementId, blocks);
       const unfixed = blocks.filter((block) => !isFixed(block));

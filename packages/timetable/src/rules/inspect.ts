@@ -53,8 +53,7 @@ export type Inspection = Discomfort &
 const findUnplaced = (board: Board): Unplaced[] => {
   const { school, lessons, blockOf } = board;
   const uncounted = uncountedOf(board);
-  const isComplete = (): boolean =>
-    lessons.reduce((sum, { length = 1 }) => sum + length, 0) === school.requiredHours;
+  const isComplete = (): boolean => lessons.reduce((sum, { length = 1 }) => sum + length, 0) === school.requiredHours;
   if (uncounted.size === 0 && isComplete()) return [];
   const stored = filled(school.courses.length, 0);
   const counted = filled(school.courses.length, 0);

@@ -193,7 +193,8 @@ export const tryChange = (board: Board, arrivals: readonly Arrival[], removed: B
       const holder = held[i]!;
       busy[holder.dayRow + day]! &= ~periods;
       if (!board.crowded.has(holder)) continue;
-      for (const other of blocksAfter(trial, holder)) if (other.day === day) busy[holder.dayRow + day]! |= other.periods;
+      for (const other of blocksAfter(trial, holder))
+        if (other.day === day) busy[holder.dayRow + day]! |= other.periods;
     }
   });
   for (let i = 0; i < arrivals.length && trial.conflicts.length === 0; i++) arrive(trial, arrivals[i]!);

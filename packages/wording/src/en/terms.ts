@@ -1,8 +1,16 @@
-export const days = { 0: 'Monday', 1: 'Tuesday', 2: 'Wednesday', 3: 'Thursday', 4: 'Friday', 5: 'Saturday' };
+export const days = {
+  0: 'Monday',
+  1: 'Tuesday',
+  2: 'Wednesday',
+  3: 'Thursday',
+  4: 'Friday',
+  5: 'Saturday',
+  6: 'Sunday',
+};
 
 export const daysInSentence = days;
 
-export const shortDays = { 0: 'Mon', 1: 'Tue', 2: 'Wed', 3: 'Thu', 4: 'Fri', 5: 'Sat' };
+export const shortDays = { 0: 'Mon', 1: 'Tue', 2: 'Wed', 3: 'Thu', 4: 'Fri', 5: 'Sat', 6: 'Sun' };
 
 export const terms = {
   cell: '{{day}} period {{period}}',
@@ -11,6 +19,14 @@ export const terms = {
   commonLesson: '{{subject}} for all classes',
   deletedLesson: 'A deleted course for {{className}}',
   allClasses: 'all classes',
+  allClassesTitle: 'All classes',
+  noTeacher: 'no teacher',
+  noOneClass: 'no single class',
+  group: '{{subject}} ({{group}})',
+  longLesson: '{{lesson}} ({{count}} periods)',
+  lessons_zero: 'no lesson',
+  lessons_one: '{{count}} lesson',
+  lessons_other: '{{count}} lessons',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
   periods_zero: 'no period',

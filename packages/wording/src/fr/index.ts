@@ -1,4 +1,5 @@
 export * from './diagnosis';
+export * from './discomfort';
 export * from './editing';
 export * from './importing';
 export * from './rules';

@@ -1,8 +1,8 @@
 import { comfortTargets } from '../../numbering/comfortTargets';
 import { FREE_BETWEEN, LESSONS_IN } from '../../numbering/dayMasks';
 import { NONE } from '../../numbering/slots';
-import { discomfortOf } from '../../rules/findDiscomfort';
-import { isRoomTooSmall } from '../../rules/lessonRules';
+import { discomfortOf } from '../../numbering/formerRules/findDiscomfort';
+import { isRoomTooSmall } from '../../numbering/formerRules/lessonRules';
 import { type Step, takeSteps, type Workbench } from '../search/workbench';
 
 const SMALL_ROOM = 10;

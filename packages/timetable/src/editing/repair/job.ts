@@ -1,7 +1,7 @@
 import { precheck, provedShortfall, searchProofs } from '../../diagnosis';
 import type { Lesson } from '../../entities/version';
-import { type Board, boardOf } from '../../rules/board';
-import { inspectBoard, type Inspection } from '../../rules/inspect';
+import { type Board, boardOf } from '../../numbering/formerRules/board';
+import { inspectBoard, type Inspection } from '../../numbering/formerRules/inspect';
 import type { Work } from '../../work';
 import type { Effort } from '../search/searchChains';
 

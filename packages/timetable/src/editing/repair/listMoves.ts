@@ -1,7 +1,7 @@
 import { NONE } from '../../numbering/slots';
-import { inspectBoard } from '../../rules/inspect';
+import { inspectBoard } from '../../numbering/formerRules/inspect';
 import type { Work } from '../../work';
-import { isSameLesson, type Move, moveTo } from '../moves';
+import { isSameLesson, type Move } from '../moves';
 import { type Step, toLesson, type Workbench } from '../search/workbench';
 import { isFree, LESSONS_A_SLICE, mayUseRoom, type Site } from './site';
 
@@ -47,7 +47,7 @@ export function* listMoves({ bench, pins }: Site): Work<Move[]> {
   const stay = (index: number, step: Step): void => {
     isAccountedFor[index] = true;
     const to = toLesson(bench, step, board.lessons[index]!.manual);
-    if (!isSameLesson(to, board.lessons[index])) moves.push(moveTo(board.lessons, index, to));
+    if (!isSameLesson(to, board.lessons[index])) moves.push({ kind: 'move', index, from: board.lessons[index]!, to });
   };
   for (const pin of pins) stay(homeAt(pin.lesson, pin.slot)!, pin);
   for (let lesson = 0; lesson < slotOf.length; lesson++) {

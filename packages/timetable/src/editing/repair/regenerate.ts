@@ -1,7 +1,7 @@
 import type { SchoolData } from '../../entities/records';
 import type { Lesson } from '../../entities/version';
 import { createSearch } from '../../generator/search';
-import type { Inspection } from '../../rules/inspect';
+import type { Inspection } from '../../numbering/formerRules/inspect';
 import type { Work } from '../../work';
 import { inspectInSlices, type Job } from './job';
 

@@ -1,7 +1,7 @@
 import type { SchoolData } from '../../entities/records';
 import type { Lesson } from '../../entities/version';
-import { boardOf } from '../../rules/board';
-import { inspectBoard } from '../../rules/inspect';
+import { boardOf } from '../../numbering/formerRules/board';
+import { inspectBoard } from '../../numbering/formerRules/inspect';
 import type { Work } from '../../work';
 import { applyMoves, type Move } from '../moves';
 import { repairByChains } from './byChains';

@@ -1,6 +1,6 @@
 import { NONE } from '../../numbering/slots';
-import { type Board, EVERY_CLASS, holdersOf } from '../../rules/board';
-import { inspectBoard } from '../../rules/inspect';
+import { type Board, EVERY_CLASS, holdersOf } from '../../numbering/formerRules/board';
+import { inspectBoard } from '../../numbering/formerRules/inspect';
 import type { Work } from '../../work';
 import { addObstacle, createWorkbench, type Step, type Workbench } from '../search/workbench';
 

@@ -1,6 +1,6 @@
 import { FREE_BEFORE_LAST, LESSONS_IN, spanOf } from '../../numbering/dayMasks';
 import { NONE } from '../../numbering/slots';
-import { SCORE_PENALTY } from '../../rules/inspect';
+import { SCORE_PENALTY } from '../../numbering/formerRules/inspect';
 import { isCommon } from './commonCourses';
 import type { Site } from './site';
 

@@ -2,8 +2,8 @@ import type { Lesson } from '../../entities/version';
 import { markUnavailable } from '../../numbering/holders';
 import type { NumberedSchool } from '../../numbering/numberSchool';
 import { filled, NONE } from '../../numbering/slots';
-import type { Board } from '../../rules/board';
-import { rankRooms } from '../../rules/placement';
+import type { Board } from '../../numbering/formerRules/board';
+import { rankRooms } from '../../numbering/formerRules/placement';
 
 /** Where one lesson goes. */
 export type Step = { lesson: number; slot: number; room: number };
