@@ -1,72 +1,51 @@
 import { type ReactElement, useId, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../styles/theme';
 import { isSecondTap } from './doubleTap';
-import { Modal } from './Modal';
+import { Entrance } from './Entrance';
 import { dismissUppermost, type Layer, removeLayer, showLayer, useOverlays } from './overlayStack';
 
 type Props = Omit<Layer, 'id'>;
 
-const ENTRANCES = { bottom: 'slideInUp', side: 'fadeIn', middle: 'fadeIn' } as const;
-const ENTRANCE_MS = 180;
-
 const dismissByTap = (): void => void (isSecondTap() || dismissUppermost());
 
-const Placed = ({ place, isCovered, children }: Pick<Layer, 'place' | 'children'> & { isCovered: boolean }) => (
-  // `inert` keeps a browser's Tab key out.
-  <View aria-hidden={isCovered} {...{ inert: isCovered }} style={[StyleSheet.absoluteFill, styles.clear]}>
-    <KeyboardAvoidingView behavior="padding" style={[styles.room, styles.clear, styles[place]]}>
-      {children}
-    </KeyboardAvoidingView>
-  </View>
-);
-
-const Scrim = ({ place }: Pick<Layer, 'place'>): ReactElement => (
-  <Pressable
-    accessible={false}
-    tabIndex={-1}
-    onPress={dismissByTap}
-    style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().scrim, opacity: place === 'side' ? 0.2 : 0.5 }]}
-  />
-);
-
-const UpperLayers = (): ReactElement[] => {
-  const layers = useOverlays((overlays) => overlays.layers);
-  return layers.slice(1).map((layer) => (
-    <View key={layer.id} style={StyleSheet.absoluteFill}>
-      <Scrim place={layer.place} />
-      <Placed place={layer.place} isCovered={layer !== layers.at(-1)}>
-        {layer.children}
-      </Placed>
-    </View>
-  ));
-};
-
-const NativeModal = ({ place, children }: Pick<Layer, 'place' | 'children'>): ReactElement => {
-  const label = useOverlays(({ layers }) => layers.at(-1)?.label);
-  const isCovered = useOverlays(({ layers }) => layers.length > 1);
+const Veiled = ({ id, place, children }: Pick<Layer, 'id' | 'place' | 'children'>): ReactElement => {
+  const veil = { backgroundColor: useTheme().scrim, opacity: place === 'side' ? 0.2 : 0.5 };
+  const isCovered = useOverlays(({ layers }) => layers.at(-1)?.id !== id);
   return (
-    <Modal
-      isVisible
-      aria-label={label}
-      animationIn={ENTRANCES[place]}
-      animationInTiming={ENTRANCE_MS}
-      backdropTransitionInTiming={ENTRANCE_MS}
-      backdropOpacity={1}
-      customBackdrop={<Scrim place={place} />}
-      onBackButtonPress={dismissUppermost}
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      style={styles.modal}
-    >
-      <Placed place={place} isCovered={isCovered}>
-        {children}
-      </Placed>
-      <UpperLayers />
-    </Modal>
+    // `inert` keeps a browser's Tab key out.
+    <View aria-hidden={isCovered} {...{ inert: isCovered }} style={StyleSheet.absoluteFill}>
+      <Entrance from={place} style={styles.room}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.room, styles[place]]}>
+          {children}
+        </KeyboardAvoidingView>
+      </Entrance>
+      {/* After the content, so that a browser gives the focus to that. */}
+      <Entrance from="middle" style={[StyleSheet.absoluteFill, styles.behind]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={dismissByTap} style={[styles.fill, veil]} />
+      </Entrance>
+    </View>
   );
 };
+
+const UpperLayers = (): ReactElement[] =>
+  useOverlays(({ layers }) => layers)
+    .slice(1)
+    .map((layer) => <Veiled key={layer.id} {...layer} />);
+
+const NativeModal = ({ children }: Pick<Layer, 'children'>): ReactElement => (
+  <Modal
+    transparent
+    aria-label={useOverlays(({ layers }) => layers.at(-1)?.label)}
+    onRequestClose={dismissUppermost}
+    statusBarTranslucent
+    supportedOrientations={['portrait', 'landscape']}
+  >
+    {children}
+    <UpperLayers />
+  </Modal>
+);
 
 /**
  * Covers the app while it is mounted, above the keyboard. The backdrop, Escape and Android's back dismiss it.
@@ -79,13 +58,19 @@ export const Overlay = ({ label, place, onDismiss, children }: Props): ReactElem
   useLayoutEffect(() => showLayer({ id, label, place, onDismiss, children }), [id, label, place, onDismiss, children]);
   useLayoutEffect(() => () => removeLayer(id), [id]);
   const opensModal = useOverlays(({ layers, isDismissing }) => layers[0]?.id === id && !isDismissing);
-  return opensModal ? <NativeModal place={place}>{children}</NativeModal> : null;
+  return opensModal ? (
+    <NativeModal>
+      <Veiled id={id} place={place}>
+        {children}
+      </Veiled>
+    </NativeModal>
+  ) : null;
 };
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  clear: { pointerEvents: 'box-none' },
-  room: { flex: 1 },
+  fill: { flex: 1 },
+  behind: { zIndex: -1 },
+  room: { flex: 1, pointerEvents: 'box-none' },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   side: { alignItems: 'flex-end' },
   middle: { alignItems: 'center', justifyContent: 'center' },

@@ -104,7 +104,7 @@ export const Sheet = (props: Props): ReactElement | null => {
       </Surface>
     );
   const frame = isWide
-    ? [styles.panel, { paddingTop: insets.top, paddingRight: insets.right }]
+    ? [styles.panel, { borderColor: line.hairline, paddingTop: insets.top, paddingRight: insets.right }]
     : [styles.sheet, layout === 'tall' && styles.fill, { marginTop: insets.top + 24 }];
   return (
     <Overlay label={title} place={isWide ? 'side' : 'bottom'} onDismiss={close}>
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
   },
-  panel: { flex: 1, width: PANEL_WIDTH },
+  panel: { flex: 1, width: PANEL_WIDTH, borderLeftWidth: 1 },
   docked: { width: PANEL_WIDTH, maxWidth: '40%', borderLeftWidth: 1 },
   fill: { flex: 1 },
   form: { padding: MARGIN, gap: 18 },

@@ -8,3 +8,8 @@ export const READABLE_WIDTH = 680;
 /** On a wide screen: the menu that stays open, and a sheet as a side panel. */
 export const MENU_WIDTH = 220;
 export const PANEL_WIDTH = 400;
+/** How sheets and questions appear. */
+export const ENTRANCE = {
+  ms: 160,
+  offsets: { bottom: { x: 0, y: 80 }, side: { x: 60, y: 0 }, middle: { x: 0, y: 0 } },
+};
