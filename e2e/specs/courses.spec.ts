@@ -70,7 +70,7 @@ test('a curriculum goes to several classes with their own teachers, and Common a
   await button(page, 'Back').click();
   await button(page, 'Allocation').click();
   await expect(button(page, '7B, Maths: 5 h, Teacher 4')).toBeVisible();
-  await expect(button(page, /^7C\d/)).toHaveText('7C8 of 20 h');
+  await expect(button(page, '7C 8 of 20 h')).toBeVisible();
   await button(page, '7C, Art: 1 h, Teacher 1').click();
   await tick(page, 'Common course');
   await tick(page, '7B');

@@ -94,7 +94,7 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
     await type('Weekly hours', String(hours));
     if (subject === 'Art') {
       await tap(/^More options/);
-      await pick('Split', '2');
+      await pick('Split', 'A double');
     }
     await addAnother(subject);
   }
@@ -138,7 +138,7 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
   await tap('Save');
   await tap('Back');
   await generate(page, tap);
-  expect(effort.taps).toBe(63);
+  expect(effort.taps).toBe(65);
 
   const stored = await storedSchool(account);
   const { school, subjects } = stored.data;
@@ -197,7 +197,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await course('Study', null, '2');
   await addAnother('Study');
   await course('Science', 'Teacher 4', '2');
-  await pick('Split', '2');
+  await pick('Split', 'A double');
   await together(null, 'Group A');
   await addAnother('Science');
   await course('Science', 'Teacher 4');
@@ -209,7 +209,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await expect(shown(page, '12 of 30 h')).toBeVisible();
   await expect(page.getByRole('group', { name: 'At the same time' })).toHaveText([
     /^At the same time3 hFrench.*Spanish/,
-    /^At the same time22 hScience · Group A.*Science · Group B/,
+    /^At the same timeA double2 hScience · Group A.*Science · Group B/,
   ]);
 
   await tap('Copy a curriculum');
@@ -217,7 +217,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await tap('Copy');
   await tap('Add course');
   await course('Sport', 'Teacher 6', '2');
-  await pick('Split', '2');
+  await pick('Split', 'A double');
   await tap(/^Other classes/);
   await tick('9B');
   await tap(/^Other teachers/);

@@ -1,7 +1,9 @@
 import { startStandIn } from '@school-timetable/server/testing';
+import { buildSchool } from '@school-timetable/timetable/testing';
 import { afterAll, expect, test } from 'vitest';
 
 import { aTeacher, dataOf, enterSchool, newUser, problemFrom, teacherNames } from '../infrastructures/testing/samples';
+import { copyCurriculum } from './records/copyCurriculum';
 
 const server = await startStandIn();
 afterAll(server.close);
@@ -77,12 +79,84 @@ test('a deletion removes what its preview said, and restamps no version', async 
   const kept = lessons.filter((lesson) => lesson.teacherId !== teacherId);
 
   expect(app.records.previewRemoval('teacher', teacherId)).toEqual({
-    requirements: taught.length,
+    deleted: taught.length,
+    keepable: taught.length,
+    reduced: 0,
     lessons: lessons.length - kept.length,
-    lockedVersions: ['Autumn'],
+    lockedVersions: [],
   });
   await app.records.remove('teacher', teacherId);
   expect(app.read().open.records.requirement).toHaveLength(requirements.length - taught.length);
   expect(app.read().open.versions.map((version) => version.lessons)).toEqual([lessons, kept]);
   expect(app.read().pending).toBe(1 + taught.length);
+});
+
+/** Two classes that share Sport, and an option block in the first. */
+const withSharedCourses = async () => {
+  const { app } = await newUser(server.url);
+  const data = buildSchool({
+    rows: [
+      ['7A', 'Sport', 'T1', 2, 'Gym'],
+      ['7A', 'French', 'T2', 3],
+      ['7A', 'Spanish', 'T3', 3],
+      ['7B', 'Meeting', 'T1', 1],
+    ],
+    classes: { '7C': {} },
+  });
+  const more = [
+    { sharedWith: ['7B'], coTeacherIds: ['T2'], longLessons: [2], fixed: [{ day: 0, period: 1, length: 2 }] },
+    { togetherId: 'options' },
+    { togetherId: 'options', group: 'B' },
+    { classId: null },
+  ];
+  await app.schools.createFrom({
+    data: { ...data, requirements: data.requirements.map((course, i) => ({ ...course, ...more[i] })) },
+  });
+  const { classes, teachers, subjects, rooms } = dataOf(app);
+  const id = (name) => [...classes, ...teachers, ...subjects, ...rooms].find((record) => record.name === name).id;
+  const courses = (subject) => dataOf(app).requirements.filter(({ subjectId }) => subjectId === id(subject));
+  return { app, id, courses };
+};
+
+test('a course with other classes or teachers only loses the one that is deleted', async () => {
+  const { app, id, courses } = await withSharedCourses();
+  expect(app.records.previewRemoval('teacher', id('T2'))).toMatchObject({ deleted: 1, keepable: 1, reduced: 1 });
+  await app.records.remove('teacher', id('T2'));
+  expect(courses('Spanish')).toMatchObject([{ togetherId: null }]);
+  await app.records.remove('class', id('7A'));
+  expect(courses('Sport')).toMatchObject([{ classId: id('7B'), sharedWith: [], teacherId: id('T1'), coTeacherIds: [] }]);
+  expect(dataOf(app).requirements).toHaveLength(2);
+});
+
+test('courses can be kept without their room or teacher, unless nobody is left in them', async () => {
+  const { app, id, courses } = await withSharedCourses();
+  await app.records.remove('room', id('Gym'), { keepsCourses: true });
+  await app.records.remove('teacher', id('T3'), { keepsCourses: true });
+  await app.records.remove('teacher', id('T1'), { keepsCourses: true });
+  expect(courses('Sport')).toMatchObject([{ roomId: null, teacherId: id('T2') }]);
+  expect(courses('Spanish')).toMatchObject([{ teacherId: null, togetherId: expect.any(String) }]);
+  expect(courses('Meeting')).toEqual([]);
+});
+
+test('a copy keeps rooms, splits and options, takes other teachers, and repeats no subject', async () => {
+  const { app, id, courses } = await withSharedCourses();
+  const copying = { from: id('7A'), successors: new Map([[id('T2'), id('T1')]]), newId: app.records.newId };
+  const copyTo = (name) => copyCurriculum(dataOf(app).requirements, { ...copying, to: id(name) });
+  expect(copyTo('7B')).toHaveLength(2);
+  await app.records.saveMany(copyTo('7C'));
+  expect(copyTo('7C')).toEqual([]);
+
+  const copyOf = (subject) => courses(subject).find(({ classId }) => classId === id('7C'));
+  const { id: _, ...sport } = copyOf('Sport');
+  expect(sport).toEqual({
+    classId: id('7C'),
+    isCommon: false,
+    subjectId: id('Sport'),
+    teacherId: id('T1'),
+    roomId: id('Gym'),
+    weeklyHours: 2,
+    longLessons: [2],
+  });
+  expect(copyOf('Spanish')).toMatchObject({ togetherId: copyOf('French').togetherId, group: 'B' });
+  expect(new Set(courses('French').map(({ togetherId }) => togetherId)).size).toBe(2);
 });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { isStale } from './version';
-import { cellKind, isSameWeek, periodTimes, usableCells, weekOf, weekSchema } from './week';
+import { cellKind, daysInOrder, isSameWeek, periodTimes, usableCells, weekOf, weekSchema } from './week';
 
 const plain = { days: [0, 1, 2, 3, 4], periodsPerDay: 7, startTime: '08:00', periodMinutes: 45 };
 const week = (changes = {}) => weekSchema.parse({ ...plain, ...changes });
@@ -43,6 +43,11 @@ describe('usable slots', () => {
     expect(usableCells(school).map((cell) => cell.day)).toEqual([0, 2, 5]);
   });
 
+  it('orders the days from the one that the week starts on', () => {
+    expect(daysInOrder(week({ days: [0, 1, 6] }))).toEqual([0, 1, 6]);
+    expect(daysInOrder(week({ days: [0, 1, 5, 6], firstDay: 5 }))).toEqual([5, 6, 0, 1]);
+  });
+
   it.each([
     [5, 1],
     [0, 0],
@@ -66,6 +71,25 @@ describe('times', () => {
     expect(faults({ startTime })).toEqual(['startTime invalid_format']);
   });
 
+  it('moves later periods by breaks and a lunch of its own length', () => {
+    const breaks = [{ afterPeriod: 2, minutes: 20 }];
+    const primary = week({ startTime: '08:45', lunchPeriod: 5, lunchMinutes: 60, breaks });
+    expect(periodTimes(primary, 3)).toEqual({ start: '10:35', end: '11:20' });
+    expect(periodTimes(primary, 5)).toEqual({ start: '12:05', end: '13:05' });
+    expect(periodTimes(primary, 7).end).toBe('14:35');
+  });
+
+  it('goes on from the end of a period with its own times', () => {
+    const school = week({ ownTimes: [{ period: 2, start: '9h00', end: '9:20' }] });
+    expect([1, 2, 3].map((period) => periodTimes(school, period).start)).toEqual(['08:00', '09:00', '09:20']);
+  });
+
+  it('rings other bells only on their days', () => {
+    const otherBells = [{ days: [4], startTime: '09:00', periodMinutes: 30 }];
+    const school = week({ breaks: [{ afterPeriod: 1, minutes: 10 }], otherBells });
+    expect([4, 3, undefined].map((day) => periodTimes(school, 2, day).start)).toEqual(['09:30', '08:55', '08:55']);
+  });
+
   it('lets a day end at midnight, but not after', () => {
     expect(periodTimes(week({ startTime: '18:45' }), 7).end).toBe('24:00');
     expect(faults({ startTime: '18:46' })).toEqual(['startTime pastMidnight']);
@@ -83,13 +107,19 @@ describe('validation', () => {
 
   it.each([
     [{ days: [] }, 'days too_small'],
-    [{ days: [6] }, 'days.0 too_big'],
+    [{ days: [7] }, 'days.0 too_big'],
     [{ days: [-1] }, 'days.0 too_small'],
     [{ periodsPerDay: 0 }, 'periodsPerDay too_small'],
     [{ periodsPerDay: 13 }, 'periodsPerDay too_big'],
     [{ periodsPerDay: 6.5 }, 'periodsPerDay invalid_type'],
     [{ periodMinutes: 29 }, 'periodMinutes too_small'],
     [{ periodMinutes: 91 }, 'periodMinutes too_big'],
+    [{ breaks: [{ afterPeriod: 2, minutes: 0 }] }, 'breaks.0.minutes too_small'],
+    [{ startTime: '18:45', breaks: [{ afterPeriod: 2, minutes: 1 }] }, 'startTime pastMidnight'],
+    [{ ownTimes: [{ period: 2, start: '08:30', end: '09:30' }] }, 'ownTimes timesOutOfOrder'],
+    [{ ownTimes: [{ period: 2, start: '09:30', end: '09:30' }] }, 'ownTimes timesOutOfOrder'],
+    [{ otherBells: [{ ...plain, days: [1], startTime: '22:00' }] }, 'otherBells pastMidnight'],
+    [{ otherBells: [plain, { ...plain, days: [1] }] }, 'otherBells bellsRepeated'],
     [{ lunchPeriod: 0 }, 'lunchPeriod too_small'],
     [{ lunchPeriod: 8 }, 'lunchPeriod lunchOutsideDay'],
     [{ halfDays: [{ day: 2, lastPeriod: 8 }] }, 'halfDays halfDayTooLong'],
@@ -107,6 +137,10 @@ describe('a change of week', () => {
     { periodsPerDay: 6 },
     { startTime: '08:30' },
     { periodMinutes: 50 },
+    { firstDay: 2 },
+    { breaksAfter: [2] },
+    { breaks: [{ afterPeriod: 2, minutes: 5 }] },
+    { otherBells: [{ ...plain, days: [4], periodMinutes: 40 }] },
     { lunchPeriod: 4 },
     { halfDays: [{ day: 2, lastPeriod: 3 }] },
   ])('to %j makes a version stale', (changes) => {

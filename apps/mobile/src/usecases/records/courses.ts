@@ -68,7 +68,6 @@ export const twinsOf = (data: SchoolData, course: Requirement, opened?: Requirem
     (other) =>
       other.subjectId === course.subjectId &&
       other.id !== course.id &&
-      !(course.togetherId && other.togetherId === course.togetherId) &&
       classIdsOf(other, data.classes).some((id) => reached.has(id)),
   );
 };

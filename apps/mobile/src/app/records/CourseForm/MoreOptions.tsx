@@ -1,3 +1,4 @@
+import { lengthsOf } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -56,7 +57,7 @@ const SplitFields = ({
           label={t('course.lengths')}
           hint={t('course.lengthsHint')}
           keyboardType="numbers-and-punctuation"
-          value={typed.split === OWN_SPLIT ? typed.ownSplit : splitText({ ...course, weeklyHours: hours })}
+          value={typed.split === OWN_SPLIT ? typed.ownSplit : lengthsOf({ ...course, weeklyHours: hours }).join('+')}
           onChangeText={(ownSplit) => onChange({ split: OWN_SPLIT, ownSplit })}
           error={faultAt('ownSplit')}
         />

@@ -60,7 +60,7 @@ export const useCourseForm = (record: Requirement | undefined, preset: Preset): 
   const { typed, onChange, faultAt } = useTyped(form);
   const draft = draftOf(typed, setting);
 
-  const twins = twinsOf(data, draft.course, opened);
+  const twins = twinsOf(data, draft.course, opened).filter((twin) => !draft.partners.includes(twin));
   const twinClasses = [...new Set(twins.flatMap((twin) => classIdsOf(twin, data.classes)))]
     .filter((id) => attends(draft.course, id))
     .map((id) => findById(data.classes, id)!);

@@ -96,7 +96,7 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
           onPress={() => navigation.navigate('Allocation')}
         />
       )}
-      {version ? (
+      {version && requirements.length > 0 ? (
         <TimetableSummary data={data} version={version} inspection={inspection} />
       ) : (
         <FirstSteps firstClass={classes[0]} hasCourses={hasCourses} />

@@ -23,7 +23,7 @@ export const course = {
   group: 'Group',
   groupHint: 'Optional, such as Group A. Shown in timetables.',
   otherHours: '{{name}}, at the same time, has {{count}} h.',
-  otherSplit: '{{name}}, at the same time, is split {{split}}.',
+  otherSplit: '{{name}}, at the same time, has another split: {{split}}.',
   partnerClash: 'Courses at the same time need teachers and rooms of their own.',
   setTimes: 'Set times',
   setTime: 'Set time',
@@ -44,6 +44,8 @@ export const course = {
   takeAway_one: 'Take {{subject}} from {{count}} class?',
   takeAway_other: 'Take {{subject}} from {{count}} classes?',
   take: 'Take it away',
+  double: 'A double',
+  oneLesson: 'One lesson',
 };
 
 export const allocation = {

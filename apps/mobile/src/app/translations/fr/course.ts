@@ -25,7 +25,7 @@ export const course: typeof en.course = {
   group: 'Groupe',
   groupHint: 'Facultatif, comme Groupe A. Affiché dans les grilles.',
   otherHours: '{{name}}, en même temps, a {{count}} h.',
-  otherSplit: '{{name}}, en même temps, est découpé en {{split}}.',
+  otherSplit: '{{name}}, en même temps, a un autre découpage : {{split}}.',
   partnerClash: 'Des cours simultanés demandent chacun leur enseignant et leur salle.',
   setTimes: 'Horaires fixés',
   setTime: 'Horaire fixé',
@@ -47,6 +47,8 @@ export const course: typeof en.course = {
   takeAway_one: 'Retirer {{subject}} à {{count}} classe ?',
   takeAway_other: 'Retirer {{subject}} à {{count}} classes ?',
   take: 'Retirer',
+  double: 'Un cours double',
+  oneLesson: 'Une seule séance',
 };
 
 export const allocation: typeof en.allocation = {
