@@ -19,7 +19,10 @@ const openClass = async (page, name) => {
 };
 const tick = (within, name) => within.getByRole('checkbox', { name }).click();
 
-test('a new course follows its subject, keeps what was typed, and stores nothing unasked', async ({ page, account }) => {
+test('a new course follows its subject, keeps what was typed, and stores nothing unasked', async ({
+  page,
+  account,
+}) => {
   const school = await enter(page, account, { rows: ROWS, classes: { '7B': {} }, subjects: { Music: {} } });
   await button(page, 'Show').click();
   await button(page, 'Add course').click();
@@ -48,7 +51,10 @@ test('a curriculum goes to several classes with their own teachers, and Common a
   page,
   account,
 }) => {
-  const school = await enter(page, account, { rows: [...ROWS, ['7C', 'Maths', 'Teacher 3', 4]], classes: { '7B': {} } });
+  const school = await enter(page, account, {
+    rows: [...ROWS, ['7C', 'Maths', 'Teacher 3', 4]],
+    classes: { '7B': {} },
+  });
   await openClass(page, '7A');
   await button(page, 'Copy a curriculum').click();
   await tick(page, '7B');

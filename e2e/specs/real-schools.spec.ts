@@ -43,9 +43,15 @@ const lessonsOf = (lessons, course) => lessons.filter(({ requirementId }) => req
 const timesOf = ({ data, lessons }, isWanted) =>
   data.requirements
     .filter((course) => isWanted(nameIn(data.subjects, course.subjectId), course))
-    .map((course) => lessonsOf(lessons, course).map(({ day, period }) => `${day}.${period}`).sort());
+    .map((course) =>
+      lessonsOf(lessons, course)
+        .map(({ day, period }) => `${day}.${period}`)
+        .sort(),
+    );
 const daysOf = ({ data, lessons }, teacher) => [
-  ...new Set(lessons.filter(({ teacherId }) => teacherId && nameIn(data.teachers, teacherId) === teacher).map(({ day }) => day)),
+  ...new Set(
+    lessons.filter(({ teacherId }) => teacherId && nameIn(data.teachers, teacherId) === teacher).map(({ day }) => day),
+  ),
 ];
 
 const generate = async (page, tap) => {

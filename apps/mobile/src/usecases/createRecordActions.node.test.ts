@@ -124,7 +124,9 @@ test('a course with other classes or teachers only loses the one that is deleted
   await app.records.remove('teacher', id('T2'));
   expect(courses('Spanish')).toMatchObject([{ togetherId: null }]);
   await app.records.remove('class', id('7A'));
-  expect(courses('Sport')).toMatchObject([{ classId: id('7B'), sharedWith: [], teacherId: id('T1'), coTeacherIds: [] }]);
+  expect(courses('Sport')).toMatchObject([
+    { classId: id('7B'), sharedWith: [], teacherId: id('T1'), coTeacherIds: [] },
+  ]);
   expect(dataOf(app).requirements).toHaveLength(2);
 });
 

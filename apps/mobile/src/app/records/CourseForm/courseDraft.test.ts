@@ -57,4 +57,4 @@ it.each(['3+2', ' 2 + 3 ', '3, 2', '3 2', '３＋２', '٣،٢', '3h+2h', '3+2+'
 );
 
 it('spells out a split unless it is long', () =>
-  expect([4, 12].map((weeklyHours) => splitText({ weeklyHours, longLessons: [2] }))).toEqual(['2+1+1', '2×1 + 1×10']));
+  expect([4, 12].map((weeklyHours) => splitText({ weeklyHours, longLessons: [2] }))).toEqual(['2+1+1', '2 + 10×1']));
