@@ -111,6 +111,32 @@ test('two devices edit and delete the same records, and end up equal', async ({ 
   const expected = ['Deleted, then edited', 'Newer edit'];
   expect(await onServer(school)).toEqual(expected);
   for (const page of [first, second]) await expect.poll(() => listed(page)).toEqual(expected);
+
+  await expect(shown(first, 'Clashed with another device')).toHaveCount(1);
+  await button(first, 'Edit Newer edit').click();
+  await expect(shown(first.getByRole('dialog'), '(name: Older edit) was replaced')).toBeVisible();
+  await button(first, 'Restore').click();
+  await expect.poll(() => onServer(school)).toEqual(['Deleted, then edited', 'Older edit']);
+
+  await openSection(second, 'Dashboard');
+  await expect(shown(second, 'You deleted “Deleted, then edited”')).toBeVisible();
+  await button(second, 'Delete again').click();
+  await expect.poll(() => onServer(school)).toEqual(['Older edit']);
+  expect(await school.stored('requirement')).toHaveLength(1);
+});
+
+test('a failed first sync says so, and a 500 is not called offline', async ({ page, account }) => {
+  const school = await seedSchool(account, SCHOOL);
+  await page.route('**/entitlement', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
+  );
+  await signIn(page, account);
+  await expect(shown(page, 'Your schools could not be loaded yet')).toBeVisible();
+  await expect(shown(page, 'The server has a problem')).toBeVisible();
+  await expect(shown(page, 'Create your first school')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await expect(shown(page, school.name)).toBeVisible({ timeout: 70_000 });
 });
 
 test('a 401 leads to Sign-in, and the queued edits are sent afterwards', async ({ page, context, account }) => {
@@ -205,11 +231,20 @@ test('a save that storage refuses says so, and keeps what was typed', async ({ p
   await expect.poll(() => onServer(school)).toContain('Teacher 5');
 });
 
-test('a school that another device deletes closes', async ({ page, account }) => {
+test('a school that another device deletes closes, and its unsent work is offered back', async ({
+  page,
+  context,
+  account,
+}) => {
   const school = await seedSchool(account, SCHOOL);
   await openTeachers(page, account, school);
+  await context.setOffline(true);
+  await rename(page, 'Teacher 1', 'Teacher 5');
   await account.call('deleteRecord', { type: 'school', id: school.id });
-  await comeToForeground(page);
+  await context.setOffline(false);
   await expect(heading(page, 'Schools')).toBeVisible();
-  await expect(shown(page, 'Create your first school')).toBeVisible();
+  await expect(shown(page, 'was deleted on another device, along with your unsent work')).toBeVisible();
+
+  await button(page, 'Restore').click();
+  await expect.poll(() => onServer(school)).toEqual(['Teacher 2', 'Teacher 3', 'Teacher 4', 'Teacher 5']);
 });

@@ -69,12 +69,14 @@ test('a locked version cannot be renamed or deleted until it is unlocked', async
   await expect.poll(() => onServer(school)).toEqual(['Version 1 edited']);
 });
 
-test('without Pro, a version can be unlocked but not locked', async ({ page, account }) => {
+test('without Pro, a version is unlocked after a question, and cannot be locked', async ({ page, account }) => {
   const school = await seedSchool(account, SCHOOL);
   await school.addVersion(LESSONS, { status: 'locked', statusBeforeLock: 'generated' });
   await enterSchool(page, account, school);
   await openSection(page, 'Versions');
   await button(page, 'Unlock Version 1').click();
+  await expect(page.getByRole('alertdialog')).toContainText('Locking it again takes Pro.');
+  await button(page.getByRole('alertdialog'), 'Unlock').click();
   await button(page, 'Lock Version 1').click();
   await expect(heading(page, 'Locking a version comes with Pro')).toBeVisible();
 });

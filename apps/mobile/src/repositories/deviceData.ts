@@ -77,6 +77,8 @@ export type SchoolCopy = {
   entries: { [Type in SyncedType]: Entries<Type> };
   deletions: readonly Deletion[];
   lost: readonly LostWork[];
+  /** What undoes each of the latest deletions by other devices, for a form that is still open. It is never stored. */
+  taken?: readonly Step[][];
 };
 
 export type AccountSettings = {

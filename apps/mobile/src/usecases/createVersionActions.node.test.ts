@@ -1,9 +1,10 @@
 import { MAX_VERSIONS } from '@school-timetable/api';
 import { startStandIn } from '@school-timetable/server/testing';
-import { isStale } from '@school-timetable/timetable';
+import { dataOfVersion, inspect, isStale } from '@school-timetable/timetable';
 import { afterAll, expect, test } from 'vitest';
 
 import {
+  anotherDevice,
   aTimetable,
   dataOf,
   enterSchool,
@@ -11,6 +12,7 @@ import {
   problemFrom,
   saveGenerated,
 } from '../infrastructures/testing/samples';
+import { versionDataOf } from './views/versionData';
 
 const server = await startStandIn();
 afterAll(server.close);
@@ -92,4 +94,65 @@ test('choosing a version leaves the school data as it is, and a new week makes v
   await app.versions.saveEdits(active().id, { ...active(), week: dataOf(app).school });
   expect(isStale(active(), dataOf(app).school)).toBe(false);
   expect(active().status).toBe('generated');
+});
+
+test('names count on from the highest, and copies pile up no brackets', async () => {
+  const { app, versionId, names } = await withVersion();
+  await saveGenerated(app, []);
+  await app.versions.remove(versionId);
+  let id = await saveGenerated(app, []);
+  for (let copies = 0; copies < 3; copies++) id = await app.versions.duplicate(id);
+  expect(names().reverse()).toEqual(['Version 2', 'Version 3', 'Version 3 (2)', 'Version 3 (3)', 'Version 3 (4)']);
+});
+
+test('a locked version shows and scores as it did, on every device, until it is unlocked', async () => {
+  const { app, credentials, versionId, lessons, active } = await withVersion();
+  const atLocking = dataOf(app);
+  const { score } = inspect(atLocking, lessons);
+  await app.versions.lock(versionId);
+  expect(versionDataOf(active(), dataOf(app)).differs).toBe(false);
+  await app.schools.save({ startTime: '09:00' });
+  await app.records.remove('teacher', lessons[0].teacherId);
+  await app.sync.now();
+
+  for (const each of [app, (await anotherDevice(server.url, credentials)).app]) {
+    const locked = each.read().open.activeVersion;
+    expect(versionDataOf(locked, dataOf(each))).toEqual({ data: atLocking, differs: true });
+    expect(inspect(dataOfVersion(locked, dataOf(each)), locked.lessons).score).toBe(score);
+    expect(locked.lessons).toEqual(lessons);
+    expect(isStale(locked, dataOf(each).school)).toBe(true);
+  }
+  await app.versions.unlock(versionId);
+  expect(dataOfVersion(active(), dataOf(app))).toBe(dataOf(app));
+  expect(active().lessons.length).toBeLessThan(lessons.length);
+});
+
+const generate = (app, lessons, consent) =>
+  app.versions.saveGenerated({ ...aTimetable(lessons), week: dataOf(app).school, nameFor: String, ...consent });
+
+test('a worse timetable replaces a version only once the user has agreed', async () => {
+  const { app, lessons, active } = await withVersion('free');
+  const replacing = active();
+  const problem = await problemFrom(generate(app, lessons.slice(5), { replacing }));
+  expect(problem).toMatchObject({ kind: 'wouldReplace', isUnannounced: false, hasHandEdits: false });
+  expect(problem.worse.after).toBeLessThan(problem.worse.before);
+  expect(active()).toBe(replacing);
+  await generate(app, lessons.slice(5), { replacing, evenIfWorse: true });
+  await generate(app, lessons, { replacing: active() });
+  expect(active().lessons).toEqual(lessons);
+});
+
+test('when Pro ends, or the version is edited, during a run, nothing is replaced unasked', async () => {
+  const { app, device, versionId, lessons, active } = await withVersion();
+  const atStart = active();
+  await app.versions.saveEdits(versionId, aTimetable(lessons.slice(1)));
+  device.now = () => Date.parse(app.read().entitlement.expiresAt) + 1000;
+  for (const replacing of [null, atStart]) {
+    expect(await problemFrom(generate(app, lessons, { replacing, evenIfWorse: true }))).toMatchObject({
+      kind: 'wouldReplace',
+      isUnannounced: true,
+      hasHandEdits: true,
+    });
+  }
+  expect(active().lessons).toEqual(lessons.slice(1));
 });

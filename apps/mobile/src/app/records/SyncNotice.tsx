@@ -5,13 +5,15 @@ import { Banner } from '../components/Banner';
 import { LostWork } from '../components/LostWork';
 import { useSyncRemark } from './useSyncRemark';
 
+type Props = { type: SyncedType; id: string; offersBack?: boolean };
+
 /** On a record's own screen: that it was refused, clashes with another, or lost an edit, which it offers back. */
-export const SyncNotice = ({ type, id }: { type: SyncedType; id: string }): ReactElement => {
+export const SyncNotice = ({ type, id, offersBack = true }: Props): ReactElement => {
   const remark = useSyncRemark(type, id, { tellsLostWork: false });
   return (
     <>
       {remark && remark.tone !== 'muted' && <Banner tone={remark.tone} message={remark.text} />}
-      <LostWork only={({ named }) => named.id === id} />
+      {offersBack && <LostWork only={({ named }) => named.id === id} />}
     </>
   );
 };

@@ -3,8 +3,9 @@ import type { TimetableVersion } from '@school-timetable/timetable';
 
 import type { Fields, SchoolCopy } from '../../repositories/deviceData';
 import { failure } from '../../repositories/problem';
-import { type Edit, liveRecord } from './entries';
-import { differingParts, withParts } from './parts';
+import { type Edit, entryOf, liveRecord } from './entries';
+import { editOfStep } from './lostWork';
+import { differingParts, EXISTENCE, withParts } from './parts';
 import { validFields } from './validation';
 import { packRemembering } from './versions';
 
@@ -42,6 +43,16 @@ const editOf = (copy: SchoolCopy, change: RecordChange): Edit => {
   return { type, id, record, unseen: differingParts(type, opened, current) };
 };
 
-/** What the changes make of the records as they are now. A record that was deleted meanwhile comes back. */
-export const editsOf = (copy: SchoolCopy, changes: readonly RecordChange[]): Edit[] =>
-  changes.map((change) => editOf(copy, change));
+/** What the changes make of the records as they are now. One that was deleted meanwhile comes back, with all it took. */
+export const editsOf = (copy: SchoolCopy, changes: readonly RecordChange[]): Edit[] => {
+  const edits = changes.map((change) => editOf(copy, change));
+  const returning = new Set(
+    edits.flatMap(({ type, id, record }) => (record && entryOf(copy, type, id)?.record === null ? [id] : [])),
+  );
+  if (returning.size === 0) return edits;
+  const withThem = (copy.taken ?? [])
+    .filter((steps) => steps.some(({ id, parts }) => returning.has(id) && parts.includes(EXISTENCE)))
+    .flatMap((steps) => steps.flatMap((step) => editOfStep(copy, step) ?? []));
+  const byId = new Map([...withThem, ...edits].map((edit) => [edit.id, edit]));
+  return [...byId.values()].map((edit) => ({ ...edit, unseen: [EXISTENCE, ...(edit.unseen ?? [])] }));
+};

@@ -1,14 +1,9 @@
-import { recordSchemas, type SyncedType } from '@school-timetable/api';
+import type { SyncedType } from '@school-timetable/api';
 
-import { emptySchoolCopy, type Fields, type LostWork, type SchoolCopy, type Step } from '../../repositories/deviceData';
+import { emptySchoolCopy, type LostWork, type SchoolCopy, type Step } from '../../repositories/deviceData';
 import { type Edit, entryOf, liveRecord, withEntries } from './entries';
 import { differingParts, EXISTENCE, withParts } from './parts';
-
-const ANY_STAMP = new Date(0).toISOString();
-
-/** A version's parts have no rules between them. */
-export const isValidMix = (type: SyncedType, record: Fields): boolean =>
-  type === 'version' || recordSchemas[type].safeParse({ ...record, schoolId: record.id, updatedAt: ANY_STAMP }).success;
+import { isValidMix } from './validation';
 
 /** The edit that takes a step, unless the record is already as the step would leave it. */
 export const editOfStep = (copy: SchoolCopy, { type, id, record, parts }: Step): Edit | undefined => {

@@ -1,16 +1,16 @@
 import { type LimitedType, limitOf, recordSchemas, type SyncedRecord, type SyncedType } from '@school-timetable/api';
-import { nameKey } from '@school-timetable/timetable';
+import { cachedByIdentity, nameKey } from '@school-timetable/timetable';
 import type * as z from 'zod';
 
 import type { Fields, SchoolCopy } from '../../repositories/deviceData';
 import { failure } from '../../repositories/problem';
-import { liveRecord, liveRecords } from './entries';
+import { changedRecords, liveRecord, liveRecords } from './entries';
 
 export type NamedType = Exclude<SyncedType, 'school' | 'requirement'>;
 
 const ANY_STAMP = new Date(0).toISOString();
 
-export const fieldsOf = <Type extends SyncedType>(record: SyncedRecord<Type>): Fields<Type> => {
+const fieldsOf = <Type extends SyncedType>(record: SyncedRecord<Type>): Fields<Type> => {
   const { schoolId, ownerId, updatedAt, ...fields } = record as Record<string, unknown>;
   return fields as Fields<Type>;
 };
@@ -26,6 +26,10 @@ export const validFields = <Type extends SyncedType>(type: Type, schoolId: strin
   return fieldsOf(valid(schema.safeParse({ ...input, schoolId, updatedAt: ANY_STAMP })) as SyncedRecord<Type>);
 };
 
+/** Whether parts from two edits make a valid record. A version's have no rules between them. */
+export const isValidMix = (type: SyncedType, record: Fields): boolean =>
+  type === 'version' || recordSchemas[type].safeParse({ ...record, schoolId: record.id, updatedAt: ANY_STAMP }).success;
+
 const versionNameSchema = recordSchemas.version.pick({ name: true });
 
 export const validVersionName = (name: string): string => valid(versionNameSchema.safeParse({ name })).name;
@@ -36,17 +40,15 @@ export const checkLimit = (type: LimitedType, before: number, after: number, isP
   throw failure(isPro ? { kind: 'versionsFull' } : { kind: 'limit', limit: type });
 };
 
+const keyOf = cachedByIdentity(({ name }: { name: string }) => nameKey(name));
+
 /** Refuses a name that an edit has newly repeated. A clash that came by sync does not block other changes. */
 export const checkNames = (type: NamedType, before: SchoolCopy, after: SchoolCopy): void => {
-  const keptNames = new Set<string>();
-  const newNames: string[] = [];
-  for (const { id, name } of liveRecords(after, type)) {
-    if (liveRecord(before, type, id)?.name === name) keptNames.add(name);
-    else newNames.push(nameKey(name));
-  }
-  if (newNames.length === 0) return;
-  const taken = new Set([...keptNames].map(nameKey));
-  if (new Set(newNames).size < newNames.length || newNames.some((name) => taken.has(name))) {
+  const { come } = changedRecords(before.entries[type], after.entries[type]);
+  const renamed = (come as Fields<NamedType>[]).filter(({ id, name }) => liveRecord(before, type, id)?.name !== name);
+  if (renamed.length === 0) return;
+  const keys = new Set(renamed.map(keyOf));
+  if (liveRecords(after, type).filter((record) => keys.has(keyOf(record))).length > keys.size) {
     throw failure({ kind: 'nameTaken' });
   }
 };

@@ -13,6 +13,8 @@ import { credible, hasMovedOn, isLive, isLockedAgainst, mergeRecord, unsentParts
 /** What a pull brought, by id. */
 export type Arrivals = ReadonlyMap<string, TypedEntry>;
 
+const DELETIONS_REMEMBERED = 20;
+
 const groupBy = <Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> => {
   const groups = new Map<string, Item[]>();
   for (const item of items) if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
@@ -150,8 +152,6 @@ export const settleTheirDeletions = (
       isSchool ? queuedEntries(before).map(({ entry }) => entry) : members.map(({ held }) => held)
     ).filter(({ queued }) => queued);
     const isUsers = unsent.some(({ queued }) => queued !== 'upkeep') || (isSchool && before.lost.length > 0);
-    if (unsent.length === 0 && !isUsers) return copy;
-
     const steps = [
       ...members.map(({ type, held }) => ({
         type,
@@ -161,6 +161,8 @@ export const settleTheirDeletions = (
       })),
       ...stepsToRelink(before, arrivals, new Set(members.map(({ held }) => held.id))),
     ];
+    if (unsent.length === 0 && !isUsers)
+      return { ...copy, taken: [...(copy.taken ?? []), steps].slice(-DELETIONS_REMEMBERED) };
     const editedAt = latestOf(unsent.map(({ updatedAt }) => updatedAt));
     if (editedAt <= credible(at, now)) return withLostWork(copy, isUsers ? [lostWork('deleted', steps, at)] : []);
     const edits = steps

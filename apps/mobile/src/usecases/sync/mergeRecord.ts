@@ -3,8 +3,9 @@ import isEqual from 'fast-deep-equal';
 
 import type { Entry, Fields, LostWork, PartStamps } from '../../repositories/deviceData';
 import { isAhead, writtenOf } from '../copy/edits';
-import { isValidMix, lostWork } from '../copy/lostWork';
+import { lostWork } from '../copy/lostWork';
 import { differingParts, EXISTENCE, fieldOfPart, LESSONS, LOCK, SNAPSHOT, withParts } from '../copy/parts';
+import { isValidMix } from '../copy/validation';
 
 export type LiveEntry = Entry & { record: Fields };
 type Version = Fields<'version'>;

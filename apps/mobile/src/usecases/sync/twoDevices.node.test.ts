@@ -216,6 +216,19 @@ describe('a deletion stands or falls with all that it takes', () => {
     expect(b.read().open.records.requirement).toEqual(dataOf(b).requirements);
   });
 
+  test('it falls to a form that was open when it arrived', async () => {
+    const world = await twoDevices();
+    const { a, b, teacherOn, setTeacher } = world;
+    const { requirements, name, remove } = await withTeacherToDelete(world);
+    const opened = teacherOn(b);
+    await remove();
+    await syncInTurn(a, b);
+    await setTeacher(b, { maxWeeklyHours: 7 }, opened);
+    await settle(b, a);
+    expect(dataOf(a).requirements).toEqual(requirements);
+    expect(offersOn(a)).toEqual([['undeleted', name]]);
+  });
+
   inEitherOrder('it overrides an older edit, which is offered back', async (world, sync) => {
     const { a, b, teacherOn, setTeacher } = world;
     const { requirements, remove } = await withTeacherToDelete(world);

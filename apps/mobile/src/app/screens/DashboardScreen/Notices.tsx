@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { LostWork } from '../../components/LostWork';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
 import { classLoad } from '../../records/workload';
@@ -31,6 +32,7 @@ export const Notices = ({
   const show = (onPress: () => void) => ({ label: t('dashboard.show'), onPress });
   return (
     <>
+      <LostWork />
       {foundDamage && (
         <Banner
           tone="warning"

@@ -33,7 +33,7 @@ export const TimetableSummary = ({ data, version, inspection }: Props): ReactEle
         ]}
       />
       {isStale(version, data.school) && <Banner tone="warning" message={t('dashboard.stale')} />}
-      <SyncNotice type="version" id={version.id} />
+      <SyncNotice type="version" id={version.id} offersBack={false} />
     </>
   );
 };

@@ -1,5 +1,5 @@
 import { recordSchemas } from '@school-timetable/api';
-import { nameKey, type TimetableVersion } from '@school-timetable/timetable';
+import type { TimetableVersion } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { FormText } from '../../forms/FormFields';
 import { resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';
+import { findByName } from '../../records/naming';
 import { useServices, useVersions } from '../../stores';
 
 const resolver = resolverFor<{ name: string }, { name: string }>(recordSchemas.version.pick({ name: true }));
@@ -20,7 +21,7 @@ export const RenameSheet = ({ version, onClose }: { version: TimetableVersion; o
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { name: version.name }, resolver });
 
   const save = handleSubmit(async ({ name }) => {
-    if (others.some((other) => nameKey(other.name) === nameKey(name))) {
+    if (findByName(others, name)) {
       return setError('name', { message: t('problems.nameTaken') });
     }
     if (name === version.name || (await attempt(() => versions.rename(version.id, name)))) onClose();

@@ -7,6 +7,7 @@ import { confirm } from '../../components/confirm';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useAttempt } from '../../forms/useAttempt';
+import { SyncNotice } from '../../records/SyncNotice';
 import { useActiveVersion, useServices } from '../../stores';
 import { RenameSheet } from './RenameSheet';
 
@@ -29,6 +30,7 @@ export const VersionMenu = ({ version, onClose }: { version: TimetableVersion; o
 
   return (
     <Sheet title={name} layout="rows" error={error} onClose={onClose}>
+      <SyncNotice type="version" id={id} />
       {isLocked && <Banner icon="lock" message={t('versions.lockedHint')} />}
       <ListRow
         icon="check"
@@ -39,7 +41,6 @@ export const VersionMenu = ({ version, onClose }: { version: TimetableVersion; o
       <ListRow icon="copy" title={t('versions.duplicate')} onPress={() => run(versions.duplicate)} />
       <ListRow icon="edit" title={t('versions.rename')} disabled={isLocked} onPress={() => setIsRenaming(true)} />
       <ListRow icon="delete" tone="danger" title={t('common.delete')} disabled={isLocked} onPress={remove} />
-      {/* Inside this sheet, because iOS presents a modal only from the one on top. */}
       {isRenaming && <RenameSheet version={version} onClose={onClose} />}
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListRow } from '../../components/ListRow';
 import { detailLine } from '../../records/detailLine';
 import { SyncedRow } from '../../records/SyncedRow';
-import { useActiveVersion, useSchoolData } from '../../stores';
+import { useActiveVersion, useSchoolData, useVersionData } from '../../stores';
 import { dateTimeText } from '../../translations/dates';
 
 type Props = Pick<ComponentProps<typeof ListRow>, 'onPress' | 'disabled' | 'accessory'> & { version: TimetableVersion };
@@ -13,6 +13,7 @@ type Props = Pick<ComponentProps<typeof ListRow>, 'onPress' | 'disabled' | 'acce
 export const VersionRow = ({ version, ...row }: Props): ReactElement => {
   const { t } = useTranslation();
   const data = useSchoolData();
+  const shown = useVersionData(version);
   const isActive = useActiveVersion()?.id === version.id;
   const { id, name, status, createdAt, lessons } = version;
   const facts = [
@@ -27,8 +28,18 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
       id={id}
       title={name}
       detail={detailLine(...facts)}
-      remark={isStale(version, data.school) ? { tone: 'warning', text: t('versions.stale') } : undefined}
-      value={t('timetable.score', { score: inspect(data, lessons).score })}
+      remark={
+        isStale(version, data.school)
+          ? { tone: 'warning', text: t('versions.stale') }
+          : shown.differs
+            ? { tone: 'muted', text: t('versions.changedSince') }
+            : undefined
+      }
+      value={
+        shown.data.requirements.length > 0
+          ? t('timetable.score', { score: inspect(shown.data, lessons).score })
+          : undefined
+      }
       valueTone="plain"
       selected={isActive}
     />

@@ -10,7 +10,7 @@ import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
 import type { ScreenProps } from '../../navigation/routes';
-import { useEntitlement, useServices, useVersions } from '../../stores';
+import { useEntitlement, useServices, useUnlock, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { NoTimetable } from './NoTimetable';
 import { VersionMenu } from './VersionMenu';
@@ -22,26 +22,29 @@ const ROWS_AT_ONCE = 3;
 export const VersionsScreen = ({ navigation }: ScreenProps<'Versions'>): ReactElement => {
   const { t } = useTranslation();
   const { versions: actions } = useServices();
+  const unlock = useUnlock();
   const versions = useVersions();
   const { isPro } = useEntitlement();
   const { attempt, error } = useAttempt();
   const [openId, setOpenId] = useState<string>();
   const open = versions.find(({ id }) => id === openId);
 
-  const lockOf = ({ id, name, status }: TimetableVersion): ReactElement =>
-    status === 'locked' ? (
+  const lockOf = (version: TimetableVersion): ReactElement =>
+    version.status === 'locked' ? (
       <IconButton
         icon="lock"
         tone="accent"
-        label={t('versions.unlock', { name })}
-        onPress={() => attempt(() => actions.unlock(id))}
+        label={t('versions.unlock', { name: version.name })}
+        onPress={() => attempt(() => unlock(version))}
       />
     ) : (
       <IconButton
         icon="unlock"
         tone="muted"
-        label={t('versions.lock', { name })}
-        onPress={() => (isPro ? attempt(() => actions.lock(id)) : navigation.navigate('Paywall', { feature: 'lock' }))}
+        label={t('versions.lock', { name: version.name })}
+        onPress={() =>
+          isPro ? attempt(() => actions.lock(version.id)) : navigation.navigate('Paywall', { feature: 'lock' })
+        }
       />
     );
 
