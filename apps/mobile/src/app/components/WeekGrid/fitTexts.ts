@@ -91,3 +91,12 @@ export const fitTexts = (
   }
   return fitted.map(({ size, lines }) => ({ size, lines }));
 };
+
+/** As much of the text as should fit on one line, ending in an ellipsis if that is not all. */
+export const cutToLine = (text: string, size: number, width: number): string => {
+  const room = (STEP * width) / size;
+  if (wordsOf(text).reduce((sum, { withSpace }) => sum + withSpace, 0) <= room) return text;
+  let left = room - emsOf('M');
+  const kept = [...text].filter((letter) => (left -= emsOfLetter(letter)) >= 0);
+  return `${kept.join('').trimEnd()}…`;
+};

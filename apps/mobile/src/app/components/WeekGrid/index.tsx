@@ -1,12 +1,16 @@
-import type { Cell, Week } from '@school-timetable/timetable';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type Cell, cellKind, type Week } from '@school-timetable/timetable';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
 import { PAPER_THEME, ThemeScope } from '../../styles/theme';
 import { Surface } from '../Surface';
 import { DayHeadings } from './DayHeadings';
+import { createViewport } from './dragging/createViewport';
+import { DragLayer } from './dragging/DragLayer';
 import { type GridContent, GridLayers } from './GridLayers';
+import type { Point } from './look';
+import { useSize } from './useSize';
 import { BREAK_HEIGHT, layOutWeek, periodsBeforeBreaks } from './weekLayout';
 
 export type { CellLook, GridBlock, GridMark, Look, LookOf } from './look';
@@ -29,20 +33,21 @@ type Props = GridContent & {
   onPressDay?: (day: number) => void;
   /** Fixes the rows' height, for a grid inside a page that scrolls. Without it the grid fills its parent. */
   rowHeight?: number;
-  /** For a grid that fills its parent. */
+  /** The rest is for a grid that fills its parent. */
   leastRowHeight?: number;
   /** Scrolled into sight whenever it is a new object. */
   revealed?: Cell | null;
+  /** With these two, blocks can be held and dragged. */
+  onLift?: (cell: Cell) => void;
+  onDrop?: (cell: Cell | null) => void;
 };
 
-/** The week on screen. It scrolls under its day row when rows would be too low to tap. */
-export const WeekGrid = (props: Props): ReactElement => {
-  const { week, onPressDay, rowHeight: fixedHeight, leastRowHeight = TOUCH, revealed, ...content } = props;
-  const window = useWindowDimensions();
-  const [measured, setMeasured] = useState<{ width: number; height: number }>();
-  const { width, height } = measured ?? window;
+const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
+  const { week, width, height, onPressDay, rowHeight: fixedHeight, leastRowHeight = TOUCH, ...rest } = props;
+  const { revealed, onLift, onDrop, ...content } = rest;
   const dayRowHeight = onPressDay ? TOUCH : DAY_ROW_HEIGHT;
-  const fillingHeight = Math.floor(rowHeightToFill(week, height - dayRowHeight));
+  const sightHeight = height - dayRowHeight;
+  const fillingHeight = Math.floor(rowHeightToFill(week, sightHeight));
   const rowHeight = fixedHeight ?? Math.min(TALLEST_ROW, Math.max(leastRowHeight, fillingHeight));
   const leastTimeWidth = content.onPressPeriod ? TOUCH : TIME_WIDTH;
   const layout = useMemo(() => {
@@ -53,30 +58,51 @@ export const WeekGrid = (props: Props): ReactElement => {
   }, [week, width, rowHeight, leastTimeWidth]);
 
   const scroller = useRef<ScrollView>(null);
-  const isMeasured = measured !== undefined;
-  const reveal = useEffectEvent((cell: Cell) => {
-    const box = layout.boxOf(cell);
-    if (box) scroller.current?.scrollTo({ y: Math.max(0, box.y + (box.height - height + dayRowHeight) / 2) });
-  });
+  const [viewport] = useState(createViewport);
   useEffect(() => {
-    if (revealed && isMeasured) reveal(revealed);
-  }, [revealed, isMeasured]);
+    const sizes = { sight: { width, height: sightHeight }, content: layout };
+    viewport.resize(sizes, ({ y }) => scroller.current?.scrollTo({ y, animated: false }));
+    const box = revealed && layout.boxOf(revealed);
+    if (box) viewport.reveal(box);
+  }, [viewport, layout, width, sightHeight, revealed]);
 
   const layers = <GridLayers {...content} layout={layout} />;
+  const tap = (point: Point): void => {
+    const cell = layout.cellAt(point);
+    if (cell && cellKind(week, cell) === 'usable') content.onPressCell?.(cell);
+  };
+  const track = onLift && { blocks: content.blocks ?? [], boxOf: layout.boxOf, cellAt: layout.cellAt, onLift };
   return (
-    <View
-      style={[styles.frame, !fixedHeight && styles.fill]}
-      // A covered screen measures 0 in a browser.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasured(nativeEvent.layout)}
-    >
+    <>
       <DayHeadings layout={layout} height={dayRowHeight} onPressDay={onPressDay} />
       {fixedHeight ? (
         layers
       ) : (
-        <ScrollView ref={scroller} persistentScrollbar>
-          {layers}
+        <ScrollView
+          ref={scroller}
+          persistentScrollbar
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset)}
+        >
+          {track && onDrop ? (
+            <DragLayer hasButtons trackAt={() => track} onTap={tap} onDrop={onDrop} viewport={viewport} scale={layout.scale}>
+              {layers}
+            </DragLayer>
+          ) : (
+            layers
+          )}
         </ScrollView>
       )}
+    </>
+  );
+};
+
+/** The week on screen. It scrolls under its day row when rows would be too low to tap. */
+export const WeekGrid = (props: Props): ReactElement => {
+  const [size, frame] = useSize();
+  return (
+    <View {...frame} style={[styles.frame, !props.rowHeight && styles.fill]}>
+      {size && <SizedGrid {...props} {...size} />}
     </View>
   );
 };

@@ -61,3 +61,6 @@ export type Scale = { line: number; text: number; isPrinted: boolean };
 
 export const covers = ({ day, period, length }: Span, cell: Cell): boolean =>
   cell.day === day && cell.period >= period && cell.period < period + length;
+
+/** What the week of one class, teacher or room shows. */
+export type WeekContent = { blocks: readonly GridBlock[]; lookOf: LookOf };

@@ -1,0 +1,27 @@
+import { type CSSProperties, type ReactElement, useImperativeHandle, useRef } from 'react';
+
+import { useTheme } from '../../styles/theme';
+import type { TwoWayProps } from './twoWays';
+
+/** A browser scrolls both ways at once, and holds sticky headings still by itself. */
+export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => {
+  const { width, height, leftWidth, topHeight, corner, top, left, onScroll, children } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => scroller.current?.scrollTo(x, y) }));
+  const heading: CSSProperties = { position: 'sticky', zIndex: 1, display: 'grid', background: useTheme().page };
+  const gridTemplate = `${topHeight}px ${height}px / ${leftWidth}px ${width}px`;
+  return (
+    <div
+      ref={scroller}
+      style={{ position: 'absolute', inset: 0, overflow: 'auto', contain: 'strict', overflowAnchor: 'none' }}
+      onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
+    >
+      <div style={{ display: 'grid', gridTemplate, width: leftWidth + width }}>
+        <div style={{ ...heading, top: 0, left: 0, zIndex: 2 }}>{corner}</div>
+        <div style={{ ...heading, top: 0 }}>{top}</div>
+        <div style={{ ...heading, left: 0 }}>{left}</div>
+        {children}
+      </div>
+    </div>
+  );
+};

@@ -1,0 +1,164 @@
+import type { Cell, Week } from '@school-timetable/timetable';
+import isEqual from 'fast-deep-equal';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TOUCH } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { createViewport } from '../WeekGrid/dragging/createViewport';
+import { DragLayer, type Track } from '../WeekGrid/dragging/DragLayer';
+import type { GridMark, Point, WeekContent } from '../WeekGrid/look';
+import { Marks } from '../WeekGrid/Marks';
+import { useSize } from '../WeekGrid/useSize';
+import { DAY_NAME_HEIGHT, DayHeading, DayLines, RowHeading } from './Headings';
+import { layOutSchool, ROW_HEIGHT } from './schoolLayout';
+import { Strip } from './Strip';
+import type { TwoWayHandle } from './twoWays';
+import { TwoWayScroller } from './TwoWayScroller';
+import { useGradually } from './useGradually';
+
+type Props = {
+  week: Week;
+  /** The days to show. Keep the list's identity stable. */
+  days: readonly number[];
+  rows: readonly { id: string; name: string }[];
+  /** Asked only of the rows in sight. */
+  contentOf: (id: string) => WeekContent;
+  troubleOf: (id: string) => string;
+  /** The row that has the marks. It is scrolled into sight whenever `revealed` is a new object. */
+  markedId: string | null;
+  marks: readonly GridMark[];
+  revealed: Cell | null;
+  onPressRow: (id: string) => void;
+  onPressPeriod: (cell: Cell) => void;
+  onPressCell: (cell: Cell, id: string) => void;
+  onLift: (cell: Cell, id: string) => void;
+  onDrop: (cell: Cell | null) => void;
+};
+
+const SCALE = { line: 1, text: 1, isPrinted: false };
+/** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
+const SPARE = { rows: 3, points: 120 };
+const STRIPS_A_FRAME = 12;
+
+const range = (from: number, to: number): number[] => Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
+
+const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
+  const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
+  const { onPressRow, onPressPeriod, onPressCell, onLift, onDrop } = props;
+  const { line } = useTheme();
+  const isWeek = days.length > 1;
+  const leftWidth = width < 600 ? 68 : 124;
+  const topHeight = TOUCH + (isWeek ? DAY_NAME_HEIGHT : 0);
+  const [sightWidth, sightHeight] = [width - leftWidth, height - topHeight];
+  const layout = useMemo(() => layOutSchool(week, days, sightWidth, isWeek ? 56 : TOUCH), [week, days, sightWidth, isWeek]);
+  const contentHeight = rows.length * ROW_HEIGHT;
+  const markedRow = rows.findIndex(({ id }) => id === markedId);
+
+  // In whole rows, so that most frames of a scroll draw nothing.
+  const [corner, setCorner] = useState({ row: 0, x: 0 });
+  const scroller = useRef<TwoWayHandle>(null);
+  const [viewport] = useState(createViewport);
+  const onScroll = (offset: Point): void => {
+    const next = { row: Math.floor(offset.y / ROW_HEIGHT), x: offset.x - (offset.x % SPARE.points) };
+    viewport.scrolled(offset);
+    if (!isEqual(next, corner)) setCorner(next);
+  };
+  useEffect(() => {
+    const sight = { width: sightWidth, height: sightHeight };
+    viewport.resize({ sight, content: { width: layout.width, height: contentHeight } }, (to) => scroller.current?.scrollTo(to));
+  }, [viewport, sightWidth, sightHeight, layout, contentHeight]);
+  useEffect(() => {
+    if (markedRow === -1 || !revealed) return;
+    viewport.reveal(layout.boxOf(revealed, markedRow) ?? { x: 0, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT });
+  }, [viewport, layout, markedRow, revealed]);
+
+  const firstRow = Math.max(0, Math.min(corner.row, rows.length - 1));
+  const endRow = firstRow + Math.ceil(sightHeight / ROW_HEIGHT) + SPARE.rows;
+  const rowsInSight = [...range(firstRow, Math.min(endRow, rows.length)), ...range(Math.max(0, firstRow - SPARE.rows), firstRow)];
+  const daysInSight = layout.days.filter(
+    (day) => !isWeek || (day.x + day.width > corner.x - SPARE.points && day.x < corner.x + sightWidth + 2 * SPARE.points),
+  );
+  const strips = useGradually(
+    rowsInSight.flatMap((row) => daysInSight.map(({ day }) => ({ key: `${rows[row]!.id} ${day}`, row, day }))),
+    STRIPS_A_FRAME,
+  ).sort((a, b) => a.row - b.row);
+  const inOrder = rowsInSight.slice().sort((a, b) => a - b);
+
+  const trackAt = ({ y }: Point): Track | null => {
+    const row = Math.floor(y / ROW_HEIGHT);
+    const id = rows[row]?.id;
+    if (id === undefined) return null;
+    return {
+      blocks: contentOf(id).blocks,
+      boxOf: (span) => layout.boxOf(span, row),
+      // A lesson keeps its class, teacher and room, so only the column counts.
+      cellAt: ({ x }) => layout.cellAt(x),
+      onLift: (cell) => onLift(cell, id),
+    };
+  };
+  const tap = ({ x, y }: Point): void => {
+    const [cell, record] = [layout.cellAt(x), rows[Math.floor(y / ROW_HEIGHT)]];
+    if (cell && record) onPressCell(cell, record.id);
+  };
+  const placedMarks = marks.flatMap((mark) => {
+    const box = layout.boxOf(mark, 0);
+    return box ? [{ kind: mark.kind, box }] : [];
+  });
+
+  return (
+    <TwoWayScroller
+      ref={scroller}
+      width={layout.width}
+      height={contentHeight}
+      leftWidth={leftWidth}
+      topHeight={topHeight}
+      onScroll={onScroll}
+      corner={<View style={[styles.corner, { borderColor: line.strong }]} />}
+      top={daysInSight.map((day) => (
+        <DayHeading key={day.day} {...day} week={week} isNamed={isWeek} onPress={onPressPeriod} />
+      ))}
+      left={inOrder.map((row) => {
+        const { id, name } = rows[row]!;
+        return <RowHeading key={id} id={id} name={name} trouble={troubleOf(id)} row={row} onPress={onPressRow} />;
+      })}
+    >
+      <DragLayer trackAt={trackAt} onTap={tap} onDrop={onDrop} viewport={viewport} scale={SCALE}>
+        <View style={{ width: layout.width, height: contentHeight }}>
+          {daysInSight.map((day) => (
+            <DayLines key={day.day} {...day} />
+          ))}
+          {inOrder.map((row) => (
+            <View key={row} style={[styles.rule, { top: (row + 1) * ROW_HEIGHT - 1, backgroundColor: line.hairline }]} />
+          ))}
+          {strips.map(({ key, row, day }) => {
+            const { id, name } = rows[row]!;
+            return <Strip key={key} id={id} name={name} row={row} day={day} layout={layout} contentOf={contentOf} />;
+          })}
+          {markedRow !== -1 && (
+            <View style={[styles.marks, { top: markedRow * ROW_HEIGHT }]}>
+              <Marks marks={placedMarks} width={layout.width} height={ROW_HEIGHT} />
+            </View>
+          )}
+        </View>
+      </DragLayer>
+    </TwoWayScroller>
+  );
+};
+
+/** A row for each class, teacher or room, and a column for each period. Only what is in sight is drawn. */
+export const SchoolGrid = (props: Props): ReactElement => {
+  const [size, frame] = useSize();
+  return (
+    <View {...frame} style={styles.fill}>
+      {size && <SizedGrid {...props} {...size} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  corner: { flex: 1, borderRightWidth: 1, borderBottomWidth: 1 },
+  rule: { position: 'absolute', left: 0, right: 0, height: 1 },
+  marks: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, pointerEvents: 'none' },
+});
