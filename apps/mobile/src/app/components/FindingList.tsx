@@ -1,7 +1,8 @@
 import type { Finding } from '@school-timetable/wording';
+import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Follow } from '../navigation/useFollow';
 import { MARGIN } from '../styles/metrics';
@@ -99,12 +100,13 @@ export const FindingList = ({ groups, header, onFollow }: Props): ReactElement =
     );
   };
   return (
-    <FlatList
+    <FlashList
       data={groups.flatMap((group) => rowsOf(group, opened[group.title]))}
       ListHeaderComponent={header}
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={3}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={120}
       renderItem={({ item }) => renderRow(item)}
     />
   );

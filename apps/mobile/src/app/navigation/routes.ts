@@ -19,9 +19,12 @@ export type Routes = {
   Allocation: { form?: string } | undefined;
   Import: undefined;
   Generate: undefined;
-  /** `cell` is picked out in `view`, and `note` says why. */
+  /** The active version, or that of `versionId`. `cell` is picked out in `view`, and `note` says why. */
   Timetable:
-    { view?: RecordRef<HolderType>; cell?: Cell | null; note?: string; sheet?: 'problems' | 'report' } | undefined;
+    | { versionId?: string; view?: RecordRef<HolderType>; cell?: Cell | null; note?: string; sheet?: 'problems' | 'report' | 'improve' }
+    | undefined;
+  /** From the first to the second. By default, the active version is the second and the newest other one the first. */
+  Compare: { versionIds?: [string, string] } | undefined;
   Versions: undefined;
   Export: undefined;
   Paywall: { limit?: LimitedType; feature?: 'export' | 'lock' | 'support' } | undefined;

@@ -13,9 +13,9 @@ import type { Point } from './look';
 import { useSize } from './useSize';
 import { BREAK_HEIGHT, layOutWeek, periodsBeforeBreaks } from './weekLayout';
 
-export type { CellLook, GridBlock, GridMark, Look, LookOf } from './look';
+export type { CellLook, GridBlock, GridMark, Look, LookOf, WeekContent } from './look';
 export { PrintedWords } from './PrintedWords';
-export { companyOf, printedLookOf, screenLookOf, subjectNameOf } from './timetableLook';
+export { printedBlocksOf, subjectNameOf, traitsOf, weekContentOf } from './timetableLook';
 
 const DAY_ROW_HEIGHT = 26;
 const TIME_WIDTH = 36;

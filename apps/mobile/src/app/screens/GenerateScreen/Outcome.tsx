@@ -7,7 +7,7 @@ import { QualityReport } from '../../components/QualityReport';
 import { useRoutes } from '../../navigation/routes';
 import { useFollow } from '../../navigation/useFollow';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
-import { useVersions } from '../../stores';
+import { useSchoolData, useVersions } from '../../stores';
 import type { Stage } from './useGenerating';
 
 type Props = { stage: Extract<Stage, { draft: unknown }>; onAgain: () => void };
@@ -16,6 +16,7 @@ export const Outcome = ({ stage, onAgain }: Props): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
   const follow = useFollow();
+  const data = useSchoolData();
   const version = useVersions().find(({ id }) => stage.name === 'saved' && id === stage.versionId);
   useLeaveGuard(stage.name === 'unsaved');
 
@@ -27,7 +28,7 @@ export const Outcome = ({ stage, onAgain }: Props): ReactElement => {
       {stage.name === 'saved' ? (
         <ActionButton kind="main" label={t('generate.view')} onPress={() => navigation.navigate('Timetable')} />
       ) : (
-        <ActionButton kind="main" label={t('generate.saveAgain')} onPress={stage.retry} />
+        <ActionButton kind="main" label={t('generate.saveAgain')} busy={!stage.retry} onPress={() => stage.retry?.()} />
       )}
       <ActionButton kind="bare" label={t('generate.again')} onPress={onAgain} />
     </>
@@ -35,10 +36,12 @@ export const Outcome = ({ stage, onAgain }: Props): ReactElement => {
   return (
     <Page title={t('sections.Generate')} error={stage.name === 'unsaved' ? stage.error : undefined} footer={footer}>
       <QualityReport
+        data={data}
         lessons={lessons}
         bottlenecks={bottlenecks}
         caption={version && t('generate.savedAs', { name: version.name })}
         onFollow={follow}
+        onImprove={version && (() => navigation.navigate('Timetable', { versionId: version.id, sheet: 'improve' }))}
       />
     </Page>
   );

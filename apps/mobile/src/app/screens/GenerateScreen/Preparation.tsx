@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { inspect, precheck, searchProofs } from '@school-timetable/timetable';
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -12,17 +12,17 @@ import { Waiting } from '../../components/Waiting';
 import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
 import { useFollow } from '../../navigation/useFollow';
-import { useActiveVersion, useGenerationTarget, useSchoolData, useServices, useWork } from '../../stores';
+import { useActiveVersion, useGenerationTarget, useSchoolData, useUnlock, useWork } from '../../stores';
 import { useWording } from '../../translations/useWording';
 import { Questions, questionsFor } from './Questions';
 import type { Decisions } from './useGenerating';
 
-type Props = { error?: string; startsAtOnce: boolean; onStart: (decisions: Decisions) => void };
+type Props = { error?: string; wasDeclined?: boolean; startsAtOnce: boolean; onStart: (decisions: Decisions) => void };
 
 /** The pre-check and the proofs, which follow the school's data, and what generating will replace. */
-export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactElement => {
+export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { versions } = useServices();
+  const unlock = useUnlock();
   const data = useSchoolData();
   const active = useActiveVersion();
   const target = useGenerationTarget();
@@ -32,7 +32,7 @@ export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactEleme
   const [isAsking, setAsking] = useState(false);
   const [dataAtFirst] = useState(data);
 
-  const blockers = useMemo(() => precheck(data), [data]);
+  const blockers = precheck(data);
   const isBlocked = blockers.length > 0;
   const search = useCallback(() => searchProofs(data), [data]);
   const proofs = useWork(useIsFocused() && !isBlocked ? search : null);
@@ -91,14 +91,15 @@ export const Preparation = ({ error, startsAtOnce, onStart }: Props): ReactEleme
   );
   return (
     <Page title={t('sections.Generate')} error={error ?? unlocking.error} footer={footer}>
-      {target.kind === 'locked' && (
+      {wasDeclined && <Banner message={t('generate.declined')} />}
+      {target.kind === 'locked' && active && (
         <Banner
           tone="warning"
           icon="lock"
-          message={t('generate.locked', { name: active?.name })}
+          message={t('generate.locked', { name: active.name })}
           action={{
             label: t('timetable.unlock'),
-            onPress: () => unlocking.attempt(() => versions.unlock(target.versionId)),
+            onPress: () => unlocking.attempt(() => unlock(active)),
           }}
         />
       )}

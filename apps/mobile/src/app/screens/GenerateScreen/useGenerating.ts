@@ -3,16 +3,16 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type GenerationRun, runGeneration } from '../../../usecases/runGeneration';
-import { type GeneratedTimetable, useSchoolData, useServices, useVersionToReplace } from '../../stores';
+import { useSaveGenerated, useSchoolData, useServices, useVersionToReplace } from '../../stores';
 import { problemText } from '../../translations/problemText';
 
 /** What the user decided before the start. `deleteId` is deleted only once the new timetable is saved. */
 export type Decisions = { pinned: readonly Lesson[]; deleteId?: string };
 
 export type Stage =
-  | { name: 'ready'; error?: string }
+  | { name: 'ready'; error?: string; wasDeclined?: boolean }
   | { name: 'running'; progress: GenerationProgress | null }
-  | { name: 'unsaved'; draft: Draft; error: string; retry: () => void }
+  | { name: 'unsaved'; draft: Draft; error: string; retry: (() => void) | null }
   | { name: 'saved'; draft: Draft; versionId: string };
 
 type Generating = {
@@ -27,16 +27,23 @@ export const useGenerating = (): Generating => {
   const { t } = useTranslation();
   const services = useServices();
   const data = useSchoolData();
+  const saveGenerated = useSaveGenerated();
   const replacing = useVersionToReplace();
   const [stage, setStage] = useState<Stage>({ name: 'ready' });
   const run = useRef<GenerationRun>(null);
   useEffect(() => () => run.current?.cancel(), []);
 
-  const save = (draft: Draft, timetable: GeneratedTimetable): void =>
-    void services.versions.saveGenerated(timetable).then(
-      (versionId) => setStage({ name: 'saved', draft, versionId }),
-      (failure: unknown) =>
-        setStage({ name: 'unsaved', draft, error: problemText(t, failure), retry: () => save(draft, timetable) }),
+  const save = (draft: Draft, timetable: Parameters<typeof saveGenerated>[0]): void =>
+    void saveGenerated(timetable).then(
+      (versionId) => setStage(versionId ? { name: 'saved', draft, versionId } : { name: 'ready', wasDeclined: true }),
+      (failure: unknown) => {
+        const unsaved = { name: 'unsaved', draft, error: problemText(t, failure) } as const;
+        const retry = (): void => {
+          setStage({ ...unsaved, retry: null });
+          save(draft, timetable);
+        };
+        setStage({ ...unsaved, retry });
+      },
     );
 
   const start = ({ pinned, deleteId }: Decisions): void => {
@@ -49,9 +56,8 @@ export const useGenerating = (): Generating => {
       (generated) => {
         if (!generated) return;
         const { lessons, report } = generated;
-        const nameFor = (number: number): string => t('generate.versionName', { number });
         const summary = { score: report.score, report: summariseReport(report) };
-        save(generated, { lessons, ...summary, week: data.school, nameFor, replacing, deleteId });
+        save(generated, { lessons, ...summary, week: data.school, replacing, deleteId });
       },
       (failure: unknown) => setStage({ name: 'ready', error: problemText(t, failure) }),
     );

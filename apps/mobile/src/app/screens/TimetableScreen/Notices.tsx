@@ -1,42 +1,57 @@
-import { isStale, type TimetableVersion } from '@school-timetable/timetable';
+import { isStale } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { useAttempt } from '../../forms/useAttempt';
-import { useSchoolData, useServices } from '../../stores';
-import type { Editor } from './useEditor';
+import { SyncNotice } from '../../records/SyncNotice';
+import { useActiveVersion, useSchoolData, useServices, useUnlock, useVersionData } from '../../stores';
+import { problemText } from '../../translations/problemText';
+import { useEditor, useEditorState } from './editorContext';
 
-type Props = { version: TimetableVersion; failure: Editor['failure']; onRepair: () => void };
-
-export const Notices = ({ version, failure, onRepair }: Props): ReactElement => {
+export const Notices = (): ReactElement => {
   const { t } = useTranslation();
   const { versions } = useServices();
+  const { open, retry } = useEditor();
+  const unlock = useUnlock();
+  const version = useEditorState((state) => state.version);
+  const failure = useEditorState((state) => state.failure);
   const { school } = useSchoolData();
+  const { differs } = useVersionData(version);
   const { attempt, error } = useAttempt();
+  const { id, name } = version;
+  const isActive = useActiveVersion()?.id === id;
   const isLocked = version.status === 'locked';
   return (
     <>
+      <SyncNotice type="version" id={id} />
       {failure && (
         <Banner
           tone="danger"
-          message={failure.message}
-          action={failure.retry && { label: t('common.retry'), onPress: failure.retry }}
+          message={problemText(t, failure.error)}
+          action={failure.canRetry ? { label: t('common.retry'), onPress: retry } : undefined}
         />
       )}
       {!!error && <Banner tone="danger" message={error} />}
+      {!isActive && (
+        <Banner
+          icon="versions"
+          message={t('timetable.notActive', { name })}
+          action={{ label: t('timetable.setActive'), onPress: () => attempt(() => versions.setActive(id)) }}
+        />
+      )}
       {isLocked && (
         <Banner
           icon="lock"
-          message={t('timetable.locked', { name: version.name })}
-          action={{ label: t('timetable.unlock'), onPress: () => attempt(() => versions.unlock(version.id)) }}
+          message={[t('timetable.locked', { name }), differs && t('versions.differs')].filter(Boolean).join(' ')}
+          action={{ label: t('timetable.unlock'), onPress: () => attempt(() => unlock(version)) }}
         />
       )}
       {isStale(version, school) && (
         <Banner
           tone="warning"
           message={t('timetable.stale')}
-          action={isLocked ? undefined : { label: t('timetable.repair'), onPress: onRepair }}
+          action={isLocked ? undefined : { label: t('timetable.repair'), onPress: () => open({ name: 'repair' }) }}
         />
       )}
     </>

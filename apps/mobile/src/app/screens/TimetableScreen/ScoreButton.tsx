@@ -1,18 +1,20 @@
-import type { TimetableVersion } from '@school-timetable/timetable';
+import { inspect } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
+import { useData, useEditor, useEditorState, useLessons } from './editorContext';
 
-type Props = { score: number; status: TimetableVersion['status']; onPress: () => void };
-
-export const ScoreButton = ({ score, status, onPress }: Props): ReactElement => {
+export const ScoreButton = (): ReactElement => {
   const { t } = useTranslation();
+  const { open } = useEditor();
+  const { score } = inspect(useData(), useLessons());
+  const status = useEditorState(({ version }) => version.status);
   const [scoreText, statusText] = [t('timetable.score', { score }), t(`timetable.status.${status}`)];
   return (
-    <Tappable aria-label={`${scoreText}, ${statusText}`} onPress={onPress} style={styles.button}>
+    <Tappable aria-label={`${scoreText}, ${statusText}`} onPress={() => open({ name: 'report' })} style={styles.button}>
       <Words size="small" tone="accent" bold maxFontSizeMultiplier={1.3}>
         {scoreText}
       </Words>

@@ -1,115 +1,82 @@
-import { type HolderType, type Lesson, type Trouble, troubleByView } from '@school-timetable/timetable';
-import type { TFunction } from 'i18next';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { daysInOrder, type HolderType, LIST_OF } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { SearchList } from '../../components/SearchList';
-import { Sheet } from '../../components/Sheet';
-import { Tappable } from '../../components/Tappable';
+import { ActionButton } from '../../components/ActionButton';
+import { NameStepper } from '../../components/NameStepper';
 import { UnderlinedTabs } from '../../components/UnderlinedTabs';
-import { Words } from '../../components/Words';
-import { useRecords, useSchoolData } from '../../stores';
-import type { Viewing } from './useView';
+import { useTheme } from '../../styles/theme';
+import { shortDayName } from '../../translations/days';
+import { useEditor, useEditorState } from './editorContext';
+import { useShownDay } from './useShownDay';
+import { useTroubles } from './useTroubles';
 
 const TYPES: HolderType[] = ['class', 'teacher', 'room'];
 
-const searchTextOf = (record: { name: string; shortCode?: string }): string =>
-  `${record.name} ${record.shortCode ?? ''}`;
-
-const troubleText = (t: TFunction, { conflicts, emptySlots }: Trouble = { conflicts: 0, emptySlots: 0 }): string =>
-  [
-    conflicts > 0 && t('timetable.conflicts', { count: conflicts }),
-    emptySlots > 0 && t('timetable.emptySlots', { count: emptySlots }),
-  ]
-    .filter(Boolean)
-    .join(', ');
-
-type Props = Viewing & { lessons: readonly Lesson[] };
-
-const Chooser = ({ type, view, show, lessons }: Props): ReactElement => {
+const RecordStepper = (): ReactElement | null => {
   const { t } = useTranslation();
-  const data = useSchoolData();
-  const records = useRecords(type);
-  const [isChoosing, setChoosing] = useState(false);
-  const troubles = useMemo(() => troubleByView(data, lessons, type), [data, lessons, type]);
-  const place = records.findIndex(({ id }) => id === view?.id);
-  const current = records[place];
-  const trouble = current && troubleText(t, troubles.get(current.id));
-  const step = (by: number): void => show({ type, id: records[(place + by + records.length) % records.length]!.id });
+  const { show, open } = useEditor();
+  const type = useEditorState((state) => state.type);
+  const records: readonly { id: string; name: string }[] = useEditorState(({ data }) => data[LIST_OF[type]]);
+  const place = useEditorState(({ view }) => records.findIndex(({ id }) => id === view?.id));
+  const troubleOf = useTroubles();
+  const record = records[place];
+  if (!record) return null;
+  return (
+    <NameStepper
+      items={records}
+      place={place}
+      name={record.name}
+      label={t(`timetable.chosen.${type}`, { name: record.name })}
+      trouble={troubleOf(record.id)}
+      onStep={({ id }) => show({ type, id })}
+      onPress={() => open({ name: 'choose' })}
+    />
+  );
+};
 
+const DayTabs = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const { showDay } = useEditor();
+  const week = useEditorState(({ data }) => data.school);
+  const day = useShownDay();
+  if (day === null) return null;
+  const tabs = daysInOrder(week).map((each) => ({ value: String(each), label: shortDayName(t, each) }));
+  return <UnderlinedTabs tabs={tabs} value={String(day)} onChange={(value) => showDay(Number(value))} />;
+};
+
+export const ViewChooser = (): ReactElement => {
+  const { t } = useTranslation();
+  const { show, showWholeSchool } = useEditor();
+  const type = useEditorState((state) => state.type);
+  const isWholeSchool = useEditorState((state) => state.isWholeSchool);
+  const borderColor = useTheme().line.hairline;
   return (
     <>
-      <UnderlinedTabs
-        tabs={TYPES.map((value) => ({ value, label: t(`timetable.tabs.${value}`) }))}
-        value={type}
-        onChange={(next) => show({ type: next })}
-      />
-      {current && (
-        <View style={styles.row}>
-          <IconButton
-            icon="back"
-            label={t('timetable.previous')}
-            disabled={records.length < 2}
-            onPress={() => step(-1)}
-          />
-          <Tappable
-            aria-label={[t(`timetable.chosen.${type}`, { name: current.name }), trouble].filter(Boolean).join(', ')}
-            onPress={() => setChoosing(true)}
-            style={styles.choice}
-          >
-            <View style={styles.name}>
-              <Words bold centered numberOfLines={trouble ? 1 : 2} style={styles.shrinks}>
-                {current.name}
-              </Words>
-              <Icon name="down" size={16} tone="muted" />
-            </View>
-            {!!trouble && (
-              <Words size="hint" tone="danger" numberOfLines={1}>
-                {trouble}
-              </Words>
-            )}
-          </Tappable>
-          <IconButton
-            icon="forward"
-            label={t('timetable.next')}
-            disabled={records.length < 2}
-            onPress={() => step(1)}
+      <View style={styles.row}>
+        <View style={styles.tabs}>
+          <UnderlinedTabs
+            tabs={TYPES.map((value) => ({ value, label: t(`timetable.tabs.${value}`) }))}
+            value={type}
+            onChange={(next) => show({ type: next })}
           />
         </View>
-      )}
-      {isChoosing && (
-        <Sheet title={t(`timetable.choose.${type}`)} layout="tall" onClose={() => setChoosing(false)}>
-          <SearchList
-            items={records}
-            textOf={searchTextOf}
-            renderRow={({ id, name }) => (
-              <ListRow
-                title={name}
-                value={troubleText(t, troubles.get(id))}
-                valueTone="danger"
-                selected={id === view?.id}
-                onPress={() => {
-                  setChoosing(false);
-                  show({ type, id });
-                }}
-              />
-            )}
-          />
-        </Sheet>
-      )}
+        <ActionButton
+          kind="bare"
+          icon={isWholeSchool ? 'week' : 'timetable'}
+          label={t(isWholeSchool ? 'wholeSchool.oneWeek' : 'wholeSchool.title')}
+          onPress={() => showWholeSchool(!isWholeSchool)}
+          style={[styles.scope, { borderColor }]}
+        />
+      </View>
+      {isWholeSchool ? <DayTabs /> : <RecordStepper />}
     </>
   );
 };
 
-export const ViewChooser = memo(Chooser);
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: 8 },
-  choice: { flex: 1, alignItems: 'center' },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  shrinks: { flexShrink: 1 },
+  row: { flexDirection: 'row' },
+  tabs: { flex: 1, justifyContent: 'flex-end' },
+  scope: { minWidth: 146, maxWidth: '45%', borderRadius: 0, borderBottomWidth: 2 },
 });

@@ -1,0 +1,88 @@
+import { daysInOrder, LIST_OF, type View } from '@school-timetable/timetable';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NothingYet } from '../../components/NothingYet';
+import { SchoolGrid } from '../../components/SchoolGrid';
+import { type WeekContent, weekContentOf, WeekGrid } from '../../components/WeekGrid';
+import { useIsWide } from '../../styles/useIsWide';
+import { useData, useEditor, useEditorState, useIsLocked, useLessons } from './editorContext';
+import { marksOf } from './marksOf';
+import { useShownDay } from './useShownDay';
+import { useTroubles } from './useTroubles';
+
+/** Room for a subject on two lines, over a teacher and a room. */
+const ROW_WITH_ROOM = 52;
+
+const OneWeek = ({ view }: { view: View }): ReactElement => {
+  const { t } = useTranslation();
+  const { press, lift, drop } = useEditor();
+  const data = useData();
+  const lessons = useLessons();
+  const hand = useEditorState((state) => state.hand);
+  const chosen = useEditorState((state) => state.chosen);
+  const isLocked = useIsLocked();
+  const { blocks, lookOf } = weekContentOf(t, { data, lessons }, view, useIsWide() ? 'name' : 'shortCode');
+  return (
+    <WeekGrid
+      week={data.school}
+      blocks={blocks}
+      lookOf={lookOf}
+      marks={marksOf(t, blocks, hand, chosen)}
+      leastRowHeight={data.rooms.length > 0 ? ROW_WITH_ROOM : undefined}
+      revealed={chosen}
+      onPressCell={press}
+      onLift={isLocked ? undefined : lift}
+      onDrop={drop}
+    />
+  );
+};
+
+const rememberedById = (contentOf: (id: string) => WeekContent): typeof contentOf => {
+  const known = new Map<string, WeekContent>();
+  return (id) => known.get(id) ?? known.set(id, contentOf(id)).get(id)!;
+};
+
+const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
+  const { t } = useTranslation();
+  const { press, lift, drop, jump, open } = useEditor();
+  const data = useData();
+  const lessons = useLessons();
+  const hand = useEditorState((state) => state.hand);
+  const chosen = useEditorState((state) => state.chosen);
+  const isLocked = useIsLocked();
+  const troubleOf = useTroubles();
+  const day = useShownDay();
+  const days = useMemo(() => (day === null ? daysInOrder(data.school) : [day]), [day, data.school]);
+  const contentOf = useMemo(
+    () => rememberedById((row) => weekContentOf(t, { data, lessons }, { type, id: row }, 'shortCode')),
+    [t, data, lessons, type],
+  );
+  return (
+    <SchoolGrid
+      key={type}
+      week={data.school}
+      days={days}
+      rows={data[LIST_OF[type]]}
+      contentOf={contentOf}
+      troubleOf={troubleOf}
+      markedId={id}
+      marks={marksOf(t, contentOf(id).blocks, hand, chosen)}
+      revealed={chosen}
+      onPressRow={(row) => jump({ type, id: row })}
+      onPressPeriod={(cell) => open({ name: 'free', cell })}
+      onPressCell={press}
+      onLift={isLocked ? undefined : lift}
+      onDrop={drop}
+    />
+  );
+};
+
+export const Grids = (): ReactElement => {
+  const { t } = useTranslation();
+  const type = useEditorState((state) => state.type);
+  const view = useEditorState((state) => state.view);
+  const isWholeSchool = useEditorState((state) => state.isWholeSchool);
+  if (!view) return <NothingYet icon={type} title={t(`timetable.none.${type}`)} hint={t('timetable.noneHint')} />;
+  return isWholeSchool ? <WholeSchool view={view} /> : <OneWeek view={view} />;
+};

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { NothingYet } from '../../components/NothingYet';
+import { Page } from '../../components/Page';
+import { useRoutes } from '../../navigation/routes';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { PANEL_WIDTH } from '../../styles/metrics';
+import { useTheme } from '../../styles/theme';
+import { useEditorState } from './editorContext';
+import { Grids } from './Grids';
+import { HandBar } from './HandBar';
+import { Notices } from './Notices';
+import { RecordList } from './RecordList';
+import { ScoreButton } from './ScoreButton';
+import { Sheets } from './sheets';
+import { StatusBar } from './StatusBar';
+import { ViewChooser } from './ViewChooser';
+
+/** From this width there is room for the menu, a week and a panel at once. */
+const ROOM_FOR_A_LIST = 1180;
+
+const BarUnderGrid = (): ReactElement => {
+  const hand = useEditorState((state) => state.hand);
+  return hand ? <HandBar hand={hand} /> : <StatusBar />;
+};
+
+/** The list keeps the panel's place, so that the week holds still when a sheet opens over it. */
+const ListUnderSheets = (): ReactElement => {
+  const isCovered = useEditorState(({ sheet }) => sheet !== null);
+  const borderColor = useTheme().line.hairline;
+  return (
+    <>
+      <View aria-hidden={isCovered} {...{ inert: isCovered }} style={[styles.list, { borderColor }]}>
+        <RecordList />
+      </View>
+      <View style={styles.overList}>
+        <Sheets />
+      </View>
+    </>
+  );
+};
+
+const NoCourses = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
+  return (
+    <Page title={t('sections.Timetable')}>
+      <NothingYet icon="timetable" title={t('timetable.noCourses')} hint={t('timetable.noCoursesHint')}>
+        <ActionButton kind="main" label={t('sections.Records')} onPress={() => navigation.navigate('Records')} />
+      </NothingYet>
+    </Page>
+  );
+};
+
+export const Workspace = (): ReactElement => {
+  const { t } = useTranslation();
+  const hasCourses = useEditorState(({ data }) => data.requirements.length > 0);
+  const isOneWeek = useEditorState(({ isWholeSchool }) => !isWholeSchool);
+  const hasList = useWindowDimensions().width >= ROOM_FOR_A_LIST && isOneWeek;
+  useLeaveGuard(useEditorState(({ failure }) => !!failure?.canRetry));
+  if (!hasCourses) return <NoCourses />;
+  return (
+    <Page fullWidth title={t('sections.Timetable')} action={<ScoreButton />}>
+      <View style={styles.row}>
+        <View style={styles.main}>
+          <Notices />
+          <ViewChooser />
+          <Grids />
+          <BarUnderGrid />
+        </View>
+        {hasList ? <ListUnderSheets /> : <Sheets />}
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  list: { width: PANEL_WIDTH, maxWidth: '40%', borderLeftWidth: 1 },
+  overList: { position: 'absolute', inset: 0, flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
