@@ -35,6 +35,7 @@ const createServices = (): Services => {
   return {
     ...data,
     pacer: createPacer(),
+    histories: new Map(),
     purchases: createPurchases({ ...data, shops: createShops(approveTestPurchase), onWake: surroundings.onWake }),
     printing: { capture, startPdf },
     sharing: createSharing(),

@@ -25,6 +25,10 @@ export type FindingGroup = {
   shownAtFirst?: number;
   /** Sets this group and those after it apart. */
   section?: string;
+  /** Under the section's title. */
+  lead?: ReactElement;
+  /** Its findings are no faults, so having none earns no tick. */
+  isList?: boolean;
 };
 
 export const findingsOf = <Item,>(items: readonly Item[], word: (item: Item) => Finding): FindingGroup['findings'] =>
@@ -33,7 +37,7 @@ export const findingsOf = <Item,>(items: readonly Item[], word: (item: Item) => 
 type HeadingProps = { group: FindingGroup; isOpen: boolean; onPress: () => void };
 
 const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement => {
-  const { title, findings, count = findings.length } = group;
+  const { title, findings, isList, count = findings.length } = group;
   const isEmpty = findings.length === 0;
   const tone = isEmpty ? 'muted' : group.tone;
   const frame = {
@@ -48,7 +52,7 @@ const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement =>
       <Words bold={!isEmpty} tone={tone}>
         {count}
       </Words>
-      <Icon name={isEmpty ? 'check' : isOpen ? 'up' : 'down'} size={16} tone={isEmpty ? 'accent' : 'muted'} />
+      <Icon name={isEmpty ? (isList ? 'minus' : 'check') : isOpen ? 'up' : 'down'} size={16} tone={isEmpty && !isList ? 'accent' : 'muted'} />
     </>
   );
   return isEmpty ? (
@@ -62,7 +66,7 @@ const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement =>
   );
 };
 
-type Props = { groups: FindingGroup[]; header?: ReactElement; onFollow: Follow };
+type Props = { groups: FindingGroup[]; header?: ReactElement; onFollow?: Follow };
 
 type Row = { key: string; group: FindingGroup } & (
   { kind: 'heading' | 'more'; shown: number } | { kind: 'finding'; word: () => Finding }
@@ -95,6 +99,7 @@ export const FindingList = ({ groups, header, onFollow }: Props): ReactElement =
     return (
       <>
         {!!group.section && <SectionTitle>{group.section}</SectionTitle>}
+        {group.lead}
         <GroupHeading group={group} isOpen={shown > 0} onPress={() => setOpen(shown === 0)} />
       </>
     );

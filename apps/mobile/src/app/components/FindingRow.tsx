@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Follow } from '../navigation/useFollow';
 import { ListRow } from './ListRow';
 
-type Props = { finding: Finding; onFollow: Follow };
+type Props = { finding: Finding; onFollow?: Follow };
 
 /** What is wrong, why, and what to change. A tap leads to its place. */
 export const FindingRow = ({ finding, onFollow }: Props): ReactElement => {
@@ -14,8 +14,8 @@ export const FindingRow = ({ finding, onFollow }: Props): ReactElement => {
       title={text}
       detail={cause}
       remark={advice ? { text: advice, tone: 'accent', icon: 'edit' } : undefined}
-      leadsOn={leadsTo !== null}
-      onPress={leadsTo ? () => onFollow(leadsTo, finding) : undefined}
+      leadsOn={!!leadsTo && !!onFollow}
+      onPress={leadsTo && onFollow ? () => onFollow(leadsTo, finding) : undefined}
     />
   );
 };

@@ -1,3 +1,4 @@
+import type { History } from '@school-timetable/timetable';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 
@@ -11,6 +12,8 @@ import type { Purchases } from '../../usecases/createPurchases';
 
 export type Services = DataServices & {
   pacer: Pacer;
+  /** The steps to undo, by version id, until the app is closed. */
+  histories: Map<string, History>;
   purchases: Purchases;
   printing: Printing;
   sharing: Sharing;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AllocationScreen } from '../screens/AllocationScreen';
+import { CompareScreen } from '../screens/CompareScreen';
 import { CurriculumScreen } from '../screens/CurriculumScreen';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { ExportScreen } from '../screens/ExportScreen';
@@ -52,6 +53,7 @@ export const ScreenStack = (): ReactElement => {
             <Stack.Screen name="Generate" component={GenerateScreen} />
             <Stack.Screen name="Timetable" component={TimetableScreen} />
             <Stack.Screen name="Versions" component={VersionsScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
           </Stack.Group>

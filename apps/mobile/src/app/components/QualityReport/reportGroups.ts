@@ -1,4 +1,4 @@
-import type { Conflict, Report } from '@school-timetable/timetable';
+import { type Conflict, DISCOMFORT_NAMES, type discomfortCases, type DiscomfortName, type Report, type SchoolData } from '@school-timetable/timetable';
 import type { Finding, Wording } from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
 
@@ -31,24 +31,37 @@ export const conflictGroups = (t: TFunction, words: Wording, conflicts: Conflict
 export const emptyHourGroups = (t: TFunction, words: Wording, report: Report): FindingGroup[] => {
   const brief = (finding: Finding, { kind }: { kind: string }): Finding =>
     kind === 'impossible' ? { text: finding.text, leadsTo: finding.leadsTo } : finding;
-  const unplaced = findingsOf(report.unplaced, (entry) => brief(words.unplaced(entry, report), entry.reason));
+  // A lesson in conflict does not count as placed either, but it is listed among the conflicts.
+  const missing = report.unplaced.filter((entry) => entry.missing > 0);
+  const unplaced = findingsOf(missing, (entry) => brief(words.unplaced(entry, report), entry.reason));
   const gaps = findingsOf(report.classGaps, (gap) => brief(words.gap(gap, report), gap.reason));
   return [
     ...[faults(t('report.proofs'), findingsOf(report.proofs, words.proof), 1)].filter(hasFindings),
-    { ...faults(t('report.unplaced'), unplaced), count: report.required - report.placed },
+    { ...faults(t('report.unplaced'), unplaced), count: report.missing },
     faults(t('report.classGaps'), gaps),
   ];
 };
 
-export const reportGroups = (t: TFunction, words: Wording, report: Report): FindingGroup[] => [
+export const faultGroups = (t: TFunction, words: Wording, report: Report): FindingGroup[] => [
   ...conflictGroups(t, words, report.conflicts),
   ...emptyHourGroups(t, words, report),
   faults(t('report.overCap'), findingsOf(report.overCap, words.overCap)),
-  {
-    ...remarks(t('report.teacherGaps'), findingsOf(report.teacherGaps, words.teacherGap)),
-    section: t('report.comfort'),
-  },
-  remarks(t('report.bunchedSubjects'), findingsOf(report.bunchedSubjects, words.bunchedSubject)),
-  remarks(t('report.unevenDays'), findingsOf(report.unevenDays, words.unevenDay)),
+];
+
+/** The terms that count in a school. Two can only in one that asks for them. */
+export const termsOf = ({ classes, subjects }: SchoolData): DiscomfortName[] =>
+  DISCOMFORT_NAMES.filter(
+    (name) =>
+      (name !== 'freePeriods' || classes.some(({ gapsAllowed }) => gapsAllowed)) &&
+      (name !== 'lateLessons' || subjects.some(({ prefersMorning }) => prefersMorning)),
+  );
+
+export type Cases = ReturnType<typeof discomfortCases>;
+
+export const comfortGroups = (t: TFunction, words: Wording, data: SchoolData, report: Report, cases: Cases): FindingGroup[] => [
+  ...termsOf(data).map((name) => ({
+    ...remarks(words.discomfortName(name), findingsOf(cases[name], words.discomfortCase)),
+    count: report[name],
+  })),
   remarks(t('report.smallRooms'), findingsOf(report.smallRooms, words.smallRoom)),
 ];

@@ -32,7 +32,8 @@ type Props = {
   onPressRow: (id: string) => void;
   onPressPeriod: (cell: Cell) => void;
   onPressCell: (cell: Cell, id: string) => void;
-  onLift: (cell: Cell, id: string) => void;
+  /** Without it, nothing can be dragged. */
+  onLift?: (cell: Cell, id: string) => void;
   onDrop: (cell: Cell | null) => void;
 };
 
@@ -88,7 +89,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const trackAt = ({ y }: Point): Track | null => {
     const row = Math.floor(y / ROW_HEIGHT);
     const id = rows[row]?.id;
-    if (id === undefined) return null;
+    if (id === undefined || !onLift) return null;
     return {
       blocks: contentOf(id).blocks,
       boxOf: (span) => layout.boxOf(span, row),

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAPER } from '../../../repositories/printing';
 import { Surface } from '../../components/Surface';
-import { printedLookOf, PrintedWeekGrid, PrintedWords } from '../../components/WeekGrid';
+import { printedBlocksOf, PrintedWeekGrid, PrintedWords } from '../../components/WeekGrid';
 import { PAPER_THEME, ThemeScope } from '../../styles/theme';
 
 /** One class's or teacher's week. */
@@ -38,7 +38,7 @@ export const PaperPage = ({ data, version, owner, scale }: PageContent & { scale
         </View>
         <PrintedWeekGrid
           week={data.school}
-          lookOf={printedLookOf(t, data, version.lessons, owner)}
+          blocks={printedBlocksOf(t, data, version.lessons, owner)}
           width={INNER_WIDTH * scale}
           height={(PAPER.height - 2 * EDGE - HEAD_HEIGHT) * scale}
           scale={scale}

@@ -2,6 +2,7 @@ import { daysInOrder, LIST_OF, type View } from '@school-timetable/timetable';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isSecondTap } from '../../components/doubleTap';
 import { NothingYet } from '../../components/NothingYet';
 import { SchoolGrid } from '../../components/SchoolGrid';
 import { type WeekContent, weekContentOf, WeekGrid } from '../../components/WeekGrid';
@@ -31,7 +32,7 @@ const OneWeek = ({ view }: { view: View }): ReactElement => {
       marks={marksOf(t, blocks, hand, chosen)}
       leastRowHeight={data.rooms.length > 0 ? ROW_WITH_ROOM : undefined}
       revealed={chosen}
-      onPressCell={press}
+      onPressCell={(...cell) => isSecondTap() || press(...cell)}
       onLift={isLocked ? undefined : lift}
       onDrop={drop}
     />
@@ -71,7 +72,7 @@ const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
       revealed={chosen}
       onPressRow={(row) => jump({ type, id: row })}
       onPressPeriod={(cell) => open({ name: 'free', cell })}
-      onPressCell={press}
+      onPressCell={(...cell) => isSecondTap() || press(...cell)}
       onLift={isLocked ? undefined : lift}
       onDrop={drop}
     />

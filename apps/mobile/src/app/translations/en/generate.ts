@@ -21,7 +21,7 @@ export const generate = {
   hasEdits: '“{{name}}” has edits made by hand.',
   keep_one: 'Keep {{count}} lesson in place',
   keep_other: 'Keep {{count}} lessons in place',
-  keepDetail: 'What you placed by hand stays, unless it now breaks a rule. The rest is placed around it.',
+  keepDetail: 'What you placed by hand or pinned stays, unless it now breaks a rule. The rest is placed around it.',
   afresh: 'Start afresh',
   afreshLoses: 'Every lesson is placed anew, and your edits are lost.',
   afreshKeeps: 'Every lesson is placed anew. “{{name}}” keeps your edits.',
@@ -41,6 +41,7 @@ export const generate = {
 
   versionName: 'Version {{number}}',
   savedAs: 'Saved as “{{name}}”',
+  declined: 'You kept the version that you had. The new timetable was not saved.',
   saveAgain: 'Try saving again',
   view: 'View timetable',
 };
@@ -60,8 +61,6 @@ export const report = {
   more_one: 'Show {{count}} more',
   more_other: 'Show {{count}} more',
   comfort: 'Comfort, which does not change the score',
-  teacherGaps: 'Teacher gaps',
-  bunchedSubjects: 'Bunched subjects',
-  unevenDays: 'Uneven days',
+  discomfort: 'Discomfort: {{discomfort}}, a weighted sum of the cases below. Lower is better.',
   smallRooms: 'Rooms too small',
 };

@@ -24,8 +24,7 @@ export const generate: typeof en.generate = {
   hasEdits: '« {{name}} » a été modifiée à la main.',
   keep_one: 'Garder {{count}} cours en place',
   keep_other: 'Garder {{count}} cours en place',
-  keepDetail:
-    'Ce que vous avez placé à la main reste, sauf si une règle l’interdit désormais. Le reste se place autour.',
+  keepDetail: 'Ce que vous avez placé à la main ou épinglé reste, sauf si une règle l’interdit désormais. Le reste se place autour.',
   afresh: 'Repartir de zéro',
   afreshLoses: 'Tous les cours sont replacés, et vos modifications sont perdues.',
   afreshKeeps: 'Tous les cours sont replacés. « {{name}} » garde vos modifications.',
@@ -46,6 +45,7 @@ export const generate: typeof en.generate = {
 
   versionName: 'Version {{number}}',
   savedAs: 'Enregistré sous « {{name}} »',
+  declined: 'Vous avez gardé votre version. Le nouvel emploi du temps n’a pas été enregistré.',
   saveAgain: 'Réessayer d’enregistrer',
   view: 'Voir l’emploi du temps',
 };
@@ -65,8 +65,6 @@ export const report: typeof en.report = {
   more_one: 'Voir {{count}} autre',
   more_other: 'Voir {{count}} autres',
   comfort: 'Confort, sans effet sur le score',
-  teacherGaps: 'Trous des enseignants',
-  bunchedSubjects: 'Matières concentrées',
-  unevenDays: 'Journées déséquilibrées',
+  discomfort: 'Inconfort : {{discomfort}}, somme pondérée des cas ci-dessous. Plus il est bas, mieux c’est.',
   smallRooms: 'Salles trop petites',
 };

@@ -8,13 +8,14 @@ import { Waiting } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
 import { MARGIN } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
-import type { Workspace } from '../useWorkspace';
+import { useEditor, useWords } from '../editorContext';
 import { Remark } from './Remark';
 
 /** The ways to make room, best first, each spelled out move by move. */
-export const Chains = ({ workspace, chains }: { workspace: Workspace; chains: Edit[] | undefined }): ReactElement => {
+export const Chains = ({ chains }: { chains: Edit[] | undefined }): ReactElement => {
   const { t } = useTranslation();
-  const { words, apply } = workspace;
+  const { apply } = useEditor();
+  const words = useWords();
   const borderColor = useTheme().line.hairline;
   if (!chains) return <Waiting message={t('timetable.seeking')} />;
   if (chains.length === 0) return <Remark>{t('timetable.noChain')}</Remark>;
@@ -26,10 +27,10 @@ export const Chains = ({ workspace, chains }: { workspace: Workspace; chains: Ed
             {words.chain(chain)}
           </Words>
           <View role="list" style={styles.steps}>
-            {chain.moves.map((move, step) => (
+            {words.moves(chain.moves).map(({ text }, step) => (
               <View key={step} role="listitem" style={styles.step}>
                 <Words tone="muted">{step + 1}</Words>
-                <Words style={styles.move}>{words.move(move).text}</Words>
+                <Words style={styles.move}>{text}</Words>
               </View>
             ))}
           </View>

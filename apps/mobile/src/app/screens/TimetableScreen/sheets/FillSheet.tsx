@@ -1,35 +1,31 @@
-import { type Cell, fillList, findChains, type View } from '@school-timetable/timetable';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type Cell, fillList, findChains, type View, weekView } from '@school-timetable/timetable';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isSameCell } from '../../../../usecases/editor/hand';
 import { ActionButton } from '../../../components/ActionButton';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { useSchoolData, useWork } from '../../../stores';
-import { shownCellAt } from '../cells';
-import type { Workspace } from '../useWorkspace';
+import { useWork } from '../../../stores';
+import { useData, useEditor, useLessons, useWords } from '../editorContext';
 import { Chains } from './Chains';
-import { courseRow } from './courseRow';
+import { courseRow, keyOfWaiting } from './courseRow';
+import { EditorSheet } from './EditorSheet';
 import { Remark } from './Remark';
 
-type Props = { workspace: Workspace; view: View; cell: Cell };
-
 /** The lessons that can go in a free cell, best first; or, when there is none, the ways to make room. */
-export const FillSheet = ({ workspace, view, cell }: Props): ReactElement => {
+export const FillSheet = ({ view, cell }: { view: View; cell: Cell }): ReactElement => {
   const { t } = useTranslation();
-  const data = useSchoolData();
-  const { version, week, words, open, apply } = workspace;
-  const { lessons } = version;
+  const { apply } = useEditor();
+  const data = useData();
+  const lessons = useLessons();
+  const words = useWords();
   const [showsBlocked, setShowsBlocked] = useState(false);
-  const { options, blocked } = useMemo(() => fillList(data, lessons, view, cell), [data, lessons, view, cell]);
+  const { options, blocked } = fillList(data, lessons, view, cell);
 
-  const shown = week && shownCellAt(week, cell);
+  const shown = weekView(data, lessons, view).days.flat().find((each) => isSameCell(each, cell));
   const name = words.name(view);
   const needsChain = options.length === 0 && !shown?.isUnavailable && (blocked.length > 0 || !!shown?.isEmptySlot);
-  const search = useCallback(
-    () => findChains(data, lessons, { kind: 'fill', view, cell }),
-    [data, lessons, view, cell],
-  );
+  const search = useCallback(() => findChains(data, lessons, { kind: 'fill', view, cell }), [data, lessons, view, cell]);
   const chains = useWork(needsChain ? search : null);
   const whyNone = (): string => {
     if (shown?.isUnavailable) return t('timetable.awayThen', { name });
@@ -38,25 +34,21 @@ export const FillSheet = ({ workspace, view, cell }: Props): ReactElement => {
   };
 
   return (
-    <Sheet title={words.cell(cell)} layout="rows" onClose={() => open(null)}>
-      {options.map(({ lesson, hours, edit }) => {
-        const effect = words.effect(edit);
+    <EditorSheet title={words.cell(cell)}>
+      {options.map(({ lesson, edit, ...waiting }) => {
+        const text = words.effect(edit);
         const isCostly = edit.effect.gapsOpened > 0 || edit.effect.roomTooSmall;
         return (
           <ListRow
-            key={lesson.requirementId}
-            {...courseRow(t, words, data, { ...lesson, hours })}
-            remark={
-              effect
-                ? { text: effect, ...(isCostly ? { tone: 'warning' } : { tone: 'accent', icon: 'info' }) }
-                : undefined
-            }
+            key={keyOfWaiting(waiting)}
+            {...courseRow(t, words, data, { ...waiting, roomId: lesson.roomId })}
+            remark={text ? { text, ...(isCostly ? { tone: 'warning' } : { tone: 'accent', icon: 'info' }) } : undefined}
             onPress={() => apply(edit)}
           />
         );
       })}
       {options.length === 0 && <Remark>{whyNone()}</Remark>}
-      {needsChain && <Chains workspace={workspace} chains={chains} />}
+      {needsChain && <Chains chains={chains} />}
       {blocked.length > 0 && (
         <ActionButton
           kind="bare"
@@ -66,18 +58,14 @@ export const FillSheet = ({ workspace, view, cell }: Props): ReactElement => {
         />
       )}
       {showsBlocked &&
-        blocked.map((course) => (
+        blocked.map((waiting) => (
           <ListRow
-            key={course.requirementId}
-            {...courseRow(t, words, data, course)}
+            key={keyOfWaiting(waiting)}
+            {...courseRow(t, words, data, waiting)}
             tone="muted"
-            remark={{
-              text: [...new Set(course.conflicts.map(words.refusal))].join(' · '),
-              tone: 'danger',
-              icon: 'close',
-            }}
+            remark={{ text: [...new Set(waiting.conflicts.map(words.refusal))].join(' · '), tone: 'danger', icon: 'close' }}
           />
         ))}
-    </Sheet>
+    </EditorSheet>
   );
 };

@@ -1,76 +1,113 @@
-import { type Cell, periodTimes, type ShownLesson, type View } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import { type Cell, type HolderType, periodTimes, type ShownBlock, type View, weekView } from '@school-timetable/timetable';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View as Box } from 'react-native';
 
+import { blocksAt } from '../../../../usecases/editor/createEditor';
 import { ActionButton } from '../../../components/ActionButton';
 import { Banner } from '../../../components/Banner';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
-import { subjectNameOf } from '../../../components/WeekGrid';
+import { subjectNameOf, traitsOf } from '../../../components/WeekGrid';
 import { detailLine } from '../../../records/detailLine';
-import { useSchoolData } from '../../../stores';
 import { MARGIN } from '../../../styles/metrics';
-import { lessonsAt } from '../cells';
-import type { Workspace } from '../useWorkspace';
+import { useData, useEditor, useEditorState, useIsLocked, useLessons, useWords } from '../editorContext';
+import { EditorSheet } from './EditorSheet';
+import { UnpinAll } from './UnpinAll';
 
-const LessonDetails = ({ workspace, shown }: { workspace: Workspace; shown: ShownLesson }): ReactElement => {
+type Props = { block: ShownBlock; view: View };
+
+/** Each course that runs in the block, with the weeks that it is in. */
+const Courses = ({ block, view }: Props): ReactElement[] => {
   const { t } = useTranslation();
-  const { school } = useSchoolData();
-  const { version, viewing, words, jump, pickUp, remove } = workspace;
-  const { index, lesson, subject, schoolClass, teacher, room, isCommon, isRoomTooSmall, conflicts } = shown;
-  const { start, end } = periodTimes(school, lesson.period);
-  const facts = [`${start}–${end}`, isCommon && t('lesson.common'), lesson.manual && t('lesson.byHand')];
+  const { jump } = useEditor();
+  const { school } = useData();
+  const words = useWords();
+  const isWholeSchool = useEditorState((state) => state.isWholeSchool);
+  const { day, period, length, allParts } = block;
+  const times = `${periodTimes(school, period, day).start}–${periodTimes(school, period + length - 1, day).end}`;
+  const facts = detailLine(times, ...traitsOf(t, block).map(({ text }) => text));
 
-  const holder = (type: View['type'], record: { id: string; name: string } | null): ReactElement | null => {
-    if (!record || type === viewing.type) return null;
-    const note = { text: words.requirement(lesson.requirementId), cell: lesson };
+  return allParts.map((part, place) => {
+    const { index, lesson, subject, group, classes, teachers, room, isCommon, isRoomTooSmall } = part;
+    const holder = (type: HolderType, { id, name }: { id: string; name: string }): ReactElement | false =>
+      (id !== view.id || isWholeSchool) && (
+        <ListRow
+          key={id}
+          icon={type}
+          title={name}
+          remark={type === 'room' && isRoomTooSmall ? { text: t('timetable.roomTooSmall'), tone: 'warning' } : undefined}
+          value={t('timetable.showWeek')}
+          leadsOn
+          onPress={() => jump({ type, id }, { day, period }, words.block(lesson.requirementId, length))}
+        />
+      );
+    // Courses that run together mostly share their classes, which are then listed once.
+    const newClasses = classes.filter((each) => !allParts.slice(0, place).some((other) => other.classes.includes(each)));
     return (
-      <ListRow
-        icon={type}
-        title={record.name}
-        remark={type === 'room' && isRoomTooSmall ? { text: t('timetable.roomTooSmall'), tone: 'warning' } : undefined}
-        value={t('timetable.showWeek')}
-        leadsOn
-        onPress={() => jump({ type, id: record.id }, note)}
-      />
+      <Fragment key={index}>
+        <ListRow color={subject?.color} title={detailLine(subjectNameOf(t, part), group)} detail={place === 0 ? facts : undefined} />
+        {!isCommon && newClasses.map((schoolClass) => holder('class', schoolClass))}
+        {teachers.map((teacher) => holder('teacher', teacher))}
+        {room && holder('room', room)}
+      </Fragment>
     );
-  };
+  });
+};
+
+const Actions = ({ block: { index, isFixed, isPinned, conflicts } }: Pick<Props, 'block'>): ReactElement => {
+  const { t } = useTranslation();
+  const { pickUp, remove, pin } = useEditor();
   return (
-    <>
-      <ListRow color={subject?.color} title={subjectNameOf(t, shown)} detail={detailLine(...facts)} />
-      {conflicts.map((conflict, place) => (
-        <Banner key={place} tone="danger" message={words.conflict(conflict).text} />
-      ))}
-      {holder('class', schoolClass)}
-      {holder('teacher', teacher)}
-      {holder('room', room)}
-      {version.status !== 'locked' && (
-        <Box style={styles.actions}>
-          <ActionButton
-            tone="danger"
-            label={t('timetable.remove')}
-            onPress={() => remove(index)}
-            style={styles.action}
-          />
-          <ActionButton kind="main" label={t('timetable.move')} onPress={() => pickUp(index)} style={styles.action} />
-        </Box>
+    <Box style={styles.actions}>
+      <ActionButton tone="danger" label={t('timetable.remove')} onPress={() => remove(index)} style={styles.action} />
+      {(isPinned || (!isFixed && conflicts.length === 0)) && (
+        <ActionButton
+          icon="pin"
+          label={t(isPinned ? 'timetable.unpin' : 'timetable.pin')}
+          onPress={() => pin(index, !isPinned)}
+          style={styles.action}
+        />
       )}
-    </>
+      <ActionButton kind="main" label={t('timetable.move')} onPress={() => pickUp(index)} style={styles.action} />
+    </Box>
   );
 };
 
-export const LessonSheet = ({ workspace, cell }: { workspace: Workspace; cell: Cell }): ReactElement => {
-  const { week, words, open } = workspace;
+export const LessonSheet = ({ view, cell }: { view: View; cell: Cell }): ReactElement => {
+  const { t } = useTranslation();
+  const { open } = useEditor();
+  const words = useWords();
+  const isLocked = useIsLocked();
+  const blocks = blocksAt(weekView(useData(), useLessons(), view).blocks, cell);
+  const [only] = blocks.length === 1 && !isLocked ? blocks : [];
+  const footer = only && (
+    <>
+      <Actions block={only} />
+      {only.isPinned && <UnpinAll />}
+    </>
+  );
   return (
-    <Sheet title={words.cell(cell)} layout="rows" onClose={() => open(null)}>
-      {week &&
-        lessonsAt(week, cell).map((shown) => <LessonDetails key={shown.index} workspace={workspace} shown={shown} />)}
-    </Sheet>
+    <EditorSheet title={words.cell(cell)} footer={footer}>
+      {blocks.map((block) => (
+        <Fragment key={block.index}>
+          <Courses block={block} view={view} />
+          {block.conflicts.map((conflict, place) => (
+            <Banner key={place} tone="danger" message={words.conflict(conflict).text} />
+          ))}
+          {!isLocked && !only && (
+            <Box style={styles.amongRows}>
+              <Actions block={block} />
+            </Box>
+          )}
+        </Fragment>
+      ))}
+      <ListRow icon="search" title={t('wholeSchool.freeThen')} leadsOn onPress={() => open({ name: 'free', cell })} />
+    </EditorSheet>
   );
 };
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 10, paddingHorizontal: MARGIN, paddingVertical: 12 },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  action: { flexGrow: 1 },
+  amongRows: { paddingHorizontal: MARGIN, paddingVertical: 12 },
 });

@@ -1,59 +1,41 @@
-import { inspect, type Unplaced, type View } from '@school-timetable/timetable';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type Waiting, waitingIn } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow';
 import { SearchList } from '../../../components/SearchList';
-import { Sheet } from '../../../components/Sheet';
-import { findById } from '../../../records/findById';
-import { useSchoolData } from '../../../stores';
-import type { Workspace } from '../useWorkspace';
-import { courseRow } from './courseRow';
+import { useData, useEditor, useEditorState, useIsLocked, useLessons, useWords } from '../editorContext';
+import { courseRow, keyOfWaiting } from './courseRow';
+import { EditorSheet } from './EditorSheet';
 import { Remark } from './Remark';
 
 /** A longer list gets a search field. */
 const SHORT_LIST = 8;
 
-type Entry = Unplaced & { id: string; isInView: boolean };
-
-/** The school's unplaced lessons, those of the week on screen first. Choosing one lights up where it can go. */
-export const UnplacedSheet = ({ workspace }: { workspace: Workspace }): ReactElement => {
+/** The lessons still to place, with those of the week on screen first. */
+export const UnplacedSheet = (): ReactElement => {
   const { t } = useTranslation();
-  const data = useSchoolData();
-  const { version, viewing, week, words, open, pickUnplaced } = workspace;
-  const isLocked = version.status === 'locked';
-  const entries = useMemo(() => {
-    const own = new Set(week?.unplaced);
-    const others = inspect(data, version.lessons).unplaced.filter((entry) => !own.has(entry));
-    return [...own, ...others]
-      .filter(({ missing }) => missing > 0)
-      .map((entry): Entry => ({ ...entry, hours: entry.missing, id: entry.requirementId, isInView: own.has(entry) }));
-  }, [data, version.lessons, week]);
-  const textOf = useCallback(
-    (entry: Entry) => {
-      const { title, detail } = courseRow(t, words, data, entry);
-      return `${title} ${detail}`;
-    },
-    [t, words, data],
-  );
+  const { pickUnplaced } = useEditor();
+  const data = useData();
+  const lessons = useLessons();
+  const words = useWords();
+  const isLocked = useIsLocked();
+  const view = useEditorState((state) => state.view);
+  const all = [...(view ? waitingIn(data, lessons, view) : []), ...waitingIn(data, lessons)];
+  const entries = [...new Map(all.map((waiting) => [keyOfWaiting(waiting), waiting]))].map(([id, waiting]) => ({ id, ...waiting }));
 
-  const viewFor = ({ id, isInView }: Entry): View => {
-    const { classId, teacherId } = findById(data.requirements, id)!;
-    if (isInView && viewing.view) return viewing.view;
-    return classId ? { type: 'class', id: classId } : { type: 'teacher', id: teacherId };
+  const textOf = (entry: Waiting): string => {
+    const { title, detail } = courseRow(t, words, data, entry);
+    return `${title} ${detail}`;
   };
-  const row = (entry: Entry): ReactElement => (
-    <ListRow
-      key={entry.id}
-      {...courseRow(t, words, data, entry)}
-      onPress={isLocked ? undefined : () => pickUnplaced(entry.id, viewFor(entry))}
-    />
+  const row = (entry: Waiting): ReactElement => (
+    <ListRow key={keyOfWaiting(entry)} {...courseRow(t, words, data, entry)} onPress={isLocked ? undefined : () => pickUnplaced(entry)} />
   );
   const isShort = entries.length <= SHORT_LIST;
   return (
-    <Sheet title={t('report.unplaced')} layout={isShort ? 'rows' : 'tall'} onClose={() => open(null)}>
+    <EditorSheet title={t('report.unplaced')} layout={isShort ? 'rows' : 'tall'}>
       <Remark>{isLocked ? words.notApplied('locked') : t('timetable.chooseUnplaced')}</Remark>
       {isShort ? entries.map(row) : <SearchList items={entries} textOf={textOf} renderRow={row} />}
-    </Sheet>
+    </EditorSheet>
   );
 };

@@ -2,44 +2,81 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QualityReport } from '../../../components/QualityReport';
-import { Sheet } from '../../../components/Sheet';
-import type { Workspace } from '../useWorkspace';
+import { useData, useEditor, useEditorState, useIsLocked, useLessons } from '../editorContext';
+import { RecordList } from '../RecordList';
 import { Chains } from './Chains';
+import { EditorSheet } from './EditorSheet';
 import { FillSheet } from './FillSheet';
+import { FreeSheet } from './FreeSheet';
 import { LessonSheet } from './LessonSheet';
 import { ProblemsSheet } from './ProblemsSheet';
+import { ProposalSheet } from './ProposalSheet';
+import { UnpinAll } from './UnpinAll';
 import { UnplacedSheet } from './UnplacedSheet';
+import { useFollowInEditor } from './useFollowInEditor';
 
-export const Sheets = ({ workspace }: { workspace: Workspace }): ReactElement | null => {
+const ReportSheet = (): ReactElement => {
   const { t } = useTranslation();
-  const { sheet, version, viewing, holding, open, follow } = workspace;
-  const { view } = viewing;
-  const close = (): void => open(null);
+  const { open } = useEditor();
+  const name = useEditorState(({ version }) => version.name);
+  const lessons = useLessons();
+  const isLocked = useIsLocked();
+  const hasPins = !isLocked && lessons.some(({ manual }) => manual);
+  return (
+    <EditorSheet title={t('report.title')} layout="tall" footer={hasPins && <UnpinAll />}>
+      <QualityReport
+        data={useData()}
+        lessons={lessons}
+        caption={name}
+        onFollow={useFollowInEditor()}
+        onImprove={isLocked ? undefined : () => open({ name: 'improve' })}
+      />
+    </EditorSheet>
+  );
+};
+
+const ChainsSheet = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const chains = useEditorState(({ hand }) => hand?.chains);
+  if (!chains) return null;
+  return (
+    <EditorSheet title={t('timetable.makeRoom')}>
+      <Chains chains={chains === 'seeking' ? undefined : chains} />
+    </EditorSheet>
+  );
+};
+
+export const Sheets = (): ReactElement | null => {
+  const { t } = useTranslation();
+  const sheet = useEditorState((state) => state.sheet);
+  const view = useEditorState((state) => state.view);
   switch (sheet?.name) {
     case undefined:
       return null;
     case 'lesson':
-      return <LessonSheet workspace={workspace} cell={sheet.cell} />;
+      return view && <LessonSheet view={view} cell={sheet.cell} />;
     case 'fill':
-      return view && <FillSheet workspace={workspace} view={view} cell={sheet.cell} />;
-    case 'unplaced':
-      return <UnplacedSheet workspace={workspace} />;
-    case 'problems':
-    case 'repair':
-      return <ProblemsSheet workspace={workspace} isRepairing={sheet.name === 'repair'} />;
-    case 'chains':
+      return view && <FillSheet view={view} cell={sheet.cell} />;
+    case 'free':
+      return <FreeSheet cell={sheet.cell} />;
+    case 'choose':
       return (
-        holding && (
-          <Sheet title={t('timetable.makeRoom')} layout="rows" onClose={close}>
-            <Chains workspace={workspace} chains={holding.chains} />
-          </Sheet>
+        view && (
+          <EditorSheet title={t(`timetable.choose.${view.type}`)} layout="tall">
+            <RecordList />
+          </EditorSheet>
         )
       );
+    case 'unplaced':
+      return <UnplacedSheet />;
+    case 'problems':
+      return <ProblemsSheet />;
+    case 'repair':
+    case 'improve':
+      return <ProposalSheet kind={sheet.name} />;
+    case 'chains':
+      return <ChainsSheet />;
     case 'report':
-      return (
-        <Sheet title={t('report.title')} layout="tall" onClose={close}>
-          <QualityReport lessons={version.lessons} caption={version.name} onFollow={follow} />
-        </Sheet>
-      );
+      return <ReportSheet />;
   }
 };

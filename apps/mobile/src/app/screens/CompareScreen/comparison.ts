@@ -1,0 +1,31 @@
+import {
+  type Changes,
+  changesBetween,
+  dataOfVersion,
+  inspect,
+  type Inspection,
+  type Lesson,
+  type SchoolData,
+  type TimetableVersion,
+  type Work,
+} from '@school-timetable/timetable';
+
+/** A version, judged by its own data. */
+export type Side = { id: string; name: string; data: SchoolData; lessons: readonly Lesson[]; inspection: Inspection };
+
+export type Comparison = { sides: [Side, Side]; changes: Changes };
+
+function* sideOf(version: TimetableVersion, today: SchoolData): Work<Side> {
+  const { id, name, lessons } = version;
+  const data = dataOfVersion(version, today);
+  yield;
+  const inspection = inspect(data, lessons);
+  yield;
+  return { id, name, data, lessons, inspection };
+}
+
+export function* compare(from: TimetableVersion, to: TimetableVersion, today: SchoolData): Work<Comparison> {
+  const before = yield* sideOf(from, today);
+  const after = yield* sideOf(to, today);
+  return { sides: [before, after], changes: changesBetween(after.data, before.lessons, after.lessons, before.data) };
+}
