@@ -89,9 +89,9 @@ export const timetable: typeof en.timetable = {
 export const wholeSchool: typeof en.wholeSchool = {
   title: 'Vue globale',
   oneWeek: 'Une semaine',
-  hint: 'Touchez le numéro d’une heure pour voir qui est libre.',
+  hint: 'Touchez le numéro d’une période pour voir qui est libre.',
   weekOf: 'Semaine de {{name}}',
-  whoIsFree: 'Qui est libre : {{day}}, heure {{period}}',
+  whoIsFree: 'Qui est libre : {{day}}, période {{period}}',
   freeThen: 'Qui est libre à ce moment',
   inSchool: 'Enseignants libres, présents ce jour-là',
   notInSchool: 'Enseignants libres, sans cours ce jour-là',
