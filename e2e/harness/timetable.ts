@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { button, cell } from './steps';
 
@@ -21,4 +21,32 @@ export const chooseView = async (page: Page, tab: 'Class' | 'Teacher' | 'Room', 
   await button(page, new RegExp(`^${tab}: `)).click();
   await button(page.getByRole('dialog'), new RegExp(`^${name}\\b`)).click();
   await button(page, new RegExp(`^${tab}: ${name}\\b`)).waitFor();
+};
+
+const middleOf = async (target: Locator): Promise<{ x: number; y: number }> => {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+/** A lesson or an empty slot in the grid of the whole school. */
+export const schoolCell = (page: Page, row: string, day: string, period: number): Locator =>
+  page.getByLabel(`${row}, ${day}, period ${period}:`);
+
+/** Drags with a finger where the page has touch, and otherwise with the mouse. It gives the function that drops. */
+export const dragOver = async (page: Page, from: Locator, to: Locator): Promise<() => Promise<void>> => {
+  const [start, end] = [await middleOf(from), await middleOf(to)];
+  if (!(await page.evaluate(() => navigator.maxTouchPoints > 0))) {
+    await page.mouse.move(start.x, start.y);
+    await page.mouse.down();
+    await page.mouse.move(end.x, end.y, { steps: 5 });
+    return () => page.mouse.up();
+  }
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+  await button(page, 'Cancel').waitFor();
+  for (const share of [0.25, 0.5, 0.75, 1]) {
+    const point = { x: start.x + (end.x - start.x) * share, y: start.y + (end.y - start.y) * share };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  return async () => void (await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }));
 };

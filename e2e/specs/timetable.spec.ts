@@ -68,7 +68,7 @@ for (const [which, period, subject] of [
     await expect(button(sheet(page), /h left$/)).toHaveText([new RegExp(`^${subject} for 7A`)]);
     await button(sheet(page), /h left$/).click();
     await expectMonday(page, ['Maths', 'Art', 'Music', 'Free']);
-    await expect(cell(page, 'Monday', period)).toHaveAccessibleName(/placed by hand$/);
+    await expect(cell(page, 'Monday', period)).toHaveAccessibleName(/pinned$/);
     await expect(button(page, 'Score 100, Edited')).toBeVisible();
     await expect.poll(() => stored(school)).toMatchObject({ status: 'edited', score: 100, report: { gaps: 0 } });
   });
