@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { LostWork } from '../../components/LostWork';
 import { useAttempt } from '../../forms/useAttempt';
-import { SyncNotice } from '../../records/SyncNotice';
 import { useActiveVersion, useSchoolData, useServices, useUnlock, useVersionData } from '../../stores';
 import { problemText } from '../../translations/problemText';
 import { useEditor, useEditorState } from './editorContext';
+
+export const LostVersions = (): ReactElement => <LostWork only={({ steps }) => steps[0]!.type === 'version'} />;
 
 export const Notices = (): ReactElement => {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export const Notices = (): ReactElement => {
   const isLocked = version.status === 'locked';
   return (
     <>
-      <SyncNotice type="version" id={id} />
+      <LostVersions />
       {failure && (
         <Banner
           tone="danger"

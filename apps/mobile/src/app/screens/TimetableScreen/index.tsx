@@ -10,6 +10,7 @@ import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useActiveVersion, useServices, useVersions } from '../../stores';
 import { createEditor, type Editor } from '../../../usecases/editor/createEditor';
 import { EditorScope } from './editorContext';
+import { LostVersions } from './Notices';
 import { Workspace } from './Workspace';
 
 type Params = Routes['Timetable'];
@@ -44,6 +45,7 @@ export const TimetableScreen = ({ route: { params }, navigation }: ScreenProps<'
   if (version) return <VersionPage key={version.id} version={version} params={params} />;
   return (
     <Page title={t('sections.Timetable')}>
+      <LostVersions />
       <NothingYet icon="timetable" title={t('timetable.noVersion')} hint={t('timetable.noVersionHint')}>
         <ActionButton kind="main" label={t('generate.start')} onPress={() => navigation.navigate('Generate')} />
       </NothingYet>
