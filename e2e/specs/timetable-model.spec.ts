@@ -1,6 +1,18 @@
 import { buildLesson, buildSchool, madeUpTimetable } from '@school-timetable/timetable/testing';
 
-import { button, cell, enterSchool, expect, field, goPro, LAPTOP, openSection, seedSchool, shown, test } from '../harness';
+import {
+  button,
+  cell,
+  enterSchool,
+  expect,
+  field,
+  goPro,
+  LAPTOP,
+  openSection,
+  seedSchool,
+  shown,
+  test,
+} from '../harness';
 import { dragOver, gridLabels, schoolCell } from '../harness/timetable';
 
 const LONG_NAME = 'Environmental Systems and Societies with Fieldwork and Laboratory Practice';
@@ -74,7 +86,10 @@ for (const [size, options] of [
       await expect(page.getByLabel('Period 3, 09:50 to 10:35')).toBeVisible();
       await expect(shown(page, '09:00–09:45')).toBeVisible();
 
-      const [second, third] = [await cell(page, 'Monday', 2).boundingBox(), await cell(page, 'Monday', 3).boundingBox()];
+      const [second, third] = [
+        await cell(page, 'Monday', 2).boundingBox(),
+        await cell(page, 'Monday', 3).boundingBox(),
+      ];
       expect(third.y - second.y).toBeGreaterThan(second.height + 3);
       expect((await tileOf(page, 'Science')).height).toBeGreaterThan(1.9 * second.height);
       const [french, german] = [await tileOf(page, 'French'), await tileOf(page, 'German')];
@@ -99,7 +114,9 @@ for (const [size, options] of [
       await expect(sheet(page)).toHaveCount(0);
 
       // Held by its second period, a double still starts one earlier. It cannot span the break.
-      await (await dragOver(page, cell(page, 'Monday', 2), cell(page, 'Sunday', 3)))();
+      await (
+        await dragOver(page, cell(page, 'Monday', 2), cell(page, 'Sunday', 3))
+      )();
       await expect(shown(page, /break/)).toBeVisible();
       await cell(page, 'Sunday', 1).click();
       await expectDay(page, 'Sunday', ['Science', 'Science', 'Free', 'Free', 'Free']);
@@ -137,7 +154,9 @@ for (const [size, options] of [
       }
       await expect(schoolCell(page, '7B', 'Monday', 4)).toHaveAccessibleName(/Art.*in conflict$/);
       await expect(button(page, /^Week of 7B, 1 conflict/)).toBeVisible();
-      await (await dragOver(page, schoolCell(page, '7B', 'Monday', 4), schoolCell(page, '7B', 'Monday', 1)))();
+      await (
+        await dragOver(page, schoolCell(page, '7B', 'Monday', 4), schoolCell(page, '7B', 'Monday', 1))
+      )();
       await expect(button(page, 'Score 100, Edited')).toBeVisible();
 
       await tab(page, 'Teacher').click();
@@ -179,11 +198,13 @@ for (const [size, options] of [
       const classes = Object.fromEntries(rows.map(([name]) => [name, { gapsAllowed: true }]));
       const data = buildSchool({ week: { periodsPerDay: 7 }, rows, classes });
       const cells = [1, 1, 1, 6, 7].flatMap((count, day) => Array.from({ length: count }, (_, i) => [day, i + 1]));
-      const lessons = cells.map(([day, period], i) => buildLesson(data, `q${i % 4}`, day, period, { manual: i === 12 }));
+      const lessons = cells.map(([day, period], i) =>
+        buildLesson(data, `q${i % 4}`, day, period, { manual: i === 12 }),
+      );
       await enter(page, account, { data, lessons });
       await button(page, /^Score 100/).click();
       await expect(button(sheet(page), /^Long days.*: 1$/)).toBeVisible();
-      await button(sheet(page), /^Lone lessons.*: 3$/).click();
+      await button(sheet(page), 'Days with a lone lesson: 3').click();
       await button(sheet(page), /^Teacher 1 .*Tuesday/).click();
       await expect(button(page, 'Teacher: Teacher 1')).toBeVisible();
 
@@ -194,7 +215,7 @@ for (const [size, options] of [
       await expect(shown(page, /^Improved\./)).toBeVisible();
       await expect(cell(page, 'Friday', 4)).toHaveAccessibleName(/: Maths, 7A, pinned$/);
       await button(page, /^Score 100/).click();
-      await expect(field(page, /^Long days.*: 0$/)).toBeVisible();
+      await expect(field(page, 'Long days of teachers: 0')).toBeVisible();
     });
 
     test('two versions are compared, and one is opened without making it active', async ({ page, account }) => {

@@ -2,8 +2,8 @@ import {
   composeReport,
   createGeneration,
   type Draft,
+  type GenerationOptions,
   type GenerationProgress,
-  type Lesson,
   type Report,
   type SchoolData,
 } from '@school-timetable/timetable';
@@ -13,6 +13,8 @@ import { runInSlices } from './runInSlices';
 
 /** Drawing takes time from the search, so progress is told only this often. */
 const PROGRESS_EVERY_MS = 200;
+
+export const randomSeed = (): number => Math.floor(Math.random() * 2 ** 32);
 
 export type Generated = Draft & { report: Report };
 
@@ -24,21 +26,19 @@ export type GenerationRun = {
   settle: () => void;
 };
 
-type Request = {
+type Request = Pick<GenerationOptions, 'seed' | 'pinned' | 'from'> & {
   data: SchoolData;
-  pinned: readonly Lesson[];
-  seed: number;
   onProgress: (progress: GenerationProgress) => void;
 };
 
 /** Generates in slices. It rests while the app is in the background. */
-export const runGeneration = ({ data, pinned, seed, onProgress }: Request, pacer: Pacer): GenerationRun => {
+export const runGeneration = ({ data, onProgress, ...options }: Request, pacer: Pacer): GenerationRun => {
   let order: 'search' | 'settle' | 'cancel' = 'search';
   const isWanted = (): boolean => order !== 'cancel';
 
   const run = async (): Promise<Generated | undefined> => {
     await pacer.nextTurn();
-    const generation = createGeneration(data, { seed, pinned, clock: pacer.foregroundClock });
+    const generation = createGeneration(data, { ...options, clock: pacer.foregroundClock });
     let toldAt = -Infinity;
     for (let isDone = false; !isDone;) {
       // A slice is measured by the clock, which stands still in the background.

@@ -52,7 +52,11 @@ const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement =>
       <Words bold={!isEmpty} tone={tone}>
         {count}
       </Words>
-      <Icon name={isEmpty ? (isList ? 'minus' : 'check') : isOpen ? 'up' : 'down'} size={16} tone={isEmpty && !isList ? 'accent' : 'muted'} />
+      <Icon
+        name={isEmpty ? (isList ? 'minus' : 'check') : isOpen ? 'up' : 'down'}
+        size={16}
+        tone={isEmpty && !isList ? 'accent' : 'muted'}
+      />
     </>
   );
   return isEmpty ? (

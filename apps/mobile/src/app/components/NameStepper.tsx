@@ -20,7 +20,15 @@ type Props<Item> = {
 };
 
 /** The name of one of many, between arrows to the one before and the one after. */
-export const NameStepper = <Item,>({ items, place, name, label, trouble, onStep, onPress }: Props<Item>): ReactElement => {
+export const NameStepper = <Item,>({
+  items,
+  place,
+  name,
+  label,
+  trouble,
+  onStep,
+  onPress,
+}: Props<Item>): ReactElement => {
   const { t } = useTranslation();
   const isAlone = items.length < 2;
   const step = (by: number): void => onStep(items[(place + by + items.length) % items.length]!);

@@ -21,7 +21,13 @@ export type Routes = {
   Generate: undefined;
   /** The active version, or that of `versionId`. `cell` is picked out in `view`, and `note` says why. */
   Timetable:
-    | { versionId?: string; view?: RecordRef<HolderType>; cell?: Cell | null; note?: string; sheet?: 'problems' | 'report' | 'improve' }
+    | {
+        versionId?: string;
+        view?: RecordRef<HolderType>;
+        cell?: Cell | null;
+        note?: string;
+        sheet?: 'problems' | 'report' | 'improve';
+      }
     | undefined;
   /** From the first to the second. By default, the active version is the second and the newest other one the first. */
   Compare: { versionIds?: [string, string] } | undefined;

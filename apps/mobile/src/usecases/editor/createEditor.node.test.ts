@@ -45,6 +45,16 @@ test('undo goes to what it changes, also after a change of data', async () => {
   expect(stored()).toMatchObject({ status: 'generated', lessons });
 });
 
+test('undo still works once another course is deleted, and does not bring that one back', async () => {
+  const { app, editor, lessons, stored, removeFirst, read } = await openEditor();
+  removeFirst();
+  await vi.waitFor(() => expect(read().version).toBe(stored()));
+  const { requirementId } = lessons.find(({ classId }) => classId === read().data.classes[1].id);
+  await app.schools.apply([{ type: 'requirement', id: requirementId, record: null }]);
+  editor.undo();
+  expect(read().version.lessons).toEqual(lessons.filter((lesson) => lesson.requirementId !== requirementId));
+});
+
 test('an edit that cannot be stored stays on screen until it can', async () => {
   const { device, editor, lessons, stored, removeFirst, read } = await openEditor();
   device.beforeWrite = () => {

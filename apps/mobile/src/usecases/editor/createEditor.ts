@@ -9,11 +9,11 @@ import {
   type History,
   type HolderType,
   LIST_OF,
+  type Move,
   pinningOf,
   recordStep,
   redo,
   removalOf,
-  type Repair,
   type SchoolData,
   type ShownBlock,
   type TimetableVersion,
@@ -28,6 +28,7 @@ import type { Pacer } from '../../repositories/pacer';
 import type { DataServices } from '../createDataServices';
 import { runInSlices } from '../runInSlices';
 import { versionDataOf } from '../views/versionData';
+import { afterDeletions } from './afterDeletions';
 import { createSaving } from './createSaving';
 import type { EditorState, Note, OpenSheet } from './editorState';
 import { goalOf, type Hand, handWithPlaced, handWithUnplaced, isSameCell, type Unplaced } from './hand';
@@ -59,7 +60,7 @@ export type Editor = {
   remove: (index: number) => void;
   pin: (index: number, isPinned: boolean) => void;
   unpinAll: () => void;
-  applyProposal: (kind: 'repair' | 'improve', proposal: Repair) => void;
+  applyProposal: (kind: 'repair' | 'improve', proposal: { moves: Move[] }) => void;
   undo: () => void;
   redo: () => void;
   retry: () => void;
@@ -84,12 +85,20 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
     const record = records.find(({ id }) => id === lastShown[type]) ?? records[0];
     return record ? { type, id: record.id } : null;
   };
-  const historyOf = (): History => histories.get(first.id) ?? EMPTY_HISTORY;
+  const historyOf = (version: TimetableVersion): History => {
+    const history = afterDeletions(
+      histories.get(first.id) ?? EMPTY_HISTORY,
+      version,
+      app.getState().open!.records.requirement,
+    );
+    histories.set(first.id, history);
+    return history;
+  };
 
   const store = createStore<EditorState>(() => {
     const { data } = versionDataOf(first, app.getState().open!.data);
     const place = { type: 'class' as const, view: viewIn(data, 'class'), isWholeSchool: false, day: null };
-    return { version: first, data, history: historyOf(), failure: null, ...place, ...AT_REST };
+    return { version: first, data, history: historyOf(first), failure: null, ...place, ...AT_REST };
   });
   const { getState: get, setState: set } = store;
   const weekOf = (view: View) => weekView(get().data, get().version.lessons, view);
@@ -101,10 +110,11 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
     if (!open || !version) return;
     const { data } = versionDataOf(version, open.data);
     const was = get();
-    const isSame = data === was.data && version.lessons === was.version.lessons && version.status === was.version.status;
+    const isSame =
+      data === was.data && version.lessons === was.version.lessons && version.status === was.version.status;
     // What was said or offered may no longer be true.
     const afresh = isSame ? null : { hand: null, note: null, view: viewIn(data, was.type) };
-    set({ version, data, history: historyOf(), ...afresh, ...also });
+    set({ version, data, history: historyOf(version), ...afresh, ...also });
   };
 
   /** The state that shows a week and one of its cells, with nothing open or in hand. */

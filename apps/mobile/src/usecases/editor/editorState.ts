@@ -1,4 +1,13 @@
-import type { Cell, Edit, History, HolderType, Move, SchoolData, TimetableVersion, View } from '@school-timetable/timetable';
+import type {
+  Cell,
+  Edit,
+  History,
+  HolderType,
+  Move,
+  SchoolData,
+  TimetableVersion,
+  View,
+} from '@school-timetable/timetable';
 
 import type { Hand } from './hand';
 

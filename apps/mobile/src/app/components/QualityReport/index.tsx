@@ -1,4 +1,12 @@
-import { type Bottleneck, composeReport, discomfortCases, type Lesson, type Report, type SchoolData, type Work } from '@school-timetable/timetable';
+import {
+  type Bottleneck,
+  composeReport,
+  discomfortCases,
+  type Lesson,
+  type Report,
+  type SchoolData,
+  type Work,
+} from '@school-timetable/timetable';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +40,9 @@ const Improvement = ({ discomfort, onImprove }: { discomfort: number; onImprove?
       <Words size="small" tone="muted" style={styles.explanation}>
         {t('report.discomfort', { discomfort })}
       </Words>
-      {onImprove && discomfort > 0 && <ActionButton icon="generate" label={t('timetable.improve')} onPress={onImprove} />}
+      {onImprove && discomfort > 0 && (
+        <ActionButton icon="generate" label={t('timetable.improve')} onPress={onImprove} />
+      )}
     </View>
   );
 };

@@ -1,4 +1,11 @@
-import { type Conflict, DISCOMFORT_NAMES, type discomfortCases, type DiscomfortName, type Report, type SchoolData } from '@school-timetable/timetable';
+import {
+  type Conflict,
+  DISCOMFORT_NAMES,
+  type discomfortCases,
+  type DiscomfortName,
+  type Report,
+  type SchoolData,
+} from '@school-timetable/timetable';
 import type { Finding, Wording } from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
 
@@ -58,7 +65,13 @@ export const termsOf = ({ classes, subjects }: SchoolData): DiscomfortName[] =>
 
 export type Cases = ReturnType<typeof discomfortCases>;
 
-export const comfortGroups = (t: TFunction, words: Wording, data: SchoolData, report: Report, cases: Cases): FindingGroup[] => [
+export const comfortGroups = (
+  t: TFunction,
+  words: Wording,
+  data: SchoolData,
+  report: Report,
+  cases: Cases,
+): FindingGroup[] => [
   ...termsOf(data).map((name) => ({
     ...remarks(words.discomfortName(name), findingsOf(cases[name], words.discomfortCase)),
     count: report[name],

@@ -58,7 +58,14 @@ const NameOfRow = ({ id, name, trouble, row, onPress }: RowProps): ReactElement 
       onPress={() => onPress(id)}
       style={[styles.row, { top: row * ROW_HEIGHT, borderBottomColor: line.hairline, borderRightColor: line.strong }]}
     >
-      <Words size="hint" bold tone={trouble ? 'danger' : 'plain'} numberOfLines={2} allowFontScaling={false} style={styles.name}>
+      <Words
+        size="hint"
+        bold
+        tone={trouble ? 'danger' : 'plain'}
+        numberOfLines={2}
+        allowFontScaling={false}
+        style={styles.name}
+      >
         {name}
       </Words>
       {!!trouble && <Icon name="warning" size={12} tone="danger" />}
@@ -74,7 +81,11 @@ const LinesOfDay = ({ columns }: DayColumns): ReactElement[] => {
   const { line, wash } = useTheme();
   return columns.map(({ period, x, width, isLunch, edge }) => {
     const borderColor = edge === 'day' ? line.strong : line.hairline;
-    const paint = { borderColor, borderRightWidth: EDGE_WIDTHS[edge], backgroundColor: isLunch ? wash.muted : undefined };
+    const paint = {
+      borderColor,
+      borderRightWidth: EDGE_WIDTHS[edge],
+      backgroundColor: isLunch ? wash.muted : undefined,
+    };
     return <View key={period} style={[styles.column, { left: x, width, ...paint }]} />;
   });
 };

@@ -40,7 +40,9 @@ export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => 
       <View style={{ width: leftWidth }}>
         <View style={{ height: topHeight }}>{corner}</View>
         <View style={styles.clipped}>
-          <Animated.View style={{ height, transform: [{ translateY: Animated.multiply(y, -1) }] }}>{left}</Animated.View>
+          <Animated.View style={{ height, transform: [{ translateY: Animated.multiply(y, -1) }] }}>
+            {left}
+          </Animated.View>
         </View>
       </View>
       <ScrollView ref={across} horizontal bounces={false} onScroll={(event) => scrolledAlong('x', event)}>
@@ -55,4 +57,7 @@ export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => 
   );
 };
 
-const styles = StyleSheet.create({ frame: { flex: 1, flexDirection: 'row' }, clipped: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  clipped: { flex: 1, overflow: 'hidden' },
+});

@@ -42,7 +42,8 @@ const SCALE = { line: 1, text: 1, isPrinted: false };
 const SPARE = { rows: 3, points: 120 };
 const STRIPS_A_FRAME = 12;
 
-const range = (from: number, to: number): number[] => Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
+const range = (from: number, to: number): number[] =>
+  Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
 
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
@@ -52,7 +53,10 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const leftWidth = width < 600 ? 68 : 124;
   const topHeight = TOUCH + (isWeek ? DAY_NAME_HEIGHT : 0);
   const [sightWidth, sightHeight] = [width - leftWidth, height - topHeight];
-  const layout = useMemo(() => layOutSchool(week, days, sightWidth, isWeek ? 56 : TOUCH), [week, days, sightWidth, isWeek]);
+  const layout = useMemo(
+    () => layOutSchool(week, days, sightWidth, isWeek ? 56 : TOUCH),
+    [week, days, sightWidth, isWeek],
+  );
   const contentHeight = rows.length * ROW_HEIGHT;
   const markedRow = rows.findIndex(({ id }) => id === markedId);
 
@@ -67,18 +71,26 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   };
   useEffect(() => {
     const sight = { width: sightWidth, height: sightHeight };
-    viewport.resize({ sight, content: { width: layout.width, height: contentHeight } }, (to) => scroller.current?.scrollTo(to));
+    viewport.resize({ sight, content: { width: layout.width, height: contentHeight } }, (to) =>
+      scroller.current?.scrollTo(to),
+    );
   }, [viewport, sightWidth, sightHeight, layout, contentHeight]);
   useEffect(() => {
     if (markedRow === -1 || !revealed) return;
-    viewport.reveal(layout.boxOf(revealed, markedRow) ?? { x: 0, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT });
+    viewport.reveal(
+      layout.boxOf(revealed, markedRow) ?? { x: 0, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT },
+    );
   }, [viewport, layout, markedRow, revealed]);
 
   const firstRow = Math.max(0, Math.min(corner.row, rows.length - 1));
   const endRow = firstRow + Math.ceil(sightHeight / ROW_HEIGHT) + SPARE.rows;
-  const rowsInSight = [...range(firstRow, Math.min(endRow, rows.length)), ...range(Math.max(0, firstRow - SPARE.rows), firstRow)];
+  const rowsInSight = [
+    ...range(firstRow, Math.min(endRow, rows.length)),
+    ...range(Math.max(0, firstRow - SPARE.rows), firstRow),
+  ];
   const daysInSight = layout.days.filter(
-    (day) => !isWeek || (day.x + day.width > corner.x - SPARE.points && day.x < corner.x + sightWidth + 2 * SPARE.points),
+    (day) =>
+      !isWeek || (day.x + day.width > corner.x - SPARE.points && day.x < corner.x + sightWidth + 2 * SPARE.points),
   );
   const strips = useGradually(
     rowsInSight.flatMap((row) => daysInSight.map(({ day }) => ({ key: `${rows[row]!.id} ${day}`, row, day }))),
@@ -130,7 +142,10 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
             <DayLines key={day.day} {...day} />
           ))}
           {inOrder.map((row) => (
-            <View key={row} style={[styles.rule, { top: (row + 1) * ROW_HEIGHT - 1, backgroundColor: line.hairline }]} />
+            <View
+              key={row}
+              style={[styles.rule, { top: (row + 1) * ROW_HEIGHT - 1, backgroundColor: line.hairline }]}
+            />
           ))}
           {strips.map(({ key, row, day }) => {
             const { id, name } = rows[row]!;

@@ -85,7 +85,14 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
           onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset)}
         >
           {track && onDrop ? (
-            <DragLayer hasButtons trackAt={() => track} onTap={tap} onDrop={onDrop} viewport={viewport} scale={layout.scale}>
+            <DragLayer
+              hasButtons
+              trackAt={() => track}
+              onTap={tap}
+              onDrop={onDrop}
+              viewport={viewport}
+              scale={layout.scale}
+            >
               {layers}
             </DragLayer>
           ) : (

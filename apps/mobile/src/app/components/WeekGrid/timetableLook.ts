@@ -79,19 +79,34 @@ const lookOfFreeCell = (t: TFunction, cell: ShownCell): CellLook | undefined => 
 /** Names the lessons that are missing from their fixed times. */
 const withFixedTime = (t: TFunction, data: SchoolData, week: WeekView, cell: ShownCell): CellLook | undefined => {
   const look = lookOfFreeCell(t, cell);
-  const due = week.waiting.find(({ fixedAt }) => fixedAt.some(({ day, period }) => day === cell.day && period === cell.period));
+  const due = week.waiting.find(({ fixedAt }) =>
+    fixedAt.some(({ day, period }) => day === cell.day && period === cell.period),
+  );
   if (!due || cell.isTaken) return look;
   const subjectId = data.requirements.find(({ id }) => id === due.requirementId)?.subjectId;
   const title = data.subjects.find(({ id }) => id === subjectId)?.name;
-  return { ...look, icon: 'clock', ink: 'danger', title, description: listed(look?.description, t('lesson.fixedHere', { subject: title })) };
+  return {
+    ...look,
+    icon: 'clock',
+    ink: 'danger',
+    title,
+    description: listed(look?.description, t('lesson.fixedHere', { subject: title })),
+  };
 };
 
 type Timetable = { data: SchoolData; lessons: readonly Lesson[] };
 
 /** The week of one class, teacher or room on screen, with its icons, conflicts and empty slots. */
-export const weekContentOf = (t: TFunction, { data, lessons }: Timetable, view: View, teacherAs: TeacherAs): WeekContent => {
+export const weekContentOf = (
+  t: TFunction,
+  { data, lessons }: Timetable,
+  view: View,
+  teacherAs: TeacherAs,
+): WeekContent => {
   const week = weekView(data, lessons, view);
-  const looks = new Map(week.days.map((cells) => [cells[0]!.day, cells.map((cell) => withFixedTime(t, data, week, cell))]));
+  const looks = new Map(
+    week.days.map((cells) => [cells[0]!.day, cells.map((cell) => withFixedTime(t, data, week, cell))]),
+  );
   return {
     blocks: week.blocks.map((block) => blockOnScreen(t, block, view.type, teacherAs)),
     lookOf: ({ day, period }) => looks.get(day)?.[period - 1],
@@ -104,6 +119,9 @@ export const printedBlocksOf = (t: TFunction, data: SchoolData, lessons: readonl
     day: block.day,
     period: block.period,
     length: block.length,
-    parts: partsOf(t, block, view.type, 'name').map((part) => ({ ...part, color: part.color && paleForPaper(part.color) })),
+    parts: partsOf(t, block, view.type, 'name').map((part) => ({
+      ...part,
+      color: part.color && paleForPaper(part.color),
+    })),
     description: '',
   }));

@@ -24,7 +24,11 @@ export const FigureTable = ({ sides, words }: Pick<Comparison, 'sides'> & { word
     { title: t('report.unplaced'), figureOf: ({ missing }) => missing },
     { title: t('report.classGaps'), figureOf: ({ classGaps }) => classGaps.length },
     { title: t('compare.discomfort'), figureOf: ({ discomfort }) => discomfort },
-    ...[...terms].map((name): Row => ({ title: words.discomfortName(name), figureOf: (all) => all[name], isPart: true })),
+    ...[...terms].map((name): Row => ({
+      title: words.discomfortName(name),
+      figureOf: (all) => all[name],
+      isPart: true,
+    })),
   ];
   return (
     <View>

@@ -24,7 +24,12 @@ const WeekOfSide = ({ side, view, changed, isWide }: WeekProps): ReactElement =>
   const { id, name, data, lessons } = side;
   const marks = weekView(data, lessons, view).blocks.map(({ day, period, length, parts }): GridMark => {
     const differs = parts.some(({ lesson }) => changed.has(lesson));
-    return { day, period, length, ...(differs ? { kind: 'chosen', description: t('compare.differs') } : { kind: 'faded' }) };
+    return {
+      day,
+      period,
+      length,
+      ...(differs ? { kind: 'chosen', description: t('compare.differs') } : { kind: 'faded' }),
+    };
   });
   return (
     <Box role="group" aria-label={name} style={isWide && styles.fill}>
@@ -32,9 +37,18 @@ const WeekOfSide = ({ side, view, changed, isWide }: WeekProps): ReactElement =>
         <Words bold numberOfLines={1} style={styles.fill}>
           {name}
         </Words>
-        <ActionButton kind="bare" label={t('compare.open')} onPress={() => navigation.push('Timetable', { versionId: id, view })} />
+        <ActionButton
+          kind="bare"
+          label={t('compare.open')}
+          onPress={() => navigation.push('Timetable', { versionId: id, view })}
+        />
       </Box>
-      <WeekGrid week={data.school} {...weekContentOf(t, side, view, 'shortCode')} marks={marks} rowHeight={isWide ? undefined : STACKED_ROW} />
+      <WeekGrid
+        week={data.school}
+        {...weekContentOf(t, side, view, 'shortCode')}
+        marks={marks}
+        rowHeight={isWide ? undefined : STACKED_ROW}
+      />
     </Box>
   );
 };
@@ -53,12 +67,16 @@ export const Weeks = ({ comparison, view, onShow, onChoose }: Props): ReactEleme
   const isWide = useIsWide();
   const { sides, changes } = comparison;
   const views = viewsThatDiffer(comparison);
-  const { name = '' } = sides.map(({ data }) => findById<{ id: string; name: string }>(data[LIST_OF[view.type]], view.id)).find(Boolean) ?? {};
+  const { name = '' } =
+    sides.map(({ data }) => findById<{ id: string; name: string }>(data[LIST_OF[view.type]], view.id)).find(Boolean) ??
+    {};
   const changed = [
     new Set(changes.moves.flatMap((move) => (move.kind === 'add' ? [] : move.from))),
     new Set(changes.moves.flatMap((move) => (move.kind === 'remove' ? [] : move.to))),
   ];
-  const weeks = sides.map((side, place) => <WeekOfSide key={place} side={side} view={view} changed={changed[place]!} isWide={isWide} />);
+  const weeks = sides.map((side, place) => (
+    <WeekOfSide key={place} side={side} view={view} changed={changed[place]!} isWide={isWide} />
+  ));
   return (
     <>
       <NameStepper

@@ -45,16 +45,24 @@ const Compared = ({ from, to }: { from: TimetableVersion; to: TimetableVersion }
       );
     }
     if (!view) return <NothingYet icon="check" title={t('compare.same')} hint={t('compare.sameHint')} />;
-    if (tab === 'weeks') return <Weeks comparison={comparison} view={view} onShow={setChosen} onChoose={() => setTab('changes')} />;
+    if (tab === 'weeks')
+      return <Weeks comparison={comparison} view={view} onShow={setChosen} onChoose={() => setTab('changes')} />;
     return (
       <Box style={[styles.readable, styles.fill]}>
-        <FindingList groups={changeGroups(t, words, sides[1].data, changes)} onFollow={(place) => place.to === 'timetable' && show(place.view)} />
+        <FindingList
+          groups={changeGroups(t, words, sides[1].data, changes)}
+          onFollow={(place) => place.to === 'timetable' && show(place.view)}
+        />
       </Box>
     );
   };
   return (
     <>
-      <UnderlinedTabs tabs={TABS.map((value) => ({ value, label: t(`compare.tabs.${value}`) }))} value={tab} onChange={setTab} />
+      <UnderlinedTabs
+        tabs={TABS.map((value) => ({ value, label: t(`compare.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
       {body()}
     </>
   );
@@ -74,8 +82,16 @@ export const CompareScreen = ({ route }: ScreenProps<'Compare'>): ReactElement =
         <>
           <Box style={styles.choices}>
             {/* Choosing the other side's version makes the two change places. */}
-            <VersionChoice label={t('compare.from')} version={from} onChoose={(id) => setIds([id, id === to.id ? from.id : to.id])} />
-            <VersionChoice label={t('compare.to')} version={to} onChoose={(id) => setIds([id === from.id ? to.id : from.id, id])} />
+            <VersionChoice
+              label={t('compare.from')}
+              version={from}
+              onChoose={(id) => setIds([id, id === to.id ? from.id : to.id])}
+            />
+            <VersionChoice
+              label={t('compare.to')}
+              version={to}
+              onChoose={(id) => setIds([id === from.id ? to.id : from.id, id])}
+            />
           </Box>
           <Compared from={from} to={to} />
         </>

@@ -16,7 +16,10 @@ export const GenerateScreen = ({ route }: ScreenProps<'Generate'>): ReactElement
     start(decisions);
   };
 
-  if (stage.name === 'ready') return <Preparation error={stage.error} wasDeclined={stage.wasDeclined} startsAtOnce={startsAtOnce} onStart={onStart} />;
+  if (stage.name === 'ready')
+    return (
+      <Preparation error={stage.error} wasDeclined={stage.wasDeclined} startsAtOnce={startsAtOnce} onStart={onStart} />
+    );
   if (stage.name === 'running') return <Progress progress={stage.progress} onCancel={reset} onSettle={settle} />;
   return <Outcome stage={stage} onAgain={reset} />;
 };

@@ -2,7 +2,7 @@ import { type Draft, type GenerationProgress, type Lesson, summariseReport } fro
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type GenerationRun, runGeneration } from '../../../usecases/runGeneration';
+import { type GenerationRun, randomSeed, runGeneration } from '../../../usecases/runGeneration';
 import { useSaveGenerated, useSchoolData, useServices, useVersionToReplace } from '../../stores';
 import { problemText } from '../../translations/problemText';
 
@@ -49,9 +49,8 @@ export const useGenerating = (): Generating => {
   const start = ({ pinned, deleteId }: Decisions): void => {
     run.current?.cancel();
     setStage({ name: 'running', progress: null });
-    const seed = Math.floor(Math.random() * 2 ** 32);
     const onProgress = (progress: GenerationProgress): void => setStage({ name: 'running', progress });
-    run.current = runGeneration({ data, pinned, seed, onProgress }, services.pacer);
+    run.current = runGeneration({ data, pinned, seed: randomSeed(), onProgress }, services.pacer);
     run.current.result.then(
       (generated) => {
         if (!generated) return;

@@ -37,7 +37,13 @@ export const HandBar = ({ hand }: { hand: Hand }): ReactElement => {
         />
       ) : (
         from && (
-          <ActionButton kind="bare" tone="plain" icon="delete" label={t('timetable.remove')} onPress={() => remove(from.index)} />
+          <ActionButton
+            kind="bare"
+            tone="plain"
+            icon="delete"
+            label={t('timetable.remove')}
+            onPress={() => remove(from.index)}
+          />
         )
       )}
       <BarGap />

@@ -81,5 +81,11 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
   list: { width: PANEL_WIDTH, maxWidth: '40%', borderLeftWidth: 1 },
-  overList: { position: 'absolute', inset: 0, flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  overList: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
 });

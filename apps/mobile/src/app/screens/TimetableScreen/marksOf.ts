@@ -5,7 +5,11 @@ import type { Hand } from '../../../usecases/editor/hand';
 import type { GridBlock, GridMark } from '../../components/WeekGrid';
 import { covers } from '../../components/WeekGrid/look';
 
-const markOfVerdict = (t: TFunction, verdict: Verdict, isTaken: boolean): Pick<GridMark, 'kind' | 'label' | 'description'> => {
+const markOfVerdict = (
+  t: TFunction,
+  verdict: Verdict,
+  isTaken: boolean,
+): Pick<GridMark, 'kind' | 'label' | 'description'> => {
   // Another lesson of the same course: changing places with it would change nothing.
   if (verdict.kind === 'current') return { kind: 'faded' };
   if (verdict.kind === 'refused') return { kind: 'blocked', description: t('timetable.blocked') };
@@ -15,11 +19,18 @@ const markOfVerdict = (t: TFunction, verdict: Verdict, isTaken: boolean): Pick<G
   const description = opensGap ? `${state}, ${opensGap}` : state;
   if (verdict.kind === 'swap') return { kind: 'swap', description };
   // A long lesson may start in its own second period, whose words stay in sight.
-  return isTaken ? { kind: 'focus', description } : { kind: opensGap ? 'costly' : 'free', label: description, description };
+  return isTaken
+    ? { kind: 'focus', description }
+    : { kind: opensGap ? 'costly' : 'free', label: description, description };
 };
 
 /** With a lesson in hand, only the cells where it can start stay bright. Otherwise the chosen cell is outlined. */
-export const marksOf = (t: TFunction, blocks: readonly GridBlock[], hand: Hand | null, chosen: Cell | null): GridMark[] => {
+export const marksOf = (
+  t: TFunction,
+  blocks: readonly GridBlock[],
+  hand: Hand | null,
+  chosen: Cell | null,
+): GridMark[] => {
   if (!hand) {
     if (!chosen) return [];
     const { day, period, length } = blocks.find((block) => covers(block, chosen)) ?? { ...chosen, length: 1 };

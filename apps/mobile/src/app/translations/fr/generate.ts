@@ -24,7 +24,8 @@ export const generate: typeof en.generate = {
   hasEdits: '« {{name}} » a été modifiée à la main.',
   keep_one: 'Garder {{count}} cours en place',
   keep_other: 'Garder {{count}} cours en place',
-  keepDetail: 'Ce que vous avez placé à la main ou épinglé reste, sauf si une règle l’interdit désormais. Le reste se place autour.',
+  keepDetail:
+    'Ce que vous avez placé à la main ou épinglé reste, sauf si une règle l’interdit désormais. Le reste se place autour.',
   afresh: 'Repartir de zéro',
   afreshLoses: 'Tous les cours sont replacés, et vos modifications sont perdues.',
   afreshKeeps: 'Tous les cours sont replacés. « {{name}} » garde vos modifications.',

@@ -74,10 +74,12 @@ export const timetable: typeof en.timetable = {
 
   problems: 'Problèmes',
   repair: 'Réparer',
-  noRepairWhileLocked: 'Cette version est verrouillée et ne peut donc pas être réparée. Déverrouillez-la, ou réparez une copie.',
+  noRepairWhileLocked:
+    'Cette version est verrouillée et ne peut donc pas être réparée. Déverrouillez-la, ou réparez une copie.',
   improve: 'Améliorer',
   improving: 'Recherche d’une semaine plus confortable. Les cours épinglés restent en place.',
-  improves: 'Inconfort : {{from}} maintenant, {{to}} ensuite. Score : {{before}} maintenant, {{after}} ensuite. Les cours épinglés restent en place.',
+  improves:
+    'Inconfort : {{from}} maintenant, {{to}} ensuite. Score : {{before}} maintenant, {{after}} ensuite. Les cours épinglés restent en place.',
   noBetter: 'Rien de mieux n’a été trouvé',
   noBetterHint: 'Moins de cours épinglés, ou une nouvelle génération, laisserait plus de liberté.',
   repairing: 'Recherche de la solution qui change le moins…',

@@ -48,7 +48,10 @@ const listen = (area: HTMLElement, latest: () => TouchAreaProps): (() => void) =
   const { signal } = listening;
   area.addEventListener('pointerdown', down, { signal });
   area.addEventListener('click', click, { signal, capture: true });
-  area.addEventListener('touchmove', (event) => press && isLifted && event.preventDefault(), { signal, passive: false });
+  area.addEventListener('touchmove', (event) => press && isLifted && event.preventDefault(), {
+    signal,
+    passive: false,
+  });
   area.addEventListener('contextmenu', (event) => press && event.preventDefault(), { signal });
   window.addEventListener('pointermove', move, { signal });
   window.addEventListener('pointerup', () => end(false), { signal });

@@ -22,10 +22,15 @@ export const FillSheet = ({ view, cell }: { view: View; cell: Cell }): ReactElem
   const [showsBlocked, setShowsBlocked] = useState(false);
   const { options, blocked } = fillList(data, lessons, view, cell);
 
-  const shown = weekView(data, lessons, view).days.flat().find((each) => isSameCell(each, cell));
+  const shown = weekView(data, lessons, view)
+    .days.flat()
+    .find((each) => isSameCell(each, cell));
   const name = words.name(view);
   const needsChain = options.length === 0 && !shown?.isUnavailable && (blocked.length > 0 || !!shown?.isEmptySlot);
-  const search = useCallback(() => findChains(data, lessons, { kind: 'fill', view, cell }), [data, lessons, view, cell]);
+  const search = useCallback(
+    () => findChains(data, lessons, { kind: 'fill', view, cell }),
+    [data, lessons, view, cell],
+  );
   const chains = useWork(needsChain ? search : null);
   const whyNone = (): string => {
     if (shown?.isUnavailable) return t('timetable.awayThen', { name });
@@ -63,7 +68,11 @@ export const FillSheet = ({ view, cell }: { view: View; cell: Cell }): ReactElem
             key={keyOfWaiting(waiting)}
             {...courseRow(t, words, data, waiting)}
             tone="muted"
-            remark={{ text: [...new Set(waiting.conflicts.map(words.refusal))].join(' · '), tone: 'danger', icon: 'close' }}
+            remark={{
+              text: [...new Set(waiting.conflicts.map(words.refusal))].join(' · '),
+              tone: 'danger',
+              icon: 'close',
+            }}
           />
         ))}
     </EditorSheet>

@@ -25,7 +25,11 @@ export const FreeSheet = ({ cell }: { cell: Cell }): ReactElement => {
     findingsOf(
       teachers.filter(({ hoursThatDay }) => hoursThatDay > 0 === areIn),
       ({ id, hoursThatDay: count, isAtLimit }) =>
-        named('teacher', id, detailLine(areIn && t('wholeSchool.hoursThatDay', { count }), isAtLimit && t('wholeSchool.atLimit'))),
+        named(
+          'teacher',
+          id,
+          detailLine(areIn && t('wholeSchool.hoursThatDay', { count }), isAtLimit && t('wholeSchool.atLimit')),
+        ),
     );
   const group = (title: string, findings: FindingGroup['findings'], shownAtFirst = 3): FindingGroup => ({
     title,
@@ -37,8 +41,19 @@ export const FreeSheet = ({ cell }: { cell: Cell }): ReactElement => {
   const groups = [
     group(t('wholeSchool.inSchool'), teachersWho(true), 5),
     group(t('wholeSchool.notInSchool'), teachersWho(false)),
-    ...(data.rooms.length > 0 ? [group(t('wholeSchool.freeRooms'), findingsOf(rooms, (id) => named('room', id)))] : []),
-    group(t('wholeSchool.freeClasses'), findingsOf(classes, (id) => named('class', id)), 0),
+    ...(data.rooms.length > 0
+      ? [
+          group(
+            t('wholeSchool.freeRooms'),
+            findingsOf(rooms, (id) => named('room', id)),
+          ),
+        ]
+      : []),
+    group(
+      t('wholeSchool.freeClasses'),
+      findingsOf(classes, (id) => named('class', id)),
+      0,
+    ),
   ];
   return (
     <EditorSheet title={words.cell(cell)} layout="tall">

@@ -1,4 +1,11 @@
-import { type Cell, type HolderType, periodTimes, type ShownBlock, type View, weekView } from '@school-timetable/timetable';
+import {
+  type Cell,
+  type HolderType,
+  periodTimes,
+  type ShownBlock,
+  type View,
+  weekView,
+} from '@school-timetable/timetable';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View as Box } from 'react-native';
@@ -35,17 +42,25 @@ const Courses = ({ block, view }: Props): ReactElement[] => {
           key={id}
           icon={type}
           title={name}
-          remark={type === 'room' && isRoomTooSmall ? { text: t('timetable.roomTooSmall'), tone: 'warning' } : undefined}
+          remark={
+            type === 'room' && isRoomTooSmall ? { text: t('timetable.roomTooSmall'), tone: 'warning' } : undefined
+          }
           value={t('timetable.showWeek')}
           leadsOn
           onPress={() => jump({ type, id }, { day, period }, words.block(lesson.requirementId, length))}
         />
       );
     // Courses that run together mostly share their classes, which are then listed once.
-    const newClasses = classes.filter((each) => !allParts.slice(0, place).some((other) => other.classes.includes(each)));
+    const newClasses = classes.filter(
+      (each) => !allParts.slice(0, place).some((other) => other.classes.includes(each)),
+    );
     return (
       <Fragment key={index}>
-        <ListRow color={subject?.color} title={detailLine(subjectNameOf(t, part), group)} detail={place === 0 ? facts : undefined} />
+        <ListRow
+          color={subject?.color}
+          title={detailLine(subjectNameOf(t, part), group)}
+          detail={place === 0 ? facts : undefined}
+        />
         {!isCommon && newClasses.map((schoolClass) => holder('class', schoolClass))}
         {teachers.map((teacher) => holder('teacher', teacher))}
         {room && holder('room', room)}

@@ -1,13 +1,11 @@
 import {
   type Changes,
   changesBetween,
-  improve,
+  effectBetween,
   inspect,
   type Inspection,
   isStale,
   type Lesson,
-  type Repair,
-  repair,
   type SchoolData,
   type Work,
 } from '@school-timetable/timetable';
@@ -20,24 +18,23 @@ import { Banner } from '../../../components/Banner';
 import { changeGroups } from '../../../components/changeGroups';
 import { FindingList } from '../../../components/FindingList';
 import { NothingYet } from '../../../components/NothingYet';
-import { Waiting } from '../../../components/Waiting';
 import { useWork } from '../../../stores';
 import { useData, useEditor, useEditorState, useLessons, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';
 import { Remark } from './Remark';
 
 type Kind = 'repair' | 'improve';
-type Proposal = { found: Repair; before: Inspection; after: Inspection; changes: Changes };
+type Preview = { before: Inspection; after: Inspection; changes: Changes; effect: ReturnType<typeof effectBetween> };
 
-function* propose(kind: Kind, data: SchoolData, lessons: readonly Lesson[]): Work<Proposal> {
-  const found = yield* (kind === 'repair' ? repair : improve)(data, lessons);
+function* preview(data: SchoolData, lessons: readonly Lesson[], proposed: readonly Lesson[]): Work<Preview> {
+  const after = inspect(data, proposed);
   yield;
-  const after = inspect(data, found.lessons);
+  const changes = changesBetween(data, lessons, proposed);
   yield;
-  return { found, before: inspect(data, lessons), after, changes: changesBetween(data, lessons, found.lessons) };
+  return { before: inspect(data, lessons), after, changes, effect: effectBetween(data, lessons, proposed) };
 }
 
-const outcomeOf = (t: TFunction, kind: Kind, { before, after }: Proposal): ReactElement => {
+const outcomeOf = (t: TFunction, kind: Kind, { before, after }: Preview): ReactElement => {
   const scores = { before: before.score, after: after.score };
   if (kind === 'improve') {
     const message = t('timetable.improves', { ...scores, from: before.discomfort, to: after.discomfort });
@@ -54,36 +51,49 @@ const outcomeOf = (t: TFunction, kind: Kind, { before, after }: Proposal): React
   );
 };
 
+const isBetter = ({ before, after }: Preview): boolean =>
+  after.placed > before.placed || after.points > before.points || after.discomfort < before.discomfort;
+
+type Props = {
+  kind: Kind;
+  /** Undefined while it is being looked for. `waiting` shows meanwhile. */
+  proposed: readonly Lesson[] | undefined;
+  waiting: ReactElement;
+};
+
 /** What Repair or Improve would do, who would need a new sheet, and how the timetable would stand after it. */
-export const ProposalSheet = ({ kind }: { kind: Kind }): ReactElement => {
+export const ProposalSheet = ({ kind, proposed, waiting }: Props): ReactElement => {
   const { t } = useTranslation();
   const { applyProposal } = useEditor();
   const data = useData();
   const lessons = useLessons();
   const words = useWords();
-  const mendsWeek = useEditorState(({ version }) => kind === 'repair' && isStale(version, data.school));
-  const proposal = useWork(useCallback(() => propose(kind, data, lessons), [kind, data, lessons]));
-  const hasMoves = !!proposal?.found.moves.length;
+  const isForOtherWeek = useEditorState(({ version }) => isStale(version, data.school));
+  const start = useCallback(() => preview(data, lessons, proposed!), [data, lessons, proposed]);
+  const found = useWork(proposed ? start : null);
+  const moves = found?.changes.moves ?? [];
+  const isWorthApplying = !!found && (kind === 'repair' ? moves.length > 0 || isForOtherWeek : isBetter(found));
 
   const body = (): ReactElement => {
-    if (!proposal) return <Waiting message={t(kind === 'repair' ? 'timetable.repairing' : 'timetable.improving')} />;
-    if (kind === 'improve' && !hasMoves) {
+    if (!found) return waiting;
+    if (kind === 'improve' && !isWorthApplying) {
       return <NothingYet icon="check" title={t('timetable.noBetter')} hint={t('timetable.noBetterHint')} />;
     }
+    const effect = words.effect({ moves, effect: found.effect });
     const header = (
       <>
-        {outcomeOf(t, kind, proposal)}
-        <Remark>{words.repair(proposal.found)}</Remark>
+        {outcomeOf(t, kind, found)}
+        <Remark>{`${words.repair({ moves })} ${effect && `${effect}.`}`.trim()}</Remark>
       </>
     );
-    return <FindingList header={header} groups={hasMoves ? changeGroups(t, words, data, proposal.changes) : []} />;
+    return <FindingList header={header} groups={moves.length > 0 ? changeGroups(t, words, data, found.changes) : []} />;
   };
   const footer = (
     <ActionButton
       kind="main"
       label={t('timetable.apply')}
-      disabled={!proposal || !(hasMoves || mendsWeek)}
-      onPress={() => proposal && applyProposal(kind, proposal.found)}
+      disabled={!isWorthApplying}
+      onPress={() => applyProposal(kind, { moves })}
     />
   );
   return (

@@ -22,14 +22,21 @@ export const UnplacedSheet = (): ReactElement => {
   const isLocked = useIsLocked();
   const view = useEditorState((state) => state.view);
   const all = [...(view ? waitingIn(data, lessons, view) : []), ...waitingIn(data, lessons)];
-  const entries = [...new Map(all.map((waiting) => [keyOfWaiting(waiting), waiting]))].map(([id, waiting]) => ({ id, ...waiting }));
+  const entries = [...new Map(all.map((waiting) => [keyOfWaiting(waiting), waiting]))].map(([id, waiting]) => ({
+    id,
+    ...waiting,
+  }));
 
   const textOf = (entry: Waiting): string => {
     const { title, detail } = courseRow(t, words, data, entry);
     return `${title} ${detail}`;
   };
   const row = (entry: Waiting): ReactElement => (
-    <ListRow key={keyOfWaiting(entry)} {...courseRow(t, words, data, entry)} onPress={isLocked ? undefined : () => pickUnplaced(entry)} />
+    <ListRow
+      key={keyOfWaiting(entry)}
+      {...courseRow(t, words, data, entry)}
+      onPress={isLocked ? undefined : () => pickUnplaced(entry)}
+    />
   );
   const isShort = entries.length <= SHORT_LIST;
   return (

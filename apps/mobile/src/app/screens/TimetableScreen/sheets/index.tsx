@@ -10,7 +10,8 @@ import { FillSheet } from './FillSheet';
 import { FreeSheet } from './FreeSheet';
 import { LessonSheet } from './LessonSheet';
 import { ProblemsSheet } from './ProblemsSheet';
-import { ProposalSheet } from './ProposalSheet';
+import { RepairSheet } from './RepairSheet';
+import { ImproveSheet } from './ImproveSheet';
 import { UnpinAll } from './UnpinAll';
 import { UnplacedSheet } from './UnplacedSheet';
 import { useFollowInEditor } from './useFollowInEditor';
@@ -72,8 +73,9 @@ export const Sheets = (): ReactElement | null => {
     case 'problems':
       return <ProblemsSheet />;
     case 'repair':
+      return <RepairSheet />;
     case 'improve':
-      return <ProposalSheet kind={sheet.name} />;
+      return <ImproveSheet />;
     case 'chains':
       return <ChainsSheet />;
     case 'report':
