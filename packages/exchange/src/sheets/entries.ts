@@ -1,5 +1,6 @@
 import { lookAlikeKey, type Work } from '@school-timetable/timetable';
 
+import { distinct } from '../collections';
 import { checkCount } from '../limits';
 import { listed, type Remark } from '../remark';
 import { isNoHours, looksLikeHours } from './cells';
@@ -7,7 +8,7 @@ import { type ColumnRole, NAME_ROLES, type NameRole, namesTotal } from './headin
 import type { Layout } from './layout';
 import { columnLetters, type Row, type Sheet } from './sheet';
 
-/** The texts of one course, whether it is a row of a list or a cell of a grid. Several names are on lines of their own. */
+/** The texts of one course, whether it is a row of a list or a cell of a grid. */
 export type Entry = Record<Exclude<ColumnRole, 'grid'>, string> & { row: number };
 
 export type Entries = { entries: Entry[]; faults: Remark[]; notes: Remark[] };
@@ -45,7 +46,7 @@ export function* readEntries({ name, rows }: Sheet, { headingRow, roles }: Layou
     };
     for (const column of readColumns) {
       const role = roles[column] as Exclude<ColumnRole, 'grid'>;
-      if (cells[column]) entry[role] += (entry[role] && '\n') + cells[column];
+      if (cells[column]) entry[role] += (entry[role] && ' + ') + cells[column];
     }
     return entry;
   };
@@ -69,34 +70,31 @@ export function* readEntries({ name, rows }: Sheet, { headingRow, roles }: Layou
   // A last row of numbers alone is a total without its word.
   const last = lines.filter(hasHours).pop();
   const leading = roles.find((role): role is NameRole => NAME_ROLES.some((each) => each === role))!;
-  const carries = isWrittenOnce(
-    lines.map(({ entry }) => entry),
-    leading,
-  );
+  const all = lines.map(({ entry }) => entry);
+  const carrying = distinct<NameRole>([leading, 'class']).filter((role) => isWrittenOnce(all, role));
 
   const entries: Entry[] = [];
   const skipped: number[] = [];
   const carried: number[] = [];
-  let above = '';
+  const above = { class: '', subject: '', teacher: '' };
   for (const line of lines) {
     const { entry, row } = line;
-    above = entry[leading] || above;
+    for (const role of carrying) above[role] = entry[role] || above[role];
     const isAside = hasHours(line) ? line === last && namesIn(entry) === 0 : namesIn(entry) < 2;
     if (isAside) {
       skipped.push(row.number);
       continue;
     }
-    if (carries && above && !entry[leading]) {
-      entry[leading] = above;
-      carried.push(row.number);
-    }
+    const blanks = carrying.filter((role) => above[role] && !entry[role]);
+    for (const role of blanks) entry[role] = above[role];
+    if (blanks.length > 0) carried.push(row.number);
     if (!across) entries.push(entry);
     for (const column of grid) {
       const hours = row.cells[column];
       if (!hours || isNoHours(hours)) continue;
       // Hours in a cell that is merged across columns are one course for all of them.
       const spanned = grid.filter((each) => each >= column && each < column + (row.spans?.get(column) ?? 1));
-      const names = spanned.map((each) => headings[each] ?? '').join('\n');
+      const names = spanned.map((each) => headings[each] ?? '').join(' + ');
       checkCount('Courses', entries.push({ ...entry, hours, [across!]: names }));
     }
     yield;

@@ -44,9 +44,8 @@ export const layoutOfSheet = (sheets: readonly Sheet[], sheet: number): Layout =
   };
 
   if (NAME_ROLES.filter((role) => roles.includes(role)).length === 2) {
-    const firstName = roles.findIndex((role) => NAME_ROLES.some((name) => name === role));
     const unknown = headings.flatMap((text, column) =>
-      column > firstName && text && !recogniseHeading(text) && !namesOtherFigure(text) ? column : [],
+      text && !recogniseHeading(text) && !namesOtherFigure(text) ? column : [],
     );
     const grid = new Set(unknown.filter(holdsHours));
     // A single column of numbers is more likely hours under an unknown heading, unless nothing else is unexplained.

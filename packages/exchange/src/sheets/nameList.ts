@@ -9,10 +9,12 @@ export type NameList = {
   idsIn: (text: string) => string[];
   nameOf: (id: string) => string;
   records: () => { id: string; name: string }[];
+  /** Those that were taken as one name, though a part of them is another. */
+  doubted: string[];
 };
 
-/** These may also be part of a name, as in "Smith, J" or a mixed class "CP/CE1". */
-const DOUBTFUL = { class: /[,&]|\s(?:\/|and|et)\s/i, teacher: /[,&/]|\s(?:and|et)\s/i };
+/** These may also be part of a name, as in "Smith, J", a mixed class "CP/CE1" or a heading on two lines. */
+const DOUBTFUL = { class: /[,&\n]|\s(?:\/|and|et)\s/i, teacher: /[,&/\n]|\s(?:and|et)\s/i };
 
 /** Such as "A+" and "Bac+2". */
 const PLUS_IN_NAME = /\+\s*$|^\s*\+|^\D+\+\d$/;
@@ -32,12 +34,15 @@ export const createNameList = (
   const splitSurely = (text: string): string[] =>
     !doubtful || inSchool.has(keyOf(text))
       ? [text]
-      : text.split(/[\n;]|\s\+\s/).flatMap((part) => (PLUS_IN_NAME.test(part) ? part : part.split('+')));
+      : text.split(/;|\s\+\s/).flatMap((part) => (PLUS_IN_NAME.test(part) ? part : part.split('+')));
   const known = new Set([...inSchool, ...distinct(texts).flatMap(splitSurely).map(keyOf)]);
+  const doubted: string[] = [];
   const splitFurther = (name: string): string[] => {
     if (!doubtful || inSchool.has(keyOf(name))) return [name];
     const parts = name.split(doubtful);
-    return parts.every((part) => known.has(keyOf(part))) ? parts : [name];
+    const { length } = parts.filter((part) => known.has(keyOf(part)));
+    if (length > 0 && length < parts.length) doubted.push(tidyName(name));
+    return length === parts.length ? parts : [name];
   };
 
   const names = new Map<string, string>();
@@ -53,5 +58,10 @@ export const createNameList = (
         }),
     ),
   );
-  return { idsIn, nameOf: (id) => names.get(id)!, records: () => [...names].map(([id, name]) => ({ id, name })) };
+  return {
+    idsIn,
+    doubted,
+    nameOf: (id) => names.get(id)!,
+    records: () => [...names].map(([id, name]) => ({ id, name })),
+  };
 };

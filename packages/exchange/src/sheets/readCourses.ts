@@ -119,6 +119,10 @@ export function* readCourses(sheet: Sheet, layout: Layout, existing: Existing, o
     ...new Set(read.flatMap((entry, place) => (test(entry, requirements[place]!) ? entry.row : []))),
   ];
   notes.push(
+    {
+      kind: 'namesDoubted',
+      values: listed([...lists.class.doubted, ...lists.teacher.doubted].map((name) => `“${name}”`)),
+    },
     { kind: 'rowsWithoutTeacher', values: listed(rowsWhere((entry) => !entry.teacher)) },
     { kind: 'rowsAlone', values: listed(rowsWhere((entry, course) => labelIn(entry.together) && !course.togetherId)) },
   );

@@ -58,14 +58,16 @@ export const importing = {
   columnsLeftOut_other: 'Les colonnes {{list}} sont ignorées.',
   rowsLeftOut_one: 'La ligne {{list}} ne contient pas de cours et est ignorée.',
   rowsLeftOut_other: 'Les lignes {{list}} ne contiennent pas de cours et sont ignorées.',
-  rowsCarried_one: 'La ligne {{list}} reprend le premier nom de la ligne au-dessus.',
-  rowsCarried_other: 'Les lignes {{list}} reprennent le premier nom des lignes au-dessus.',
+  rowsCarried_one: 'La ligne {{list}} a une cellule vide, qui reprend le nom au-dessus.',
+  rowsCarried_other: 'Les lignes {{list}} ont une cellule vide, qui reprend le nom au-dessus.',
   rowsWithoutTeacher_one: 'La ligne {{list}} ne nomme pas d’enseignant : son cours n’en a pas.',
   rowsWithoutTeacher_other: 'Les lignes {{list}} ne nomment pas d’enseignant : leurs cours n’en ont pas.',
   rowsAlone_one:
     'La ligne {{list}} ne partage aucune classe avec une autre ligne de même libellé Ensemble : son cours a lieu seul.',
   rowsAlone_other:
     'Les lignes {{list}} ne partagent aucune classe avec une autre ligne de même libellé Ensemble : leurs cours ont lieu seuls.',
+  namesDoubted_one: '{{list}} est lu comme un seul nom. Séparez plusieurs noms par +.',
+  namesDoubted_other: '{{list}} sont lus chacun comme un seul nom. Séparez plusieurs noms par +.',
   coursesStay_one: '{{count}} cours de l’établissement n’est pas dans le fichier. Il reste tel quel.',
   coursesStay_other: '{{count}} cours de l’établissement ne sont pas dans le fichier. Ils restent tels quels.',
 

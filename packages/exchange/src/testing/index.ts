@@ -1,0 +1,3 @@
+export * from './fetFile';
+export * from './importing';
+export * from './workbookFile';
