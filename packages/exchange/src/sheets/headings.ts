@@ -48,7 +48,7 @@ export type Heading = { role: ColumnRole; rank: number };
 
 export const recogniseHeading = (text: string | undefined): Heading | null => {
   if (!text || text.length > LONGEST_HEADING) return null;
-  const phrase = wordsOf(text.replace(/(\S)\s*\(.*\)$/, '$1'))
+  const phrase = wordsOf(text.replace(/(\S)\s*\(.*\)$/, '$1').replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
     .filter((word) => !FILLERS.has(word))
     .join(' ');
   const uncoded = phrase.replace(CODES, '').trim();
