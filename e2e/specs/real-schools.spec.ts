@@ -207,7 +207,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await together(null, 'Group A');
   await addAnother('Science');
   await course('Science', 'Teacher 4');
-  await together('Science · 9A · Group A', 'Group B');
+  await together('Science · Group A · 9A', 'Group B');
   await tap('Save and add another');
   await expect(page.getByRole('alert')).toHaveText(/need teachers and rooms of their own/);
   await type('Teacher name', 'Teacher 5');

@@ -47,7 +47,7 @@ export const Chips = <Value extends string | number>(props: Props<Value>): React
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
-  tight: { gap: 3 },
+  tight: { gap: 2 },
   chip: { maxWidth: '100%', borderWidth: 1, borderRadius: CORNER },
   share: { flex: 1, maxWidth: 80 },
   padded: { paddingHorizontal: 10 },

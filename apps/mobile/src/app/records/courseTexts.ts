@@ -1,7 +1,7 @@
 import { classIdsOf, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 
-import { namesOf } from './detailLine';
+import { detailLine, namesOf } from './detailLine';
 import { findById } from './findById';
 
 const namesAmong = (t: TFunction, records: readonly { id: string; name: string }[], ids: string[]): string =>
@@ -17,3 +17,10 @@ export const classesText = (t: TFunction, data: SchoolData, course: Requirement)
   course.isCommon
     ? t('curriculum.allClasses')
     : namesAmong(t, data.classes, classIdsOf(course, [])) || t('course.noClass');
+
+/** Courses that run together, as "French / Spanish" or "Science · Group A / Group B". */
+export const setText = (t: TFunction, data: SchoolData, set: readonly Requirement[]): string =>
+  detailLine(
+    [...new Set(set.map((course) => subjectText(t, data, course)))].join(' / '),
+    set.flatMap(({ group }) => group || []).join(' / '),
+  );

@@ -9,7 +9,7 @@ import { FieldRow } from '../../forms/FieldRow';
 import { Fold } from '../../forms/Fold';
 import { useSchoolData } from '../../stores';
 import { AvailabilityFold } from '../AvailabilityGrid';
-import { classesText, subjectText } from '../courseTexts';
+import { classesText, setText } from '../courseTexts';
 import { detailLine, namesOf } from '../detailLine';
 import { RecordChips } from '../RecordChips';
 import { doubles, splitText } from '../splits';
@@ -74,14 +74,13 @@ export const MoreOptions = (props: CourseFieldsProps & { asksClasses: boolean })
   const { typed, draft, onChange, faultAt, asksClasses } = props;
   const { course, hours, fixed, partners } = draft;
   const coTeachers = namesOf(data.teachers.filter(({ id }) => typed.coTeacherIds.includes(id)));
-  const together = namesOf(partners.map((partner) => ({ name: subjectText(t, data, partner) })));
+  const together = partners.length > 0 && t('course.alongside', { names: setText(t, data, partners) });
   const setTimes = fixed.length > 0 && t('course.setTimeCount', { count: fixed.length });
   const summary = detailLine(
     !!course.longLessons?.length && splitText({ ...course, weeklyHours: hours }),
     asksClasses && typed.classIds.length !== 1 && classesText(t, data, course),
     coTeachers,
-    together,
-    typed.group,
+    together || typed.group,
     setTimes,
     typed.unavailable.length > 0 && t('records.avoid'),
   );
@@ -104,7 +103,7 @@ export const MoreOptions = (props: CourseFieldsProps & { asksClasses: boolean })
         </Fold>
         <Fold
           title={t('course.options')}
-          summary={detailLine(together, typed.group)}
+          summary={together || typed.group}
           needsAttention={!!(faultAt('partnerId') ?? faultAt('group'))}
         >
           <TogetherFields {...props} />

@@ -6,7 +6,7 @@ import { attends } from '../../../usecases/records/courses';
 import { type Choice, PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { useRecords, useSchoolData } from '../../stores';
-import { classesText, subjectText } from '../courseTexts';
+import { classesText, setText } from '../courseTexts';
 import { detailLine } from '../detailLine';
 import type { CourseFieldsProps } from './courseDraft';
 
@@ -20,11 +20,7 @@ export const TogetherFields = ({ typed, draft, onChange, faultAt }: CourseFields
     set.some((other) => classIds.some((classId) => attends(other, classId)));
   const choiceOf = (set: Requirement[]): Choice => ({
     value: set[0]!.id,
-    label: detailLine(
-      set.map((other) => subjectText(t, data, other)).join(' / '),
-      classesText(t, data, set[0]!),
-      set.length === 1 && set[0]!.group,
-    ),
+    label: detailLine(setText(t, data, set), classesText(t, data, set[0]!)),
   });
   const choices = [...sets.filter(isNear), ...sets.filter((set) => !isNear(set))].map(choiceOf);
   return (

@@ -46,6 +46,7 @@ export const course = {
   take: 'Take it away',
   double: 'A double',
   oneLesson: 'One lesson',
+  alongside: 'With {{names}}',
 };
 
 export const allocation = {

@@ -49,6 +49,7 @@ export const course: typeof en.course = {
   take: 'Retirer',
   double: 'Un cours double',
   oneLesson: 'Une seule séance',
+  alongside: 'Avec {{names}}',
 };
 
 export const allocation: typeof en.allocation = {
