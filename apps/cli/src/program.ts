@@ -2,6 +2,7 @@ import { TIME_LIMIT_MS } from '@school-timetable/timetable';
 import { Command, Option } from 'commander';
 
 import { runCheck } from './commands/check';
+import { describeExport } from './commands/export';
 import { runGenerate } from './commands/generate';
 import { describeImport } from './commands/import';
 import { runServe } from './commands/serve';
@@ -61,6 +62,7 @@ export const createProgram = (): Command => {
     .action(runCheck);
 
   describeImport(program.command('import'));
+  describeExport(program.command('export'));
 
   program
     .command('serve')

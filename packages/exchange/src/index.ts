@@ -10,4 +10,5 @@ export { COLUMN_ROLES, type ColumnRole } from './sheets/headings';
 export { type Column, describeColumns, guessLayout, type Layout, layoutOfSheet } from './sheets/layout';
 export type { Sheet } from './sheets/sheet';
 export { writeTemplate } from './sheets/template';
+export { timetableWorkbook } from './timetable/timetableWorkbook';
 export * from './xlsx/workbookBytes';
