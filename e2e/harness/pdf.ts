@@ -32,18 +32,22 @@ export type ShareSheet = { opened: number; received: Pdf[]; answer: 'share' | 'A
 /** Gives the page a Web Share sheet, which desktop Chromium lacks. Call it before the page loads. */
 export const addShareSheet = async (page: Page): Promise<ShareSheet> => {
   const sheet: ShareSheet = { opened: 0, received: [], answer: 'share' };
-  await page.exposeFunction('openShareSheet', (name: string, address: string) => {
-    if (sheet.answer === 'share') sheet.received.push({ name, bytes: Buffer.from(address.split(',')[1]!, 'base64') });
+  await page.exposeFunction('openShareSheet', (files: [name: string, address: string][]) => {
+    for (const [name, address] of sheet.answer === 'share' ? files : []) {
+      sheet.received.push({ name, bytes: Buffer.from(address.split(',')[1]!, 'base64') });
+    }
     sheet.opened++;
     return sheet.answer;
   });
   await page.addInitScript(`
     navigator.canShare = ({ files }) => files.every(({ type }) => type === 'application/pdf');
-    navigator.share = async ({ files: [file] }) => {
-      const reader = new FileReader();
-      reader.readAsDataURL(file);
-      await new Promise((resolve) => (reader.onload = resolve));
-      const answer = await openShareSheet(file.name, reader.result);
+    navigator.share = async ({ files }) => {
+      const read = (file) => new Promise((resolve) => {
+        const reader = new FileReader();
+        reader.onload = () => resolve([file.name, reader.result]);
+        reader.readAsDataURL(file);
+      });
+      const answer = await openShareSheet(await Promise.all(files.map(read)));
       if (answer !== 'share') throw new DOMException('Not shared', answer);
     };
   `);

@@ -1,3 +1,4 @@
+import { weekOf } from '@school-timetable/timetable';
 import { buildLesson, buildSchool, madeUpTimetable } from '@school-timetable/timetable/testing';
 
 import { button, enterSchool, expect, field, goPro, heading, openSection, seedSchool, shown, test } from '../harness';
@@ -76,6 +77,77 @@ test('one class, one teacher and all teachers can be saved', async ({ page, acco
   await page.getByRole('tab', { name: 'Teachers' }).click();
   expect(await save(teachers[0].name)).toHaveLength(1);
   expect(await save('All teachers')).toHaveLength(teachers.length);
+});
+
+test('chosen teachers get a file each in one go, and rooms, wall sheets and a spreadsheet can be saved', async ({
+  page,
+  account,
+}) => {
+  const { teachers, rooms, school } = THREE_CLASSES.data;
+  const sheet = await addShareSheet(page);
+  const format = (name) => page.getByRole('radio', { name }).click();
+  const preview = page.getByLabel(/^Preview of the page/);
+  await openExport(page, account, THREE_CLASSES);
+  await page.getByRole('tab', { name: 'Teachers' }).click();
+  await format('Wall sheet');
+  await field(page, 'Valid from (optional)').fill('4 January');
+  await expect(preview).toContainText('Valid from 4 January');
+  for (const { name } of teachers) await expect(preview).toContainText(name);
+  expect(await pagesOf(await downloadPdf(page))).toHaveLength(1);
+
+  await format('A file each');
+  await button(page, 'Choose several').click();
+  const chosen = teachers.slice(0, 2).map(({ name }) => name);
+  for (const name of chosen) await page.getByRole('checkbox', { name, exact: true }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Share').click();
+  await expect(shown(page, 'Exported 2 files')).toBeVisible();
+  expect(sheet.opened).toBe(1);
+  expect(sheet.received.map(({ name }) => name).sort()).toEqual(
+    chosen.map((name) => `${school.name} - ${name} - Version 1.pdf`).sort(),
+  );
+  expect((await downloadPdf(page)).name).toBe(`${school.name} - 2 teachers - Version 1.zip`);
+
+  await format('A page each');
+  await page.getByRole('tab', { name: 'Rooms' }).click();
+  expect(await pagesOf(await downloadPdf(page))).toHaveLength(rooms.length);
+
+  await format('Spreadsheet');
+  const { name, bytes } = await downloadPdf(page);
+  expect(name).toBe(`${school.name} - Version 1.xlsx`);
+  expect(bytes.includes('xl/worksheets/sheet4.xml')).toBe(true);
+});
+
+test('a locked version prints as it was, and one that is stale or incomplete asks first', async ({ page, account }) => {
+  await goPro(account);
+  const { data, lessons } = classesWithOneLesson(2);
+  const school = await seedSchool(account, data);
+  const [classes, teachers, subjects, requirements] = await Promise.all(
+    ['class', 'teacher', 'subject', 'requirement'].map(school.stored),
+  );
+  const then = { ...data.school, startTime: '07:30' };
+  const snapshot = {
+    school: then,
+    classes,
+    teachers,
+    rooms: [],
+    subjects: [{ ...subjects[0], name: 'Sums' }],
+    requirements,
+  };
+  await school.addVersion(lessons.slice(0, 1), {
+    status: 'locked',
+    statusBeforeLock: 'generated',
+    week: weekOf(then),
+    snapshot,
+  });
+  await enterSchool(page, account, school);
+  await openSection(page, 'Export');
+  await field(page, 'Timetable of').selectOption({ label: 'Class 1' });
+  for (const words of ['Sums', '07:30']) await expect(page.getByLabel(/^Preview of the page/)).toContainText(words);
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alertdialog')).toContainText(/made for another week.*lacks 1 hour/s);
+  expect(await pagesOf(await downloadPdf(page, 'Export anyway'))).toHaveLength(1);
 });
 
 test.describe('on a dense screen in dark mode', () => {
@@ -192,14 +264,32 @@ test('past 60 pages the export comes in files, with progress and Cancel', async 
   await openExport(page, account, classesWithOneLesson(62));
   await button(page, 'Save').click();
   await expect(shown(page, /^Creating page \d+ of 60/)).toBeVisible();
+  await openSection(page, 'Dashboard');
+  await expect(heading(page, 'Leaving stops the export')).toBeVisible();
+  await button(page, 'Stop and leave').click();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+
+  await openSection(page, 'Export');
+  await button(page, 'Save').click();
   await button(page, 'Cancel').click();
+  // A run that ends after the scope was switched leaves the new scope at its first file.
+  await Promise.all([
+    downloadPdf(page),
+    page
+      .getByRole('progressbar')
+      .waitFor()
+      .then(() => page.getByRole('tab', { name: 'Teachers' }).click()),
+  ]);
+  await expect(shown(page, /^Exported.*All classes/)).toBeVisible();
+  await expect(field(page, 'File').locator('option:checked')).toHaveText('1 of 2: Teacher 1 to Teacher 60');
+  await page.getByRole('tab', { name: 'Classes' }).click();
 
   const first = await downloadPdf(page);
   await expect(field(page, 'File').locator('option:checked')).toHaveText('2 of 2: Class 61 to Class 62');
   const second = await downloadPdf(page);
   expect([first.name, second.name]).toEqual([1, 2].map((n) => `School - All classes (${n} of 2) - Version 1.pdf`));
   expect([(await pagesOf(first)).length, (await pagesOf(second)).length]).toEqual([60, 2]);
-  expect(downloads).toHaveLength(2);
+  expect(downloads).toHaveLength(3);
 });
 
 test('with no timetable, Export leads to Generate', async ({ page, account }) => {

@@ -4,11 +4,11 @@ import { confirmDiscard } from '../components/confirm';
 import { useRoutes } from './routes';
 import { useCloseGuard } from './useCloseGuard';
 
-/** Asks before the user leaves a screen whose form has unsaved changes. */
-export const useLeaveGuard = (hasChanges: boolean): void => {
+/** Asks before the user leaves a screen whose form has unsaved changes, or whose work would stop. */
+export const useLeaveGuard = (hasChanges: boolean, ask = confirmDiscard): void => {
   const navigation = useRoutes();
   useCloseGuard(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    if (await ask()) navigation.dispatch(data.action);
   });
 };

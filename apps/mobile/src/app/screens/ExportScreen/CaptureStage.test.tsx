@@ -21,7 +21,11 @@ it.each([1, 2, 2.625, 3, 3.5])('captures a whole page 2,400 pixels wide on a scr
   render(
     <ServicesProvider services={services}>
       <I18nextProvider i18n={i18n}>
-        <CaptureStage page={{ data, version, owner: { type: 'class', id: '7A', name: '7A' } }} onMounted={onMounted} />
+        <CaptureStage
+          source={{ data, version, type: 'class', validFrom: '' }}
+          page={{ title: '7A', holderId: '7A' }}
+          onMounted={onMounted}
+        />
       </I18nextProvider>
     </ServicesProvider>,
   );

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAPER } from '../../../repositories/printing';
 import { useServices } from '../../stores';
-import { type PageContent, PaperPage } from './PaperPage';
+import type { PageContent, Source } from './paper/pages';
+import { PaperPage } from './paper/PaperPage';
 
 /** 205 dots an inch on A4. */
 const PIXELS_ACROSS = 2400;
 
-export type Staged = { page: PageContent; onMounted: (view: View) => void };
+export type Staged = { source: Source; page: PageContent; onMounted: (view: View) => void };
 
 /** Holds one page out of sight, at the size whose picture is `PIXELS_ACROSS` wide on any screen. */
-export const CaptureStage = ({ page, onMounted }: Staged): ReactElement => {
+export const CaptureStage = ({ source, page, onMounted }: Staged): ReactElement => {
   const { capture } = useServices().printing;
   const view = useRef<View>(null);
   useEffect(() => onMounted(view.current!), [onMounted]);
@@ -21,7 +22,7 @@ export const CaptureStage = ({ page, onMounted }: Staged): ReactElement => {
   return (
     <View aria-hidden style={styles.wings}>
       <View ref={view} collapsable={false} style={[styles.page, size]}>
-        <PaperPage {...page} scale={scale} />
+        <PaperPage source={source} page={page} scale={scale} />
       </View>
     </View>
   );

@@ -7,17 +7,18 @@ import { ActionButton } from '../../components/ActionButton';
 import { Meter } from '../../components/Meter';
 import { Words } from '../../components/Words';
 import { useServices } from '../../stores';
-import type { ExportState } from './usePdfExport';
+import type { ExportState } from './useExportRun';
 
-type Props = { state: ExportState; onExport: (handOver: HandOver) => void; onCancel: () => void };
+type Props = { state: ExportState; disabled: boolean; onExport: (handOver: HandOver) => void; onCancel: () => void };
 
 /** Progress shows here and not in a dialog, because iOS opens no share sheet over a dialog that is closing. */
-export const ExportFooter = ({ state, onExport, onCancel }: Props): ReactElement => {
+export const ExportFooter = ({ state, disabled, onExport, onCancel }: Props): ReactElement => {
   const { t } = useTranslation();
   const { save, share } = useServices().sharing;
   if (state.phase === 'working') {
     const { done, total } = state;
-    const label = t('pdf.creating', { page: Math.min(done + 1, total), pages: total });
+    const label =
+      total > 0 ? t('pdf.creating', { page: Math.min(done + 1, total), pages: total }) : t('pdf.creatingSheet');
     return (
       <View style={styles.row}>
         <View style={styles.part}>
@@ -30,11 +31,14 @@ export const ExportFooter = ({ state, onExport, onCancel }: Props): ReactElement
   }
   return (
     <View style={styles.row}>
-      {save && <ActionButton label={t('common.save')} onPress={() => onExport(save)} style={styles.part} />}
+      {save && (
+        <ActionButton label={t('common.save')} disabled={disabled} onPress={() => onExport(save)} style={styles.part} />
+      )}
       <ActionButton
         kind="main"
         icon="share"
         label={t(save ? 'pdf.share' : 'pdf.saveOrShare')}
+        disabled={disabled}
         onPress={() => onExport(share)}
         style={styles.part}
       />

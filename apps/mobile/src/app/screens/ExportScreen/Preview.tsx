@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,12 +6,14 @@ import { PAPER } from '../../../repositories/printing';
 import { IconButton } from '../../components/IconButton';
 import { Words } from '../../components/Words';
 import { useTheme } from '../../styles/theme';
-import { type PageContent, PaperPage } from './PaperPage';
+import type { PageContent, Source } from './paper/pages';
+import { PaperPage } from './paper/PaperPage';
 
-const SteadyPage = memo(PaperPage);
+/** Browsers set no type below a least size, which a wall sheet's would be at the size of paper. */
+const SCALE = 2;
 
-/** Leafs through the pages. Each is laid out at the size of paper and then shrunk, so that its lines break alike. */
-export const Preview = ({ pages }: { pages: readonly PageContent[] }): ReactElement => {
+/** Leafs through the pages. Each is laid out large and then shrunk, so that its lines break alike. */
+export const Preview = ({ source, pages }: { source: Source; pages: readonly PageContent[] }): ReactElement => {
   const { t } = useTranslation();
   const borderColor = useTheme().line.strong;
   const [width, setWidth] = useState(0);
@@ -23,12 +25,12 @@ export const Preview = ({ pages }: { pages: readonly PageContent[] }): ReactElem
       <View
         accessible
         role="img"
-        aria-label={t('pdf.preview', { name: page.owner.name })}
+        aria-label={t('pdf.preview', { name: page.title })}
         style={{ borderWidth: 1, borderColor }}
       >
         <View style={styles.window} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <View aria-hidden style={[styles.paper, { transform: [{ scale: width / PAPER.width }] }]}>
-            {width > 0 && <SteadyPage {...page} scale={1} />}
+          <View aria-hidden style={[styles.paper, { transform: [{ scale: width / PAPER.width / SCALE }] }]}>
+            {width > 0 && <PaperPage source={source} page={page} scale={SCALE} />}
           </View>
         </View>
       </View>
@@ -50,7 +52,12 @@ export const Preview = ({ pages }: { pages: readonly PageContent[] }): ReactElem
 
 const styles = StyleSheet.create({
   window: { aspectRatio: PAPER.width / PAPER.height, overflow: 'hidden' },
-  paper: { position: 'absolute', ...PAPER, transformOrigin: 'top left' },
+  paper: {
+    position: 'absolute',
+    width: PAPER.width * SCALE,
+    height: PAPER.height * SCALE,
+    transformOrigin: 'top left',
+  },
   pager: { flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1 },
 });
