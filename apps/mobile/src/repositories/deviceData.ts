@@ -18,8 +18,8 @@ export type Fields<Type extends SyncedType = SyncedType> = {
 
 export type Refusal = Pick<ErrorBody, 'code' | 'message' | 'field' | 'limit'>;
 
-/** When each part of a record was last set, and `over` which edit, if its user had not seen that one. */
-export type PartStamps = Record<string, { at: string; over?: string | undefined }>;
+/** When each part of a record was last set, and when the latest edits were made that were replaced unseen. */
+export type PartStamps = Record<string, { at: string; over?: string[] | undefined }>;
 
 /** A record as one write left it. */
 export type Written<Type extends SyncedType = SyncedType> = {

@@ -25,13 +25,19 @@ export const stampOfAction = (copy: SchoolCopy, edits: readonly Edit[], now: num
   return stampAfter(latest, now);
 };
 
+const REPLACED_EDITS_KEPT = 8;
+
+export const partStamp = (at: string, ...replaced: (string[] | false | undefined)[]): PartStamps[string] => {
+  const over = [...new Set(replaced.flatMap((stamps) => stamps || []))].slice(-REPLACED_EDITS_KEPT);
+  return over.length > 0 ? { at, over } : { at };
+};
+
 const edited = (replaced: Entry | undefined, { type, id, record, unseen }: Edit, at: string): Entry => {
   if (!replaced) return { id, updatedAt: at, record, revision: 0, queued: 'edit' };
   const parts = replaced.record && record ? differingParts(type, replaced.record, record) : [EXISTENCE];
   const edits: PartStamps = { ...replaced.edits };
   for (const part of parts) {
-    const over = unseen?.includes(part) ? edits[part]?.at : edits[part]?.over;
-    edits[part] = { at, ...(over && { over }) };
+    edits[part] = partStamp(at, edits[part]?.over, unseen?.includes(part) && edits[part] && [edits[part].at]);
   }
   return {
     id,

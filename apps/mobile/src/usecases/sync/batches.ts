@@ -1,4 +1,5 @@
 import { MAX_WRITES } from '@school-timetable/api';
+import { groupBy } from '@school-timetable/timetable';
 
 import type { SchoolCopy, TypedEntry } from '../../repositories/deviceData';
 import { queueOf } from '../copy/queue';
@@ -27,11 +28,7 @@ export const batchesOf = (copy: SchoolCopy, withRefused: boolean): Outgoing[][] 
     })
     .sort((a, b) => stageOf(a) - stageOf(b));
 
-  const units = new Map<string, Outgoing[]>();
-  for (const write of queue) {
-    const key = write.group ?? write.entry.id;
-    if (!units.get(key)?.push(write)) units.set(key, [write]);
-  }
+  const units = groupBy(queue, ({ group, entry }) => group ?? entry.id);
   const batches: Outgoing[][] = [];
   let room = 0;
   for (const unit of units.values()) {

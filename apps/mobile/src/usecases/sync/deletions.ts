@@ -1,4 +1,4 @@
-import { COURSE_REFERENCES, type Reference, referencesOf, type Requirement } from '@school-timetable/timetable';
+import { COURSE_REFERENCES, groupBy, type Reference, referencesOf, type Requirement } from '@school-timetable/timetable';
 
 import type { Deletion, Entry, Fields, SchoolCopy, Step, TypedEntry } from '../../repositories/deviceData';
 import { withEdits } from '../copy/edits';
@@ -14,12 +14,6 @@ import { credible, hasMovedOn, isLive, isLockedAgainst, mergeRecord, unsentParts
 export type Arrivals = ReadonlyMap<string, TypedEntry>;
 
 const DELETIONS_REMEMBERED = 20;
-
-const groupBy = <Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, Item[]> => {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
-  return groups;
-};
 
 const latestOf = (stamps: readonly string[]): string => stamps.reduce((a, b) => (a > b ? a : b), '');
 
@@ -177,7 +171,7 @@ export const withUndoneDeletions = (before: SchoolCopy, after: SchoolCopy, arriv
   const undone = [...arrivals.values()].flatMap(({ type, entry: { id, edits } }) => {
     const held = entryOf(before, type, id);
     const isOverruled =
-      held?.record === null && held.own?.includes(EXISTENCE) && edits?.[EXISTENCE]?.over === held.updatedAt;
+      held?.record === null && held.own?.includes(EXISTENCE) && edits?.[EXISTENCE]?.over?.includes(held.updatedAt);
     return isOverruled && liveRecord(after, type, id)
       ? [{ at: held.updatedAt, step: { type, id, record: null, parts: [EXISTENCE] } }]
       : [];

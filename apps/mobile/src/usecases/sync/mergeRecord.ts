@@ -2,7 +2,7 @@ import type { SyncedType } from '@school-timetable/api';
 import isEqual from 'fast-deep-equal';
 
 import type { Entry, Fields, LostWork, PartStamps } from '../../repositories/deviceData';
-import { isAhead, writtenOf } from '../copy/edits';
+import { isAhead, partStamp, writtenOf } from '../copy/edits';
 import { lostWork } from '../copy/lostWork';
 import { differingParts, EXISTENCE, fieldOfPart, LESSONS, LOCK, SNAPSHOT, withParts } from '../copy/parts';
 import { isValidMix } from '../copy/validation';
@@ -92,7 +92,7 @@ const weigh = (type: SyncedType, local: LiveEntry, remote: LiveEntry, differing:
   const verdict: Verdict = { kept: [], lost: [], overruled: [], edits: { ...remote.edits } };
   for (const part of unsentParts(local)) {
     if (differing.includes(part) || stampOf(local, part)! <= credible(stampOf(remote, part) ?? '', now)) continue;
-    verdict.edits[part] = { ...remote.edits?.[part], ...local.edits![part]! };
+    verdict.edits[part] = partStamp(stampOf(local, part)!, remote.edits?.[part]?.over, local.edits![part]!.over);
   }
   for (const part of differing) {
     const { isMine, isTheirs } = authors(part);
@@ -101,13 +101,13 @@ const weigh = (type: SyncedType, local: LiveEntry, remote: LiveEntry, differing:
     const at = (mine?.at === stampOf(local.base, part) ? undefined : mine?.at) ?? local.updatedAt;
     const isClash = isMine && isTheirs && local.queued !== 'upkeep';
     if (!isMine || (isTheirs && at <= credible(theirStamp ?? remote.updatedAt, now))) {
-      if (isClash || (mine && theirs?.over === mine.at && local.own?.includes(part))) verdict.lost.push(part);
+      if (isClash || (mine && theirs?.over?.includes(mine.at) && local.own?.includes(part))) verdict.lost.push(part);
       continue;
     }
     verdict.kept.push(part);
     if (isClash && !theirStamp) verdict.overruled.push(part);
     if (mine || local.queued !== 'upkeep')
-      verdict.edits[part] = { ...mine, at, ...(isClash && theirStamp && { over: theirStamp }) };
+      verdict.edits[part] = partStamp(at, theirs?.over, mine?.over, isClash && theirStamp ? [theirStamp] : undefined);
   }
   return verdict;
 };
