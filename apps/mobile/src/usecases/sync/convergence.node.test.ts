@@ -207,7 +207,10 @@ const play = async (script) => {
   }
   const offers = phones.flatMap(({ app }) => [...app.read().stored.schools.values()].flatMap(({ lost }) => lost));
   const onOffer = offers.flatMap(({ steps }) => steps.map(({ id, record }) => factsOfRecord(id, record)));
-  const standing = factsOf(onServer);
+  const gone = [schoolId, versionId, ...[...teachers, ...courses].map(({ id }) => id)].map((id) =>
+    factsOfRecord(id, null),
+  );
+  const standing = Object.assign({}, ...gone, factsOf(onServer));
   const isKept = ({ fact, value }) => [standing, ...onOffer].some((facts) => facts[fact] === value);
   return { ...world, saved, standing, isKept };
 };

@@ -1,4 +1,11 @@
-import { COURSE_REFERENCES, groupBy, type Reference, referencesOf, type Requirement } from '@school-timetable/timetable';
+import {
+  COURSE_REFERENCES,
+  groupBy,
+  type Reference,
+  referencesOf,
+  type Requirement,
+} from '@school-timetable/timetable';
+import isEqual from 'fast-deep-equal';
 
 import type { Deletion, Entry, Fields, SchoolCopy, Step, TypedEntry } from '../../repositories/deviceData';
 import { withEdits } from '../copy/edits';
@@ -55,26 +62,24 @@ const takenBack = ({ type, entry: before }: TypedEntry, current: Entry, at: stri
   return isLive(since) && hasMovedOn(before, since) ? mergeRecord(type, before, since, now).entry : before;
 };
 
+/** `seen` is what the user last had of the record. The device's own write, come back, is no edit. */
+const isEditedSince = ({ type, entry: remote }: TypedEntry, held?: Entry, seen?: Entry): boolean => {
+  if (!isLive(remote) || (held && !hasMovedOn(held, remote))) return false;
+  return (
+    !isLive(seen) || !isEqual(seen.edits, remote.edits) || differingParts(type, seen.record, remote.record).length > 0
+  );
+};
+
 const settleOwnDeletion = (copy: SchoolCopy, deletion: Deletion, arrivals: Arrivals, now: number): SchoolCopy => {
   const { at, before } = deletion;
   const touched = before.map((each) => ({ ...each, current: entryOf(copy, each.type, each.entry.id)! }));
   const deleted = touched.filter(({ current }) => isUnsentDeletion(current));
-  const isNews = (
-    { type, entry: remote }: TypedEntry,
-    held: Entry | undefined,
-    known: Fields | null | undefined,
-  ): boolean =>
-    isLive(remote) &&
-    (!held || (hasMovedOn(held, remote) && (!known || differingParts(type, known, remote.record).length > 0)));
-
   const isSchool = deleted.some(({ type }) => type === 'school');
-  const known = new Map(
-    deleted.map(({ entry }) => [entry.id, copy.deletions.includes(deletion) ? entry.record : null]),
-  );
-  const clashing = [...(isSchool ? arrivals.keys() : known.keys())].flatMap((id) => {
+  const seen = new Map(deleted.map(({ entry }) => [entry.id, copy.deletions.includes(deletion) ? entry : undefined]));
+  const clashing = [...(isSchool ? arrivals.keys() : seen.keys())].flatMap((id) => {
     const arrival = arrivals.get(id);
     const held = arrival && entryOf(copy, arrival.type, id);
-    return arrival && isNews(arrival, held, known.get(id) ?? held?.record) ? [arrival.entry] : [];
+    return arrival && isEditedSince(arrival, held, seen.get(id) ?? held) ? [arrival.entry] : [];
   });
   const isLocked = deleted.some(
     ({ current }) => arrivals.has(current.id) && isLockedAgainst(current, arrivals.get(current.id)!.entry, now),

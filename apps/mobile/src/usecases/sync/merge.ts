@@ -8,7 +8,10 @@ import { settleOwnDeletions, settleTheirDeletions, withUndoneDeletions } from '.
 import { adopted, hasMovedOn, isLive, type Merged, mergeRecord, rebased } from './mergeRecord';
 
 /** The server stores these unchecked. */
-const partStampsSchema = z.record(z.string(), z.looseObject({ at: z.iso.datetime(), over: z.array(z.string()).optional() }));
+const partStampsSchema = z.record(
+  z.string(),
+  z.looseObject({ at: z.iso.datetime(), over: z.array(z.string()).optional() }),
+);
 
 const arrivalOf = ({ type, id, updatedAt, revision, record: sent }: Change): TypedEntry => {
   if (!sent) return { type, entry: { id, updatedAt, revision, record: null } };
