@@ -199,7 +199,7 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
       const stranded = weekOf(view).outsideWeek.find((block) => isSameCell(block, cell));
       if (stranded && !isLocked()) pickUp(stranded.index);
     },
-    open: (sheet) => set({ sheet }),
+    open: (sheet) => set(sheet?.name === 'free' ? { sheet, chosen: null } : { sheet }),
 
     press: (cell, id) => {
       const view = viewOfRow(id);

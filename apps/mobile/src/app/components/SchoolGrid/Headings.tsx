@@ -13,11 +13,11 @@ import { type DayColumns, ROW_HEIGHT } from './schoolLayout';
 
 export const DAY_NAME_HEIGHT = 22;
 
-type DayProps = DayColumns & { week: Week; isNamed: boolean; onPress: (cell: Cell) => void };
+type DayProps = DayColumns & { week: Week; isNamed: boolean; asked: number | null; onPress: (cell: Cell) => void };
 
-const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, onPress }: DayProps): ReactElement => {
+const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }: DayProps): ReactElement => {
   const { t } = useTranslation();
-  const { line } = useTheme();
+  const { line, wash } = useTheme();
   const name = dayName(t, day);
   return (
     <View style={[styles.day, { left: x, width, borderColor: line.strong }]}>
@@ -33,7 +33,11 @@ const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, onPress }: DayPro
               key={column.period}
               label={t('wholeSchool.whoIsFree', { day: name, period: column.period })}
               onPress={() => onPress({ day, period: column.period })}
-              style={[styles.period, { left: column.x - x, width: column.width }]}
+              style={[
+                styles.period,
+                { left: column.x - x, width: column.width },
+                column.period === asked && { backgroundColor: wash.accent },
+              ]}
             >
               <Words tone="accent" centered allowFontScaling={false} style={styles.periodName}>
                 {`${column.period}\n${periodTimes(week, column.period, day).start}`}

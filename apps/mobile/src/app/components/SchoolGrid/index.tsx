@@ -1,6 +1,6 @@
 import type { Cell, Week } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
@@ -11,7 +11,7 @@ import type { GridMark, Point, WeekContent } from '../WeekGrid/look';
 import { Marks } from '../WeekGrid/Marks';
 import { useSize } from '../WeekGrid/useSize';
 import { DAY_NAME_HEIGHT, DayHeading, DayLines, RowHeading } from './Headings';
-import { layOutSchool, ROW_HEIGHT } from './schoolLayout';
+import { columnWidthFor, layOutSchool, ROW_HEIGHT } from './schoolLayout';
 import { Strip } from './Strip';
 import type { TwoWayHandle } from './twoWays';
 import { TwoWayScroller } from './TwoWayScroller';
@@ -25,10 +25,12 @@ type Props = {
   /** Asked only of the rows in sight. */
   contentOf: (id: string) => WeekContent;
   troubleOf: (id: string) => string;
-  /** The row that has the marks. It is scrolled into sight whenever `revealed` is a new object. */
+  /** The row that has the marks. It is scrolled into sight at first, and whenever `revealed` is a new object. */
   markedId: string | null;
   marks: readonly GridMark[];
   revealed: Cell | null;
+  /** Picked out among the headings. */
+  askedPeriod: Cell | null;
   onPressRow: (id: string) => void;
   onPressPeriod: (cell: Cell) => void;
   onPressCell: (cell: Cell, id: string) => void;
@@ -47,16 +49,14 @@ const range = (from: number, to: number): number[] =>
 
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
-  const { onPressRow, onPressPeriod, onPressCell, onLift, onDrop } = props;
+  const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onDrop } = props;
   const { line } = useTheme();
   const isWeek = days.length > 1;
-  const leftWidth = width < 600 ? 68 : 124;
+  const leftWidth = width > 600 && rows.some(({ name }) => name.length > 6) ? 132 : 68;
   const topHeight = TOUCH + (isWeek ? DAY_NAME_HEIGHT : 0);
   const [sightWidth, sightHeight] = [width - leftWidth, height - topHeight];
-  const layout = useMemo(
-    () => layOutSchool(week, days, sightWidth, isWeek ? 56 : TOUCH),
-    [week, days, sightWidth, isWeek],
-  );
+  const columnWidth = columnWidthFor(week, days, sightWidth);
+  const layout = useMemo(() => layOutSchool(week, days, columnWidth), [week, days, columnWidth]);
   const contentHeight = rows.length * ROW_HEIGHT;
   const markedRow = rows.findIndex(({ id }) => id === markedId);
 
@@ -75,12 +75,13 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       scroller.current?.scrollTo(to),
     );
   }, [viewport, sightWidth, sightHeight, layout, contentHeight]);
-  useEffect(() => {
-    if (markedRow === -1 || !revealed) return;
-    viewport.reveal(
-      layout.boxOf(revealed, markedRow) ?? { x: 0, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT },
-    );
-  }, [viewport, layout, markedRow, revealed]);
+  const reveal = useEffectEvent(() => {
+    const row = { x: corner.x + SPARE.points, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT };
+    if (markedRow !== -1) viewport.reveal((revealed && layout.boxOf(revealed, markedRow)) || row);
+  });
+  useEffect(() => reveal(), []);
+  // Also when a panel has opened over its place.
+  useEffect(() => void (revealed && reveal()), [revealed, sightWidth]);
 
   const firstRow = Math.max(0, Math.min(corner.row, rows.length - 1));
   const endRow = firstRow + Math.ceil(sightHeight / ROW_HEIGHT) + SPARE.rows;
@@ -129,7 +130,14 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       onScroll={onScroll}
       corner={<View style={[styles.corner, { borderColor: line.strong }]} />}
       top={daysInSight.map((day) => (
-        <DayHeading key={day.day} {...day} week={week} isNamed={isWeek} onPress={onPressPeriod} />
+        <DayHeading
+          key={day.day}
+          {...day}
+          week={week}
+          isNamed={isWeek}
+          asked={askedPeriod?.day === day.day ? askedPeriod.period : null}
+          onPress={onPressPeriod}
+        />
       ))}
       left={inOrder.map((row) => {
         const { id, name } = rows[row]!;

@@ -6,6 +6,7 @@ import { periodsBeforeBreaks } from '../WeekGrid/weekLayout';
 
 export const ROW_HEIGHT = TOUCH;
 const LUNCH_WIDTH = 14;
+const NARROWEST_IN_A_WEEK = 56;
 const WIDEST_COLUMN = 130;
 
 export type Column = Cell & { x: number; width: number; isLunch: boolean; edge: 'day' | 'break' | 'period' };
@@ -21,28 +22,33 @@ export type SchoolLayout = {
   cellAt: (x: number) => Cell | null;
 };
 
-export const layOutSchool = (week: Week, days: readonly number[], room: number, leastWidth: number): SchoolLayout => {
-  const beforeBreaks = periodsBeforeBreaks(week);
-  const cellsByDay = days.map((day) =>
-    Array.from({ length: week.periodsPerDay }, (_, i) => ({ day, period: i + 1 })).filter(
-      (cell) => cellKind(week, cell) !== 'pastHalfDay',
-    ),
+const cellsOf = (week: Week, day: number): Cell[] =>
+  Array.from({ length: week.periodsPerDay }, (_, i) => ({ day, period: i + 1 })).filter(
+    (cell) => cellKind(week, cell) !== 'pastHalfDay',
   );
-  const lunches = cellsByDay.flat().filter(({ period }) => period === week.lunchPeriod).length;
-  const share = Math.floor((room - lunches * LUNCH_WIDTH) / (cellsByDay.flat().length - lunches));
-  const columnWidth = Math.min(WIDEST_COLUMN, Math.max(leastWidth, share));
 
+/** The columns share the room, unless they would be too narrow to tap or to read. */
+export const columnWidthFor = (week: Week, days: readonly number[], room: number): number => {
+  const cells = days.flatMap((day) => cellsOf(week, day));
+  const lunches = cells.filter(({ period }) => period === week.lunchPeriod).length;
+  const share = Math.floor((room - lunches * LUNCH_WIDTH) / (cells.length - lunches));
+  return Math.min(WIDEST_COLUMN, Math.max(days.length > 1 ? NARROWEST_IN_A_WEEK : TOUCH, share));
+};
+
+export const layOutSchool = (week: Week, days: readonly number[], columnWidth: number): SchoolLayout => {
+  const beforeBreaks = periodsBeforeBreaks(week);
   let end = 0;
-  const laidOut = cellsByDay.map((cells, place): DayColumns => {
+  const laidOut = days.map((day): DayColumns => {
+    const cells = cellsOf(week, day);
     const x = end;
-    const columns = cells.map(({ day, period }): Column => {
+    const columns = cells.map(({ period }): Column => {
       const isLunch = period === week.lunchPeriod;
       const width = isLunch ? LUNCH_WIDTH : columnWidth;
       const edge = period === cells.length ? 'day' : beforeBreaks.includes(period) ? 'break' : 'period';
       end += width;
       return { day, period, x: end - width, width, isLunch, edge };
     });
-    return { day: days[place]!, x, width: end - x, columns };
+    return { day, x, width: end - x, columns };
   });
 
   return {

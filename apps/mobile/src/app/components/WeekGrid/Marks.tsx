@@ -20,7 +20,7 @@ const sign =
 
 /** From the bottom up. Signs say the same as the colours. */
 const STROKES: Stroke[] = [
-  { kinds: ['faded', 'blocked'], shape: boxPath, paint: ({ page }) => ({ fill: page, opacity: 0.72 }) },
+  { kinds: ['faded', 'blocked'], shape: boxPath, paint: ({ page }) => ({ fill: page, opacity: 0.6 }) },
   { kinds: ['free'], shape: (box) => boxPath(box, 0.5), paint: ({ wash }) => ({ fill: wash.accent }) },
   { kinds: ['costly'], shape: (box) => boxPath(box, 0.5), paint: ({ wash }) => ({ fill: wash.warning }) },
   { kinds: ['swap'], shape: sign('h15v15h-15z'), paint: ({ page }) => ({ fill: page }) },

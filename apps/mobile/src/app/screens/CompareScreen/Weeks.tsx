@@ -22,15 +22,15 @@ const WeekOfSide = ({ side, view, changed, isWide }: WeekProps): ReactElement =>
   const { t } = useTranslation();
   const navigation = useRoutes();
   const { id, name, data, lessons } = side;
-  const marks = weekView(data, lessons, view).blocks.map(({ day, period, length, parts }): GridMark => {
-    const differs = parts.some(({ lesson }) => changed.has(lesson));
-    return {
+  const marks = weekView(data, lessons, view)
+    .blocks.filter(({ parts }) => parts.some(({ lesson }) => changed.has(lesson)))
+    .map(({ day, period, length }): GridMark => ({
       day,
       period,
       length,
-      ...(differs ? { kind: 'chosen', description: t('compare.differs') } : { kind: 'faded' }),
-    };
-  });
+      kind: 'chosen',
+      description: t('compare.differs'),
+    }));
   return (
     <Box role="group" aria-label={name} style={isWide && styles.fill}>
       <Box style={styles.heading}>
@@ -61,7 +61,7 @@ export const viewsThatDiffer = ({ changes: { classIds, teacherIds } }: Compariso
 
 type Props = { comparison: Comparison; view: View; onShow: (view: View) => void; onChoose: () => void };
 
-/** One class's or teacher's week in both versions. Only the lessons that differ stay bright. */
+/** One class's or teacher's week in both versions. The lessons that differ are outlined. */
 export const Weeks = ({ comparison, view, onShow, onChoose }: Props): ReactElement => {
   const { t } = useTranslation();
   const isWide = useIsWide();

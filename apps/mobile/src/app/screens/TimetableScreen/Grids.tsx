@@ -52,6 +52,7 @@ const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
   const hand = useEditorState((state) => state.hand);
   const chosen = useEditorState((state) => state.chosen);
   const isLocked = useIsLocked();
+  const askedPeriod = useEditorState(({ sheet }) => (sheet?.name === 'free' ? sheet.cell : null));
   const troubleOf = useTroubles();
   const day = useShownDay();
   const days = useMemo(() => (day === null ? daysInOrder(data.school) : [day]), [day, data.school]);
@@ -70,6 +71,7 @@ const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
       markedId={id}
       marks={marksOf(t, contentOf(id).blocks, hand, chosen)}
       revealed={chosen}
+      askedPeriod={askedPeriod}
       onPressRow={(row) => jump({ type, id: row })}
       onPressPeriod={(cell) => open({ name: 'free', cell })}
       onPressCell={(...cell) => isSecondTap() || press(...cell)}
