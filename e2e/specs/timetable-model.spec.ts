@@ -93,7 +93,8 @@ for (const [size, options] of [
       expect(third.y - second.y).toBeGreaterThan(second.height + 3);
       expect((await tileOf(page, 'Science')).height).toBeGreaterThan(1.9 * second.height);
       const [french, german] = [await tileOf(page, 'French'), await tileOf(page, 'German')];
-      expect([german.y, Math.round(german.x)]).toEqual([french.y, Math.round(french.x + french.width)]);
+      expect(german.y).toBe(french.y);
+      expect(german.x).toBeCloseTo(french.x + french.width, 0);
       const name = page.getByText(LONG_NAME, { exact: true });
       await expect(name).toHaveCSS('text-overflow', 'ellipsis');
       expect((await name.boundingBox()).height).toBeLessThan(second.height);

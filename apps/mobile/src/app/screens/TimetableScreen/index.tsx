@@ -3,12 +3,12 @@ import type { TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createEditor, type Editor } from '../../../usecases/editor/createEditor';
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useActiveVersion, useServices, useVersions } from '../../stores';
-import { createEditor, type Editor } from '../../../usecases/editor/createEditor';
 import { EditorScope } from './editorContext';
 import { LostVersions } from './Notices';
 import { Workspace } from './Workspace';
