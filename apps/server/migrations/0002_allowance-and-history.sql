@@ -17,3 +17,5 @@ CREATE INDEX "records_by_erasure" ON "records" USING btree ("erase_at") WHERE "r
 UPDATE "users" SET "bytes_used" = (SELECT coalesce(sum(250 + coalesce(octet_length("json"), 0)), 0) FROM "records" WHERE "user_id" = "users"."id");--> statement-breakpoint
 UPDATE "records" SET "erase_at" = now() + interval '30 days' WHERE "type" = 'school' AND "json" IS NULL;--> statement-breakpoint
 UPDATE "purchases" SET "is_unsettled" = true WHERE "store" = 'google';
+--> statement-breakpoint
+INSERT INTO "past_revisions" ("user_id", "slot", "revision") SELECT "id", 0, "revision" FROM "users";

@@ -17,6 +17,8 @@ import { addPages } from './http/pages';
 import { type Log, rootCause } from './log';
 import { createChanges } from './sync/changes';
 import { eraseDeletedSchools } from './sync/erasure';
+import { createHistory } from './sync/history';
+import { createRecordTable } from './sync/recordTable';
 import { createWrites } from './sync/writes';
 import { createTickets } from './tickets';
 import { type Clock, HOUR } from './time';
@@ -39,10 +41,11 @@ export type ServerParts = {
 /** Wires the services to each other and to their routes. */
 export const createServer = (parts: ServerParts): FastifyInstance => {
   const { db, log, testReceipts, stores = {}, sendLink, now = Date.now, passwordCost = PASSWORD_COST } = parts;
-  const { makeRoom = async () => {} } = parts;
+  const { makeRoom = () => {} } = parts;
   const rateLimits = parts.rateLimits ?? createRateLimits(db, now);
   const sessions = createSessions(db, now);
   const entitlements = createEntitlements({ db, stores, testReceipts, now, log });
+  const history = createHistory(db);
   const tickets = createTickets(db, entitlements, now);
   const health: Handlers['health'] = async () => {
     await db.execute(sql`select 1`);
@@ -56,8 +59,8 @@ export const createServer = (parts: ServerParts): FastifyInstance => {
     tickets,
     accounts: createAccounts({ db, sessions, rateLimits, passwordCost }),
     magicLinks: createMagicLinks({ db, sessions, rateLimits, sendLink, now }),
-    changes: createChanges(db, now),
-    writes: createWrites({ db, entitlements, makeRoom, now }),
+    changes: createChanges(db, history, now),
+    writes: createWrites({ table: createRecordTable(db), history, entitlements, makeRoom, now }),
   });
 
   const app = createHttp(parts.trustedProxies, log);

@@ -19,6 +19,8 @@ export const orRefusal = <Result>(act: () => Result): Result | Refusal => {
   }
 };
 
+export const storageFull = (): Refusal => refusal('storageFull', "The server's disk is full. Try again later.");
+
 export const invalid = (field: string, fault: string): Refusal => refusal('invalid', `${field}: ${fault}`, { field });
 
 /** Within a union, the fault is in the alternative that the value at least resembles. */

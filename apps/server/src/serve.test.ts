@@ -94,7 +94,7 @@ test('a magic link goes out by SMTP, at the public address, and never into the l
   const { deviceKey } = await server.call('requestMagicLink', { email, language: 'fr' });
   const [{ envelope, mail }] = received;
   expect(envelope).toMatchObject({ mailFrom: { address: 'timetable@example.org' }, rcptTo: [{ address: email }] });
-  expect(mail.subject).toBe('Connexion à School Timetable');
+  expect(mail.subject).toBe('Connexion à Emploi du temps');
   expect(mail.text).toContain('\nhttps://timetable.example.org/auth/link?language=fr&token=');
   const session = await server.call('verifyMagicLink', { token: linkTokenOf(mail.text), deviceKey });
   expect(session.user.email).toBe(email);

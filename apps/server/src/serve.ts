@@ -42,9 +42,10 @@ export const serve = async (options: ServeOptions): Promise<RunningServer> => {
     ? openPostgres(databaseUrl, migrationsDir, log)
     : openEmbedded(dataDir, migrationsDir, log));
   try {
-    const { db } = database;
+    const { db, makeRoom } = database;
     const app = createServer({
       db,
+      makeRoom,
       log,
       testReceipts: local,
       stores,

@@ -33,6 +33,17 @@ test('the entitlement sets the priority, and the operator reads priority tickets
   expect(await openTickets()).toMatchObject([plain]);
 });
 
+test('a repeat after a purchase gains priority, and open tickets are bounded', async () => {
+  const server = await startTestServer();
+  const { token } = await server.signUp();
+  const send = (id) => server.call('createTicket', { id, subject: 'One', message: 'Text' }, token);
+  const { id, priority } = await send();
+  await Promise.all(Array.from({ length: 99 }, () => send()));
+  await expect(send()).rejects.toMatchObject({ code: 'allowanceUsed' });
+  await server.call('verifyReceipt', { store: 'local', plan: 'month' }, token);
+  expect([priority, (await send(id)).priority]).toEqual([false, true]);
+});
+
 test.each([operatorToken, undefined])("the operator's calls take no other token (set: %s)", async (setting) => {
   const server = await startTestServer({ operatorToken: setting });
   for (const token of ['', 'undefined', (await server.signUp()).token]) {

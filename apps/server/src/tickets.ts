@@ -1,5 +1,5 @@
 import type { Ticket } from '@school-timetable/api';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { Entitlements } from './billing/entitlements';
 import type { Database } from './database/database';
@@ -14,6 +14,9 @@ export type Tickets = {
   markAnswered: (id: string) => Promise<Ticket>;
 };
 
+/** So that tickets cannot fill the disk. */
+const MOST_OPEN = 100;
+
 const ticketOf = (row: typeof supportTickets.$inferSelect): Ticket => ({
   ...row,
   createdAt: row.createdAt.toISOString(),
@@ -22,13 +25,17 @@ const ticketOf = (row: typeof supportTickets.$inferSelect): Ticket => ({
 export const createTickets = (db: Database, entitlements: Entitlements, now: Clock): Tickets => ({
   create: async (userId, { id, subject, message }) => {
     const { isPro } = await entitlements.read(userId);
-    // A repeat may carry text that the user changed after a lost reply.
+    const isOpen = and(eq(supportTickets.userId, userId), eq(supportTickets.status, 'open'));
+    if ((await db.$count(supportTickets, and(isOpen, id ? ne(supportTickets.id, id) : undefined))) >= MOST_OPEN) {
+      throw refusal('allowanceUsed', `This account has ${MOST_OPEN} tickets that await an answer.`);
+    }
+    // A repeat may carry text that the user changed after a lost reply, or follow a purchase.
     const [row] = await db
       .insert(supportTickets)
       .values({ id, userId, subject, message, priority: isPro, createdAt: new Date(now()) })
       .onConflictDoUpdate({
         target: supportTickets.id,
-        set: { subject, message },
+        set: { subject, message, priority: sql`${supportTickets.priority} or ${isPro}` },
         setWhere: eq(supportTickets.userId, userId),
       })
       .returning();

@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
 
-import { emailSchema, isProAt, limitOf, linkTokenOf, requestFor, stampAfter, SYNCED_TYPES, uuidSchema } from '.';
+import {
+  changeSchema,
+  emailSchema,
+  isProAt,
+  limitOf,
+  linkTokenOf,
+  requestFor,
+  stampAfter,
+  SYNCED_TYPES,
+  uuidSchema,
+} from '.';
 
 test('a request puts its fields in the path, then in the query or the body', () => {
   expect(requestFor('listSchools', {})).toEqual({ method: 'GET', path: '/schools' });
@@ -50,4 +60,13 @@ test('addresses and ids are read as people and platforms write them', () => {
   expect(uuidSchema.parse('0190B2A4-7C1E-7D3A-9F00-ABCDEF012345')).toBe('0190b2a4-7c1e-7d3a-9f00-abcdef012345');
   expect(linkTokenOf('https://example.org/auth/link?language=fr&token=a-b_c ')).toBe('a-b_c');
   expect(linkTokenOf('schooltimetable://sign-in')).toBeUndefined();
+});
+
+test('a change is checked, and keeps the fields of a later release at any depth', () => {
+  const [id, updatedAt] = ['0190b2a4-7c1e-7d3a-9f00-abcdef012345', '2030-01-01T00:00:00.000Z'];
+  const later = { building: 'B', unavailable: [{ day: 0, period: 1, week: 'A' }] };
+  const record = { id, schoolId: id, updatedAt, name: 'Lab', capacity: null, roomType: null, ...later };
+  const change = { type: 'room', id, updatedAt, revision: 1, record };
+  expect(changeSchema.parse(change)).toEqual(change);
+  expect(changeSchema.safeParse({ ...change, record: { ...record, name: 1 } }).success).toBe(false);
 });

@@ -6,15 +6,19 @@ import { expect, test } from 'vitest';
 import { packLessons, sentLessonsSchema, unpackLessons } from './lessons';
 
 const id = fc.oneof(fc.uuid(), fc.constantFrom(randomUUID(), randomUUID()));
-const lesson = fc.record({
-  requirementId: id,
-  classId: fc.option(id),
-  teacherId: id,
-  roomId: fc.option(id),
-  day: fc.integer({ min: 0, max: 5 }),
-  period: fc.integer({ min: 1, max: 12 }),
-  manual: fc.boolean(),
-});
+const lesson = fc.record(
+  {
+    requirementId: id,
+    classId: fc.option(id),
+    teacherId: fc.option(id),
+    roomId: fc.option(id),
+    day: fc.integer({ min: 0, max: 6 }),
+    period: fc.integer({ min: 1, max: 12 }),
+    manual: fc.boolean(),
+    length: fc.integer({ min: 2, max: 6 }),
+  },
+  { requiredKeys: ['requirementId', 'classId', 'teacherId', 'roomId', 'day', 'period', 'manual'] },
+);
 
 test('any lessons come back the same and in order, through JSON and validation', () => {
   fc.assert(
@@ -34,6 +38,22 @@ test('format 1, which devices and servers have stored, keeps its meaning', () =>
   ];
   expect(unpackLessons(packed)).toEqual(lessons);
   expect(packLessons(lessons)).toEqual(packed);
+});
+
+test('format 2 keeps its meaning, and is used for what format 1 cannot hold', () => {
+  const plain = { requirementId: 'q', classId: 'c', teacherId: 't', roomId: null, day: 0, period: 1, manual: false };
+  const packed = { format: 2, ids: ['q', 'c', 't'], rows: [0, 1, 2, -1, 0, 1, 0, 1, 0, 1, -1, -1, 6, 1, 0, 3] };
+  expect(unpackLessons(packed)).toEqual([plain, { ...plain, teacherId: null, day: 6, length: 3 }]);
+  const formats = [{ length: 1 }, { length: 2 }, { teacherId: null }, { day: 6 }].map(
+    (fields) => packLessons([{ ...plain, ...fields }]).format,
+  );
+  expect(formats).toEqual([1, 2, 2, 2]);
+  const withLength = (length) => ({ format: 2, ids: [randomUUID()], rows: [0, 0, 0, 0, 0, 1, 0, length] });
+  expect([0, 6, 7].map((length) => sentLessonsSchema.safeParse(withLength(length)).success)).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test('300 classes with 40 lessons each pack into under 500 kB', () => {

@@ -19,6 +19,7 @@ export type AppleSettings = {
 };
 
 const ACTIVE = 1;
+const BILLING_RETRY = 3;
 const GRACE_PERIOD = 4;
 
 const transactionSchema = z.object({
@@ -95,6 +96,7 @@ export const createAppStore = (settings: AppleSettings, now: Clock): StoreClient
       plan,
       expiresAt: isRunning ? paidUntil : Math.min(paidUntil, now()),
       buyerId: transaction.appAccountToken,
+      mayResume: latest.status === BILLING_RETRY,
     };
   };
 

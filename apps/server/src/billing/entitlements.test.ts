@@ -97,6 +97,34 @@ describe.each(['apple', 'google'])('%s', (store) => {
     expect(server.logged.join()).not.toContain(receipt);
   });
 
+  test('an outage at the first check after a long absence is not the last word', async () => {
+    const { clock, mock, sale, verify, read } = await openShop(store);
+    await verify();
+    clock.time += 29 * DAY;
+    await read();
+    clock.time += 80 * DAY;
+    sale.expiresAt = clock.time + DAY;
+    mock.traffic.outage = 503;
+    expect((await read()).isPro).toBe(false);
+    clock.time += 6 * MINUTE;
+    mock.traffic.outage = undefined;
+    expect((await read()).isPro).toBe(true);
+  });
+
+  test('a subscription that expired long ago is no longer asked about', async () => {
+    const { clock, mock, sale, verify, read } = await openShop(store);
+    await verify();
+    sale.state = 'expired';
+    for (let checks = 0; checks < 2; checks++) {
+      clock.time += 50 * DAY;
+      await read();
+    }
+    const { requests } = mock.traffic;
+    clock.time += DAY;
+    await read();
+    expect(mock.traffic.requests).toBe(requests);
+  });
+
   test("a purchase serves its buyer alone, until the buyer's account is deleted", async () => {
     const { server, buyer, verify } = await openShop(store);
     const { token } = await server.signUp();
@@ -142,6 +170,43 @@ test("apple: a receipt's own claims grant nothing, and a transaction's id is no 
   await expect(altered({ originalPurchaseDate: 0 })).rejects.toMatchObject(badReceipt);
   const entitlement = await altered({ productId: 'pro_yearly', expiresDate: sale.expiresAt * 2 });
   expect(entitlement).toMatchObject({ plan: 'month', expiresAt: iso(sale.expiresAt) });
+});
+
+test.each([
+  [4040002, 'storeUnreachable'],
+  [4040004, 'storeUnreachable'],
+  [4040006, 'storeUnreachable'],
+  [4040005, 'receiptInvalid'],
+])('apple: a 404 with the code %i is %s', async (errorCode, code) => {
+  const { mock, verify } = await openShop('apple');
+  Object.assign(mock.traffic, { outage: 404, errorCode });
+  await expect(verify()).rejects.toMatchObject({ code });
+});
+
+test('google: paused on day 30, opened on day 95 and resumed on day 120, it gives Pro again', async () => {
+  const { clock, sale, verify, read } = await openShop('google');
+  await verify();
+  clock.time += 29 * DAY;
+  await read();
+  sale.state = 'paused';
+  clock.time += 66 * DAY;
+  expect((await read()).isPro).toBe(false);
+  clock.time += 25 * DAY;
+  Object.assign(sale, { state: 'active', expiresAt: clock.time + 30 * DAY });
+  expect((await read()).isPro).toBe(true);
+});
+
+test('google: a purchase is acknowledged once it is granted, and again if that fails', async () => {
+  const { clock, mock, server, sale, verify, read } = await openShop('google');
+  await expect(verify((await server.signUp()).token)).rejects.toMatchObject(taken);
+  Object.assign(mock.traffic, { outage: 503, only: ':acknowledge' });
+  expect((await verify()).isPro).toBe(true);
+  expect(sale.isAcknowledged).toBeUndefined();
+
+  mock.traffic.outage = undefined;
+  clock.time += 6 * MINUTE;
+  await read();
+  expect(sale.isAcknowledged).toBe(true);
 });
 
 test('google: a pending payment grants nothing yet', async () => {

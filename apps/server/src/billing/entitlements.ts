@@ -31,6 +31,7 @@ const TEST_PLAN_LENGTH = { month: 30 * DAY, year: 365 * DAY };
 const isCheckDue = (purchase: Purchase, now: number): boolean => {
   const expiresAt = purchase.expiresAt.getTime();
   const checkedAt = purchase.checkedAt.getTime();
+  if (purchase.isUnsettled && now - checkedAt > 5 * MINUTE) return true;
   if (now < expiresAt) return now - checkedAt > 6 * HOUR;
   return checkedAt < expiresAt || (now - checkedAt > 5 * MINUTE && checkedAt - expiresAt < 60 * DAY);
 };
@@ -49,11 +50,23 @@ export const createEntitlements = ({ db, stores, testReceipts, now, log }: Needs
   const isBoughtByOther = async (userId: string, { buyerId }: Subscription): Promise<boolean> =>
     buyerId !== userId && uuidSchema.safeParse(buyerId).success && (await db.$count(users, eq(users.id, buyerId!))) > 0;
 
+  const logSilence = (store: Store, error: unknown): void => {
+    log(`The ${store} store could not confirm a purchase: ${rootCause(error).message}`);
+  };
+
+  const noteCheck = async (reference: string, isUnsettled: boolean): Promise<void> => {
+    await db
+      .update(purchases)
+      .set({ checkedAt: new Date(now()), isUnsettled })
+      .where(eq(purchases.reference, reference));
+  };
+
   /** A subscription serves the account that bought it or, when there is none, the first to show its receipt. */
   const claim = async (userId: string, store: Store, subscription: Subscription): Promise<boolean> => {
     if (await isBoughtByOther(userId, subscription)) return false;
-    const { reference, plan, expiresAt, buyerId, replaces } = subscription;
-    const state = { userId, plan, expiresAt: new Date(expiresAt), checkedAt: new Date(now()) };
+    const { reference, plan, expiresAt, buyerId, replaces, mayResume = false, acknowledge } = subscription;
+    const isUnsettled = mayResume || !!acknowledge;
+    const state = { userId, plan, expiresAt: new Date(expiresAt), checkedAt: new Date(now()), isUnsettled };
     const claimed = await db
       .insert(purchases)
       .values({ reference, store, ...state })
@@ -65,22 +78,23 @@ export const createEntitlements = ({ db, stores, testReceipts, now, log }: Needs
       .returning();
     if (claimed.length === 0) return false;
     if (replaces) await db.delete(purchases).where(eq(purchases.reference, replaces));
+    // Only once the account has Pro. If it fails, the purchase stays unsettled, and the next check tries again.
+    await acknowledge?.().then(
+      () => noteCheck(reference, false),
+      (error: unknown) => logSilence(store, error),
+    );
     return true;
   };
 
-  const logSilence = (store: Store, error: unknown): void => {
-    log(`The ${store} store could not confirm a purchase: ${rootCause(error).message}`);
-  };
-
   const recheck = async ({ userId, store, reference }: Purchase): Promise<void> => {
-    const isThis = eq(purchases.reference, reference);
-    const subscription = await stores[store]!.recheck(reference).catch((error: unknown) => logSilence(store, error));
-    if (!subscription)
-      await db
-        .update(purchases)
-        .set({ checkedAt: new Date(now()) })
-        .where(isThis);
-    else if (!(await claim(userId, store, subscription))) await db.delete(purchases).where(isThis);
+    const subscription = await stores[store]!.recheck(reference).catch((error: unknown) => {
+      logSilence(store, error);
+      // An outage settles nothing, whereas a denial does.
+      return noteCheck(reference, !isRefusal(error));
+    });
+    if (subscription && !(await claim(userId, store, subscription))) {
+      await db.delete(purchases).where(eq(purchases.reference, reference));
+    }
   };
 
   const read: Entitlements['read'] = async (userId) => {

@@ -1,6 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
-import { planOfProduct } from '@school-timetable/api';
+import { planOfProduct, PRODUCT_IDS } from '@school-timetable/api';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
 
@@ -19,11 +19,13 @@ export type GoogleSettings = {
 
 /** A cancelled subscription runs until the end of what was paid for. */
 const RUNNING_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map((state) => `SUBSCRIPTION_STATE_${state}`);
+const SUSPENDED_STATES = ['PAUSED', 'ON_HOLD'].map((state) => `SUBSCRIPTION_STATE_${state}`);
 
 const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() });
 
 const purchaseSchema = z.object({
   subscriptionState: z.string(),
+  acknowledgementState: z.string().nullish(),
   lineItems: z.array(z.object({ productId: z.string(), expiryTime: z.iso.datetime({ offset: true }).nullish() })),
   linkedPurchaseToken: z.string().nullish(),
   externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().nullish() }).nullish(),
@@ -54,11 +56,16 @@ export const createGooglePlay = (settings: GoogleSettings, now: Clock): StoreCli
     return access.token;
   };
 
-  const lookUp = async (purchaseToken: string): Promise<Subscription> => {
-    const path = `applications/${packageName}/purchases/subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`;
-    const purchase = purchaseSchema.parse(
-      await askStore(`${urls.api}/androidpublisher/v3/${path}`, await accessToken()),
+  const ask = async (path: string, body?: object): Promise<unknown> =>
+    askStore(
+      `${urls.api}/androidpublisher/v3/applications/${packageName}/purchases/${path}`,
+      await accessToken(),
+      body,
     );
+
+  const lookUp = async (purchaseToken: string): Promise<Subscription> => {
+    const tokenPath = `tokens/${encodeURIComponent(purchaseToken)}`;
+    const purchase = purchaseSchema.parse(await ask(`subscriptionsv2/${tokenPath}`));
     const state = purchase.subscriptionState;
     if (state === 'SUBSCRIPTION_STATE_PENDING') throw refusal('purchasePending', 'The payment has not completed yet.');
     if (state === 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED')
@@ -72,12 +79,18 @@ export const createGooglePlay = (settings: GoogleSettings, now: Clock): StoreCli
       })
       .sort((a, b) => b.paidUntil - a.paidUntil);
     if (!item) throw badReceipt('is for another product');
+    const isRunning = RUNNING_STATES.includes(state);
+    const awaitsWord = isRunning && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
     return {
       reference: purchaseToken,
       plan: item.plan,
-      expiresAt: RUNNING_STATES.includes(state) ? item.paidUntil : Math.min(item.paidUntil, now()),
+      expiresAt: isRunning ? item.paidUntil : Math.min(item.paidUntil, now()),
       buyerId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? undefined,
       replaces: purchase.linkedPurchaseToken ?? undefined,
+      mayResume: SUSPENDED_STATES.includes(state),
+      acknowledge: awaitsWord
+        ? () => ask(`subscriptions/${PRODUCT_IDS[item.plan]}/${tokenPath}:acknowledge`, {})
+        : undefined,
     };
   };
 

@@ -12,6 +12,10 @@ export type Subscription = {
   buyerId?: string;
   /** The reference of a subscription that this one took the place of. */
   replaces?: string;
+  /** Paused or on hold, so that it may run again however long ago it ended. */
+  mayResume?: boolean;
+  /** There while the store awaits word that the buyer got Pro, without which it refunds. */
+  acknowledge?: () => Promise<unknown>;
 };
 
 /** Both reject with a refusal when the store denies the purchase, and with any other error when it gives no answer. */
@@ -27,13 +31,21 @@ export const STORE_PATIENCE = 10_000;
 
 const DENIALS = [400, 404, 410];
 
-export const askStore = async (url: string, bearerToken: string): Promise<unknown> => {
+/** Apple's 404s that mean "ask again": the account, the app or the transaction was not found this time. */
+const APPLE_RETRYABLE: unknown[] = [4040002, 4040004, 4040006];
+
+/** With a body, it is a POST. Gives the reply's JSON, if it has any. */
+export const askStore = async (url: string, bearerToken: string, body?: object): Promise<unknown> => {
   const response = await fetch(url, {
-    headers: { authorization: `Bearer ${bearerToken}` },
+    method: body ? 'POST' : 'GET',
+    headers: { authorization: `Bearer ${bearerToken}`, ...(body && { 'content-type': 'application/json' }) },
+    body: body && JSON.stringify(body),
     signal: AbortSignal.timeout(STORE_PATIENCE),
   });
-  if (response.ok) return response.json();
-  await response.body?.cancel();
-  if (DENIALS.includes(response.status)) throw badReceipt('is not one that the store knows for this app');
+  const reply = (await response.json().catch(() => undefined)) as { errorCode?: unknown } | undefined;
+  if (response.ok) return reply;
+  if (DENIALS.includes(response.status) && !APPLE_RETRYABLE.includes(reply?.errorCode)) {
+    throw badReceipt('is not one that the store knows for this app');
+  }
   throw new Error(`the store answered ${response.status}`);
 };

@@ -6,6 +6,6 @@ export type Database = PgDatabase<PgQueryResultHKT>;
 export type OpenDatabase = {
   db: Database;
   /** Refuses a write of so many bytes that the disk cannot take. */
-  makeRoom?: (bytes: number) => Promise<void>;
+  makeRoom?: (bytes: number) => void;
   close: () => Promise<void>;
 };

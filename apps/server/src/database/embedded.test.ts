@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -5,7 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { MIGRATIONS_DIR } from '../migrationsDir';
 import { createTestClient, pullSchool, sample, signUpOwner, startServerProcess } from '../testing';
-import { scratchFolder } from '../testing/suite';
+import { scratchFolder, startTestServer } from '../testing/suite';
 import { openEmbedded } from './embedded';
 import { users } from './schema';
 
@@ -25,6 +26,45 @@ test('it starts over a first start that was cut short, and flushes each commit t
   const walDir = path.join(dataDir, 'database', 'pg_wal');
   const walFiles = fs.readdirSync(walDir).map((name) => fs.statSync(path.join(walDir, name)).ino);
   expect(walFiles).toContain(fs.fstatSync(fsync.mock.lastCall[0]).ino);
+});
+
+test('a nearly full disk refuses writes until there is room, and a start that fails names the cause', async () => {
+  const dataDir = scratchFolder();
+  const logged = [];
+  const { db, makeRoom, close } = await openEmbedded(dataDir, MIGRATIONS_DIR, (line) => logged.push(line));
+  const server = await startTestServer({ db, makeRoom });
+  const owner = await signUpOwner(server);
+
+  const statfs = vi.spyOn(fs, 'statfsSync').mockReturnValue({ bavail: 15, bsize: 2 ** 20 });
+  onTestFinished(() => statfs.mockRestore());
+  for (const type of ['room', 'class']) {
+    await expect(owner.add(type)).rejects.toMatchObject({ status: 507, code: 'storageFull' });
+  }
+  expect((await owner.pull()).changes).toHaveLength(1);
+  expect(logged).toEqual([expect.stringContaining('15 MB are free')]);
+  statfs.mockRestore();
+  await owner.add('room');
+
+  await close();
+  fs.rmdirSync(path.join(dataDir, 'database', 'pg_notify'));
+  await expect(openEmbedded(dataDir, MIGRATIONS_DIR, console.error)).rejects.toThrow(/pg_notify.*its empty folders/);
+});
+
+test('the server ends, saying why, when the database cannot write its log', () => {
+  const source = (file) => JSON.stringify(new URL(file, import.meta.url).href);
+  const program = `
+    import fs from 'node:fs';
+    import { openEmbedded } from ${source('./embedded.ts')};
+    const { db } = await openEmbedded(...${JSON.stringify([scratchFolder(), MIGRATIONS_DIR])}, console.log);
+    fs.writeSync = () => { throw Object.assign(new Error(), { code: 'ENOSPC' }); };
+    await db.execute('drop table attempts');`;
+  const flags = ['--import', 'tsx', '--input-type=module', '--eval', program];
+  const { status, stdout } = spawnSync(process.execPath, flags, {
+    encoding: 'utf8',
+    timeout: 100_000,
+    killSignal: 'SIGKILL',
+  });
+  expect([status, stdout]).toEqual([1, expect.stringMatching(/has stopped.*No space left on device/)]);
 });
 
 test('a second server is kept out, and kill -9 loses no acknowledged write', async () => {

@@ -96,7 +96,7 @@ export const purchases = pgTable(
     plan: text('plan').$type<Plan>().notNull(),
     expiresAt: time('expires_at'),
     checkedAt: time('checked_at'),
-    /** The store may yet resume it, or awaits our acknowledgement, so it is asked about however long ago it ended. */
+    /** It may resume, awaits acknowledgement or got no answer, so the store is asked again whatever its expiry. */
     isUnsettled: boolean('is_unsettled').notNull().default(false),
   },
   (table) => [index('purchases_by_user').on(table.userId)],

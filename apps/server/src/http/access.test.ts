@@ -1,7 +1,7 @@
 import { calls, packLessons, SYNCED_TYPES } from '@school-timetable/api';
 import { expect, test } from 'vitest';
 
-import { at, sample, sampleLesson, signUpOwner } from '../testing';
+import { at, sample, sampleLesson, signUpOwner, writeOf } from '../testing';
 import { startTestServer } from '../testing/suite';
 
 const OPEN_CALLS = ['health', 'register', 'login', 'requestMagicLink', 'verifyMagicLink'];
@@ -67,6 +67,21 @@ test("no call reads, changes or points at another account's data", async () => {
       await expectRefusal(other.add('version', { lessons }), { field: 'lessons' });
       await expectRefusal(other.add('version', { lessons: packLessons(lessons) }), { field: 'lessons' });
       await expectRefusal(other.add('school', { activeVersionId: records.version.id }), { field: 'activeVersionId' });
+    },
+    writeRecords: async () => {
+      const { changes } = before[0];
+      const edits = changes.map(({ type, record, revision }) => writeOf(type, record, revision));
+      const deletions = edits.map((write) => ({ ...write, record: null }));
+      for (const { id } of [owner.school, other.school]) {
+        for (const writes of [edits, deletions]) {
+          for (const { error } of (await call('writeRecords', { id, writes })).results) {
+            expect(error).toEqual({ code: expect.any(String), field: 'id', message: expect.any(String) });
+          }
+        }
+      }
+      const additions = [writeOf('room', sample('room'), 0), { type: 'room', id: sample('room').id, record: null }];
+      const { results } = await call('writeRecords', { id: owner.school.id, writes: additions });
+      expect(results[0]).toMatchObject({ error: { code: 'schoolNotFound' } });
     },
     deleteRecord: async () => {
       for (const [type, { id }] of Object.entries(records)) await expectRefusal(other.remove({ type, id }), missing);

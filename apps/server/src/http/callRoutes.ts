@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Sessions } from '../accounts/sessions';
 import { invalid, parseOrRefuse } from '../refusal';
 import type { Handlers, Visitor } from './handlers';
+import { networkOf } from './networkOf';
 
 const MAX_OTHER_BYTES = 100_000;
 
@@ -37,7 +38,7 @@ export const addCallRoutes = (app: FastifyInstance, handlers: Handlers, sessions
       // Before the body is read, so that strangers cannot make the server parse a large one.
       onRequest: async (request) => {
         const from = call.open
-          ? { address: request.ip, origin: `${request.protocol}://${request.host}` }
+          ? { address: networkOf(request.ip), origin: `${request.protocol}://${request.host}` }
           : await sessions.identify(bearerTokenOf(request));
         request.setDecorator('from', from);
       },

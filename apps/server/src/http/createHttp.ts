@@ -3,15 +3,19 @@ import { fastify, type FastifyError, type FastifyInstance, type FastifyReply, ty
 
 import { accountDeleted } from '../accounts/sessions';
 import { type Log, rootCause } from '../log';
-import { invalid, isRefusal } from '../refusal';
+import { invalid, isRefusal, orRefusal, storageFull } from '../refusal';
 import { MINUTE } from '../time';
+import { checkBody } from './checkBody';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DISK_FULL = '53100';
 
 const errorBodyOf = (error: FastifyError, request: FastifyRequest): ErrorBody => {
   if (isRefusal(error)) return error.body;
+  const { code } = rootCause(error) as { code?: string };
   // Every foreign key points at an account, so the caller's was deleted during the call.
-  if ((rootCause(error) as { code?: string }).code === FOREIGN_KEY_VIOLATION) return accountDeleted().body;
+  if (code === FOREIGN_KEY_VIOLATION) return accountDeleted().body;
+  if (code === DISK_FULL) return storageFull().body;
   const status = error.statusCode ?? 500;
   if (status >= 500) return { code: 'internal', message: 'The server failed. Try again later.' };
   if (status === 413) {
@@ -26,7 +30,8 @@ export const createHttp = (trustedProxies: string | undefined, log: Log): Fastif
   const sendError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     const body = errorBodyOf(error, request);
     // The route's pattern, since the address itself may hold a link's token.
-    if (body.code === 'internal') log(`${request.method} ${request.routeOptions.url}: ${rootCause(error).stack}`);
+    if (body.code === 'internal' || (body.code === 'storageFull' && !isRefusal(error)))
+      log(`${request.method} ${request.routeOptions.url}: ${rootCause(error).stack}`);
     if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
     reply.status(ERROR_STATUS[body.code]).send(body);
   };
@@ -40,9 +45,11 @@ export const createHttp = (trustedProxies: string | undefined, log: Log): Fastif
   // Many clients name JSON on every request, even one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    if (body === '') done(null, undefined);
-    else void parseJson(request, body, done);
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    const fault = orRefusal(() => checkBody(body));
+    if (fault) done(fault);
+    else if (body.length === 0) done(null, undefined);
+    else void parseJson(request, body.toString(), done);
   });
   return app;
 };

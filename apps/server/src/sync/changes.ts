@@ -5,7 +5,7 @@ import type { Database } from '../database/database';
 import { records } from '../database/schema';
 import { type Refusal, refusal } from '../refusal';
 import type { Clock } from '../time';
-import { readAccount } from './history';
+import type { History } from './history';
 import { jsonBytes, type Row } from './recordTable';
 
 const PAGE_RECORDS = 1000;
@@ -26,10 +26,11 @@ type Page = { rows: Row[]; cursor: string; more: boolean };
 const changeJson = ({ type, id, updatedAt, revision, json }: Row): string =>
   `{"type":"${type}","id":"${id}","updatedAt":"${updatedAt}","revision":${revision},"record":${json}}`;
 
-export const createChanges = (db: Database, now: Clock): Changes => {
+export const createChanges = (db: Database, history: History, now: Clock): Changes => {
   const stateOf = async (userId: string, seen?: number): Promise<{ now: string; revision: number }> => {
-    const { revision } = await readAccount(db, userId, { seen });
-    return { now: new Date(now()).toISOString(), revision };
+    const account = await history.readAccount(userId);
+    await history.checkSeen(account, seen);
+    return { now: new Date(now()).toISOString(), revision: account.revision };
   };
   const isSchoolOf = (userId: string) => and(eq(records.userId, userId), eq(records.type, 'school'));
 

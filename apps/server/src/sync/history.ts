@@ -1,4 +1,4 @@
-import { and, eq, lte, max } from 'drizzle-orm';
+import { and, eq, lte, max, sql } from 'drizzle-orm';
 
 import { accountDeleted } from '../accounts/sessions';
 import type { Database } from '../database/database';
@@ -8,58 +8,43 @@ import { refusal } from '../refusal';
 /** How many of an account's past revisions are kept. Of an older one, the server cannot tell whether it was lost. */
 export const REVISIONS_KEPT = 10_000;
 
-export type Account = Pick<typeof users.$inferSelect, 'id' | 'revision' | 'writeCount' | 'bytesUsed'>;
+const { id, revision, writeCount, bytesUsed } = users;
+export const ACCOUNT_COLUMNS = { id, revision, writeCount, bytesUsed };
+export type Account = Pick<typeof users.$inferSelect, keyof typeof ACCOUNT_COLUMNS>;
 
-/** A revision that the account never went through was given by a state of the database that is gone. */
-const checkSeen = async (db: Database, account: Account, seen: number): Promise<void> => {
-  let keptUntil = account.revision;
-  if (seen < keptUntil) {
+export type History = {
+  readAccount: (userId: string) => Promise<Account>;
+  /** Refuses a revision that the account never went through: it was given by a state of the database that is gone. */
+  checkSeen: (account: Account, seen: number | undefined) => Promise<void>;
+};
+
+export const createHistory = (db: Database): History => {
+  const findAccount = db
+    .select(ACCOUNT_COLUMNS)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_account');
+
+  const lastKept = async (account: Account, seen: number): Promise<number> => {
+    if (account.revision <= seen) return account.revision;
     const [past] = await db
       .select({ revision: max(pastRevisions.revision) })
       .from(pastRevisions)
       .where(and(eq(pastRevisions.userId, account.id), lte(pastRevisions.revision, seen)));
-    keptUntil = past!.revision ?? seen;
-  }
-  if (keptUntil === seen) return;
-  throw refusal('historyLost', 'The server has lost writes that it acknowledged. Send them again.', { keptUntil });
-};
+    return past!.revision ?? (account.writeCount < REVISIONS_KEPT ? 0 : seen);
+  };
 
-type Reading = { seen?: number; toWrite?: boolean };
-
-/**
- * `toWrite` holds the account until the transaction ends. Its writes thus take turns, their revisions become visible
- * in order, and no cursor can pass a write that is still on its way.
- */
-export const readAccount = async (db: Database, userId: string, { seen, toWrite }: Reading): Promise<Account> => {
-  const query = db
-    .select({ id: users.id, revision: users.revision, writeCount: users.writeCount, bytesUsed: users.bytesUsed })
-    .from(users)
-    .where(eq(users.id, userId));
-  const [account] = await (toWrite ? query.for('no key update') : query);
-  if (!account) throw accountDeleted();
-  if (seen) await checkSeen(db, account, seen);
-  return account;
-};
-
-/** Never behind the clock, in microseconds, so that no revision that a restore lost is given again. */
-export const nextRevisionOf = (account: Account): number => Math.max(account.revision + 1, Date.now() * 1000);
-
-export const advanceAccount = async (
-  db: Database,
-  account: Account,
-  after: Pick<Account, 'revision' | 'bytesUsed'>,
-): Promise<void> => {
-  const { id: userId, revision, writeCount } = account;
-  const advanced = db.$with('advanced').as(
-    db
-      .update(users)
-      .set({ ...after, writeCount: writeCount + 1 })
-      .where(eq(users.id, userId))
-      .returning({ id: users.id }),
-  );
-  await db
-    .with(advanced)
-    .insert(pastRevisions)
-    .values({ userId, slot: writeCount % REVISIONS_KEPT, revision })
-    .onConflictDoUpdate({ target: [pastRevisions.userId, pastRevisions.slot], set: { revision } });
+  return {
+    readAccount: async (userId) => {
+      const [account] = await findAccount.execute({ userId });
+      if (!account) throw accountDeleted();
+      return account;
+    },
+    checkSeen: async (account, seen) => {
+      if (!seen) return;
+      const keptUntil = await lastKept(account, seen);
+      if (keptUntil === seen) return;
+      throw refusal('historyLost', 'The server has lost writes that it acknowledged. Send them again.', { keptUntil });
+    },
+  };
 };

@@ -5,6 +5,8 @@ import { invalid, parseOrRefuse } from '../refusal';
 /** A week has at most 84 cells. */
 const LONGEST_LIST = 1000;
 const MOST_VALUES = 10_000;
+/** Of a version's ids or listed lessons. A school of 300 classes has about 5,000 and 10,000. */
+export const MOST_IDS = 40_000;
 
 /** A version's lists that grow with its school. Their schemas stop at the first bad entry. */
 const LONG_LISTS = /^(lessons(\.ids|\.rows)?|report\.(unplaced|overCap)|snapshot\.\w+)$/;
@@ -19,6 +21,7 @@ const checkBulk = (type: SyncedType, value: unknown, path: string, budget = { le
   if (typeof value !== 'object' || value === null) return;
   const prefix = path && `${path}.`;
   if (type === 'version' && Array.isArray(value) && LONG_LISTS.test(path)) {
+    if (value.length > MOST_IDS && path !== 'lessons.rows') throw invalid(path, `has over ${MOST_IDS} entries`);
     // Lessons hold no text or list that a schema would go into.
     if (!path.startsWith('lessons')) value.forEach((entry, i) => checkBulk(type, entry, prefix + i));
     return;

@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  ALLOWANCE_BYTES,
   type CallReply,
   limitOf,
+  MAX_WRITE_BYTES,
   type SyncedType,
   type Write,
   type WriteResult,
@@ -10,16 +12,15 @@ import {
 } from '@school-timetable/api';
 import { findRepeats } from '@school-timetable/timetable';
 
-import type { Entitlements, Standing } from '../billing/entitlements';
-import type { Database } from '../database/database';
+import type { Entitlements } from '../billing/entitlements';
 import { createPause } from '../pause';
 import { invalid, isRefusal, orRefusal, type Refusal, refusal } from '../refusal';
 import type { Clock } from '../time';
 import type { CheckedWrite } from './decide';
 import { createDraft, type Draft, type Stored } from './draft';
-import { advanceAccount, readAccount } from './history';
-import { parseRecord } from './parseRecord';
-import { bytesOf, contentOf, countLive, findHomes, findRows, type Home, type Row, writeRows } from './recordTable';
+import type { History } from './history';
+import { MOST_IDS, parseRecord } from './parseRecord';
+import { bytesOf, contentOf, type Home, type RecordTable, type Row } from './recordTable';
 import { referencesOf } from './references';
 
 export type Writes = {
@@ -36,9 +37,11 @@ export type Writes = {
 type Entry = CheckedWrite & { fault?: Refusal };
 type Call = { userId: string; schoolId: string | null; entries: Entry[]; seen?: number };
 
-/** Ids or rows in one statement, which holds up the embedded database for some tens of milliseconds. */
+/** In one statement, which holds up the embedded database for some tens of milliseconds. */
 const IDS_AT_ONCE = 5000;
-const ROWS_AT_ONCE = 1000;
+
+/** One call cannot take such an account past the free allowance, even with its defaults filled in. */
+const SMALL_ACCOUNT_BYTES = ALLOWANCE_BYTES.free - 1.5 * MAX_WRITE_BYTES;
 
 const piecesOf = <Item>(items: Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) => items.slice(i * size, (i + 1) * size));
@@ -82,60 +85,74 @@ const resultOf = (outcome: Row | Refusal, { type, record: sent }: Entry): WriteR
   return { revision, updatedAt, ...(record && !isDeepStrictEqual(record, { ...sent, updatedAt }) && { record }) };
 };
 
-const readAround = async (
-  db: Database,
-  { userId, schoolId, entries, seen }: Call,
-  standing: Standing,
-): Promise<Stored> => {
-  const account = await readAccount(db, userId, { seen, toWrite: true });
-  const rows = await findRows(db, [...entries.map(({ id }) => id), ...(schoolId ? [schoolId] : [])]);
-  if (!schoolId) return { account, rows, homes: [], counts: {} };
-
+const findReferenced = async (table: RecordTable, { userId, schoolId, entries }: Call): Promise<Home[]> => {
   const [typed, untyped] = [new Set<string>(), new Set<string>()];
   for (const { references } of entries) for (const { id, type } of references) (type ? typed : untyped).add(id);
+  if (typed.size + untyped.size > MOST_IDS) {
+    throw refusal('tooLarge', `The call points at over ${MOST_IDS} records.`, { field: 'body' });
+  }
   const pause = createPause();
   const homes: Home[] = [];
   for (const ids of [typed, untyped]) {
     for (const piece of piecesOf([...ids], IDS_AT_ONCE)) {
-      homes.push(...(await findHomes(db, piece, ids === untyped ? { userId, schoolId } : undefined)));
+      homes.push(
+        ...(await (ids === typed ? table.findHomes(piece) : table.findHomesOutside(piece, userId, schoolId!))),
+      );
       await pause();
     }
   }
-
-  const live = new Set(rows.flatMap(({ id, json }) => (json ? id : [])));
-  const added = new Set(entries.flatMap(({ id, type, record }) => (record && !live.has(id) ? type : [])));
-  const limited = [...added].filter((type) => limitOf(type, standing.hasProLimits) < Infinity);
-  return { account, rows, homes, counts: await countLive(db, userId, schoolId, limited) };
+  return homes;
 };
 
-type Needs = { db: Database; entitlements: Entitlements; makeRoom: (bytes: number) => Promise<void>; now: Clock };
+type Needs = {
+  table: RecordTable;
+  history: History;
+  entitlements: Entitlements;
+  makeRoom: (bytes: number) => void;
+  now: Clock;
+};
 
-/** Every call is one transaction: it reads what its writes touch, decides them in memory, and stores the outcome. */
-export const createWrites = ({ db, entitlements, makeRoom, now }: Needs): Writes => {
-  const run = async (call: Call): Promise<{ outcomes: (Row | Refusal)[]; revision: number }> => {
+/** A call reads what its writes touch, decides them in memory, and starts again if another write got in between. */
+export const createWrites = ({ table, history, entitlements, makeRoom, now }: Needs): Writes => {
+  const readAround = async (call: Call): Promise<Stored> => {
     const { userId, schoolId, entries } = call;
-    const standing = await entitlements.standingOf(userId);
-    return db.transaction(async (transaction) => {
-      const stored = await readAround(transaction, call, standing);
-      const draft = createDraft(stored, schoolId, standing, now());
-      const pause = createPause();
-      const outcomes: (Row | Refusal)[] = [];
-      for (const places of groupsOf(entries)) {
-        const group = places.map((place) => entries[place]!);
-        applyGroup(draft, group).forEach((outcome, i) => (outcomes[places[i]!] = outcome));
-        await pause();
-      }
-      const { changed, ...after } = draft.outcome();
-      if (changed.length > 0) {
-        await makeRoom(changed.reduce((bytes, row) => bytes + bytesOf(row), 0));
-        for (const piece of piecesOf(changed, ROWS_AT_ONCE)) {
-          await writeRows(transaction, userId, piece);
-          await pause();
-        }
-        await advanceAccount(transaction, stored.account, after);
-      }
-      return { outcomes, revision: after.revision };
-    });
+    const homes = await findReferenced(table, call);
+    const { account, rows } = await table.read(userId, [
+      ...entries.map(({ id }) => id),
+      ...(schoolId ? [schoolId] : []),
+    ]);
+    const live = new Set(rows.flatMap(({ id, json }) => (json ? id : [])));
+    const added = [...new Set(entries.flatMap(({ id, type, record }) => (record && !live.has(id) ? type : [])))];
+    // Most calls come near no limit of any plan, and need not wait for the plan, or for a store.
+    const isSmall = added.every((type) => limitOf(type, false) === Infinity) && account.bytesUsed < SMALL_ACCOUNT_BYTES;
+    const standing = isSmall ? { hasProLimits: false, hasHadPro: false } : await entitlements.standingOf(userId);
+    const limited = added.filter((type) => limitOf(type, standing.hasProLimits) < Infinity);
+    const counts = limited.length > 0 ? await table.countLive(userId, schoolId!, limited) : undefined;
+    return { account, standing, rows, homes, counts };
+  };
+
+  const run = async (call: Call): Promise<{ outcomes: (Row | Refusal)[]; revision: number }> => {
+    const { schoolId, entries, seen } = call;
+    const stored = await readAround(call);
+    await history.checkSeen(stored.account, seen);
+
+    const draft = createDraft(stored, schoolId, now());
+    const pause = createPause();
+    const outcomes: (Row | Refusal)[] = [];
+    for (const places of groupsOf(entries)) {
+      const group = places.map((place) => entries[place]!);
+      applyGroup(draft, group).forEach((outcome, i) => (outcomes[places[i]!] = outcome));
+      await pause();
+    }
+
+    const commit = draft.toCommit();
+    const { rows } = commit;
+    if (rows.length === 0) return { outcomes, revision: stored.account.revision };
+    makeRoom(rows.reduce((bytes, row) => bytes + bytesOf(row), 0));
+    const revision = await table.commit(commit);
+    if (revision === undefined) return run(call);
+    rows.forEach((row, i) => (row.revision = revision - rows.length + 1 + i));
+    return { outcomes, revision };
   };
 
   const runOne = async (userId: string, schoolId: string | null, write: CheckedWrite): Promise<Row> => {

@@ -1,4 +1,12 @@
-import type { CallInput, CallReply, Change, Session, SyncedRecord, SyncedType } from '@school-timetable/api';
+import type {
+  CallInput,
+  CallReply,
+  Change,
+  Session,
+  SyncedRecord,
+  SyncedType,
+  WriteResult,
+} from '@school-timetable/api';
 
 import type { TestClient } from './client';
 import { sample } from './samples';
@@ -9,6 +17,8 @@ export type SchoolOwner = Session & {
   /** Writes a new sample record in the school, and gives it as it was sent. */
   add: <Type extends SyncedType>(type: Type, changes?: object) => Promise<SyncedRecord<Type>>;
   remove: (deletion: CallInput<'deleteRecord'>) => Promise<unknown>;
+  /** Many writes to the school in one call. */
+  write: (writes: CallInput<'writeRecords'>['writes']) => Promise<WriteResult[]>;
   /** Every page since the cursor. */
   pull: (since?: string) => Promise<{ changes: Change[]; cursor: string }>;
   /** The record as another device would get it. */
@@ -45,6 +55,7 @@ export const signUpOwner = async (client: TestClient, plan?: 'month' | 'year'): 
       await put(type, record);
       return record;
     },
+    write: async (writes) => (await client.call('writeRecords', { id: school.id, writes }, token)).results,
     remove: (deletion) => client.call('deleteRecord', deletion, token),
     stored: async (id) => (await pull()).changes.find((change) => change.id === id)?.record,
   };

@@ -12,7 +12,7 @@ import type { Clock } from '../time';
 
 /** A subscription in a store's books, which a test changes as time passes. */
 export type Sale = {
-  state: 'active' | 'cancelled' | 'grace' | 'onHold' | 'expired' | 'refunded' | 'pending';
+  state: 'active' | 'cancelled' | 'grace' | 'onHold' | 'paused' | 'expired' | 'refunded' | 'pending';
   productId: string;
   /** The end of the paid period, or of the grace period. */
   expiresAt: number;
@@ -20,14 +20,15 @@ export type Sale = {
   appId?: string;
   replaces?: string;
   sandbox?: boolean;
+  isAcknowledged?: boolean;
 };
 
 export type StoreMock = {
   client: StoreClient;
   /** Books the sale, and gives its receipt. */
   sell: (sale: Sale) => Promise<string>;
-  /** While `outage` is set, the store answers with that status. */
-  traffic: { requests: number; outage?: number };
+  /** While `outage` is set, the store answers with that status and `errorCode`, to addresses that hold `only`. */
+  traffic: { requests: number; outage?: number; errorCode?: number; only?: string };
 };
 
 const APP_ID = 'org.example.timetable';
@@ -39,9 +40,10 @@ const listen = async (
 ): Promise<{ url: string } & Pick<StoreMock, 'traffic'>> => {
   const app = fastify();
   const traffic: StoreMock['traffic'] = { requests: 0 };
-  app.addHook('onRequest', async (_, reply) => {
+  app.addHook('onRequest', async (request, reply) => {
     traffic.requests++;
-    if (traffic.outage) await reply.status(traffic.outage).send({});
+    const { outage, errorCode, only = '' } = traffic;
+    if (outage && request.url.includes(only)) await reply.status(outage).send({ errorCode });
   });
   addRoutes(app);
   onTestFinished(() => app.close());
@@ -50,7 +52,7 @@ const listen = async (
 
 const paramsOf = (request: FastifyRequest): Record<string, string> => request.params as Record<string, string>;
 
-const APPLE_STATUS = { active: 1, cancelled: 1, expired: 2, onHold: 3, grace: 4, refunded: 5, pending: 0 };
+const APPLE_STATUS = { active: 1, cancelled: 1, expired: 2, onHold: 3, grace: 4, refunded: 5, pending: 0, paused: 0 };
 
 export const startAppStoreMock = async (now: Clock): Promise<StoreMock> => {
   const sales = new Map<string, Sale>();
@@ -108,6 +110,7 @@ const GOOGLE_STATE = {
   cancelled: 'CANCELED',
   grace: 'IN_GRACE_PERIOD',
   onHold: 'ON_HOLD',
+  paused: 'PAUSED',
   expired: 'EXPIRED',
   refunded: 'EXPIRED',
   pending: 'PENDING',
@@ -131,6 +134,17 @@ export const startGooglePlayMock = async (now: Clock): Promise<StoreMock> => {
         payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
       return isRight ? { access_token: accessToken, expires_in: 3599 } : reply.status(400).send();
     });
+    app.post(
+      '/androidpublisher/v3/applications/:appId/purchases/subscriptions/:productId/tokens/:verb',
+      (request, reply) => {
+        if (bearerTokenOf(request) !== accessToken) return reply.status(401).send();
+        const { productId, verb = '' } = paramsOf(request);
+        const sale = sales.get(/^(.*):acknowledge$/.exec(verb)?.[1] ?? '');
+        if (!sale || sale.productId !== productId) return reply.status(400).send({ error: { code: 400 } });
+        sale.isAcknowledged = true;
+        return reply.status(204).send();
+      },
+    );
     app.get('/androidpublisher/v3/applications/:appId/purchases/subscriptionsv2/tokens/:token', (request, reply) => {
       if (bearerTokenOf(request) !== accessToken) return reply.status(401).send();
       const { appId, token = '' } = paramsOf(request);
@@ -139,6 +153,7 @@ export const startGooglePlayMock = async (now: Clock): Promise<StoreMock> => {
       const expiryTime = sale.state === 'pending' ? undefined : new Date(sale.expiresAt).toISOString();
       return {
         subscriptionState: `SUBSCRIPTION_STATE_${GOOGLE_STATE[sale.state]}`,
+        acknowledgementState: `ACKNOWLEDGEMENT_STATE_${sale.isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
         lineItems: [{ productId: sale.productId, expiryTime }],
         linkedPurchaseToken: sale.replaces,
         externalAccountIdentifiers: sale.buyerId && { obfuscatedExternalAccountId: sale.buyerId },

@@ -1,0 +1,39 @@
+import { isUtf8 } from 'node:buffer';
+
+import { invalid, refusal } from '../refusal';
+
+/**
+ * Parsing cannot be interrupted, and its time depends on a body's shape more than on its size. A locked version of 300
+ * classes has under a quarter of each.
+ */
+const MOST = { values: 1_000_000, keys: 400_000, containers: 150_000, levels: 32 };
+
+const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\,:[{]}');
+
+const measure = (json: Buffer): typeof MOST => {
+  let [values, keys, containers, levels, level] = [0, 0, 0, 0, 0];
+  for (let at = 0; at < json.length; at++) {
+    const byte = json[at];
+    if (byte === QUOTE) {
+      for (at++; at < json.length && json[at] !== QUOTE; at++) if (json[at] === BACKSLASH) at++;
+    } else if (byte === COMMA) values++;
+    else if (byte === COLON) keys++;
+    else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) level--;
+    else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
+      containers++;
+      if (++level > levels) levels = level;
+    }
+  }
+  return { values, keys, containers, levels };
+};
+
+const NAMES = { values: 'values', keys: 'keys', containers: 'lists and objects', levels: 'levels of nesting' };
+
+/** Refuses a body that is no text, or that would hold up everyone else while it is parsed. */
+export const checkBody = (json: Buffer): void => {
+  if (!isUtf8(json)) throw invalid('body', 'must be UTF-8 text');
+  const found = measure(json);
+  for (const [kind, most] of Object.entries(MOST) as [keyof typeof MOST, number][]) {
+    if (found[kind] > most) throw refusal('tooLarge', `The body has over ${most} ${NAMES[kind]}.`, { field: 'body' });
+  }
+};
