@@ -36,6 +36,15 @@ test('acceptance 12: setting version 1 active puts its score on the Dashboard', 
   await expect(button(page, 'Score: 75')).toBeVisible();
 });
 
+test('a version opens without becoming the active one', async ({ page, account }) => {
+  await enter(page, account);
+  await openSection(page, 'Versions');
+  await choose(page, 'Version 1', 'Open');
+  await expect(shown(page, 'Score 75')).toBeVisible();
+  await openSection(page, 'Dashboard');
+  await expect(button(page, 'Score: 100')).toBeVisible();
+});
+
 test('a version is duplicated, renamed and deleted', async ({ page, account }) => {
   const school = await enter(page, account);
   await openSection(page, 'Versions');

@@ -7,7 +7,7 @@ import {
 } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 
-import type { Deletion, Entry, Fields, SchoolCopy, Step, TypedEntry } from '../../repositories/deviceData';
+import type { Deletion, Entry, LostWork, SchoolCopy, Step, TypedEntry } from '../../repositories/deviceData';
 import { withEdits } from '../copy/edits';
 import { entryOf, liveRecord, withEntries } from '../copy/entries';
 import { editOfStep, lostWork, withLostWork } from '../copy/lostWork';
@@ -86,36 +86,30 @@ const settleOwnDeletion = (copy: SchoolCopy, deletion: Deletion, arrivals: Arriv
   );
   if (clashing.length === 0 && !isLocked) return copy;
 
-  const stepsTo = (recordOf: (each: (typeof touched)[number]) => Fields | null): Step[] =>
-    touched.flatMap((each) => {
-      const parts = isUnsentDeletion(each.current) ? [EXISTENCE] : partsSetAt(each.current, at);
-      return parts.length > 0 ? [{ type: each.type, id: each.entry.id, record: recordOf(each), parts }] : [];
-    });
-  const isUsers = deleted.some(({ current }) => current.queued !== 'upkeep');
+  const redoing = touched.flatMap(({ type, current }): Step[] => {
+    const parts = isUnsentDeletion(current) ? [EXISTENCE] : partsSetAt(current, at);
+    return parts.length > 0 ? [{ type, id: current.id, record: current.record, parts }] : [];
+  });
+  const offer = (kind: LostWork['kind'], steps: Step[]): LostWork[] =>
+    deleted.some(({ current }) => current.queued !== 'upkeep') ? [lostWork(kind, steps, at)] : [];
 
   if (!isLocked && at > latestOf(clashing.map(({ updatedAt }) => credible(updatedAt, now)))) {
-    const steps = stepsTo(
-      ({ entry, current }) => (current.record ? null : arrivals.get(entry.id)?.entry.record) ?? entry.record,
-    );
-    return withLostWork(copy, isUsers ? [lostWork('overruled', steps, at)] : []);
+    const had = new Map(before.map(({ entry }) => [entry.id, entry.record!]));
+    const undoing = redoing.map((step): Step => {
+      const [mine, theirs] = [had.get(step.id)!, step.record ? null : arrivals.get(step.id)?.entry.record];
+      // Their parts stay on offer even if a third device brings the record back as it was before them.
+      return theirs
+        ? { ...step, record: theirs, parts: [EXISTENCE, ...differingParts(step.type, mine, theirs)] }
+        : { ...step, record: mine };
+    });
+    return withLostWork(copy, offer('overruled', undoing));
   }
   const undone = withEntries(
     copy,
     touched.map((each) => ({ type: each.type, entry: takenBack(each, each.current, at, now) })),
   );
   const deletions = copy.deletions.filter((each) => each !== deletion);
-  return withLostWork(
-    { ...undone, deletions },
-    isUsers
-      ? [
-          lostWork(
-            'undeleted',
-            stepsTo(({ current }) => current.record),
-            at,
-          ),
-        ]
-      : [],
-  );
+  return withLostWork({ ...undone, deletions }, offer('undeleted', redoing));
 };
 
 /** Takes back each unsent deletion of something that another device has since edited or locked. */
