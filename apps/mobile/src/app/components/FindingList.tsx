@@ -37,7 +37,8 @@ export const findingsOf = <Item,>(items: readonly Item[], word: (item: Item) => 
 type HeadingProps = { group: FindingGroup; isOpen: boolean; onPress: () => void };
 
 const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement => {
-  const { title, findings, isList, count = findings.length } = group;
+  const { title, findings, isList } = group;
+  const count = group.count ?? findings.length;
   const isEmpty = findings.length === 0;
   const tone = isEmpty ? 'muted' : group.tone;
   const frame = {

@@ -66,13 +66,15 @@ export const DragLayer = ({ trackAt, onDrop, viewport, scale, children, ...taps 
   const hasMoved = !!shown?.hasMoved;
   useEffect(() => {
     if (!hasMoved) return;
-    let frame = requestAnimationFrame(function follow() {
+    let frame: number;
+    const follow = (): void => {
       const drag = latest.current;
       const point = drag && viewport.nudge(drag.point);
       if (drag && point && point !== drag.point) latest.current = { ...drag, point };
       setShown(latest.current);
       frame = requestAnimationFrame(follow);
-    });
+    };
+    frame = requestAnimationFrame(follow);
     return () => cancelAnimationFrame(frame);
   }, [hasMoved, viewport]);
 
