@@ -9,9 +9,9 @@ const bytesOf = (name) => `Uint8Array.from([${readFileSync(`${here}testing/sheet
 
 // The long texts make every step that works in pieces take several, with characters of all lengths across their ends.
 const SCRIPT = `
-  import { finish } from '@school-timetable/timetable';
+  import { finish, generate } from '@school-timetable/timetable';
   import { strToU8 } from 'fflate';
-  import { layoutOfSheet, readSource, writeBackup, writeTemplate } from './index';
+  import { layoutOfSheet, readSource, timetableWorkbook, writeBackup, writeTemplate } from './index';
   import { courseLines, fetFile, imported, rule, workbookFile } from './testing';
 
   const read = (content, options) => {
@@ -27,7 +27,10 @@ const SCRIPT = `
     rules: [rule('MinDaysBetweenActivities')],
   }));
 
-  writeTemplate('fr').then((template) => print(JSON.stringify({
+  const { data } = imported(fet);
+  const { lessons } = generate(data, { seed: 1, clock: () => 0 });
+
+  Promise.all([writeTemplate('fr'), timetableWorkbook({ data, lessons, language: 'en' })]).then(([template, timetable]) => print(JSON.stringify({
     french: read(${bytesOf('plain-french.csv')}),
     windows: read(${bytesOf('plain-windows-1252.csv')}),
     merged: read(${bytesOf('plain-merged.xlsx')}),
@@ -36,6 +39,7 @@ const SCRIPT = `
     fet: read(fet),
     backup: read(writeBackup(imported(workbookFile({ rows })).outcome.result)),
     template: read(template, { layout: layoutOfSheet(finish(readSource(template)).sheets, 1) }),
+    timetable: finish(readSource(timetable)).sheets,
   })), (error) => print(JSON.stringify(error.stack)));
 `;
 
@@ -59,6 +63,11 @@ describe.skipIf(!hasHermes)('on a real Hermes VM', () => {
   ])('%s has its %i courses, as on Node', (name, count) => {
     expect(onHermes[name]).toEqual(onNode[name]);
     expect(onHermes[name].courses).toHaveLength(count);
+  });
+
+  it('a timetable’s workbook is written as on Node', () => {
+    expect(onHermes.timetable).toEqual(onNode.timetable);
+    expect(JSON.stringify(onHermes.timetable)).toContain('Español');
   });
 
   it('names are never garbled', () => {

@@ -1,6 +1,5 @@
 import {
   findRepeatedNames,
-  findTogetherMismatches,
   lookAlikeKey,
   type SchoolData,
   type TimetableVersion,
@@ -23,20 +22,15 @@ const withOwnNames = <Each extends { name: string }>(records: readonly Each[], l
   );
 };
 
-/** Edits on two devices can leave what a school file forbids: one name twice, or unlike courses that run together. */
-const asSchoolFile = (data: SchoolData): SchoolData => {
-  const misfits = new Set(findTogetherMismatches(data.requirements).map(({ position }) => position));
-  return {
-    school: { name: data.school.name, ...weekOf(data.school) },
-    classes: withOwnNames(data.classes, LONGEST_NAME.class),
-    teachers: withOwnNames(data.teachers, LONGEST_NAME.teacher),
-    subjects: withOwnNames(data.subjects, LONGEST_NAME.subject),
-    rooms: withOwnNames(data.rooms, LONGEST_NAME.room),
-    requirements: data.requirements.map((course, position) =>
-      misfits.has(position) ? { ...course, togetherId: null } : course,
-    ),
-  };
-};
+/** Two devices can each add one name, which a school file forbids. */
+const asSchoolFile = (data: SchoolData): SchoolData => ({
+  school: { name: data.school.name, ...weekOf(data.school) },
+  classes: withOwnNames(data.classes, LONGEST_NAME.class),
+  teachers: withOwnNames(data.teachers, LONGEST_NAME.teacher),
+  subjects: withOwnNames(data.subjects, LONGEST_NAME.subject),
+  rooms: withOwnNames(data.rooms, LONGEST_NAME.room),
+  requirements: data.requirements,
+});
 
 /** A school file with one record a line, so that it can be read and compared. */
 export const writeBackup = ({ data, versions, activeVersionId }: Backup): Uint8Array => {

@@ -51,6 +51,7 @@ export function* applyLessonTimes(fet: Fet): Work<void> {
       ? [byId.get(numberIn(rule, 'Activity_Id')) ?? []].flat()
       : pickedBy(fet, bySubject, rule);
     rules.carry(rule);
+    yield;
     for (const activity of picked) {
       const { length } = activity;
       const starts = (activity.starts ?? week.startsOf(length)).filter((start) =>

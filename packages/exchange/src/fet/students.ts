@@ -55,7 +55,10 @@ export const chooseClasses = ({ years, sets }: Students, hoursOf: (set: StudentS
     const isTaught = groups.some((group) => hoursOf(group) > 0);
     const candidates = overlaps || !isTaught ? [year, ...groups].sort((a, b) => hoursOf(b) - hoursOf(a)) : groups;
     const chosen = new Set<StudentSet>();
-    for (const set of [...candidates, ...[...year.atoms].map((atom) => sets.get(atom)!)]) {
+    for (const set of [
+      ...candidates,
+      ...[...year.atoms].map((atom) => ({ ...sets.get(atom)!, atoms: new Set([atom]) })),
+    ]) {
       if ([...set.atoms].some((atom) => taken.has(atom))) continue;
       set.atoms.forEach((atom) => taken.add(atom));
       chosen.add(set);

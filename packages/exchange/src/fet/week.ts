@@ -59,6 +59,12 @@ const halvesOf = ({ root, version }: FetFile): FetWeek['halves'] => {
   return textIn(root, 'Mode').trim() === 'Mornings_Afternoons' && 6;
 };
 
+/** Far more than breaks could explain. */
+const MOST_HOURS = 100;
+
+const refuseLongDay = (periods: number): never =>
+  refuse({ kind: 'fetTooManyPeriods', values: { periods, most: MAX_PERIODS } });
+
 const range = (length: number): number[] => Array.from({ length }, (_, i) => i);
 
 /** `breakTimes` are the times of the file's breaks. */
@@ -69,6 +75,8 @@ export const readWeek = (file: FetFile, breakTimes: readonly Tag[]): FetWeek => 
   const parts = halves ? 2 : 1;
   const dayCount = dayNames.length / parts;
   if (dayCount > DAYS_A_WEEK) refuse({ kind: 'fetTooManyDays', values: { days: dayCount, most: DAYS_A_WEEK } });
+
+  if (hourNames.length > MOST_HOURS) refuseLongDay(hourNames.length);
 
   // A row is an hour of a whole day. An empty one lies between the morning and the afternoon.
   const rowCount = halves ? 2 * hourNames.length + 1 : hourNames.length;
@@ -89,8 +97,7 @@ export const readWeek = (file: FetFile, breakTimes: readonly Tag[]): FetWeek => 
   const days = range(dayCount).filter((day) => range(rowCount).some((row) => isOpen(day, row)));
   const taught = range(rowCount).filter((row) => days.some((day) => isOpen(day, row)));
   if (taught.length === 0) refuse({ kind: 'fetNoWeek' });
-  if (taught.length > MAX_PERIODS)
-    refuse({ kind: 'fetTooManyPeriods', values: { periods: taught.length, most: MAX_PERIODS } });
+  if (taught.length > MAX_PERIODS) refuseLongDay(taught.length);
 
   // Of the rows that are a break on every day, one can be lunch. The others only stop a long lesson.
   const [firstRow, lastRow] = [taught[0]!, taught[taught.length - 1]!];

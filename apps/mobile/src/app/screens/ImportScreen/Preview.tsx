@@ -33,7 +33,13 @@ export const Preview = ({ exchange, plan: { faults, notes, outcome }, children }
   const changeLines = ({ school, changes, newVersions }: Outcome): Line[] => {
     const lines: Line[] = [];
     if (school)
-      lines.push(() => <ListRow icon="week" title={school.name} detail={exchange.describeWeek(language, school)} />);
+      lines.push(() => (
+        <ListRow
+          icon="week"
+          title={t('importing.week', { name: school.name })}
+          detail={exchange.describeWeek(language, school)}
+        />
+      ));
     for (const type of Object.keys(LIST_OF) as RecordType[]) {
       const changed = changes[type].filter(({ before }) => before).length;
       const added = changes[type].length - changed;
