@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '../styles/metrics';
 import { NothingYet } from './NothingYet';
+import { RestsWhenCovered } from './RestsWhenCovered';
 import { SearchField } from './SearchField';
 import { useSearch } from './useSearch';
 
@@ -21,6 +22,7 @@ type Props<Item> = {
 };
 
 const idOf = ({ id }: { id: string }): string => id;
+const DRAWN_BEYOND_SIGHT = 100;
 const STAYS_PUT = { disabled: true };
 
 /** A virtualised list under a search field. Give it a parent of bounded height. */
@@ -57,14 +59,17 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
       {found.length === 0 ? (
         <NothingYet icon="search" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
       ) : (
-        <FlashList
-          ref={list}
-          data={found}
-          keyExtractor={idOf}
-          renderItem={({ item }) => renderRow(item)}
-          maintainVisibleContentPosition={STAYS_PUT}
-          keyboardShouldPersistTaps="handled"
-        />
+        <RestsWhenCovered>
+          <FlashList
+            drawDistance={DRAWN_BEYOND_SIGHT}
+            ref={list}
+            data={found}
+            keyExtractor={idOf}
+            renderItem={({ item }) => renderRow(item)}
+            maintainVisibleContentPosition={STAYS_PUT}
+            keyboardShouldPersistTaps="handled"
+          />
+        </RestsWhenCovered>
       )}
     </View>
   );

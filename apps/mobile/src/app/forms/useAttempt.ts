@@ -23,24 +23,22 @@ export const useAttempt = (): Attempt => {
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
 
+  const report = (failure: unknown): false => {
+    const problem = problemOf(failure);
+    if (problem.kind === 'limit') navigation.navigate('Paywall', { limit: problem.limit });
+    else setError(problemText(t, failure));
+    return false;
+  };
   const attempt: Attempt['attempt'] = async (action) => {
     if (isRunning.current) return false;
     isRunning.current = true;
     const spinner = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     setError(undefined);
-    try {
-      await action();
-      return true;
-    } catch (failure) {
-      const problem = problemOf(failure);
-      if (problem.kind === 'limit') navigation.navigate('Paywall', { limit: problem.limit });
-      else setError(problemText(t, failure));
-      return false;
-    } finally {
-      isRunning.current = false;
-      clearTimeout(spinner);
-      setBusy(false);
-    }
+    const succeeded = await new Promise((resolve) => resolve(action())).then(() => true, report);
+    isRunning.current = false;
+    clearTimeout(spinner);
+    setBusy(false);
+    return succeeded;
   };
   return { attempt, busy, error };
 };

@@ -7,23 +7,26 @@ import {
   type SchoolData,
 } from '@school-timetable/timetable';
 
+import { findById } from './findById';
+
 export type Load = { hours: number; limit: number };
 
 const NO_LOAD: Load = { hours: 0, limit: 0 };
 
-const holderOf = (data: SchoolData, type: 'class' | 'teacher', id: string): Holder | undefined =>
-  compile(data).holderById[type].get(id);
-
 /** A class's hours against its open periods, as the pre-check counts them. */
 export const classLoad = (data: SchoolData, id: string): Load => {
-  const holder = holderOf(data, 'class', id);
+  const holder = compile(data).holderById.class.get(id);
   return holder ? { hours: holder.hours, limit: countAll(holder.open) } : NO_LOAD;
 };
 
+/** A teacher's hours follow from the courses alone, so no other change compiles the school for them. */
+const teachersByCourses = new WeakMap<SchoolData['requirements'], Map<string, Holder>>();
+
 /** A teacher's hours against their weekly maximum. */
 export const teacherLoad = (data: SchoolData, id: string): Load => {
-  const holder = holderOf(data, 'teacher', id);
-  return holder ? { hours: holder.hours, limit: holder.maxWeeklyHours } : NO_LOAD;
+  const teachers = teachersByCourses.get(data.requirements) ?? compile(data).holderById.teacher;
+  teachersByCourses.set(data.requirements, teachers);
+  return { hours: teachers.get(id)?.hours ?? 0, limit: findById(data.teachers, id)?.maxWeeklyHours ?? 0 };
 };
 
 const hoursBySubject = cachedByIdentity((courses: SchoolData['requirements']) => {

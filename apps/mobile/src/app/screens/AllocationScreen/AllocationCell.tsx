@@ -1,6 +1,6 @@
 import { groupTogether, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
@@ -24,6 +24,7 @@ export const contentOf = (data: SchoolData, courses: readonly Requirement[] = []
 };
 
 type Props = Content & {
+  t: TFunction;
   place: string;
   column: number;
   classId: string;
@@ -32,8 +33,7 @@ type Props = Content & {
 };
 
 const Cell = (props: Props): ReactElement => {
-  const { hours, codes, names, isOver, isJoint, place, column, classId, subjectId, onPress } = props;
-  const { t } = useTranslation();
+  const { hours, codes, names, isOver, isJoint, place, column, classId, subjectId, onPress, t } = props;
   const { line, wash } = useTheme();
   const hoursText = hours > 0 ? t('common.hours', { count: hours }) : undefined;
   const spoken = hoursText

@@ -1,4 +1,5 @@
 import type { SchoolData, Subject } from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -18,7 +19,7 @@ const HEADING_HEIGHT = 40;
 /** The top bar, the headings and the key under the table take about this much of the window. */
 const FRAME_HEIGHT = 130;
 
-type RowProps = { data: SchoolData; id: string; name: string; row: number };
+type RowProps = { data: SchoolData; id: string; name: string; row: number; t: TFunction };
 type OnPress = (classId: string, subjectId: string) => void;
 
 const SubjectHeading = ({ subject, column }: { subject: Subject; column: number }): ReactElement => (
@@ -29,8 +30,7 @@ const SubjectHeading = ({ subject, column }: { subject: Subject; column: number 
   </View>
 );
 
-const ClassHeading = ({ data, id, name, row }: RowProps): ReactElement => {
-  const { t } = useTranslation();
+const ClassHeading = ({ data, id, name, row, t }: RowProps): ReactElement => {
   const navigation = useRoutes();
   const style = [styles.schoolClass, { top: row * ROW_HEIGHT, borderColor: useTheme().line.hairline }];
   const { hours, limit } = classLoad(data, id);
@@ -50,7 +50,7 @@ const ClassHeading = ({ data, id, name, row }: RowProps): ReactElement => {
   );
 };
 
-const Row = ({ data, id, name, row, columns, onPress }: RowProps & { columns: number[]; onPress: OnPress }) => {
+const Row = ({ data, id, name, row, t, columns, onPress }: RowProps & { columns: number[]; onPress: OnPress }) => {
   const courses = coursesInRow(data, id);
   return (
     <View style={[styles.row, { top: row * ROW_HEIGHT }]}>
@@ -63,7 +63,7 @@ const Row = ({ data, id, name, row, columns, onPress }: RowProps & { columns: nu
             place={`${name}, ${subject.name}`}
             classId={id}
             subjectId={subject.id}
-            {...{ column, onPress }}
+            {...{ column, onPress, t }}
           />
         );
       })}
@@ -86,7 +86,7 @@ export const AllocationTable = ({ data, onPress }: { data: SchoolData; onPress: 
   const rows = placesInSight(firstRow, window.height - FRAME_HEIGHT, ROW_HEIGHT, classes.length);
   const width = subjects.length * COLUMN_WIDTH;
   const height = classes.length * ROW_HEIGHT;
-  const propsOf = (row: number): RowProps => ({ data, id: classes[row]!.id, name: classes[row]!.name, row });
+  const propsOf = (row: number): RowProps => ({ data, id: classes[row]!.id, name: classes[row]!.name, row, t });
 
   return (
     <>

@@ -15,7 +15,6 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
-import { useHeldWhileCovered } from '../../navigation/useHeldWhileCovered';
 import { LoadSummary } from '../../records/LoadSummary';
 import { classLoad } from '../../records/workload';
 import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
@@ -25,6 +24,7 @@ import { FirstSteps } from './FirstSteps';
 import { Notices } from './Notices';
 import { Obstacles } from './Obstacles';
 import { TimetableSummary } from './TimetableSummary';
+import { useHeldWhileCovered } from './useHeldWhileCovered';
 import { useInspection } from './useInspection';
 
 type Props = { data: SchoolData; allCourses: readonly Requirement[]; version: TimetableVersion | null };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { SearchList } from '../../components/SearchList';
-import { type NamedType, NEW_RECORD } from '../../navigation/routes';
+import { type NamedType, NEW_RECORD, useRoutes } from '../../navigation/routes';
 import type { RecordFormProps, Saved } from '../../records/RecordSheet';
 import { useKeptForForm } from '../../stores';
 import type { RowProps } from './RecordRows';
@@ -26,6 +26,7 @@ const textOf = (record: Record<string, unknown>): string =>
 export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): ReactElement => {
   const { type, records, Row, Form, form, setForm, onAdd } = props;
   const { t } = useTranslation();
+  const navigation = useRoutes();
   const [saved, setSaved] = useState<Saved>();
   const edited = useKeptForForm(
     records.find(({ id }) => id === form),
@@ -36,7 +37,7 @@ export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): R
       <SearchList
         items={records}
         textOf={textOf}
-        renderRow={(record) => <Row record={record} onEdit={setForm} />}
+        renderRow={(record) => <Row record={record} onEdit={setForm} t={t} navigation={navigation} />}
         revealed={saved}
         whenEmpty={
           <NothingYet icon={type} title={t(`records.${type}.none`)} hint={t(`records.${type}.noneHint`)}>

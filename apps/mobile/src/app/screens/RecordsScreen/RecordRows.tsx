@@ -1,9 +1,9 @@
 import type { Room, SchoolClass, SchoolData, Subject, Teacher } from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
-import { useRoutes } from '../../navigation/routes';
+import type { useRoutes } from '../../navigation/routes';
 import { detailLine } from '../../records/detailLine';
 import { roomsFor } from '../../records/roomTypes';
 import { SyncedRow } from '../../records/SyncedRow';
@@ -12,14 +12,23 @@ import { classLoad, subjectHours, teacherLoad } from '../../records/workload';
 import { useRecords } from '../../stores';
 import { useAppState } from '../../stores/useAppState';
 
-export type RowProps<Shape> = { record: Shape; onEdit: (id: string) => void };
+/** The list hands `t` and `navigation` down, since their hooks would cost more than the rest of a row. */
+export type RowProps<Shape> = {
+  record: Shape;
+  onEdit: (id: string) => void;
+  t: TFunction;
+  navigation: ReturnType<typeof useRoutes>;
+};
 
 /** One number from the school, so that a row sits out the changes that leave it as it is. */
 const useSchoolValue = (select: (data: SchoolData) => number): number =>
   useAppState(({ open }) => (open ? select(open.data) : 0));
 
-const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>): ReactElement => {
-  const { t } = useTranslation();
+const EditButton = ({
+  record,
+  onEdit,
+  t,
+}: Omit<RowProps<{ id: string; name: string }>, 'navigation'>): ReactElement => {
   return (
     <IconButton
       icon="edit"
@@ -30,9 +39,7 @@ const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>):
   );
 };
 
-export const ClassRow = ({ record, onEdit }: RowProps<SchoolClass>): ReactElement => {
-  const { t } = useTranslation();
-  const navigation = useRoutes();
+export const ClassRow = ({ record, onEdit, t, navigation }: RowProps<SchoolClass>): ReactElement => {
   const { id, name, level, studentCount } = record;
   const hours = useSchoolValue((data) => classLoad(data, id).hours);
   const limit = useSchoolValue((data) => classLoad(data, id).limit);
@@ -48,14 +55,12 @@ export const ClassRow = ({ record, onEdit }: RowProps<SchoolClass>): ReactElemen
       )}
       remark={hours > limit ? { tone: 'danger', text: t('curriculum.over', { count: hours - limit }) } : undefined}
       onPress={() => navigation.navigate('Curriculum', { classId: id })}
-      accessory={<EditButton record={record} onEdit={onEdit} />}
+      accessory={<EditButton record={record} onEdit={onEdit} t={t} />}
     />
   );
 };
 
-export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement => {
-  const { t } = useTranslation();
-  const navigation = useRoutes();
+export const TeacherRow = ({ record, onEdit, t, navigation }: RowProps<Teacher>): ReactElement => {
   const { id, name, shortCode, maxWeeklyHours: limit } = record;
   const hours = useSchoolValue((data) => teacherLoad(data, id).hours);
   return (
@@ -66,13 +71,12 @@ export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement 
       detail={detailLine(t('common.hoursOf', { hours, limit }), shortCode, limitsLine(t, record))}
       remark={hours > limit ? { tone: 'danger', text: t('teacher.over', { count: hours - limit }) } : undefined}
       onPress={() => navigation.navigate('Teacher', { id })}
-      accessory={<EditButton record={record} onEdit={onEdit} />}
+      accessory={<EditButton record={record} onEdit={onEdit} t={t} />}
     />
   );
 };
 
-export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement => {
-  const { t } = useTranslation();
+export const SubjectRow = ({ record, onEdit, t }: RowProps<Subject>): ReactElement => {
   const rooms = useRecords('room');
   const { id, name, color, requiresRoomType: roomType } = record;
   const hours = useSchoolValue((data) => subjectHours(data, id));
@@ -90,8 +94,7 @@ export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement 
   );
 };
 
-export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit }: RowProps<Room>): ReactElement => {
-  const { t } = useTranslation();
+export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit, t }: RowProps<Room>): ReactElement => {
   const detail = detailLine(roomType, capacity !== null && t('records.seatCount', { count: capacity }));
   return <SyncedRow type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
 };

@@ -23,7 +23,7 @@ export const HandOverSheet = ({ teacher, courses, onClose }: Props): ReactElemen
   const data = useSchoolData();
   const { attempt, busy, error } = useAttempt();
   const [forAll, setForAll] = useState<Picked>({ id: teacher.id, name: '' });
-  const [byCourse, setByCourse] = useState<Record<string, Picked>>({});
+  const [byCourse, setByCourse] = useState<Record<string, Picked | undefined>>({});
   const [isTried, setIsTried] = useState(false);
   const successorOf = (course: Requirement): Picked => byCourse[course.id] ?? forAll;
   const moved = courses.filter((course) => successorOf(course).id !== teacher.id);
@@ -57,7 +57,6 @@ export const HandOverSheet = ({ teacher, courses, onClose }: Props): ReactElemen
       {courses.length > 1 &&
         courses.map((course) => {
           const own = byCourse[course.id];
-          const { [course.id]: _, ...others } = byCourse;
           return (
             <PickOrName
               key={course.id}
@@ -70,7 +69,9 @@ export const HandOverSheet = ({ teacher, courses, onClose }: Props): ReactElemen
               hint={own && loadAfter(own)}
               firstChoices={[{ value: AS_ABOVE, label: t('teacher.asAbove') }]}
               value={own ?? { id: AS_ABOVE, name: '' }}
-              onChange={(picked) => setByCourse(picked.id === AS_ABOVE ? others : { ...others, [course.id]: picked })}
+              onChange={(picked) =>
+                setByCourse({ ...byCourse, [course.id]: picked.id === AS_ABOVE ? undefined : picked })
+              }
               nameFault={isTried && own ? nameFault(own) : undefined}
             />
           );
