@@ -4,12 +4,16 @@ import { type Cell, usableCells } from '../entities/week';
 import { createRandom, type Random, shuffle } from '../random';
 import { type Grid, layOutDuties } from './madeUpSchoolGrid';
 import { CURRICULUM, type Duty, FULL_TIME_HOURS, hireStaff, PART_TIME_HOURS } from './madeUpSchoolStaff';
+import { secondaryTimetable } from './madeUpSecondary';
+import type { Timetable } from './plant';
 
 export type MadeUpOptions = {
   classes: number;
   seed: number;
   /** From 0 to 1. The higher, the fuller the classes' weeks and the fewer the teachers' spare periods. */
   tightness?: number;
+  /** Whether it uses every optional part of the model. Otherwise it uses none. */
+  wholeModel?: boolean;
 };
 
 const SCHOOL: School = {
@@ -109,13 +113,7 @@ const createBuilding = (): { rooms: Room[]; roomFor: (duty: Duty, slot: number) 
   };
 };
 
-/** A seeded school, and the timetable of score 100 that it was built around. */
-export const madeUpTimetable = ({
-  classes,
-  seed,
-  tightness = 0.4,
-}: MadeUpOptions): { data: SchoolData; lessons: Lesson[] } => {
-  const random = createRandom(seed);
+const plainTimetable = (classes: number, tightness: number, random: Random): Timetable => {
   const staffing = hireStaff(classes, random);
   const likedDays = staffing.loads.map(() => shuffle([...SCHOOL.days], random));
   const wishes = staffing.loads.map((load, i) => rankSlots(likedDays[i]!, load <= PART_TIME_HOURS, random));
@@ -175,5 +173,9 @@ export const madeUpTimetable = ({
   return { data, lessons };
 };
 
-/** A seeded school that has a timetable of score 100. Up to 6 classes, it fits the free limits. */
+/** A seeded school, and the timetable of score 100 that it was built around. */
+export const madeUpTimetable = ({ classes, seed, tightness = 0.4, wholeModel }: MadeUpOptions): Timetable =>
+  (wholeModel ? secondaryTimetable : plainTimetable)(classes, tightness, createRandom(seed));
+
+/** A seeded school that has a timetable of score 100. A plain one of up to 6 classes fits the free limits. */
 export const madeUpSchool = (options: MadeUpOptions): SchoolData => madeUpTimetable(options).data;
