@@ -6,8 +6,10 @@ import { buildLesson, buildSchool, damagedTimetables } from '../testing';
 import { finish } from '../work';
 import { fillList } from './fill';
 import { EMPTY_HISTORY, HISTORY_LIMIT, recordStep, redo, undo } from './history';
+import { pinningOf, removalOf } from './inPlace';
+import { applyMoves } from './moves';
 import { repair } from './repair/repair';
-import { removalOf, verdictsFor } from './verdicts';
+import { verdictAt, verdictsFor } from './verdicts';
 import { applyEdit, applyRepair } from './versionEdits';
 
 const data = buildSchool({
@@ -55,6 +57,24 @@ test('undo works on an equal copy of the lessons, but never over a change from e
   expect(undo(history, { ...edited, lessons: [] })).toBeNull();
 });
 
+test('undo and redo give their moves, with the lesson that the user had moved first', () => {
+  const before = { ...generated, lessons: [...lessons, buildLesson(data, 'q1', 2, 1)] };
+  const { edit } = verdictAt(data, before.lessons, 2, { type: 'class', id: 'A' }, { day: 0, period: 1 });
+  const after = applyEdit(data, before, edit).version;
+  const undone = undo(recordStep(EMPTY_HISTORY, before, after), after);
+  expect(undone.moves).toMatchObject([
+    { to: { requirementId: 'q1', day: 2 } },
+    { to: { requirementId: 'q0', day: 0 } },
+  ]);
+  expect(applyMoves(after.lessons, undone.moves)).toEqual(before.lessons);
+  expect(redo(undone.history, undone.version).moves).toEqual(edit.moves);
+});
+
+test('a lesson in conflict can be pinned', () => {
+  const shorter = { ...data, school: { ...data.school, days: [1] } };
+  expect(applyEdit(shorter, generated, pinningOf(shorter, lessons, 0, true)).version.lessons[0].manual).toBe(true);
+});
+
 test('a new edit ends redo, and the oldest steps are forgotten', () => {
   expect(recordStep(undo(history, edited).history, generated, edited).undone).toEqual([]);
   const long = Array.from({ length: HISTORY_LIMIT + 5 }).reduce((each) => recordStep(each, generated, edited), history);
@@ -71,7 +91,11 @@ test('undo and redo restore exactly, after any run of edits', { timeout: 120_000
         if (lessons.length === 0) break;
         const index = choice % lessons.length;
         const verdicts = verdictsFor(data, lessons, index, { type: 'teacher', id: lessons[index].teacherId });
-        const edits = [removalOf(data, lessons, index), ...verdicts.flatMap(({ edit }) => edit ?? [])];
+        const edits = [
+          removalOf(data, lessons, index),
+          pinningOf(data, lessons, index, true),
+          ...verdicts.flatMap(({ edit }) => edit ?? []),
+        ];
         const { refusal, version } = applyEdit(data, now.version, edits[choice % edits.length]);
         expect(refusal).toBeNull();
         now = { history: recordStep(now.history, now.version, version), version };

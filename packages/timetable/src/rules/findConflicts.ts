@@ -46,7 +46,7 @@ const findClashes = (board: Board): Conflict[] => {
   const clashes = new Map<string, { holders: Set<Holder>; cell: Cell; lessons: Set<number> }>();
   for (const holder of [...board.crowded].sort((a, b) => a.number - b.number)) {
     groupBy(blocksOf(board, holder), ({ day }) => day).forEach((blocks, day) => {
-      for (let left = day === NONE ? 0 : board.busy[holder.dayRow + day]!; left !== 0; left &= left - 1) {
+      for (let left = board.school.slots.usable[day] ?? 0; left !== 0; left &= left - 1) {
         const met = blocks.filter(({ periods }) => (periods & left & -left) !== 0);
         const lessons = lessonsOfHolder(board, met, holder);
         if ((holder.type === 'class' ? met : lessons).length < 2) continue;
