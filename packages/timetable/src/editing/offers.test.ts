@@ -25,6 +25,7 @@ import { applyEdit } from './versionEdits';
 import { waitingIn } from './waiting';
 import { blockAt, weekView } from './weekView';
 
+const DBG = (d,l,e) => e.moves.map(m=>L(m.from)+'>'+L(m.to)).join(' ') + JSON.stringify(brokenRules(d,l)); // DBG
 const SLOW = { timeout: 120_000 };
 const anyChoice = fc.noBias(fc.nat());
 const pickBy = (choice) => (items) => items[choice % items.length];
@@ -47,7 +48,7 @@ const expectSound = (data, lessons, edit) => {
   } = effectBetween(data, lessons, version.lessons);
   expect(edit.effect).toMatchObject(counts);
   if (!canBeChecked(data, lessons)) return;
-  expect(arriveLegally(data, lessons, version.lessons, arrivalsOf(edit))).toBe(true);
+  expect(arriveLegally(data, lessons, version.lessons, arrivalsOf(edit)), DBG(data, version.lessons, edit)).toBe(true);
   if (inspect(data, lessons).conflicts.length > 0) return;
   const [before, after] = [judge(data, lessons), judge(data, version.lessons)];
   for (const name of ['discomfort', ...DISCOMFORT_NAMES]) expect(edit.effect[name]).toBe(after[name] - before[name]);
@@ -116,7 +117,7 @@ test('no move is refused that is legal, and no exchange of two blocks of one len
               (block) =>
                 arriveLegally(data, rest, [...rest, ...block], block) && fits(data, [...rest, ...block], other, moved),
             );
-          expect(isLegal).toBe(false);
+          expect(isLegal, L(moved)+L(other)+JSON.stringify(verdicts.find(v=>v.cell===cell))).toBe(false);
           exchanges++;
         });
       }
@@ -142,7 +143,7 @@ test('the fill list equals the brute-force list, in every view', SLOW, () => {
           const starts = Array.from({ length: waiting.length }, (_, i) => ({ ...cell, period: cell.period - i }));
           const roomId = view.type === 'room' ? view.id : undefined;
           const isLegal = starts.some((start) => fits(data, lessons, waiting, start, roomId));
-          expect(options.includes(waiting)).toBe(isLegal);
+          expect(options.includes(waiting), JSON.stringify([view,cell,waiting])).toBe(isLegal);
           seen[isLegal]++;
         }
       }
@@ -205,7 +206,7 @@ test('on tiny schools, no shorter chain exists than the first one offered', SLOW
       const cell = pickBy(choice)(cells);
       const blocks = [...new Set(lessons.map((_, i) => blockAt(data, lessons, i)))];
       const [first, ...others] = blocks.filter(({ isFixed }) => !isFixed);
-      const courseOf = ({ parts }) => parts[0].lesson.requirementId;
+      const courseOf = ({ parts }) => parts.map(({ lesson }) => lesson.requirementId).sort()[0];
       fc.pre(first && !blocks.some((block) => courseOf(block) === courseOf(first) && isAt(cell)(block)));
 
       // Puts the first block in the cell and the other chosen ones anywhere, in every way.
@@ -225,7 +226,7 @@ test('on tiny schools, no shorter chain exists than the first one offered', SLOW
       const shortest = [1, 2, 3].find((moves) => canDoWith([first], others, moves - 1)) ?? MOST_TRIED + 1;
 
       const [chain] = finish(findChains(data, lessons, { kind: 'move', index: first.index, cell }));
-      expect(Math.min(chain ? movesByBlock(data, chain.moves).length : Infinity, MOST_TRIED + 1)).toBe(shortest);
+      expect(Math.min(chain ? movesByBlock(data, chain.moves).length : Infinity, MOST_TRIED + 1), JSON.stringify(cell)).toBe(shortest);
       if (shortest === MOST_TRIED) longChains++;
     }),
     { seed: 1, numRuns: 300 },

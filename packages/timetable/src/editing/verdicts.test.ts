@@ -31,7 +31,7 @@ test('a free cell allows the move, even when it opens a gap', () => {
 });
 
 test('a refusal names the conflict and the lesson in the way', () => {
-  expect(verdict([at('q0', 0, 1), at('q2', 0, 2)], 0, 2)).toMatchObject({
+  expect(verdict([at('q0', 0, 1), at('q2', 0, 2), at('q3', 0, 1, inFirst)], 0, 2)).toMatchObject({
     kind: 'refused',
     conflicts: [{ kind: 'teacherClash', teacherId: 'T1', lessons: [1] }],
   });

@@ -9,11 +9,11 @@ import {
   type Board,
   type BoardBlock,
   boardOf,
+  hasLesson,
   holderOf,
   hoursIn,
   isFixed,
   isSameCell,
-  lessonIn,
   overlaps,
   type View,
 } from '../rules/board';
@@ -92,7 +92,7 @@ export const sourcesFor = (board: Board, target: BoardBlock, moved?: BoardBlock)
     .filter((block) => !isFixed(block) || isSameCell(block.cell, target.cell))
     .sort((a, b) => Number(overlaps(b, target)) - Number(overlaps(a, target)));
   for (const course of bundle.courses) {
-    const hasCourse = (block: BoardBlock): boolean => lessonIn(board, block, course) !== undefined;
+    const hasCourse = (block: BoardBlock): boolean => hasLesson(board, block, course);
     const isSupplied = (): boolean => sources.some((block) => hasCourse(block) && block.length === target.length);
     const own = spare.filter((block) => hasCourse(block) && !sources.includes(block));
     if (!isSupplied()) sources.push(...own.filter(({ length }) => length === target.length).slice(0, 1));

@@ -178,9 +178,8 @@ export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce(
 
 export const overlaps = (a: BoardBlock, b: BoardBlock): boolean => a.day === b.day && (a.periods & b.periods) !== 0;
 
-/** The block's lesson of a course, if it has one. */
-export const lessonIn = ({ lessons }: Board, block: BoardBlock, { record }: Course): number | undefined =>
-  block.lessons.find((place) => lessons[place]!.requirementId === record.id);
+export const hasLesson = ({ lessons }: Board, block: BoardBlock, { record }: Course): boolean =>
+  block.lessons.some((place) => lessons[place]!.requirementId === record.id);
 
 /** Those of a block's lessons that have this class, teacher or room. */
 export const lessonsHolding = ({ school, lessons }: Board, block: BoardBlock, holder: Holder): number[] =>

@@ -1,10 +1,10 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, firstOf, type Holder, lastOf, NONE } from '../compile';
+import { type Bundle, type Course, firstOf, type Holder, lastOf, NONE } from '../compile';
 import { type Cell, placeInWeek } from '../entities/week';
 import { groupBy } from '../groupBy';
 import { loadLessons } from '../state';
 import { isLimit } from '../terms';
-import { blocksOf, type Board, type BoardBlock, hoursIn, isFixed, lessonIn, lessonsHolding, viewOf } from './board';
+import { blocksOf, type Board, type BoardBlock, hasLesson, hoursIn, isFixed, isSameCell, lessonsHolding, viewOf } from './board';
 import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
 import { breachesOfLesson, splitBreach } from './lessonRules';
 import { readingsOf } from './readings';
@@ -35,7 +35,11 @@ const findInBlock = (board: Board, block: BoardBlock): Conflict[] => {
       same.map(({ place }) => place),
     ),
   );
-  const absent = block.bundle?.courses.filter((course) => lessonIn(board, block, course) === undefined) ?? [];
+  const isThere = (course: Course): boolean =>
+    blocksOf(board, course.bundle).some(
+      (other) => other.length === block.length && isSameCell(other.cell, block.cell) && hasLesson(board, other, course),
+    );
+  const absent = block.bundle?.courses.filter((course) => !hasLesson(board, block, course) && !isThere(course)) ?? [];
   if (absent.length === 0) return conflicts;
   const breach: Breach = { kind: 'notTogether', absentIds: absent.map(({ record }) => record.id) };
   return [...conflicts, conflictAmong(board, breach, block.cell, block.lessons)];
@@ -85,9 +89,9 @@ const findSurplus = (board: Board, bundle: Bundle): Conflict[] =>
         board,
         breach,
         null,
-        blocks.map((block) => lessonIn(board, block, course)!),
+        blocks.flatMap(({ lessons }) => lessons.filter((place) => board.lessons[place]!.requirementId === requirementId)),
       );
-    const own = blocksOf(board, bundle).filter((block) => lessonIn(board, block, course) !== undefined);
+    const own = blocksOf(board, bundle).filter((block) => hasLesson(board, block, course));
     const hours = hoursIn(own);
     if (hours > bundle.hours)
       return among({ kind: 'tooManyLessons', requirementId, hours, required: bundle.hours }, own);
