@@ -3,12 +3,14 @@ import { COUNT, firstOf, freeBeforeLast, type Holder, lastOf, NONE, slotsIn } fr
 import {
   type Block,
   blocksInTheWay,
+  dayExcess,
   holdersAt,
   limitsOf,
   passesLimit,
   periodsAt,
   type State,
   type Trail,
+  weekExcess,
 } from '../state';
 import type { Work } from '../work';
 
@@ -55,23 +57,39 @@ export function* searchChains(
   const isStuck = (block: Block): boolean =>
     block.isPinned || block.kind.fixedAt !== null || chain.some((step) => step.block === block);
 
-  const addRoomFights = (steps: Step[], step: Step): void => {
-    const { block, start, evicted } = step;
-    const { picking } = block.kind.bundle;
+  const blocksOn = ({ slotRow, dayRow }: Holder, day: number): Block[] => [
+    ...new Set(slotsIn(slots, day, busy[dayRow + day]!).map((slot) => grid[slotRow + slot]!)),
+  ];
+
+  /** The sets of blocks, any one of which might free a room for the step, or keep a teacher within their limits. */
+  const rivalsOf = ({ block, start, evicted }: Step): Block[][] => {
+    const { picking, number } = block.kind.bundle;
+    const day = slots.dayOf[start]!;
+    const staying = (blocks: Block[]): Block[] => blocks.filter((other) => other !== block && !evicted.includes(other));
+    const rivals: Block[][] = [];
     for (let i = 0; i < picking.length; i++) {
-      const users = picking[i]!.rooms!.map((room) => blocksInTheWay(state, block, start, [room]));
-      const others = users.map((each) => each.filter((user) => !evicted.includes(user)));
-      if (others.some((each) => each.length === 0)) continue;
-      const movable = others.filter((each) => !each.some(isStuck)).slice(0, ROOMS_CONTESTED);
-      for (const each of movable) steps.push({ ...step, evicted: evicted.concat(each) });
-      return;
+      const { rooms } = picking[i]!;
+      const periods = periodsAt(state, block, start);
+      const open = rooms!.filter((room) => (periods & ~room.open[day]!) === 0);
+      if (open.some(({ dayRow }) => (periods & busy[dayRow + day]!) === 0)) continue;
+      rivals.push(...open.slice(0, ROOMS_CONTESTED).map((room) => staying(blocksInTheWay(state, block, start, [room]))));
     }
+    for (let i = 0; i < limits[number]!.length; i++) {
+      const each = limits[number]![i]!;
+      const { holder } = each;
+      if (dayExcess(each, day, busy[holder.dayRow + day]! | periodsAt(state, block, start)) > 0) {
+        rivals.push(...staying(blocksOn(holder, day)).map((other) => [other]));
+      }
+      if (weekExcess(state, each, day) > 0) rivals.push(...holder.open.map((_, other) => staying(blocksOn(holder, other))));
+    }
+    return rivals.filter((blocks) => blocks.length > 0 && !blocks.some(isStuck));
   };
 
   /** Adds each way to grant a request that evicts at most `most` blocks. */
   const addSteps = (steps: Step[], { block, starts, room }: Request, most: number): void => {
     const { kind } = block;
     const holders = room ? [...kind.bundle.holders, room] : kind.bundle.holders;
+    const hasRivals = kind.bundle.picking.length + limits[kind.bundle.number]!.length > 0;
     for (let day = 0; day < slots.dayCount; day++) {
       let open = kind.starts[day]!;
       // With nothing to evict, the masks rule out nearly every start at once.
@@ -85,9 +103,13 @@ export function* searchChains(
         if (evicted.length > most) continue;
         // Two blocks of a kind gain nothing by trading places.
         if (evicted.some((other) => isStuck(other) || (other.kind === kind && other.start === start))) continue;
-        steps.push({ block, start, evicted, room });
-        if (evicted.length < most && !room && kind.bundle.picking.length > 0)
-          addRoomFights(steps, steps[steps.length - 1]!);
+        const step = { block, start, evicted, room };
+        steps.push(step);
+        if (!hasRivals || evicted.length === most) continue;
+        budget.left -= 4;
+        for (const rivals of rivalsOf(step)) {
+          if (evicted.length + rivals.length <= most) steps.push({ ...step, evicted: evicted.concat(rivals) });
+        }
       }
     }
   };

@@ -33,9 +33,15 @@ const isAt = (cell) => (lesson) => lesson.day === cell.day && lesson.period === 
 const arrivalsOf = ({ moves }) => moves.flatMap(({ to }) => to ?? []);
 const placesOf = (data, lessons, index) => blockAt(data, lessons, index).parts.map((part) => part.index);
 
-/** The checker knows a lesson by its course as it is now, and lets no edit touch a week that is over a limit. */
-const canBeChecked = (data, lessons) =>
-  brokenRules(data, lessons).every(({ rule }) => !['requirement', 'class', 'teacher', 'daysMaximum'].includes(rule));
+/**
+ * The checker knows a lesson by its course as it is now, lets no edit touch a week that is over a limit, and holds
+ * lessons in closed or shared periods against the limits too.
+ */
+const canBeChecked = (data, lessons) => {
+  const hasLimits = data.teachers.some(({ maxDays, maxDailyHours }) => maxDays || maxDailyHours);
+  const murky = ['requirement', 'class', 'teacher', 'daysMaximum', ...(hasLimits ? ['cell', 'unavailable', 'teacher twice'] : [])];
+  return brokenRules(data, lessons).every(({ rule }) => !murky.includes(rule));
+};
 
 const expectSound = (data, lessons, edit) => {
   const { refusal, version } = applyEdit(data, { status: 'edited', lessons }, edit);
