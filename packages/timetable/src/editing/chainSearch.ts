@@ -72,7 +72,9 @@ export function* searchChains(
       const periods = periodsAt(state, block, start);
       const open = rooms!.filter((room) => (periods & ~room.open[day]!) === 0);
       if (open.some(({ dayRow }) => (periods & busy[dayRow + day]!) === 0)) continue;
-      rivals.push(...open.slice(0, ROOMS_CONTESTED).map((room) => staying(blocksInTheWay(state, block, start, [room]))));
+      rivals.push(
+        ...open.slice(0, ROOMS_CONTESTED).map((room) => staying(blocksInTheWay(state, block, start, [room]))),
+      );
     }
     for (let i = 0; i < limits[number]!.length; i++) {
       const each = limits[number]![i]!;
@@ -80,7 +82,8 @@ export function* searchChains(
       if (dayExcess(each, day, busy[holder.dayRow + day]! | periodsAt(state, block, start)) > 0) {
         rivals.push(...staying(blocksOn(holder, day)).map((other) => [other]));
       }
-      if (weekExcess(state, each, day) > 0) rivals.push(...holder.open.map((_, other) => staying(blocksOn(holder, other))));
+      if (weekExcess(state, each, day) > 0)
+        rivals.push(...holder.open.map((_, other) => staying(blocksOn(holder, other))));
     }
     return rivals.filter((blocks) => blocks.length > 0 && !blocks.some(isStuck));
   };

@@ -1,4 +1,4 @@
-import { COUNT, type Holder, type Topic, topicsOf } from '../compile';
+import { COUNT, type Holder, NONE, type Topic, topicsOf } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { type Board, boardOf, isPinned } from '../rules/board';
@@ -79,14 +79,15 @@ export const toEdit = (trial: Trial): Edit => {
     topicsIn(ofBundle, block).forEach((topic) => touchedTopics.add(topic));
   });
   const [holders, topics] = [[...touched], [...touchedTopics]];
+  const days = [...new Set(leaving.concat(arrived).map(({ day }) => day))].filter((day) => day !== NONE);
   const masks = masksAfter(trial, holders);
 
   const moves =
     arrived.length === 0
       ? movesTo(board.lessons, leaving[0]?.lessons ?? [], [])
       : arrived.flatMap((block, i) => movesTo(board.lessons, block.lessons, lessons[i]!));
-  const before = readTerms(school, masksOf(board), holders, topics);
-  const effect = effectOf(board, before, readTerms(school, masks, holders, topics), moves);
+  const before = readTerms(school, masksOf(board), holders, topics, days);
+  const effect = effectOf(board, before, readTerms(school, masks, holders, topics, days), moves);
   const [first, ...displaced] = arrived;
   const lessonsThatDay = ({ dayRow }: Topic): number => masks.topicLessons[dayRow + first!.day]!;
   if (first) effect.sameSubjectThatDay = Math.max(0, ...topicsIn(ofBundle, first).map(lessonsThatDay));

@@ -56,7 +56,10 @@ test('a lesson on a removed day is unplaced, and filling a cell with it moves it
 test('names a missing room type, a full teacher and lunch', () => {
   const school = buildSchool({
     week: { lunchPeriod: 2 },
-    rows: [['A', 'Science', 'T1', 1], ['A', 'Art', 'T1', 1]],
+    rows: [
+      ['A', 'Science', 'T1', 1],
+      ['A', 'Art', 'T1', 1],
+    ],
     teachers: { T1: { maxWeeklyHours: 1 } },
     subjects: { Science: { requiresRoomType: 'lab' } },
   });

@@ -25,7 +25,7 @@ import { applyEdit } from './versionEdits';
 import { waitingIn } from './waiting';
 import { blockAt, weekView } from './weekView';
 
-const DBG = (d,l,e) => e.moves.map(m=>L(m.from)+'>'+L(m.to)).join(' ') + JSON.stringify(brokenRules(d,l)); // DBG
+const DBG = (d, l, e) => e.moves.map((m) => L(m.from) + '>' + L(m.to)).join(' ') + JSON.stringify(brokenRules(d, l)); // DBG
 const SLOW = { timeout: 120_000 };
 const anyChoice = fc.noBias(fc.nat());
 const pickBy = (choice) => (items) => items[choice % items.length];
@@ -39,7 +39,14 @@ const placesOf = (data, lessons, index) => blockAt(data, lessons, index).parts.m
  */
 const canBeChecked = (data, lessons) => {
   const hasLimits = data.teachers.some(({ maxDays, maxDailyHours }) => maxDays || maxDailyHours);
-  const murky = ['requirement', 'class', 'teacher', 'surplus', 'daysMaximum', ...(hasLimits ? ['cell', 'unavailable', 'teacher twice'] : [])];
+  const murky = [
+    'requirement',
+    'class',
+    'teacher',
+    'surplus',
+    'daysMaximum',
+    ...(hasLimits ? ['cell', 'unavailable', 'teacher twice'] : []),
+  ];
   return brokenRules(data, lessons).every(({ rule }) => !murky.includes(rule));
 };
 
@@ -123,7 +130,7 @@ test('no move is refused that is legal, and no exchange of two blocks of one len
               (block) =>
                 arriveLegally(data, rest, [...rest, ...block], block) && fits(data, [...rest, ...block], other, moved),
             );
-          expect(isLegal, L(moved)+L(other)+JSON.stringify(verdicts.find(v=>v.cell===cell))).toBe(false);
+          expect(isLegal, L(moved) + L(other) + JSON.stringify(verdicts.find((v) => v.cell === cell))).toBe(false);
           exchanges++;
         });
       }
@@ -149,7 +156,7 @@ test('the fill list equals the brute-force list, in every view', SLOW, () => {
           const starts = Array.from({ length: waiting.length }, (_, i) => ({ ...cell, period: cell.period - i }));
           const roomId = view.type === 'room' ? view.id : undefined;
           const isLegal = starts.some((start) => fits(data, lessons, waiting, start, roomId));
-          expect(options.includes(waiting), JSON.stringify([view,cell,waiting])).toBe(isLegal);
+          expect(options.includes(waiting), JSON.stringify([view, cell, waiting])).toBe(isLegal);
           seen[isLegal]++;
         }
       }
@@ -232,7 +239,10 @@ test('on tiny schools, no shorter chain exists than the first one offered', SLOW
       const shortest = [1, 2, 3].find((moves) => canDoWith([first], others, moves - 1)) ?? MOST_TRIED + 1;
 
       const [chain] = finish(findChains(data, lessons, { kind: 'move', index: first.index, cell }));
-      expect(Math.min(chain ? movesByBlock(data, chain.moves).length : Infinity, MOST_TRIED + 1), JSON.stringify(cell)).toBe(shortest);
+      expect(
+        Math.min(chain ? movesByBlock(data, chain.moves).length : Infinity, MOST_TRIED + 1),
+        JSON.stringify(cell),
+      ).toBe(shortest);
       if (shortest === MOST_TRIED) longChains++;
     }),
     { seed: 1, numRuns: 300 },

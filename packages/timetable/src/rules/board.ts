@@ -1,6 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, compile, type Compiled, type Course, type Holder, NONE, slotAt } from '../compile';
-import { lengthOf } from '../entities/courses';
+import { type Bundle, compile, type Compiled, type Course, filled, type Holder, NONE } from '../compile';
 import type { HolderType, RecordRef, SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
@@ -37,6 +36,8 @@ export type Board = {
   suspects: BoardBlock[];
 };
 
+const NO_LESSONS: number[] = [];
+
 export const viewOf = ({ type, id }: Holder): View => ({ type, id });
 
 export const holderOf = ({ holderById }: Compiled, { type, id }: View): Holder | undefined => holderById[type].get(id);
@@ -61,95 +62,95 @@ export const holdersOfLesson = ({ courseById, holderById }: Compiled, lesson: Le
 export const blockAtCell = (
   { slots }: Compiled,
   bundle: Bundle | null,
-  at: Cell,
+  { day: weekday, period }: Cell,
   length: number,
   held: Holder[],
 ): BoardBlock => {
-  const start = slotAt(slots, at);
-  if (start === NONE) {
-    return { lessons: [], bundle, cell: { day: at.day, period: at.period }, length, day: NONE, periods: 0, held };
+  const { width } = slots;
+  const day = period > 0 && period <= width ? (slots.dayNumber[weekday] ?? NONE) : NONE;
+  const periods = day === NONE ? 0 : (((1 << length) - 1) << (period - 1)) & ((1 << width) - 1);
+  const cell = day === NONE ? { day: weekday, period } : slots.cells[day * width + period - 1]!;
+  return { lessons: NO_LESSONS, bundle, cell, length, day, periods, held };
+};
+
+/** Marks a block's periods as taken. */
+const occupy = ({ busy, crowded }: Board, { held, day, periods }: BoardBlock): void => {
+  for (let i = day === NONE ? -1 : held.length - 1; i >= 0; i--) {
+    const key = held[i]!.dayRow + day;
+    const before = busy[key]!;
+    if ((before & periods) !== 0) crowded.add(held[i]!);
+    busy[key] = before | periods;
   }
-  const periods = (((1 << length) - 1) * slots.bitOf[start]!) & ((1 << slots.width) - 1);
-  return { lessons: [], bundle, cell: slots.cells[start]!, length, day: slots.dayOf[start]!, periods, held };
 };
 
-/** Whether a lesson is as its course asks, and holds nothing but what the course always holds. */
-const isPlain = ({ record, rooms }: Course, { classId, teacherId, roomId }: Lesson): boolean =>
-  record.classId === classId &&
-  record.teacherId === teacherId &&
-  (rooms === null ? roomId === null : rooms.length === 1 && rooms[0]!.id === roomId);
-
-/** Whether a lesson is as its course asks, in a room that it may use and that is open then. */
-const isAsAsked = (school: Compiled, lesson: Lesson, { day, periods }: BoardBlock): boolean => {
-  const course = school.courseById.get(lesson.requirementId)!;
-  const room = school.holderById.room.get(lesson.roomId ?? '');
-  if (!room || !course.rooms?.includes(room)) return isPlain(course, lesson);
-  const { classId, teacherId } = course.record;
-  return classId === lesson.classId && teacherId === lesson.teacherId && (periods & ~room.open[day]!) === 0;
+/** Counts a block against a kind that may start there, if one has a block left. */
+const claimsKind = (used: Uint8Array, { kinds }: Bundle, { length, day, periods }: BoardBlock): boolean => {
+  for (let i = day === NONE ? kinds.length : 0; i < kinds.length; i++) {
+    const kind = kinds[i]!;
+    if (kind.length !== length || (kind.starts[day]! & periods & -periods) === 0) continue;
+    if (used[kind.number]! < kind.count) return ++used[kind.number]! > 0;
+  }
+  return false;
 };
 
-const gatherBlocks = (school: Compiled, lessons: readonly Lesson[]): Pick<Board, 'blocks' | 'blockOf'> => {
+/** Whether a lesson is with its course's class and teacher, in a room that it may use and that is open then. */
+const isAsAsked = ({ record, rooms }: Course, lesson: Lesson, room: Holder | undefined, at: BoardBlock): boolean =>
+  record.classId === lesson.classId &&
+  record.teacherId === lesson.teacherId &&
+  (rooms === null
+    ? lesson.roomId === null
+    : !!room && rooms.includes(room) && (at.periods & ~room.open[at.day]!) === 0);
+
+// This runs after every generation and every edit, so a lesson that breaks no rule costs only a few look-ups.
+const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
+  const { courseById, holderById, slots } = school;
   const blocks: BoardBlock[] = [];
-  const blockOf: BoardBlock[] = [];
+  const blockOf = filled<BoardBlock | null>(lessons.length, null) as BoardBlock[];
+  const busy = new Uint16Array(school.holders.length * slots.dayCount);
+  const board: Board = { school, lessons, blocks, blockOf, busy, crowded: new Set(), suspects: [] };
+  const used = new Uint8Array(school.kinds.length);
   const gathering = new Map<string, BoardBlock>();
-  for (let place = 0; place < lessons.length; place++) {
+  const gathered: BoardBlock[] = [];
+  const astray = new Set<BoardBlock>();
+
+  for (let place = 0, count = 0; place < lessons.length; place++) {
     const lesson = lessons[place]!;
-    const course = school.courseById.get(lesson.requirementId);
-    const bundle = course?.bundle ?? null;
-    const isAlone = bundle === null || bundle.courses.length === 1;
-    const held = course && isAlone && isPlain(course, lesson) ? course.bundle.holders : holdersOfLesson(school, lesson);
-    const key = isAlone ? null : `${bundle.number} ${lesson.day} ${lesson.period} ${lengthOf(lesson)}`;
-    let block = key === null ? undefined : gathering.get(key);
-    if (block && !block.lessons.some((other) => lessons[other]!.requirementId === lesson.requirementId)) {
-      block.held = [...new Set(block.held.concat(held))];
+    const course = courseById.get(lesson.requirementId);
+    const bundle = course === undefined ? null : course.bundle;
+    const room = lesson.roomId === null ? undefined : holderById.room.get(lesson.roomId);
+    let block = blockAtCell(school, bundle, lesson, lesson.length ?? 1, bundle === null ? [] : bundle.holders);
+    const isSound = course !== undefined && isAsAsked(course, lesson, room, block);
+    if (bundle !== null && bundle.courses.length > 1) {
+      const key = `${bundle.number} ${lesson.day} ${lesson.period} ${block.length}`;
+      const first = gathering.get(key);
+      if (!first) gathering.set(key, block);
+      if (first && !hasLesson(board, first, course!)) block = first;
+      else gathered.push((blocks[count++] = block));
+      block.lessons = [...block.lessons, place];
+      if (!isSound) astray.add(block);
+      else if (course!.rooms !== null && course!.rooms.length > 1) block.held = [...block.held, room!];
     } else {
-      const isFirst = !block;
-      blocks.push((block = blockAtCell(school, bundle, lesson, lesson.length ?? 1, held)));
-      if (key !== null && isFirst) gathering.set(key, block);
+      blocks[count++] = block;
+      block.lessons = [place];
+      if (!isSound) block.held = holdersOfLesson(school, lesson);
+      else if (bundle!.picking.length > 0) block.held = [...block.held, room!];
+      if (!isSound || !claimsKind(used, bundle!, block)) board.suspects.push(block);
+      occupy(board, block);
     }
-    block.lessons = block.lessons.length === 0 ? [place] : [...block.lessons, place];
     blockOf[place] = block;
   }
-  return { blocks, blockOf };
-};
 
-// This runs after every generation and every edit, so a block that breaks no rule costs only a few look-ups.
-const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
-  const { blocks, blockOf } = gatherBlocks(school, lessons);
-  const busy = new Uint16Array(school.holders.length * school.slots.dayCount);
-  const used = new Uint8Array(school.kinds.length);
-  const crowded = new Set<Holder>();
-  const suspects: BoardBlock[] = [];
-
-  const isSound = (block: BoardBlock): boolean => {
-    const { bundle, length, day, periods, held } = block;
-    if (bundle === null || day === NONE || block.lessons.length < bundle.courses.length) return false;
-    if (held !== bundle.holders) {
-      if (!block.lessons.every((place) => isAsAsked(school, lessons[place]!, block))) return false;
-      if (held.length < bundle.holders.length + bundle.picking.length) return false;
+  for (const block of gathered) {
+    const bundle = block.bundle!;
+    const isWhole = block.lessons.length === bundle.courses.length && !astray.has(block);
+    if (!isWhole || new Set(block.held).size < block.held.length || !claimsKind(used, bundle, block)) {
+      block.held = [...new Set(block.lessons.flatMap((place) => holdersOfLesson(school, lessons[place]!)))];
+      block.held.forEach((holder) => board.crowded.add(holder));
+      board.suspects.push(block);
     }
-    for (let i = 0; i < bundle.kinds.length; i++) {
-      const kind = bundle.kinds[i]!;
-      if (kind.length !== length || (kind.starts[day]! & periods & -periods) === 0) continue;
-      if (used[kind.number]! < kind.count) return ++used[kind.number]! > 0;
-    }
-    return false;
-  };
-
-  for (let b = 0; b < blocks.length; b++) {
-    const block = blocks[b]!;
-    const { held, day, periods } = block;
-    if (!isSound(block)) {
-      suspects.push(block);
-      if (block.lessons.length > 1) for (const holder of held) crowded.add(holder);
-    }
-    for (let i = day === NONE ? -1 : held.length - 1; i >= 0; i--) {
-      const key = held[i]!.dayRow + day;
-      if ((busy[key]! & periods) !== 0) crowded.add(held[i]!);
-      busy[key]! |= periods;
-    }
+    occupy(board, block);
   }
-  return { school, lessons, blocks, blockOf, busy, crowded, suspects };
+  return board;
 };
 
 const boardsOf = cachedByIdentity((data: SchoolData) =>

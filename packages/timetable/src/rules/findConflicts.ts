@@ -4,7 +4,17 @@ import { type Cell, placeInWeek } from '../entities/week';
 import { groupBy } from '../groupBy';
 import { loadLessons } from '../state';
 import { isLimit } from '../terms';
-import { blocksOf, type Board, type BoardBlock, hasLesson, hoursIn, isFixed, isSameCell, lessonsHolding, viewOf } from './board';
+import {
+  blocksOf,
+  type Board,
+  type BoardBlock,
+  hasLesson,
+  hoursIn,
+  isFixed,
+  isSameCell,
+  lessonsHolding,
+  viewOf,
+} from './board';
 import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
 import { breachesOfLesson, splitBreach } from './lessonRules';
 import { readingsOf } from './readings';
@@ -89,7 +99,9 @@ const findSurplus = (board: Board, bundle: Bundle): Conflict[] =>
         board,
         breach,
         null,
-        blocks.flatMap(({ lessons }) => lessons.filter((place) => board.lessons[place]!.requirementId === requirementId)),
+        blocks.flatMap(({ lessons }) =>
+          lessons.filter((place) => board.lessons[place]!.requirementId === requirementId),
+        ),
       );
     const own = blocksOf(board, bundle).filter((block) => hasLesson(board, block, course));
     const hours = hoursIn(own);
@@ -127,9 +139,17 @@ export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
   ].sort((a, b) => rankOf(a) - rankOf(b));
 });
 
-/** The blocks that are in the timetable, but do not count as placed. */
+/** The blocks that are in the timetable, but do not count as placed. Only those in a conflict can keep one out. */
 export const uncountedOf = cachedByIdentity((board: Board): Set<BoardBlock> => {
-  if (conflictsOf(board).every(({ kind }) => kind === 'teacherOverMaximum')) return new Set();
-  const { blockOf } = loadLessons(board.school, board.lessons);
-  return new Set(board.blocks.filter(({ lessons }) => blockOf[lessons[0]!] === null));
+  const contested = new Set<BoardBlock>();
+  for (const { kind, lessons } of conflictsOf(board)) {
+    if (kind !== 'teacherOverMaximum') lessons.forEach((place) => contested.add(board.blockOf[place]!));
+  }
+  if (contested.size === 0) return contested;
+  const places = [...contested].flatMap(({ lessons }) => lessons).sort((a, b) => a - b);
+  const { blockOf } = loadLessons(
+    board.school,
+    places.map((place) => board.lessons[place]!),
+  );
+  return new Set(places.filter((_, i) => blockOf[i] === null).map((place) => board.blockOf[place]!));
 });

@@ -31,7 +31,8 @@ export type Discomfort = Record<DiscomfortName | 'discomfort', number>;
 export const topicsIn = (ofBundle: Topic[][], { bundle, held }: BoardBlock): Topic[] => {
   if (bundle === null) return [];
   const topics = ofBundle[bundle.number]!;
-  return held === bundle.holders ? topics : topics.filter(({ schoolClass }) => held.includes(schoolClass));
+  const holdsAll = held === bundle.holders || (topics.length === 1 && held[0] === topics[0]!.schoolClass);
+  return holdsAll ? topics : topics.filter(({ schoolClass }) => held.includes(schoolClass));
 };
 
 /** Adds the blocks to their topics' masks or, with a `change` of −1, takes them out. */
@@ -56,51 +57,81 @@ export const masksOf = cachedByIdentity(({ school, busy, blocks }: Board): Masks
   return masks;
 });
 
-/** What these classes, teachers and topics count. Lessons in periods that are closed to a holder are left out. */
-export const readTerms = (school: Compiled, masks: Masks, holders: Holder[], topics: Topic[]): Reading[] => {
-  const { dayCount, weekBitOf } = school.slots;
-  const readings: Reading[] = [];
+/** What is read: classes and teachers, or topics, with their rows of day masks. */
+type Owners<Owner> = { owners: Owner[]; holders: Holder[]; topics: Topic[] | null; rows: Uint16Array };
 
-  const read = <Owner extends Holder | Topic>(
-    terms: Term<Owner>[],
-    owners: Owner[],
-    scope: 'day' | 'lessons' | 'week',
-  ): void => {
-    const isTopic = owners === topics;
-    const rows = isTopic ? masks.topicBusy : masks.busy;
-    const lessons = scope === 'lessons' ? masks.topicLessons : null;
-    for (let t = 0; t < terms.length; t++) {
-      const { name, normOf, count: countIn, periods } = terms[t]!;
-      for (let o = 0; o < owners.length; o++) {
-        const owner = owners[o]!;
-        const norm = normOf(owner);
-        if (norm === null) continue;
-        const topic = isTopic ? (owner as Topic) : null;
-        const holder = topic === null ? (owner as Holder) : topic.schoolClass;
-        const { open } = holder;
-        let days = 0;
-        for (let day = 0, key = owner.dayRow; day < dayCount; day++, key++) {
-          const busy = rows[key]! & open[day]!;
-          if (scope === 'week') {
-            if (busy !== 0) days |= weekBitOf[day]!;
-            continue;
-          }
-          const count = countIn(lessons === null ? busy : lessons[key]!, norm, open[day]!);
-          if (count === 0) continue;
-          const mask = periods ? periods(busy, norm, open[day]!) : busy;
-          readings.push({ name, holder, topic, day, mask, amount: lessons?.[key] ?? COUNT[busy]!, norm, count });
-        }
-        const count = scope === 'week' ? countIn(days, norm, 0) : 0;
-        if (count > 0) readings.push({ name, holder, topic, day: NONE, mask: days, amount: COUNT[days]!, norm, count });
+/** With `lessons`, the terms count those and not the masks. */
+const readDays = <Owner extends Holder | Topic>(
+  readings: Reading[],
+  terms: Term<Owner>[],
+  { owners, holders, topics, rows }: Owners<Owner>,
+  days: number[],
+  lessons: Uint16Array | null,
+): void => {
+  for (let t = 0; t < terms.length; t++) {
+    const { name, normOf, count: countIn, periods } = terms[t]!;
+    for (let i = 0; i < owners.length; i++) {
+      const norm = normOf(owners[i]!);
+      if (norm === null) continue;
+      const { dayRow } = owners[i]!;
+      const holder = holders[i]!;
+      const { open } = holder;
+      for (let d = 0, dayCount = days.length; d < dayCount; d++) {
+        const day = days[d]!;
+        const value = lessons === null ? rows[dayRow + day]! & open[day]! : lessons[dayRow + day]!;
+        const count = countIn(value, norm, open[day]!);
+        if (count === 0) continue;
+        const busy = rows[dayRow + day]! & open[day]!;
+        const mask = periods ? periods(busy, norm, open[day]!) : busy;
+        const amount = lessons === null ? COUNT[busy]! : value;
+        readings.push({ name, holder, topic: topics && topics[i]!, day, mask, amount, norm, count });
       }
     }
-  };
+  }
+};
 
-  read(TERMS.holderDay, holders, 'day');
-  read(TERMS.holderWeek, holders, 'week');
-  read(TERMS.topicDay, topics, 'day');
-  read(TERMS.topicLessons, topics, 'lessons');
-  read(TERMS.topicWeek, topics, 'week');
+const readWeeks = <Owner extends Holder | Topic>(
+  readings: Reading[],
+  terms: Term<Owner>[],
+  { owners, holders, topics, rows }: Owners<Owner>,
+  weekBitOf: number[],
+): void => {
+  for (let t = 0; t < terms.length; t++) {
+    const { name, normOf, count: countIn } = terms[t]!;
+    for (let i = 0; i < owners.length; i++) {
+      const norm = normOf(owners[i]!);
+      if (norm === null) continue;
+      const { dayRow } = owners[i]!;
+      const holder = holders[i]!;
+      const { open } = holder;
+      let mask = 0;
+      for (let day = open.length - 1; day >= 0; day--) if (rows[dayRow + day]! & open[day]!) mask |= weekBitOf[day]!;
+      const count = countIn(mask, norm, 0);
+      if (count === 0) continue;
+      readings.push({ name, holder, topic: topics && topics[i]!, day: NONE, mask, amount: COUNT[mask]!, norm, count });
+    }
+  }
+};
+
+/**
+ * What these classes, teachers and topics count, on these days and in the week. Lessons in periods that are closed to
+ * a holder are left out.
+ */
+export const readTerms = (
+  { slots: { weekBitOf } }: Compiled,
+  masks: Masks,
+  holders: Holder[],
+  topics: Topic[],
+  days = [...weekBitOf.keys()],
+): Reading[] => {
+  const readings: Reading[] = [];
+  const ofHolders = { owners: holders, holders, topics: null, rows: masks.busy };
+  const ofTopics = { owners: topics, holders: topics.map((topic) => topic.schoolClass), topics, rows: masks.topicBusy };
+  readDays(readings, TERMS.holderDay, ofHolders, days, null);
+  readWeeks(readings, TERMS.holderWeek, ofHolders, weekBitOf);
+  readDays(readings, TERMS.topicDay, ofTopics, days, null);
+  readDays(readings, TERMS.topicLessons, ofTopics, days, masks.topicLessons);
+  readWeeks(readings, TERMS.topicWeek, ofTopics, weekBitOf);
   return readings;
 };
 

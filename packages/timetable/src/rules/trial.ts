@@ -1,9 +1,9 @@
 // The rule book's one question: what stops these blocks from going there?
-import { type Bundle, type Course, type Holder, NONE, wantedTwice } from '../compile';
+import { type Bundle, COUNT, type Course, type Holder, NONE, wantedTwice } from '../compile';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import { limitsOf } from '../state';
-import { isLimit } from '../terms';
+import { type Applied, isLimit } from '../terms';
 import {
   blockAtCell,
   blocksOf,
@@ -19,7 +19,6 @@ import {
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
 import { uncountedOf, weeklyBreach } from './findConflicts';
 import { breachesOfLesson, splitBreach } from './lessonRules';
-import { masksOf, readTerms } from './readings';
 
 /** A whole block to put down, with the classes and teachers that its courses have now. */
 export type Arrival = {
@@ -100,25 +99,34 @@ const surplusBreach = (trial: Trial, { bundle, from }: Arrival, block: BoardBloc
   return splitBreach(bundle, requirementId, [block, ...counted.filter(({ length }) => length === block.length)]);
 };
 
-/** A week that is over a limit already stands in the way only of what adds to it, so that it can be mended by hand. */
-const limitBreaches = (trial: Trial, holder: Holder, block: BoardBlock, from: BoardBlock[]): Breach[] => {
-  const { board, busy } = trial;
+/** A move leaves a teacher's total as it is, so a total that is already too high never stands in its way. */
+const weeklyBreaches = (trial: Trial, { bundle, from, length }: Arrival): Breach[] => {
+  if (from.length === 1 && from[0]!.held === bundle.holders && from[0]!.length === length) return [];
+  return bundle.holders.slice(bundle.classCount).flatMap((holder) => {
+    if (hoursIn(from.filter(({ held }) => held.includes(holder))) >= length) return [];
+    return weeklyBreach(holder, hoursIn(blocksAfter(trial, holder)) + length) ?? [];
+  });
+};
+
+/** A week of too many days refuses only a further day, so that it can be mended by hand. */
+const limitBreaches = ({ board: { school }, busy }: Trial, { bundle, day, periods }: BoardBlock): Breach[] => {
   const breaches: Breach[] = [];
-  const hoursHad = from.reduce((sum, { held, length }) => sum + (held.includes(holder) ? length : 0), 0);
-  if (holder.maxWeeklyHours < Infinity && hoursHad < block.length) {
-    const weekly = weeklyBreach(holder, hoursIn(blocksAfter(trial, holder)) + block.length);
-    if (weekly) breaches.push(weekly);
-  }
-  const limits = limitsOf(board.school)[block.bundle!.number]!.find((each) => each.holder === holder);
-  if (block.day === NONE || !limits) return breaches;
-  const key = holder.dayRow + block.day;
-  const before = busy[key]!;
-  busy[key] = before | block.periods;
-  for (const { name, day, amount, norm } of readTerms(board.school, { ...masksOf(board), busy }, [holder], [])) {
-    if (!isLimit(name) || (day === NONE ? (before & holder.open[block.day]!) !== 0 : day !== block.day)) continue;
-    breaches.push({ kind: name, holder: viewOf(holder), amount, maximum: norm });
-  }
-  busy[key] = before;
+  limitsOf(school)[bundle!.number]!.forEach(({ holder, day: dayTerms, week: weekTerms }) => {
+    const { open, dayRow } = holder;
+    const check = (terms: Applied<Holder>[], value: number): void =>
+      terms.forEach(({ term: { name, count }, norm }) => {
+        if (!isLimit(name) || count(value, norm, open[day]!) === 0) return;
+        breaches.push({ kind: name, holder: viewOf(holder), amount: COUNT[value]!, maximum: norm });
+      });
+    const before = busy[dayRow + day]! & open[day]!;
+    check(dayTerms, before | periods);
+    if (before !== 0 || weekTerms.length === 0) return;
+    const isIn = (each: number): boolean => each === day || (busy[dayRow + each]! & open[each]!) !== 0;
+    check(
+      weekTerms,
+      school.slots.weekBitOf.reduce((days, bit, each) => (isIn(each) ? days | bit : days), 0),
+    );
+  });
   return breaches;
 };
 
@@ -173,9 +181,8 @@ const arrive = (trial: Trial, arrival: Arrival): void => {
     const kind = course.rooms!.length === 0 ? 'noSuchRoom' : 'noFreeRoom';
     refuse({ kind, roomType: course.subject.requiresRoomType! }, lessonsInTheWay(trial, course.rooms!, block), course);
   }
-  for (let i = 0; i < bundle.holders.length; i++) {
-    limitBreaches(trial, bundle.holders[i]!, block, from).forEach((breach) => refuse(breach));
-  }
+  weeklyBreaches(trial, arrival).forEach((breach) => refuse(breach));
+  if (block.day !== NONE) limitBreaches(trial, block).forEach((breach) => refuse(breach));
 
   block.lessons = from.flatMap((source) => source.lessons);
   if (block.day !== NONE) block.held.forEach(({ dayRow }) => (trial.busy[dayRow + block.day]! |= block.periods));
