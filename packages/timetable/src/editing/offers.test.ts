@@ -25,7 +25,6 @@ import { applyEdit } from './versionEdits';
 import { waitingIn } from './waiting';
 import { blockAt, weekView } from './weekView';
 
-const DBG = (d, l, e) => e.moves.map((m) => L(m.from) + '>' + L(m.to)).join(' ') + JSON.stringify(brokenRules(d, l)); // DBG
 const SLOW = { timeout: 120_000 };
 const anyChoice = fc.noBias(fc.nat());
 const pickBy = (choice) => (items) => items[choice % items.length];
@@ -61,7 +60,7 @@ const expectSound = (data, lessons, edit) => {
   } = effectBetween(data, lessons, version.lessons);
   expect(edit.effect).toMatchObject(counts);
   if (!canBeChecked(data, lessons)) return;
-  expect(arriveLegally(data, lessons, version.lessons, arrivalsOf(edit)), DBG(data, version.lessons, edit)).toBe(true);
+  expect(arriveLegally(data, lessons, version.lessons, arrivalsOf(edit))).toBe(true);
   if (inspect(data, lessons).conflicts.length > 0) return;
   const [before, after] = [judge(data, lessons), judge(data, version.lessons)];
   for (const name of ['discomfort', ...DISCOMFORT_NAMES]) expect(edit.effect[name]).toBe(after[name] - before[name]);
@@ -130,7 +129,7 @@ test('no move is refused that is legal, and no exchange of two blocks of one len
               (block) =>
                 arriveLegally(data, rest, [...rest, ...block], block) && fits(data, [...rest, ...block], other, moved),
             );
-          expect(isLegal, L(moved) + L(other) + JSON.stringify(verdicts.find((v) => v.cell === cell))).toBe(false);
+          expect(isLegal).toBe(false);
           exchanges++;
         });
       }
