@@ -103,8 +103,8 @@ const surplusBreach = (trial: Trial, { bundle, from }: Arrival, block: BoardBloc
 const weeklyBreaches = (trial: Trial, { bundle, from, length }: Arrival): Breach[] => {
   if (from.length === 1 && from[0]!.held === bundle.holders && from[0]!.length === length) return [];
   return bundle.holders.slice(bundle.classCount).flatMap((holder) => {
-    if (hoursIn(from.filter(({ held }) => held.includes(holder))) >= length) return [];
-    return weeklyBreach(holder, hoursIn(blocksAfter(trial, holder)) + length) ?? [];
+    const added = length - hoursIn(from.filter(({ held }) => held.includes(holder)));
+    return (added > 0 && weeklyBreach(holder, hoursIn(blocksOf(trial.board, holder)) + added)) || [];
   });
 };
 
