@@ -4,10 +4,15 @@ import { type Finding, toRecord } from './finding';
 import type { Values } from './say';
 import type { Vocabulary } from './vocabulary';
 
-export const wordBlocker = ({ say, name, hours, periods }: Vocabulary, blocker: Blocker): Finding => {
+export const wordBlocker = ({ say, name, names, hours, periods }: Vocabulary, blocker: Blocker): Finding => {
   if (blocker.kind === 'nothingToPlace') {
     const key = blocker.missing === 'class' ? 'blocker.noClass' : 'blocker.noRequirement';
     return { text: say(key), advice: say(`${key}Advice`), leadsTo: { to: 'list', type: 'class' } };
+  }
+  if (blocker.kind === 'togetherMismatch') {
+    const key = blocker.field === 'fixed' ? 'blocker.togetherFixed' : 'blocker.togetherHours';
+    const text = say(key, { courses: names('requirement', blocker.requirementIds) });
+    return { text, advice: say(`${key}Advice`), leadsTo: toRecord('requirement', blocker.requirementIds[0]) };
   }
 
   const over = (limit: number, values: Values): Pick<Finding, 'text' | 'advice'> => ({

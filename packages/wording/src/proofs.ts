@@ -1,4 +1,4 @@
-import type { Cell, Proof } from '@school-timetable/timetable';
+import { compile, type Party, type Proof, type SetTime } from '@school-timetable/timetable';
 
 import { type Destination, type Finding, paragraph, toRecord } from './finding';
 import { isolateName } from './isolateName';
@@ -7,23 +7,76 @@ import type { Vocabulary } from './vocabulary';
 type ProofOf<Kind extends Proof['kind']> = Extract<Proof, { kind: Kind }>;
 type Wordings = { [Kind in Proof['kind']]: (words: Vocabulary, proof: ProofOf<Kind>) => Finding };
 
-const TEACHERS: Destination = { to: 'list', type: 'teacher' };
 const ROOMS: Destination = { to: 'list', type: 'room' };
+const EXAMPLES = 2;
 
-const excessOf = ({ hours }: Vocabulary, { needed, available }: Proof): { excess: string } => ({
-  excess: hours(needed - available),
-});
+const toCourse = ({ requirementIds }: Proof): Destination => toRecord('requirement', requirementIds[0]!);
 
-const examplesOf = ({ cells }: Vocabulary, unused: readonly Cell[]): string => cells(unused.slice(0, 2));
+const namesOf = ({ names }: Vocabulary, { type, ids }: Party): string => names(type, ids);
 
-const noteOnReach = ({ say }: Vocabulary, proof: Proof): string | false =>
-  proof.unplaced === 0 && say('proof.onlyWithinReach');
+/** Courses that run together are named as one. */
+const lessonsOf = ({ data, list, block }: Vocabulary, ids: readonly string[]): string => {
+  const bundles = new Map(ids.map((id) => [compile(data).courseById.get(id)!.bundle, id]));
+  return list([...bundles.values()], undefined, (id) => block(id));
+};
 
-const noteOnCommon = ({ say }: Vocabulary, count: number): string | false =>
-  count > 0 && say('proof.besideCommon', { count });
+const holdersOf = ({ data, names }: Vocabulary, type: 'class' | 'teacher', ids: readonly string[]): string => {
+  const holders = ids.flatMap((id) => compile(data).courseById.get(id)![type === 'class' ? 'classes' : 'teachers']);
+  return names(type, [...new Set(holders.map(({ id }) => id))]);
+};
 
-const noteOnCover = ({ say, cells }: Vocabulary, { cover }: ProofOf<'periodShortOfTeachers' | 'periodShortOfRooms'>) =>
-  cover && say('proof.cover', { hours: cover.hours, count: cover.cells.length, cells: cells(cover.cells) });
+/** "5 periods", or "3 stretches of 2 periods" */
+const amountOf = ({ say, periods }: Vocabulary, count: number, length: number): string =>
+  length === 1 ? periods(count) : say('proof.stretches', { count, length });
+
+export const wordTimes = ({ say, list, block, cell }: Vocabulary, times: readonly SetTime[]): string =>
+  list(times, undefined, (time) => say('proof.time', { lesson: block(time.requirementId), cell: cell(time) }));
+
+const wordCrowd = (words: Vocabulary, proof: ProofOf<'crowded'>): Finding => {
+  const { say, cells, data } = words;
+  const { party, length, needed, available, besideIds, closed, requirementIds, classIds, times } = proof;
+  const holder = namesOf(words, party);
+  const leadsTo = party.type === 'room' ? ROOMS : toRecord(party.type, party.ids[0]!);
+  if (
+    party.ids.length === 1 &&
+    besideIds.length === 0 &&
+    times.length === needed &&
+    available > 0 &&
+    !classIds.length
+  ) {
+    const isAtOnce = times.every(({ day, period }) => day === times[0]!.day && period === times[0]!.period);
+    if (isAtOnce) return { text: say('proof.fixedClash', { holder }), advice: say('proof.fixedAdvice'), leadsTo };
+  }
+
+  const ownIds = requirementIds.filter((id) => !besideIds.includes(id));
+  const { bundles } = compile(data).holderById[party.type].get(party.ids[0]!)!;
+  const isAll = party.ids.length > 1 || bundles.every(({ courses }) => ownIds.includes(courses[0]!.record.id));
+  const teachers = party.type === 'teacher' || isAll ? '' : holdersOf(words, 'teacher', ownIds);
+  const need = say(isAll ? 'proof.needs' : 'proof.needsFor', {
+    count: party.ids.length,
+    holder,
+    amount: amountOf(words, needed, length),
+    lessons: lessonsOf(words, ownIds),
+  });
+  const limit = length > 1 ? 'proof.stretchesOpen' : classIds.length > 0 ? 'proof.periodsInReach' : 'proof.periodsOpen';
+  const text = paragraph(
+    need,
+    !!teachers && say('proof.taughtBy', { teachers }),
+    besideIds.length > 0 && say('proof.beside', { lessons: lessonsOf(words, besideIds) }),
+    say(available === 0 ? `${limit}None` : limit, { count: available }),
+    classIds.length > 0 && closed.length > 0 && say('proof.cuts', { cells: cells(closed) }),
+  );
+  const excess = words.hours(proof.unplacedWithoutGaps);
+  const advice =
+    length > 1
+      ? say('proof.stretchesAdvice')
+      : classIds.length > 0
+        ? say('proof.earlierAdvice')
+        : closed.length > 0
+          ? say('proof.openUpAdvice', { cells: cells(closed.slice(0, EXAMPLES)), excess })
+          : say(party.type === 'room' ? 'proof.moreRoomsAdvice' : 'proof.fewerHoursAdvice', { excess });
+  return { text, advice, leadsTo };
+};
 
 const WORDINGS: Wordings = {
   noRoomOfType: ({ say, names }, { roomType, subjectIds }) => ({
@@ -46,156 +99,76 @@ const WORDINGS: Wordings = {
     leadsTo: requirementIds.length === 1 ? toRecord('requirement', requirementIds[0]!) : toRecord('room', roomId),
   }),
 
-  roomsOverbooked: (words, proof) => {
-    const { say, names, hours } = words;
-    const { roomIds, teacherIds, unused } = proof;
-    const key = teacherIds.length > 0 ? 'proof.roomsAndTeachers' : 'proof.roomsOverbooked';
-    const text = say(key, {
-      count: roomIds.length,
-      rooms: names('room', roomIds),
-      roomType: isolateName(proof.roomType ?? ''),
-      teachers: names('teacher', teacherIds),
-      hours: hours(proof.needed),
-      available: proof.available,
-    });
-    return {
-      text: paragraph(text, noteOnCommon(words, proof.commonHours), noteOnReach(words, proof)),
-      advice: say(
-        unused.length > 0 && proof.unplaced > 0 ? 'proof.roomsAndTeachersAdvice' : 'proof.roomsOverbookedAdvice',
-        {
-          ...excessOf(words, proof),
-          cells: examplesOf(words, unused),
-        },
-      ),
-      leadsTo: teacherIds.length > 0 ? toRecord('teacher', teacherIds[0]!) : ROOMS,
-    };
-  },
-
-  commonShortOfSlots: (words, proof) => {
-    const { say, names, hours, periods } = words;
-    const text = say('proof.commonShortOfSlots', {
-      count: proof.subjectIds.length,
-      subjects: names('subject', proof.subjectIds),
-      hours: hours(proof.needed),
-      periods: periods(proof.available),
-    });
-    const teachers = names('teacher', proof.teacherIds);
-    return {
-      text: paragraph(text, noteOnReach(words, proof)),
-      advice: say(proof.unplaced > 0 ? 'proof.commonShortOfSlotsAdvice' : 'proof.teachersOutOfReachAdvice', {
-        teachers,
-        ...excessOf(words, proof),
-      }),
-      leadsTo: toRecord('teacher', proof.teacherIds[0]!),
-    };
-  },
-
-  teacherBesideCommon: (words, proof) => {
-    const { say, name, hours, periods } = words;
-    const teacher = name('teacher', proof.teacherId);
-    const text = say('proof.teacherBesideCommon', {
-      teacher,
-      hours: hours(proof.needed),
-      periods: periods(proof.available),
-    });
-    return {
-      text: paragraph(noteOnCommon(words, proof.commonHours), text),
-      advice: say('proof.teacherBesideCommonAdvice', excessOf(words, proof)),
-      leadsTo: toRecord('teacher', proof.teacherId),
-    };
-  },
-
-  teachersShareSlots: (words, proof) => ({
-    text: words.say('proof.teachersShareSlots', {
-      teachers: words.names('teacher', proof.teacherIds),
-      className: words.name('class', proof.classId),
-      hours: words.hours(proof.needed),
-      periods: words.periods(proof.available),
+  wantedTwice: ({ say, name, courses }, proof) => ({
+    text: say('proof.wantedTwice', {
+      lesson: courses(proof.requirementIds),
+      holder: name(proof.holder.type, proof.holder.id),
     }),
-    advice: words.say('proof.teachersShareSlotsAdvice', {
-      ...excessOf(words, proof),
-      cells: examplesOf(words, proof.unused),
-    }),
-    leadsTo: toRecord('teacher', proof.teacherIds[0]!),
+    advice: say('proof.wantedTwiceAdvice'),
+    leadsTo: toCourse(proof),
   }),
 
-  daysCutShort: ({ say, name, hours, cell, cells }, { classId, cuts, needed, available }) => ({
-    text: say('proof.daysCutShort', {
-      className: name('class', classId),
-      hours: hours(needed),
+  noOpenStart: ({ say, courses }, proof) => {
+    const { length, times, requirementIds } = proof;
+    const key = times.length > 0 ? 'proof.fixedClosed' : length > 1 ? 'proof.noStretch' : 'proof.noPeriod';
+    const text = say(key, { lesson: courses(requirementIds), length });
+    return { text, advice: say(`${key}Advice`), leadsTo: toCourse(proof) };
+  },
+
+  crowded: wordCrowd,
+
+  overLimits: (words, { teacherId, length, needed, available, requirementIds }) => ({
+    text: words.say('proof.overLimits', {
+      teacher: words.name('teacher', teacherId),
+      amount: amountOf(words, needed, length),
+      lessons: lessonsOf(words, requirementIds),
       available,
-      cells: cells(cuts),
     }),
-    advice: say('proof.daysCutShortAdvice', { cell: cell(cuts.reduce((a, b) => (b.period < a.period ? b : a))) }),
-    leadsTo: toRecord('class', classId),
+    advice: words.say('proof.overLimitsAdvice'),
+    leadsTo: toRecord('teacher', teacherId),
   }),
 
-  teachersOutOfReach: ({ say, names, hours, periods, cells }, { teacherIds, classIds, cuts, needed, available }) => {
-    const teachers = names('teacher', teacherIds);
-    const text = say('proof.teachersOutOfReach', {
-      count: teacherIds.length,
-      teachers,
-      classes: names('class', classIds),
-      hours: hours(needed),
-      periods: periods(available),
-    });
-    return {
-      text: paragraph(text, cuts.length > 0 && say('proof.cuts', { cells: cells(cuts) })),
-      advice: say('proof.teachersOutOfReachAdvice', { teachers }),
-      leadsTo: toRecord('teacher', teacherIds[0]!),
-    };
-  },
-
-  periodsShortOfHours: ({ say, name, names, hours, cells }, proof) => ({
-    text: say('proof.periodsShortOfHours', {
-      count: proof.teacherIds.length,
-      className: name('class', proof.classId),
-      cells: cells(proof.cells),
-      teachers: names('teacher', proof.teacherIds),
-      hours: hours(proof.available),
+  tooLate: (words, proof) => ({
+    text: words.say('proof.tooLate', {
+      count: proof.days,
+      className: words.names('class', proof.classIds),
+      lessons: lessonsOf(words, proof.requirementIds),
+      periods: words.periods(proof.needed),
+      hours: words.hours(proof.available),
     }),
-    advice: say('proof.periodsShortOfHoursAdvice', { excess: proof.needed - proof.available }),
-    leadsTo: toRecord('class', proof.classId),
+    advice: words.say(proof.times.length > 0 ? 'proof.fixedAdvice' : 'proof.earlierAdvice'),
+    leadsTo: toCourse(proof),
   }),
 
-  periodShortOfTeachers: (words, proof) => {
-    const { say, names, cell, cellTitle } = words;
-    const text = say(proof.available === 0 ? 'proof.periodWithoutTeacher' : 'proof.periodShortOfTeachers', {
-      count: proof.available,
-      needed: proof.needed,
-      cell: cell(proof.cell),
-      cellTitle: cellTitle(proof.cell),
-      classes: names('class', proof.classIds),
-      teachers: names('teacher', proof.teacherIds),
-    });
-    return {
-      text: paragraph(text, noteOnCover(words, proof)),
-      advice: say('proof.periodShortOfTeachersAdvice', { count: proof.needed - proof.available }),
-      leadsTo: TEACHERS,
-    };
-  },
-
-  periodShortOfRooms: (words, proof) => {
-    const text = words.say('proof.periodShortOfRooms', {
-      needed: proof.needed,
-      cellTitle: words.cellTitle(proof.cell),
-      classes: words.names('class', proof.classIds),
-      rooms: words.names('room', proof.roomIds),
-    });
-    const advice = words.say('proof.periodShortOfRoomsAdvice');
-    return { text: paragraph(text, noteOnCover(words, proof)), advice, leadsTo: ROOMS };
-  },
-
-  periodShortOfClasses: ({ say, names, cell }, proof) => ({
-    text: say('proof.periodShortOfClasses', {
-      needed: proof.needed,
-      cell: cell(proof.cell),
-      teachers: names('teacher', proof.teacherIds),
-      classes: names('class', proof.classIds),
-    }),
-    advice: say('proof.periodShortOfClassesAdvice'),
-    leadsTo: toRecord('teacher', proof.teacherIds[0]!),
+  periodsShortOfHours: (words, { classIds, cells, fillerIds, needed, available }) => ({
+    text: paragraph(
+      words.say('proof.mustFill', { className: words.names('class', classIds), cells: words.cells(cells) }),
+      fillerIds.length === 0
+        ? words.say('proof.noFiller')
+        : words.say('proof.fillers', { lessons: lessonsOf(words, fillerIds), hours: words.hours(available) }),
+    ),
+    advice: words.say('proof.periodsShortOfHoursAdvice', { excess: needed - available }),
+    leadsTo: toRecord('class', classIds[0]!),
   }),
+
+  periodShort: (words, { cell, busy, means, shared, needed, available }) => {
+    const { say } = words;
+    const text = paragraph(
+      say(`proof.${busy.type === 'class' ? 'classes' : 'teachers'}Busy`, {
+        count: needed,
+        cell: words.cell(cell),
+        names: namesOf(words, busy),
+      }),
+      available === 0
+        ? say('proof.noFiller')
+        : say(`proof.${means.type}Means`, { count: available, names: namesOf(words, means) }),
+      shared &&
+        say('proof.shared', { hours: shared.hours, count: shared.cells.length, cells: words.cells(shared.cells) }),
+    );
+    const leadsTo =
+      busy.type === 'teacher' ? toRecord('teacher', busy.ids[0]!) : { to: 'list' as const, type: means.type };
+    return { text, advice: say(`proof.${means.type}MeansAdvice`), leadsTo };
+  },
 
   weekTooThin: (
     { say, names, hours, cell, cells, cellTitle },
@@ -213,7 +186,9 @@ const WORDINGS: Wordings = {
       }),
       say(count > 0 ? 'proof.weekHoldsWithOthers' : 'proof.weekHolds', { count, available, hours: hours(needed) }),
     );
-    if (absentIds.length === 0) return { text, advice: say('proof.tooFewTeachersAdvice'), leadsTo: TEACHERS };
+    if (absentIds.length === 0) {
+      return { text, advice: say('proof.tooFewTeachersAdvice'), leadsTo: { to: 'list', type: 'teacher' } };
+    }
     const teachers = names('teacher', absentIds);
     return {
       text,
@@ -224,11 +199,20 @@ const WORDINGS: Wordings = {
 };
 
 /** The argument alone, as the cause of an unplaced lesson or a gap. */
-export const wordArgument = (words: Vocabulary, proof: Proof): Finding =>
-  (WORDINGS[proof.kind] as (words: Vocabulary, proof: Proof) => Finding)(words, proof);
+export const wordArgument = (words: Vocabulary, proof: Proof): Finding => {
+  const finding = (WORDINGS[proof.kind] as (words: Vocabulary, proof: Proof) => Finding)(words, proof);
+  const { times } = proof;
+  const fixed = times.length > 0 && words.say('proof.fixed', { count: times.length, times: wordTimes(words, times) });
+  return { ...finding, text: paragraph(finding.text, fixed) };
+};
 
 export const wordProof = (words: Vocabulary, proof: Proof): Finding => {
   const argument = wordArgument(words, proof);
   const figure = proof.unplacedWithoutGaps > proof.unplaced ? 'unplacedWithoutGaps' : 'unplaced';
   return { ...argument, text: paragraph(argument.text, words.say(`proof.${figure}`, { count: proof[figure] })) };
 };
+
+export const wordGapsToAllow = ({ say, classNames }: Vocabulary, classIds: readonly string[]): Finding => ({
+  text: say('proof.gapsToAllow', { classes: classNames(classIds) }),
+  leadsTo: toRecord('class', classIds[0]!),
+});

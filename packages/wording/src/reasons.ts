@@ -1,9 +1,18 @@
-import type { Cause, Conflict, ExplainedGap, ExplainedUnplaced, Report } from '@school-timetable/timetable';
+import {
+  cachedByIdentity,
+  type Cause,
+  type Conflict,
+  type ExplainedGap,
+  type ExplainedUnplaced,
+  type Proof,
+  type Report,
+  teacherIdsOf,
+} from '@school-timetable/timetable';
 
 import { wordBlocker } from './blockers';
 import { wordConflict, wordRefusal } from './conflicts';
 import { type Destination, type Finding, paragraph, toRecord, toTimetable } from './finding';
-import { wordArgument } from './proofs';
+import { wordArgument, wordTimes } from './proofs';
 import type { Vocabulary } from './vocabulary';
 
 type Explanation = Omit<Finding, 'text'>;
@@ -12,10 +21,21 @@ const REFUSALS_SHOWN = 3;
 
 const asCause = ({ text, ...rest }: Finding): Explanation => ({ ...rest, cause: text });
 
+/** One proof may explain thousands of lessons. */
+const causesFromProofs = cachedByIdentity((words: Vocabulary) =>
+  cachedByIdentity((proof: Proof) => asCause(wordArgument(words, proof))),
+);
+
 const explainCause = (words: Vocabulary, cause: Cause, { proofs }: Report, place: Destination | null): Explanation => {
   if (cause.kind === 'blocked') return asCause(wordBlocker(words, cause.blocker));
-  if (cause.kind === 'impossible') return asCause(wordArgument(words, proofs[cause.proof]!));
+  if (cause.kind === 'impossible') return causesFromProofs(words)(proofs[cause.proof]!);
   const { say, name, list } = words;
+  if (cause.kind === 'pinned') {
+    const { pins } = cause;
+    const values = { count: pins.length, times: wordTimes(words, pins) };
+    const leadsTo = words.placeOf(words.requirement(pins[0]!.requirementId)!, pins[0]!);
+    return { cause: say('reason.pinned', values), advice: say('reason.pinnedAdvice', values), leadsTo };
+  }
   const [tightest] = cause.bottlenecks;
   if (!tightest) return { cause: say('reason.notFound'), advice: say('reason.generateAgainAdvice'), leadsTo: place };
   const names = list(cause.bottlenecks.map(({ type, id }) => name(type, id)));
@@ -48,19 +68,14 @@ const explainUnplaced = (
         leadsTo: placeOf(requirement, reason.cell),
       };
     case 'noFreeSlot': {
-      const count = reason.refusals.length;
+      const count = reason.free;
       const refusals = listRefusals(words, reason.refusals, (refusal) =>
         refusal.cell
           ? say('reason.refusalAt', { refusal: wordRefusal(words, refusal), cell: cell(refusal.cell) })
           : wordRefusal(words, refusal),
       );
-      const neverFree = requirement.classId === null ? 'reason.neverAllFree' : 'reason.neverFree';
       return {
-        cause: say(count > 0 ? 'reason.noFreeSlot' : neverFree, {
-          count,
-          refusals,
-          className: words.className(requirement.classId),
-        }),
+        cause: say(refusals ? 'reason.noFreeSlot' : 'reason.neverFree', { count, refusals }),
         advice: say('reason.makeRoomAdvice'),
         leadsTo: placeOf(requirement, reason.refusals[0]?.cell ?? null),
       };
@@ -74,7 +89,7 @@ export const wordUnplaced = (words: Vocabulary, unplaced: ExplainedUnplaced, rep
   text: words.say('report.unplaced', {
     count: unplaced.hours,
     lesson: words.name('requirement', unplaced.requirementId),
-    teacher: words.name('teacher', words.requirement(unplaced.requirementId)!.teacherId),
+    teacher: words.teacherName(teacherIdsOf(words.requirement(unplaced.requirementId)!)[0] ?? null),
   }),
   ...explainUnplaced(words, unplaced, report),
 });

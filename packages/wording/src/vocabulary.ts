@@ -43,7 +43,7 @@ export type Vocabulary = {
   teacherName: (id: string | null) => string;
   subjectOf: (requirementId: string) => string;
   subjectsOf: (requirementIds: readonly string[]) => string;
-  list: (items: readonly string[], longest?: number) => string;
+  list: <Item = string>(items: readonly Item[], longest?: number, word?: (item: Item) => string) => string;
   hours: (count: number) => string;
   periods: (count: number) => string;
   /** `day`, `cell` and `cells` go inside a sentence, and `cellTitle` starts one. */
@@ -140,7 +140,7 @@ export const createVocabulary = (
     teacherName: (id) => (id === null ? say('terms.noTeacher') : name('teacher', id)),
     subjectOf: (id) => subjectsOf([id]),
     subjectsOf,
-    list: (items, longest) => listOf(items, String, longest),
+    list: (items, longest, word = String) => listOf(items, word, longest),
     hours: (count) => say('terms.hours', { count }),
     periods: (count) => say('terms.periods', { count }),
     day: (number) => day(number),

@@ -24,7 +24,7 @@ import { wordConflict, wordOverMaximum, wordRefusal } from './conflicts';
 import { wordDiscomfortCase, wordSmallRoom } from './discomfort';
 import { wordChain, wordChanged, wordEffect, wordMoves, wordRepair, wordSummary, wordVerdict } from './edits';
 import type { Finding } from './finding';
-import { wordProof } from './proofs';
+import { wordGapsToAllow, wordProof } from './proofs';
 import { wordGap, wordPromise, wordUnplaced } from './reasons';
 import type { WordingLanguage } from './say';
 import { createVocabulary } from './vocabulary';
@@ -40,6 +40,8 @@ export type Wording = {
 
   blocker: (blocker: Blocker) => Finding;
   proof: (proof: Proof) => Finding;
+  /** For the classes that `findGapsToAllow` gives. */
+  gapsToAllow: (classIds: readonly string[]) => Finding;
 
   promise: (report: Report) => string;
   unplaced: (unplaced: ExplainedUnplaced, report: Report) => Finding;
@@ -84,6 +86,7 @@ export const createWording = (
     cell: words.cellTitle,
     blocker: (blocker) => wordBlocker(words, blocker),
     proof: (proof) => wordProof(words, proof),
+    gapsToAllow: (classIds) => wordGapsToAllow(words, classIds),
     promise: (report) => wordPromise(words, report),
     unplaced: (unplaced, report) => wordUnplaced(words, unplaced, report),
     gap: (gap, report) => wordGap(words, gap, report),

@@ -1,74 +1,91 @@
+// Whether one edit by hand would place a lesson or close a gap, and if not, what stops it.
+import { type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../compile';
 import type { Cell } from '../entities/week';
-import { spanOf } from '../numbering/dayMasks';
-import { NONE } from '../numbering/slots';
-import { type Board, occupantsAt } from '../numbering/formerRules/board';
-import type { Conflict } from '../numbering/formerRules/conflict';
-import { tryPlacement } from '../numbering/formerRules/placement';
+import type { Conflict } from '../rules';
+import { blocksOf, type Board, type BoardBlock, isFixed, isSameCell } from '../rules/board';
+import { tryChange } from '../rules/trial';
 import type { GapReason, UnplacedReason } from './reason';
+import { before } from './survey';
 
-/**
- * The slots in which all these classes are free. The `snug` ones open no gap: first those that close one, then the ends
- * of the shortest days.
- */
-const freeSlotsOf = ({ school, busy }: Board, classes: readonly number[]): { snug: number[]; apart: number[] } => {
-  const { dayCount, dayLength, firstOfDay, bitOf } = school.slots;
-  const gaps: number[] = [];
-  const dayEnds: number[] = [];
-  const apart: number[] = [];
-  for (let day = 0; day < dayCount; day++) {
-    let taken = 0;
-    let shortestSpan = dayLength[day]!;
-    for (const schoolClass of classes) {
-      const mask = busy[schoolClass * dayCount + day]!;
-      taken |= mask;
-      shortestSpan = Math.min(shortestSpan, spanOf(mask));
-    }
-    for (let i = 0; i < dayLength[day]!; i++) {
-      if ((taken >> i) & 1) continue;
-      (i < shortestSpan ? gaps : i === shortestSpan ? dayEnds : apart).push(firstOfDay[day]! + i);
-    }
-  }
-  return { snug: gaps.concat(dayEnds.sort((a, b) => bitOf[a]! - bitOf[b]!)), apart };
+const REFUSALS_KEPT = 6;
+
+const refusalOf = (
+  board: Board,
+  bundle: Bundle,
+  length: number,
+  cell: Cell,
+  from: BoardBlock[] = [],
+): Conflict | undefined => tryChange(board, [{ bundle, length, cell, from, manual: true }]).conflicts[0];
+
+/** The length of the shortest lesson that a bundle lacks. */
+const missingLength = (board: Board, bundle: Bundle): number => {
+  const lengths = bundle.kinds.flatMap(({ length, count }) => new Array<number>(count).fill(length));
+  for (const { length } of blocksOf(board, bundle))
+    if (lengths.includes(length)) lengths.splice(lengths.indexOf(length), 1);
+  return lengths.length > 0 ? Math.min(...lengths) : 1;
 };
 
-/** Whether one more lesson of a requirement can be put in by hand, and if not, what stops it. */
-export const tryToPlace = (board: Board, requirement: number): UnplacedReason => {
-  const { data, slots, classOf } = board.school;
-  const classes = classOf[requirement] === NONE ? data.classes.map((_, i) => i) : [classOf[requirement]!];
-  const { snug, apart } = freeSlotsOf(board, classes);
-  const refusals: Conflict[] = [];
-  for (const slot of snug.concat(apart)) {
-    const cell = slots.cells[slot]!;
-    const [refusal] = tryPlacement(board, requirement, cell).conflicts;
-    if (!refusal) return { kind: 'placeable', cell, opensGap: refusals.length >= snug.length };
-    refusals.push(refusal);
-  }
-  return { kind: 'noFreeSlot', refusals };
+const startsFreeFor = (
+  { school: { slots }, busy }: Board,
+  holders: readonly Holder[],
+  length: number,
+  day: number,
+): number => {
+  let free = slots.usable[day]!;
+  for (let i = 0; i < holders.length; i++) free &= holders[i]!.open[day]! & ~busy[holders[i]!.dayRow + day]!;
+  return startsIn(slots, free, length);
 };
 
-const lastLessonsOf = (board: Board, schoolClass: number): number[] => {
-  const { dayCount, firstOfDay } = board.school.slots;
-  return firstOfDay.flatMap((first, day) => {
-    const span = spanOf(board.busy[schoolClass * dayCount + day]!);
-    const lessons = span === 0 ? [] : occupantsAt(board, schoolClass, first + span - 1);
-    return lessons.length === 1 ? lessons : [];
+/** The best place for one more lesson: in a gap, then at the end of the shortest day, then anywhere. */
+export const findPlace = (board: Board, bundle: Bundle): Extract<UnplacedReason, { kind: 'placeable' }> | null => {
+  const { school, busy } = board;
+  const length = missingLength(board, bundle);
+  const strict = bundle.holders.filter(({ gapsAllowed }) => !gapsAllowed);
+  const places = school.slots.usable.flatMap((_, day) => {
+    let starts = bundle.kinds.reduce((mask, kind) => mask | (kind.length === length ? kind.starts[day]! : 0), 0);
+    starts &= startsFreeFor(board, bundle.holders, length, day);
+    for (const { rooms } of starts === 0 ? [] : bundle.picking) {
+      starts &= rooms!.reduce((mask, room) => mask | startsFreeFor(board, [room], length, day), 0);
+    }
+    return slotsIn(school.slots, day, starts).map((slot) => {
+      const bit = school.slots.bitOf[slot]!;
+      const afterLast = strict.map(({ open, dayRow }) => open[day]! & ~UP_TO_LAST[busy[dayRow + day]!]!);
+      const opensGap = afterLast.some((periods) => before(periods, bit) !== 0);
+      const rank = opensGap ? 1 << school.slots.width : afterLast.some((periods) => periods & bit) ? bit : 0;
+      return { cell: school.slots.cells[slot]!, opensGap, rank };
+    });
   });
+  const best = places.sort((a, b) => a.rank - b.rank).find(({ cell }) => !refusalOf(board, bundle, length, cell));
+  return best ? { kind: 'placeable', cell: best.cell, opensGap: best.opensGap } : null;
 };
 
-/** Whether a gap can be closed by one edit: placing one of the `waiting` requirements, or moving a lesson up. */
-export const tryToClose = (board: Board, schoolClass: number, cell: Cell, waiting: readonly number[]): GapReason => {
-  const { data, classOf } = board.school;
+export const listRefusals = (board: Board, bundle: Bundle): UnplacedReason => {
+  const { slots } = board.school;
+  const length = missingLength(board, bundle);
+  const pupils = bundle.holders.slice(0, bundle.classCount || 1);
+  const free = slots.usable.flatMap((_, day) => slotsIn(slots, day, startsFreeFor(board, pupils, length, day)));
+  const refusals = free
+    .slice(0, REFUSALS_KEPT)
+    .flatMap((at) => refusalOf(board, bundle, length, slots.cells[at]!) ?? []);
+  return { kind: 'noFreeSlot', free: free.length, refusals };
+};
+
+/** By placing one of the `waiting` bundles, or by moving up a day's last lesson, if no other class shares it. */
+export const tryToClose = (board: Board, schoolClass: Holder, cell: Cell, waiting: readonly Bundle[]): GapReason => {
   const refusals: Conflict[] = [];
-  for (const requirement of waiting) {
-    const [refusal] = tryPlacement(board, requirement, cell).conflicts;
-    if (!refusal) return { kind: 'fillable', requirementId: data.requirements[requirement]!.id };
+  for (const bundle of waiting) {
+    const refusal = refusalOf(board, bundle, missingLength(board, bundle), cell);
+    if (!refusal) return { kind: 'fillable', requirementId: bundle.courses[0]!.record.id };
     refusals.push(refusal);
   }
-  for (const lesson of lastLessonsOf(board, schoolClass)) {
-    const requirement = board.requirementOf[lesson]!;
-    if (board.classOf[lesson] !== schoolClass || classOf[requirement] !== schoolClass) continue;
-    const [refusal] = tryPlacement(board, requirement, cell, { moving: lesson }).conflicts;
-    if (!refusal) return { kind: 'closable', lesson };
+  const blocks = blocksOf(board, schoolClass);
+  for (const block of blocks) {
+    const { bundle, length, day, periods } = block;
+    if (bundle?.classCount !== 1 || bundle.holders[0] !== schoolClass || periods === 0 || isFixed(block)) continue;
+    if (board.busy[schoolClass.dayRow + day]! > UP_TO_LAST[periods]!) continue;
+    if (blocks.some((other) => other !== block && isSameCell(other.cell, block.cell))) continue;
+    const refusal = refusalOf(board, bundle, length, cell, [block]);
+    if (!refusal) return { kind: 'closable', lesson: block.lessons[0]! };
     refusals.push(refusal);
   }
   return { kind: 'nothingFits', refusals };

@@ -1,89 +1,81 @@
+// Periods that a class must fill to have no gap, against the lessons that can fill them.
+import { COUNT, countAll, type Holder } from '../compile';
 import type { Work } from '../work';
-import { figuresOf, findCrowds } from './crowding';
-import { groupsOf, sum } from './lists';
+import { distinct, sum, sumOfLargest } from './lists';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';
 import {
-  availableAt,
-  cellsWithTooFew,
-  curriculumOf,
-  hoursOfAll,
-  idsOf,
-  isCutShort,
-  isWithin,
+  before,
+  conclude,
+  courseIdsOf,
+  coverOf,
+  earliest,
+  fixedTimesIn,
+  hoursOf,
+  slotsOf,
   type Survey,
-  teachersOfAll,
 } from './survey';
-import { alone, outOfReach } from './teacherProofs';
 
-function* proveSharedSlots(survey: Survey, schoolClass: number): Work<Proof[]> {
-  const classId = survey.data.classes[schoolClass]!.id;
-  const crowds = yield* findCrowds(survey, survey.requirementsOfClass[schoolClass]!.map(alone), 1);
-  return crowds.flatMap((crowd): Proof | Proof[] => {
-    const { own, common, teacherIds, withoutGaps } = crowd;
-    // The proofs about common courses and single teachers tell these better.
-    if (own.length === 0 || teacherIds.length === 1) return [];
-    if (withoutGaps) return outOfReach(survey, crowd);
-    const requirements = own.concat(common);
-    const unused = cellsWithTooFew(survey, teachersOfAll(survey, requirements), 1);
-    // With every slot in use, the class simply has too many hours, as the pre-check says.
-    if (unused.length === 0) return [];
-    return { kind: 'teachersShareSlots', classId, teacherIds, unused, ...figuresOf(survey, crowd, requirements) };
+/** By day: the periods in which a holder has a lesson in every timetable that has all its lessons and no gap. */
+export const periodsToFill = (survey: Survey, { number, open, gapsAllowed }: Holder): number[] => {
+  const lots = survey.ofHolder[number]!;
+  const cover = coverOf(survey, lots);
+  const spare = countAll(cover) - hoursOf(lots);
+  if (gapsAllowed || spare < 0) return cover.map((mask) => (spare === 0 ? mask : 0));
+  const periods = cover.map((mask, day) => earliest(open[day]!, COUNT[mask]! - spare));
+  for (const { starts, length } of lots) {
+    if (starts.filter(Boolean).length !== 1) continue;
+    const day = starts.findIndex(Boolean);
+    periods[day]! |= earliest(open[day]!, COUNT[before(open[day]!, starts[day]!)]! + length);
+  }
+  return periods;
+};
+
+/** Every day that has one of the late lessons needs other lessons before it. */
+const proveTooLate = (survey: Survey, schoolClass: Holder): Proof[] => {
+  const lots = survey.ofHolder[schoolClass.number]!;
+  const waitsFor = (masks: readonly number[]): number[] =>
+    masks.flatMap((mask, day) => (mask === 0 ? [] : COUNT[before(schoolClass.open[day]!, mask)]!));
+  const waits = lots.map(({ starts }) => Math.min(...waitsFor(starts)));
+  return distinct(waits.filter((wait) => wait > 0 && wait < Infinity)).flatMap((wait) => {
+    const late = lots.filter((_, i) => waits[i]! >= wait);
+    const cover = coverOf(survey, late);
+    const sizes = cover.map((mask) => COUNT[mask]!);
+    const shortestWaits = waitsFor(cover).sort((a, b) => a - b);
+    const available = hoursOf(lots) - hoursOf(late);
+    const days = shortestWaits.findIndex((_, i) => sumOfLargest(sizes, i + 1) >= hoursOf(late)) + 1;
+    const needed = sum(shortestWaits.slice(0, days));
+    if (needed <= available) return [];
+    const daysInReach = shortestWaits.findIndex((_, i) => sum(shortestWaits.slice(0, i + 1)) > available);
+    const lost = hoursOf(late) - sumOfLargest(sizes, daysInReach);
+    return conclude({ kind: 'tooLate', days, needed, available }, late, lost, [schoolClass]);
+  });
+};
+
+function* proveShortOfHours(survey: Survey, schoolClass: Holder): Work<Proof[]> {
+  const { cells, dayOf, bitOf } = survey.school.slots;
+  const lots = survey.ofHolder[schoolClass.number]!;
+  const claims = slotsOf(survey, periodsToFill(survey, schoolClass)).map((slot) => ({
+    cell: cells[slot]!,
+    count: 1,
+    options: lots.filter(({ cover }) => cover[dayOf[slot]!]! & bitOf[slot]!),
+  }));
+  if (survey.pace(4 * claims.length * lots.length)) yield;
+  const shortages = yield* findShortages(claims, (lot: (typeof lots)[0]) => lot.count * lot.length, survey.pace);
+  return shortages.map(({ claims: short, missing }) => {
+    const cells = short.map(({ cell }) => cell);
+    const facts = { cells, fillerIds: courseIdsOf(short.flatMap(({ options }) => options)), needed: cells.length };
+    const argument = { kind: 'periodsShortOfHours', ...facts, available: cells.length - missing } as const;
+    const times = fixedTimesIn(lots).filter(({ day }) => cells.some((cell) => cell.day === day));
+    return { ...conclude(argument, lots, 1, [schoolClass]), times };
   });
 }
 
-const proveDaysCutShort = (survey: Survey, schoolClass: number): Proof[] => {
-  if (!isCutShort(survey, schoolClass)) return [];
-  const needed = survey.classHours[schoolClass]!;
-  const available = sum(survey.reach[schoolClass]!);
-  return [
-    {
-      kind: 'daysCutShort',
-      classId: survey.data.classes[schoolClass]!.id,
-      cuts: survey.cuts[schoolClass]!,
-      needed,
-      available,
-      unplaced: 0,
-      unplacedWithoutGaps: needed - available,
-      requirementIds: idsOf(survey.data.requirements, curriculumOf(survey, schoolClass)),
-    },
-  ];
-};
-
-function* provePeriodsShortOfHours(survey: Survey, schoolClass: number): Work<Proof[]> {
-  const { data, slots, pace } = survey;
-  const curriculum = curriculumOf(survey, schoolClass);
-  const loads = groupsOf(curriculum, (requirement) => survey.teacherOf[requirement]!);
-  const teachers = [...loads.keys()];
-  const hours = new Map(teachers.map((teacher) => [teacher, hoursOfAll(survey, loads.get(teacher)!)]));
-  const claims = slots.cells.flatMap((cell, slot) =>
-    isWithin(survey, survey.mustHold[schoolClass]!, slot)
-      ? { cell, count: 1, options: availableAt(survey, teachers, slot) }
-      : [],
-  );
-  if (pace(10 * slots.count + 2 * claims.length * teachers.length)) yield;
-
-  return (yield* findShortages(claims, (teacher) => hours.get(teacher)!, pace)).map(({ claims, missing }) => ({
-    kind: 'periodsShortOfHours',
-    classId: data.classes[schoolClass]!.id,
-    teacherIds: idsOf(
-      data.teachers,
-      claims.flatMap((claim) => claim.options),
-    ),
-    cells: claims.map((claim) => claim.cell),
-    needed: claims.length,
-    available: claims.length - missing,
-    unplaced: 0,
-    unplacedWithoutGaps: 1,
-    requirementIds: idsOf(data.requirements, curriculum),
-  }));
-}
-
-export function* proveClasses(survey: Survey): Work<Proof[]> {
+export function* proveClasses(survey: Survey, withoutGaps: Survey): Work<Proof[]> {
   const proofs: Proof[] = [];
-  for (let schoolClass = 0; schoolClass < survey.data.classes.length; schoolClass++) {
-    proofs.push(...proveDaysCutShort(survey, schoolClass), ...(yield* proveSharedSlots(survey, schoolClass)));
-    if (!isCutShort(survey, schoolClass)) proofs.push(...(yield* provePeriodsShortOfHours(survey, schoolClass)));
+  for (const schoolClass of survey.school.classes.filter(({ gapsAllowed }) => !gapsAllowed)) {
+    proofs.push(...proveTooLate(survey, schoolClass), ...(yield* proveShortOfHours(withoutGaps, schoolClass)));
+    if (survey.pace(100 * schoolClass.bundles.length)) yield;
   }
   return proofs;
 }

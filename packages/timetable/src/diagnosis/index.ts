@@ -1,5 +1,6 @@
-export * from './precheck';
+export { isProvedBest, provePins } from './causes';
+export { type Blocker, precheck } from './precheck';
 export * from './proof';
 export * from './reason';
 export * from './report';
-export * from './searchProofs';
+export { searchProofs } from './searchProofs';

@@ -1,78 +1,68 @@
+import type { HolderType, RecordRef } from '../entities/records';
 import type { Cell } from '../entities/week';
 
-/** How many lessons no timetable can place, at the least. */
+/** How many periods, summed over courses, no timetable can place, at the least. */
 export type Shortfall = {
-  /** In any legal timetable. 0 when only the promise of no empty hours stands in the way. */
+  /** In any legal timetable. 0 when the argument rests on the no-gap rule. */
   unplaced: number;
   /** In any legal timetable with no class gap. */
   unplacedWithoutGaps: number;
 };
 
-/** A shortfall that falls among these requirements. */
+/** A shortfall that falls among these courses. */
 export type Loss = Shortfall & { requirementIds: string[] };
 
-/** A period, and for how many of the classes it has a teacher. */
-export type ThinPeriod = Cell & { classes: number };
+/** Records of one type. */
+export type Party = { type: HolderType; ids: string[] };
 
-/** When a common course could take a short period: how many hours they have, and all the periods that need them. */
-export type CommonCover = { hours: number; cells: Cell[] };
+/** The start of a fixed or pinned lesson. */
+export type SetTime = Cell & { requirementId: string; length: number };
 
-type Argument =
-  /** Hours of these subjects, and no room. */
+export type Argument = { needed: number; available: number } & (
   | { kind: 'noRoomOfType'; roomType: string; subjectIds: string[] }
-  /** Hours held in a named room that is not of the subject's type. */
   | { kind: 'roomOfWrongType'; roomType: string; subjectId: string; roomId: string }
+  /** Two of the courses that run together need this teacher or room. */
+  | { kind: 'wantedTwice'; holder: RecordRef<HolderType> }
+  /** Lessons of this length have no start that is open to all whom they need. A closed fixed time is in `times`. */
+  | { kind: 'noOpenStart'; length: number }
   /**
-   * Hours in one room, or in the rooms of a type, against what they can hold beside `commonHours` of common courses.
-   * `teacherIds` is empty unless their availability is part of the cause; `unused` are the slots
-   * that too few of them can use.
+   * Stretches of `length` periods that a class, a teacher or some rooms need, against those open to the lessons. The
+   * courses `besideIds` are not theirs, but clash with each of theirs. `closed` are periods that none of the lessons can
+   * use, and would help if they could.
    */
-  | {
-      kind: 'roomsOverbooked';
-      roomType: string | null;
-      roomIds: string[];
-      teacherIds: string[];
-      unused: Cell[];
-      commonHours: number;
-    }
-  /** Hours of common courses against the slots open to them. */
-  | { kind: 'commonShortOfSlots'; subjectIds: string[]; teacherIds: string[] }
-  /** A teacher's hours against the slots that common courses leave them. */
-  | { kind: 'teacherBesideCommon'; teacherId: string; commonHours: number }
-  /** These teachers' hours in one class against the slots in which any of them is available; `unused` are the rest. */
-  | { kind: 'teachersShareSlots'; classId: string; teacherIds: string[]; unused: Cell[] }
-  /** A class's hours against the slots before `cuts`, periods in which none of its teachers is available. */
-  | { kind: 'daysCutShort'; classId: string; cuts: Cell[] }
-  /** These teachers' hours against their available slots that the classes can reach without a gap. */
-  | { kind: 'teachersOutOfReach'; classIds: string[]; teacherIds: string[]; cuts: Cell[] }
-  /** Periods that a class must fill against the hours of the only teachers available then. */
-  | { kind: 'periodsShortOfHours'; classId: string; teacherIds: string[]; cells: Cell[] }
-  /** Classes that must have a lesson in a period against their teachers available then. */
-  | { kind: 'periodShortOfTeachers'; cell: Cell; classIds: string[]; teacherIds: string[]; cover: CommonCover | null }
-  /** Classes that must have a lesson in a period against the rooms that they can use. */
-  | { kind: 'periodShortOfRooms'; cell: Cell; classIds: string[]; roomIds: string[]; cover: CommonCover | null }
-  /** Teachers with no slot to spare against the classes that they can teach in a period. */
-  | { kind: 'periodShortOfClasses'; cell: Cell; teacherIds: string[]; classIds: string[] }
+  | { kind: 'crowded'; party: Party; length: number; besideIds: string[]; closed: Cell[] }
+  /** The same, against what a teacher's daily and days maximum allow. */
+  | { kind: 'overLimits'; teacherId: string; length: number }
+  /** The periods that come before these courses' lessons, on the `days` that they take, against the class's other hours. */
+  | { kind: 'tooLate'; days: number }
+  /** Periods that a class must fill, against the hours of the only courses that can be held then. */
+  | { kind: 'periodsShortOfHours'; cells: Cell[]; fillerIds: string[] }
   /**
-   * These classes' hours against what the week holds, given that a class with no teacher in one period can have no
-   * later lesson that day. The costliest of `thinPeriods` comes first; `absentIds` are the teachers whose
-   * presence then would help, those with the most hours first.
+   * Classes or teachers that must be `busy` in a period, against the teachers, rooms or classes that their lessons then
+   * need. Shared lessons could save `shared.hours` of the `shared.cells` like it.
    */
-  | { kind: 'weekTooThin'; classIds: string[]; thinPeriods: ThinPeriod[]; absentIds: string[] };
+  | { kind: 'periodShort'; cell: Cell; busy: Party; means: Party; shared: { hours: number; cells: Cell[] } | null }
+  /**
+   * The classes' hours against what the week holds, given that a class with no teacher in one period can have no later
+   * lesson that day. Each of `thinPeriods` has a teacher for only so many `classes`, and the costliest comes first.
+   * `absentIds` are the teachers whose presence then would help, those with the most hours first.
+   */
+  | { kind: 'weekTooThin'; thinPeriods: (Cell & { classes: number })[]; absentIds: string[] }
+);
 
 /**
  * Shows that no timetable has every lesson and no gap, because something is `needed` more often than it is
- * `available`.
+ * `available`. It rests on the no-gap rule of `classIds`, and on the fixed or pinned `times`.
  */
-export type Proof = Argument & Loss & { needed: number; available: number };
+export type Proof = Argument & Loss & { classIds: string[]; times: SetTime[] };
 
-/** Proofs that share no requirement add up. */
+/** Proofs that share no course add up. */
 const addUp = (proofs: readonly Loss[], figure: keyof Shortfall): number => {
   const density = (proof: Loss): number => proof[figure] / proof.requirementIds.length;
   const counted = new Set<string>();
   let sum = 0;
   let largest = 0;
-  for (const proof of [...proofs].sort((a, b) => density(b) - density(a))) {
+  for (const proof of proofs.filter((each) => each[figure] > 0).sort((a, b) => density(b) - density(a))) {
     largest = Math.max(largest, proof[figure]);
     if (proof.requirementIds.some((id) => counted.has(id))) continue;
     proof.requirementIds.forEach((id) => counted.add(id));

@@ -1,13 +1,19 @@
+import type { HolderType, RecordRef } from '../entities/records';
 import type { Cell } from '../entities/week';
-import type { Bottleneck } from '../generator/generation';
-import type { Conflict } from '../rules/conflict';
+import type { Conflict } from '../rules';
 import type { Blocker } from './precheck';
+import type { SetTime } from './proof';
+
+/** A record that the search fought over, and how many evictions it caused. */
+export type Bottleneck = RecordRef<HolderType> & { evictions: number };
 
 /** What the school's data or the search has to say, when no simple edit would help. */
 export type Cause =
   | { kind: 'blocked'; blocker: Blocker }
   /** `proof` is a place in the report's `proofs`. */
   | { kind: 'impossible'; proof: number }
+  /** No timetable with these pins has every lesson and no gap. */
+  | { kind: 'pinned'; pins: SetTime[] }
   /** No proof was found, so it may be possible. The bottlenecks that it shares come first. */
   | { kind: 'notFound'; bottlenecks: Bottleneck[] };
 
@@ -16,8 +22,8 @@ export type UnplacedReason =
   /** It is in the timetable, but does not count while it breaks a rule. */
   | { kind: 'inConflict'; conflict: Conflict }
   | { kind: 'placeable'; cell: Cell; opensGap: boolean }
-  /** One refusal for each slot in which its class is free; none when the class never is. */
-  | { kind: 'noFreeSlot'; refusals: Conflict[] };
+  /** Its classes are free for it at `free` times, of which the first few have a refusal each. */
+  | { kind: 'noFreeSlot'; free: number; refusals: Conflict[] };
 
 export type GapReason =
   | Cause

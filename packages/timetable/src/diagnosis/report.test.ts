@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { blockersAt } from '../editing';
 import { usableCells } from '../entities/week';
-import { blockersAt, inspect } from '../rules';
+import { inspect } from '../rules';
 import { buildLesson, buildSchool, damagedTimetables, impossibleSchools, judge, madeUpTimetable } from '../testing';
 import { composeReport, createReport, summariseReport } from './report';
 import { searchProofs } from './searchProofs';

@@ -1,16 +1,14 @@
+import type { Bundle, Holder } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson, ReportSummary } from '../entities/version';
-import type { Bottleneck } from '../generator/generation';
-import { NONE } from '../numbering/slots';
-import { type Board, boardOf } from '../numbering/formerRules/board';
-import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules/inspect';
+import { groupBy } from '../groupBy';
+import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules';
+import { boardOf, isPinned } from '../rules/board';
 import { finish, type Work } from '../work';
-import { tryToClose, tryToPlace } from './byHand';
-import { type Causes, createCauses } from './causes';
-import { groupsOf } from './lists';
-import { createPace } from './pace';
+import { findPlace, listRefusals, tryToClose } from './byHand';
+import { type Causes, findCauses } from './causes';
 import type { Proof } from './proof';
-import type { GapReason, UnplacedReason } from './reason';
+import type { Bottleneck, Cause, GapReason, UnplacedReason } from './reason';
 
 export type ExplainedUnplaced = Unplaced & { reason: UnplacedReason };
 export type ExplainedGap = ClassCell & { reason: GapReason };
@@ -24,52 +22,6 @@ export type Report = Omit<Inspection, 'unplaced' | 'classGaps'> & {
   promiseHolds: boolean;
 };
 
-/** The steps that one question to the rule book is worth. */
-const STEPS_A_QUESTION = 300;
-
-const questionsFor = (reason: UnplacedReason | GapReason): number =>
-  'refusals' in reason ? reason.refusals.length + 1 : 2;
-
-function* explainUnplaced(board: Board, inspection: Inspection, causes: Causes): Work<ExplainedUnplaced[]> {
-  const uncounted = groupsOf(inspection.uncounted, (lesson) => board.requirementOf[lesson]);
-  const pace = createPace();
-  const explained: ExplainedUnplaced[] = [];
-  for (const unplaced of inspection.unplaced) {
-    const requirement = board.school.requirementNumber.get(unplaced.requirementId)!;
-    let reason: UnplacedReason =
-      unplaced.missing === 0
-        ? { kind: 'inConflict', conflict: inspection.conflictsOfLesson.get(uncounted.get(requirement)![0]!)![0]! }
-        : tryToPlace(board, requirement);
-    if (pace(STEPS_A_QUESTION * questionsFor(reason))) yield;
-    if (reason.kind === 'noFreeSlot' || (reason.kind === 'placeable' && reason.opensGap)) {
-      reason = (yield* causes.ofUnplaced(requirement)) ?? reason;
-    }
-    explained.push({ ...unplaced, reason });
-  }
-  return explained;
-}
-
-function* explainGaps(board: Board, inspection: Inspection, causes: Causes): Work<ExplainedGap[]> {
-  const { requirementNumber, classNumber, classOf } = board.school;
-  const waitingOf = groupsOf(
-    inspection.unplaced.flatMap(({ requirementId, missing }) =>
-      missing > 0 ? requirementNumber.get(requirementId)! : [],
-    ),
-    (requirement) => classOf[requirement],
-  );
-  const pace = createPace();
-  const explained: ExplainedGap[] = [];
-  for (const gap of inspection.classGaps) {
-    const schoolClass = classNumber.get(gap.classId)!;
-    const waiting = [...(waitingOf.get(schoolClass) ?? []), ...(waitingOf.get(NONE) ?? [])];
-    let reason = tryToClose(board, schoolClass, gap, waiting);
-    if (pace(STEPS_A_QUESTION * questionsFor(reason))) yield;
-    if (reason.kind === 'nothingFits') reason = (yield* causes.ofGap(schoolClass, gap, waiting)) ?? reason;
-    explained.push({ ...gap, reason });
-  }
-  return explained;
-}
-
 /**
  * `createReport` in slices. Give `bottlenecks` only for a timetable as the generator left it: what has no proof is then
  * "not found in time". Without them, the reason is what stands in the way now.
@@ -80,15 +32,50 @@ export function* composeReport(
   bottlenecks?: readonly Bottleneck[],
 ): Work<Report> {
   const board = boardOf(data, lessons);
+  const { courseById, holderById } = board.school;
   const inspection = inspect(data, lessons);
-  if (inspection.unplaced.length === 0 && inspection.classGaps.length === 0) {
-    return { ...inspection, unplaced: [], classGaps: [], proofs: [], promiseHolds: inspection.required > 0 };
+  const promiseHolds = inspection.required > 0 && inspection.unplaced.length + inspection.classGaps.length === 0;
+  const report: Report = { ...inspection, unplaced: [], classGaps: [], proofs: [], promiseHolds };
+  const uncounted = groupBy(inspection.uncounted, (place) => lessons[place]!.requirementId);
+  const waiting = new Set<Bundle>();
+  let causes: Causes | undefined;
+
+  function* causeOf(subject: Bundle | Holder): Work<Cause | null> {
+    causes ??= yield* findCauses(board, inspection, bottlenecks);
+    report.proofs = causes.proofs;
+    return causes.of(subject);
   }
-  yield;
-  const causes = createCauses(board.school, bottlenecks);
-  const unplaced = yield* explainUnplaced(board, inspection, causes);
-  const classGaps = yield* explainGaps(board, inspection, causes);
-  return { ...inspection, unplaced, classGaps, proofs: causes.proofs(), promiseHolds: false };
+
+  function* explainUnplaced({ requirementId, missing }: Unplaced): Work<UnplacedReason> {
+    const { bundle } = courseById.get(requirementId)!;
+    const [conflict] = (uncounted.get(requirementId) ?? [])
+      .flatMap((place) => [place, ...board.blockOf[place]!.lessons])
+      .flatMap((place) => inspection.conflictsOfLesson.get(place) ?? []);
+    if (conflict && missing === 0) return { kind: 'inConflict', conflict };
+    waiting.add(bundle);
+    const place = findPlace(board, bundle);
+    return place?.opensGap === false ? place : ((yield* causeOf(bundle)) ?? place ?? listRefusals(board, bundle));
+  }
+
+  function* explainGap(gap: ClassCell): Work<GapReason> {
+    const schoolClass = holderById.class.get(gap.classId)!;
+    const own = schoolClass.bundles.filter((bundle) => waiting.has(bundle));
+    const reason = tryToClose(board, schoolClass, gap, own);
+    if (reason.kind === 'nothingFits') return (yield* causeOf(schoolClass)) ?? reason;
+    const movesPin = reason.kind === 'closable' && isPinned(board, board.blockOf[reason.lesson]!);
+    const cause = movesPin ? yield* causeOf(schoolClass) : null;
+    return cause?.kind === 'pinned' ? cause : reason;
+  }
+
+  for (const unplaced of inspection.unplaced) {
+    yield;
+    report.unplaced.push({ ...unplaced, reason: yield* explainUnplaced(unplaced) });
+  }
+  for (const gap of inspection.classGaps) {
+    yield;
+    report.classGaps.push({ ...gap, reason: yield* explainGap(gap) });
+  }
+  return report;
 }
 
 /** An inspection, with a reason for every unplaced lesson and class gap. */

@@ -8,6 +8,7 @@ import {
   everyOutcome,
   impossibleSchools,
   madeUpSchool,
+  madeUpSecondary,
   perfectTimetables,
 } from '../testing';
 import { finish } from '../work';
@@ -23,40 +24,65 @@ const withTeacher = (data, id, changes) => ({
   teachers: data.teachers.map((teacher) => (teacher.id === id ? { ...teacher, ...changes } : teacher)),
 });
 
-describe('each kind of proof names its records and numbers, and is told once', () => {
+describe('each way to be impossible has a proof that names its records and numbers, and is told once', () => {
+  const party = (type, ...ids) => ({ type, ids });
+  const bothClasses = party('class', '7A', '7B');
   // Needed, available, unplaced, unplaced without gaps, and the records.
-  test.each([
-    ['noRoomOfType', [3, 0, 3, 3], { roomType: 'lab', subjectIds: ['Science'], requirementIds: ['q0'] }],
-    ['roomOfWrongType', [2, 0, 2, 2], { roomType: 'lab', subjectId: 'Science', roomId: 'Hall' }],
-    ['roomsOverbooked', [4, 3, 1, 1], { roomIds: ['Lab'], teacherIds: ['T1', 'T2'], unused: [{ day: 1, period: 2 }] }],
-    ['commonShortOfSlots', [3, 2, 1, 1], { subjectIds: ['Assembly', 'Choir'], teacherIds: ['T1', 'T2'] }],
-    ['teacherBesideCommon', [4, 3, 1, 1], { teacherId: 'T2', commonHours: 1 }],
-    ['teachersShareSlots', [4, 3, 1, 1], { classId: '7A', teacherIds: ['T1', 'T2'], requirementIds: ['q0', 'q1'] }],
-    ['daysCutShort', [5, 3, 0, 2], { classId: '7A', cuts: [mondayFirst] }],
-    ['teachersOutOfReach', [1, 0, 0, 1], { classIds: ['7A'], teacherIds: ['T2'] }],
-    ['periodsShortOfHours', [2, 1, 0, 1], { classId: '7A', teacherIds: ['T1'], cells: [mondayFirst, tuesdayFirst] }],
-    ['periodShortOfTeachers', [2, 1, 0, 1], { cell: mondayFirst, classIds: ['7A', '7B'], teacherIds: ['T1'] }],
-    ['periodShortOfRooms', [2, 1, 0, 1], { cell: mondayFirst, classIds: ['7A', '7B'], roomIds: ['Lab'] }],
-    ['periodShortOfClasses', [3, 2, 1, 1], { cell: mondayFirst, teacherIds: ['T1', 'T2', 'T3'] }],
-    [
+  const PROOFS = {
+    noRoomOfType: ['noRoomOfType', [3, 0, 3, 3], { roomType: 'lab', subjectIds: ['Science'], requirementIds: ['q0'] }],
+    roomOfWrongType: ['roomOfWrongType', [2, 0, 2, 2], { roomType: 'lab', subjectId: 'Science', roomId: 'Hall' }],
+    roomsOverbooked: ['crowded', [4, 3, 1, 1], { party: party('room', 'Lab'), closed: [{ day: 1, period: 2 }] }],
+    commonShortOfSlots: ['crowded', [3, 2, 1, 1], { requirementIds: ['q0', 'q1'] }],
+    teacherBesideCommon: ['crowded', [5, 4, 1, 1], { party: party('teacher', 'T2'), besideIds: ['q0'] }],
+    teachersShareSlots: ['crowded', [4, 3, 1, 1], { party: party('class', '7A'), requirementIds: ['q0', 'q1'] }],
+    daysCutShort: ['crowded', [5, 3, 0, 2], { classIds: ['7A'], closed: [mondayFirst] }],
+    teachersOutOfReach: ['tooLate', [3, 2, 0, 1], { classIds: ['7A'], requirementIds: ['q1'] }],
+    lateOnTwoDays: ['tooLate', [2, 1, 0, 1], { days: 2 }],
+    periodsShortOfHours: [
+      'periodsShortOfHours',
+      [2, 1, 0, 1],
+      { fillerIds: ['q0'], cells: [mondayFirst, tuesdayFirst] },
+    ],
+    periodShortOfTeachers: [
+      'periodShort',
+      [2, 1, 0, 1],
+      { cell: mondayFirst, busy: bothClasses, means: party('teacher', 'T1') },
+    ],
+    periodShortOfRooms: [
+      'periodShort',
+      [2, 1, 0, 1],
+      { cell: mondayFirst, busy: bothClasses, means: party('room', 'Lab') },
+    ],
+    periodShortOfClasses: [
+      'periodShort',
+      [3, 2, 1, 1],
+      { busy: party('teacher', 'T1', 'T2', 'T3'), means: bothClasses },
+    ],
+    weekTooThin: [
       'weekTooThin',
       [9, 6, 0, 3],
-      {
-        absentIds: ['T2', 'T3', 'T4'],
-        thinPeriods: [
-          { ...mondayFirst, classes: 1 },
-          { ...tuesdayFirst, classes: 1 },
-        ],
-      },
+      { absentIds: ['T2', 'T3', 'T4'], thinPeriods: [{ ...mondayFirst, classes: 1 }, tuesdayFirst] },
     ],
-  ])('%s', (kind, [needed, available, unplaced, unplacedWithoutGaps], records) => {
-    const data = impossibleSchools()[kind];
+    teacherWantedTwice: ['wantedTwice', [2, 1, 4, 4], { holder: { type: 'teacher', id: 'T1' } }],
+    noPeriodOpenToAll: ['noOpenStart', [1, 0, 2, 2], { length: 1, requirementIds: ['q0', 'q1'] }],
+    noStretchLongEnough: ['noOpenStart', [3, 0, 3, 3], { length: 3, times: [] }],
+    tooFewStretches: ['crowded', [2, 1, 3, 3], { party: party('teacher', 'T1'), length: 3 }],
+    doublesOverDailyMaximum: ['overLimits', [3, 2, 2, 2], { teacherId: 'T1', length: 2 }],
+    fixedOverDaysMaximum: ['overLimits', [2, 1, 1, 1], { times: [mondayFirst, tuesdayFirst] }],
+    fixedTimeClosed: ['noOpenStart', [1, 0, 1, 1], { times: [mondayFirst] }],
+    fixedTimesClash: ['crowded', [2, 1, 1, 1], { party: party('teacher', 'T1'), times: [mondayFirst, mondayFirst] }],
+    fixedTimeForcesGap: ['tooLate', [3, 2, 0, 1], { classIds: ['7A'], times: [{ requirementId: 'q0', period: 4 }] }],
+    fixedTimeTakesTheTeacher: ['crowded', [2, 1, 0, 1], { classIds: ['7A'], times: [{ requirementId: 'q0' }] }],
+    commonCourseTooLate: ['tooLate', [4, 2, 0, 1], { requirementIds: ['q0'] }],
+  };
+  test.each(Object.entries(impossibleSchools()))('%s', (name, data) => {
+    const [kind, [needed, available, unplaced, unplacedWithoutGaps], records] = PROOFS[name];
     expect(precheck(data)).toEqual([]);
     expect(proofsOf(data)).toMatchObject([{ kind, needed, available, unplaced, unplacedWithoutGaps, ...records }]);
   });
 });
 
-test('a room type that is full all week blames no teacher, and counts the named rooms inside it', () => {
+test('a room type that is full all week counts the named rooms inside it', () => {
   const data = buildSchool({
     week: { days: [0], periodsPerDay: 2 },
     rows: [
@@ -68,7 +94,7 @@ test('a room type that is full all week blames no teacher, and counts the named 
     rooms: { 'Lab 1': { roomType: 'lab' }, 'Lab 2': { roomType: 'lab' } },
   });
   expect(proofsOf(data)).toMatchObject([
-    { kind: 'roomsOverbooked', roomType: 'lab', teacherIds: [], needed: 5, available: 4 },
+    { kind: 'crowded', party: { ids: ['Lab 1', 'Lab 2'] }, closed: [], needed: 5, available: 4 },
   ]);
 });
 
@@ -108,18 +134,6 @@ test('trouble among three classes is found in a large school that shares their t
   expect(proofsOf(data)[0]).toMatchObject({ kind: 'weekTooThin', classIds: ['X', 'Y', 'Z'], needed: 39 });
 });
 
-test('what the pre-check says is not said again', () => {
-  const data = buildSchool({
-    week: { days: [0] },
-    rows: [
-      ['7A', 'Maths', 'T1', 3],
-      ['7A', 'Art', 'T2', 3],
-    ],
-  });
-  expect(precheck(data)).toHaveLength(1);
-  expect(proofsOf(data)).toEqual([]);
-});
-
 test('shortfalls add up only when they share no requirement', () => {
   const loss = (unplaced, ...requirementIds) => ({ unplaced, unplacedWithoutGaps: unplaced + 1, requirementIds });
   expect(provedShortfall([loss(2, 'a'), loss(1, 'b')])).toEqual({ unplaced: 3, unplacedWithoutGaps: 5 });
@@ -143,36 +157,41 @@ test('a school that has a perfect timetable gets no proof', () => {
     { seed: 1, numRuns: 500 },
   );
   for (const tightness of [0, 1]) expect(proofsOf(madeUpSchool({ classes: 30, seed: 1, tightness }))).toEqual([]);
+  expect(proofsOf(madeUpSecondary({ classes: 30, seed: 1 }).data)).toEqual([]);
 }, 120_000);
 
 test('exhaustive search confirms every proof, and few impossible schools go without one', () => {
-  const tally = { impossible: 0, proved: 0 };
+  const tally = { impossible: 0, proved: 0, kinds: new Set() };
   const confirm = (data) => {
     const proofs = proofsOf(data);
-    const outcomes = {
-      unplaced: everyOutcome(data, { allowGaps: true }),
-      unplacedWithoutGaps: everyOutcome(data, { allowGaps: false }),
-    };
-    const fewest = (figure, ids) => {
+    const outcomes = new Map();
+    const fewest = (allowGaps, ids?) => {
+      if (!outcomes.has(String(allowGaps))) outcomes.set(String(allowGaps), everyOutcome(data, { allowGaps }));
       const counts = data.requirements.map(({ id }) => Number(ids?.includes(id) ?? true));
-      const lost = outcomes[figure].map((left) => left.reduce((sum, hours, i) => sum + hours * counts[i], 0));
+      const lost = outcomes
+        .get(String(allowGaps))
+        .map((left) => left.reduce((sum, hours, i) => sum + hours * counts[i], 0));
       return lost.reduce((a, b) => Math.min(a, b));
     };
     for (const proof of proofs) {
+      tally.kinds.add(proof.kind);
+      const otherClasses = data.classes.map(({ id }) => id).filter((id) => !proof.classIds.includes(id));
       expect(proof.unplacedWithoutGaps).toBeGreaterThan(0);
       expect(proof.needed).toBeGreaterThan(proof.available);
+      expect(proof.unplaced).toBe(proof.classIds.length > 0 ? 0 : proof.unplacedWithoutGaps);
+      expect(fewest(otherClasses, proof.requirementIds)).toBeGreaterThanOrEqual(proof.unplacedWithoutGaps);
     }
-    for (const claim of [...proofs, provedShortfall(proofs)]) {
-      for (const figure of Object.keys(outcomes)) {
-        expect(fewest(figure, claim.requirementIds)).toBeGreaterThanOrEqual(claim[figure]);
-      }
-    }
-    if (precheck(data).length > 0 || fewest('unplacedWithoutGaps') === 0) return;
+    const together = provedShortfall(proofs);
+    if (together.unplaced > 0) expect(fewest(true)).toBeGreaterThanOrEqual(together.unplaced);
+    expect(fewest(false)).toBeGreaterThanOrEqual(together.unplacedWithoutGaps);
+    if (precheck(data).length > 0) expect(fewest(true)).toBeGreaterThan(0);
+    if (precheck(data).length > 0 || fewest(false) === 0) return;
     tally.impossible++;
     if (proofs.length > 0) tally.proved++;
   };
   fc.assert(fc.property(crampedSchools(), confirm), { seed: 1, numRuns: 300 });
-  fc.assert(fc.property(anySchools({ tiny: true }), confirm), { seed: 1, numRuns: 100 });
+  fc.assert(fc.property(anySchools({ tiny: true }), confirm), { seed: 1, numRuns: 300 });
+  expect(tally.kinds.size).toBeGreaterThanOrEqual(9);
   expect(tally.impossible).toBeGreaterThan(100);
   expect(tally.proved / tally.impossible).toBeGreaterThan(0.9);
 }, 240_000);

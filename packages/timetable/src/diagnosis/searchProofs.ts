@@ -1,78 +1,108 @@
 import { cachedByIdentity } from '../cachedByIdentity';
+import { type Compiled, compileInSlices, type Holder } from '../compile';
 import type { SchoolData } from '../entities/records';
-import { numberSchool } from '../numbering/numberSchool';
+import { groupBy } from '../groupBy';
 import type { Work } from '../work';
 import { proveClasses } from './classProofs';
-import { groupsOf, sum } from './lists';
-import { createPace } from './pace';
-import { proveIdleTeachers, provePeriods } from './periodProofs';
-import { precheck } from './precheck';
-import { type Loss, type Proof, provedShortfall } from './proof';
-import { proveRooms } from './roomProofs';
-import { curriculumOf, idsOf, type Survey, surveySchool } from './survey';
-import { proveCommonCourses, proveTeachers } from './teacherProofs';
+import { proveCourses } from './courseProofs';
+import { proveCrowding } from './crowdProofs';
+import { distinct, sum } from './lists';
+import { provePeriods } from './periodProofs';
+import { type Loss, type Proof, provedShortfall, type SetTime } from './proof';
+import { createPace, type Pace } from './shortages';
+import { fixedTimesIn, hasStart, surveySchool, surveyWithoutGaps } from './survey';
 import { proveWeek } from './weekProofs';
 
-const PROVERS = [
-  proveRooms,
-  proveCommonCourses,
-  proveClasses,
-  proveTeachers,
-  provePeriods,
-  proveIdleTeachers,
-  proveWeek,
-];
+const strangersIn = (proof: Proof): number => (proof.kind === 'crowded' ? proof.besideIds.length : 0);
 
-/** What the pre-check says already: that a class or a teacher has more hours than slots. */
-const lossesOfPrecheck = (survey: Survey): Loss[] => {
-  const lossAmong = (requirements: readonly number[], unplaced: number): Loss => ({
-    requirementIds: idsOf(survey.data.requirements, requirements),
-    unplaced,
-    unplacedWithoutGaps: unplaced,
-  });
-  return precheck(survey.data).flatMap((blocker) => {
-    if (blocker.kind === 'classOverCapacity') {
-      return lossAmong(
-        curriculumOf(survey, survey.classNumber.get(blocker.classId)!),
-        blocker.hours - blocker.capacity,
-      );
-    }
-    if (blocker.kind !== 'teacherOverAvailability') return [];
-    const teacher = survey.teacherNumber.get(blocker.teacherId)!;
-    return lossAmong(survey.requirementsOfTeacher[teacher]!, blocker.hours - blocker.available);
-  });
-};
-
-const areDifferentPeriods = (a: Loss, b: Loss): boolean => 'cell' in a && 'cell' in b && a.cell !== b.cell;
+const plainestFirst = (a: Proof, b: Proof): number =>
+  a.requirementIds.length - b.requirementIds.length ||
+  b.unplacedWithoutGaps - a.unplacedWithoutGaps ||
+  strangersIn(a) - strangersIn(b);
 
 /** Keeps a proof only if it shows more than the narrower ones inside it, so that one cause is told once. */
-function* dropEchoes(survey: Survey, proofs: Proof[]): Work<Proof[]> {
+function* dropEchoes(proofs: Proof[], pace: Pace): Work<Proof[]> {
   const kept: Proof[] = [];
-  const commonIds = new Set(idsOf(survey.data.requirements, survey.commonRequirements));
-  // Each loss is filed under one of its requirements. A common course would gather too many.
-  const keyOf = ({ requirementIds: ids }: Loss): string => ids.find((id) => !commonIds.has(id)) ?? ids[0]!;
-  const told = groupsOf(lossesOfPrecheck(survey), keyOf);
-  for (const proof of proofs.sort((a, b) => a.requirementIds.length - b.requirementIds.length)) {
+  // Each is filed under the course that has the fewest so far, since a common course would gather them all.
+  const told = new Map<string, Loss[]>();
+  const toldOf = (id: string): Loss[] => told.get(id) ?? [];
+  for (const proof of proofs.sort(plainestFirst)) {
     const ids = new Set(proof.requirementIds);
     const inside = proof.requirementIds
-      .flatMap((id) => told.get(id) ?? [])
-      .filter((other) => !areDifferentPeriods(proof, other) && other.requirementIds.every((id) => ids.has(id)));
-    if (survey.pace(10 * ids.size)) yield;
+      .flatMap(toldOf)
+      .filter((other) => other.requirementIds.every((id) => ids.has(id)));
+    if (pace(15 * ids.size)) yield;
     const shown = provedShortfall(inside);
-    if (survey.pace(10 * sum(inside.map((other) => other.requirementIds.length)))) yield;
+    if (pace(10 * sum(inside.map((other) => other.requirementIds.length)))) yield;
     if (proof.unplaced <= shown.unplaced && proof.unplacedWithoutGaps <= shown.unplacedWithoutGaps) continue;
+    const key = proof.requirementIds.reduce((a, b) => (toldOf(b).length < toldOf(a).length ? b : a));
+    told.set(key, [...toldOf(key), proof]);
     kept.push(proof);
-    told.set(keyOf(proof), [...(told.get(keyOf(proof)) ?? []), proof]);
   }
-  return kept;
+  return kept.sort((a, b) => b.unplacedWithoutGaps - a.unplacedWithoutGaps);
 }
 
+/** Costliest first. They take it that there is a lesson at each of `times`. */
+function* proveGiven(school: Compiled, times: readonly SetTime[], pace: Pace): Work<Proof[]> {
+  const survey = yield* surveySchool(school, times, pace);
+  const withoutGaps = yield* surveyWithoutGaps(survey);
+  const plain = [...(yield* proveCourses(survey)), ...(yield* proveCrowding(survey))];
+  const narrowed = withoutGaps === survey ? [] : yield* proveCrowding(withoutGaps);
+  const ofClasses = yield* proveClasses(survey, withoutGaps);
+  const ofPeriods = [...(yield* provePeriods(survey, withoutGaps)), ...(yield* proveWeek(survey))];
+
+  // When a class's own days are cut short, what that does to its teachers and rooms is no further cause.
+  const byParty = groupBy(narrowed, (proof) => proof.kind === 'crowded' && proof.party.type === 'class');
+  const cutShort = new Set(byParty.get(true)?.flatMap(({ classIds }) => classIds));
+  const further = [...(byParty.get(false) ?? []), ...ofPeriods].filter(
+    ({ classIds }) => classIds.length === 0 || classIds.some((id) => !cutShort.has(id)),
+  );
+  return yield* dropEchoes([...plain, ...ofClasses, ...(byParty.get(true) ?? []), ...further], pace);
+}
+
+/** How many kinds all the trials of `proveAround` may survey between them. */
+const KINDS_TRIED = 15_000;
+
+const meets = (a: Loss, b: Loss): boolean => a.requirementIds.some((id) => b.requirementIds.includes(id));
+
+/** Proofs, beyond those `known`, that lessons at these times leave no way. Each keeps few of the times. */
+export function* proveAround(school: Compiled, times: readonly SetTime[], known: readonly Loss[]): Work<Proof[]> {
+  const pace = createPace();
+  const holdersOf = (id: string): Holder[] => school.courseById.get(id)!.bundle.holders;
+  const told = new Set(known.flatMap(({ requirementIds }) => requirementIds));
+  const found: Proof[] = [];
+  let trials = KINDS_TRIED / school.kinds.length;
+  for (let proof of times.length > 0 ? yield* proveGiven(school, times, pace) : []) {
+    if (proof.requirementIds.some((id) => told.has(id))) continue;
+    let blamed = [...times];
+    const tryWith = function* (fewer: SetTime[]): Work<boolean> {
+      const still = trials-- > 0 && (yield* proveGiven(school, fewer, pace)).find((other) => meets(other, proof));
+      if (still) [proof, blamed] = [still, fewer];
+      return !!still;
+    };
+    const near = new Set(proof.requirementIds.flatMap(holdersOf));
+    yield* tryWith(times.filter(({ requirementId }) => holdersOf(requirementId).some((holder) => near.has(holder))));
+    for (let size = blamed.length >> 1; size > 0 && trials > 0; size >>= 1) {
+      for (let at = 0; at < blamed.length;) {
+        if (!(yield* tryWith(blamed.filter((_, i) => i < at || i >= at + size)))) at += size;
+      }
+    }
+    // One lesson that leaves its time may make way for all the rest.
+    const loss = { unplaced: Math.min(1, proof.unplaced), unplacedWithoutGaps: 1 };
+    const requirementIds = distinct(proof.requirementIds.concat(blamed.map((time) => time.requirementId)));
+    found.push({ ...proof, ...loss, requirementIds, times: blamed });
+    yield;
+  }
+  return yield* dropEchoes(found, pace);
+}
+
+export const fixedTimesOfSchool = ({ kinds }: Compiled): SetTime[] =>
+  fixedTimesIn(kinds.filter((kind) => kind.fixedAt && hasStart(kind)));
+
 function* prove(data: SchoolData): Work<Proof[]> {
-  const survey = yield* surveySchool(numberSchool(data), createPace());
-  let proofs: Proof[] = [];
-  for (const prover of PROVERS) proofs = proofs.concat(yield* prover(survey));
-  if (proofs.length === 0) return proofs;
-  return (yield* dropEchoes(survey, proofs)).sort((a, b) => b.unplacedWithoutGaps - a.unplacedWithoutGaps);
+  const school = yield* compileInSlices(data);
+  const proofs = yield* proveGiven(school, [], createPace());
+  return proofs.length > 0 ? proofs : yield* proveAround(school, fixedTimesOfSchool(school), []);
 }
 
 /** Callers share one search for each school, so whoever asks next carries on where the last one stopped. */
@@ -80,10 +110,7 @@ const searchOf = cachedByIdentity((data: SchoolData): { work: Work<Proof[]>; pro
   work: prove(data),
 }));
 
-/**
- * Proofs that the school has no complete timetable without a gap, beyond what `precheck` says, costliest first. An
- * empty list does not show that there is one.
- */
+/** Proofs that the school has no complete timetable without a gap, costliest first. None does not show that it has one. */
 export function* searchProofs(data: SchoolData): Work<Proof[]> {
   const search = searchOf(data);
   while (search.proofs === undefined) {

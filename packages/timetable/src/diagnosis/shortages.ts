@@ -1,9 +1,18 @@
-import { filled, NONE } from '../numbering/slots';
+import { filled } from '../compile';
 import type { Work } from '../work';
-import type { Pace } from './pace';
+
+/** Counts steps, and says when about a millisecond's worth has been spent. */
+export type Pace = (steps: number) => boolean;
+
+const STEPS_A_YIELD = 6000;
+
+export const createPace = (): Pace => {
+  let spent = 0;
+  return (steps) => (spent = spent >= STEPS_A_YIELD ? steps : spent + steps) >= STEPS_A_YIELD;
+};
 
 /** Wants `count` different places out of `options`. */
-export type Claim = { count: number; options: readonly number[] };
+export type Claim<Place> = { count: number; options: readonly Place[] };
 
 /** Claims that together get `missing` fewer places than they want, however the places are shared out. */
 export type Shortage<Item> = { claims: Item[]; missing: number };
@@ -12,118 +21,71 @@ export type Shortage<Item> = { claims: Item[]; missing: number };
  * Shares out places by maximum matching, and gives the smallest set of claims that shows all that is missing (Hall's
  * theorem), split into the groups that do not compete with each other.
  */
-export function* findShortages<Item extends Claim>(
-  claims: readonly Item[],
-  capacityOf: (place: number) => number,
+export function* findShortages<Place, Item extends Claim<Place>>(
+  claims: readonly (Item & Claim<Place>)[],
+  capacityOf: (place: Place) => number,
   pace: Pace,
 ): Work<Shortage<Item>[]> {
-  const holders = new Map<number, number[]>();
-  const missing = filled(claims.length, 0);
-  const groupOf = filled(claims.length, NONE);
-  const groups = new Map<number, number[]>();
-  /** Places held only by claims that can never move, each with one of those claims. */
-  const closedBy = new Map<number, number>();
+  const takers = new Map<Place, number[]>();
+  /** By claim. One that a failed search has reached can never move again. */
+  const stuckIn = filled<Shortage<number> | null>(claims.length, null);
   const seenIn = filled(claims.length, 0);
-  const yieldsTo = filled(claims.length, NONE);
-  const yieldedPlace = filled(claims.length, NONE);
-  let searches = 0;
+  let search = 0;
   let steps = 0;
 
   const takeFreePlaces = (claim: number, wanted: number): number => {
     const { options } = claims[claim]!;
-    let tried = 0;
     // Each claim starts somewhere else, so that few have to be moved later.
-    for (; tried < options.length && wanted > 0; tried++) {
+    for (let tried = 0; tried < options.length && wanted > 0; tried++, steps += 3) {
       const place = options[(tried + claim * 7) % options.length]!;
-      const held = holders.get(place);
-      if (held === undefined) holders.set(place, [claim]);
-      else if (held.length < capacityOf(place) && !held.includes(claim)) held.push(claim);
+      const taken = takers.get(place);
+      if (taken === undefined) takers.set(place, [claim]);
+      else if (taken.length < capacityOf(place) && !taken.includes(claim)) taken.push(claim);
       else continue;
       wanted--;
     }
-    steps += 3 * tried + 2;
     return wanted;
   };
 
-  const handBack = (from: number, root: number): void => {
-    for (let claim = from; claim !== root; claim = yieldsTo[claim]!) {
-      const held = holders.get(yieldedPlace[claim]!)!;
-      held[held.indexOf(claim)] = yieldsTo[claim]!;
-    }
+  /** Moves other claims aside for one more place. */
+  const makeWay = (claim: number, met: number[], seenPlaces: Set<Place>): boolean => {
+    seenIn[claim] = search;
+    met.push(claim);
+    if (stuckIn[claim]) return false;
+    if (takeFreePlaces(claim, 1) === 0) return true;
+    return claims[claim]!.options.some((place) => {
+      const taken = takers.get(place)!;
+      if (seenPlaces.has(place) || taken.includes(claim)) return false;
+      seenPlaces.add(place);
+      steps += 2 * taken.length + 4;
+      const moved = taken.findIndex((other) => seenIn[other] !== search && makeWay(other, met, seenPlaces));
+      if (moved >= 0) taken[moved] = claim;
+      return moved >= 0;
+    });
   };
 
-  const closeGroup = (root: number, reached: number[], touched: Set<number>): void => {
-    let group = root;
-    groups.set(root, reached);
-    for (const claim of reached) groupOf[claim] = root;
-    for (const other of touched) {
-      const [smaller, larger] = groups.get(other)!.length < groups.get(group)!.length ? [other, group] : [group, other];
-      for (const claim of groups.get(smaller)!) {
-        groupOf[claim] = larger;
-        groups.get(larger)!.push(claim);
-      }
-      groups.delete(smaller);
-      group = larger;
-    }
-  };
-
-  /** Moves other claims aside for one more place. Those reached by a failed search can never move again. */
-  const makeWay = (root: number): boolean => {
-    const reached = [root];
-    const touched = new Set<number>();
-    const seenPlaces = new Set<number>();
-    seenIn[root] = ++searches;
-    for (let next = 0; next < reached.length; next++) {
-      const claim = reached[next]!;
-      const { options } = claims[claim]!;
-      steps += 2 * options.length;
-      for (let i = 0; i < options.length; i++) {
-        const place = options[i]!;
-        if (seenPlaces.has(place)) continue;
-        if (closedBy.has(place)) {
-          touched.add(groupOf[closedBy.get(place)!]!);
-          continue;
-        }
-        const held = holders.get(place)!;
-        if (held.includes(claim)) continue;
-        seenPlaces.add(place);
-        steps += held.length + 2;
-        for (let j = 0; j < held.length; j++) {
-          const holder = held[j]!;
-          if (groupOf[holder] !== NONE) touched.add(groupOf[holder]!);
-          else if (seenIn[holder] !== searches) {
-            seenIn[holder] = searches;
-            yieldsTo[holder] = claim;
-            yieldedPlace[holder] = place;
-            if (takeFreePlaces(holder, 1) === 0) {
-              handBack(holder, root);
-              return true;
-            }
-            reached.push(holder);
-          }
-        }
-      }
-    }
-    for (const place of seenPlaces) closedBy.set(place, root);
-    closeGroup(root, reached, touched);
-    return false;
+  const giveUp = (met: number[], missing: number): void => {
+    const joined = [...new Set(met.map((claim) => stuckIn[claim] ?? { claims: [claim], missing: 0 }))];
+    const group = joined.reduce((a, b) => (b.claims.length > a.claims.length ? b : a));
+    group.missing = joined.reduce((total, other) => total + other.missing, missing);
+    for (const other of joined) if (other !== group) group.claims.push(...other.claims);
+    for (const claim of group.claims) stuckIn[claim] = group;
+    steps += 2 * group.claims.length;
   };
 
   for (let claim = 0; claim < claims.length; claim++) {
     let wanted = takeFreePlaces(claim, claims[claim]!.count);
-    for (; ; wanted--) {
-      const isSettled = wanted === 0 || !makeWay(claim);
-      if (pace(steps)) yield;
+    do {
+      if (pace(steps + 2)) yield;
       steps = 0;
-      if (isSettled) break;
-    }
-    missing[claim] = wanted;
+      if (wanted === 0) break;
+      const met: number[] = [];
+      search++;
+      if (makeWay(claim, met, new Set())) wanted--;
+      else giveUp(met, wanted);
+    } while (!stuckIn[claim]);
   }
-
-  return [...groups.values()].map((group) => ({
-    claims: group.sort((a, b) => a - b).map((claim) => claims[claim]!),
-    missing: group.reduce((sum, claim) => sum + missing[claim]!, 0),
-  }));
+  return [...new Set(stuckIn)].flatMap((group) =>
+    group ? { ...group, claims: group.claims.sort((a, b) => a - b).map((claim) => claims[claim]!) } : [],
+  );
 }
-
-export const oneEach = (): number => 1;

@@ -1,124 +1,161 @@
+import { type Compiled, filled, type Holder, type Kind, slotAt, slotsIn } from '../compile';
 import type { Cell } from '../entities/week';
-import { periodsBefore } from '../numbering/dayMasks';
-import type { NumberedSchool } from '../numbering/numberSchool';
-import { filled, NONE } from '../numbering/slots';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
-import type { Pace } from './pace';
+import type { Argument, Proof, SetTime } from './proof';
+import type { Pace } from './shortages';
 
-/** What every proof starts from: when teachers can teach, and how long each class's days can and must be. */
-export type Survey = NumberedSchool & {
+/** The blocks of a kind, with the starts that an argument leaves them, and by day the periods that they can then fill. */
+export type Lot = Omit<Kind, 'number'> & { cover: number[] };
+
+/** What the arguments start from. */
+export type Survey = {
+  school: Compiled;
   pace: Pace;
-  /** By teacher: the slots in which they are available. */
-  openSlots: number[][];
-  /** By class: the teachers and the ids of its own requirements. */
-  teachersOfClass: number[][];
-  requirementIdsOfClass: string[][];
-  /** By class and day: how many lessons the day can hold without a gap. */
-  reach: number[][];
-  /** By day: the same for a common course, which every class must reach. */
-  commonReach: number[];
-  /** By class: the first period of each day in which none of its teachers is available. */
-  cuts: Cell[][];
-  /** By class and day: how many lessons the day must hold, since the other days cannot hold them all. */
-  mustHold: number[][];
+  /** By bundle, and by holder. Kinds that have no start in any timetable are left out. */
+  ofBundle: Lot[][];
+  ofHolder: Lot[][];
+  /** The classes whose no-gap rule has taken starts from a lot. */
+  narrowedBy: Map<Lot, Holder[]>;
+  /** By class: the periods that end its days, since none of its lessons can be held in them. */
+  cuts: Map<Holder, Cell[]>;
 };
 
-/** The ids of these records, each once, in the school's order. */
-export const idsOf = (records: readonly { id: string }[], numbers: readonly number[]): string[] =>
-  distinct(numbers)
-    .sort((a, b) => a - b)
-    .map((number) => records[number]!.id);
+const spread = (starts: number, length: number): number =>
+  length === 1 ? starts : starts | spread(starts << 1, length - 1);
 
-export const hoursOfAll = ({ hoursOf }: NumberedSchool, requirements: readonly number[]): number =>
-  sum(requirements.map((requirement) => hoursOf[requirement]!));
+const lotOf = ({ bundle, length, count, fixedAt }: Omit<Lot, 'cover'>, starts: number[]): Lot => {
+  const cover = length === 1 ? starts : starts.map((mask) => spread(mask, length));
+  return { bundle, length, count, fixedAt, starts, cover };
+};
 
-export const teachersOfAll = ({ teacherOf }: NumberedSchool, requirements: readonly number[]): number[] =>
-  distinct(requirements.map((requirement) => teacherOf[requirement]!));
+/** The same lot when all its starts keep within these periods. */
+const keptWithin = (lot: Lot, periods: readonly number[]): Lot => {
+  if (lot.cover.every((mask, day) => (mask & ~periods[day]!) === 0)) return lot;
+  const startsOutside = (day: number): number => spread(~periods[day]!, lot.length) >> (lot.length - 1);
+  return lotOf(
+    lot,
+    lot.starts.map((mask, day) => mask & ~startsOutside(day)),
+  );
+};
 
-/** A class's own requirements and the common courses. */
-export const curriculumOf = (school: NumberedSchool, schoolClass: number): number[] =>
-  school.requirementsOfClass[schoolClass]!.concat(school.commonRequirements);
+export const hasStart = ({ starts }: Pick<Lot, 'starts'>): boolean => starts.some(Boolean);
 
-export const availableAt = (
-  { slots, unavailable }: NumberedSchool,
-  teachers: readonly number[],
-  slot: number,
-): number[] => {
-  const { dayCount } = slots;
-  const day = slots.dayOf[slot]!;
-  const bit = slots.bitOf[slot]!;
-  const available: number[] = [];
-  for (let i = 0; i < teachers.length; i++) {
-    if ((unavailable[teachers[i]! * dayCount + day]! & bit) === 0) available.push(teachers[i]!);
+export const hoursOf = (lots: readonly Lot[]): number => sum(lots.map(({ length, count }) => length * count));
+
+export const coverOf = ({ school }: Survey, lots: readonly Lot[]): number[] => {
+  const cover = filled(school.slots.dayCount, 0);
+  for (let i = 0; i < lots.length; i++)
+    for (let day = 0; day < cover.length; day++) cover[day]! |= lots[i]!.cover[day]!;
+  return cover;
+};
+
+export const slotsOf = ({ school }: Survey, masks: readonly number[]): number[] =>
+  masks.flatMap((mask, day) => slotsIn(school.slots, day, mask));
+
+export const cellsOf = (survey: Survey, masks: readonly number[]): Cell[] =>
+  slotsOf(survey, masks).map((slot) => survey.school.slots.cells[slot]!);
+
+/** The first `count` of a day's periods. */
+export const earliest = (periods: number, count: number): number => {
+  let later = periods;
+  for (let i = 0; i < count && later !== 0; i++) later &= later - 1;
+  return periods & ~later;
+};
+
+/** The periods of `open` that come before the first of `mask`. */
+export const before = (open: number, mask: number): number => open & ((mask & -mask) - 1);
+
+/** Each once, in the school's order. */
+export const idsOf = (holders: readonly Holder[]): string[] =>
+  distinct(holders)
+    .sort((a, b) => a.number - b.number)
+    .map(({ id }) => id);
+
+export const courseIdsOf = (lots: readonly Pick<Lot, 'bundle'>[]): string[] =>
+  distinct(lots.map(({ bundle }) => bundle)).flatMap(({ courses }) => courses.map(({ record }) => record.id));
+
+export const fixedTimesIn = (lots: readonly Omit<Lot, 'cover'>[]): SetTime[] =>
+  lots.flatMap(({ fixedAt, bundle, length }) =>
+    fixedAt ? { ...fixedAt, requirementId: bundle.courses[0]!.record.id, length } : [],
+  );
+
+/** The proof that `lost` periods of these lots stay unplaced, unless one of `classes` has a gap. */
+export const conclude = (
+  argument: Argument,
+  lots: readonly Omit<Lot, 'cover'>[],
+  lost: number,
+  classes: readonly Holder[] = [],
+): Proof => ({
+  ...argument,
+  unplaced: classes.length > 0 ? 0 : lost,
+  unplacedWithoutGaps: lost,
+  requirementIds: courseIdsOf(lots),
+  classIds: idsOf(classes),
+  times: fixedTimesIn(lots),
+});
+
+function* listByHolder(survey: Omit<Survey, 'ofHolder'>): Work<Survey> {
+  const ofHolder: Lot[][] = [];
+  for (const { bundles } of survey.school.holders) {
+    ofHolder.push(bundles.flatMap(({ number }) => survey.ofBundle[number]!));
+    if (survey.pace(5 + 5 * bundles.length)) yield;
   }
-  return available;
+  return { ...survey, ofHolder };
+}
+
+/** Gives a block its own lot at this time, and closes its periods to the other lessons of its holders. */
+const holdAt = ({ slots, courseById }: Compiled, ofBundle: Lot[][], time: SetTime): number => {
+  const { bundle } = courseById.get(time.requirementId)!;
+  const slot = slotAt(slots, time);
+  const starts = slots.usable.map((_, day) => (day === slots.dayOf[slot] ? slots.bitOf[slot]! : 0));
+  const own = ofBundle[bundle.number]!;
+  const lot = own.find((each) => each.length === time.length && each.starts.some((mask, day) => mask & starts[day]!));
+  if (!lot) return 1;
+  const held = lotOf({ ...lot, count: 1, fixedAt: slots.cells[slot]! }, starts);
+  ofBundle[bundle.number] = own.flatMap((each) =>
+    each !== lot ? each : lot.count > 1 ? { ...lot, count: lot.count - 1 } : [],
+  );
+  const free = held.cover.map((mask) => ~mask);
+  const rivals = distinct(bundle.holders.flatMap((holder) => holder.bundles));
+  for (const { number } of rivals) ofBundle[number] = ofBundle[number]!.map((each) => keptWithin(each, free));
+  ofBundle[bundle.number]!.push(held);
+  return rivals.length;
 };
 
-/** The cells in which fewer than `wanted` of these teachers are available. */
-export const cellsWithTooFew = (school: NumberedSchool, teachers: readonly number[], wanted: number): Cell[] =>
-  school.slots.cells.filter((_, slot) => availableAt(school, teachers, slot).length < wanted);
+/** Takes it that there is a lesson at each of `times`. */
+export function* surveySchool(school: Compiled, times: readonly SetTime[], pace: Pace): Work<Survey> {
+  const ofBundle: Lot[][] = [];
+  for (const { kinds } of school.bundles) {
+    ofBundle.push(kinds.filter(hasStart).map((kind) => lotOf(kind, kind.starts)));
+    if (pace(20)) yield;
+  }
+  for (const time of times) if (pace(50 + 30 * holdAt(school, ofBundle, time))) yield;
+  return yield* listByHolder({ school, pace, ofBundle, narrowedBy: new Map(), cuts: new Map() });
+}
 
-/** Whether a slot is among the first `lengths[day]` of its day. */
-export const isWithin = ({ slots }: NumberedSchool, lengths: readonly number[], slot: number): boolean =>
-  slot - slots.firstOfDay[slots.dayOf[slot]!]! < lengths[slots.dayOf[slot]!]!;
-
-/** Whether periods without any of its teachers leave a class too few slots. */
-export const isCutShort = ({ cuts, reach, classHours }: Survey, schoolClass: number): boolean =>
-  cuts[schoolClass]!.length > 0 && sum(reach[schoolClass]!) < classHours[schoolClass]!;
-
-export const reachOfRequirement = (survey: Survey, requirement: number): number[] =>
-  survey.classOf[requirement] === NONE ? survey.commonReach : survey.reach[survey.classOf[requirement]!]!;
-
-const lengthsBeforeCuts = ({ slots, unavailable }: NumberedSchool, teachers: readonly number[]): number[] =>
-  slots.dayLength.map((length, day) => {
-    const pastTheEnd = 1 << length;
-    let allAway = pastTheEnd - 1;
-    for (let i = 0; i < teachers.length; i++) allAway &= unavailable[teachers[i]! * slots.dayCount + day]!;
-    return periodsBefore(allAway | pastTheEnd);
-  });
-
-export function* surveySchool(school: NumberedSchool, pace: Pace): Work<Survey> {
-  const { data, slots, unavailable } = school;
-  const survey: Survey = {
-    ...school,
-    pace,
-    openSlots: [],
-    teachersOfClass: [],
-    requirementIdsOfClass: [],
-    reach: [],
-    commonReach: filled(slots.dayCount, slots.count),
-    cuts: [],
-    mustHold: [],
-  };
-
-  for (let teacher = 0; teacher < data.teachers.length; teacher++) {
-    const open: number[] = [];
-    for (let slot = 0; slot < slots.count; slot++) {
-      if ((unavailable[teacher * slots.dayCount + slots.dayOf[slot]!]! & slots.bitOf[slot]!) === 0) open.push(slot);
+/** Leaves the starts that classes can reach: a day ends at a period that no lesson can fill, or when all hours are used. */
+export function* surveyWithoutGaps(survey: Survey): Work<Survey> {
+  const ofBundle = survey.ofBundle.slice();
+  const narrowedBy = new Map<Lot, Holder[]>();
+  const cuts = new Map<Holder, Cell[]>();
+  for (const schoolClass of survey.school.classes.filter(({ gapsAllowed }) => !gapsAllowed)) {
+    const lots = survey.ofHolder[schoolClass.number]!;
+    const cover = coverOf(survey, lots);
+    const hours = hoursOf(lots);
+    const unfilled = schoolClass.open.map((open, day) => earliest(earliest(open, hours) & ~cover[day]!, 1));
+    const reach = schoolClass.open.map((open, day) => before(earliest(open, hours), unfilled[day]!));
+    if (survey.pace(50 + 20 * lots.length)) yield;
+    if (cover.every((mask, day) => (mask & ~reach[day]!) === 0)) continue;
+    cuts.set(schoolClass, cellsOf(survey, unfilled));
+    for (const { number } of schoolClass.bundles) {
+      ofBundle[number] = ofBundle[number]!.map((lot) => {
+        const narrowed = keptWithin(lot, reach);
+        if (narrowed !== lot) narrowedBy.set(narrowed, [...(narrowedBy.get(lot) ?? []), schoolClass]);
+        return narrowed;
+      });
     }
-    survey.openSlots.push(open);
-    if (pace(2 * slots.count)) yield;
+    if (survey.pace(60 * lots.length)) yield;
   }
-
-  const commonTeachers = teachersOfAll(school, school.commonRequirements);
-  for (let schoolClass = 0; schoolClass < data.classes.length; schoolClass++) {
-    const hours = school.classHours[schoolClass]!;
-    const teachers = teachersOfAll(school, school.requirementsOfClass[schoolClass]!);
-    const lengths = lengthsBeforeCuts(school, teachers.concat(commonTeachers));
-    const reach = lengths.map((length) => Math.min(length, hours));
-    const spare = Math.max(0, sum(reach) - hours);
-    survey.teachersOfClass.push(teachers);
-    survey.requirementIdsOfClass.push(idsOf(data.requirements, school.requirementsOfClass[schoolClass]!));
-    survey.reach.push(reach);
-    survey.mustHold.push(reach.map((length) => Math.max(0, length - spare)));
-    survey.cuts.push(
-      lengths.flatMap((length, day) =>
-        length < Math.min(hours, slots.dayLength[day]!) ? slots.cells[slots.firstOfDay[day]! + length]! : [],
-      ),
-    );
-    reach.forEach((length, day) => (survey.commonReach[day] = Math.min(survey.commonReach[day]!, length)));
-    if (pace(300)) yield;
-  }
-  return survey;
+  return cuts.size === 0 ? survey : yield* listByHolder({ ...survey, ofBundle, narrowedBy, cuts });
 }

@@ -1,4 +1,4 @@
-import type { HolderType, RecordRef } from '../entities/records';
+import type { Bottleneck } from '../diagnosis';
 import type { Lesson } from '../entities/version';
 
 export const TIME_LIMIT_MS = 20_000;
@@ -24,9 +24,6 @@ export type GenerationProgress = {
   required: number;
   done: boolean;
 };
-
-/** A record that the search fought over, and how many evictions it caused. */
-export type Bottleneck = RecordRef<HolderType> & { evictions: number };
 
 export type Draft = {
   lessons: Lesson[];

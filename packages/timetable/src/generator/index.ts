@@ -1,2 +1,3 @@
 export * from './createGeneration';
+export * from './gapsToAllow';
 export * from './generation';

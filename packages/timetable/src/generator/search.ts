@@ -1,11 +1,12 @@
 import { compile, compileInSlices, filled, NONE } from '../compile';
 import { lengthOf } from '../entities/courses';
+import type { Bottleneck } from '../diagnosis';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { createRandom } from '../random';
 import { addLessons, createState, restore, snapshotOf, type State } from '../state';
 import { finish, type Work } from '../work';
-import type { Bottleneck, Draft, GenerationOptions, GenerationProgress } from './generation';
+import type { Draft, GenerationOptions, GenerationProgress } from './generation';
 import { lossOf, placedHours } from './loss';
 import { runPasses } from './passes';
 import { startFrom } from './pinning';

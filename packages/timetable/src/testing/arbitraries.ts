@@ -137,6 +137,11 @@ const SCHOOL_CHANGES: SchoolChange[] = [
   },
 ];
 
+export const changeSchool = (data: SchoolData, random: Random, plain = false): SchoolData => {
+  const changed = { ...data, ...pick(plain ? PLAIN_CHANGES : SCHOOL_CHANGES, random)(data, random) };
+  return schoolDataSchema.safeParse(changed).success ? changed : data;
+};
+
 type LessonChange = (timetable: Timetable, random: Random) => Lesson[];
 
 const PLAIN_LESSON_CHANGES: LessonChange[] = [
@@ -161,10 +166,7 @@ const altered = (options: Options, schoolChanges: number, lessonChanges: number)
     .tuple(perfectTimetables(options), fc.nat(schoolChanges), fc.nat(lessonChanges), fc.noBias(fc.nat()))
     .map(([{ data, lessons }, inSchool, inLessons, seed]): Timetable => {
       const random = createRandom(seed);
-      for (let i = 0; i < inSchool; i++) {
-        const changed = { ...data, ...pick(options.plain ? PLAIN_CHANGES : SCHOOL_CHANGES, random)(data, random) };
-        if (schoolDataSchema.safeParse(changed).success) data = changed;
-      }
+      for (let i = 0; i < inSchool; i++) data = changeSchool(data, random, options.plain);
       for (let i = 0; i < inLessons; i++) {
         lessons = pick(options.plain ? PLAIN_LESSON_CHANGES : LESSON_CHANGES, random)({ data, lessons }, random);
       }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import type { SchoolData } from '../entities/records';
 import { usableCells, weekOf } from '../entities/week';
 import { createRandom } from '../random';
+import { changeSchool } from './arbitraries';
 import { buildSchool } from './buildSchool';
 
 const cramp = (seed: number): SchoolData => {
@@ -49,5 +50,13 @@ const cramp = (seed: number): SchoolData => {
   return { ...data, teachers };
 };
 
+const withTheWholeModel = (seed: number): SchoolData => {
+  const random = createRandom(~seed);
+  let data = cramp(seed);
+  for (let changes = 1 + random(5); changes > 0; changes--) data = changeSchool(data, random, false);
+  return data;
+};
+
 /** Tiny schools with little to spare. Most pass the pre-check, and about half of those are impossible all the same. */
-export const crampedSchools = (): fc.Arbitrary<SchoolData> => fc.noBias(fc.nat()).map(cramp);
+export const crampedSchools = ({ plain = false } = {}): fc.Arbitrary<SchoolData> =>
+  fc.noBias(fc.nat()).map(plain ? cramp : withTheWholeModel);

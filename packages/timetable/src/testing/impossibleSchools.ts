@@ -1,27 +1,19 @@
-import type { Proof } from '../diagnosis/proof';
-import type { SchoolData, Teacher } from '../entities/records';
-import type { Cell, Week } from '../entities/week';
-import { buildSchool } from './buildSchool';
+import type { Requirement, SchoolData } from '../entities/records';
+import type { Week } from '../entities/week';
+import { away, buildSchool } from './buildSchool';
 
 const weekOf = (days: number, periodsPerDay: number): Partial<Week> => ({
   days: [0, 1, 2].slice(0, days),
   periodsPerDay,
 });
 
-/** A teacher from their availability, day by day: `'x. ..'` is unavailable in Monday's first period alone. */
-const away = (picture: string): Partial<Teacher> => ({
-  unavailable: picture
-    .split(' ')
-    .flatMap((periods, day) =>
-      [...periods].flatMap((mark, i): Cell[] => (mark === 'x' ? [{ day, period: i + 1 }] : [])),
-    ),
-});
+const fixedOn = (day: number, period: number): Partial<Requirement> => ({ fixed: [{ day, period }] });
 
 const NEEDS_LAB = { Science: { requiresRoomType: 'lab' } };
 const LAB = { roomType: 'lab' };
 
-/** For each kind of proof, a small school that passes the pre-check and has that proof first. */
-export const impossibleSchools = (): Record<Proof['kind'], SchoolData> => ({
+/** Small schools that pass the pre-check, each impossible in its own way. */
+export const impossibleSchools = (): Record<string, SchoolData> => ({
   noRoomOfType: buildSchool({
     rows: [
       ['7A', 'Science', 'T1', 3],
@@ -91,6 +83,14 @@ export const impossibleSchools = (): Record<Proof['kind'], SchoolData> => ({
     teachers: { T2: away('xxx.') },
   }),
   periodsShortOfHours: buildSchool({
+    week: weekOf(3, 2),
+    rows: [
+      ['7A', 'Maths', 'T1', 1],
+      ['7A', 'Art', 'T2', 4],
+    ],
+    teachers: { T2: away('x. x. ..') },
+  }),
+  lateOnTwoDays: buildSchool({
     week: weekOf(2, 3),
     rows: [
       ['7A', 'Maths', 'T1', 1],
@@ -134,5 +134,61 @@ export const impossibleSchools = (): Record<Proof['kind'], SchoolData> => ({
       [id, 'Art', `T${i + 2}`, 2],
     ]),
     teachers: { T2: away('x.. x..'), T3: away('x.. x..'), T4: away('x.. x..') },
+  }),
+  teacherWantedTwice: buildSchool({
+    rows: [
+      ['7A', 'French', 'T1', 2, { togetherId: 'languages' }],
+      ['7A', 'German', 'T1', 2, { togetherId: 'languages' }],
+    ],
+  }),
+  noPeriodOpenToAll: buildSchool({
+    week: weekOf(1, 2),
+    rows: [
+      ['7A', 'French', 'T1', 1, { togetherId: 'languages' }],
+      ['7A', 'German', 'T2', 1, { togetherId: 'languages' }],
+    ],
+    teachers: { T1: away('x.'), T2: away('.x') },
+  }),
+  noStretchLongEnough: buildSchool({
+    week: { breaksAfter: [2] },
+    rows: [['7A', 'Art', 'T1', 3, { longLessons: [3] }]],
+  }),
+  tooFewStretches: buildSchool({
+    week: { ...weekOf(1, 7), lunchPeriod: 3 },
+    rows: ['7A', '7B'].map((id) => [id, 'Workshop', 'T1', 3, { longLessons: [3] }]),
+    classes: { '7A': { gapsAllowed: true }, '7B': { gapsAllowed: true } },
+  }),
+  doublesOverDailyMaximum: buildSchool({
+    week: weekOf(2, 4),
+    rows: [['7A', 'Art', 'T1', 6, { longLessons: [2, 2, 2] }]],
+    teachers: { T1: { maxDailyHours: 3 } },
+  }),
+  fixedOverDaysMaximum: buildSchool({
+    rows: [['7A', 'Art', 'T1', 3, { fixed: [0, 1].map((day) => ({ day, period: 1 })) }]],
+    teachers: { T1: { maxDays: 1 } },
+  }),
+  fixedTimeClosed: buildSchool({ rows: [['7A', 'Art', 'T1', 1, fixedOn(0, 1)]], teachers: { T1: away('x') } }),
+  fixedTimesClash: buildSchool({ rows: ['7A', '7B'].map((id) => [id, 'Art', 'T1', 1, fixedOn(0, 1)]) }),
+  fixedTimeForcesGap: buildSchool({
+    rows: [
+      ['7A', 'Swimming', 'T1', 1, fixedOn(0, 4)],
+      ['7A', 'Maths', 'T2', 2],
+    ],
+  }),
+  fixedTimeTakesTheTeacher: buildSchool({
+    week: weekOf(1, 2),
+    rows: [
+      [null, 'Meeting', 'T1', 1, { ...fixedOn(0, 1), isCommon: false }],
+      ['7A', 'Maths', 'T1', 1],
+    ],
+  }),
+  commonCourseTooLate: buildSchool({
+    week: weekOf(2, 6),
+    rows: [
+      [null, 'Assembly', 'T1', 1],
+      ['7A', 'Maths', 'T2', 2],
+      ['7B', 'Maths', 'T3', 3],
+    ],
+    teachers: { T1: away('xxxx.. xxxx..') },
   }),
 });

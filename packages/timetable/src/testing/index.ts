@@ -6,3 +6,4 @@ export * from './exhaustive';
 export * from './impossibleSchools';
 export * from './legality';
 export * from './madeUpSchool';
+export * from './madeUpSecondary';

@@ -5,12 +5,18 @@ export const blocker: typeof en.blocker = {
   noClassAdvice: 'Ajoutez une classe, puis ses matières et leurs heures.',
   noRequirement: 'Il n’y a pas encore de cours à placer.',
   noRequirementAdvice: 'Ouvrez une classe et ajoutez ses matières et leurs heures.',
-  classOverCapacity: '{{className}} a {{hours}}, mais la semaine ne compte que {{periods}}.',
+  classOverCapacity: '{{className}} a {{hours}}, mais sa semaine ne compte que {{periods}}.',
   classOverCapacityAdvice: 'Retirez {{excess}} de son programme, ou allongez la semaine.',
   teacherOverMaximum: '{{teacher}} a {{hours}} à assurer, pour un maximum de {{maximum}} par semaine.',
   teacherOverMaximumAdvice: 'Relevez ce maximum, ou confiez {{excess}} à un autre enseignant.',
   teacherOverAvailability: '{{teacher}} a {{hours}} à assurer, mais est disponible sur {{periods}}.',
   teacherOverAvailabilityAdvice: 'Élargissez ses disponibilités, ou confiez {{excess}} à un autre enseignant.',
+  teacherOverLimits: '{{teacher}} a {{hours}} à assurer, mais ses maximums par jour et en jours laissent {{periods}}.',
+  teacherOverLimitsAdvice: 'Relevez un maximum, ou confiez {{excess}} à un autre enseignant.',
+  togetherHours: '{{courses}} ont lieu en même temps, mais n’ont pas les mêmes heures ou les mêmes cours longs.',
+  togetherHoursAdvice: 'Donnez-leur les mêmes heures et les mêmes cours longs.',
+  togetherFixed: '{{courses}} ont lieu en même temps, mais ont en tout plus d’horaires fixés que de cours.',
+  togetherFixedAdvice: 'Retirez un horaire fixé.',
 };
 
 export const proof: typeof en.proof = {
@@ -18,11 +24,6 @@ export const proof: typeof en.proof = {
   unplaced_other: 'Au moins {{count}} cours ne peuvent pas être placés.',
   unplacedWithoutGaps_one: 'Au moins {{count}} cours ne peut pas être placé sans trou.',
   unplacedWithoutGaps_other: 'Au moins {{count}} cours ne peuvent pas être placés sans trou.',
-  onlyWithinReach: 'Seules comptent ici les périodes que les classes peuvent atteindre sans trou.',
-  besideCommon_one: 'Un cours commun occupe {{count}} période.',
-  besideCommon_other: 'Les cours communs occupent {{count}} périodes.',
-  cover: 'Les cours communs ne peuvent remplir que {{hours}} des {{count}} périodes dans ce cas : {{cells}}.',
-  cuts: 'Une classe n’a aucun enseignant disponible {{cells}}.',
 
   noRoomOfType_one: '{{subjects}} demande une salle de type {{roomType}}, mais l’établissement n’en a pas.',
   noRoomOfType_other: '{{subjects}} demandent une salle de type {{roomType}}, mais l’établissement n’en a pas.',
@@ -30,53 +31,70 @@ export const proof: typeof en.proof = {
   roomOfWrongType:
     '{{subject}} demande une salle de type {{roomType}}, mais {{room}}, la salle choisie, n’est pas de ce type.',
   roomOfWrongTypeAdvice: 'Choisissez une autre salle dans le programme, ou changez le type de celle-ci.',
-  roomsOverbooked_one: '{{rooms}} doit accueillir {{hours}}, mais peut en contenir {{available}}.',
-  roomsOverbooked_other:
-    'Les {{count}} salles de type {{roomType}} doivent accueillir {{hours}}, mais peuvent en contenir {{available}}.',
-  roomsOverbookedAdvice: 'Déplacez {{excess}} dans une autre salle, ou ajoutez une salle du même type.',
-  roomsAndTeachers_one:
-    '{{teachers}} ont {{hours}} dans la même salle, {{rooms}}, qui peut en contenir {{available}} pendant leurs disponibilités.',
-  roomsAndTeachers_other:
-    '{{teachers}} ont {{hours}} dans les {{count}} salles de type {{roomType}}, qui peuvent en contenir {{available}} pendant leurs disponibilités.',
-  roomsAndTeachersAdvice:
-    'Élargissez leurs disponibilités, par exemple {{cells}}, ou déplacez {{excess}} dans une autre salle.',
-  commonShortOfSlots_one: 'Le cours commun {{subjects}} compte {{hours}}, mais dispose de {{periods}}.',
-  commonShortOfSlots_other: 'Les cours communs {{subjects}} comptent {{hours}}, mais disposent de {{periods}}.',
-  commonShortOfSlotsAdvice: 'Donnez plus de disponibilités à {{teachers}}, ou retirez {{excess}}.',
-  teacherBesideCommon: '{{teacher}} a {{hours}} hors cours communs, mais il lui reste {{periods}} pour les assurer.',
-  teacherBesideCommonAdvice: 'Élargissez ses disponibilités, ou confiez {{excess}} à un autre enseignant.',
-  teachersShareSlots:
-    '{{teachers}} ont {{hours}} avec {{className}}, mais leurs disponibilités réunies ne couvrent que {{periods}}.',
-  teachersShareSlotsAdvice:
-    'Élargissez leurs disponibilités, par exemple {{cells}}, ou confiez {{excess}} à un autre enseignant.',
-  daysCutShort:
-    '{{className}} a {{hours}}, mais ses journées peuvent en contenir {{available}}, car aucun de ses enseignants n’est disponible {{cells}}.',
-  daysCutShortAdvice: 'Rendez l’un de ses enseignants disponible {{cell}}.',
-  teachersOutOfReach_one:
-    '{{teachers}} a {{hours}} avec {{classes}}, mais est disponible sur {{periods}} qu’on puisse atteindre sans trou.',
-  teachersOutOfReach_other:
-    '{{teachers}} ont {{hours}} avec {{classes}}, mais sont disponibles sur {{periods}} qu’on puisse atteindre sans trou.',
-  teachersOutOfReachAdvice: 'Donnez à {{teachers}} des disponibilités plus tôt dans la journée.',
-  periodsShortOfHours_one:
-    'Pour ne pas avoir de trou, {{className}} doit avoir cours {{cells}}. Personne n’est alors disponible sauf {{teachers}}, qui a {{hours}} dans cette classe.',
-  periodsShortOfHours_other:
-    'Pour ne pas avoir de trou, {{className}} doit avoir cours {{cells}}. Personne n’est alors disponible sauf {{teachers}}, qui ont {{hours}} dans cette classe.',
-  periodsShortOfHoursAdvice: 'Rendez un autre de ses enseignants disponible sur {{excess}} de ces périodes.',
-  periodWithoutTeacher:
-    'Pour ne pas avoir de trou, {{classes}} doit avoir cours {{cell}}, mais aucun de ses enseignants n’est disponible.',
-  periodShortOfTeachers_one:
-    '{{cellTitle}}, il faut un enseignant pour {{needed}} classes ({{classes}}), mais un seul des leurs est disponible : {{teachers}}.',
-  periodShortOfTeachers_other:
-    '{{cellTitle}}, il faut un enseignant pour {{needed}} classes ({{classes}}), mais seuls {{count}} des leurs sont disponibles : {{teachers}}.',
-  periodShortOfTeachersAdvice_one: 'Rendez disponible {{count}} autre enseignant de ces classes à ce moment.',
-  periodShortOfTeachersAdvice_other: 'Rendez disponibles {{count}} autres enseignants de ces classes à ce moment.',
-  periodShortOfRooms:
-    '{{cellTitle}}, il faut une salle pour {{needed}} classes ({{classes}}), mais les cours possibles à ce moment utilisent seulement {{rooms}}.',
-  periodShortOfRoomsAdvice: 'Ajoutez une salle, ou rendez disponible à ce moment un enseignant qui n’en a pas besoin.',
-  periodShortOfClasses:
-    '{{teachers}} doivent enseigner sur toutes leurs disponibilités, mais {{cell}}, ils sont {{needed}} pour seulement {{classes}}.',
-  periodShortOfClassesAdvice:
+  wantedTwice: 'Les cours de {{lesson}} ont lieu en même temps, mais deux d’entre eux demandent {{holder}}.',
+  wantedTwiceAdvice: 'Donnez à chacun ses propres enseignants et sa propre salle.',
+  noPeriod: 'Aucune période ne convient à la fois à {{lesson}} et à toutes ses classes, enseignants et salles.',
+  noPeriodAdvice: 'Rendez-les tous disponibles au même moment.',
+  noStretch:
+    '{{lesson}} demande {{length}} périodes de suite, mais le déjeuner, les pauses et les absences ne laissent aucune plage aussi longue.',
+  noStretchAdvice: 'Raccourcissez le cours, ou laissez-le enjamber une pause.',
+  fixedClosed:
+    '{{lesson}} est fixé à un moment exclu pour ce cours, ou pour une de ses classes, un de ses enseignants ou sa salle.',
+  fixedClosedAdvice: 'Fixez-le à un autre moment, ou libérez celui-ci.',
+  fixedClash: 'Des cours qui demandent {{holder}} sont fixés au même moment.',
+  fixedAdvice: 'Changez ou retirez un horaire fixé.',
+  fixed_one: 'Horaire fixé : {{times}}.',
+  fixed_other: 'Horaires fixés : {{times}}.',
+  time: '{{lesson}} {{cell}}',
+  stretches_one: '{{count}} plage de {{length}} périodes',
+  stretches_other: '{{count}} plages de {{length}} périodes',
+  needs_one: '{{holder}} a besoin de {{amount}} pour ses cours.',
+  needs_other: '{{holder}} ont besoin en tout de {{amount}} pour leurs cours.',
+  needsFor: '{{holder}} a besoin de {{amount}} pour {{lessons}}.',
+  taughtBy: 'Ces cours sont assurés par {{teachers}}.',
+  beside: 'Ce total comprend {{lessons}}, pendant quoi aucun des autres ne peut avoir lieu.',
+  periodsOpen_one: 'Il n’y en a que {{count}} qui leur soit ouverte.',
+  periodsOpen_other: 'Il n’y en a que {{count}} qui leur soient ouvertes.',
+  periodsOpenNone: 'Il ne leur reste aucune période.',
+  periodsInReach_one: 'On ne peut en atteindre que {{count}} sans trou.',
+  periodsInReach_other: 'On ne peut en atteindre que {{count}} sans trou.',
+  periodsInReachNone: 'Aucune période pour ces cours ne peut être atteinte sans trou.',
+  stretchesOpen_one: 'Il n’en tient que {{count}} entre le déjeuner, les pauses et les absences.',
+  stretchesOpen_other: 'Il n’en tient que {{count}} entre le déjeuner, les pauses et les absences.',
+  stretchesOpenNone: 'Il ne leur reste aucune plage aussi longue.',
+  cuts: 'La journée s’arrête tôt, car aucun cours ne peut avoir lieu {{cells}}.',
+  stretchesAdvice: 'Scindez un cours long, ou ouvrez plus de périodes de suite.',
+  earlierAdvice: 'Rendez les enseignants et les cours disponibles plus tôt dans la journée.',
+  openUpAdvice: 'Ouvrez d’autres périodes à ces cours, par exemple {{cells}}, ou retirez {{excess}}.',
+  moreRoomsAdvice: 'Déplacez {{excess}} dans une autre salle, ou ajoutez une salle du même type.',
+  fewerHoursAdvice: 'Retirez {{excess}}, ou ouvrez plus de périodes.',
+  overLimits:
+    '{{teacher}} a besoin de {{amount}} pour {{lessons}}, mais ses maximums par jour et en jours en permettent {{available}}.',
+  overLimitsAdvice: 'Relevez un maximum, ou confiez une partie de ces cours à un autre enseignant.',
+  tooLate_one:
+    'Impossible de commencer la journée par {{lessons}}. Pour ne pas avoir de trou, {{className}} doit remplir {{periods}} avant, mais a {{hours}} d’autres cours.',
+  tooLate_other:
+    'Impossible de commencer la journée par {{lessons}}, qu’il faut répartir sur {{count}} jours. Pour ne pas avoir de trou, {{className}} doit remplir {{periods}} avant, mais a {{hours}} d’autres cours.',
+  mustFill: 'Pour ne pas avoir de trou, {{className}} doit avoir cours {{cells}}.',
+  fillers: 'Rien ne peut alors avoir lieu sauf {{lessons}}, de quoi remplir {{hours}}.',
+  noFiller: 'Aucun cours ne peut alors avoir lieu.',
+  periodsShortOfHoursAdvice: 'Ouvrez {{excess}} de ces périodes à un autre de ses cours.',
+  classesBusy_one: 'Pour tout placer sans trou, {{names}} doit avoir cours {{cell}}.',
+  classesBusy_other: 'Pour tout placer sans trou, {{count}} classes ({{names}}) doivent avoir cours {{cell}}.',
+  teachersBusy_one: '{{names}} n’a aucune période de marge, et doit enseigner {{cell}}.',
+  teachersBusy_other: '{{count}} enseignants ({{names}}) n’ont aucune période de marge, et doivent enseigner {{cell}}.',
+  teacherMeans_one: 'Tous les cours alors possibles demandent le même enseignant : {{names}}.',
+  teacherMeans_other: 'Tous les cours alors possibles demandent l’un de ces {{count}} enseignants : {{names}}.',
+  teacherMeansAdvice: 'Rendez plus de leurs enseignants disponibles à ce moment.',
+  roomMeans_one: 'Tous les cours alors possibles demandent la même salle : {{names}}.',
+  roomMeans_other: 'Tous les cours alors possibles demandent l’une de ces {{count}} salles : {{names}}.',
+  roomMeansAdvice: 'Ajoutez une salle, ou rendez disponible à ce moment un enseignant qui n’en a pas besoin.',
+  classMeans_one: 'Ils n’ont alors qu’une classe : {{names}}.',
+  classMeans_other: 'Ils n’ont alors que {{count}} classes : {{names}}.',
+  classMeansAdvice:
     'Rendez l’un d’eux disponible à d’autres moments, ou confiez une partie de leurs heures à un autre enseignant.',
+  shared: 'Les cours partagés ne peuvent remplir que {{hours}} des {{count}} périodes dans ce cas : {{cells}}.',
+  gapsToAllow: 'Autoriser des heures libres pour {{classes}} permettrait de compléter l’emploi du temps.',
   weekTooThin:
     '{{cellTitle}}, il y a un enseignant pour {{staffed}} des {{total}} classes ({{classes}}), et tout cours plus tard ce jour-là laisse un trou aux autres.',
   weekHolds: 'La semaine contient donc {{available}} de leurs {{hours}}.',
@@ -93,11 +111,14 @@ export const reason: typeof en.reason = {
   bottlenecks: 'Les points les plus tendus : {{names}}.',
   notFoundAdvice: 'Générez de nouveau, ou donnez à {{name}} moins d’heures ou plus de liberté.',
   generateAgainAdvice: 'Générez de nouveau.',
+  pinned_one: 'Aucun emploi du temps complet et sans trou ne garde ce cours épinglé : {{times}}.',
+  pinned_other: 'Aucun emploi du temps complet et sans trou ne garde ces cours épinglés : {{times}}.',
+  pinnedAdvice_one: 'Déplacez-le, ou retirez son épingle.',
+  pinnedAdvice_other: 'Déplacez l’un d’eux, ou retirez son épingle.',
   inConflictAdvice: 'Déplacez ou retirez le cours en conflit, ou réparez l’emploi du temps.',
   placeable: 'Ce cours peut être placé à la main {{cell}}.',
   placeableWithGap: 'Ce cours peut être placé à la main {{cell}}, mais cela crée un trou.',
-  neverFree: '{{className}} n’a aucune période libre.',
-  neverAllFree: 'Il n’y a aucune période où toutes les classes sont libres.',
+  neverFree: 'Il n’y a aucun moment où tous ses participants sont libres.',
   noFreeSlot_one: 'Ce cours est bloqué sur la seule période libre : {{refusals}}.',
   noFreeSlot_other: 'Ce cours est bloqué sur les {{count}} périodes libres : {{refusals}}.',
   refusalAt: '{{refusal}} ({{cell}})',
@@ -119,8 +140,5 @@ export const report: typeof en.report = {
   unplaced_one: '{{lesson}}, avec {{teacher}} : {{count}} heure n’est pas placée.',
   unplaced_other: '{{lesson}}, avec {{teacher}} : {{count}} heures ne sont pas placées.',
   gap: '{{name}} a un trou {{cell}}.',
-  bunchedSubject:
-    '{{className}} a {{hours}} de la même matière, {{subject}}, le {{day}}, au lieu de {{fairShare}} au plus.',
-  unevenDay: '{{className}} a {{hours}} le {{day}}, contre {{levelHours}} dans une semaine équilibrée.',
   smallRoom: '{{room}} a une capacité de {{capacity}}, mais {{lesson}} compte {{students}} élèves.',
 };
