@@ -5,12 +5,12 @@ import { type Effort, STEPS } from './effort';
 import type { TryForcing } from './forcing';
 import type { TrySwap } from './swaps';
 
-const TRIES = 4;
+const TRIES = 1;
 const BUNCHED_TRIES = 4;
 const TOPIC_TRIES = 2;
 const WAITING_TRIES = 8;
 const WAITING_ODDS = 2;
-const STIR = 50;
+const STIR = 100;
 const SAME = 0;
 const ODDS = 16;
 const SODDS = 64;

@@ -3,7 +3,7 @@ import { type Block, holdersAt, type State, type Tally } from '../../state';
 import { type Effort, STEPS } from './effort';
 
 /** A chain is dropped once it costs this much more than allowed, as its far end seldom makes that up. */
-const HOPE = 1;
+const HOPE = 0;
 
 /**
  * Makes the swap if it adds no more than `allowance` to the cost, and gives whether it did. Within a day, or if

@@ -2,7 +2,7 @@ import { type Holder, NONE } from '../../compile';
 import type { Random } from '../../random';
 import { type Block, dayExcess, isOpenStart, limitsOf, periodsAt, type State, weekExcess } from '../../state';
 import { createPressure } from './pressure';
-import { createPricing, UNAFFORDABLE } from './pricing';
+import { type Bias, createPricing, UNAFFORDABLE } from './pricing';
 import { isRagged, slackOf } from './reach';
 import { createVictims } from './victims';
 
@@ -20,7 +20,7 @@ export type Ejection = {
  * Puts the block that has waited longest at its cheapest start, and sends what stood in its way to wait. `evictions`
  * counts them by the holder that was fought over.
  */
-export const createEjection = (state: State, waiting: Block[], evictions: number[], random: Random): Ejection => {
+export const createEjection = (state: State, waiting: Block[], evictions: number[], random: Random, bias?: Bias): Ejection => {
   const { school, grid, busy, put, lift } = state;
   const { count, width, dayOf } = school.slots;
   const limits = limitsOf(school);
@@ -28,7 +28,7 @@ export const createEjection = (state: State, waiting: Block[], evictions: number
   const pressure = createPressure(state);
   const { weight, strain, cellWeight, historyOf, noteEviction, notePlacing, noteWait } = pressure;
   const victims = createVictims(state, weight, random);
-  const { priceAt, cheapestStart } = createPricing(state, pressure, victims, random);
+  const { priceAt, cheapestStart } = createPricing(state, pressure, victims, random, bias);
   const stranded: Block[] = [];
 
   const evict = (block: Block, holder: Holder): void => {

@@ -15,7 +15,10 @@ export type Pricing = {
   cheapestStart: (block: Block) => number;
 };
 
-export const createPricing = (state: State, pressure: Pressure, victims: Victims, random: Random): Pricing => {
+/** What else counts in choosing a start, beside what it evicts. */
+export type Bias = (block: Block, start: number) => number;
+
+export const createPricing = (state: State, pressure: Pressure, victims: Victims, random: Random, bias?: Bias): Pricing => {
   const { school, grid, busy } = state;
   const { dayOf, bitOf } = school.slots;
   const { weight, cellWeight, historyOf } = pressure;
@@ -107,7 +110,7 @@ export const createPricing = (state: State, pressure: Pressure, victims: Victims
     for (let left = count, i = random(count || 1); left > 0; left--) {
       if (++i === count) i = 0;
       const start = starts[i]!;
-      const tried = history[start]!;
+      const tried = bias ? history[start]! + bias(block, start) : history[start]!;
       if (isScreened) {
         const first = cells[firstRow + start]!;
         const second = cells[secondRow + start]!;
