@@ -45,11 +45,14 @@ const LIKENESSES = [
   (a: Lesson, b: Lesson) => lengthOf(a) === lengthOf(b),
 ];
 
-/** The fewest moves that turn the lessons at `places` into `arriving`. A course's lessons are interchangeable. */
+/**
+ * The fewest moves that turn the lessons at `places` into `arriving`. A course's lessons are interchangeable, and are
+ * paired in the week's order, so blocks stay whole.
+ */
 export const movesTo = (lessons: readonly Lesson[], places: readonly number[], arriving: readonly Lesson[]): Move[] => {
-  const leaving = groupBy(places, (place) => lessons[place]!.requirementId);
+  const leaving = groupBy(places.slice().sort((a, b) => inWeekOrder(lessons[a]!, lessons[b]!)), (place) => lessons[place]!.requirementId);
   const moves: Move[] = [];
-  let unmatched = arriving;
+  let unmatched = arriving.slice().sort(inWeekOrder);
   for (const isLike of LIKENESSES) {
     unmatched = unmatched.filter((to) => {
       const rivals = leaving.get(to.requirementId) ?? [];
@@ -65,17 +68,13 @@ export const movesTo = (lessons: readonly Lesson[], places: readonly number[], a
   return moves;
 };
 
-/** The fewest moves from one timetable to another. Lessons are paired in the week's order, so blocks stay whole. */
+/** The fewest moves from one timetable to another. */
 export const movesBetween = (before: readonly Lesson[], after: readonly Lesson[]): Move[] => {
   const isKept = (lesson: Lesson, place: number, other: readonly Lesson[]): boolean =>
     isSameLesson(lesson, other[place]);
   const places = before.map((_, place) => place).filter((place) => !isKept(before[place]!, place, after));
   const arriving = after.filter((lesson, place) => !isKept(lesson, place, before));
-  return movesTo(
-    before,
-    places.sort((a, b) => inWeekOrder(before[a]!, before[b]!)),
-    arriving.sort(inWeekOrder),
-  );
+  return movesTo(before, places, arriving);
 };
 
 /** Puts the moves of lessons that run together, and go the same way, in one list. */

@@ -1,7 +1,7 @@
 // A timetable's loss is what it lacks of a score of 100, times the required hours, which keeps it a whole number.
-import { type Compiled, type Holder, LAST, NONE } from '../compile';
+import { type Compiled, type Holder, NONE } from '../compile';
 import { SCORE_PENALTY } from '../rules';
-import { type Block, createTrail, type State } from '../state';
+import { type Block, createTrail, lastBlockOf, type State } from '../state';
 import { classGaps } from '../terms';
 
 export const PERIOD_LOSS = 100;
@@ -15,19 +15,18 @@ const gapsOn = ({ busy }: State, { gapsAllowed, dayRow, open }: Holder, day: num
 export const placedHours = ({ blocks }: State): number =>
   blocks.reduce((hours, block) => (block.start === NONE ? hours : hours + periodsOf(block)), 0);
 
-export const countGaps = (state: State): number =>
-  state.school.classes.reduce(
-    (gaps, each) => each.open.reduce((sum, _, day) => sum + gapsOn(state, each, day), gaps),
-    0,
-  );
+export const gapsOf = (state: State, schoolClass: Holder): number =>
+  schoolClass.open.reduce((gaps, _, day) => gaps + gapsOn(state, schoolClass, day), 0);
 
 export const lossOf = (state: State): number =>
-  PERIOD_LOSS * (state.school.requiredHours - placedHours(state)) + gapLoss(state.school) * countGaps(state);
+  PERIOD_LOSS * (state.school.requiredHours - placedHours(state)) + gapLoss(state.school) * state.school.classes.reduce((gaps, each) => gaps + gapsOf(state, each), 0);
+
+export const scoreAt = ({ requiredHours }: Compiled, loss: number): number => 100 - Math.ceil(loss / (requiredHours || 1));
 
 /** Leaves out the ends of days that cost more in gaps than they add to the score. Pinned and fixed blocks stay. */
 export const trimDays = (state: State): void => {
-  const { school, grid, busy } = state;
-  const { dayCount, width } = school.slots;
+  const { school } = state;
+  const { dayCount } = school.slots;
   const trail = createTrail(state);
   const gapsAround = ({ kind: { bundle } }: Block, day: number): number =>
     bundle.holders.reduce((gaps, holder) => gaps + gapsOn(state, holder, day), 0);
@@ -35,7 +34,7 @@ export const trimDays = (state: State): void => {
   for (const schoolClass of school.classes) {
     for (let day = 0; day < dayCount; day++) {
       for (let change = 0; gapsOn(state, schoolClass, day) > 0;) {
-        const last = grid[schoolClass.slotRow + day * width + LAST[busy[schoolClass.dayRow + day]!]!]!;
+        const last = lastBlockOf(state, schoolClass, day)!;
         if (last.isPinned || last.kind.fixedAt) break;
         const before = gapsAround(last, day);
         trail.lift(last);

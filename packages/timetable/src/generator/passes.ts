@@ -5,6 +5,7 @@ import type { Work } from '../work';
 import { ATTEMPTS, ejectionSteps, salvageSteps, stepsBeforeProof } from './effort';
 import { gapLoss, PERIOD_LOSS } from './loss';
 import { placeBlocks } from './placing/placing';
+import type { Bias } from './placing/pricing';
 import { pullBackReach } from './placing/reach';
 import { polish } from './polish';
 import { keepIfBetter, type Run } from './run';
@@ -20,8 +21,8 @@ export function* provedLoss(school: Compiled): Work<number> {
   return least || (precheck(school.data).length > 0 ? 1 : 0);
 }
 
-/** Places and repairs, restarting while a higher score may be in reach. Gives the progress made. */
-function* attemptBestScore(run: Run): Work<number> {
+/** Places and repairs, restarting while a higher score may be in reach. `bias` is for the first attempt. Gives the progress made. */
+export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
   const { state, hurry } = run;
   const { school, blocks } = state;
   const isOverreached = !pullBackReach(state);
@@ -47,7 +48,7 @@ function* attemptBestScore(run: Run): Work<number> {
     };
     const before = attempt === 0 ? Infinity : run.best!.loss;
     if (attempt > 0) for (const block of blocks) if (block.start !== NONE && !block.isPinned) state.lift(block);
-    const placing = yield* placeBlocks(run, goOn, (pass) => report(pass, 0));
+    const placing = yield* placeBlocks(run, goOn, (pass) => report(pass, 0), attempt === 0 ? bias : undefined);
     if (placing === 'complete' && !isOverreached) {
       run.best = { snapshot: snapshotOf(state), loss: 0 };
       break;

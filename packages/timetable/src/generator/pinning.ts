@@ -1,6 +1,6 @@
 import { type Compiled, FIRST, NONE } from '../compile';
 import type { Lesson } from '../entities/version';
-import { type Block, blocksInTheWay, createState, limitsOf, loadLessons, passesLimit, type State } from '../state';
+import { type Block, blocksInTheWay, blocksOf, createState, fitsAt, loadLessons, type State } from '../state';
 
 /** A fixed block that picks a room is not pinned, so that it can give its room up, and come back with another. */
 const pinFixedBlocks = (state: State): void => {
@@ -15,8 +15,8 @@ const pinFixedBlocks = (state: State): void => {
     const inTheWay = blocksInTheWay(state, block, start);
     if (inTheWay.some(({ isPinned }) => isPinned)) continue;
     inTheWay.forEach(state.lift);
-    if (passesLimit(state, limitsOf(school)[bundle.number]!, block, start)) block.isPinned = false;
-    else state.put(block, start, bundle.holders);
+    if (fitsAt(state, block, start, bundle.holders)) state.put(block, start, bundle.holders);
+    else block.isPinned = false;
   }
 };
 
@@ -27,7 +27,7 @@ const withholdOvertime = (state: State): void => {
     if (teacher.hours <= teacher.maxWeeklyHours) continue;
     const own = teacher.bundles
       .flatMap(({ kinds }) => kinds)
-      .flatMap(({ number, count }) => state.blocks.slice(state.firstBlock[number], state.firstBlock[number]! + count))
+      .flatMap((kind) => blocksOf(state, kind))
       .filter(({ start, isPinned }) => start !== NONE || !isPinned);
     let left = teacher.maxWeeklyHours;
     for (const block of own.sort((a, b) => rank(a) - rank(b) || b.length - a.length || a.number - b.number)) {

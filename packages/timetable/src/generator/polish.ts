@@ -1,43 +1,37 @@
-import { createTally, type Prices, restore, type State } from '../state';
-import { DISCOMFORT_WEIGHTS, isDiscomfort } from '../terms';
+import { createTally, restore } from '../state';
 import type { Work } from '../work';
 import { anneal } from './annealing/anneal';
 import { polishSteps } from './effort';
-import { gapLoss, lossOf } from './loss';
-import { spread } from './spread';
+import { lossOf } from './loss';
+import { comfortPrices } from './prices';
 import type { Run } from './run';
-import { lossPrices } from './salvage';
+import { spread } from './spread';
 
-/** Makes a period of lessons, or a gap, worth more than any gain in comfort. */
-const LOSS_SCALE = 50;
-const SPREAD = 0.15;
-const SMALL_ROOM = 20;
+/** Ejections to spread subjects, for each step of annealing. */
+const SPREAD = 0.006;
 /** Shares of the effort. The short round gives a good timetable early, and is all that an easy school needs. */
-const ROUNDS = [0.05, 1 - 0.05];
-
-/** The score first, and then comfort. */
-export const comfortPrices = ({ school }: State): Prices => {
-  const prices = lossPrices(gapLoss(school), LOSS_SCALE);
-  const weights: Prices['weights'] = (name) => (isDiscomfort(name) ? DISCOMFORT_WEIGHTS[name] : prices.weights(name));
-  return { ...prices, weights, smallRoom: SMALL_ROOM };
-};
+const ROUNDS = [0.05, 0.95];
+/** The more steps a block there are, the hotter a round can start and still have time to cool. */
+const HEAT = { stepsABlock: 600, most: 6, cold: 0.25 };
+const EVICTION = 4;
 
 /** Pass 3: anneals from the best timetable for the least discomfort, and ends on the best. */
 export function* polish(run: Run, onProgress: (fraction: number) => void): Work<void> {
   const { state, random, hurry } = run;
-  const steps = polishSteps(state, run.best!.loss === 0);
-  if (run.best!.loss === 0) yield* spread(run, SPREAD * steps / 25);
-  const tally = yield* createTally(state, comfortPrices(state));
+  const { loss } = run.best!;
+  const steps = polishSteps(state, loss === 0);
+  const tally = yield* createTally(state, comfortPrices(state.school));
+  if (loss === 0) yield* spread(run, tally, SPREAD * steps);
   let done = 0;
   for (const share of ROUNDS) {
     const best = yield* anneal(state, tally, random, {
-      steps: share * steps * (1 - SPREAD),
-      hot: Math.min(3, 0.3 + (share * steps) / state.blocks.length / 1000),
-      cold: 0.25,
-      eviction: 4,
+      steps: share * steps,
+      hot: Math.min(HEAT.most, Math.sqrt((share * steps) / state.blocks.length / HEAT.stepsABlock)),
+      cold: HEAT.cold,
+      eviction: EVICTION,
       floor: 0,
       hurry,
-      onBetter: (snapshot) => (run.best = { snapshot, loss: run.best!.loss }),
+      onBetter: (snapshot) => (run.best = { snapshot, loss }),
       onProgress: (fraction) => onProgress(done + share * fraction),
     });
     done += share;

@@ -1,5 +1,5 @@
 import { type Course, filled, type Holder, NONE } from '../compile';
-import { type Block, periodsAt, type State } from '../state';
+import { type Block, blocksOf, periodsAt, type State } from '../state';
 import type { Work } from '../work';
 
 const COURSES_A_YIELD = 20;
@@ -16,14 +16,14 @@ type Seat = {
 };
 
 const listSeats = (state: State, kept: ReadonlySet<Block>): Seat[][] => {
-  const { school, blocks, firstBlock } = state;
+  const { school } = state;
   const byCourse: Seat[][] = [];
   for (const { picking, kinds, holders } of school.bundles) {
     picking.forEach((course, i) => {
       const seats: Seat[] = [];
       const place = holders.length + i;
-      for (const { number, count } of kinds) {
-        for (const block of blocks.slice(firstBlock[number], firstBlock[number]! + count)) {
+      for (const kind of kinds) {
+        for (const block of blocksOf(state, kind)) {
           if (block.start === NONE || kept.has(block)) continue;
           const day = school.slots.dayOf[block.start]!;
           const periods = periodsAt(state, block, block.start);

@@ -1,26 +1,15 @@
-import { createTally, type Prices, restore } from '../state';
-import { isLimit } from '../terms';
+import { createTally, restore } from '../state';
 import type { Work } from '../work';
 import { anneal } from './annealing/anneal';
 import { gapLoss, PERIOD_LOSS } from './loss';
+import { lossPrices } from './prices';
 import { keepIfBetter, type Run } from './run';
-
-/** More than any change can gain. */
-export const FORBIDDEN = 100_000_000;
 
 /** At its true price a gap can be a wall, so the first stage takes it lightly. `gap` is in periods of lessons. */
 const STAGES = [
   { gap: 1.5, hot: 30, cold: 10, share: 0.5 },
-  { gap: Infinity, hot: 25, cold: 8, share: 1 - 0.5 },
+  { gap: Infinity, hot: 25, cold: 8, share: 0.5 },
 ];
-
-/** Prices at which a state costs its loss, times `scale`. */
-export const lossPrices = (gap: number, scale: number): Prices => ({
-  weights: (name) => (isLimit(name) ? FORBIDDEN : name === 'classGaps' ? scale * gap : 0),
-  waiting: scale * PERIOD_LOSS,
-  waitingFixed: FORBIDDEN / 10,
-  smallRoom: 0,
-});
 
 /** Pass 3 for an incomplete timetable: anneals for the highest score, and stops at a loss of `floor`. */
 export function* salvage(run: Run, steps: number, floor: number, onProgress: (fraction: number) => void): Work<void> {

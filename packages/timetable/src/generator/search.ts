@@ -1,21 +1,18 @@
-import { compile, compileInSlices, filled, NONE } from '../compile';
+import { compile, compileInSlices, NONE } from '../compile';
 import { lengthOf } from '../entities/courses';
 import type { Bottleneck } from '../diagnosis';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
-import { createRandom } from '../random';
-import { addLessons, createState, restore, snapshotOf, type State } from '../state';
+import { addLessons, type Block, createState, restore, snapshotOf, type State } from '../state';
 import { finish, type Work } from '../work';
 import type { Draft, GenerationOptions, GenerationProgress } from './generation';
 import { lossOf, placedHours } from './loss';
 import { runPasses } from './passes';
 import { startFrom } from './pinning';
 import { handOutRooms } from './rooms';
-import { keepIfBetter, type Run } from './run';
+import { createRun, keepIfBetter, type Run } from './run';
 
 const BLOCKS_A_YIELD = 1000;
-/** The part of the caller's allowance in which the search is hurried. It ends early enough for the last steps to run. */
-const HURRY = { from: 0.8, to: 0.98 };
 const BOTTLENECKS_NAMED = 5;
 
 export type SearchOptions = Omit<GenerationOptions, 'clock' | 'limitMs'> & {
@@ -32,6 +29,9 @@ export type Search = {
   best: () => Draft;
 };
 
+/** `manual` has the blocks that the user pinned. */
+type PinnedRun = Run & { manual: Set<Block> };
+
 const hoursOf = (lessons: Lesson[]): number => lessons.reduce((hours, lesson) => hours + lengthOf(lesson), 0);
 
 const findBottlenecks = ({ state, evictions }: Run): Bottleneck[] =>
@@ -42,7 +42,7 @@ const findBottlenecks = ({ state, evictions }: Run): Bottleneck[] =>
     .slice(0, BOTTLENECKS_NAMED);
 
 /** `state` is the run's own, or a copy of it. */
-function* toDraft(run: Run, state: State, isComplete: boolean): Work<Draft> {
+function* toDraft(run: PinnedRun, state: State, isComplete: boolean): Work<Draft> {
   const { school, blocks } = state;
   const manual = new Set([...run.manual].map(({ number }) => blocks[number]!));
   const held = yield* handOutRooms(state, manual);
@@ -57,7 +57,7 @@ function* toDraft(run: Run, state: State, isComplete: boolean): Work<Draft> {
 }
 
 /** The better of the best timetable and the one in the making, drawn up on a copy so that the run can go on. */
-const draftSoFar = (run: Run): Draft => {
+const draftSoFar = (run: PinnedRun): Draft => {
   const copy = { state: createState(run.state.school), best: run.best };
   run.state.blocks.forEach(({ isPinned }, i) => (copy.state.blocks[i]!.isPinned = isPinned));
   if (copy.best?.loss !== 0) {
@@ -73,22 +73,17 @@ export const createSearch = (data: SchoolData, options: SearchOptions): Search =
   const required = data.requirements.reduce((hours, { weeklyHours }) => hours + weeklyHours, 0);
   let pass: GenerationProgress['pass'] = 1;
   let fraction = 0;
-  let run: Run | undefined;
+  let run: PinnedRun | undefined;
   let draft: Draft | undefined;
 
-  const startRun = (): Run => {
-    const school = compile(data);
-    return {
-      ...startFrom(school, [...pinned.map((lesson) => ({ ...lesson, manual: true })), ...from]),
-      random: createRandom(seed),
-      evictions: filled(school.holders.length, 0),
-      hurry: () => (usedShare() - HURRY.from) / (HURRY.to - HURRY.from),
-      report: (reached, done) => {
-        if (reached > pass) pass = reached;
-        if (done > fraction) fraction = done;
-      },
-      best: null,
-    };
+  const report: Run['report'] = (reached, done) => {
+    if (reached > pass) pass = reached;
+    if (done > fraction) fraction = done;
+  };
+
+  const startRun = (): PinnedRun => {
+    const { state, manual } = startFrom(compile(data), [...pinned.map((pin) => ({ ...pin, manual: true })), ...from]);
+    return { ...createRun(state, seed, usedShare, report), manual };
   };
 
   function* work(): Work<void> {

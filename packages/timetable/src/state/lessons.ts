@@ -1,10 +1,10 @@
 // Between the lessons that are stored and the blocks of a state.
-import { type Compiled, type Course, filled, type Holder, NONE, slotAt } from '../compile';
+import { type Bundle, type Compiled, type Course, filled, type Holder, NONE, slotAt } from '../compile';
 import { lengthOf } from '../entities/courses';
 import type { Lesson } from '../entities/version';
-import { limitsOf, passesLimit } from './limits';
+import { fitsAt } from './limits';
 import { roomsOf } from './rooms';
-import { type Block, blocksInTheWay, createState, isOpenStart, periodsAt, type State, waitingBlock } from './state';
+import { type Block, createState, isOpenStart, type State, waitingBlock } from './state';
 
 /** Adds to `lessons` one for each of the bundle's courses, as the block would stand at `start`. */
 export const addLessons = (
@@ -36,8 +36,8 @@ export type Loaded = {
   lessonsOf: (number[] | null)[];
 };
 
-/** The rooms that these lessons add to their bundle's holders, or null if one is not in a room that it may use. */
-const extraRooms = (school: Compiled, courses: Course[], lessons: Lesson[]): Holder[] | null => {
+/** What a block of these lessons, one a course, holds. Null if one is not in a room that it may use, or two share one. */
+export const heldBy = (school: Compiled, { courses, holders }: Bundle, lessons: readonly Lesson[]): Holder[] | null => {
   const picked: Holder[] = [];
   const unasked: Holder[] = [];
   for (let i = 0; i < courses.length; i++) {
@@ -48,7 +48,9 @@ const extraRooms = (school: Compiled, courses: Course[], lessons: Lesson[]): Hol
     if (!room || rooms?.includes(room) === false) return null;
     if (rooms?.length !== 1) (rooms === null ? unasked : picked).push(room);
   }
-  return picked.concat(unasked);
+  if (picked.length + unasked.length === 0) return holders;
+  const held = holders.concat(picked, unasked);
+  return new Set(held).size === held.length ? held : null;
 };
 
 /**
@@ -57,7 +59,6 @@ const extraRooms = (school: Compiled, courses: Course[], lessons: Lesson[]): Hol
  */
 export const loadLessons = (school: Compiled, lessons: readonly Lesson[]): Loaded => {
   const state = createState(school);
-  const limits = limitsOf(school);
   const blockOf = filled<Block | null>(lessons.length, null);
   const lessonsOf = filled<number[] | null>(state.blocks.length, null);
   const gathering = new Map<string, number[]>();
@@ -70,15 +71,8 @@ export const loadLessons = (school: Compiled, lessons: readonly Lesson[]): Loade
       block = kind.length === lengthOf(parts[0]!) ? waitingBlock(state, kind) : null;
       if (block !== null && !isOpenStart(state, block, start)) block = null;
     }
-    const rooms = block && extraRooms(school, bundle.courses, parts);
-    if (block === null || rooms === null) return;
-    const held = rooms.length === 0 ? bundle.holders : bundle.holders.concat(rooms);
-    const periods = periodsAt(state, block, start);
-    const day = school.slots.dayOf[start]!;
-    if (rooms.some((room) => (periods & ~room.open[day]!) !== 0 || held.indexOf(room) !== held.lastIndexOf(room)))
-      return;
-    if (blocksInTheWay(state, block, start, held).length > 0) return;
-    if (passesLimit(state, limits[bundle.number]!, block, start)) return;
+    const held = block && heldBy(school, bundle, parts);
+    if (block === null || held === null || !fitsAt(state, block, start, held)) return;
     state.put(block, start, held);
     block.isPinned = parts.some(({ manual }) => manual);
     lessonsOf[block.number] = places;

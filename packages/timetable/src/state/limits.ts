@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Compiled, COUNT, filled, type Holder } from '../compile';
+import { type Compiled, filled, type Holder } from '../compile';
 import { type Applied, applying, isLimit, TERMS } from '../terms';
 import { type Block, periodsAt, type State } from './state';
 
@@ -48,10 +48,14 @@ export const passesLimit = (state: State, limits: readonly Limits[], block: Bloc
   return false;
 };
 
-/** Whether a waiting block would take a teacher past the weekly maximum. Only a school that fails the pre-check can. */
-export const passesWeeklyMaximum = ({ school, busy }: State, { kind, length }: Block): boolean =>
-  kind.bundle.holders.some(
-    ({ hours, maxWeeklyHours, dayRow }) =>
-      hours > maxWeeklyHours &&
-      school.slots.usable.reduce((sum, _, day) => sum + COUNT[busy[dayRow + day]!]!, length) > maxWeeklyHours,
-  );
+/** Whether a waiting block can be put at one of its open starts, holding `held`, with no other block moved. */
+export const fitsAt = (state: State, block: Block, start: number, held: readonly Holder[]): boolean => {
+  const { school, busy } = state;
+  const day = school.slots.dayOf[start]!;
+  const periods = periodsAt(state, block, start);
+  for (let i = held.length - 1; i >= 0; i--) {
+    const { open, dayRow } = held[i]!;
+    if ((periods & open[day]! & ~busy[dayRow + day]!) !== periods) return false;
+  }
+  return !passesLimit(state, limitsOf(school)[block.kind.bundle.number]!, block, start);
+};

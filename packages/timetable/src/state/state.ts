@@ -1,4 +1,4 @@
-import { type Compiled, filled, type Holder, type Kind, NONE } from '../compile';
+import { type Compiled, filled, type Holder, type Kind, LAST, NONE } from '../compile';
 
 /** One lesson of each course in a bundle. */
 export type Block = {
@@ -79,12 +79,19 @@ export const createState = (school: Compiled): State => {
   };
 };
 
+export const blocksOf = ({ blocks, firstBlock }: State, { number, count }: Kind): Block[] =>
+  blocks.slice(firstBlock[number], firstBlock[number]! + count);
+
 /** A block of the kind that waits, if there is one. */
 export const waitingBlock = ({ blocks, firstBlock }: State, kind: Kind): Block | null => {
   const first = firstBlock[kind.number]!;
   for (let i = first; i < first + kind.count; i++) if (blocks[i]!.start === NONE) return blocks[i]!;
   return null;
 };
+
+/** The last block of a holder's day. */
+export const lastBlockOf = ({ school, grid, busy }: State, { dayRow, slotRow }: Holder, day: number): Block | null =>
+  busy[dayRow + day] === 0 ? null : grid[slotRow + day * school.slots.width + LAST[busy[dayRow + day]!]!]!;
 
 /** The periods that a block would take on its day. */
 export const periodsAt = ({ school }: State, { length }: Block, start: number): number =>

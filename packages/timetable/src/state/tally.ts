@@ -5,7 +5,7 @@ import type { Work } from '../work';
 import type { Block, Mover, State } from './state';
 
 const WHOLE_WEEK = (1 << DAYS_A_WEEK) - 1;
-const TOPICS_A_YIELD = 50;
+const OWNERS_A_YIELD = 50;
 const BLOCKS_A_YIELD = 300;
 
 /** What a search pays for. */
@@ -43,6 +43,7 @@ function* tabulate({ school }: State, weights: Weights): Work<Tables> {
 
   const holderDay = createTabulator(TERMS.holderDay, weights);
   const holderWeek = createTabulator(TERMS.holderWeek, weights);
+  const seen = new Set<Table>();
   const freeWeeks = new Map<Table, boolean>();
   for (const holder of school.holders) {
     const tableFor = holderDay(holder);
@@ -50,8 +51,10 @@ function* tabulate({ school }: State, weights: Weights): Work<Tables> {
       const table = tableFor(open, open);
       tables.dayCost.push(table);
       tables.cost += table[0]!;
-      yield;
+      if (!seen.has(table)) yield;
+      seen.add(table);
     }
+    if (holder.number % OWNERS_A_YIELD === 0) yield;
     const weekCost = holderWeek(holder)(WHOLE_WEEK, 0);
     if (!freeWeeks.has(weekCost)) freeWeeks.set(weekCost, !weekCost.some(Boolean));
     tables.weeks.push(freeWeeks.get(weekCost) ? null : { days: 0, weekCost });
@@ -64,7 +67,7 @@ function* tabulate({ school }: State, weights: Weights): Work<Tables> {
   const { all, ofBundle } = topicsOf(school);
   const tallies: TopicTally[] = [];
   for (const topic of all) {
-    if (topic.number % TOPICS_A_YIELD === 0) yield;
+    if (topic.number % OWNERS_A_YIELD === 0) yield;
     const dayCost = topicDay(topic)(wholeDay, wholeDay);
     const lessonsCost = topicLessons(topic)(UP_TO_LAST[width]!, wholeDay);
     const weekCost = topicWeek(topic)(WHOLE_WEEK, 0);

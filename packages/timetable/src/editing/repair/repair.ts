@@ -1,48 +1,85 @@
+import { compileInSlices, filled, NONE } from '../../compile';
 import type { SchoolData } from '../../entities/records';
 import type { Lesson } from '../../entities/version';
-import { boardOf } from '../../numbering/formerRules/board';
-import { inspectBoard } from '../../numbering/formerRules/inspect';
+import { lossOf, scoreAt, trimDays } from '../../generator/loss';
+import { attemptBestScore, provedLoss } from '../../generator/passes';
+import { pinUnmovable } from '../../generator/pinning';
+import { createRun, type Run } from '../../generator/run';
+import { addLessons, restore, snapshotOf, type State } from '../../state';
 import type { Work } from '../../work';
-import { applyMoves, type Move } from '../moves';
-import { repairByChains } from './byChains';
-import { effortFor, inspectInSlices, isProvedImpossible, type Job } from './job';
-import { listMoves } from './listMoves';
-import { createMender } from './mender';
-import { regenerate } from './regenerate';
-import { type Site, siteFrom } from './site';
+import { applyMoves, type Move, movesTo } from '../moves';
+import { findHomes, homeAt, type Homes, isAsItWas, settle } from './homes';
+import { mend } from './mend';
+import { homeBias } from './upheaval';
+
+const BLOCKS_A_YIELD = 250;
+/** The generator is hurried by this much, which leaves time to bring back what it moved needlessly. */
+const KEPT_FOR_HOMECOMING = 1.5;
+/** A few seconds on a phone. */
+const USUAL_PIECES = 8000;
 
 /** `lessons` is the timetable after `moves`. It has no conflict; `inspect` tells whether it is complete. */
 export type Repair = { lessons: readonly Lesson[]; moves: Move[] };
 
-const HOMECOMING_STEPS = 100_000;
+/** The generator moves many lessons, which is worth it only for a higher score. */
+function* tryForHigherScore(run: Run, homes: Homes): Work<void> {
+  const { state } = run;
+  const { school } = state;
+  const mended = { snapshot: snapshotOf(state), loss: lossOf(state) };
+  const score = scoreAt(school, mended.loss);
+  if (score === 100 || run.hurry() >= 0 || score >= scoreAt(school, yield* provedLoss(school))) return;
+  const attempts = { ...run, best: mended, hurry: () => run.hurry() + KEPT_FOR_HOMECOMING };
+  yield* attemptBestScore(attempts, homeBias(run, homes));
+  const isHigher = scoreAt(school, attempts.best.loss) > score;
+  restore(state, (isHigher ? attempts.best : mended).snapshot, state);
+  if (isHigher) yield* mend(run, homes);
+}
 
-/** The generator moves many lessons, which is worth it only to complete the timetable or to be rid of its gaps. */
-function* repairByGenerator(job: Job, unfinished: readonly Lesson[]): Work<Site | null> {
-  const { board } = job;
-  const { score, classGaps } = yield* inspectInSlices(job, unfinished);
-  const isHopeless = yield* isProvedImpossible(job);
-  if (isHopeless && classGaps.length === 0) return null;
-  const { conflictsOfLesson } = inspectBoard(board);
-  const better = yield* regenerate(job, unfinished, {
-    kept: board.lessons.filter(({ manual }, index) => manual && !conflictsOfLesson.has(index)),
-    leastScore: classGaps.length > 0 ? score + 1 : 100,
-    isHopeless,
-  });
-  return better && (yield* siteFrom(board, boardOf(board.school.data, better)));
+function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly Lesson[]): Work<Move[]> {
+  const stays = filled(lessons.length, false);
+  const arriving: Lesson[] = [];
+  for (const block of blocks) {
+    if (block.number % BLOCKS_A_YIELD === 0) yield;
+    if (block.start === NONE) continue;
+    const home = homeAt(homes, block, block.start);
+    const isIntact = home?.held && isAsItWas(block, home);
+    addLessons([], school, block, block.start, block.held, home?.isManual ?? false).forEach((lesson, part) => {
+      const place = isIntact ? home.places[part]! : NONE;
+      const before = lessons[place];
+      if (before?.classId === lesson.classId && before.teacherId === lesson.teacherId) stays[place] = true;
+      else arriving.push(lesson);
+    });
+  }
+  yield;
+  return movesTo(lessons, [...lessons.keys()].filter((place) => !stays[place]), arriving);
+}
+
+/** Where the caller sets no limit, one is counted in pieces of work, so that a repair is the same on every device. */
+function* withinUsualEffort(start: (usedShare: () => number) => Work<Repair>): Work<Repair> {
+  let pieces = 0;
+  const work = start(() => pieces / USUAL_PIECES);
+  for (; ; pieces++) {
+    const step = work.next();
+    if (step.done) return step.value;
+    yield;
+  }
 }
 
 /**
  * Clears every conflict, and then every gap and unplaced lesson that it can, moving as few lessons as it can. Lessons
- * placed by hand stay, unless they are themselves in conflict. The same input always gives the same result, unless
- * `shouldStop` ends the search early: the result is then the best so far, and still has no conflict.
+ * placed by hand stay, unless they are themselves in conflict. `usedShare` is how much of the caller's allowance is
+ * gone: by 1 the result is the best so far, and still has no conflict.
  */
-export function* repair(data: SchoolData, lessons: readonly Lesson[], shouldStop = (): boolean => false): Work<Repair> {
-  const job = { board: boardOf(data, lessons), shouldStop };
-  if ((yield* inspectInSlices(job, lessons)).score === 100) return { lessons, moves: [] };
-  const { site: mended, unfinished } = yield* repairByChains(job);
-  const site = (unfinished && (yield* repairByGenerator(job, unfinished))) ?? mended;
-  yield;
-  yield* createMender(site, effortFor(job, HOMECOMING_STEPS), shouldStop).bringHome();
-  const moves = yield* listMoves(site);
-  return { lessons: applyMoves(lessons, moves), moves };
+export function* repair(data: SchoolData, lessons: readonly Lesson[], usedShare?: () => number): Work<Repair> {
+  if (!usedShare) return yield* withinUsualEffort((share) => repair(data, lessons, share));
+  const school = yield* compileInSlices(data);
+  const homes = yield* findHomes(school, lessons);
+  const state = yield* settle(school, homes);
+  pinUnmovable(state);
+  const run = createRun(state, 1, usedShare, () => {});
+  yield* mend(run, homes);
+  trimDays(state);
+  yield* tryForHigherScore(run, homes);
+  const moves = yield* listMoves(state, homes, lessons);
+  return { lessons: moves.length === 0 ? lessons : applyMoves(lessons, moves), moves };
 }

@@ -2,40 +2,43 @@ import { COUNT, FIRST, freeBetween, type Holder, LAST, NONE } from '../../compil
 import type { Random } from '../../random';
 import { type Block, isOpenStart, type State, type Tally } from '../../state';
 import { type Effort, STEPS } from './effort';
-import type { TryForcing } from './forcing';
-import type { TrySwap } from './swaps';
+import { createForcing } from './forcing';
+import { createSwaps } from './swaps';
 
-const TRIES = 1;
-const BUNCHED_TRIES = 4;
-const TOPIC_TRIES = 2;
-const WAITING_TRIES = 8;
-const WAITING_ODDS = 2;
-const STIR = 100;
-const SAME = 0;
-const ODDS = 16;
-const SODDS = 64;
-
-export type Moves = { trySwap: TrySwap; tryForcing: TryForcing; allowance: () => number };
+/** Moves in one visit, by what is wrong with the block. */
+const TRIES = { bunched: 4, awkward: 2, waiting: 8 };
+/** One move in so many is forced. The others are swaps. */
+const FORCING_ODDS = { aimed: 16, stirring: 64 };
 
 /** Which moves are worth trying. Each visit aims at what costs, and stirs the rest a little to open new ways. */
 export type Aims = {
   visitHolder: (holder: Holder) => void;
   visitBlock: (block: Block) => void;
+  /** Tries to move a placed block so that it covers the slot. */
+  tryMove: (block: Block, slot: number) => boolean;
 };
 
-export const createAims = (state: State, tally: Tally, moves: Moves, effort: Effort, random: Random): Aims => {
+export type Tolerance = {
+  /** How much worse the next change may make things. */
+  allowance: () => number;
+  /** The forcing move's guess at what an evicted block will cost. */
+  eviction: number;
+};
+
+export const createAims = (state: State, tally: Tally, tolerance: Tolerance, effort: Effort, random: Random): Aims => {
   const { school, grid, busy } = state;
   const { count, dayCount, width, dayOf } = school.slots;
   const { dayCost, topics } = tally;
-  const { trySwap, tryForcing, allowance } = moves;
+  const { allowance } = tolerance;
+  const trySwap = createSwaps(state, tally, effort);
+  const tryForcing = createForcing(state, tally, effort, tolerance.eviction, random);
 
   const anyOf = (mask: number): number => {
     for (let skip = random(COUNT[mask]!); skip > 0; skip--) mask &= mask - 1;
     return FIRST[mask]!;
   };
 
-  /** Moves a block so that it covers the slot. One time in `odds` it is forced there. */
-  const tryMove = (block: Block, slot: number, odds: number): boolean => {
+  const tryMove = (block: Block, slot: number, odds = FORCING_ODDS.aimed): boolean => {
     const to = block.length === 1 ? slot : slot - random(block.length);
     effort.steps += STEPS.choice;
     if (to < 0 || block.isPinned || !isOpenStart(state, block, to)) return false;
@@ -61,37 +64,33 @@ export const createAims = (state: State, tally: Tally, moves: Moves, effort: Eff
     const mask = busy[holder.dayRow + fromDay]!;
     if (mask === 0 || periods === 0) return false;
     const edge = holder.gapsAllowed && random(2) === 0 ? FIRST[mask]! : LAST[mask]!;
-    return tryMove(grid[holder.slotRow + fromDay * width + edge]!, toDay * width + anyOf(periods), ODDS);
+    return tryMove(grid[holder.slotRow + fromDay * width + edge]!, toDay * width + anyOf(periods));
   };
 
   const visitHolder = (holder: Holder): void => {
     const { dayRow, open } = holder;
-    effort.steps += 3;
+    effort.steps += STEPS.holder;
     for (let day = 0; day < dayCount; day++) {
-      const row = dayRow + day;
-      for (let tries = 0; tries < TRIES; tries++) {
-        const isCostly = dayCost[row]![busy[row]!] !== 0;
-        if (isCostly) {
-          const periods = freeBetween(busy[row]!) & open[day]! || beside(holder, day);
-          if (moveEdge(holder, random(dayCount), day, periods)) continue;
-        }
-        const otherDay = random(dayCount);
-        moveEdge(holder, day, otherDay, beside(holder, otherDay));
-        if (!isCostly) break;
+      const mask = busy[dayRow + day]!;
+      if (dayCost[dayRow + day]![mask] !== 0) {
+        const periods = freeBetween(mask) & open[day]! || beside(holder, day);
+        if (moveEdge(holder, random(dayCount), day, periods)) continue;
       }
+      const otherDay = random(dayCount);
+      moveEdge(holder, day, otherDay, beside(holder, otherDay));
     }
   };
 
   const visitWaiting = (block: Block): void => {
-    for (let tries = 0; tries < WAITING_TRIES && block.start === NONE; tries++) {
+    for (let tries = 0; tries < TRIES.waiting && block.start === NONE; tries++) {
       const to = random(count);
-      effort.steps++;
-      if (isOpenStart(state, block, to)) tryForcing(block, random(WAITING_ODDS) === 0 ? NONE : to, allowance());
+      effort.steps += STEPS.choice;
+      if (isOpenStart(state, block, to)) tryForcing(block, random(2) === 0 ? NONE : to, allowance());
     }
   };
 
   const visitBlock = (block: Block): void => {
-    effort.steps += 0.5;
+    effort.steps += STEPS.block;
     if (block.isPinned) return;
     if (block.start === NONE) return visitWaiting(block);
     const own = topics[block.kind.bundle.number]!;
@@ -99,20 +98,17 @@ export const createAims = (state: State, tally: Tally, moves: Moves, effort: Eff
     const day = dayOf[block.start]!;
     if (topic !== undefined) {
       const { lessons, lessonsCost } = topic;
-      const isBunched =
-        lessonsCost[lessons[day]!] !== 0 || (lessons[day]! > 1 && lessonsCost[0]! > 0 && lessons.includes(0));
-      const tries = isBunched
-        ? BUNCHED_TRIES
-        : topic.dayCost[topic.busy[day]!] !== 0 || topic.weekCost[topic.days] !== 0
-          ? TOPIC_TRIES
-          : 0;
-      for (let i = 0; i < tries; i++) {
-        const to = !isBunched && random(2) === 0 ? day * width + random(width) : random(count);
-        if (tryMove(block, to, ODDS)) return;
+      const here = lessons[day]!;
+      if (lessonsCost[here] !== 0 || (here > 1 && lessonsCost[0]! > 0 && lessons.includes(0))) {
+        for (let i = 0; i < TRIES.bunched; i++) if (tryMove(block, random(count))) return;
+      } else if (topic.dayCost[topic.busy[day]!] !== 0 || topic.weekCost[topic.days] !== 0) {
+        for (let i = 0; i < TRIES.awkward; i++) {
+          if (tryMove(block, random(2) === 0 ? day * width + random(width) : random(count))) return;
+        }
       }
     }
-    if (random(100) < STIR) tryMove(block, random(100) < SAME ? day * width + random(width) : random(count), SODDS);
+    tryMove(block, random(count), FORCING_ODDS.stirring);
   };
 
-  return { visitHolder, visitBlock };
+  return { visitHolder, visitBlock, tryMove };
 };

@@ -1,9 +1,7 @@
 import type { Random } from '../../random';
 import { type Snapshot, snapshotOf, type State, type Tally } from '../../state';
 import type { Work } from '../../work';
-import { createAims } from './aims';
-import { createForcing } from './forcing';
-import { createSwaps } from './swaps';
+import { createAims, type Tolerance } from './aims';
 import { createThermostat } from './thermostat';
 
 const STEPS_A_YIELD = 300;
@@ -14,8 +12,7 @@ export type Cooling = {
   steps: number;
   hot: number;
   cold: number;
-  /** The forcing move's guess at what an evicted block will cost. */
-  eviction: number;
+  eviction: Tolerance['eviction'];
   /** No state costs less. */
   floor: number;
   /** The search is at least this far on, from 0 to 1, whatever steps it has left. */
@@ -30,14 +27,12 @@ export function* anneal(state: State, tally: Tally, random: Random, cooling: Coo
   const { steps, hot, cold, floor } = cooling;
   const effort = { steps: 0 };
   const thermostat = createThermostat(random);
-  const trySwap = createSwaps(state, tally, effort);
-  const tryForcing = createForcing(state, tally, effort, cooling.eviction, random);
-  const moves = { trySwap, tryForcing, allowance: thermostat.allowance };
-  const { visitHolder, visitBlock } = createAims(state, tally, moves, effort, random);
+  const tolerance = { allowance: thermostat.allowance, eviction: cooling.eviction };
+  const { visitHolder, visitBlock } = createAims(state, tally, tolerance, effort, random);
   const holders = school.classes.concat(school.teachers);
   const visitCount = holders.length + blocks.length;
-  let best = snapshotOf(state);
-  let bestCost = tally.cost;
+  let best!: Snapshot;
+  let bestCost = Infinity;
   let copyDue = 0;
 
   const keep = (): void => {
@@ -46,6 +41,7 @@ export function* anneal(state: State, tally: Tally, random: Random, cooling: Coo
     copyDue = effort.steps + STEPS_A_COPY * blocks.length;
     cooling.onBetter?.(best);
   };
+  keep();
 
   for (let progress = 0, visit = 0; progress < 1 && bestCost > floor;) {
     thermostat.set(hot, cold, progress);

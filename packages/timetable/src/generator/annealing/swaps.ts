@@ -2,9 +2,6 @@ import { filled, type Holder, NONE } from '../../compile';
 import { type Block, holdersAt, type State, type Tally } from '../../state';
 import { type Effort, STEPS } from './effort';
 
-/** A chain is dropped once it costs this much more than allowed, as its far end seldom makes that up. */
-const HOPE = 0;
-
 /**
  * Makes the swap if it adds no more than `allowance` to the cost, and gives whether it did. Within a day, or if
  * `isMirrored`, the two stretches of periods are reversed as they trade places, so a double can pass a single.
@@ -74,7 +71,6 @@ export const createSwaps = (state: State, tally: Tally, effort: Effort): TrySwap
     const changesDay = daySum !== 2 * seedDay;
     const mirror = isMirrored || !changesDay ? seed.start + seedTo + seed.length : 0;
     const shift = seedTo - seed.start;
-    const hopeless = allowance + HOPE;
     let size = 1;
     let change = 0;
     chain[0] = seed;
@@ -150,8 +146,9 @@ export const createSwaps = (state: State, tally: Tally, effort: Effort): TrySwap
         const week = weeks[holder.number]!;
         if (week !== null) change += week.weekCost[week.days | weekBitOf[toDay]!]! - week.weekCost[week.days]!;
       }
-      if (change > hopeless) return false;
+      // The far end of a chain seldom makes up for its start.
+      if (change > allowance) return false;
     }
-    return change <= allowance && commit(size, allowance);
+    return commit(size, allowance);
   };
 };

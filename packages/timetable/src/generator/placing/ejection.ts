@@ -14,6 +14,8 @@ export type Ejection = {
   run: (steps: number) => void;
   /** Blocks that left the queue, as they have no start beside the pinned ones. */
   stranded: Block[];
+  /** Empties the queue, and unlearns what earlier steps taught. */
+  reset: () => void;
 };
 
 /**
@@ -125,6 +127,10 @@ export const createEjection = (state: State, waiting: Block[], evictions: number
 
   return {
     stranded,
+    reset: () => {
+      waiting.length = stranded.length = 0;
+      pressure.reset();
+    },
     run: (steps) => {
       for (; steps > 0 && waiting.length > 0; steps--) step(waiting.shift()!);
     },

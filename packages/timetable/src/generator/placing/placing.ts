@@ -5,6 +5,7 @@ import type { Run } from '../run';
 import { createEjection } from './ejection';
 import { createFirstFit } from './firstFit';
 import { rankKinds } from './order';
+import type { Bias } from './pricing';
 import { createRefill, suitsRefilling } from './refill';
 
 const KINDS_A_YIELD = 200;
@@ -23,7 +24,8 @@ export type Placing = 'complete' | 'stranded' | 'stuck';
 export function* placeBlocks(
   { state, random, evictions }: Pick<Run, 'state' | 'random' | 'evictions'>,
   goOn: (steps: number) => Work<boolean>,
-  onPass?: (pass: 1 | 2) => void,
+  onPass: (pass: 1 | 2) => void,
+  bias?: Bias,
 ): Work<Placing> {
   const { school } = state;
   const waiting: Block[] = [];
@@ -31,15 +33,15 @@ export function* placeBlocks(
   const fit = createFirstFit(state, waiting, random);
   for (let i = 0; i < order.length; i++) {
     if (i % KINDS_A_YIELD === 0 || i === constrained) {
-      onPass?.(i === 0 || i < constrained ? 1 : 2);
+      onPass(i === 0 || i < constrained ? 1 : 2);
       yield;
     }
     fit(order[i]!);
   }
-  onPass?.(2);
+  onPass(2);
   if (waiting.length > 0) {
     yield;
-    const ejection = createEjection(state, waiting, evictions, random);
+    const ejection = createEjection(state, waiting, evictions, random, bias);
     const refill = suitsRefilling(school) ? createRefill(state, waiting, random) : null;
     for (let steps = 0; waiting.length > 0; steps += STEPS_A_YIELD) {
       if (!(yield* goOn(steps))) return ejection.stranded.length > 0 ? 'stranded' : 'stuck';

@@ -1,5 +1,6 @@
 // What the search has learnt. Blocks that are hard to place, and cells that are hard to fill, both get heavier, so that
 // the easy ones give way to them.
+import { cachedByIdentity } from '../../cachedByIdentity';
 import { countAll, filled, FIRST, type Holder, type Kind, NONE, slotsIn, UP_TO_LAST } from '../../compile';
 import type { Block, State } from '../../state';
 
@@ -30,9 +31,12 @@ export type Pressure = {
   notePlacing: (block: Block, hadToEvict: boolean) => void;
   /** Weighs down the cells that the waiting block's holders must still fill. Gives one that is now sore, or `NONE`. */
   noteWait: (block: Block) => number;
+  /** Unlearns everything. */
+  reset: () => void;
 };
 
-export const createPressure = ({ school, blocks, grid, busy }: State): Pressure => {
+export const createPressure = (state: State): Pressure => {
+  const { school, blocks, grid, busy } = state;
   const { slots } = school;
   const { dayCount, width } = slots;
   const sizes = school.kinds.map(
@@ -45,21 +49,16 @@ export const createPressure = ({ school, blocks, grid, busy }: State): Pressure 
   const histories = filled<History | null>(school.kinds.length, null);
   const isFull = school.holders.map(({ hours, open }) => hours >= countAll(open));
   const weighedCells: number[] = [];
+  const tried: Kind[] = [];
   const forgetEvery = MEMORY * Math.max(FEWEST_BLOCKS_REMEMBERED, blocks.length);
   let untilForgetting = forgetEvery;
 
-  const historyOf = ({ number, starts }: Kind): History =>
-    (histories[number] ??= { starts: slotsOf(starts), price: filled(slots.count, 0) });
-
-  const known = new Map<number[], number[]>();
-  const slotsOf = (starts: number[]): number[] => {
-    if (!known.has(starts))
-      known.set(
-        starts,
-        starts.flatMap((mask, day) => slotsIn(slots, day, mask)),
-      );
-    return known.get(starts)!;
+  const slotsOf = cachedByIdentity((starts: number[]) => starts.flatMap((mask, day) => slotsIn(slots, day, mask)));
+  const openHistory = (kind: Kind): History => {
+    tried.push(kind);
+    return { starts: slotsOf(kind.starts), price: filled(slots.count, 0) };
   };
+  const historyOf = (kind: Kind): History => (histories[kind.number] ??= openHistory(kind));
 
   const filledBy = ({ held, start, length }: Block): number => {
     let sum = 0;
@@ -83,6 +82,16 @@ export const createPressure = ({ school, blocks, grid, busy }: State): Pressure 
     }
   };
 
+  const reset = (): void => {
+    for (const cell of weighedCells.splice(0)) cellWeight[cell] = 0;
+    for (const { number, count } of tried.splice(0)) {
+      const first = state.firstBlock[number]!;
+      histories[number] = null;
+      strain.fill(0, first, first + count);
+      for (let i = first; i < first + count; i++) if (!blocks[i]!.isPinned) weight[i] = sizes[number]!;
+    }
+  };
+
   const weighHoles = ({ number, open, dayRow, slotRow }: Holder): number => {
     const isToBeFull = isFull[number]!;
     let sore = NONE;
@@ -103,6 +112,7 @@ export const createPressure = ({ school, blocks, grid, busy }: State): Pressure 
     cellWeight,
     filledBy,
     historyOf,
+    reset,
     noteEviction: ({ kind, start }) => {
       historyOf(kind).price[start]! += GROWTH.history * (kind.bundle.classCount || 1);
     },

@@ -1,8 +1,8 @@
 // A class's reach is its open periods up to each day's last lesson. While that is within its hours, it has no more gaps
 // than periods that wait, and so none once all are placed.
-import { COUNT, countAll, filled, freeBeforeLast, type Holder, LAST, UP_TO_LAST } from '../../compile';
+import { COUNT, countAll, filled, freeBeforeLast, type Holder, UP_TO_LAST } from '../../compile';
 import type { Random } from '../../random';
-import type { State } from '../../state';
+import { lastBlockOf, type State } from '../../state';
 
 /** Only such a class can reach too far. */
 export const isRagged = ({ gapsAllowed, hours, open }: Holder): boolean => !gapsAllowed && hours < countAll(open);
@@ -15,16 +15,14 @@ export const slackOf = ({ busy }: State, { dayRow, open, hours }: Holder): numbe
 
 /** Lifts last blocks, those behind gaps first, until no class reaches too far. Gives false if pinned blocks prevent that. */
 export const pullBackReach = (state: State): boolean => {
-  const { school, grid, busy } = state;
-  const { width } = school.slots;
+  const { school, busy } = state;
   let isWithin = true;
   for (const schoolClass of school.classes.filter(isRagged)) {
-    const { open, dayRow, slotRow } = schoolClass;
+    const { open, dayRow } = schoolClass;
     while (slackOf(state, schoolClass) < 0) {
       const lasts = open.flatMap((_, day) => {
-        const mask = busy[dayRow + day]!;
-        const last = mask === 0 ? null : grid[slotRow + day * width + LAST[mask]!]!;
-        return last && !last.isPinned ? [{ last, gaps: COUNT[freeBeforeLast(mask) & open[day]!]! }] : [];
+        const last = lastBlockOf(state, schoolClass, day);
+        return last && !last.isPinned ? [{ last, gaps: COUNT[freeBeforeLast(busy[dayRow + day]!) & open[day]!]! }] : [];
       });
       isWithin &&= lasts.length > 0;
       if (lasts.length === 0) break;

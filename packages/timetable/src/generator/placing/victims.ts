@@ -1,6 +1,6 @@
-import { filled, type Holder, LAST, NONE } from '../../compile';
+import { filled, type Holder, NONE } from '../../compile';
 import type { Random } from '../../random';
-import { type Block, periodsAt, type State } from '../../state';
+import { type Block, lastBlockOf, periodsAt, type State } from '../../state';
 import { NEVER } from './pressure';
 
 const SMALL_ROOM = 30;
@@ -53,15 +53,13 @@ export const createVictims = (state: State, weight: number[], random: Random): V
       return best;
     },
 
-    cheapestLast: ({ dayRow, slotRow }, spared) => {
+    cheapestLast: (holder, spared) => {
       let best: Block | null = null;
       let price = NEVER;
       for (let left = dayCount, day = random(dayCount); left > 0; left--) {
         if (++day === dayCount) day = 0;
-        const mask = busy[dayRow + day]!;
-        if (day === spared || mask === 0) continue;
-        const last = grid[slotRow + day * width + LAST[mask]!]!;
-        if (weight[last.number]! >= price) continue;
+        const last = day === spared ? null : lastBlockOf(state, holder, day);
+        if (last === null || weight[last.number]! >= price) continue;
         best = last;
         price = weight[last.number]!;
       }
