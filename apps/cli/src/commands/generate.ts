@@ -50,7 +50,9 @@ const repairEarlier = async (data: SchoolData, path: string, seconds: number): P
   const earlier = readLessons(path, data);
   const deadline = clock() + seconds * 1000;
   let isStopped = false;
-  const work = repair(data, earlier, () => (isStopped ||= clock() > deadline));
+  const work = repair(data, earlier, () =>
+    (isStopped ||= clock() > deadline) ? 1 : 1 - (deadline - clock()) / (seconds * 1000),
+  );
   let step: IteratorResult<void, Repair> | undefined;
   const wasInterrupted = await drive(
     () => (step = work.next()).done === true,

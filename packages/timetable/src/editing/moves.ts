@@ -50,7 +50,10 @@ const LIKENESSES = [
  * paired in the week's order, so blocks stay whole.
  */
 export const movesTo = (lessons: readonly Lesson[], places: readonly number[], arriving: readonly Lesson[]): Move[] => {
-  const leaving = groupBy(places.slice().sort((a, b) => inWeekOrder(lessons[a]!, lessons[b]!)), (place) => lessons[place]!.requirementId);
+  const leaving = groupBy(
+    places.slice().sort((a, b) => inWeekOrder(lessons[a]!, lessons[b]!)),
+    (place) => lessons[place]!.requirementId,
+  );
   const moves: Move[] = [];
   let unmatched = arriving.slice().sort(inWeekOrder);
   for (const isLike of LIKENESSES) {

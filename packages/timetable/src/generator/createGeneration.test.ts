@@ -24,7 +24,8 @@ describe('random schools', { timeout: 120_000 }, () => {
 
   it('end legal, with the count of lessons that was reported', () => {
     const property = fc.property(anySchools(), seeds, (data, seed) => {
-      const generation = createGeneration(data, { seed, clock: () => 0 });
+      const generation = createGeneration(data, { seed, clock: ticking(5) });
+      while (!generation.advance().done);
       const { placed, required } = generation.advance();
       expect(judge(data, generation.best().lessons)).toMatchObject({ broken: [], placed, required });
     });
@@ -33,9 +34,9 @@ describe('random schools', { timeout: 120_000 }, () => {
 
   it('score 100 when a perfect timetable exists, around any of its lessons that are pinned', () => {
     const property = fc.property(perfectTimetables(), seeds, fc.integer({ min: 2, max: 40 }), (known, seed, every) => {
-      const pinned = known.lessons.filter((_, i) => i % every === every - 1);
+      const pinned = known.lessons.filter(({ day, period }) => (7 * day + period) % every === 1);
       const { lessons } = generate(known.data, { seed, clock: () => 0, pinned, stopAtFirst: true });
-      expect(lessons).toEqual(expect.arrayContaining(pinned));
+      expect(lessons).toEqual(expect.arrayContaining(pinned.map((lesson) => ({ ...lesson, manual: true }))));
       expect(judge(known.data, lessons)).toMatchObject({ broken: [], score: 100 });
     });
     fc.assert(property, { seed: 3, numRuns: 300 });
@@ -46,6 +47,20 @@ describe('random schools', { timeout: 120_000 }, () => {
       expect(judge(data, generate(data, { seed, clock: ticking(50), pinned }).lessons).broken).toEqual([]);
     });
     fc.assert(property, { seed: 4, numRuns: 60 });
+  });
+});
+
+describe('improving a timetable', { timeout: 120_000 }, () => {
+  it('keeps its pins and its score, and never adds discomfort', () => {
+    const property = fc.property(perfectTimetables(), seeds, ({ data, lessons }, seed) => {
+      const from = lessons.map((lesson) => ({ ...lesson, manual: lesson.period === 2 }));
+      const improved = generate(data, { seed, clock: ticking(40), from }).lessons;
+      expect(improved).toEqual(expect.arrayContaining(from.filter(({ manual }) => manual)));
+      expect(judge(data, improved)).toMatchObject({ broken: [], score: 100 });
+      const cost = ({ discomfort, smallRooms }) => discomfort + 20 * smallRooms;
+      expect(cost(judge(data, improved))).toBeLessThanOrEqual(cost(judge(data, from)));
+    });
+    fc.assert(property, { seed: 5, numRuns: 40 });
   });
 });
 

@@ -19,9 +19,11 @@ export const gapsOf = (state: State, schoolClass: Holder): number =>
   schoolClass.open.reduce((gaps, _, day) => gaps + gapsOn(state, schoolClass, day), 0);
 
 export const lossOf = (state: State): number =>
-  PERIOD_LOSS * (state.school.requiredHours - placedHours(state)) + gapLoss(state.school) * state.school.classes.reduce((gaps, each) => gaps + gapsOf(state, each), 0);
+  PERIOD_LOSS * (state.school.requiredHours - placedHours(state)) +
+  gapLoss(state.school) * state.school.classes.reduce((gaps, each) => gaps + gapsOf(state, each), 0);
 
-export const scoreAt = ({ requiredHours }: Compiled, loss: number): number => 100 - Math.ceil(loss / (requiredHours || 1));
+export const scoreAt = ({ requiredHours }: Compiled, loss: number): number =>
+  100 - Math.ceil(loss / (requiredHours || 1));
 
 /** Leaves out the ends of days that cost more in gaps than they add to the score. Pinned and fixed blocks stay. */
 export const trimDays = (state: State): void => {

@@ -32,7 +32,7 @@ export function* spread(run: Run, tally: Tally, mostSteps: number): Work<void> {
       return lessons.some((there, day) => kind.starts[day] && lessonsCost[there + 1]! - lessonsCost[there]! < saved);
     });
 
-  for (let due = PATIENCE, before = -1; descent.steps > before; ) {
+  for (let due = PATIENCE, before = -1; descent.steps > before;) {
     before = descent.steps;
     for (const block of blocks) {
       if (descent.steps > Math.min(due, mostSteps) || hurry() >= 0) return;

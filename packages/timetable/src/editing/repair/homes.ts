@@ -46,10 +46,16 @@ export function* findHomes(school: Compiled, lessons: readonly Lesson[]): Work<H
       if (kind.length !== lengthOf(lesson) || (kind.starts[dayOf[start]!]! & bitOf[start]!) === 0) continue;
       const own = homes[kind.number]!;
       let home = own.find((other) => other.start === start);
-      if (!home) own.push((home = { kind, start, places: filled(bundle.courses.length, NONE), held: null, isManual: false }));
+      if (!home)
+        own.push((home = { kind, start, places: filled(bundle.courses.length, NONE), held: null, isManual: false }));
       if (home.places[part] === NONE || lesson.manual) home.places[part] = place;
       home.isManual ||= lesson.manual;
-      if (!home.places.includes(NONE)) home.held = heldBy(school, bundle, home.places.map((each) => lessons[each]!));
+      if (!home.places.includes(NONE))
+        home.held = heldBy(
+          school,
+          bundle,
+          home.places.map((each) => lessons[each]!),
+        );
     }
   }
   return homes;

@@ -72,7 +72,7 @@ export function* mend(run: Run, homes: Homes): Work<void> {
   const isOver = (): boolean => descent.steps > mostSteps || hurry() >= 0;
   const patience = (): number => Math.min(PATIENCE.most, PATIENCE.least + PATIENCE.anUnsettledBlock * unsettled.size);
   let gappy: Holder[] = [];
-  for (let gainedAt = 0, cost = Infinity; descent.steps++ <= gainedAt + patience(); ) {
+  for (let gainedAt = 0, cost = Infinity; descent.steps++ <= gainedAt + patience();) {
     if (tally.cost < cost) {
       [gainedAt, cost] = [descent.steps, tally.cost];
       gappy = school.classes.filter((schoolClass) => gapsOf(state, schoolClass) > 0);

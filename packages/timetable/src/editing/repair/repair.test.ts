@@ -2,14 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { usableCells } from '../../entities';
-import { boardOf } from '../../rules/board';
 import {
-  arriveLegally,
+  away,
   buildLesson,
   buildSchool,
   damagedTimetables,
   judge,
-  lessonsInEachRoom,
+  leastShortfall,
   madeUpTimetable,
   outdatedTimetables,
   perfectTimetables,
@@ -17,8 +16,6 @@ import {
 import { finish } from '../../work';
 import { applyMoves } from '../moves';
 import { applyRepair } from '../versionEdits';
-import { repairByChains } from './byChains';
-import { listMoves } from './listMoves';
 import { repair } from './repair';
 
 const repaired = (data, lessons) => finish(repair(data, lessons));
@@ -28,6 +25,7 @@ const changeTeacher = (data, id, change) => ({
 });
 const withAbsence = (data, { teacherId, day, period }) =>
   changeTeacher(data, teacherId, ({ unavailable }) => ({ unavailable: [...unavailable, { day, period }] }));
+const medianOf = (counts) => counts.toSorted((a, b) => a - b)[counts.length >> 1];
 
 describe('in one class', () => {
   const data = buildSchool({
@@ -83,6 +81,62 @@ describe('in one class', () => {
   });
 });
 
+describe('long lessons and courses that run together', () => {
+  const week = { days: [0, 1], periodsPerDay: 2 };
+
+  test('a double trades places with two singles', () => {
+    const rows = [
+      ['A', 'Art', 'T1', 2, { longLessons: [2] }],
+      ['A', 'Maths', 'T2', 1],
+      ['A', 'Music', 'T3', 1],
+    ];
+    const data = buildSchool({ week, rows, teachers: { T1: away('.x ..') } });
+    const before = [
+      buildLesson(data, 'q0', 0, 1, { length: 2 }),
+      buildLesson(data, 'q1', 1, 1),
+      buildLesson(data, 'q2', 1, 2),
+    ];
+    const { lessons, moves } = repaired(data, before);
+    expect(moves.map(({ kind }) => kind)).toEqual(['move', 'move', 'move']);
+    expect(lessons[0]).toMatchObject({ day: 1, period: 1, length: 2 });
+    expect(judge(data, lessons).score).toBe(100);
+  });
+
+  test('options move as one, and a course that joins them is added in place', () => {
+    const rows = ['French', 'German', 'Latin'].map((id) => ['A', id, id, 1, { togetherId: 'options' }]);
+    const data = buildSchool({ week, rows });
+    const before = ['q0', 'q1'].map((id) => buildLesson(data, id, 0, 1));
+    expect(repaired(data, before).moves).toEqual([{ kind: 'add', to: buildLesson(data, 'q2', 0, 1) }]);
+    const { lessons } = repaired(withAbsence(data, before[0]), before);
+    expect(lessons).toMatchObject(rows.map(() => ({ day: 1, period: 1 })));
+  });
+
+  test('a lesson returns to its fixed time, and the one that stood there gives way', () => {
+    const rows = [
+      ['A', 'Assembly', 'T1', 1, { fixed: [{ day: 0, period: 1 }] }],
+      ['A', 'Maths', 'T2', 1],
+    ];
+    const data = buildSchool({ week, rows });
+    const { lessons } = repaired(data, [buildLesson(data, 'q0', 1, 1), buildLesson(data, 'q1', 0, 1)]);
+    expect(lessons).toMatchObject([
+      { day: 0, period: 1 },
+      { day: 1, period: 1 },
+    ]);
+  });
+
+  test('in a secondary school, an absence during one of them moves a median of at most 6', { timeout: 60_000 }, () => {
+    const { data, lessons } = madeUpTimetable({ classes: 12, seed: 1, wholeModel: true });
+    const isMovable = ({ requirementId }) => !data.requirements.find(({ id }) => id === requirementId).fixed;
+    const sample = lessons.filter((lesson) => lesson.length > 1 && lesson.teacherId && isMovable(lesson)).slice(0, 10);
+    const results = sample.map((lesson) => {
+      const { lessons: after, moves } = repaired(withAbsence(data, lesson), lessons);
+      return { moved: moves.length, ...judge(withAbsence(data, lesson), after) };
+    });
+    expect(results.filter(({ score }) => score === 100).length).toBeGreaterThanOrEqual(9);
+    expect(medianOf(results.map(({ moved }) => moved))).toBeLessThanOrEqual(6);
+  });
+});
+
 describe('in a school of 30 classes', { timeout: 120_000 }, () => {
   const { data, lessons } = madeUpTimetable({ classes: 30, seed: 1 });
   const expectComplete = (school, before, mostMoves) => {
@@ -95,7 +149,7 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
   test('a teacher who is away for one lesson moves a median of at most 4', () => {
     const sample = lessons.filter((lesson, i) => i % 40 === 0 && lesson.classId);
     const counts = sample.map((lesson) => expectComplete(withAbsence(data, lesson), lessons, 15));
-    expect(counts.sort((a, b) => a - b)[counts.length >> 1]).toBeLessThanOrEqual(4);
+    expect(medianOf(counts)).toBeLessThanOrEqual(4);
   });
 
   test('a common course moves for about one lesson in each class', () => {
@@ -138,9 +192,9 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
     expect(slices).toBeGreaterThan((4 * large.lessons.length) / 500);
   });
 
-  test.for([0, 1, 20])('stopped after %i searches, it still clears every conflict', (searches) => {
+  test.for([0, 1, 20])('stopped after %i trials, it still clears every conflict', (trials) => {
     const saturday = lessons.map((lesson) => (lesson.day === 2 ? { ...lesson, day: 5 } : lesson));
-    const result = finish(repair(data, saturday, () => searches-- <= 0));
+    const result = finish(repair(data, saturday, () => (trials-- > 0 ? 0 : 1)));
     expect(judge(data, result.lessons).broken).toEqual([]);
     expect(result.lessons.length).toBeLessThan(lessons.length);
     expect(applyMoves(saturday, result.moves)).toEqual(result.lessons);
@@ -148,13 +202,13 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
 
   test('stopped at once, it does no worse than leaving out a common lesson in conflict', () => {
     const common = lessons.find(({ classId }) => classId === null);
-    const away = withAbsence(
+    const absent = withAbsence(
       changeTeacher(data, common.teacherId, () => ({ unavailable: [] })),
       common,
     );
-    const { lessons: after } = finish(repair(away, lessons, () => true));
+    const { lessons: after } = finish(repair(absent, lessons, () => 1));
     const without = lessons.filter((lesson) => lesson !== common);
-    expect(judge(away, after).points).toBeGreaterThanOrEqual(judge(away, without).points);
+    expect(judge(absent, after).points).toBeGreaterThanOrEqual(judge(absent, without).points);
   });
 
   test('the same input gives the same repair', () => {
@@ -163,7 +217,7 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
   });
 });
 
-test('a common lesson that strands a gap moves to the start of a day, without the generator', () => {
+test('a common lesson that strands a gap moves to the start of a day', () => {
   const classes = [...'ABCDEFGHIJKL'];
   const data = buildSchool({
     week: { days: [0, 1], periodsPerDay: 3 },
@@ -179,10 +233,9 @@ test('a common lesson that strands a gap moves to the start of a day, without th
     },
   });
   const maths = classes.flatMap((_, i) => [0, 1].map((day) => buildLesson(data, `q${i + 1}`, day, 1)));
-  const board = boardOf(data, [buildLesson(data, 'q0', 0, 2), ...maths]);
-  const { site, points } = finish(repairByChains({ board, shouldStop: () => false }));
-  expect(points).toBe(100);
-  expect(finish(listMoves(site))[0]).toMatchObject({ index: 0, to: { period: 1 } });
+  const { lessons, moves } = repaired(data, [buildLesson(data, 'q0', 0, 2), ...maths]);
+  expect(judge(data, lessons).score).toBe(100);
+  expect(moves.find(({ index }) => index === 0)).toMatchObject({ to: { period: 1 } });
 });
 
 test('clears every conflict, lists what moved and keeps what was placed by hand', { timeout: 120_000 }, () => {
@@ -217,32 +270,13 @@ test('completes any part of a timetable, however scrambled, when the school has 
   );
 });
 
-/** Tries every timetable, the hours of one requirement in rising order. */
-const hasPerfectTimetable = (data) => {
-  const cells = usableCells(data.school);
-  const hours = data.requirements.flatMap(({ id, weeklyHours }) => Array(weeklyHours).fill(id));
-  const extend = (placed, firstCell) => {
-    const id = hours[placed.length];
-    if (id === undefined) return judge(data, placed).score === 100;
-    return cells.some(
-      (cell, i) =>
-        i >= firstCell &&
-        lessonsInEachRoom(data, id, cell)
-          .filter((to) => arriveLegally(data, placed, [...placed, to], [to]))
-          .filter((to, _, [first]) => first.roomId !== null || to === first)
-          .some((to) => extend([...placed, to], hours[placed.length + 1] === id ? i + 1 : 0)),
-    );
-  };
-  return extend([], 0);
-};
-
 test('on tiny schools, restores 100 whenever exhaustive search can', { timeout: 120_000 }, () => {
   const outcomes = { complete: 0, impossible: 0 };
   fc.assert(
     fc.property(outdatedTimetables({ tiny: true }), ({ data, lessons }) => {
       fc.pre(lessons.length <= 7);
       const isComplete = judge(data, repaired(data, lessons).lessons).score === 100;
-      if (!isComplete) expect(hasPerfectTimetable(data)).toBe(false);
+      if (!isComplete) expect(leastShortfall(data, { allowGaps: false })).toBeGreaterThan(0);
       outcomes[isComplete ? 'complete' : 'impossible']++;
     }),
     { seed: 1, numRuns: 300 },

@@ -51,7 +51,11 @@ function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly L
     });
   }
   yield;
-  return movesTo(lessons, [...lessons.keys()].filter((place) => !stays[place]), arriving);
+  return movesTo(
+    lessons,
+    [...lessons.keys()].filter((place) => !stays[place]),
+    arriving,
+  );
 }
 
 /** Where the caller sets no limit, one is counted in pieces of work, so that a repair is the same on every device. */

@@ -22,7 +22,13 @@ export type Ejection = {
  * Puts the block that has waited longest at its cheapest start, and sends what stood in its way to wait. `evictions`
  * counts them by the holder that was fought over.
  */
-export const createEjection = (state: State, waiting: Block[], evictions: number[], random: Random, bias?: Bias): Ejection => {
+export const createEjection = (
+  state: State,
+  waiting: Block[],
+  evictions: number[],
+  random: Random,
+  bias?: Bias,
+): Ejection => {
   const { school, grid, busy, put, lift } = state;
   const { count, width, dayOf } = school.slots;
   const limits = limitsOf(school);

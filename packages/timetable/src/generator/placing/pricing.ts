@@ -18,7 +18,13 @@ export type Pricing = {
 /** What else counts in choosing a start, beside what it evicts. */
 export type Bias = (block: Block, start: number) => number;
 
-export const createPricing = (state: State, pressure: Pressure, victims: Victims, random: Random, bias?: Bias): Pricing => {
+export const createPricing = (
+  state: State,
+  pressure: Pressure,
+  victims: Victims,
+  random: Random,
+  bias?: Bias,
+): Pricing => {
   const { school, grid, busy } = state;
   const { dayOf, bitOf } = school.slots;
   const { weight, cellWeight, historyOf } = pressure;
