@@ -19,8 +19,12 @@ export const foldedWords = (text: string): string[] =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .split(/[\s!-/:-@[-`{-~°]+/)
+    .split(/[\s!-/:-@[-`{-~°·]+/)
     .filter(Boolean);
+
+/** "7" and "A" are "7A", and "6ème" and "A" are "6ème A". */
+export const inYear = (year: string, name: string): string =>
+  [year, name].join(/\d$/.test(year) && /^\D$/.test(name) ? '' : ' ').trim();
 
 /** `name`, or else "name (2)" and so on, within `longest`. The result's key is added to `taken`. */
 export const claimName = (name: string, longest: number, taken: Set<string>): string => {

@@ -13,7 +13,7 @@ const withPlainDigits = (text: string): string =>
   });
 
 const WHOLE_HOURS =
-  /^'?(\d{1,9})(?:[.,]0{1,2}|:00(?::00)?| ?H ?00)? ?(?:(?:H|HRS?|HOURS?|HEURES?|P|PDS?|P[EÉ]RIODE?S?|LESSONS?|S[EÉ]ANCES?)\.?)?$/;
+  /^'?(\d{1,9})(?:[.,]0{1,2}|:00(?::00)?| ?H ?00)? ?(?:(?:H|HRS?|HOURS?|HEURES?|P|PDS?|P[EÉ]RIODE?S?|LESSONS?|S[EÉ]ANCES?)\.?)?(?: ?(?:\/|PER|PAR|A) ?(?:WEEK|WK|SEMAINE|SEM)\.?)?$/;
 
 /** 5 is [5], and 2+2+1 is [2, 2, 1]. Null unless all are whole numbers. */
 const numbersIn = (text: string): number[] | null => {
@@ -25,6 +25,11 @@ const numbersIn = (text: string): number[] | null => {
 
 /** A dash says that there is none. */
 export const isDash = (text: string): boolean => /^[-‐‑–—−]+$/.test(text);
+
+export const isDitto = (text: string): boolean => /^(["“”»〃]|''|idem|ditto)$/i.test(text);
+
+export const isEveryClass = (text: string): boolean =>
+  /^(ALL|ALL CLASSES|WHOLE SCHOOL|TOUS|TOUTES|TOUTES LES CLASSES)$/.test(lookAlikeKey(text));
 
 /** Right or not. */
 export const looksLikeHours = (text: string): boolean =>

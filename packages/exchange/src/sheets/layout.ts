@@ -1,68 +1,104 @@
+import { lookAlikeKey } from '@school-timetable/timetable';
+
+import { distinct, groupedBy } from '../collections';
 import type { Remark } from '../remark';
 import { looksLikeHours } from './cells';
-import { type ColumnRole, countHeadings, NAME_ROLES, namesOtherFigure, recogniseHeading } from './headings';
+import { findHeadingRow, headingsAt, isUnknownHeading } from './headingRow';
+import { type ColumnRole, NAME_ROLES, namesTotal, recogniseHeading } from './headings';
 import { columnLetters, type Row, type Sheet } from './sheet';
 
 /** `headingRow` is a place in the sheet's rows, or -1 when it has no headings. A column without a role is left out. */
 export type Layout = { sheet: number; headingRow: number; roles: readonly (ColumnRole | null)[] };
 
-const ROWS_SEARCHED = 30;
+type Roles = (ColumnRole | null)[];
+
 const ROWS_SAMPLED = 500;
+/** A longer lesson is rare, so a column of such numbers counts lessons. */
+const LONGEST_USUAL_LESSON = 2;
 
-const filledIn = ({ cells }: Row): string[] => cells.filter((cell): cell is string => !!cell);
+const bodyOf = (rows: readonly Row[], headingRow: number): Row[] =>
+  rows.slice(headingRow + 1, headingRow + 1 + ROWS_SAMPLED);
 
-const findHeadingRow = (rows: readonly Row[]): number => {
-  const first = rows.slice(0, ROWS_SEARCHED);
-  const counts = first.map(({ cells }) => countHeadings(cells));
-  const most = Math.max(0, ...counts);
-  if (most >= 2) return counts.indexOf(most);
-  const start = first.findIndex((row) => filledIn(row).length > 2);
-  return start >= 0 && filledIn(first[start]!).some(looksLikeHours) ? start - 1 : start;
-};
-
-const recognisedRoles = (texts: readonly (string | undefined)[]): (ColumnRole | null)[] => {
+const recognisedRoles = (texts: readonly (string | undefined)[]): Roles => {
   const headings = texts.map(recogniseHeading);
   const best = new Map<ColumnRole, number>();
   for (const each of headings) if (each) best.set(each.role, Math.min(each.rank, best.get(each.role) ?? Infinity));
   return headings.map((each) => (each && each.rank === best.get(each.role) ? each.role : null));
 };
 
+/** The columns of hours that names head, or none where the sheet is a list. */
+const findGrid = (headings: readonly (string | undefined)[], roles: Roles, body: readonly Row[]): number[] => {
+  if (NAME_ROLES.filter((role) => roles.includes(role)).length !== 2) return [];
+  const columnsWhere = (test: (text: string | undefined) => boolean): number[] =>
+    headings.flatMap((text, column) => (test(text) ? column : []));
+  const unknown = columnsWhere(isUnknownHeading);
+  const ofHours = unknown.filter((column) => {
+    const cells = body.flatMap((row) => row.cells[column] || []);
+    return cells.filter(looksLikeHours).length * 2 >= cells.length;
+  });
+  // What stands beyond the one total of the hours is about the teacher.
+  const [total, ...more] = columnsWhere((text) => namesTotal(text) && !/\d/.test(text!));
+  const grid = more.length === 0 && total! > ofHours[0]! ? ofHours.filter((column) => column < total!) : ofHours;
+  // A single column of numbers is more likely hours under an unknown heading, unless nothing else is unexplained.
+  const isList =
+    unknown.length > ofHours.length || (['hours', 'lessons', 'class'] as const).some((role) => roles.includes(role));
+  return grid.length > (isList ? 1 : 0) ? grid : [];
+};
+
+/** Whether most classes are told apart only by their year, as "A" is. */
+const needYears = (classes: readonly (readonly [name?: string, year?: string])[]): boolean => {
+  const named = classes.filter(([name]) => name);
+  const alike = [...groupedBy(named, ([name]) => lookAlikeKey(name!))];
+  const vague = alike.filter(
+    ([name, each]) => name.length === 1 || distinct(each.flatMap(([, year]) => year || [])).length > 1,
+  );
+  return vague.length * 2 >= alike.length;
+};
+
+/** Beside "Hours", "Lessons" may count them too. Two columns that agree are one. */
+const withOneCount = (roles: Roles, body: readonly Row[]): Roles => {
+  const hours = roles.indexOf('hours');
+  const rows = body.filter(({ cells }) => cells[hours]);
+  const counts = rows.map(({ cells }) => Number(cells[roles.indexOf('lessons')]));
+  const areCounts = counts.length > 1 && counts.every(Boolean) && counts.some((count) => count > LONGEST_USUAL_LESSON);
+  return roles.map((role, column) => {
+    if (column === hours || (role !== 'hours' && !(role === 'lessons' && areCounts))) return role;
+    return rows.every(({ cells }) => cells[column] === cells[hours]) ? null : 'hours';
+  });
+};
+
 export const layoutOfSheet = (sheets: readonly Sheet[], sheet: number): Layout => {
   const { rows } = sheets[sheet]!;
   const headingRow = findHeadingRow(rows);
+  const written = headingsAt(rows, headingRow);
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
-  const headings = Array.from({ length: width }, (_, column) => rows[headingRow]?.cells[column]);
+  const headings = Array.from({ length: width }, (_, column) => written[column]);
+  const body = bodyOf(rows, headingRow);
+
   let roles = recognisedRoles(headings);
-
-  const body = rows.slice(headingRow + 1, headingRow + 1 + ROWS_SAMPLED);
-  const holdsHours = (column: number): boolean => {
-    const cells = body.flatMap((row) => row.cells[column] || []);
-    return cells.filter(looksLikeHours).length * 2 >= cells.length;
+  const replace = (role: ColumnRole, by: ColumnRole | null): void => {
+    roles = roles.map((each) => (each === role ? by : each));
   };
-  const standIn = (role: ColumnRole, other: ColumnRole): void => {
-    if (!roles.includes(role)) roles = roles.map((each) => (each === other ? role : each));
-  };
+  const standIn = (role: ColumnRole, other: ColumnRole): unknown => roles.includes(role) || replace(other, role);
+  standIn('teacher', 'forename');
+  if (!roles.includes('teacher') || !roles.includes('subject')) standIn('class', 'year');
 
-  if (NAME_ROLES.filter((role) => roles.includes(role)).length === 2) {
-    const unknown = headings.flatMap((text, column) =>
-      text && !recogniseHeading(text) && !namesOtherFigure(text) ? column : [],
-    );
-    const grid = new Set(unknown.filter(holdsHours));
-    // A single column of numbers is more likely hours under an unknown heading, unless nothing else is unexplained.
-    const isAlone = headings.every(
-      (text, column) => !text || roles[column] || grid.has(column) || namesOtherFigure(text),
-    );
-    const isList = roles.includes('hours') || roles.includes('lessons') || roles.includes('class') || !isAlone;
-    if (grid.size > (isList ? 1 : 0)) {
-      return {
-        sheet,
-        headingRow,
-        roles: roles.map((role, column) => (grid.has(column) ? 'grid' : role === 'hours' ? null : role)),
-      };
-    }
+  const grid = findGrid(headings, roles, body);
+  if (grid.length > 0) {
+    replace('hours', null);
+    for (const column of grid) roles[column] = 'grid';
+  } else {
+    standIn('class', 'group');
+    standIn('class', 'year');
+    standIn('hours', 'lessons');
+    roles = withOneCount(roles, body);
   }
-  standIn('class', 'group');
-  standIn('hours', 'lessons');
+  const [names, years] = [roles.indexOf('class'), roles.indexOf('year')];
+  const classes =
+    names < 0
+      ? grid.map((column) => [headings[column]] as const)
+      : body.map(({ cells }) => [cells[names], cells[years]] as const);
+  if (years >= 0 && !needYears(classes)) replace('year', null);
   return { sheet, headingRow, roles };
 };
 
@@ -96,10 +132,11 @@ export type Column = { letters: string; heading: string; example: string };
 /** What a user needs in order to tell the columns apart. */
 export const describeColumns = (sheets: readonly Sheet[], { sheet, headingRow, roles }: Layout): Column[] => {
   const { rows } = sheets[sheet]!;
-  const body = rows.slice(headingRow + 1, headingRow + 1 + ROWS_SAMPLED);
+  const body = bodyOf(rows, headingRow);
+  const headings = headingsAt(rows, headingRow);
   return roles.map((_, column) => ({
     letters: columnLetters(column),
-    heading: rows[headingRow]?.cells[column] ?? '',
+    heading: headings[column] ?? '',
     example: body.find(({ cells }) => cells[column])?.cells[column] ?? '',
   }));
 };

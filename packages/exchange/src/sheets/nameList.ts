@@ -9,7 +9,7 @@ export type NameList = {
   idsIn: (text: string) => string[];
   nameOf: (id: string) => string;
   records: () => { id: string; name: string }[];
-  /** Those that were taken as one name, though a part of them is another. */
+  /** Those that were taken as one name, though they look like several. */
   doubted: string[];
 };
 
@@ -41,7 +41,8 @@ export const createNameList = (
     if (!doubtful || inSchool.has(keyOf(name))) return [name];
     const parts = name.split(doubtful);
     const { length } = parts.filter((part) => known.has(keyOf(part)));
-    if (length > 0 && length < parts.length) doubted.push(tidyName(name));
+    const mayBeList = length > 0 || (parts.length > 1 && !/[,\n]/.test(name));
+    if (mayBeList && length < parts.length) doubted.push(tidyName(name));
     return length === parts.length ? parts : [name];
   };
 

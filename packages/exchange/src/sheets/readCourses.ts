@@ -1,4 +1,5 @@
 import { lookAlikeKey, type SchoolData, type Work } from '@school-timetable/timetable';
+import isEqual from 'fast-deep-equal';
 
 import { groupedBy, memoised } from '../collections';
 import { createDisjointSets } from '../disjointSets';
@@ -6,13 +7,15 @@ import type { Incoming, IncomingCourse } from '../incoming';
 import { LONGEST_NAME, type NamedType, tidyName } from '../names';
 import type { OnProgress } from '../progress';
 import { listed, quoted, refuse, type Remark } from '../remark';
-import { isDash, readHours } from './cells';
-import { type Entry, readEntries } from './entries';
+import { isDash, isEveryClass, readHours } from './cells';
+import { readEntries } from './entries';
 import { findLayoutFaults, type Layout } from './layout';
+import type { Entry } from './lines';
 import { createNameList } from './nameList';
 import type { Sheet } from './sheet';
 
-const EVERY_CLASS = /^(ALL|ALL CLASSES|WHOLE SCHOOL|TOUS|TOUTES|TOUTES LES CLASSES)$/;
+/** What a spreadsheet makes of a class typed as 6-1. */
+const DATE = /^\d{4}-\d\d-\d\d$/;
 const SPREADSHEET_ERROR = /^#(REF!|N\/A|NAME\?|NOM\?|VALUE!|VALEUR!|DIV\/0!|NULL!|NUM!)$/;
 
 /** Rows with one label run together where they share a class, directly or through other rows. */
@@ -58,21 +61,22 @@ export function* readCourses(sheet: Sheet, layout: Layout, existing: Existing, o
     teacher: listOf('teacher', existing.teachers),
     room: listOf('room', existing.rooms),
   };
-  const isEveryClass = memoised((text: string) => {
-    const key = lookAlikeKey(text);
-    return EVERY_CLASS.test(key) && !existing.classes.some(({ name }) => lookAlikeKey(name) === key);
-  });
+  const meansCommon = memoised(
+    (text: string) =>
+      isEveryClass(text) && !existing.classes.some(({ name }) => lookAlikeKey(name) === lookAlikeKey(text)),
+  );
   const labelIn = memoised((text: string) => (isDash(text) ? '' : tidyName(text)));
 
   const nameFault = (type: keyof typeof LONGEST_NAME, name: string): Remark | undefined => {
     if (SPREADSHEET_ERROR.test(name)) return { kind: 'cellError', values: { text: name } };
+    if (DATE.test(name)) return { kind: 'cellDate', values: { text: name } };
     if (name.includes('\ufffd')) return { kind: 'garbledName', values: { text: quoted(name) } };
     const most = LONGEST_NAME[type];
     return name.length > most ? { kind: 'nameTooLong', values: { text: quoted(name), most } } : undefined;
   };
 
   const courseOf = (entry: Entry, id: string): IncomingCourse | Remark => {
-    const isCommon = isEveryClass(entry.class);
+    const isCommon = meansCommon(entry.class);
     const ids = { class: [] as string[], subject: [] as string[], teacher: [] as string[], room: [] as string[] };
     for (const type of ['class', 'subject', 'teacher', 'room'] as const) {
       if (!entry[type] || (type === 'class' && isCommon)) continue;
@@ -102,8 +106,11 @@ export function* readCourses(sheet: Sheet, layout: Layout, existing: Existing, o
   const read: Entry[] = [];
   for (const [place, entry] of entries.entries()) {
     const course = courseOf(entry, String(place));
-    if ('kind' in course) faults.push({ ...course, row: entry.row });
-    else {
+    if ('kind' in course) {
+      // A grid's row has many courses, which may all lack one thing.
+      const fault = { ...course, row: entry.row };
+      if (!isEqual(fault, faults[faults.length - 1])) faults.push(fault);
+    } else {
       requirements.push(course);
       read.push(entry);
     }
@@ -118,7 +125,11 @@ export function* readCourses(sheet: Sheet, layout: Layout, existing: Existing, o
   const rowsWhere = (test: (entry: Entry, course: IncomingCourse) => unknown): number[] => [
     ...new Set(read.flatMap((entry, place) => (test(entry, requirements[place]!) ? entry.row : []))),
   ];
+  const seen = new Set<string>();
+  const isRepeat = ({ class: classes, subject, teacher, group, hours }: Entry): boolean =>
+    seen.size === seen.add([classes, subject, teacher, group, hours].join('\t')).size;
   notes.push(
+    { kind: 'rowsRepeated', values: listed(rowsWhere(isRepeat)) },
     {
       kind: 'namesDoubted',
       values: listed([...lists.class.doubted, ...lists.teacher.doubted].map((name) => `“${name}”`)),

@@ -108,6 +108,8 @@ describe('headings', () => {
     'Division,Discipline,Nom du professeur,Nb d’heures hebdo',
     'Groupe,Matière enseignée,Enseignant(e),Volume horaire',
     'class_id,subject_name,teacher_code,weekly_hours',
+    'Cl.,Mat.,Enseignant·e,H/sem.',
+    'Class,Subject,Name,Periods (weekly)',
     'className,subject,teacher,weeklyHours',
   ])('%s', (headings) => expect(courses(headings, '7A,Maths,MA1,4')).toEqual(['7A|Maths|MA1|4']));
 
@@ -215,9 +217,22 @@ describe('names', () => {
   });
 });
 
-it.each(['4', '4.0', '4,00', '4h', '4 H 00', '4:00', '4 hours', '4 périodes', '４', '٤', '2+2'])(
-  '%s is four hours',
-  (hours) => expect(courses('Class;Subject;Teacher;Hours', `7A;Maths;MA1;${hours}`)).toEqual(['7A|Maths|MA1|4']),
+it.each([
+  '4',
+  '4.0',
+  '4,00',
+  '4h',
+  '4 H 00',
+  '4:00',
+  '4 hours',
+  '4 périodes',
+  '４',
+  '٤',
+  '2+2',
+  '4 h/sem',
+  '4 hrs per week',
+])('%s is four hours', (hours) =>
+  expect(courses('Class;Subject;Teacher;Hours', `7A;Maths;MA1;${hours}`)).toEqual(['7A|Maths|MA1|4']),
 );
 
 it('names every bad row by the number that a spreadsheet shows', () => {

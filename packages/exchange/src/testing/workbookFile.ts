@@ -14,7 +14,7 @@ export type MadeSheet = {
 
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-/** The parts of an .xlsx file that are read, laid out as Excel does. Style 1 is the format 000, and style 2 a time. */
+/** The parts of an .xlsx file that are read, laid out as Excel does. Styles 1 to 3 are 000, a time and a date. */
 export const workbookFile = (...sheets: MadeSheet[]): Uint8Array => {
   const strings = new Map<string, number>();
   const cell = (value: NonNullable<Value>): string => {
@@ -45,7 +45,7 @@ export const workbookFile = (...sheets: MadeSheet[]): Uint8Array => {
     'xl/sharedStrings.xml': `<sst>${[...strings.keys()].map((text) => `<si><t>${text}</t></si>`).join('')}</sst>`,
     'xl/styles.xml':
       '<styleSheet><numFmts><numFmt numFmtId="164" formatCode="000"/></numFmts><cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>' +
-      '<cellXfs><xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="20"/></cellXfs></styleSheet>',
+      '<cellXfs><xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="20"/><xf numFmtId="16"/></cellXfs></styleSheet>',
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${tabs.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${links.join('')}${link('t', 'sharedStrings', 'sharedStrings.xml')}${link('u', 'styles', 'styles.xml')}</Relationships>`,
   };

@@ -35,6 +35,20 @@ it('takes no error or unworked formula for an empty cell', () => {
   ]);
 });
 
+it('refuses a name that the spreadsheet turned into a date', () =>
+  expect(imported(workbookFile({ rows: [HEADINGS, [{ xml: 's="3"><v>46393</v>' }, 'Art', 'AR1', 1]] })).faults).toEqual(
+    [expect.stringMatching(/^Row 2: .* the date 2027-01-06/)],
+  ));
+
+it('reads a grid whose headings are merged over two rows', () => {
+  const rows = [
+    ['Teacher', 'Subject', 'Year 7', null, 'Total'],
+    [null, null, '7A', '7B'],
+    ['MA1', 'Maths', 4, 5, 9],
+  ];
+  expect(linesIn({ rows, merged: ['A1:A2', 'B1:B2', 'C1:D1', 'E1:E2'] })).toEqual(['7A|Maths|MA1|4', '7B|Maths|MA1|5']);
+});
+
 it('gives a merged cell to each of its rows, and no further', () => {
   const rows = [HEADINGS, ['7A', 'Maths', 'T1', 4], [null, 'Art', null, 1], [null, 'Study', null, 2]];
   expect(linesIn({ rows, merged: ['A2:A4', 'C2:C3'] })).toEqual(['7A|Maths|T1|4', '7A|Art|T1|1', '7A|Study||2']);

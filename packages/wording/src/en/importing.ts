@@ -41,6 +41,7 @@ export const importing = {
   nameTooLong: '“{{text}}” is longer than {{most}} characters.',
   garbledName: '“{{text}}” has lost a letter. Type it again, and save the file as “CSV UTF-8” or as .xlsx.',
   cellError: 'A cell holds the error {{text}}.',
+  cellDate: 'The spreadsheet has turned a name into the date {{text}}. Format the cell as text, and type it again.',
   togetherDiffers: '{{course}} runs together with {{other}}, so they need the same hours and lessons.',
   splitNoLongerFits:
     'The long lessons or fixed times that {{course}} has in the school don’t fit this. Change them first.',
@@ -53,6 +54,8 @@ export const importing = {
   rowsLeftOut_other: 'Rows {{list}} hold no course, and are left out.',
   rowsCarried_one: 'Row {{list}} has an empty cell, which takes the name above it.',
   rowsCarried_other: 'Rows {{list}} have an empty cell, which takes the name above it.',
+  rowsRepeated_one: 'Row {{list}} repeats an earlier row, and is a course of its own.',
+  rowsRepeated_other: 'Rows {{list}} repeat earlier rows, and each is a course of its own.',
   rowsWithoutTeacher_one: 'Row {{list}} names no teacher, so its course has none.',
   rowsWithoutTeacher_other: 'Rows {{list}} name no teacher, so their courses have none.',
   rowsAlone_one: 'Row {{list}} shares no class with another row of its Together label, so it runs alone.',

@@ -47,6 +47,8 @@ export const importing = {
   garbledName:
     '« {{text}} » a perdu une lettre. Saisissez-le de nouveau et enregistrez le fichier en « CSV UTF-8 » ou en .xlsx.',
   cellError: 'Une cellule contient l’erreur {{text}}.',
+  cellDate:
+    'Le tableur a changé un nom en date : {{text}}. Mettez la cellule au format texte et saisissez-le de nouveau.',
   togetherDiffers:
     '{{course}} a lieu en même temps que {{other}} : il leur faut les mêmes heures et les mêmes séances.',
   splitNoLongerFits:
@@ -60,6 +62,8 @@ export const importing = {
   rowsLeftOut_other: 'Les lignes {{list}} ne contiennent pas de cours et sont ignorées.',
   rowsCarried_one: 'La ligne {{list}} a une cellule vide, qui reprend le nom au-dessus.',
   rowsCarried_other: 'Les lignes {{list}} ont une cellule vide, qui reprend le nom au-dessus.',
+  rowsRepeated_one: 'La ligne {{list}} répète une ligne précédente et donne un cours de plus.',
+  rowsRepeated_other: 'Les lignes {{list}} répètent des lignes précédentes et donnent chacune un cours de plus.',
   rowsWithoutTeacher_one: 'La ligne {{list}} ne nomme pas d’enseignant : son cours n’en a pas.',
   rowsWithoutTeacher_other: 'Les lignes {{list}} ne nomment pas d’enseignant : leurs cours n’en ont pas.',
   rowsAlone_one:

@@ -82,6 +82,8 @@ export const importing = {
     lessons: 'Lessons, such as 2+2+1',
     together: 'Together',
     group: 'Group',
+    year: 'Year, put before the class',
+    forename: 'Teacher’s first name',
     grid: 'Hours for the name in its heading',
   },
 };

@@ -85,6 +85,8 @@ export const importing: typeof en.importing = {
     lessons: 'Séances, comme 2+2+1',
     together: 'Ensemble',
     group: 'Groupe',
+    year: 'Niveau, placé avant la classe',
+    forename: 'Prénom de l’enseignant',
     grid: 'Heures du nom qui est en titre',
   },
 };
