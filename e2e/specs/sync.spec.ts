@@ -1,7 +1,9 @@
-import { buildSchool } from '@school-timetable/timetable/testing';
+import { unpackLessons } from '@school-timetable/api';
+import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
 
 import {
   button,
+  cell,
   createAccount,
   enterSchool,
   expect,
@@ -35,7 +37,7 @@ const remove = async (page, name) => {
   await button(page.getByRole('alertdialog'), 'Delete').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 };
-const listed = (page) => button(page, /^Edit /).evaluateAll((rows) => rows.map((row) => row.ariaLabel.slice(5)));
+const listed = (page) => button(page, /^Edit /).evaluateAll((rows) => rows.map((row) => row.ariaLabel.slice(5)).sort());
 const onServer = async (school) => (await school.stored('teacher')).map(({ name }) => name).sort();
 
 /** The app's own files still load, as they would from a phone's disk. */
@@ -121,8 +123,38 @@ test('two devices edit and delete the same records, and end up equal', async ({ 
   await openSection(second, 'Dashboard');
   await expect(shown(second, 'You deleted “Deleted, then edited”')).toBeVisible();
   await button(second, 'Delete again').click();
+  await button(second.getByRole('alertdialog'), 'Delete again').click();
   await expect.poll(() => onServer(school)).toEqual(['Older edit']);
   expect(await school.stored('requirement')).toHaveLength(1);
+});
+
+test('lessons that lost to another device are restored after a question', async ({ page, newDevice, account }) => {
+  const school = await seedSchool(account, SCHOOL);
+  await school.addVersion([1, 2].map((period) => buildLesson(SCHOOL, `q${period}`, 0, period)));
+  const storedPeriods = async () =>
+    unpackLessons((await school.stored('version'))[0].lessons).map(({ period }) => period);
+  const other = await newDevice();
+  for (const each of [page, other]) {
+    await enterSchool(each, account, school);
+    await button(each, 'View timetable').click();
+  }
+  await page.context().setOffline(true);
+  for (const [each, period] of [
+    [page, 2],
+    [other, 1],
+  ]) {
+    await cell(each, 'Monday', period).click();
+    await button(each, 'Remove').click();
+    await button(each, /Edited$/).waitFor();
+  }
+  await expect.poll(storedPeriods).toEqual([2]);
+
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Your change to “Version 1” (lessons) was replaced')).toBeVisible();
+  await button(page, 'Restore').click();
+  await button(page.getByRole('alertdialog', { name: 'Restore these lessons?' }), 'Restore').click();
+  await expect.poll(storedPeriods).toEqual([1]);
+  await expect(cell(page, 'Monday', 1)).toHaveAccessibleName(/Subject 2/);
 });
 
 test('a failed first sync says so, and a 500 is not called offline', async ({ page, account }) => {
@@ -136,7 +168,7 @@ test('a failed first sync says so, and a 500 is not called offline', async ({ pa
   await expect(shown(page, 'Create your first school')).toHaveCount(0);
 
   await page.unrouteAll();
-  await expect(shown(page, school.name)).toBeVisible({ timeout: 70_000 });
+  await expect(button(page, /slots/)).toContainText(school.name, { timeout: 70_000 });
 });
 
 test('a 401 leads to Sign-in, and the queued edits are sent afterwards', async ({ page, context, account }) => {
@@ -245,6 +277,12 @@ test('a school that another device deletes closes, and its unsent work is offere
   await expect(heading(page, 'Schools')).toBeVisible();
   await expect(shown(page, 'was deleted on another device, along with your unsent work')).toBeVisible();
 
+  await openSection(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out and remove data').click();
+  await button(page.getByRole('alertdialog', { name: 'Lose the change that only this device has?' }), 'Cancel').click();
+
+  await openSection(page, 'Schools');
   await button(page, 'Restore').click();
   await expect.poll(() => onServer(school)).toEqual(['Teacher 2', 'Teacher 3', 'Teacher 4', 'Teacher 5']);
 });

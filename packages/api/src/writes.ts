@@ -34,8 +34,7 @@ export const writesSchema = z
   .pipe(longListOf(writeSchema));
 
 export const writeResultSchema = z.union([
-  /** `record` is there when a version was stored with other content than the write's. */
-  z.object({ revision: revisionSchema, updatedAt: stampSchema, record: z.unknown().optional() }),
+  z.object({ revision: revisionSchema, updatedAt: stampSchema }),
   /** A later server may have codes that this release does not know. */
   z.object({ error: errorSchema.extend({ code: errorSchema.shape.code.catch('invalid') }) }),
 ]);

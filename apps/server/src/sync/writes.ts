@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import {
   ALLOWANCE_BYTES,
   type CallReply,
@@ -20,7 +18,7 @@ import type { CheckedWrite } from './decide';
 import { createDraft, type Draft, type Stored } from './draft';
 import type { History } from './history';
 import { MOST_IDS, parseRecord } from './parseRecord';
-import { bytesOf, contentOf, type Home, type RecordTable, type Row } from './recordTable';
+import { bytesOf, type Home, type RecordTable, type Row } from './recordTable';
 import { referencesOf } from './references';
 
 export type Writes = {
@@ -78,12 +76,8 @@ const applyGroup = (draft: Draft, group: Entry[]): (Row | Refusal)[] => {
   return outcomes.map((outcome) => (isRefusal(outcome) ? outcome : fallen));
 };
 
-const resultOf = (outcome: Row | Refusal, { type, record: sent }: Entry): WriteResult => {
-  if (isRefusal(outcome)) return { error: outcome.body };
-  const { revision, updatedAt } = outcome;
-  const record = type === 'version' ? contentOf(outcome) : undefined;
-  return { revision, updatedAt, ...(record && !isDeepStrictEqual(record, { ...sent, updatedAt }) && { record }) };
-};
+const resultOf = (outcome: Row | Refusal): WriteResult =>
+  isRefusal(outcome) ? { error: outcome.body } : { revision: outcome.revision, updatedAt: outcome.updatedAt };
 
 const findReferenced = async (table: RecordTable, { userId, schoolId, entries }: Call): Promise<Home[]> => {
   const [typed, untyped] = [new Set<string>(), new Set<string>()];
@@ -182,8 +176,7 @@ export const createWrites = ({ table, history, entitlements, makeRoom, now }: Ne
         await pause();
       }
       const { outcomes, revision } = await run({ userId, schoolId, entries, seen });
-      const results = outcomes.map((outcome, place) => resultOf(outcome, entries[place]!));
-      return { now: new Date(now()).toISOString(), revision, results };
+      return { now: new Date(now()).toISOString(), revision, results: outcomes.map(resultOf) };
     },
   };
 };

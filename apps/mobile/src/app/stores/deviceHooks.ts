@@ -23,6 +23,8 @@ export type SyncStatus = {
   /** Together, these two count the edits that only this device has. */
   pending: number;
   refused: number;
+  /** Lost work that can still be restored, in all schools. */
+  onOffer: number;
   /** Until this is true, an empty list of schools may only mean that they have not arrived. */
   hasPulled: boolean;
 };
@@ -32,5 +34,6 @@ export const useSyncStatus = (): SyncStatus =>
     phase: syncPhase,
     pending,
     refused,
+    onOffer: [...stored.schools.values()].reduce((sum, { lost }) => sum + lost.length, 0),
     hasPulled: stored.settings.hasPulled,
   }));

@@ -1,6 +1,6 @@
 import { startStandIn } from '@school-timetable/server/testing';
 import { dataOfVersion, inspect } from '@school-timetable/timetable';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { bucketOf } from '../../repositories/deviceData';
 import { allEntries } from '../../usecases/copy/entries';
@@ -63,9 +63,10 @@ describe('format 1', () => {
     expect(reopened.read().offers).toEqual([]);
   });
 
-  test('gives its locked version a copy, also offline', async () => {
+  test.each(['dropRequest', 'error'])('gives its locked version a copy, also when sync meets %s', async (failure) => {
     const device = createTestDevice(server.url, format1);
-    device.network = () => 'loseRequest';
+    server.switches.failure = failure;
+    onTestFinished(() => void (server.switches.failure = 'none'));
     const app = await device.launch();
     const before = dataOf(app);
     await app.sync.now();

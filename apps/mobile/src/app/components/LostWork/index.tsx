@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LESSONS } from '../../../usecases/copy/parts';
 import { useAttempt } from '../../forms/useAttempt';
 import { type Offer, useOffers, useSchoolData, useServices } from '../../stores';
 import { ActionButton } from '../ActionButton';
@@ -12,9 +13,15 @@ import { offerText } from './offerText';
 
 const SHOWN_ONE_BY_ONE = 3;
 
+const deletesAgain = ({ kind }: Offer): boolean => kind === 'undeleted';
+
+/** A deleted version has none to replace, and a locked one keeps its own. */
+const replacesLessons = ({ steps: [first], named }: Offer): boolean =>
+  first!.parts.includes(LESSONS) && named !== first!.record && 'status' in named && named.status !== 'locked';
+
 /** Such as a name, which is quickly typed again. */
-const isSmall = ({ kind, steps }: Offer): boolean =>
-  kind === 'undeleted' || (kind === 'replaced' && steps[0]!.type !== 'version');
+const isSmall = (offer: Offer): boolean =>
+  deletesAgain(offer) || (offer.kind === 'replaced' && !offer.steps[0]!.parts.includes(LESSONS));
 
 const OfferBanner = ({ offers }: { offers: readonly Offer[] }): ReactElement => {
   const { t } = useTranslation();
@@ -23,24 +30,28 @@ const OfferBanner = ({ offers }: { offers: readonly Offer[] }): ReactElement => 
   const { attempt, error } = useAttempt();
   const only = offers.length === 1 ? offers[0] : undefined;
   const message = only ? offerText(t, only, data) : t('lostWork.more', { count: offers.length });
-  const restore = !only ? 'restoreAll' : only.kind === 'undeleted' ? 'deleteAgain' : 'restore';
+  const choice = !only ? 'restoreAll' : deletesAgain(only) ? 'deleteAgain' : 'restore';
 
   const discard = async (): Promise<void> => {
     const question = { title: t('lostWork.discardTitle'), message: t('lostWork.discardHint'), destructive: true };
     if ((only && isSmall(only)) || (await confirm({ ...question, action: t('common.discard') })))
       await attempt(() => lostWork.discard(offers));
   };
+  const takeUp = async (): Promise<void> => {
+    const risks = [
+      offers.some(deletesAgain) && t('lostWork.deleteAgainHint'),
+      offers.some(replacesLessons) && t('lostWork.replaceLessonsHint'),
+    ].filter(Boolean);
+    const question = { title: t(`lostWork.${choice}Title`), message: risks.join(' '), destructive: true };
+    if (risks.length === 0 || (await confirm({ ...question, action: t(`lostWork.${choice}`) })))
+      await attempt(() => lostWork.restore(offers));
+  };
   return (
     <>
       <Banner tone="warning" message={message} />
       <Surface wash="warning" style={styles.choices}>
         <ActionButton kind="bare" tone="warning" label={t('lostWork.dismiss')} onPress={discard} />
-        <ActionButton
-          kind="bare"
-          tone="warning"
-          label={t(`lostWork.${restore}`)}
-          onPress={() => attempt(() => lostWork.restore(offers))}
-        />
+        <ActionButton kind="bare" tone="warning" label={t(`lostWork.${choice}`)} onPress={takeUp} />
       </Surface>
       {!!error && <Banner tone="danger" message={error} />}
     </>

@@ -13,7 +13,7 @@ export const useLeaving = (): Leaving => {
   const { account } = useServices();
   const email = useSession()?.email;
   const { isPro, source } = useEntitlement();
-  const { pending, refused } = useSyncStatus();
+  const { pending, refused, onOffer } = useSyncStatus();
   const { mutateAsync: erase } = useDeleteAccount();
   const { attempt, ...state } = useAttempt();
 
@@ -26,8 +26,10 @@ export const useLeaving = (): Leaving => {
       alternative: t('settings.signOutAndRemove'),
     });
     const removeData = answer === 'alternative';
-    const losing = { title: t('settings.loseTitle', { count }), action: t('settings.lose'), destructive: true };
-    if (!answer || (removeData && count > 0 && !(await confirm(losing)))) return;
+    const onlyHere = count + onOffer;
+    const title = t('settings.loseTitle', { count: onlyHere });
+    const losing = { title, action: t('settings.lose'), destructive: true };
+    if (!answer || (removeData && onlyHere > 0 && !(await confirm(losing)))) return;
     await attempt(() => account.signOut({ removeData }));
   };
 
