@@ -28,10 +28,18 @@ const install = () => {
   assert(!existsSync(join(folder, 'node_modules/react-native')), 'The package must not install React Native.');
 };
 
-const tryGenerate = () => {
-  execute(command, ['generate', example, '--out', 'result.json']);
+const tryImport = () => {
+  writeFileSync(join(folder, 'courses.csv'), 'Class,Subject,Teacher,Hours\n7A,Maths,MA1,4\n7B,Maths,MA1,3\n');
+  execute(command, ['import', 'courses.csv', '--out', 'imported.json']);
+  const { requirements } = JSON.parse(readFileSync(join(folder, 'imported.json'), 'utf8'));
+  assert.equal(requirements.length, 2);
+  return 'imported.json';
+};
+
+const tryGenerate = (school) => {
+  execute(command, ['generate', school, '--out', 'result.json']);
   assert.equal(JSON.parse(readFileSync(join(folder, 'result.json'), 'utf8')).score, 100);
-  execute(command, ['check', example, 'result.json']);
+  execute(command, ['check', school, 'result.json']);
 };
 
 const tryApp = async (url) => {
@@ -67,9 +75,10 @@ const tryServe = async () => {
 
 try {
   install();
-  tryGenerate();
+  tryGenerate(example);
+  tryGenerate(tryImport());
   await tryServe();
-  console.log('The installed package generates, checks and serves.');
+  console.log('The installed package imports, generates, checks and serves.');
 } finally {
   rmSync(folder, { recursive: true, force: true });
 }

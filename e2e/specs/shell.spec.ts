@@ -1,6 +1,7 @@
 import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
 
 import { button, enterSchool, expect, field, goPro, heading, LAPTOP, openSection, seedSchool, test } from '../harness';
+import { doubleTap } from '../harness/doubleTap';
 
 const SCHOOL = buildSchool({ rows: [['7A', 'Maths', 'Teacher 1', 4]] });
 
@@ -9,22 +10,6 @@ const enter = async (page, account) => {
   const school = await seedSchool(account, SCHOOL);
   await school.addVersion([0, 1, 2, 3].map((day) => buildLesson(SCHOOL, 'q0', day, 1)));
   await enterSchool(page, account, school);
-};
-
-/** Two touches 150 ms apart by their own stamps, however slow this machine is. `between` waits for the first to act. */
-const doubleTap = async (page, control, between) => {
-  await control.hover();
-  const { x, y, width, height } = await control.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const tapAt = async (timestamp) => {
-    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: timestamp + 0.05 });
-  };
-  const start = Date.now() / 1000;
-  await tapAt(start);
-  await between();
-  await tapAt(start + 0.15);
 };
 
 const dialog = (page) => page.getByRole('dialog');
@@ -38,7 +23,7 @@ test('on a phone the menu slides in, sheets rise from the bottom, and a double t
   await openSection(page, 'Versions');
 
   // The second tap falls on the backdrop, which would close the sheet.
-  await doubleTap(page, button(page, /^Version 1/), () => button(page, 'Rename').hover());
+  await doubleTap(button(page, /^Version 1/), button(page, 'Rename'));
   await expect(button(page, 'Rename')).toBeVisible();
   expect(await button(page, 'Rename').boundingBox()).toMatchObject({ x: 0, width: 390 });
 
@@ -53,7 +38,7 @@ test('on a phone the menu slides in, sheets rise from the bottom, and a double t
   await expect(dialog(page)).toHaveCount(0);
 
   // Unlock appears in the place of Lock.
-  await doubleTap(page, button(page, /^Lock .?Spring/), () => button(page, /^Unlock/).waitFor());
+  await doubleTap(button(page, /^Lock .?Spring/), button(page, /^Unlock/));
   await openSection(page, 'Dashboard');
   await openSection(page, 'Versions');
   await expect(button(page, /^Unlock/)).toBeVisible();
