@@ -3,6 +3,8 @@ import type { Locator } from '@playwright/test';
 /** Two touches on one spot, 150 ms apart by their stamps. However slow the machine, `outcome` shows before the second. */
 export const doubleTap = async (control: Locator, outcome: Locator): Promise<void> => {
   const page = control.page();
+  // Or the first tap would pair up with one that came just before.
+  await page.waitForTimeout(600);
   await control.click({ trial: true });
   const { x, y, width, height } = (await control.boundingBox())!;
   const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
