@@ -54,7 +54,7 @@ export default defineConfig(
   },
   {
     files: ['packages/*/src/**'],
-    ignores: tests,
+    ignores: [...tests, '**/testing/hermes.ts'],
     rules: forbidImports(
       [
         'node:*',

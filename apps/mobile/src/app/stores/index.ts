@@ -1,8 +1,5 @@
-export type { Fields, Refusal } from '../../repositories/deviceData';
+export type { Fields } from '../../repositories/deviceData';
 export { problemOf } from '../../repositories/problem';
-export type { RecordChange } from '../../usecases/copy/changes';
-export type { WholeSchool } from '../../usecases/copy/wholeSchool';
-export type { GeneratedTimetable } from '../../usecases/createVersionActions';
 export type { GenerationTarget } from '../../usecases/generationTarget';
 export type { Offer } from '../../usecases/views/appView';
 export { useServices } from '../contexts/services';
