@@ -4,7 +4,13 @@ import { spawnSync } from 'node:child_process';
 
 import { run } from './run.js';
 
-const BROWSER_TEST_PACKAGES = ['chromium', 'poppler-utils', 'fonts-liberation', 'fonts-noto-core', 'fonts-noto-cjk'];
+const BROWSER_TEST_PACKAGES = [
+  'chromium-headless-shell',
+  'poppler-utils',
+  'fonts-liberation',
+  'fonts-noto-core',
+  'fonts-noto-cjk',
+];
 
 const isMissing = (name) => {
   const query = spawnSync('dpkg-query', ['--show', '--showformat=${db:Status-Status}', name], { encoding: 'utf8' });

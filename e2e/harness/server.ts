@@ -18,8 +18,16 @@ export const startLocalServer = async (): Promise<LocalServer> => {
   const dataDir = await mkdtemp(path.join(tmpdir(), 'school-timetable-e2e-'));
   const lines: string[] = [];
   const log = (line: string): void => void lines.push(line);
-  // The empty environment keeps tests away from any DATABASE_URL that the shell has.
-  const server = await serve({ local: true, port: 0, dataDir, webRoot: WEB_FOLDER, environment: {}, log });
+  const server = await serve({
+    local: true,
+    port: 0,
+    dataDir,
+    webRoot: WEB_FOLDER,
+    // Keeps tests away from any DATABASE_URL that the shell has.
+    environment: {},
+    passwordCost: { N: 16, r: 8, p: 1 },
+    log,
+  });
   const linkFor: LocalServer['linkFor'] = (email) =>
     lines.findLast((line) => line.includes(email))?.match(/http\S+/)?.[0];
   const close = async (): Promise<void> => {

@@ -1,5 +1,6 @@
 import { createLinkMail } from './accounts/linkMail';
 import type { SendLink } from './accounts/magicLinks';
+import type { ScryptCost } from './accounts/secrets';
 import { createAppStore } from './billing/appStore';
 import { createGooglePlay } from './billing/googlePlay';
 import { createServer } from './createServer';
@@ -21,6 +22,8 @@ export type ServeOptions = {
   migrationsDir?: string;
   environment?: Environment;
   log?: Log;
+  /** For tests, which register an account each. */
+  passwordCost?: ScryptCost;
 };
 
 export type RunningServer = { url: string; close: () => Promise<void> };
@@ -53,6 +56,7 @@ export const serve = async (options: ServeOptions): Promise<RunningServer> => {
       webRoot,
       operatorToken,
       trustedProxies,
+      passwordCost: options.passwordCost,
     });
     const url = await app.listen({ host: local ? '127.0.0.1' : settings.host, port });
     const close = async (): Promise<void> => {

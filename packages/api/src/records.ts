@@ -1,5 +1,6 @@
 import {
   classSchema,
+  LONGEST_NAME,
   requirementSchema,
   requirementSchemaWith,
   roomSchema,
@@ -38,7 +39,7 @@ const snapshotSchema = z.object({
 
 const versionSchema = z.object({
   ...inSchool,
-  name: z.string().trim().min(1).max(80),
+  name: z.string().trim().min(1).max(LONGEST_NAME.version),
   createdAt: stampSchema,
   status: z.enum([...UNLOCKED_STATUSES, 'locked']),
   statusBeforeLock: z.enum(UNLOCKED_STATUSES).nullable().default(null),

@@ -1,8 +1,6 @@
-import { lookAlikeKey } from '@school-timetable/timetable';
+import { lookAlikeKey, type RecordType } from '@school-timetable/timetable';
 
-export const LONGEST_NAME = { class: 40, teacher: 80, subject: 80, room: 80, group: 40 } as const;
-
-export type NamedType = Exclude<keyof typeof LONGEST_NAME, 'group'>;
+export type NamedType = Exclude<RecordType, 'requirement'>;
 
 /** On one line, with single spaces. Control characters and stray zero-width ones go. */
 export const tidyName = (text: string): string =>

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { parse } from 'node:path';
 
 import type * as Exchange from '@school-timetable/exchange';
-import { finish, LIST_OF, nameKey, type RecordType } from '@school-timetable/timetable';
+import { finish, LIST_OF, LONGEST_NAME, nameKey, type RecordType } from '@school-timetable/timetable';
 import type { Command } from 'commander';
 
 import { checkOutput, writeOutput } from '../files/output';
@@ -12,7 +12,6 @@ import { bulleted, print } from '../text';
 type Options = { out?: string; into?: string; sheet?: string; columns?: string };
 
 const MOST_LISTED = 100;
-const LONGEST_SCHOOL_NAME = 80;
 const LEFT_OUT = '-';
 
 const NOTES = `
@@ -102,7 +101,7 @@ const runImport = async (path: string, options: Options): Promise<void> => {
   const keepsIds = !school && source.kind === 'school' && source.backup;
   const { faults, notes, outcome } = finish(
     exchange.planImport(source, {
-      into: school ?? { name: parse(path).name.trim().slice(0, LONGEST_SCHOOL_NAME) || 'School' },
+      into: school ?? { name: parse(path).name.trim().slice(0, LONGEST_NAME.school) || 'School' },
       layout: layoutOf(exchange, source, options),
       newId: keepsIds ? (_, inFile) => inFile : countingIds(school),
     }),

@@ -1,5 +1,6 @@
 import {
   findRepeatedNames,
+  LONGEST_NAME,
   lookAlikeKey,
   type SchoolData,
   type TimetableVersion,
@@ -7,7 +8,7 @@ import {
 } from '@school-timetable/timetable';
 import { strToU8 } from 'fflate';
 
-import { claimName, LONGEST_NAME } from '../names';
+import { claimName } from '../names';
 
 /** A school with all its versions. */
 export type Backup = { data: SchoolData; versions: readonly TimetableVersion[]; activeVersionId: string | null };

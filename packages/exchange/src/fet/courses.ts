@@ -1,8 +1,8 @@
-import { MAX_REQUIREMENT_HOURS, type Work } from '@school-timetable/timetable';
+import { LONGEST_NAME, MAX_REQUIREMENT_HOURS, type Work } from '@school-timetable/timetable';
 
 import { addTo, memoised, sumOf } from '../collections';
 import type { IncomingCourse } from '../incoming';
-import { LONGEST_NAME, tidyName } from '../names';
+import { tidyName } from '../names';
 import type { Activity } from './activities';
 import type { Bundle, Bundling } from './bundles';
 import type { Fet } from './context';

@@ -1,9 +1,9 @@
-import { lookAlikeKey, type Work } from '@school-timetable/timetable';
+import { LONGEST_NAME, lookAlikeKey, type Work } from '@school-timetable/timetable';
 
 import { distinct } from '../collections';
 import type { Incoming } from '../incoming';
 import { checkCount } from '../limits';
-import { claimName, LONGEST_NAME, type NamedType, tidyName } from '../names';
+import { claimName, type NamedType, tidyName } from '../names';
 import { type OnProgress, partOf } from '../progress';
 import { listed, refuse, type Remark } from '../remark';
 import { readActivities } from './activities';
@@ -84,7 +84,7 @@ export function* readFet(xml: string, onProgress: OnProgress): Work<Incoming> {
     (_, place) => {
       const each = bundling.classes[place]!;
       return {
-        level: shortened(each.level ?? '', LONGEST_NAME.class) || null,
+        level: shortened(each.level ?? '', LONGEST_NAME.kind) || null,
         studentCount: each.count >= 1 && each.count <= MOST_PUPILS ? Math.floor(each.count) : null,
         unavailable: unlessEmpty(cellsOf([...week.blocked, ...bundling.absenceOf(each)])),
         gapsAllowed: gapsAllowed[place] || undefined,

@@ -3,6 +3,7 @@ import {
   findSplitFault,
   findTogetherMismatches,
   groupTogether,
+  LONGEST_NAME,
   lookAlikeKey,
   type Requirement,
   type Work,
@@ -14,8 +15,6 @@ import { claimName } from '../names';
 import type { Remark } from '../remark';
 import { applied, type Change, changedFields, withStated } from './changes';
 import type { Ids } from './ids';
-
-const LONGEST_TOGETHER_ID = 80;
 
 /** The fields by which courses match. One that is matched keeps its own way of writing them. */
 const identityOf = ({ classId, sharedWith, isCommon, subjectId, teacherId, coTeacherIds, group }: IncomingCourse) => ({
@@ -64,7 +63,7 @@ const togetherIdsOf = (
     if (!togetherId || togetherIds.has(togetherId)) continue;
     togetherIds.set(
       togetherId,
-      inSchool.has(togetherId) ? claimName(togetherId, LONGEST_TOGETHER_ID, taken) : togetherId,
+      inSchool.has(togetherId) ? claimName(togetherId, LONGEST_NAME.together, taken) : togetherId,
     );
   }
   return togetherIds;

@@ -1,6 +1,6 @@
 import {
   defaultMaximum,
-  LONGEST_SHORT_CODE,
+  LONGEST_NAME,
   lookAlikeKey,
   MAX_TEACHER_HOURS,
   nameKey,
@@ -72,7 +72,7 @@ export function* mergeNamed(
   const codes = new Set(data.teachers.map(({ shortCode }) => lookAlikeKey(shortCode)));
   const newCodeFor = (name: string): string => {
     // A school that names its teachers by codes keeps them.
-    const isCode = name.length <= LONGEST_SHORT_CODE && name === name.toUpperCase() && !name.includes(' ');
+    const isCode = name.length <= LONGEST_NAME.shortCode && name === name.toUpperCase() && !name.includes(' ');
     const code = isCode && !codes.has(lookAlikeKey(name)) ? name : shortCodeAmong(name, codes);
     codes.add(lookAlikeKey(code));
     return code;

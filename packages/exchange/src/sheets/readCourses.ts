@@ -1,10 +1,10 @@
-import { lookAlikeKey, type SchoolData, type Work } from '@school-timetable/timetable';
+import { LONGEST_NAME, lookAlikeKey, type SchoolData, type Work } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 
 import { groupedBy, memoised } from '../collections';
 import { createDisjointSets } from '../disjointSets';
 import type { Incoming, IncomingCourse } from '../incoming';
-import { LONGEST_NAME, type NamedType, tidyName } from '../names';
+import { type NamedType, tidyName } from '../names';
 import type { OnProgress } from '../progress';
 import { listed, quoted, refuse, type Remark } from '../remark';
 import { isDash, isEveryClass, readHours } from './cells';
@@ -67,7 +67,7 @@ export function* readCourses(sheet: Sheet, layout: Layout, existing: Existing, o
   );
   const labelIn = memoised((text: string) => (isDash(text) ? '' : tidyName(text)));
 
-  const nameFault = (type: keyof typeof LONGEST_NAME, name: string): Remark | undefined => {
+  const nameFault = (type: NamedType | 'group', name: string): Remark | undefined => {
     if (SPREADSHEET_ERROR.test(name)) return { kind: 'cellError', values: { text: name } };
     if (DATE.test(name)) return { kind: 'cellDate', values: { text: name } };
     if (name.includes('\ufffd')) return { kind: 'garbledName', values: { text: quoted(name) } };

@@ -1,5 +1,5 @@
 import { lookAlikeKey } from './names';
-import { MAX_TEACHER_HOURS, type Subject, type Teacher } from './records';
+import { LONGEST_NAME, MAX_TEACHER_HOURS, type Subject, type Teacher } from './records';
 import { usableCells, type Week } from './week';
 
 /** Handed to new subjects in turn. */
@@ -10,7 +10,6 @@ export const SUBJECT_COLORS = [
 ] as const;
 
 const LONGEST_STEM = 4;
-export const LONGEST_SHORT_CODE = 6;
 
 /** Initials, or the first letters of a single word, and a number where their `lookAlikeKey` is taken. */
 export const shortCodeAmong = (name: string, taken: ReadonlySet<string>): string => {
@@ -25,7 +24,7 @@ export const shortCodeAmong = (name: string, taken: ReadonlySet<string>): string
   const base = stem || name.trim().slice(0, 1);
   let code = base;
   for (let n = 2; taken.has(lookAlikeKey(code)); n++) {
-    code = `${[...base].slice(0, LONGEST_SHORT_CODE - String(n).length).join('')}${n}`;
+    code = `${[...base].slice(0, LONGEST_NAME.shortCode - String(n).length).join('')}${n}`;
   }
   return code;
 };

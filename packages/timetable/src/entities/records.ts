@@ -3,9 +3,23 @@ import * as z from 'zod';
 import { findSplitFault, SPLIT_FAULTS } from './courses';
 import { cellSchema, DAYS_A_WEEK, MAX_PERIODS, refineWeek, weekShape } from './week';
 
+export const LONGEST_NAME = {
+  school: 80,
+  class: 40,
+  /** A class's level, or a type of room. */
+  kind: 40,
+  teacher: 80,
+  shortCode: 6,
+  subject: 80,
+  room: 80,
+  group: 40,
+  together: 80,
+  version: 80,
+} as const;
+
 const id = z.string().min(1);
 const text = (longest: number): z.ZodString => z.string().trim().min(1).max(longest);
-const optionalText = z.string().trim().max(40).nullable().default(null);
+const optionalText = z.string().trim().max(LONGEST_NAME.kind).nullable().default(null);
 const optionalCount = z.int().min(0).max(100_000).nullable().default(null);
 const cells = z.array(cellSchema);
 
@@ -13,11 +27,11 @@ export const MAX_TEACHER_HOURS = 60;
 export const MAX_REQUIREMENT_HOURS = 20;
 export const MAX_LESSON_LENGTH = 6;
 
-export const schoolSchema = z.object({ name: text(80), ...weekShape }).superRefine(refineWeek);
+export const schoolSchema = z.object({ name: text(LONGEST_NAME.school), ...weekShape }).superRefine(refineWeek);
 
 export const classSchema = z.object({
   id,
-  name: text(40),
+  name: text(LONGEST_NAME.class),
   level: optionalText,
   studentCount: optionalCount,
   unavailable: cells.optional(),
@@ -26,8 +40,8 @@ export const classSchema = z.object({
 
 export const teacherSchema = z.object({
   id,
-  name: text(80),
-  shortCode: text(6),
+  name: text(LONGEST_NAME.teacher),
+  shortCode: text(LONGEST_NAME.shortCode),
   maxWeeklyHours: z.int().min(1).max(MAX_TEACHER_HOURS),
   maxDailyHours: z.int().min(1).max(MAX_PERIODS).nullish(),
   maxDays: z.int().min(1).max(DAYS_A_WEEK).nullish(),
@@ -36,7 +50,7 @@ export const teacherSchema = z.object({
 
 export const subjectSchema = z.object({
   id,
-  name: text(80),
+  name: text(LONGEST_NAME.subject),
   color: z
     .string()
     .trim()
@@ -49,7 +63,7 @@ export const subjectSchema = z.object({
 
 export const roomSchema = z.object({
   id,
-  name: text(80),
+  name: text(LONGEST_NAME.room),
   capacity: optionalCount,
   roomType: optionalText,
   unavailable: cells.optional(),
@@ -86,8 +100,8 @@ export const requirementSchemaWith = (reference: z.ZodType<string, string>) =>
       roomId: reference.nullable().default(null),
       weeklyHours: z.int().min(1).max(MAX_REQUIREMENT_HOURS),
       longLessons: z.array(lessonLengthSchema.min(2)).max(MAX_REQUIREMENT_HOURS).optional(),
-      togetherId: text(80).nullish(),
-      group: z.string().trim().max(40).nullish(),
+      togetherId: text(LONGEST_NAME.together).nullish(),
+      group: z.string().trim().max(LONGEST_NAME.group).nullish(),
       unavailable: cells.optional(),
       fixed: z.array(fixedTimeSchema).max(MAX_REQUIREMENT_HOURS).optional(),
     })

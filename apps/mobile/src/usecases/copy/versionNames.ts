@@ -1,10 +1,10 @@
-import { lookAlikeKey } from '@school-timetable/timetable';
+import { LONGEST_NAME, lookAlikeKey } from '@school-timetable/timetable';
 
 import type { SchoolCopy } from '../../repositories/deviceData';
 import { liveRecords } from './entries';
 import { validVersionName } from './validation';
 
-const LONGEST_NAME_BEFORE_NUMBER = 70;
+const LONGEST_NAME_BEFORE_NUMBER = LONGEST_NAME.version - 10;
 
 const namesIn = (copy: SchoolCopy): string[] => liveRecords(copy, 'version').map(({ name }) => lookAlikeKey(name));
 
