@@ -1,6 +1,18 @@
 import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
 
-import { button, enterSchool, expect, field, goPro, heading, LAPTOP, openSection, seedSchool, test } from '../harness';
+import {
+  button,
+  cell,
+  enterSchool,
+  expect,
+  field,
+  goPro,
+  heading,
+  LAPTOP,
+  openSection,
+  seedSchool,
+  test,
+} from '../harness';
 import { doubleTap } from '../harness/doubleTap';
 
 const SCHOOL = buildSchool({ rows: [['7A', 'Maths', 'Teacher 1', 4]] });
@@ -59,6 +71,11 @@ test.describe('on a laptop', () => {
         .evaluateAll((controls) => controls.map((control) => control.getBoundingClientRect().width));
       expect(Math.max(...widths), section).toBeLessThanOrEqual(680);
     }
+
+    await openSection(page, 'Timetable');
+    await cell(page, 'Monday', 1).click();
+    await expect(dialog(page)).toBeVisible();
+    await openSection(page, 'Settings');
 
     // The second click falls on the backdrop, or on a language.
     await button(page, /^Language/).dblclick({ delay: 100 });

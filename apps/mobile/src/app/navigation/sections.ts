@@ -34,5 +34,6 @@ export const showSection =
   (name: Section, home: 'Dashboard' | 'Schools' = 'Dashboard') =>
   (stack: NavigationState): NavigationAction => {
     const routes = [...new Set([home, name])].map(sectionRoute);
-    return CommonActions.reset({ ...stack, routes, index: routes.length - 1 });
+    // The source tells it from a browser's Back, which would only close a panel that is open.
+    return { ...CommonActions.reset({ ...stack, routes, index: routes.length - 1 }), source: stack.key };
   };
