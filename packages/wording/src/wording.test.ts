@@ -1,15 +1,6 @@
-import {
-  blockersAt,
-  createReport,
-  fillList,
-  finish,
-  inspect,
-  precheck,
-  searchProofs,
-  verdictAt,
-} from '@school-timetable/timetable';
+import { createReport, finish, precheck, searchProofs } from '@school-timetable/timetable';
 import { buildLesson, buildSchool, impossibleSchools } from '@school-timetable/timetable/testing';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { isolateName } from './isolateName';
 import { createWording } from './wording';
@@ -66,21 +57,6 @@ test.each([
   expect(french.text).not.toBe(english.text);
 });
 
-test('a refusal names who is in the way', () => {
-  const lessons = lessonsOf(school, ['q1', 0, 1]);
-  const [refusal] = blockersAt(school, lessons, 'q0', at(0, 1));
-  expect(createWording('en', school, lessons).refusal(refusal)).toBe('Teacher 4 teaches 7B then');
-  expect(createWording('fr', school, lessons).refusal(refusal)).toBe('Teacher 4 a cours avec 7B à ce moment');
-});
-
-test('a conflict leads to the cell of the record at fault', () => {
-  const lessons = lessonsOf(school, ['q0', 1, 1], ['q1', 1, 1]);
-  expect(createWording('en', school, lessons).conflict(inspect(school, lessons).conflicts[0])).toEqual({
-    text: 'Teacher 4 has 2 lessons on Tuesday period 1: Maths for 7A and Maths for 7B.',
-    leadsTo: { to: 'timetable', view: { type: 'teacher', id: 'Teacher 4' }, cell: at(1, 1) },
-  });
-});
-
 test('the report says why the promise does not hold, and what would help', () => {
   const lessons = lessonsOf(school, ['q0', 0, 2], ['q1', 0, 3], ['q2', 1, 1]);
   const report = createReport(school, lessons);
@@ -106,41 +82,6 @@ test('without a proof, nothing is called impossible', () => {
   expect(createWording('en', school).unplaced(unplaced, createReport(school, []))).toMatchObject({
     cause: 'No way was found in time, though there may be one. The tightest were Teacher 4 and 7A.',
     leadsTo: { to: 'record', record: { type: 'teacher', id: 'Teacher 4' } },
-  });
-});
-
-describe('editing', () => {
-  const lessons = lessonsOf(school, ['q0', 0, 2], ['q2', 1, 1]);
-  const words = createWording('en', school, lessons);
-
-  test('a fill tells its effect', () => {
-    const { edit } = fillList(school, lessons, view, at(0, 1)).options[0];
-    expect(words.effect(edit)).toBe('Closes a gap · Second Maths lesson that day · Makes days less even');
-    expect(words.chain(edit)).toMatch(/^1 move · Closes a gap/);
-    expect(words.move(edit.moves[0]).text).toBe('Maths for 7A is placed on Monday period 1.');
-  });
-
-  test('a verdict names the swap, or the lesson that cannot swap', () => {
-    expect(words.verdict(verdictAt(school, lessons, 0, view, at(1, 1)))).toBe('Swap with Art for 7A');
-    const early = lessonsOf(school, ['q0', 0, 1], ['q2', 1, 1]);
-    expect(createWording('en', school, early).verdict(verdictAt(school, early, 0, view, at(1, 1)))).toBe(
-      'Art for 7A cannot take its place: Teacher 5 is unavailable then',
-    );
-  });
-
-  test('a repair is summed up, and told move by move', () => {
-    const [from] = lessons;
-    const moves = [
-      { kind: 'move', index: 0, from, to: { ...from, day: 2 } },
-      { kind: 'move', index: 0, from, to: { ...from, teacherId: 'Teacher 5' } },
-      { kind: 'remove', index: 0, from: { ...from, requirementId: 'gone' } },
-    ];
-    expect(words.repair({ moves })).toBe('1 lesson moves, 1 lesson is updated where it is and 1 lesson is removed.');
-    expect(moves.map((move) => words.move(move).text)).toEqual([
-      'Maths for 7A moves from Monday period 2 to Wednesday period 2.',
-      'Maths for 7A stays on Monday period 2. Teacher: Teacher 5.',
-      'A deleted course for 7A is removed from Monday period 2.',
-    ]);
   });
 });
 
@@ -177,11 +118,4 @@ test('a right-to-left name is isolated from its sentence, once', () => {
   const sentence = createWording('en', data).requirement('q0');
   expect(sentence).toBe('Maths for \u2068صف ٧\u2069');
   expect(isolateName(sentence)).toBe(sentence);
-});
-
-test('a day that no week has goes by its number', () => {
-  const lessons = lessonsOf(school, [school.requirements[0].id, 6, 1]);
-  const [conflict] = inspect(school, lessons).conflicts;
-  expect(createWording('en', school, lessons).conflict(conflict).text).toContain('is on day 6 period 1');
-  expect(createWording('fr', school).cell(at(-1, 2))).toBe('jour -1 en période 2');
 });

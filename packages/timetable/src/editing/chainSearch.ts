@@ -17,7 +17,7 @@ import type { Work } from '../work';
 /** A block to put down, at one of `starts` and in `room` if they are given. */
 export type Request = { block: Block; starts?: number[]; room?: Holder };
 
-export type Goal = {
+export type Task = {
   /** Without one, the chain only closes gaps. */
   request: Request | null;
   /** The classes that may have a gap too many before the first move. */
@@ -44,7 +44,7 @@ const STEPS_A_SLICE = 400;
 export function* searchChains(
   state: State,
   trail: Trail,
-  goal: Goal,
+  task: Task,
   length: number,
   budget: Budget,
   found: (chain: Step[]) => void,
@@ -118,7 +118,7 @@ export function* searchChains(
   };
 
   const newGaps = ({ dayRow, open }: Holder, day: number): number =>
-    freeBeforeLast(busy[dayRow + day]! & open[day]!) & open[day]! & ~goal.tolerated[dayRow + day]!;
+    freeBeforeLast(busy[dayRow + day]! & open[day]!) & open[day]! & ~task.tolerated[dayRow + day]!;
 
   const dayWithNewGap = (holder: Holder): number => {
     for (let day = 0; day < slots.dayCount; day++) if (newGaps(holder, day) !== 0) return day;
@@ -172,7 +172,7 @@ export function* searchChains(
     return { steps, next: 0, mark: trail.mark(), lifted: lifted.slice(0, -1), classes };
   };
 
-  const path = [nodeOf([], goal.classes, goal.request)];
+  const path = [nodeOf([], task.classes, task.request)];
   const { mark } = path[0]!;
   for (let sliceEnd = budget.left - STEPS_A_SLICE; path.length > 0 && budget.left > 0;) {
     const node = path[path.length - 1]!;
@@ -187,7 +187,7 @@ export function* searchChains(
     const classes = classesWithGaps(node.classes, step);
     const isLeftToItself = (holder: Holder): boolean => !lifted.some(({ held }) => held.includes(holder));
     const needed = lifted.length + Number(classes.some(isLeftToItself));
-    const { mustFill } = goal;
+    const { mustFill } = task;
     if (needed === 0) {
       if (chain.length === length && (!mustFill || grid[mustFill.holder.slotRow + mustFill.slot])) found(chain);
     } else if (chain.length + needed <= length) {

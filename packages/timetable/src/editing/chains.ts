@@ -3,16 +3,17 @@ import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { blockAtCell, type Board, type BoardBlock, boardOf, holderOf, isFixed, type View } from '../rules/board';
+import { type Board, type BoardBlock, boardOf, isFixed } from '../rules/board';
 import { uncountedOf } from '../rules/findConflicts';
-import { readingsOf } from '../rules/readings';
+import { holderOf, type View } from '../rules/holders';
+import { classGapsIn, readingsOf } from '../rules/readings';
 import { type Arrival, tryChange } from '../rules/trial';
 import { type Block, createTrail, type Loaded, loadLessons, roomsOf, waitingBlock } from '../state';
 import type { Work } from '../work';
-import { type Budget, type Goal, searchChains, type Step } from './chainSearch';
+import { type Budget, searchChains, type Step, type Task } from './chainSearch';
 import { compareEffects, type Edit, toEdit } from './effect';
 import { startsOver } from './fill';
-import { bundleOf, isWaiting, roomsWith, sourcesFor, waitingFor, type Wanted } from './waiting';
+import { bundleOf, byHand, isWaiting, roomsWith, waitingFor, type Wanted } from './waiting';
 
 const CHAINS_OFFERED = 3;
 /** More are found than offered, so that the most comfortable of the shortest can be chosen. */
@@ -32,63 +33,47 @@ export type ChainGoal =
 type Candidate = { bundle: Bundle; length: number; cells?: Cell[]; room?: Holder; moved?: BoardBlock };
 
 /** One search. `from` are the blocks that leave for the one that it puts down. */
-type Attempt = { goal: Goal; from: BoardBlock[] };
+type Attempt = Task & { from: BoardBlock[] };
 
-const presentGaps = (board: Board): number[] => {
-  const gaps = filled(board.school.classes.length * board.school.slots.dayCount, 0);
-  for (const { name, holder, day, mask } of readingsOf(board))
-    if (name === 'classGaps') gaps[holder.dayRow + day] = mask;
-  return gaps;
-};
+/** The legal part of a board as a state, and the pinned stand-ins for each of its other blocks. */
+type LoadedBoard = Loaded & { board: Board; standIns: Map<BoardBlock, Block[]> };
 
-const attemptsFor = (board: Board, { state, blockOf }: Loaded, candidate: Candidate): Attempt[] => {
-  const { school } = board;
+const attemptsFor = ({ board, state, blockOf }: LoadedBoard, candidate: Candidate, tolerated: number[]): Attempt[] => {
   const { bundle, length, cells, room, moved } = candidate;
-  const from = sourcesFor(
-    board,
-    blockAtCell(school, bundle, cells?.[0] ?? { day: NONE, period: 0 }, length, []),
-    moved,
-  );
+  const { from } = byHand(board, bundle, length, cells?.[0] ?? { day: NONE, period: 0 }, moved);
   const counted = moved && blockOf[moved.lessons[0]!];
   const blocks = counted
     ? [counted]
     : bundle.kinds.flatMap((kind) => (kind.length === length && waitingBlock(state, kind)) || []);
   const classes = from.flatMap(({ held }) => held.filter(({ type }) => type === 'class'));
-  const starts = cells?.map((cell) => slotAt(school.slots, cell));
-  return blocks.map((block) => ({
-    from,
-    goal: { request: { block, starts, room }, classes, tolerated: presentGaps(board) },
-  }));
+  const starts = cells?.map((cell) => slotAt(board.school.slots, cell));
+  return blocks.map((block) => ({ from, request: { block, starts, room }, classes, tolerated }));
 };
 
 /** Blocks in conflict stay where they are, as pinned stand-ins in each cell that nothing else has. */
-const addObstacles = (board: Board, { state }: Loaded): Map<BoardBlock, Block[]> => {
-  const obstacles = new Map<BoardBlock, Block[]>();
-  uncountedOf(board).forEach((stored) => {
-    const standIns: Block[] = [];
-    for (const slot of slotsIn(board.school.slots, stored.day, stored.periods)) {
-      const held = stored.held.filter(({ slotRow }) => state.grid[slotRow + slot] === null);
-      standIns.push({ ...state.blocks[0]!, length: 1, isPinned: true });
-      state.put(standIns[standIns.length - 1]!, slot, held);
-    }
-    obstacles.set(stored, standIns);
-  });
-  return obstacles;
+const loadBoard = (board: Board): LoadedBoard => {
+  const loaded = loadLessons(board.school, board.lessons);
+  const { grid, blocks, put } = loaded.state;
+  const standInsFor = ({ held, day, periods }: BoardBlock): Block[] =>
+    slotsIn(board.school.slots, day, periods).map((slot) => {
+      const standIn = { ...blocks[0]!, length: 1, isPinned: true };
+      const free = held.filter(({ slotRow }) => grid[slotRow + slot] === null);
+      put(standIn, slot, free);
+      return standIn;
+    });
+  return { ...loaded, board, standIns: new Map([...uncountedOf(board)].map((block) => [block, standInsFor(block)])) };
 };
 
 /** The rule book has the last word on each chain, and gives its effect. */
-const toArrivals = (board: Board, { lessonsOf }: Loaded, { goal, from }: Attempt, chain: Step[]): Arrival[] =>
-  chain.map(({ block, start }) => {
-    const manual = block === goal.request?.block;
-    return {
-      bundle: block.kind.bundle,
-      length: block.length,
-      cell: board.school.slots.cells[start]!,
-      from: manual ? from : [board.blockOf[lessonsOf[block.number]![0]!]!],
-      manual,
-      rooms: roomsOf(block, block.held),
-    };
-  });
+const toArrivals = ({ board, lessonsOf }: LoadedBoard, { request, from }: Attempt, chain: Step[]): Arrival[] =>
+  chain.map(({ block, start }) => ({
+    bundle: block.kind.bundle,
+    length: block.length,
+    cell: board.school.slots.cells[start]!,
+    from: block === request?.block ? from : [board.blockOf[lessonsOf[block.number]![0]!]!],
+    manual: block === request?.block,
+    rooms: roomsOf(block, block.held),
+  }));
 
 /** Chains that leave the same timetable have the same key, however they order their steps. */
 const keyOf = (arrivals: Arrival[]): string => {
@@ -100,12 +85,7 @@ const keyOf = (arrivals: Arrival[]): string => {
   return `${only(left, reached)} ${only(reached, left)}`;
 };
 
-function* findShortest(
-  board: Board,
-  loaded: Loaded,
-  attempts: Attempt[],
-  obstacles: Map<BoardBlock, Block[]>,
-): Work<Edit[]> {
+function* findShortest(loaded: LoadedBoard, attempts: Attempt[]): Work<Edit[]> {
   const trail = createTrail(loaded.state);
   const budget: Budget = { left: STEPS };
   const seen = new Set<string>();
@@ -114,18 +94,18 @@ function* findShortest(
     const edits: Edit[] = [];
     for (let i = 0; i < attempts.length && budget.left > 0 && edits.length < CHAINS_COMPARED; i++) {
       const attempt = attempts[i]!;
-      const block = attempt.goal.request?.block;
+      const block = attempt.request?.block;
       const size = block ? block.length * Math.max(1, block.kind.bundle.classCount) : 1;
       if (length > LONGEST_CHAIN.usual + 2 * (size - 1)) continue;
       const granted = Math.ceil(budget.left / (attempts.length - i));
       const share = { left: granted };
-      for (const source of attempt.from) obstacles.get(source)?.forEach(trail.lift);
-      yield* searchChains(loaded.state, trail, attempt.goal, length, share, (chain) => {
-        const arrivals = toArrivals(board, loaded, attempt, chain);
+      for (const source of attempt.from) loaded.standIns.get(source)?.forEach(trail.lift);
+      yield* searchChains(loaded.state, trail, attempt, length, share, (chain) => {
+        const arrivals = toArrivals(loaded, attempt, chain);
         const key = keyOf(arrivals);
         share.left -= 40 * length;
         if (seen.has(key)) return;
-        const trial = tryChange(board, arrivals);
+        const trial = tryChange(loaded.board, arrivals);
         if (trial.conflicts.length > 0) return;
         seen.add(key);
         if (edits.push(toEdit(trial)) === CHAINS_COMPARED) share.left = 0;
@@ -165,23 +145,18 @@ export function* findChains(data: SchoolData, lessons: readonly Lesson[], goal: 
   const { school } = board;
   const slot = goal.cell ? slotAt(school.slots, goal.cell) : NONE;
   if ((goal.cell && slot === NONE) || school.kinds.length === 0) return [];
-  const loaded = loadLessons(school, lessons);
-  const obstacles = addObstacles(board, loaded);
+  const loaded = loadBoard(board);
   yield;
-  const attempts = candidatesFor(board, goal).flatMap((candidate) => attemptsFor(board, loaded, candidate));
+  const tolerated = filled(school.classes.length * school.slots.dayCount, 0);
+  for (const { holder, day, mask } of classGapsIn(readingsOf(board))) tolerated[holder.dayRow + day] = mask;
+  const attempts = candidatesFor(board, goal).flatMap((candidate) => attemptsFor(loaded, candidate, tolerated));
   const holder = goal.kind === 'fill' && goal.view.type === 'class' && holderOf(school, goal.view);
-  if (holder) for (const attempt of attempts) attempt.goal.mustFill = { holder, slot };
-  const placing = yield* findShortest(board, loaded, attempts, obstacles);
+  if (holder) for (const attempt of attempts) attempt.mustFill = { holder, slot };
+  const placing = yield* findShortest(loaded, attempts);
   // Placing a lesson is worth more than merely closing the gap, so those chains are never crowded out by shorter ones.
   if (!holder || placing.length > 0) return placing;
-  const tolerated = presentGaps(board);
   const [key, bit] = [holder.dayRow + school.slots.dayOf[slot]!, school.slots.bitOf[slot]!];
   if ((tolerated[key]! & bit) === 0) return [];
   tolerated[key]! &= ~bit;
-  return yield* findShortest(
-    board,
-    loaded,
-    [{ goal: { request: null, classes: [holder], tolerated }, from: [] }],
-    obstacles,
-  );
+  return yield* findShortest(loaded, [{ request: null, classes: [holder], tolerated, from: [] }]);
 }

@@ -3,11 +3,12 @@ import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { type Board, boardOf, holderOf, type View } from '../rules/board';
+import { type Board, boardOf } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
+import { holderOf, type View } from '../rules/holders';
 import { type Trial, tryChange } from '../rules/trial';
 import { compareEffects, type Edit, toEdit } from './effect';
-import { usableCellsOf, type Verdict } from './verdicts';
+import { usableCellsOf, type Verdict, verdictOn } from './verdicts';
 import { bundleOf, byHand, isWaiting, roomsWith, type Waiting, waitingFor, type Wanted } from './waiting';
 
 export type FillList = {
@@ -54,10 +55,5 @@ export const verdictsForUnplaced = (data: SchoolData, lessons: readonly Lesson[]
   const board = boardOf(data, lessons);
   const bundle = bundleOf(board, wanted);
   if (!bundle || !isWaiting(board, bundle, lengthOf(wanted))) return [];
-  return usableCellsOf(board).map((cell) => {
-    const trial = tryPlacing(board, wanted, cell);
-    return trial.conflicts.length > 0
-      ? { kind: 'refused', cell, conflicts: trial.conflicts, swapConflicts: [] }
-      : { kind: 'free', cell, edit: toEdit(trial) };
-  });
+  return usableCellsOf(board).map((cell) => verdictOn(tryPlacing(board, wanted, cell), cell));
 };

@@ -2,7 +2,9 @@ import { COUNT, type Holder, NONE, slotAt } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { boardOf } from '../rules/board';
+import { blocksOf, boardOf, hoursIn } from '../rules/board';
+import { weeklyBreach } from '../rules/breaches';
+import { limitBreaches } from '../rules/trial';
 
 export type FreeTeacher = {
   id: string;
@@ -17,29 +19,30 @@ export type Free = { teachers: FreeTeacher[]; rooms: string[]; classes: string[]
 
 /** Teachers who are in school that day come first, and of those the ones with a lesson nearest to the period. */
 export const freeAt = (data: SchoolData, lessons: readonly Lesson[], cell: Cell): Free => {
-  const { school, busy } = boardOf(data, lessons);
+  const board = boardOf(data, lessons);
+  const { school, busy } = board;
   const slot = slotAt(school.slots, cell);
   if (slot === NONE) return { teachers: [], rooms: [], classes: [] };
   const [day, bit] = [school.slots.dayOf[slot]!, school.slots.bitOf[slot]!];
   const isFree = ({ open, dayRow }: Holder): boolean => (open[day]! & ~busy[dayRow + day]! & bit) !== 0;
 
-  const distanceTo = (periods: number): number => {
+  const distanceTo = ({ dayRow }: Holder): number => {
+    const periods = busy[dayRow + day]!;
     let distance = 1;
     while (distance < school.slots.width && (periods & ((bit << distance) | (bit >> distance))) === 0) distance++;
     return distance;
   };
+  const describe = (teacher: Holder): FreeTeacher => ({
+    id: teacher.id,
+    hoursThatDay: COUNT[busy[teacher.dayRow + day]!]!,
+    isAtLimit:
+      limitBreaches(board, teacher, day, bit).length > 0 ||
+      !!weeklyBreach(teacher, hoursIn(blocksOf(board, teacher)) + 1),
+  });
   const teachers = school.teachers
     .filter(isFree)
-    .map((teacher) => ({ teacher, distance: distanceTo(busy[teacher.dayRow + day]!) }))
-    .sort((a, b) => a.distance - b.distance)
-    .map(({ teacher }): FreeTeacher => {
-      const hours = teacher.open.map((_, each) => COUNT[busy[teacher.dayRow + each]! | (each === day ? bit : 0)]!);
-      const isAtLimit =
-        hours[day]! > teacher.maxDailyHours ||
-        hours.filter(Boolean).length > teacher.maxDays ||
-        hours.reduce((sum, count) => sum + count) > teacher.maxWeeklyHours;
-      return { id: teacher.id, hoursThatDay: hours[day]! - 1, isAtLimit };
-    });
+    .sort((a, b) => distanceTo(a) - distanceTo(b))
+    .map(describe);
   const idsOf = (holders: Holder[]): string[] => holders.filter(isFree).map(({ id }) => id);
   return { teachers, rooms: idsOf(school.rooms), classes: idsOf(school.classes) };
 };

@@ -3,13 +3,13 @@ import type { Editable } from './versionEdits';
 
 export const HISTORY_LIMIT = 100;
 
-type Step = { before: Editable; after: Editable };
+type Entry = { before: Editable; after: Editable };
 
 /**
  * The latest step is last in both lists. Steps share their unchanged lessons, so they are cheap to keep, and they know
  * nothing of the school, so they outlast a change to it.
  */
-export type History = { done: readonly Step[]; undone: readonly Step[] };
+export type History = { done: readonly Entry[]; undone: readonly Entry[] };
 
 /** `moves` are those that the undo or redo makes, with the lesson that the user had asked for first. */
 export type Travel<Version> = { history: History; version: Version; moves: Move[] };

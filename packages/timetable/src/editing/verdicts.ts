@@ -1,19 +1,11 @@
-import { type Holder, NONE } from '../compile';
+import { NONE } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import {
-  blocksOf,
-  type Board,
-  type BoardBlock,
-  boardOf,
-  holderOf,
-  isSameCell,
-  overlaps,
-  type View,
-} from '../rules/board';
+import { blockAtCell, blocksOf, type Board, type BoardBlock, boardOf, isSameCell, overlaps } from '../rules/board';
 import { type Conflict, toConflict } from '../rules/conflict';
-import { inspectBoard } from '../rules/inspect';
+import { holderOf, type View } from '../rules/holders';
+import { conflictsOfBlock } from '../rules/inspect';
 import { type Arrival, type Trial, tryChange } from '../rules/trial';
 import { type Edit, toEdit } from './effect';
 import { byHand } from './waiting';
@@ -32,30 +24,24 @@ export type Verdict = { cell: Cell } &
 export const usableCellsOf = ({ school: { slots } }: Board): Cell[] =>
   slots.cells.filter((_, slot) => (slots.usable[slots.dayOf[slot]!]! & slots.bitOf[slot]!) !== 0);
 
-const isClash = ({ kind }: Conflict): boolean => kind.endsWith('Clash');
+export const verdictOn = (trial: Trial, cell: Cell, swapConflicts: Conflict[] = []): Verdict =>
+  trial.conflicts.length > 0
+    ? { kind: 'refused', cell, conflicts: trial.conflicts, swapConflicts }
+    : { kind: 'free', cell, edit: toEdit(trial) };
 
 /** What taking other lessons away could cure. */
 const isCurable = (conflict: Conflict): boolean => conflict.lessons.length > 0 || 'maximum' in conflict;
 
-const hasCellConflict = (board: Board, { lessons }: BoardBlock): boolean =>
-  lessons.some((place) =>
-    inspectBoard(board)
-      .conflictsOfLesson.get(place)
-      ?.some(({ cell }) => cell !== null),
-  );
+const blocksInTheWay = ({ board, conflicts }: Trial): BoardBlock[] => {
+  const places = conflicts.flatMap(({ kind, lessons }) => (kind.endsWith('Clash') ? lessons : []));
+  return [...new Set(places.map((place) => board.blockOf[place]!))];
+};
 
-const blocksInTheWay = (board: Board, conflicts: Conflict[]): BoardBlock[] => [
-  ...new Set(conflicts.filter(isClash).flatMap(({ lessons }) => lessons.map((place) => board.blockOf[place]!))),
-];
-
-/** Only a whole block that is as its courses ask can be displaced. Any other has to be settled by itself. */
-const canTrade = ({ school, lessons }: Board, block: BoardBlock): boolean =>
-  block.lessons.length === block.bundle?.courses.length &&
-  block.lessons.every((place) => {
-    const { requirementId, classId, teacherId } = lessons[place]!;
-    const { record } = school.courseById.get(requirementId)!;
-    return record.classId === classId && record.teacherId === teacherId;
-  });
+/** Only a whole block with its courses' classes and teachers can be displaced. Any other is settled by itself. */
+const canTrade = (board: Board, block: BoardBlock): boolean =>
+  !board.suspects.has(block) ||
+  (block.lessons.length === block.bundle?.courses.length &&
+    conflictsOfBlock(board, block).every(({ kind }) => kind !== 'classChanged' && kind !== 'teacherChanged'));
 
 /** Those that have their room for sure come first, so that the others pick from what is left. */
 const displace = (blocks: BoardBlock[], day: number, shift: number): Arrival[] =>
@@ -78,51 +64,14 @@ const trySwap = (board: Board, moved: BoardBlock, arrival: Arrival, partners: Bo
   let arrivals = [arrival, ...displace(partners, moved.cell.day, shift)];
   for (;;) {
     const trial = tryChange(board, arrivals);
-    const isPartnerRefused = trial.arrived.length > 1 && trial.arrived.length <= partners.length + 1;
+    const isPartnerRefused = trial.arrived.length > 0 && trial.arrived.length <= partners.length;
     if (isBeside || !isPartnerRefused || !trial.conflicts.every(isCurable)) return trial;
-    const met = blocksInTheWay(board, trial.conflicts);
+    const met = blocksInTheWay(trial);
     const isNeighbour = (block: BoardBlock): boolean =>
       !overlaps(block, moved) && !trial.leaving.includes(block) && canTrade(board, block);
     if (met.length === 0 || !met.every(isNeighbour)) return trial;
     arrivals = arrivals.concat(displace(met, arrival.cell.day, distance));
   }
-};
-
-const judge = (board: Board, moved: BoardBlock, shown: Holder | undefined, cell: Cell): Verdict => {
-  const { bundle, length } = moved;
-  const isCurrent = isSameCell(moved.cell, cell);
-  const isSettled = !hasCellConflict(board, moved);
-  if (bundle === null) {
-    const { requirementId } = board.lessons[moved.lessons[0]!]!;
-    const conflicts = [toConflict({ kind: 'requirementDeleted' }, cell, [], [requirementId])];
-    return isCurrent ? { kind: 'current', cell } : { kind: 'refused', cell, conflicts, swapConflicts: [] };
-  }
-  const isTwin = (block: BoardBlock): boolean => block.length === length && isSameCell(block.cell, cell);
-  if (isSettled && blocksOf(board, bundle).some(isTwin)) return { kind: 'current', cell };
-
-  // Put down where it stands, a block in conflict takes its new teacher or a free room, which may be all that it needs.
-  const arrival = byHand(board, bundle, length, cell, moved);
-  const direct = tryChange(board, [arrival]);
-  const { conflicts } = direct;
-  if (isCurrent && conflicts.length > 0) return { kind: 'current', cell };
-
-  let swapConflicts: Conflict[] = [];
-  if (!isCurrent && moved.day !== NONE && conflicts.every(isCurable)) {
-    const inTheWay = blocksInTheWay(board, conflicts);
-    // In a room's view, a block that is dropped on another is meant to trade with it, though another room may be free.
-    const underIt = (shown?.type === 'room' ? blocksOf(board, shown) : []).filter(
-      (block) => overlaps(block, direct.arrived[0]!) && !direct.leaving.includes(block) && !inTheWay.includes(block),
-    );
-    for (const partners of underIt.length > 0 ? [inTheWay.concat(underIt), inTheWay] : [inTheWay]) {
-      if (partners.length === 0 || !partners.every((block) => canTrade(board, block))) continue;
-      const swap = trySwap(board, moved, arrival, partners);
-      if (swap.conflicts.length === 0) return { kind: 'swap', cell, edit: toEdit(swap) };
-      swapConflicts = swap.conflicts;
-    }
-  }
-  return conflicts.length > 0
-    ? { kind: 'refused', cell, conflicts, swapConflicts }
-    : { kind: 'free', cell, edit: toEdit(direct) };
 };
 
 /** The verdict on moving the block of the lesson at `index` to start in one cell, usable or not. */
@@ -134,7 +83,40 @@ export const verdictAt = (
   cell: Cell,
 ): Verdict => {
   const board = boardOf(data, lessons);
-  return judge(board, board.blockOf[index]!, holderOf(board.school, view), cell);
+  const moved = board.blockOf[index]!;
+  const { bundle, length } = moved;
+  const isCurrent = isSameCell(moved.cell, cell);
+  if (bundle === null) {
+    const conflicts = [toConflict({ kind: 'requirementDeleted' }, cell, [], [lessons[index]!.requirementId])];
+    return isCurrent ? { kind: 'current', cell } : { kind: 'refused', cell, conflicts, swapConflicts: [] };
+  }
+  const isTwin = (block: BoardBlock): boolean => block.length === length && isSameCell(block.cell, cell);
+  const isSettled = (): boolean => conflictsOfBlock(board, moved).every((conflict) => conflict.cell === null);
+  if (blocksOf(board, bundle).some(isTwin) && isSettled()) return { kind: 'current', cell };
+
+  // Put down where it stands, a block in conflict takes its new teacher or a free room, which may be all that it needs.
+  const arrival = byHand(board, bundle, length, cell, moved);
+  const direct = tryChange(board, [arrival]);
+  const { conflicts } = direct;
+  if (isCurrent && conflicts.length > 0) return { kind: 'current', cell };
+
+  let swapConflicts: Conflict[] = [];
+  if (!isCurrent && moved.day !== NONE && conflicts.every(isCurable)) {
+    const inTheWay = blocksInTheWay(direct);
+    // In a room's view, a block that is dropped on another is meant to trade with it, though another room may be free.
+    const shown = view.type === 'room' && holderOf(board.school, view);
+    const target = blockAtCell(board, bundle, cell, length);
+    const underIt = (shown ? blocksOf(board, shown) : []).filter(
+      (block) => overlaps(block, target) && !direct.leaving.includes(block) && !inTheWay.includes(block),
+    );
+    for (const partners of underIt.length > 0 ? [inTheWay.concat(underIt), inTheWay] : [inTheWay]) {
+      if (partners.length === 0 || !partners.every((block) => canTrade(board, block))) continue;
+      const swap = trySwap(board, moved, arrival, partners);
+      if (swap.conflicts.length === 0) return { kind: 'swap', cell, edit: toEdit(swap) };
+      swapConflicts = swap.conflicts;
+    }
+  }
+  return verdictOn(direct, cell, swapConflicts);
 };
 
 /** The verdict on each usable cell. */

@@ -3,21 +3,11 @@ import type { Bundle, Holder } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import {
-  blockAtCell,
-  blocksOf,
-  type Board,
-  type BoardBlock,
-  boardOf,
-  hasLesson,
-  holderOf,
-  hoursIn,
-  isFixed,
-  isSameCell,
-  overlaps,
-  type View,
-} from '../rules/board';
+import type { Board, BoardBlock } from '../rules/board';
+import { blockAtCell, blocksOf, boardOf, hasLesson, hoursIn, isFixed, isSameCell, overlaps } from '../rules/board';
+import { leftToPlace } from '../rules/breaches';
 import { uncountedOf } from '../rules/findConflicts';
+import { holderOf, type View } from '../rules/holders';
 import { inspectBoard } from '../rules/inspect';
 import type { Arrival } from '../rules/trial';
 
@@ -39,12 +29,7 @@ const waitingOfBundle = (board: Board, bundle: Bundle): Waiting[] => {
   const counted = blocksOf(board, bundle).filter((block) => !uncountedOf(board).has(block));
   const requirementIds = bundle.courses.map(({ record }) => record.id);
   return [...new Set(bundle.kinds.map(({ length }) => length))].flatMap((length) => {
-    const kinds = bundle.kinds.filter((kind) => kind.length === length);
-    const placed = counted.filter((block) => block.length === length);
-    const count = kinds.reduce((left, kind) => left + kind.count, -placed.length);
-    const fixedAt = kinds.flatMap(({ fixedAt }) =>
-      fixedAt === null || placed.some(({ cell }) => isSameCell(fixedAt, cell)) ? [] : [fixedAt],
-    );
+    const { count, fixedAt } = leftToPlace(bundle, length, counted);
     return count > 0 ? { requirementId: requirementIds[0]!, requirementIds, length, count, fixedAt } : [];
   });
 };
@@ -74,15 +59,13 @@ export const waitingIn = (data: SchoolData, lessons: readonly Lesson[], view?: V
 };
 
 export const isWaiting = (board: Board, bundle: Bundle, length: number): boolean =>
-  !!waitingOf(board)
-    .get(bundle)
-    ?.some((waiting) => waiting.length === length);
+  (waitingOf(board).get(bundle) ?? []).some((waiting) => waiting.length === length);
 
 /**
  * The blocks that leave when one is put down: `moved`, if there is one, and those in conflict that it can take its
  * lessons from, since that clears their conflict too. Then any in conflict that the course no longer has hours for.
  */
-export const sourcesFor = (board: Board, target: BoardBlock, moved?: BoardBlock): BoardBlock[] => {
+const sourcesFor = (board: Board, target: BoardBlock, moved?: BoardBlock): BoardBlock[] => {
   const bundle = target.bundle!;
   const sources = moved ? [moved] : [];
   if (moved?.lessons.length === bundle.courses.length) return sources;
@@ -112,6 +95,6 @@ export const roomsWith = ({ courses, picking }: Bundle, room: Holder | undefined
 
 /** The arrival of a block that the user puts down: a waiting one, or `moved`. */
 export const byHand = (board: Board, bundle: Bundle, length: number, cell: Cell, moved?: BoardBlock): Arrival => {
-  const from = sourcesFor(board, blockAtCell(board.school, bundle, cell, length, []), moved);
+  const from = sourcesFor(board, blockAtCell(board, bundle, cell, length), moved);
   return { bundle, length, cell, from, manual: true };
 };

@@ -1,25 +1,14 @@
+import { cachedByIdentity } from '../cachedByIdentity';
 import { freeBetween, type Holder, NONE } from '../compile';
 import type { HolderType, Room, SchoolClass, SchoolData, Subject, Teacher } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { type Cell, type CellKind, cellKind } from '../entities/week';
-import {
-  blocksOf,
-  type Board,
-  type BoardBlock,
-  boardOf,
-  holderOf,
-  holdersOfLesson,
-  isFixed,
-  isPinned,
-  lessonsHolding,
-  type View,
-  viewOf,
-} from '../rules/board';
+import { groupBy, groupByEach } from '../groupBy';
+import { blocksOf, type Board, type BoardBlock, boardOf, isFixed, isPinned, lessonsHolding } from '../rules/board';
+import { isRoomTooSmall } from '../rules/breaches';
 import type { Conflict } from '../rules/conflict';
-import { inspectBoard } from '../rules/inspect';
-import { isRoomTooSmall } from '../rules/lessonRules';
-import { cachedByIdentity } from '../cachedByIdentity';
-import { groupBy } from '../groupBy';
+import { holderOf, holdersOfLesson, type View, viewOf } from '../rules/holders';
+import { conflictsOfBlock, inspectBoard } from '../rules/inspect';
 import { type Waiting, waitingFor } from './waiting';
 
 /** One course's lesson in a block. Records that were deleted are null, or left out. */
@@ -97,18 +86,16 @@ const showLesson = ({ school, lessons }: Board, index: number): ShownLesson => {
 // A common course is in every class's row, so what does not depend on the view is worked out once.
 const wholeBlocksOf = cachedByIdentity((board: Board) =>
   cachedByIdentity((block: BoardBlock): ShownBlock => {
-    const { conflictsOfLesson } = inspectBoard(board);
     const parts = block.lessons.map((place) => showLesson(board, place));
     return {
-      day: block.cell.day,
-      period: block.cell.period,
+      ...block.cell,
       index: block.lessons[0]!,
       length: block.length,
       parts,
       allParts: parts,
       isFixed: isFixed(block),
       isPinned: isPinned(board, block),
-      conflicts: [...new Set(block.lessons.flatMap((place) => conflictsOfLesson.get(place) ?? []))],
+      conflicts: conflictsOfBlock(board, block),
     };
   }),
 );
@@ -149,13 +136,8 @@ const showDays = (board: Board, holder: Holder | undefined): ShownCell[][] => {
 
 /** A week shows the conflicts of every block in it. */
 const conflictsByHolder = cachedByIdentity((board: Board): Map<Holder, Conflict[]> => {
-  const groups = new Map<Holder, Conflict[]>();
-  for (const conflict of inspectBoard(board).conflicts) {
-    new Set(conflict.lessons.flatMap((place) => board.blockOf[place]!.held)).forEach((holder) => {
-      if (!groups.get(holder)?.push(conflict)) groups.set(holder, [conflict]);
-    });
-  }
-  return groups;
+  const heldIn = ({ lessons }: Conflict): Holder[] => lessons.flatMap((place) => board.blockOf[place]!.held);
+  return groupByEach(inspectBoard(board).conflicts, (conflict) => [...new Set(heldIn(conflict))]);
 });
 
 /** All that the grid of one class, teacher or room shows. After the first, a view costs only its own lessons. */

@@ -1,11 +1,10 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, compile, type Compiled, type Course, filled, type Holder, NONE } from '../compile';
-import type { HolderType, RecordRef, SchoolData } from '../entities/records';
+import type { Bundle, Compiled, Course, Holder, Topic, Topics } from '../compile';
+import { compile, filled, NONE, topicsOf } from '../compile';
+import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-
-/** The class, teacher or room whose week is on screen. */
-export type View = RecordRef<HolderType>;
+import { holdersOfLesson } from './holders';
 
 /** A block as it is stored: the lessons of one bundle that have the same start and length. It may lack some. */
 export type BoardBlock = {
@@ -18,137 +17,127 @@ export type BoardBlock = {
   /** As `Slots` numbers them. Outside the week the day is `NONE`, and there are no periods. */
   day: number;
   periods: number;
-  /** Each once. */
+  /** Each holder once, and its topic in each of the classes. */
   held: Holder[];
+  topics: Topic[];
 };
 
+/** By `dayRow + day`: the periods of each holder and each topic, and the number of each topic's lessons. */
+export type Masks = { busy: number[]; topicBusy: number[]; topicLessons: number[] };
+
 /** Who is where, in any timetable, however broken. */
-export type Board = {
+export type Board = Masks & {
   school: Compiled;
+  topics: Topics;
   lessons: readonly Lesson[];
   blocks: BoardBlock[];
   /** By place in the list of lessons. */
   blockOf: BoardBlock[];
-  /** Day masks by `holder.dayRow + day`. */
-  busy: Uint16Array;
   /** The holders that may have two lessons at once, and the blocks that may break another rule. No others do. */
   crowded: Set<Holder>;
-  suspects: BoardBlock[];
+  suspects: Set<BoardBlock>;
 };
 
-const NO_LESSONS: number[] = [];
+const NOTHING: never[] = [];
 
-export const viewOf = ({ type, id }: Holder): View => ({ type, id });
-
-export const holderOf = ({ holderById }: Compiled, { type, id }: View): Holder | undefined => holderById[type].get(id);
-
-/** A lesson stays with the class and teacher that it was placed for, even when its course has changed since. */
-export const holdersOfLesson = ({ courseById, holderById }: Compiled, lesson: Lesson): Holder[] => {
-  const course = courseById.get(lesson.requirementId);
-  const named = (type: HolderType, ids: (string | null)[]): Holder[] =>
-    [...new Set(ids)].flatMap((id) => (id === null ? [] : (holderById[type].get(id) ?? [])));
-  const classes =
-    course?.record.classId === lesson.classId
-      ? course.classes
-      : named('class', [lesson.classId, ...(course?.record.sharedWith ?? [])]);
-  const teachers =
-    course?.record.teacherId === lesson.teacherId
-      ? course.teachers
-      : named('teacher', [lesson.teacherId, ...(course?.record.coTeacherIds ?? [])]);
-  return classes.concat(teachers, holderById.room.get(lesson.roomId ?? '') ?? []);
-};
-
-/** A block that holds `held` at a cell, with no lessons yet. */
 export const blockAtCell = (
-  { slots }: Compiled,
+  { school: { slots }, topics: { ofBundle } }: Board,
   bundle: Bundle | null,
   { day: weekday, period }: Cell,
   length: number,
-  held: Holder[],
+  lessons: number[] = NOTHING,
 ): BoardBlock => {
   const { width } = slots;
   const day = period > 0 && period <= width ? (slots.dayNumber[weekday] ?? NONE) : NONE;
   const periods = day === NONE ? 0 : (((1 << length) - 1) << (period - 1)) & ((1 << width) - 1);
   const cell = day === NONE ? { day: weekday, period } : slots.cells[day * width + period - 1]!;
-  return { lessons: NO_LESSONS, bundle, cell, length, day, periods, held };
+  const held = bundle ? bundle.holders : NOTHING;
+  return { lessons, bundle, cell, length, day, periods, held, topics: bundle ? ofBundle[bundle.number]! : NOTHING };
 };
 
-/** Marks a block's periods as taken. */
-const occupy = ({ busy, crowded }: Board, { held, day, periods }: BoardBlock): void => {
-  for (let i = day === NONE ? -1 : held.length - 1; i >= 0; i--) {
+/** Enters a block in the masks or, with a `change` of −1, takes it out. Tells whether a holder was busy then. */
+export const mark = (masks: Masks, { held, topics, day, periods }: BoardBlock, change: number): boolean => {
+  if (periods === 0) return false;
+  const { busy, topicBusy, topicLessons } = masks;
+  const cleared = change < 0 ? periods : 0;
+  let before = 0;
+  for (let i = held.length - 1; i >= 0; i--) {
     const key = held[i]!.dayRow + day;
-    const before = busy[key]!;
-    if ((before & periods) !== 0) crowded.add(held[i]!);
-    busy[key] = before | periods;
+    before |= busy[key]!;
+    busy[key] = (busy[key]! | periods) ^ cleared;
   }
+  for (let i = topics.length - 1; i >= 0; i--) {
+    const key = topics[i]!.dayRow + day;
+    topicBusy[key] = (topicBusy[key]! | periods) ^ cleared;
+    topicLessons[key]! += change;
+  }
+  return (before & periods) !== 0;
 };
 
-/** Counts a block against a kind that may start there, if one has a block left. */
-const claimsKind = (used: Uint8Array, { kinds }: Bundle, { length, day, periods }: BoardBlock): boolean => {
-  for (let i = day === NONE ? kinds.length : 0; i < kinds.length; i++) {
+/** The number of a kind that may start where the block does and has a block to spare, or `NONE`. */
+export const openKindFor = ({ bundle, length, day, periods }: BoardBlock, used: number[] = NOTHING): number => {
+  for (let i = 0, { kinds } = bundle!; periods !== 0 && i < kinds.length; i++) {
     const kind = kinds[i]!;
-    if (kind.length !== length || (kind.starts[day]! & periods & -periods) === 0) continue;
-    if (used[kind.number]! < kind.count) return ++used[kind.number]! > 0;
+    const fits = kind.length === length && (kind.starts[day]! & periods & -periods) !== 0;
+    if (fits && used[kind.number] !== kind.count) return kind.number;
   }
-  return false;
+  return NONE;
 };
 
-/** Whether a lesson is with its course's class and teacher, in a room that it may use and that is open then. */
-const isAsAsked = ({ record, rooms }: Course, lesson: Lesson, room: Holder | undefined, at: BoardBlock): boolean =>
-  record.classId === lesson.classId &&
-  record.teacherId === lesson.teacherId &&
-  (rooms === null
-    ? lesson.roomId === null
-    : !!room && rooms.includes(room) && (at.periods & ~room.open[at.day]!) === 0);
+/** Adds a lesson's room to its block. False when the course does not ask for that room, or it is closed then. */
+const takeRoom = ({ school }: Board, block: BoardBlock, { rooms }: Course, roomId: string | null): boolean => {
+  const room = school.holderById.room.get(roomId!);
+  if (!room || !rooms?.includes(room)) return false;
+  if (rooms.length === 1) return true;
+  if (block.held.includes(room)) return false;
+  block.held = [...block.held, room];
+  return (block.periods & ~room.open[block.day]!) === 0;
+};
+
+const gatherBlocks = (board: Board): void => {
+  const { school, lessons, blocks, blockOf, suspects } = board;
+  const firstAt = new Map<string, BoardBlock>();
+  for (let place = 0, count = 0; place < lessons.length; place++) {
+    const lesson = lessons[place]!;
+    const course = school.courseById.get(lesson.requirementId);
+    let block = blockAtCell(board, course ? course.bundle : null, lesson, lesson.length ?? 1, [place]);
+    if (course && course.bundle.courses.length > 1) {
+      const key = `${course.bundle.number} ${lesson.day} ${lesson.period} ${block.length}`;
+      const first = firstAt.get(key);
+      if (!first) firstAt.set(key, block);
+      else if (!hasLesson(board, first, course)) (block = first).lessons.push(place);
+    }
+    if (block.lessons.length === 1) blocks[count++] = block;
+    blockOf[place] = block;
+    const isAsAsked =
+      course?.record.classId === lesson.classId &&
+      course.record.teacherId === lesson.teacherId &&
+      ((course.rooms === null && lesson.roomId === null) || takeRoom(board, block, course, lesson.roomId));
+    if (!isAsAsked) suspects.add(block);
+  }
+};
 
 // This runs after every generation and every edit, so a lesson that breaks no rule costs only a few look-ups.
 const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
-  const { courseById, holderById, slots } = school;
-  const blocks: BoardBlock[] = [];
-  const blockOf = filled<BoardBlock | null>(lessons.length, null) as BoardBlock[];
-  const busy = new Uint16Array(school.holders.length * slots.dayCount);
-  const board: Board = { school, lessons, blocks, blockOf, busy, crowded: new Set(), suspects: [] };
-  const used = new Uint8Array(school.kinds.length);
-  const gathering = new Map<string, BoardBlock>();
-  const gathered: BoardBlock[] = [];
-  const astray = new Set<BoardBlock>();
-
-  for (let place = 0, count = 0; place < lessons.length; place++) {
-    const lesson = lessons[place]!;
-    const course = courseById.get(lesson.requirementId);
-    const bundle = course === undefined ? null : course.bundle;
-    const room = lesson.roomId === null ? undefined : holderById.room.get(lesson.roomId);
-    let block = blockAtCell(school, bundle, lesson, lesson.length ?? 1, bundle === null ? [] : bundle.holders);
-    const isSound = course !== undefined && isAsAsked(course, lesson, room, block);
-    if (bundle !== null && bundle.courses.length > 1) {
-      const key = `${bundle.number} ${lesson.day} ${lesson.period} ${block.length}`;
-      const first = gathering.get(key);
-      if (!first) gathering.set(key, block);
-      if (first && !hasLesson(board, first, course!)) block = first;
-      else gathered.push((blocks[count++] = block));
-      block.lessons = [...block.lessons, place];
-      if (!isSound) astray.add(block);
-      else if (course!.rooms !== null && course!.rooms.length > 1) block.held = [...block.held, room!];
-    } else {
-      blocks[count++] = block;
-      block.lessons = [place];
-      if (!isSound) block.held = holdersOfLesson(school, lesson);
-      else if (bundle!.picking.length > 0) block.held = [...block.held, room!];
-      if (!isSound || !claimsKind(used, bundle!, block)) board.suspects.push(block);
-      occupy(board, block);
-    }
-    blockOf[place] = block;
-  }
-
-  for (const block of gathered) {
-    const bundle = block.bundle!;
-    const isWhole = block.lessons.length === bundle.courses.length && !astray.has(block);
-    if (!isWhole || new Set(block.held).size < block.held.length || !claimsKind(used, bundle, block)) {
+  const topics = topicsOf(school);
+  const rowsFor = (owners: unknown[]): number[] => filled(owners.length * school.slots.dayCount, 0);
+  const masks = { busy: rowsFor(school.holders), topicBusy: rowsFor(topics.all), topicLessons: rowsFor(topics.all) };
+  const [crowded, suspects] = [new Set<Holder>(), new Set<BoardBlock>()];
+  const board: Board = { ...masks, school, topics, lessons, blocks: [], blockOf: [], crowded, suspects };
+  gatherBlocks(board);
+  const used = filled(school.kinds.length, 0);
+  for (let i = 0, { blocks } = board, hasStrays = suspects.size > 0; i < blocks.length; i++) {
+    const block = blocks[i]!;
+    const isWhole = !(hasStrays && suspects.has(block)) && block.lessons.length === block.bundle!.courses.length;
+    const kind = isWhole ? openKindFor(block, used) : NONE;
+    if (kind !== NONE) used[kind]!++;
+    else {
+      suspects.add(block);
       block.held = [...new Set(block.lessons.flatMap((place) => holdersOfLesson(school, lessons[place]!)))];
-      block.held.forEach((holder) => board.crowded.add(holder));
-      board.suspects.push(block);
+      block.topics = block.topics.filter(({ schoolClass }) => block.held.includes(schoolClass));
     }
-    occupy(board, block);
+    const mayClash = mark(board, block, 1) || (kind === NONE && block.lessons.length > 1);
+    if (mayClash) for (const holder of block.held) crowded.add(holder);
   }
   return board;
 };
@@ -163,11 +152,10 @@ export const boardOf = (data: SchoolData, lessons: readonly Lesson[]): Board => 
 const indexOf = cachedByIdentity(({ school, blocks }: Board) => {
   const ofHolder = school.holders.map((): BoardBlock[] => []);
   const ofBundle = school.bundles.map((): BoardBlock[] => []);
-  for (let b = 0; b < blocks.length; b++) {
-    const block = blocks[b]!;
+  blocks.forEach((block) => {
     if (block.bundle !== null) ofBundle[block.bundle.number]!.push(block);
     for (let i = 0; i < block.held.length; i++) ofHolder[block.held[i]!.number]!.push(block);
-  }
+  });
   return { ofHolder, ofBundle };
 });
 
@@ -179,20 +167,22 @@ export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce(
 
 export const overlaps = (a: BoardBlock, b: BoardBlock): boolean => a.day === b.day && (a.periods & b.periods) !== 0;
 
+export const isSameCell = (a: Cell | null, b: Cell): boolean => a !== null && a.day === b.day && a.period === b.period;
+
 export const hasLesson = ({ lessons }: Board, block: BoardBlock, { record }: Course): boolean =>
   block.lessons.some((place) => lessons[place]!.requirementId === record.id);
 
 /** Those of a block's lessons that have this class, teacher or room. */
-export const lessonsHolding = ({ school, lessons }: Board, block: BoardBlock, holder: Holder): number[] =>
-  block.lessons.length === 1
-    ? block.lessons
-    : block.lessons.filter((place) => holdersOfLesson(school, lessons[place]!).includes(holder));
+export const lessonsHolding = (
+  { school, lessons }: Board,
+  { lessons: places }: BoardBlock,
+  holder: Holder,
+): number[] =>
+  places.length === 1 ? places : places.filter((place) => holdersOfLesson(school, lessons[place]!).includes(holder));
 
 /** Whether the block stands at one of its course's fixed times. */
 export const isFixed = ({ bundle, cell, length }: BoardBlock): boolean =>
   bundle !== null && bundle.kinds.some((kind) => kind.length === length && isSameCell(kind.fixedAt, cell));
-
-export const isSameCell = (a: Cell | null, b: Cell): boolean => a !== null && a.day === b.day && a.period === b.period;
 
 export const isPinned = ({ lessons }: Board, block: BoardBlock): boolean =>
   block.lessons.some((place) => lessons[place]!.manual);

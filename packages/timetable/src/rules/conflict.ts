@@ -2,7 +2,7 @@ import type { Holder } from '../compile';
 import type { RecordRef } from '../entities/records';
 import type { Cell } from '../entities/week';
 import type { LimitName } from '../terms';
-import type { View } from './board';
+import type { View } from './holders';
 
 /** `classId` is null when there are several. */
 type Classes = { classId: string | null; classIds: string[] };
@@ -78,13 +78,8 @@ const recordsAtFault = (breach: Breach): RecordRef[] => {
   return 'classId' in breach && breach.classId !== null ? [{ type: 'class', id: breach.classId }] : [];
 };
 
-export const toConflict = (
-  breach: Breach,
-  cell: Cell | null,
-  lessons: number[],
-  requirementIds: readonly string[],
-): Conflict => {
+export const toConflict = (breach: Breach, cell: Cell | null, lessons: number[], courseIds: string[]): Conflict => {
   const records = recordsAtFault(breach);
-  new Set(requirementIds).forEach((id) => records.push({ type: 'requirement', id }));
-  return { ...breach, cell, lessons, records };
+  new Set(courseIds).forEach((id) => records.push({ type: 'requirement', id }));
+  return Object.assign({ cell, lessons, records }, breach);
 };

@@ -4,10 +4,11 @@ import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import { groupBy } from '../groupBy';
-import { type DiscomfortName, isDiscomfort } from '../terms';
-import { type Board, boardOf, type View, viewOf } from './board';
-import { isRoomTooSmall } from './lessonRules';
-import { DISCOMFORT_NAMES, masksOf, type Reading, readingsOf } from './readings';
+import type { DiscomfortName } from '../terms';
+import { type Board, boardOf } from './board';
+import { isRoomTooSmall } from './breaches';
+import { type View, viewOf } from './holders';
+import { DISCOMFORT_NAMES, type Reading, readingsOf } from './readings';
 
 /** What one term counts for a class, a teacher or one of a class's subjects, on one day or in the week. */
 export type DiscomfortCase = {
@@ -26,6 +27,8 @@ export type DiscomfortCase = {
   norm: number;
 };
 
+type Cases = Record<DiscomfortName, DiscomfortCase[]>;
+
 export type SmallRoom = {
   requirementId: string;
   roomId: string;
@@ -38,7 +41,7 @@ const toCase = (board: Board, name: DiscomfortName, reading: Reading): Discomfor
   const { holder, topic, day, mask, count, amount, norm } = reading;
   const { slots } = board.school;
   const cellsIn = (on: number, periods: number): Cell[] => slotsIn(slots, on, periods).map((at) => slots.cells[at]!);
-  const rows = masksOf(board)[topic ? 'topicBusy' : 'busy'];
+  const rows = topic ? board.topicBusy : board.busy;
   const cells =
     day === NONE
       ? holder.open.flatMap((open, each) => cellsIn(each, rows[(topic ?? holder).dayRow + each]! & open).slice(0, 1))
@@ -49,34 +52,23 @@ const toCase = (board: Board, name: DiscomfortName, reading: Reading): Discomfor
 };
 
 const casesOf = cachedByIdentity((board: Board) => {
-  const cases = {} as Record<DiscomfortName, DiscomfortCase[]>;
-  for (const name of DISCOMFORT_NAMES) cases[name] = [];
-  for (const reading of readingsOf(board)) {
-    if (isDiscomfort(reading.name)) cases[reading.name].push(toCase(board, reading.name, reading));
-  }
-  return cases;
+  const readings = groupBy(readingsOf(board), ({ name }) => name);
+  const casesFor = (name: DiscomfortName): DiscomfortCase[] =>
+    readings.get(name)?.map((each) => toCase(board, name, each)) ?? [];
+  return Object.fromEntries(DISCOMFORT_NAMES.map((name) => [name, casesFor(name)])) as Cases;
 });
 
 /** By term, in the order of the school's classes or teachers. */
-export const discomfortCases = (
-  data: SchoolData,
-  lessons: readonly Lesson[],
-): Record<DiscomfortName, DiscomfortCase[]> => casesOf(boardOf(data, lessons));
+export const discomfortCases = (data: SchoolData, lessons: readonly Lesson[]): Cases => casesOf(boardOf(data, lessons));
 
 export const findSmallRooms = ({ school, lessons }: Board): SmallRoom[] => {
   if (school.rooms.every(({ seats }) => seats === Infinity)) return [];
-  const cramped: number[] = [];
-  for (let place = 0; place < lessons.length; place++) if (isRoomTooSmall(school, lessons[place]!)) cramped.push(place);
+  const cramped = [...lessons.keys()].filter((place) => isRoomTooSmall(school, lessons[place]!));
   const groups = groupBy(cramped, (place) => JSON.stringify([lessons[place]!.requirementId, lessons[place]!.roomId]));
   return [...groups.values()].map((places) => {
     const { requirementId, roomId } = lessons[places[0]!]!;
     const students = school.courseById.get(requirementId)!.pupils;
-    return {
-      requirementId,
-      roomId: roomId!,
-      students,
-      capacity: school.holderById.room.get(roomId!)!.seats,
-      lessons: places,
-    };
+    const capacity = school.holderById.room.get(roomId!)!.seats;
+    return { requirementId, roomId: roomId!, students, capacity, lessons: places };
   });
 };

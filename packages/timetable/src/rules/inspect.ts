@@ -1,15 +1,15 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
+import { type Bundle, type Compiled, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
 import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { groupBy } from '../groupBy';
-import { type Board, boardOf } from './board';
+import { groupBy, groupByEach } from '../groupBy';
+import { type Board, type BoardBlock, boardOf } from './board';
 import type { Conflict } from './conflict';
 import { findSmallRooms, type SmallRoom } from './discomfort';
 import { conflictsOf, uncountedOf } from './findConflicts';
-import { type Discomfort, discomfortIn, readingsOf } from './readings';
+import { classGapsIn, type Discomfort, discomfortIn, readingsOf } from './readings';
 
 export const SCORE_PENALTY = { classGap: 2, capOverrun: 5 } as const;
 
@@ -50,11 +50,12 @@ export type Inspection = Discomfort &
     smallRooms: SmallRoom[];
   };
 
+const blockCountOf = ({ kinds }: Compiled): number => kinds.reduce((sum, { count }) => sum + count, 0);
+
 const findUnplaced = (board: Board): Unplaced[] => {
   const { school, lessons, blockOf } = board;
   const uncounted = uncountedOf(board);
-  const isComplete = (): boolean => lessons.reduce((sum, { length = 1 }) => sum + length, 0) === school.requiredHours;
-  if (uncounted.size === 0 && isComplete()) return [];
+  if (uncounted.size === 0 && board.suspects.size === 0 && board.blocks.length === blockCountOf(school)) return [];
   const stored = filled(school.courses.length, 0);
   const counted = filled(school.courses.length, 0);
   lessons.forEach((lesson, place) => {
@@ -94,7 +95,7 @@ const findEmptySlots = (board: Board, unplaced: Unplaced[]): EmptySlots => {
       return cellsIn(holder, day, (after & -after) | (holder.gapsAllowed ? freeBetween(busy) & open : 0));
     });
 
-  const gaps = readingsOf(board).filter(({ name }) => name === 'classGaps');
+  const gaps = classGapsIn(readingsOf(board));
   const gapsOfClass = filled(classes.length, 0);
   for (const { holder, count } of gaps) gapsOfClass[holder.number]! += count;
   const missing = missingOfClasses(board, unplaced);
@@ -109,29 +110,15 @@ const findEmptySlots = (board: Board, unplaced: Unplaced[]): EmptySlots => {
   };
 };
 
-const groupByLesson = (conflicts: Conflict[]): Map<number, Conflict[]> => {
-  const groups = new Map<number, Conflict[]>();
-  for (const conflict of conflicts) {
-    for (const place of conflict.lessons) if (!groups.get(place)?.push(conflict)) groups.set(place, [conflict]);
-  }
-  return groups;
-};
-
 export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
   const conflicts = conflictsOf(board);
   const unplaced = findUnplaced(board);
   const empty = findEmptySlots(board, unplaced);
-  const overCap = conflicts.flatMap((conflict): Overrun[] =>
-    conflict.kind === 'teacherOverMaximum'
-      ? [{ teacherId: conflict.teacherId, hours: conflict.hours, maximum: conflict.maximum }]
-      : [],
-  );
+  const overCap = conflicts.filter((conflict) => conflict.kind === 'teacherOverMaximum');
   const required = board.school.requiredHours;
   const placed = unplaced.reduce((left, { hours }) => left - hours, required);
-  const points =
-    (100 * placed) / (required || 1) -
-    SCORE_PENALTY.classGap * empty.classGaps.length -
-    SCORE_PENALTY.capOverrun * overCap.length;
+  const penalty = SCORE_PENALTY.classGap * empty.classGaps.length + SCORE_PENALTY.capOverrun * overCap.length;
+  const points = (100 * placed) / (required || 1) - penalty;
   return {
     score: Math.max(0, Math.min(conflicts.length > 0 ? 99 : 100, Math.floor(points))),
     points,
@@ -139,7 +126,7 @@ export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
     required,
     missing: unplaced.reduce((sum, { missing }) => sum + missing, 0),
     conflicts,
-    conflictsOfLesson: groupByLesson(conflicts),
+    conflictsOfLesson: groupByEach(conflicts, ({ lessons }) => lessons),
     uncounted: [...uncountedOf(board)].flatMap(({ lessons }) => lessons).sort((a, b) => a - b),
     unplaced,
     overCap,
@@ -148,6 +135,10 @@ export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
     smallRooms: findSmallRooms(board),
   };
 });
+
+export const conflictsOfBlock = (board: Board, { lessons }: BoardBlock): Conflict[] => [
+  ...new Set(lessons.flatMap((place) => inspectBoard(board).conflictsOfLesson.get(place) ?? [])),
+];
 
 /** The result is cached by the identity of both arguments, so neither may be changed in place afterwards. */
 export const inspect = (data: SchoolData, lessons: readonly Lesson[]): Inspection =>

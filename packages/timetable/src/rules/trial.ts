@@ -1,24 +1,27 @@
 // The rule book's one question: what stops these blocks from going there?
-import { type Bundle, COUNT, type Course, type Holder, NONE, wantedTwice } from '../compile';
+import { cachedByIdentity } from '../cachedByIdentity';
+import { type Bundle, type Course, type Holder, NONE, wantedTwice } from '../compile';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import { limitsOf } from '../state';
-import { type Applied, isLimit } from '../terms';
+import { isLimit } from '../terms';
+import type { Board, BoardBlock } from './board';
 import {
   blockAtCell,
   blocksOf,
-  type Board,
-  type BoardBlock,
   hoursIn,
   isFixed,
   isSameCell,
   lessonsHolding,
+  mark,
+  openKindFor,
   overlaps,
-  viewOf,
 } from './board';
+import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
-import { uncountedOf, weeklyBreach } from './findConflicts';
-import { breachesOfLesson, splitBreach } from './lessonRules';
+import { uncountedOf } from './findConflicts';
+import { viewOf } from './holders';
+import { readTerms } from './readings';
 
 /** A whole block to put down, with the classes and teachers that its courses have now. */
 export type Arrival = {
@@ -36,156 +39,140 @@ export type Arrival = {
 export type Trial = {
   board: Board;
   conflicts: Conflict[];
-  busy: Uint16Array;
   leaving: BoardBlock[];
-  /** For each arrival, its block, which goes by the lessons that it comes from, and one new lesson for each course. */
+  /** For each legal arrival, its block, which goes by the lessons that it comes from, and one new lesson for each course. */
   arrived: BoardBlock[];
   lessons: Lesson[][];
 };
 
-/** The holder's or the bundle's blocks, as the trial has left them. */
-export const blocksAfter = ({ board, leaving, arrived }: Trial, owner: Holder | Bundle): BoardBlock[] =>
-  blocksOf(board, owner)
-    .filter((block) => !leaving.includes(block))
-    .concat(arrived.filter(({ bundle, held }) => bundle === owner || held.includes(owner as Holder)));
+/** A copy of the board's masks, which every trial changes and then restores, so that none costs more than it moves. */
+const draftOf = cachedByIdentity((board: Board): Board => {
+  const { busy, topicBusy, topicLessons } = board;
+  return { ...board, busy: busy.slice(), topicBusy: topicBusy.slice(), topicLessons: topicLessons.slice() };
+});
 
-const isTaken = ({ busy }: Trial, holder: Holder, { day, periods }: BoardBlock): boolean =>
-  periods !== 0 && (busy[holder.dayRow + day]! & periods) !== 0;
+const staying = ({ board, leaving }: Trial, owner: Holder | Bundle): BoardBlock[] =>
+  blocksOf(board, owner).filter((block) => !leaving.includes(block));
 
-const lessonsInTheWay = (trial: Trial, holders: readonly Holder[], block: BoardBlock): number[] => {
+/** Runs `act` with the masks as the trial leaves them. */
+export const duringTrial = <Result>(trial: Trial, act: (draft: Board) => Result): Result => {
   const { board, leaving, arrived } = trial;
+  const draft = draftOf(board);
+  leaving.forEach((block) => mark(draft, block, -1));
+  // A block that leaves a clash takes with it the periods of the one that stays.
+  const crowded =
+    board.crowded.size > 0 ? leaving.flatMap(({ held }) => held.filter((it) => board.crowded.has(it))) : [];
+  crowded.forEach((holder) => staying(trial, holder).forEach((block) => mark(draft, block, 0)));
+  arrived.forEach((block) => mark(draft, block, 1));
+  const result = act(draft);
+  arrived.forEach((block) => mark(draft, block, -1));
+  leaving.forEach((block) => mark(draft, block, 1));
+  return result;
+};
+
+const lessonsInTheWay = ({ board, leaving, arrived }: Trial, holders: Holder[], block: BoardBlock): number[] => {
   const found = new Set<number>();
-  for (let h = 0; h < holders.length; h++) {
-    const blocks = blocksOf(board, holders[h]!);
-    for (let b = 0; b < blocks.length; b++) {
-      const other = blocks[b]!;
-      if (other.day !== block.day || !overlaps(other, block) || leaving.includes(other)) continue;
-      lessonsHolding(board, other, holders[h]!).forEach((place) => found.add(place));
+  holders.forEach((holder) => {
+    for (let i = 0, blocks = blocksOf(board, holder), { day } = block; i < blocks.length; i++) {
+      const other = blocks[i]!;
+      if (other.day !== day || !overlaps(other, block) || leaving.includes(other)) continue;
+      lessonsHolding(board, other, holder).forEach((place) => found.add(place));
     }
-  }
-  for (let i = 0; i < arrived.length; i++) {
-    const other = arrived[i]!;
-    if (!overlaps(other, block) || !other.held.some((holder) => holders.includes(holder))) continue;
-    other.lessons.forEach((place) => found.add(place));
-  }
-  return [...found];
+  });
+  const met = arrived.filter((other) => overlaps(other, block) && other.held.some((it) => holders.includes(it)));
+  return [...found].concat(...met.map(({ lessons }) => lessons));
 };
 
 /** Big enough comes first, then the room that the lesson has, then the one that its course uses most. */
-const pickRoom = (trial: Trial, course: Course, block: BoardBlock, from: BoardBlock[]): Holder | null => {
-  const { day, periods } = block;
-  const own = blocksOf(trial.board, course.bundle);
-  const meritOf = (room: Holder): number =>
+const pickRoom = (board: Board, course: Course, free: Holder[], from: BoardBlock[]): Holder | null => {
+  if (free.length < 2) return free[0] ?? null;
+  const own = blocksOf(board, course.bundle);
+  const merits = free.map((room) =>
     room.seats < course.pupils
       ? room.seats - course.pupils
-      : own.reduce((sum, other) => sum + (!other.held.includes(room) ? 0 : from.includes(other) ? own.length : 1), 0);
-  const free = course.rooms!.filter(
-    (room) => (periods & ~room.open[day]!) === 0 && !isTaken(trial, room, block) && !block.held.includes(room),
+      : own.reduce((sum, other) => sum + (!other.held.includes(room) ? 0 : from.includes(other) ? own.length : 1), 0),
   );
-  const merits = free.length > 1 ? free.map(meritOf) : [0];
-  return free[merits.indexOf(Math.max(...merits))] ?? null;
+  return free[merits.indexOf(Math.max(...merits))]!;
 };
 
 /** Whether the course may have one more lesson of this length there, beside those that count as placed. */
 const surplusBreach = (trial: Trial, { bundle, from }: Arrival, block: BoardBlock): Breach | null => {
-  const requirementId = bundle.courses[0]!.record.id;
+  const course = bundle.courses[0]!;
   const fixed = from.find((source) => isFixed(source) && !isSameCell(source.cell, block.cell));
-  if (fixed) return { kind: 'notAtFixedTime', requirementId, times: [fixed.cell] };
+  if (fixed) return { kind: 'notAtFixedTime', requirementId: course.record.id, times: [fixed.cell] };
   const uncounted = uncountedOf(trial.board);
   if (from.length === 1 && !uncounted.has(from[0]!)) return null;
-  const counted = blocksAfter(trial, bundle).filter((other) => !uncounted.has(other));
-  const hours = hoursIn(counted) + block.length;
-  if (hours > bundle.hours) return { kind: 'tooManyLessons', requirementId, hours, required: bundle.hours };
-  return splitBreach(bundle, requirementId, [block, ...counted.filter(({ length }) => length === block.length)]);
+  const counted = staying(trial, bundle).filter((other) => !uncounted.has(other));
+  counted.push(block, ...trial.arrived.filter((other) => other.bundle === bundle));
+  return hoursBreach(course, hoursIn(counted)) ?? splitBreach(course, block.length, counted);
 };
 
 /** A move leaves a teacher's total as it is, so a total that is already too high never stands in its way. */
-const weeklyBreaches = (trial: Trial, { bundle, from, length }: Arrival): Breach[] => {
-  if (from.length === 1 && from[0]!.held === bundle.holders && from[0]!.length === length) return [];
+const weeklyBreaches = (board: Board, { bundle, from, length }: Arrival): Breach[] => {
+  if (from.length === 1 && !board.suspects.has(from[0]!)) return [];
   return bundle.holders.slice(bundle.classCount).flatMap((holder) => {
     const added = length - hoursIn(from.filter(({ held }) => held.includes(holder)));
-    return (added > 0 && weeklyBreach(holder, hoursIn(blocksOf(trial.board, holder)) + added)) || [];
+    return (added > 0 && weeklyBreach(holder, hoursIn(blocksOf(board, holder)) + added)) || [];
   });
 };
 
-/** A week of too many days refuses only a further day, so that it can be mended by hand. */
-const limitBreaches = ({ board: { school }, busy }: Trial, { bundle, day, periods }: BoardBlock): Breach[] => {
-  const breaches: Breach[] = [];
-  limitsOf(school)[bundle!.number]!.forEach(({ holder, day: dayTerms, week: weekTerms }) => {
-    const { open, dayRow } = holder;
-    const check = (terms: Applied<Holder>[], value: number): void =>
-      terms.forEach(({ term: { name, count }, norm }) => {
-        if (!isLimit(name) || count(value, norm, open[day]!) === 0) return;
-        breaches.push({ kind: name, holder: viewOf(holder), amount: COUNT[value]!, maximum: norm });
-      });
-    const before = busy[dayRow + day]! & open[day]!;
-    check(dayTerms, before | periods);
-    if (before !== 0 || weekTerms.length === 0) return;
-    const isIn = (each: number): boolean => each === day || (busy[dayRow + each]! & open[each]!) !== 0;
-    check(
-      weekTerms,
-      school.slots.weekBitOf.reduce((days, bit, each) => (isIn(each) ? days | bit : days), 0),
-    );
-  });
-  return breaches;
+/** What these periods more would break. A week of too many days refuses only a further day, so it can be mended. */
+export const limitBreaches = (draft: Board, holder: Holder, day: number, periods: number): Breach[] => {
+  const before = draft.busy[holder.dayRow + day]!;
+  draft.busy[holder.dayRow + day]! |= periods;
+  const readings = readTerms(draft, [holder], [], [day]);
+  draft.busy[holder.dayRow + day] = before;
+  const isNewDay = (before & holder.open[day]!) === 0;
+  return readings.filter((each) => isLimit(each.name) && (isNewDay || each.day === day)).map(limitBreach);
 };
 
-const arrive = (trial: Trial, arrival: Arrival): void => {
+const arrive = (trial: Trial, draft: Board, arrival: Arrival): void => {
   const { board, conflicts } = trial;
-  const { school } = board;
   const { bundle, length, from, manual } = arrival;
-  const block = blockAtCell(school, bundle, arrival.cell, length, bundle.holders);
-  const { day, period } = block.cell;
+  const block = blockAtCell(board, bundle, arrival.cell, length);
+  const { cell, day, periods } = block;
+  const isTaken = ({ dayRow }: Holder): boolean => periods !== 0 && (draft.busy[dayRow + day]! & periods) !== 0;
+  const isFree = (room: Holder): boolean =>
+    !(periods & ~room.open[day]!) && !isTaken(room) && !block.held.includes(room);
 
   const refuse = (breach: Breach, inTheWay: number[] = [], course = bundle.courses[0]!): void => {
     const ids = [course.record.id, ...inTheWay.map((place) => board.lessons[place]!.requirementId)];
-    conflicts.push(toConflict(breach, block.cell, inTheWay, ids));
+    conflicts.push(toConflict(breach, cell, inTheWay, ids));
   };
 
-  const roomless: Course[] = [];
   const lessons = bundle.courses.map((course, i): Lesson => {
     const { id: requirementId, classId, teacherId, roomId: namedId } = course.record;
-    let room = course.rooms?.length === 1 ? course.rooms[0]! : null;
-    if (bundle.picking.includes(course) && namedId === null) {
-      room = arrival.rooms?.[i] ?? pickRoom(trial, course, block, from);
-      if (room === null) roomless.push(course);
-      else block.held = [...block.held, room];
-    }
-    const lesson: Lesson = { requirementId, classId, teacherId, roomId: room?.id ?? namedId, day, period, manual };
+    const picks = namedId === null && bundle.picking.includes(course);
+    const room = picks ? (arrival.rooms?.[i] ?? pickRoom(board, course, course.rooms!.filter(isFree), from)) : null;
+    if (room) block.held = [...block.held, room];
+    const roomId = namedId ?? (picks ? room : course.rooms?.[0])?.id ?? null;
+    const lesson: Lesson = { requirementId, classId, teacherId, roomId, day: cell.day, period: cell.period, manual };
     if (length > 1) lesson.length = length;
     return lesson;
   });
 
   const surplus = surplusBreach(trial, arrival, block);
   if (surplus) refuse(surplus);
-  const isOpen =
-    !arrival.rooms &&
-    bundle.kinds.some((kind) => kind.length === length && kind.starts[block.day]! & block.periods & -block.periods);
-  if (!isOpen) {
-    const said = new Set<string>();
-    lessons.forEach((lesson, i) => {
-      for (const breach of breachesOfLesson(school, block, lesson)) {
-        const key = lessons.length > 1 ? JSON.stringify(breach) : '';
-        if (breach.kind !== 'roomMissing' && !said.has(key)) refuse(breach, [], bundle.courses[i]);
-        if (key) said.add(key);
-      }
-    });
-    for (const holder of wantedTwice(bundle.courses)) refuse({ kind: 'wantedTwice', holder: viewOf(holder) });
+  if (arrival.rooms || openKindFor(block) === NONE) {
+    const own = ownBreaches(board.school, block, lessons).filter(({ breach }) => breach.kind !== 'roomMissing');
+    own.forEach(({ breach, parts }) => refuse(breach, [], bundle.courses[parts[0]!]));
+    wantedTwice(bundle.courses).forEach((holder) => refuse({ kind: 'wantedTwice', holder: viewOf(holder) }));
   }
-  const taken = block.held.filter((holder) => isTaken(trial, holder, block));
   // That a class is busy is plain to see in its week, so teachers and rooms are named first.
-  for (const holders of classesTogether(taken).sort((a, b) => b[0]!.number - a[0]!.number)) {
-    refuse(holderBreach('Clash', holders), lessonsInTheWay(trial, holders, block));
-  }
-  for (const course of roomless) {
+  const taken = block.held.some(isTaken) ? classesTogether(block.held.filter(isTaken)).reverse() : [];
+  taken.forEach((holders) => refuse(holderBreach('Clash', holders), lessonsInTheWay(trial, holders, block)));
+  bundle.picking.forEach((course) => {
+    if (lessons[bundle.courses.indexOf(course)]!.roomId !== null) return;
     const kind = course.rooms!.length === 0 ? 'noSuchRoom' : 'noFreeRoom';
     refuse({ kind, roomType: course.subject.requiresRoomType! }, lessonsInTheWay(trial, course.rooms!, block), course);
-  }
-  weeklyBreaches(trial, arrival).forEach((breach) => refuse(breach));
-  if (block.day !== NONE) limitBreaches(trial, block).forEach((breach) => refuse(breach));
+  });
+  weeklyBreaches(board, arrival).forEach((breach) => refuse(breach));
+  const limited = day === NONE ? [] : limitsOf(board.school)[bundle.number]!;
+  limited.forEach(({ holder }) => limitBreaches(draft, holder, day, periods).forEach((breach) => refuse(breach)));
+  if (conflicts.length > 0) return;
 
   block.lessons = from.flatMap((source) => source.lessons);
-  if (block.day !== NONE) block.held.forEach(({ dayRow }) => (trial.busy[dayRow + block.day]! |= block.periods));
+  mark(draft, block, 1);
   trial.arrived.push(block);
   trial.lessons.push(lessons);
 };
@@ -193,17 +180,9 @@ const arrive = (trial: Trial, arrival: Arrival): void => {
 /** Everything that leaves goes first. The arrivals then come in order, until one is refused. */
 export const tryChange = (board: Board, arrivals: readonly Arrival[], removed: BoardBlock[] = []): Trial => {
   const leaving = removed.concat(...arrivals.map(({ from }) => from));
-  const busy = board.busy.slice();
-  const trial: Trial = { board, conflicts: [], busy, leaving, arrived: [], lessons: [] };
-  leaving.forEach(({ held, day, periods }) => {
-    for (let i = day === NONE ? -1 : held.length - 1; i >= 0; i--) {
-      const holder = held[i]!;
-      busy[holder.dayRow + day]! &= ~periods;
-      if (!board.crowded.has(holder)) continue;
-      for (const other of blocksAfter(trial, holder))
-        if (other.day === day) busy[holder.dayRow + day]! |= other.periods;
-    }
+  const trial: Trial = { board, conflicts: [], leaving, arrived: [], lessons: [] };
+  duringTrial(trial, (draft) => {
+    for (let i = 0; i < arrivals.length && trial.conflicts.length === 0; i++) arrive(trial, draft, arrivals[i]!);
   });
-  for (let i = 0; i < arrivals.length && trial.conflicts.length === 0; i++) arrive(trial, arrivals[i]!);
   return trial;
 };
