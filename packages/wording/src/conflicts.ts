@@ -31,14 +31,6 @@ export const requirementsOf = ({ records }: Conflict): string[] =>
 const opening = (words: Vocabulary, breach: Breach): Values =>
   'classIds' in breach && words.isEveryClass(breach.classIds) ? { className: words.say('terms.allClassesTitle') } : {};
 
-export const wordOverMaximum = (words: Vocabulary, teacherId: string, hours: number, maximum: number): Finding => ({
-  text: words.say(
-    'conflict.teacherOverMaximum',
-    valuesOf(words, { kind: 'teacherOverMaximum', teacherId, hours, maximum }),
-  ),
-  leadsTo: toTimetable('teacher', teacherId),
-});
-
 export const wordConflict = (words: Vocabulary, conflict: Conflict): Finding => {
   const { say, cell, lessons } = words;
   const involved = conflict.lessons.map((place) => lessons[place]!);

@@ -10,7 +10,6 @@ import type {
   ExplainedUnplaced,
   Lesson,
   Move,
-  Overrun,
   Proof,
   RecordRef,
   Report,
@@ -20,7 +19,7 @@ import type {
 } from '@school-timetable/timetable';
 
 import { wordBlocker } from './blockers';
-import { wordConflict, wordOverMaximum, wordRefusal } from './conflicts';
+import { wordConflict, wordRefusal } from './conflicts';
 import { wordDiscomfortCase, wordSmallRoom } from './discomfort';
 import { wordChain, wordChanged, wordEffect, wordMoves, wordRepair, wordSummary, wordVerdict } from './edits';
 import type { Finding } from './finding';
@@ -47,7 +46,6 @@ export type Wording = {
   unplaced: (unplaced: ExplainedUnplaced, report: Report) => Finding;
   gap: (gap: ExplainedGap, report: Report) => Finding;
   conflict: (conflict: Conflict) => Finding;
-  overCap: (overrun: Overrun) => Finding;
   /** "Teacher gaps" */
   discomfortName: (name: DiscomfortName) => string;
   discomfortCase: (found: DiscomfortCase) => Finding;
@@ -91,7 +89,6 @@ export const createWording = (
     unplaced: (unplaced, report) => wordUnplaced(words, unplaced, report),
     gap: (gap, report) => wordGap(words, gap, report),
     conflict: (conflict) => wordConflict(words, conflict),
-    overCap: ({ teacherId, hours, maximum }) => wordOverMaximum(words, teacherId, hours, maximum),
     discomfortName: (name) => words.say(`discomfortName.${name}`),
     discomfortCase: (found) => wordDiscomfortCase(words, found),
     smallRoom: (small) => wordSmallRoom(words, small),

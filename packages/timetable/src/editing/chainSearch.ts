@@ -1,17 +1,8 @@
 // The shortest ways to put a block down, by deepening a search over the blocks that it displaces.
-import { COUNT, firstOf, freeBeforeLast, type Holder, lastOf, NONE, slotsIn } from '../compile';
-import {
-  type Block,
-  blocksInTheWay,
-  dayExcess,
-  holdersAt,
-  limitsOf,
-  passesLimit,
-  periodsAt,
-  type State,
-  type Trail,
-  weekExcess,
-} from '../state';
+import { firstOf, type Holder, NONE, slotsIn } from '../compile';
+import type { Block, State, Trail } from '../state';
+import { blocksInTheWay, dayExcess, fitsAt, holdersAt, lastBlockOf, limitsOf, periodsAt, weekExcess } from '../state';
+import { classGaps } from '../terms';
 import type { Work } from '../work';
 
 /** A block to put down, at one of `starts` and in `room` if they are given. */
@@ -29,67 +20,60 @@ export type Task = {
 };
 
 /** A block going to `start`, once those in its way are lifted. */
-export type Step = { block: Block; start: number; evicted: Block[]; room?: Holder };
+export type Link = { block: Block; start: number; evicted: Block[]; room?: Holder };
 
 /** Counted in steps and never in time, so that the result is the same on every device. */
 export type Budget = { left: number };
 
-type Node = { steps: Step[]; next: number; mark: number; lifted: Block[]; classes: Holder[] };
+type Node = { links: Link[]; next: number; mark: number; lifted: Block[]; classes: Holder[] };
 
 /** When every room of a type is taken, only the first few are fought over. */
-const ROOMS_CONTESTED = 4;
+const MOST_ROOMS = 4;
 const STEPS_A_SLICE = 400;
 
-/** Calls `found` for each chain of exactly `length` steps, with the state as the chain leaves it. */
+/** Calls `found` for each chain of exactly `length` links, with the state as the chain leaves it. */
 export function* searchChains(
   state: State,
   trail: Trail,
   task: Task,
   length: number,
   budget: Budget,
-  found: (chain: Step[]) => void,
+  found: (chain: Link[]) => void,
 ): Work<void> {
   const { school, busy, grid } = state;
   const { slots } = school;
   const limits = limitsOf(school);
-  const chain: Step[] = [];
+  const chain: Link[] = [];
 
   const isStuck = (block: Block): boolean =>
-    block.isPinned || block.kind.fixedAt !== null || chain.some((step) => step.block === block);
+    block.isPinned || block.kind.fixedAt !== null || chain.some((link) => link.block === block);
 
   const blocksOn = ({ slotRow, dayRow }: Holder, day: number): Block[] => [
     ...new Set(slotsIn(slots, day, busy[dayRow + day]!).map((slot) => grid[slotRow + slot]!)),
   ];
 
-  /** The sets of blocks, any one of which might free a room for the step, or keep a teacher within their limits. */
-  const rivalsOf = ({ block, start, evicted }: Step): Block[][] => {
+  /** The sets of blocks, any one of which might free a room for the link, or keep a teacher within their limits. */
+  const rivalsOf = ({ block, start, evicted }: Link): Block[][] => {
     const { picking, number } = block.kind.bundle;
     const day = slots.dayOf[start]!;
     const staying = (blocks: Block[]): Block[] => blocks.filter((other) => other !== block && !evicted.includes(other));
+    const periods = periodsAt(state, block, start);
     const rivals: Block[][] = [];
-    for (let i = 0; i < picking.length; i++) {
-      const { rooms } = picking[i]!;
-      const periods = periodsAt(state, block, start);
+    picking.forEach(({ rooms }) => {
       const open = rooms!.filter((room) => (periods & ~room.open[day]!) === 0);
-      if (open.some(({ dayRow }) => (periods & busy[dayRow + day]!) === 0)) continue;
-      rivals.push(
-        ...open.slice(0, ROOMS_CONTESTED).map((room) => staying(blocksInTheWay(state, block, start, [room]))),
-      );
-    }
-    for (let i = 0; i < limits[number]!.length; i++) {
-      const each = limits[number]![i]!;
-      const { holder } = each;
-      if (dayExcess(each, day, busy[holder.dayRow + day]! | periodsAt(state, block, start)) > 0) {
-        rivals.push(...staying(blocksOn(holder, day)).map((other) => [other]));
-      }
-      if (weekExcess(state, each, day) > 0)
-        rivals.push(...holder.open.map((_, other) => staying(blocksOn(holder, other))));
-    }
+      const contested = open.some(({ dayRow }) => !(periods & busy[dayRow + day]!)) ? [] : open.slice(0, MOST_ROOMS);
+      rivals.push(...contested.map((room) => staying(blocksInTheWay(state, block, start, [room]))));
+    });
+    limits[number]!.forEach((each) => {
+      const on = (other: number): Block[] => staying(blocksOn(each.holder, other));
+      if (dayExcess(each, day, busy[each.holder.dayRow + day]! | periods)) rivals.push(...on(day).map((it) => [it]));
+      if (weekExcess(state, each, day)) rivals.push(...slots.usable.map((_, other) => on(other)));
+    });
     return rivals.filter((blocks) => blocks.length > 0 && !blocks.some(isStuck));
   };
 
   /** Adds each way to grant a request that evicts at most `most` blocks. */
-  const addSteps = (steps: Step[], { block, starts, room }: Request, most: number): void => {
+  const addLinks = (links: Link[], { block, starts, room }: Request, most: number): void => {
     const { kind } = block;
     const holders = room ? [...kind.bundle.holders, room] : kind.bundle.holders;
     const hasRivals = kind.bundle.picking.length + limits[kind.bundle.number]!.length > 0;
@@ -106,19 +90,19 @@ export function* searchChains(
         if (evicted.length > most) continue;
         // Two blocks of a kind gain nothing by trading places.
         if (evicted.some((other) => isStuck(other) || (other.kind === kind && other.start === start))) continue;
-        const step = { block, start, evicted, room };
-        steps.push(step);
+        const link = { block, start, evicted, room };
+        links.push(link);
         if (!hasRivals || evicted.length === most) continue;
         budget.left -= 4;
-        for (const rivals of rivalsOf(step)) {
-          if (evicted.length + rivals.length <= most) steps.push({ ...step, evicted: evicted.concat(rivals) });
+        for (const rivals of rivalsOf(link)) {
+          if (evicted.length + rivals.length <= most) links.push({ ...link, evicted: evicted.concat(rivals) });
         }
       }
     }
   };
 
   const newGaps = ({ dayRow, open }: Holder, day: number): number =>
-    freeBeforeLast(busy[dayRow + day]! & open[day]!) & open[day]! & ~task.tolerated[dayRow + day]!;
+    classGaps.periods!(busy[dayRow + day]! & open[day]!, 0, open[day]!) & ~task.tolerated[dayRow + day]!;
 
   const dayWithNewGap = (holder: Holder): number => {
     for (let day = 0; day < slots.dayCount; day++) if (newGaps(holder, day) !== 0) return day;
@@ -126,50 +110,48 @@ export function* searchChains(
   };
 
   /** Either one of the class's blocks fills the gap, or the last of that day has to leave. */
-  const addGapSteps = (steps: Step[], holder: Holder, most: number): void => {
+  const addGapLinks = (links: Link[], holder: Holder, most: number): void => {
     const day = dayWithNewGap(holder);
     const [gap] = slotsIn(slots, day, newGaps(holder, day));
-    const last = grid[holder.slotRow + day * slots.width + lastOf(busy[holder.dayRow + day]! & holder.open[day]!)];
+    const last = lastBlockOf(state, holder, day);
     for (let slot = 0; slot < slots.count; slot++) {
       const block = grid[holder.slotRow + slot];
       if (!block || block.start !== slot || isStuck(block)) continue;
       const starts = block === last ? undefined : Array.from({ length: block.length }, (_, i) => gap! - i);
-      addSteps(steps, { block, starts }, most);
+      addLinks(links, { block, starts }, most);
     }
   };
 
-  const take = ({ block, start, evicted, room }: Step): boolean => {
+  const take = ({ block, start, evicted, room }: Link): boolean => {
     for (let i = 0; i < evicted.length; i++) trail.lift(evicted[i]!);
     if (block.start !== NONE) trail.lift(block);
     const { bundle } = block.kind;
     let held = holdersAt(state, block, start);
-    if (held === null || passesLimit(state, limits[bundle.number]!, block, start)) return false;
-    if (room && !held.includes(room)) {
-      if (COUNT[periodsAt(state, block, start) & room.open[slots.dayOf[start]!]!]! < block.length) return false;
+    if (held && room && !held.includes(room)) {
       held = held.slice();
       held[bundle.holders.length + bundle.picking.findIndex(({ rooms }) => rooms!.includes(room))] = room;
     }
+    if (held === null || !fitsAt(state, block, start, held)) return false;
     trail.put(block, start, held);
     return true;
   };
 
-  /** The classes with a new gap, out of those that had one and those that the step touched. */
-  const classesWithGaps = (before: Holder[], { block, evicted }: Step): Holder[] => {
-    const classes = before.slice();
-    for (let i = -1; i < evicted.length; i++) {
-      const { holders, classCount } = (i < 0 ? block : evicted[i]!).kind.bundle;
-      for (let c = 0; c < classCount; c++) if (!classes.includes(holders[c]!)) classes.push(holders[c]!);
-    }
-    budget.left -= 2 * classes.length;
-    return classes.filter((holder) => !holder.gapsAllowed && dayWithNewGap(holder) !== NONE);
+  /** The classes with a new gap, out of those that had one and those that the link touched. */
+  const classesWithGaps = (before: Holder[], { block, evicted }: Link): Holder[] => {
+    const classes = new Set(before);
+    [block, ...evicted].forEach(({ kind: { bundle } }) => {
+      for (let c = 0; c < bundle.classCount; c++) classes.add(bundle.holders[c]!);
+    });
+    budget.left -= 2 * classes.size;
+    return [...classes].filter((holder) => !holder.gapsAllowed && dayWithNewGap(holder) !== NONE);
   };
 
   const nodeOf = (lifted: Block[], classes: Holder[], request: Request | null): Node => {
-    const steps: Step[] = [];
+    const links: Link[] = [];
     const most = length - chain.length - Math.max(1, lifted.length);
-    if (request) addSteps(steps, request, most);
-    else if (classes.length > 0) addGapSteps(steps, classes[0]!, most);
-    return { steps, next: 0, mark: trail.mark(), lifted: lifted.slice(0, -1), classes };
+    if (request) addLinks(links, request, most);
+    else if (classes.length > 0) addGapLinks(links, classes[0]!, most);
+    return { links, next: 0, mark: trail.mark(), lifted: lifted.slice(0, -1), classes };
   };
 
   const path = [nodeOf([], task.classes, task.request)];
@@ -178,13 +160,13 @@ export function* searchChains(
     const node = path[path.length - 1]!;
     trail.undoTo(node.mark);
     chain.length = path.length - 1;
-    const step = node.steps[node.next++];
-    if (!step) path.pop();
+    const link = node.links[node.next++];
+    if (!link) path.pop();
     budget.left -= 4;
-    if (!step || !take(step)) continue;
-    chain.push(step);
-    const lifted = node.lifted.concat(step.evicted);
-    const classes = classesWithGaps(node.classes, step);
+    if (!link || !take(link)) continue;
+    chain.push(link);
+    const lifted = node.lifted.concat(link.evicted);
+    const classes = classesWithGaps(node.classes, link);
     const isLeftToItself = (holder: Holder): boolean => !lifted.some(({ held }) => held.includes(holder));
     const needed = lifted.length + Number(classes.some(isLeftToItself));
     const { mustFill } = task;

@@ -10,7 +10,7 @@ import { classGapsIn, readingsOf } from '../rules/readings';
 import { type Arrival, tryChange } from '../rules/trial';
 import { type Block, createTrail, type Loaded, loadLessons, roomsOf, waitingBlock } from '../state';
 import type { Work } from '../work';
-import { type Budget, searchChains, type Step, type Task } from './chainSearch';
+import { type Budget, searchChains, type Link, type Task } from './chainSearch';
 import { compareEffects, type Edit, toEdit } from './effect';
 import { startsOver } from './fill';
 import { bundleOf, byHand, isWaiting, roomsWith, waitingFor, type Wanted } from './waiting';
@@ -53,11 +53,12 @@ const attemptsFor = ({ board, state, blockOf }: LoadedBoard, candidate: Candidat
 /** Blocks in conflict stay where they are, as pinned stand-ins in each cell that nothing else has. */
 const loadBoard = (board: Board): LoadedBoard => {
   const loaded = loadLessons(board.school, board.lessons);
+  const { slots } = board.school;
   const { grid, blocks, put } = loaded.state;
   const standInsFor = ({ held, day, periods }: BoardBlock): Block[] =>
-    slotsIn(board.school.slots, day, periods).map((slot) => {
+    slotsIn(slots, day, periods).map((slot) => {
       const standIn = { ...blocks[0]!, length: 1, isPinned: true };
-      const free = held.filter(({ slotRow }) => grid[slotRow + slot] === null);
+      const free = held.filter(({ slotRow, open }) => !grid[slotRow + slot] && open[day]! & slots.bitOf[slot]!);
       put(standIn, slot, free);
       return standIn;
     });
@@ -65,7 +66,7 @@ const loadBoard = (board: Board): LoadedBoard => {
 };
 
 /** The rule book has the last word on each chain, and gives its effect. */
-const toArrivals = ({ board, lessonsOf }: LoadedBoard, { request, from }: Attempt, chain: Step[]): Arrival[] =>
+const toArrivals = ({ board, lessonsOf }: LoadedBoard, { request, from }: Attempt, chain: Link[]): Arrival[] =>
   chain.map(({ block, start }) => ({
     bundle: block.kind.bundle,
     length: block.length,
@@ -75,7 +76,7 @@ const toArrivals = ({ board, lessonsOf }: LoadedBoard, { request, from }: Attemp
     rooms: roomsOf(block, block.held),
   }));
 
-/** Chains that leave the same timetable have the same key, however they order their steps. */
+/** Chains that leave the same timetable have the same key, however they order their links. */
 const keyOf = (arrivals: Arrival[]): string => {
   const placeOf = ({ bundle, length, cell }: Arrival | BoardBlock): string =>
     `${bundle!.number} ${length} ${cell.day} ${cell.period}`;

@@ -19,13 +19,13 @@ const before = [at('q0', 0, 1), at('q0', 1, 1), at('q1', 2, 1), at('q2', 2, 1), 
 
 test('the order of the lessons and their pins are no change', () => {
   const after = before.toReversed().map((lesson) => ({ ...lesson, manual: true }));
-  expect(changesBetween(data, before, after)).toEqual({ moves: [], classIds: [], teacherIds: [], roomIds: [] });
+  expect(changesBetween(data, before, after)).toEqual({ moves: [], classIds: [], teacherIds: [] });
 });
 
-test('a block that moves changes the week of all its classes, teachers and rooms', () => {
+test('a block that moves changes the week of all its classes and teachers', () => {
   const after = before.map((lesson) => (lesson.day === 2 ? { ...lesson, day: 1, period: 3 } : lesson));
   const { moves, ...changed } = changesBetween(data, before, after);
-  expect(changed).toEqual({ classIds: ['A', 'B'], teacherIds: ['T2', 'T3', 'T4'], roomIds: ['Annex'] });
+  expect(changed).toEqual({ classIds: ['A', 'B'], teacherIds: ['T2', 'T3', 'T4'] });
   expect(movesByBlock(data, moves)).toMatchObject([[{ index: 2 }, { index: 3 }]]);
   expect(effectBetween(data, before, after)).toMatchObject({ gapsOpened: 3, gapsClosed: 0 });
 });

@@ -1,11 +1,11 @@
 import { compile, type Course, type Holder } from '../compile';
-import type { HolderType, SchoolData } from '../entities/records';
+import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
-import { holdersOfLesson } from '../rules/holders';
+import { holderOf, holdersOfLesson } from '../rules/holders';
 import { isPinning, type Move, movesBetween } from './moves';
 
 /** The lessons that differ, and whose week is no longer the same, in the order of the school's lists. */
-export type Changes = { moves: Move[]; classIds: string[]; teacherIds: string[]; roomIds: string[] };
+export type Changes = { moves: Move[]; classIds: string[]; teacherIds: string[] };
 
 /** What a sheet shows of a course that its lessons do not store. */
 const lookOf = ({ subject, record, classes = [], teachers = [] }: Partial<Course> = {}): string =>
@@ -24,10 +24,8 @@ export const changesBetween = (
     school !== schoolBefore && lookOf(school.courseById.get(id)) !== lookOf(schoolBefore.courseById.get(id));
   const gone = [...moves.flatMap((move) => (move.kind === 'add' ? [] : move.from)), ...before.filter(isRedrawn)];
   const come = [...moves.flatMap((move) => (move.kind === 'remove' ? [] : move.to)), ...after.filter(isRedrawn)];
-  const changed: Record<HolderType, Set<string>> = { class: new Set(), teacher: new Set(), room: new Set() };
-  const note = ({ type, id }: Holder): unknown => changed[type].add(id);
-  gone.forEach((lesson) => holdersOfLesson(schoolBefore, lesson).forEach(note));
-  come.forEach((lesson) => holdersOfLesson(school, lesson).forEach(note));
-  const idsOf = (holders: Holder[]): string[] => holders.flatMap(({ type, id }) => (changed[type].has(id) ? id : []));
-  return { moves, classIds: idsOf(school.classes), teacherIds: idsOf(school.teachers), roomIds: idsOf(school.rooms) };
+  const left = gone.flatMap((lesson) => holdersOfLesson(schoolBefore, lesson)).map((it) => holderOf(school, it));
+  const changed = new Set([...left, ...come.flatMap((lesson) => holdersOfLesson(school, lesson))]);
+  const idsOf = (all: Holder[]): string[] => all.filter((holder) => changed.has(holder)).map(({ id }) => id);
+  return { moves, classIds: idsOf(school.classes), teacherIds: idsOf(school.teachers) };
 };

@@ -1,4 +1,4 @@
-import { COUNT, type Holder, NONE, type Topic } from '../compile';
+import { countAll, type Holder, NONE, type Topic } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { type Board, boardOf, isPinned } from '../rules/board';
@@ -25,10 +25,7 @@ export type Edit = { moves: Move[]; effect: Effect };
 /** The class gaps in `readings` that `others` lack. */
 const gapsOnlyIn = (readings: Reading[], others: Reading[]): number => {
   const kept = new Map(classGapsIn(others).map(({ holder, day, mask }) => [holder.dayRow + day, mask]));
-  return classGapsIn(readings).reduce(
-    (sum, { holder, day, mask }) => sum + COUNT[mask & ~kept.get(holder.dayRow + day)!]!,
-    0,
-  );
+  return countAll(classGapsIn(readings).map(({ holder, day, mask }) => mask & ~(kept.get(holder.dayRow + day) ?? 0)));
 };
 
 const effectOf = ({ school }: Board, before: Reading[], after: Reading[], moves: Move[]): Effect =>
@@ -56,13 +53,9 @@ export const toEdit = (trial: Trial): Edit => {
   const moves = first
     ? arrived.flatMap((block, i) => movesTo(board.lessons, block.lessons, lessons[i]!))
     : leaving.flatMap((block) => movesTo(board.lessons, block.lessons, []));
+  const before = readTerms(board, holders, topics, days);
   return duringTrial(trial, (draft) => {
-    const effect = effectOf(
-      board,
-      readTerms(board, holders, topics, days),
-      readTerms(draft, holders, topics, days),
-      moves,
-    );
+    const effect = effectOf(board, before, readTerms(draft, holders, topics, days), moves);
     const thatDay = first?.topics.map(({ dayRow }) => draft.topicLessons[dayRow + first.day]!) ?? [];
     effect.sameSubjectThatDay = Math.max(0, ...thatDay);
     effect.pinsMoved = displaced.filter((block) => isPinned(board, block)).length;

@@ -2,13 +2,13 @@ import type { Holder } from '../compile';
 import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import { type Cell, usableCells } from '../entities/week';
 import { type Board, boardOf } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
 import { holderOf, type View } from '../rules/holders';
 import { type Trial, tryChange } from '../rules/trial';
 import { compareEffects, type Edit, toEdit } from './effect';
-import { usableCellsOf, type Verdict, verdictOn } from './verdicts';
+import { type Verdict, verdictOn } from './verdicts';
 import { bundleOf, byHand, isWaiting, roomsWith, type Waiting, waitingFor, type Wanted } from './waiting';
 
 export type FillList = {
@@ -55,5 +55,5 @@ export const verdictsForUnplaced = (data: SchoolData, lessons: readonly Lesson[]
   const board = boardOf(data, lessons);
   const bundle = bundleOf(board, wanted);
   if (!bundle || !isWaiting(board, bundle, lengthOf(wanted))) return [];
-  return usableCellsOf(board).map((cell) => verdictOn(tryPlacing(board, wanted, cell), cell));
+  return usableCells(data.school).map((cell) => verdictOn(tryPlacing(board, wanted, cell), cell));
 };

@@ -9,7 +9,7 @@ import { EMPTY_HISTORY, HISTORY_LIMIT, recordStep, redo, undo } from './history'
 import { pinningOf, removalOf } from './inPlace';
 import { applyMoves } from './moves';
 import { repair } from './repair/repair';
-import { verdictAt, verdictsFor } from './verdicts';
+import { verdictsFor } from './verdicts';
 import { applyEdit, applyRepair } from './versionEdits';
 
 const data = buildSchool({
@@ -59,7 +59,7 @@ test('undo works on an equal copy of the lessons, but never over a change from e
 
 test('undo and redo give their moves, with the lesson that the user had moved first', () => {
   const before = { ...generated, lessons: [...lessons, buildLesson(data, 'q1', 2, 1)] };
-  const { edit } = verdictAt(data, before.lessons, 2, { type: 'class', id: 'A' }, { day: 0, period: 1 });
+  const [{ edit }] = verdictsFor(data, before.lessons, 2, { type: 'class', id: 'A' });
   const after = applyEdit(data, before, edit).version;
   const undone = undo(recordStep(EMPTY_HISTORY, before, after), after);
   expect(undone.moves).toMatchObject([

@@ -7,7 +7,7 @@ export * from './history';
 export * from './inPlace';
 export { applyMoves, isPinning, type Move, movesByBlock } from './moves';
 export * from './repair/repair';
-export { type Verdict, verdictAt, verdictsFor } from './verdicts';
+export { type Verdict, verdictsFor } from './verdicts';
 export * from './versionEdits';
 export { type Waiting, waitingIn, type Wanted } from './waiting';
 export * from './weekView';

@@ -73,11 +73,10 @@ export const movesTo = (lessons: readonly Lesson[], places: readonly number[], a
 
 /** The fewest moves from one timetable to another. */
 export const movesBetween = (before: readonly Lesson[], after: readonly Lesson[]): Move[] => {
-  const isKept = (lesson: Lesson, place: number, other: readonly Lesson[]): boolean =>
-    isSameLesson(lesson, other[place]);
-  const places = before.map((_, place) => place).filter((place) => !isKept(before[place]!, place, after));
-  const arriving = after.filter((lesson, place) => !isKept(lesson, place, before));
-  return movesTo(before, places, arriving);
+  const places = [...before.keys()].filter((place) => !isSameLesson(before[place]!, after[place]));
+  const arriving = after.filter((lesson, place) => !isSameLesson(lesson, before[place]));
+  places.sort((a, b) => inWeekOrder(before[a]!, before[b]!));
+  return movesTo(before, places, arriving.sort(inWeekOrder));
 };
 
 /** Puts the moves of lessons that run together, and go the same way, in one list. */

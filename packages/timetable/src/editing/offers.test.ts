@@ -155,7 +155,7 @@ test('the fill list equals the brute-force list, in every view', SLOW, () => {
           const starts = Array.from({ length: waiting.length }, (_, i) => ({ ...cell, period: cell.period - i }));
           const roomId = view.type === 'room' ? view.id : undefined;
           const isLegal = starts.some((start) => fits(data, lessons, waiting, start, roomId));
-          expect(options.includes(waiting), JSON.stringify([view, cell, waiting])).toBe(isLegal);
+          expect(options.includes(waiting)).toBe(isLegal);
           seen[isLegal]++;
         }
       }
@@ -238,10 +238,7 @@ test('on tiny schools, no shorter chain exists than the first one offered', SLOW
       const shortest = [1, 2, 3].find((moves) => canDoWith([first], others, moves - 1)) ?? MOST_TRIED + 1;
 
       const [chain] = finish(findChains(data, lessons, { kind: 'move', index: first.index, cell }));
-      expect(
-        Math.min(chain ? movesByBlock(data, chain.moves).length : Infinity, MOST_TRIED + 1),
-        JSON.stringify(cell),
-      ).toBe(shortest);
+      expect(Math.min(chain ? movesByBlock(data, chain.moves).length : Infinity, MOST_TRIED + 1)).toBe(shortest);
       if (shortest === MOST_TRIED) longChains++;
     }),
     { seed: 1, numRuns: 300 },

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { buildLesson, buildSchool } from '../testing';
 import { pinningOf, removalOf, unpinningOfAll } from './inPlace';
 import { applyMoves } from './moves';
-import { verdictAt } from './verdicts';
+import { verdictsFor } from './verdicts';
 
 const data = buildSchool({
   week: { days: [0, 1], lunchPeriod: 4 },
@@ -21,6 +21,8 @@ const data = buildSchool({
 const at = (id, day, period, changes?) => buildLesson(data, id, day, period, changes);
 const classA = { type: 'class', id: 'A' };
 const inFirst = { roomId: 'First' };
+const verdictAt = (school, lessons, index, view, { day, period }) =>
+  verdictsFor(school, lessons, index, view).find(({ cell }) => cell.day === day && cell.period === period);
 const verdict = (lessons, day, period) => verdictAt(data, lessons, 0, classA, { day, period });
 
 test('a free cell allows the move, even when it opens a gap', () => {
@@ -30,12 +32,12 @@ test('a free cell allows the move, even when it opens a gap', () => {
   });
 });
 
-test('a refusal names the conflict and the lesson in the way', () => {
+test('a refusal names the conflict and the lesson in the way, and lunch gets no verdict', () => {
   expect(verdict([at('q0', 0, 1), at('q2', 0, 2), at('q3', 0, 1, inFirst)], 0, 2)).toMatchObject({
     kind: 'refused',
     conflicts: [{ kind: 'teacherClash', teacherId: 'T1', lessons: [1] }],
   });
-  expect(verdict([at('q0', 0, 1)], 0, 4)).toMatchObject({ conflicts: [{ kind: 'lunch' }] });
+  expect(verdict([at('q0', 0, 1)], 0, 4)).toBeUndefined();
 });
 
 test('a swap is offered only when it is legal both ways', () => {

@@ -1,8 +1,9 @@
 import { NONE } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
-import { blockAtCell, blocksOf, type Board, type BoardBlock, boardOf, isSameCell, overlaps } from '../rules/board';
+import { type Cell, usableCells } from '../entities/week';
+import type { Board, BoardBlock } from '../rules/board';
+import { blockAtCell, blocksDuring, blocksOf, boardOf, isSameCell, overlaps } from '../rules/board';
 import { type Conflict, toConflict } from '../rules/conflict';
 import { holderOf, type View } from '../rules/holders';
 import { conflictsOfBlock } from '../rules/inspect';
@@ -20,9 +21,6 @@ export type Verdict = { cell: Cell } &
     /** `conflicts` stop the move. Where only other lessons are in the way, `swapConflicts` stop the swap with them. */
     | { kind: 'refused'; conflicts: Conflict[]; swapConflicts: Conflict[] }
   );
-
-export const usableCellsOf = ({ school: { slots } }: Board): Cell[] =>
-  slots.cells.filter((_, slot) => (slots.usable[slots.dayOf[slot]!]! & slots.bitOf[slot]!) !== 0);
 
 export const verdictOn = (trial: Trial, cell: Cell, swapConflicts: Conflict[] = []): Verdict =>
   trial.conflicts.length > 0
@@ -74,20 +72,12 @@ const trySwap = (board: Board, moved: BoardBlock, arrival: Arrival, partners: Bo
   }
 };
 
-/** The verdict on moving the block of the lesson at `index` to start in one cell, usable or not. */
-export const verdictAt = (
-  data: SchoolData,
-  lessons: readonly Lesson[],
-  index: number,
-  view: View,
-  cell: Cell,
-): Verdict => {
-  const board = boardOf(data, lessons);
+const judge = (board: Board, index: number, view: View, cell: Cell): Verdict => {
   const moved = board.blockOf[index]!;
   const { bundle, length } = moved;
   const isCurrent = isSameCell(moved.cell, cell);
   if (bundle === null) {
-    const conflicts = [toConflict({ kind: 'requirementDeleted' }, cell, [], [lessons[index]!.requirementId])];
+    const conflicts = [toConflict({ kind: 'requirementDeleted' }, cell, [], [board.lessons[index]!.requirementId])];
     return isCurrent ? { kind: 'current', cell } : { kind: 'refused', cell, conflicts, swapConflicts: [] };
   }
   const isTwin = (block: BoardBlock): boolean => block.length === length && isSameCell(block.cell, cell);
@@ -105,9 +95,9 @@ export const verdictAt = (
     const inTheWay = blocksInTheWay(direct);
     // In a room's view, a block that is dropped on another is meant to trade with it, though another room may be free.
     const shown = view.type === 'room' && holderOf(board.school, view);
-    const target = blockAtCell(board, bundle, cell, length);
-    const underIt = (shown ? blocksOf(board, shown) : []).filter(
-      (block) => overlaps(block, target) && !direct.leaving.includes(block) && !inTheWay.includes(block),
+    const { day, periods } = blockAtCell(board, bundle, cell, length);
+    const underIt = (shown ? blocksDuring(board, shown, day, periods) : []).filter(
+      (block) => !direct.leaving.includes(block) && !inTheWay.includes(block),
     );
     for (const partners of underIt.length > 0 ? [inTheWay.concat(underIt), inTheWay] : [inTheWay]) {
       if (partners.length === 0 || !partners.every((block) => canTrade(board, block))) continue;
@@ -119,6 +109,6 @@ export const verdictAt = (
   return verdictOn(direct, cell, swapConflicts);
 };
 
-/** The verdict on each usable cell. */
+/** The verdict on moving the block of the lesson at `index` to start in each usable cell. */
 export const verdictsFor = (data: SchoolData, lessons: readonly Lesson[], index: number, view: View): Verdict[] =>
-  usableCellsOf(boardOf(data, lessons)).map((cell) => verdictAt(data, lessons, index, view, cell));
+  usableCells(data.school).map((cell) => judge(boardOf(data, lessons), index, view, cell));

@@ -20,12 +20,13 @@ const wasThereBefore = (conflict: Conflict, before: Conflict[]): boolean =>
     (old) => old.cell === null && old.records[0]!.id === conflict.records[0]!.id && sizeOf(old) >= sizeOf(conflict),
   );
 
-const applyChecked = <Version extends Editable>(
+type Apply = <Version extends Editable>(
   data: SchoolData,
   version: Version,
-  moves: Move[],
-  changes: Partial<Editable>,
-): EditOutcome<Version> => {
+  edit: { moves: Move[] },
+) => EditOutcome<Version>;
+
+const applyChecked: Apply = (data, version, { moves }) => {
   if (version.status === 'locked') return { refusal: 'locked' };
   if (moves.some((move) => move.kind !== 'add' && !isSameLesson(move.from, version.lessons[move.index]))) {
     return { refusal: 'outdated' };
@@ -37,19 +38,13 @@ const applyChecked = <Version extends Editable>(
       conflict.lessons.some((place) => arrived.has(lessons[place]!)) &&
       !wasThereBefore(conflict, inspect(data, version.lessons).conflicts),
   );
-  return breaksRule ? { refusal: 'outdated' } : { refusal: null, version: { ...version, ...changes, lessons } };
+  return breaksRule ? { refusal: 'outdated' } : { refusal: null, version: { ...version, lessons } };
 };
 
 /** Applies a fill, move, swap, removal, pin or chain, and marks the version edited. */
-export const applyEdit = <Version extends Editable>(
-  data: SchoolData,
-  version: Version,
-  { moves }: { moves: Move[] },
-): EditOutcome<Version> => applyChecked(data, version, moves, { status: 'edited' });
+export const applyEdit: Apply = (data, version, edit) =>
+  applyChecked(data, { ...version, status: version.status === 'locked' ? 'locked' : 'edited' }, edit);
 
 /** A repaired version fits today's week, so it is no longer stale. Its status stays, as nothing was placed by hand. */
-export const applyRepair = <Version extends Editable>(
-  data: SchoolData,
-  version: Version,
-  { moves }: { moves: Move[] },
-): EditOutcome<Version> => applyChecked(data, version, moves, { week: weekOf(data.school) });
+export const applyRepair: Apply = (data, version, edit) =>
+  applyChecked(data, { ...version, week: weekOf(data.school) }, edit);

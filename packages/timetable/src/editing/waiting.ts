@@ -5,7 +5,7 @@ import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import type { Board, BoardBlock } from '../rules/board';
 import { blockAtCell, blocksOf, boardOf, hasLesson, hoursIn, isFixed, isSameCell, overlaps } from '../rules/board';
-import { leftToPlace } from '../rules/breaches';
+import { type Left, leftToPlace } from '../rules/breaches';
 import { uncountedOf } from '../rules/findConflicts';
 import { holderOf, type View } from '../rules/holders';
 import { inspectBoard } from '../rules/inspect';
@@ -15,15 +15,7 @@ import type { Arrival } from '../rules/trial';
 export type Wanted = { requirementId: string; length?: number };
 
 /** The blocks of one bundle and length that do not count as placed, whether they are missing or in conflict. */
-export type Waiting = {
-  /** The first of `requirementIds`. */
-  requirementId: string;
-  requirementIds: string[];
-  length: number;
-  count: number;
-  /** The times that are set for some of them. */
-  fixedAt: Cell[];
-};
+export type Waiting = Left & Required<Wanted> & { requirementIds: string[] };
 
 const waitingOfBundle = (board: Board, bundle: Bundle): Waiting[] => {
   const counted = blocksOf(board, bundle).filter((block) => !uncountedOf(board).has(block));

@@ -1,6 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import type { Bundle, Compiled, Course, Holder, Topic, Topics } from '../compile';
-import { compile, filled, NONE, topicsOf } from '../compile';
+import { type Bundle, compile, type Compiled, type Course, filled, type Holder, NONE } from '../compile';
+import { type Topic, type Topics, topicsOf } from '../compile/topics';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
@@ -131,12 +131,12 @@ const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
     const isWhole = !(hasStrays && suspects.has(block)) && block.lessons.length === block.bundle!.courses.length;
     const kind = isWhole ? openKindFor(block, used) : NONE;
     if (kind !== NONE) used[kind]!++;
-    else {
-      suspects.add(block);
+    else suspects.add(block);
+    if (!isWhole) {
       block.held = [...new Set(block.lessons.flatMap((place) => holdersOfLesson(school, lessons[place]!)))];
       block.topics = block.topics.filter(({ schoolClass }) => block.held.includes(schoolClass));
     }
-    const mayClash = mark(board, block, 1) || (kind === NONE && block.lessons.length > 1);
+    const mayClash = mark(board, block, 1) || (kind === NONE && block.lessons.length > 1 && block.day !== NONE);
     if (mayClash) for (const holder of block.held) crowded.add(holder);
   }
   return board;
@@ -149,19 +149,27 @@ const boardsOf = cachedByIdentity((data: SchoolData) =>
 /** Cached by the identity of both arguments. */
 export const boardOf = (data: SchoolData, lessons: readonly Lesson[]): Board => boardsOf(data)(lessons);
 
-const indexOf = cachedByIdentity(({ school, blocks }: Board) => {
+const indexOf = cachedByIdentity(({ school, blocks, busy }: Board) => {
   const ofHolder = school.holders.map((): BoardBlock[] => []);
   const ofBundle = school.bundles.map((): BoardBlock[] => []);
+  const ofDay = filled<BoardBlock[] | null>(busy.length, null);
   blocks.forEach((block) => {
     if (block.bundle !== null) ofBundle[block.bundle.number]!.push(block);
-    for (let i = 0; i < block.held.length; i++) ofHolder[block.held[i]!.number]!.push(block);
+    for (let i = 0, { held, day } = block; i < held.length; i++) {
+      ofHolder[held[i]!.number]!.push(block);
+      if (day !== NONE) (ofDay[held[i]!.dayRow + day] ??= []).push(block);
+    }
   });
-  return { ofHolder, ofBundle };
+  return { ofHolder, ofBundle, ofDay };
 });
 
 /** In stored order. */
 export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] =>
   indexOf(board)['courses' in owner ? 'ofBundle' : 'ofHolder'][owner.number]!;
+
+/** Those of a holder's blocks that take any of a day's `periods`. */
+export const blocksDuring = (board: Board, { dayRow }: Holder, day: number, periods: number): BoardBlock[] =>
+  indexOf(board).ofDay[dayRow + day]?.filter((block) => (block.periods & periods) !== 0) ?? [];
 
 export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce((sum, { length }) => sum + length, 0);
 

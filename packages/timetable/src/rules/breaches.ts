@@ -53,12 +53,11 @@ const breachesOfLesson = (school: Compiled, block: BoardBlock, lesson: Lesson): 
   return breaches.filter((breach) => !!breach);
 };
 
-/** The rules that a block's lessons break whatever the others do, each with the `parts` that break it. */
-export const ownBreaches = (
-  school: Compiled,
-  block: BoardBlock,
-  lessons: Lesson[],
-): { breach: Breach; parts: number[] }[] => {
+/** `parts` are the places, among a block's lessons, of those at fault. */
+type OwnBreach = { breach: Breach; parts: number[] };
+
+/** The rules that a block's lessons break, whatever the other lessons are. */
+export const ownBreaches = (school: Compiled, block: BoardBlock, lessons: Lesson[]): OwnBreach[] => {
   const found = lessons.flatMap((lesson, i) =>
     breachesOfLesson(school, block, lesson).map((breach) => ({ breach, parts: [i] })),
   );
@@ -67,12 +66,10 @@ export const ownBreaches = (
   return groups.map((same) => ({ breach: same[0]!.breach, parts: same.flatMap(({ parts }) => parts) }));
 };
 
-/** How many blocks of a length the bundle has still to place beside `blocks`, and the times set for some of them. */
-export const leftToPlace = (
-  { kinds }: Bundle,
-  length: number,
-  blocks: BoardBlock[],
-): { count: number; fixedAt: Cell[] } => {
+/** A number of blocks, and the times that are set for some of them. */
+export type Left = { count: number; fixedAt: Cell[] };
+
+export const leftToPlace = ({ kinds }: Bundle, length: number, blocks: BoardBlock[]): Left => {
   const placed = blocks.filter((block) => block.length === length);
   const isUnmet = (time: Cell | null): time is Cell => !!time && !placed.some(({ cell }) => isSameCell(time, cell));
   const fixedAt = kinds.map((kind) => (kind.length === length ? kind.fixedAt : null)).filter(isUnmet);

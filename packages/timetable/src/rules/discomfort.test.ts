@@ -4,6 +4,18 @@ import { away, buildLesson, buildSchool } from '../testing';
 import { discomfortCases } from './discomfort';
 import { inspect } from './inspect';
 
+const WEIGHTS = {
+  bunching: 10,
+  freePeriods: 3,
+  loneLessons: 3,
+  unevenness: 2,
+  longDays: 2,
+  teacherGaps: 1,
+  scatter: 1,
+  closeDays: 1,
+  lateLessons: 1,
+};
+
 /** One class with one subject and teacher. The picture has an `o` for each lesson, day by day. */
 const timetableOf = (picture, sketch = {}) => {
   const days = picture.split(' ');
@@ -40,7 +52,9 @@ test.each([
   const timetable = timetableOf(picture, sketch);
   const cases = discomfortCases(...timetable)[name];
   expect(cases.map(({ cell, count }) => `${cell.day}:${cell.period} ${count}`)).toEqual(expected);
-  expect(inspect(...timetable)[name]).toBe(cases.reduce((sum, { count }) => sum + count, 0));
+  const found = inspect(...timetable);
+  expect(found[name]).toBe(cases.reduce((sum, { count }) => sum + count, 0));
+  expect(found.discomfort).toBe(Object.entries(WEIGHTS).reduce((sum, [term, weight]) => sum + weight * found[term], 0));
 });
 
 test('a teacher whose days are 1-1-1-6-7 is not all clear', () => {

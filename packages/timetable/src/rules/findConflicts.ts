@@ -1,22 +1,12 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Course, firstOf, type Holder, lastOf, NONE } from '../compile';
 import { type Cell, placeInWeek } from '../entities/week';
-import { groupBy } from '../groupBy';
 import { loadLessons } from '../state';
-import { isLimit } from '../terms';
-import {
-  blocksOf,
-  type Board,
-  type BoardBlock,
-  hasLesson,
-  hoursIn,
-  isFixed,
-  isSameCell,
-  lessonsHolding,
-} from './board';
+import type { Board, BoardBlock } from './board';
+import { blocksDuring, blocksOf, hasLesson, hoursIn, isFixed, isSameCell, lessonsHolding } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
-import { readingsOf } from './readings';
+import { limitsIn, readingsOf } from './readings';
 
 const conflictAmong = (board: Board, breach: Breach, cell: Cell | null, lessons: number[]): Conflict => {
   const courseIds = lessons.map((place) => board.lessons[place]!.requirementId);
@@ -47,10 +37,10 @@ const findInBlock = (board: Board, block: BoardBlock): Conflict[] => {
 const findClashes = (board: Board): Conflict[] => {
   const clashes = new Map<string, { holders: Set<Holder>; cell: Cell; lessons: Set<number> }>();
   for (const holder of [...board.crowded].sort((a, b) => a.number - b.number)) {
-    groupBy(blocksOf(board, holder), ({ day }) => day).forEach((blocks, day) => {
-      for (let left = board.school.slots.usable[day] ?? 0; left !== 0; left &= left - 1) {
-        const met = blocks.filter(({ periods }) => (periods & left & -left) !== 0);
-        if (met.length === 0 || (met.length === 1 && met[0]!.lessons.length === 1)) continue;
+    board.school.slots.usable.forEach((usable, day) => {
+      for (let left = usable & board.busy[holder.dayRow + day]!; left !== 0; left &= left - 1) {
+        const met = blocksDuring(board, holder, day, left & -left);
+        if (met.length === 1 && met[0]!.lessons.length === 1) continue;
         const lessons = lessonsOfHolder(board, met, holder);
         if ((holder.type === 'class' ? met : lessons).length < 2) continue;
         const key = `${holder.type === 'class' ? NONE : holder.number} ${met.map((block) => block.lessons[0])}`;
@@ -69,14 +59,12 @@ const findClashes = (board: Board): Conflict[] => {
 
 /** A day's limit is shown at the day's last lesson. */
 const findOverLimits = (board: Board): Conflict[] =>
-  readingsOf(board)
-    .filter(({ name }) => isLimit(name))
-    .map((reading) => {
-      const { holder, day, mask } = reading;
-      const blocks = blocksOf(board, holder).filter((block) => day === NONE || block.day === day);
-      const cell = day === NONE ? null : cellAt(board, day, lastOf(mask));
-      return conflictAmong(board, limitBreach(reading), cell, lessonsOfHolder(board, blocks, holder));
-    });
+  limitsIn(readingsOf(board)).map((reading) => {
+    const { holder, day, mask } = reading;
+    const blocks = blocksOf(board, holder).filter((block) => day === NONE || block.day === day);
+    const cell = day === NONE ? null : cellAt(board, day, lastOf(mask));
+    return conflictAmong(board, limitBreach(reading), cell, lessonsOfHolder(board, blocks, holder));
+  });
 
 const findSurplus = (board: Board, course: Course): Conflict[] => {
   const isOwn = (place: number): boolean => board.lessons[place]!.requirementId === course.record.id;

@@ -11,11 +11,14 @@ export const holderOf = ({ holderById }: Compiled, { type, id }: View): Holder |
 
 /** A lesson stays with the class and teacher that it was placed for, even when its course has changed since. */
 export const holdersOfLesson = ({ courseById, holderById }: Compiled, lesson: Lesson): Holder[] => {
-  const { record, classes = [], teachers = [] } = courseById.get(lesson.requirementId) ?? {};
+  const course = courseById.get(lesson.requirementId);
+  const { classId, teacherId, roomId } = lesson;
   const named = (type: HolderType, first: string | null, more: readonly string[] = []): Holder[] =>
-    [...new Set([first ?? '', ...more])].flatMap((id) => holderById[type].get(id) ?? []);
-  return (record?.classId === lesson.classId ? classes : named('class', lesson.classId, record?.sharedWith)).concat(
-    record?.teacherId === lesson.teacherId ? teachers : named('teacher', lesson.teacherId, record?.coTeacherIds),
-    holderById.room.get(lesson.roomId ?? '') ?? [],
-  );
+    [...new Set([first, ...more])].flatMap((id) => holderById[type].get(id!) ?? []);
+  const record = course?.record;
+  const classes = record?.classId === classId ? course!.classes : named('class', classId, record?.sharedWith);
+  const teachers =
+    record?.teacherId === teacherId ? course!.teachers : named('teacher', teacherId, record?.coTeacherIds);
+  const room = holderById.room.get(roomId!);
+  return room ? [...classes, ...teachers, room] : [...classes, ...teachers];
 };

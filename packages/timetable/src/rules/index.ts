@@ -1,5 +1,5 @@
 export type { Breach, Conflict, ConflictKind } from './conflict';
 export { type DiscomfortCase, discomfortCases, type SmallRoom } from './discomfort';
 export type { View } from './holders';
-export { type ClassCell, inspect, type Inspection, type Overrun, SCORE_PENALTY, type Unplaced } from './inspect';
+export { type ClassCell, inspect, type Inspection, SCORE_PENALTY, type Unplaced } from './inspect';
 export { type Discomfort, DISCOMFORT_NAMES } from './readings';

@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, type Compiled, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
+import { type Bundle, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
 import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
@@ -17,8 +17,6 @@ export type ClassCell = Cell & { classId: string };
 
 /** Of the `hours` that do not count as placed, `missing` have no lesson at all. The rest have one in conflict. */
 export type Unplaced = { requirementId: string; hours: number; missing: number };
-
-export type Overrun = { teacherId: string; hours: number; maximum: number };
 
 type EmptySlots = {
   classGaps: ClassCell[];
@@ -46,16 +44,15 @@ export type Inspection = Discomfort &
     /** The lessons that do not count as placed, in stored order. */
     uncounted: number[];
     unplaced: Unplaced[];
-    overCap: Overrun[];
+    overCap: (Conflict & { kind: 'teacherOverMaximum' })[];
     smallRooms: SmallRoom[];
   };
-
-const blockCountOf = ({ kinds }: Compiled): number => kinds.reduce((sum, { count }) => sum + count, 0);
 
 const findUnplaced = (board: Board): Unplaced[] => {
   const { school, lessons, blockOf } = board;
   const uncounted = uncountedOf(board);
-  if (uncounted.size === 0 && board.suspects.size === 0 && board.blocks.length === blockCountOf(school)) return [];
+  if (uncounted.size === 0 && board.blocks.length === school.kinds.reduce((sum, { count }) => sum + count, 0))
+    return [];
   const stored = filled(school.courses.length, 0);
   const counted = filled(school.courses.length, 0);
   lessons.forEach((lesson, place) => {
@@ -64,13 +61,10 @@ const findUnplaced = (board: Board): Unplaced[] => {
     stored[course.number]! += lengthOf(lesson);
     if (!uncounted.has(blockOf[place]!)) counted[course.number]! += lengthOf(lesson);
   });
-  return school.courses
-    .filter(({ number, bundle }) => counted[number]! < bundle.hours)
-    .map(({ number, bundle: { hours }, record }) => ({
-      requirementId: record.id,
-      hours: hours - counted[number]!,
-      missing: Math.max(0, hours - stored[number]!),
-    }));
+  return school.courses.flatMap(({ number, bundle: { hours }, record }) => {
+    const missing = Math.max(0, hours - stored[number]!);
+    return counted[number]! < hours ? { requirementId: record.id, hours: hours - counted[number]!, missing } : [];
+  });
 };
 
 /** By class. Courses that run together count once, and not for a period in which any of them has a lesson. */

@@ -4,24 +4,13 @@ import { type Bundle, type Course, type Holder, NONE, wantedTwice } from '../com
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import { limitsOf } from '../state';
-import { isLimit } from '../terms';
-import type { Board, BoardBlock } from './board';
-import {
-  blockAtCell,
-  blocksOf,
-  hoursIn,
-  isFixed,
-  isSameCell,
-  lessonsHolding,
-  mark,
-  openKindFor,
-  overlaps,
-} from './board';
+import { blockAtCell, blocksDuring, blocksOf, type Board, type BoardBlock, hoursIn } from './board';
+import { isFixed, isSameCell, lessonsHolding, mark, openKindFor, overlaps } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
 import { uncountedOf } from './findConflicts';
 import { viewOf } from './holders';
-import { readTerms } from './readings';
+import { limitsIn, readTerms } from './readings';
 
 /** A whole block to put down, with the classes and teachers that its courses have now. */
 export type Arrival = {
@@ -72,13 +61,11 @@ export const duringTrial = <Result>(trial: Trial, act: (draft: Board) => Result)
 
 const lessonsInTheWay = ({ board, leaving, arrived }: Trial, holders: Holder[], block: BoardBlock): number[] => {
   const found = new Set<number>();
-  holders.forEach((holder) => {
-    for (let i = 0, blocks = blocksOf(board, holder), { day } = block; i < blocks.length; i++) {
-      const other = blocks[i]!;
-      if (other.day !== day || !overlaps(other, block) || leaving.includes(other)) continue;
-      lessonsHolding(board, other, holder).forEach((place) => found.add(place));
-    }
-  });
+  holders.forEach((holder) =>
+    blocksDuring(board, holder, block.day, block.periods).forEach((other) => {
+      if (!leaving.includes(other)) lessonsHolding(board, other, holder).forEach((place) => found.add(place));
+    }),
+  );
   const met = arrived.filter((other) => overlaps(other, block) && other.held.some((it) => holders.includes(it)));
   return [...found].concat(...met.map(({ lessons }) => lessons));
 };
@@ -120,10 +107,10 @@ const weeklyBreaches = (board: Board, { bundle, from, length }: Arrival): Breach
 export const limitBreaches = (draft: Board, holder: Holder, day: number, periods: number): Breach[] => {
   const before = draft.busy[holder.dayRow + day]!;
   draft.busy[holder.dayRow + day]! |= periods;
-  const readings = readTerms(draft, [holder], [], [day]);
+  const readings = limitsIn(readTerms(draft, [holder], [], [day]));
   draft.busy[holder.dayRow + day] = before;
   const isNewDay = (before & holder.open[day]!) === 0;
-  return readings.filter((each) => isLimit(each.name) && (isNewDay || each.day === day)).map(limitBreach);
+  return readings.filter((each) => isNewDay || each.day === day).map(limitBreach);
 };
 
 const arrive = (trial: Trial, draft: Board, arrival: Arrival): void => {

@@ -52,7 +52,7 @@ export const emptyHourGroups = (t: TFunction, words: Wording, report: Report): F
 export const faultGroups = (t: TFunction, words: Wording, report: Report): FindingGroup[] => [
   ...conflictGroups(t, words, report.conflicts),
   ...emptyHourGroups(t, words, report),
-  faults(t('report.overCap'), findingsOf(report.overCap, words.overCap)),
+  faults(t('report.overCap'), findingsOf(report.overCap, words.conflict)),
 ];
 
 /** The terms that count in a school. Two can only in one that asks for them. */
