@@ -107,9 +107,10 @@ function* findShortest(loaded: LoadedBoard, attempts: Attempt[]): Work<Edit[]> {
         share.left -= 40 * length;
         if (seen.has(key)) return;
         const trial = tryChange(loaded.board, arrivals);
-        if (trial.conflicts.length > 0) return;
+        const edit = trial.conflicts.length === 0 && toEdit(trial);
+        if (!edit || edit.effect.gapsOpened > 0) return;
         seen.add(key);
-        if (edits.push(toEdit(trial)) === CHAINS_COMPARED) share.left = 0;
+        if (edits.push(edit) === CHAINS_COMPARED) share.left = 0;
       });
       trail.undoTo(0);
       budget.left -= granted - share.left;

@@ -140,7 +140,7 @@ const arrive = (trial: Trial, draft: Board, arrival: Arrival): void => {
 
   const surplus = surplusBreach(trial, arrival, block);
   if (surplus) refuse(surplus);
-  if (arrival.rooms || openKindFor(block) === NONE) {
+  if (openKindFor(block) === NONE || arrival.rooms?.some((room) => room && periods & ~room.open[day]!)) {
     const own = ownBreaches(board.school, block, lessons).filter(({ breach }) => breach.kind !== 'roomMissing');
     own.forEach(({ breach, parts }) => refuse(breach, [], bundle.courses[parts[0]!]));
     wantedTwice(bundle.courses).forEach((holder) => refuse({ kind: 'wantedTwice', holder: viewOf(holder) }));
