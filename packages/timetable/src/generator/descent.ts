@@ -1,10 +1,9 @@
 import { type Block, createTrail, type Mover, type Tally } from '../state';
 import type { Work } from '../work';
 import { createEjection } from './placing/ejection';
+import { STEPS_A_YIELD } from './placing/placing';
 import type { Bias } from './placing/pricing';
 import type { Run } from './run';
-
-const STEPS_A_YIELD = 20;
 
 export type Descent = {
   /** Ejections so far, with one more for each trial. */

@@ -10,17 +10,18 @@ import type { Work } from '../../work';
 import { type Homes, moveIn } from './homes';
 import { homeBias, tallyUpheaval } from './upheaval';
 
-/** In ejections: how long the search goes on without a gain, and at all. */
-const PATIENCE = { least: 500, anUnsettledBlock: 500, most: 8000 };
+/** In ejections: how long the search goes on while its gaps, waiting blocks and avoidable moves stay as many, and at all. */
+const PATIENCE = { least: 800, aFault: 700, most: 8000 };
 const MOST_STEPS = { least: 25_000, aBlock: 25 };
 /** Swaps in one round: for a class with gaps, and to bring a block home. */
 const SWAPS = { gaps: 10, homeward: 6 };
+const CLASSES_A_YIELD = 3;
 const NO_WORSE = { allowance: (): number => 0, eviction: 20 };
 /** In powers of two: the blocks that one trial lifts, and how much longer than usual it may be for a higher score. */
 const DOUBLINGS = { group: 6, length: 8 };
 
 /** Raises the score, and then lowers the upheaval and the discomfort, by trials around the blocks that are unsettled. */
-export function* mend(run: Run, homes: Homes): Work<void> {
+export function* mend(run: Run, homes: Homes, effort = 1): Work<void> {
   const { state, random, hurry } = run;
   const { school, blocks } = state;
   const { tally, unsettled } = yield* tallyUpheaval(state, homes);
@@ -68,23 +69,32 @@ export function* mend(run: Run, homes: Homes): Work<void> {
     return descent.trial(shake, most);
   };
 
-  const mostSteps = Math.max(MOST_STEPS.least, MOST_STEPS.aBlock * blocks.length);
+  /** Placing a block for a holder that is busy in every open period only leaves out another. */
+  const isCrowdedOut = ({ start, kind }: Block): boolean =>
+    start === NONE &&
+    kind.bundle.holders.some(({ open, dayRow }) => open.every((mask, day) => mask === state.busy[dayRow + day]));
+
+  const homeless = school.kinds.reduce((sum, { number, count }) => sum + Math.max(0, count - homes[number]!.length), 0);
+  const mostSteps = effort * Math.max(MOST_STEPS.least, MOST_STEPS.aBlock * blocks.length);
   const isOver = (): boolean => descent.steps > mostSteps || hurry() >= 0;
-  const patience = (): number => Math.min(PATIENCE.most, PATIENCE.least + PATIENCE.anUnsettledBlock * unsettled.size);
+  let visits = 0;
   let gappy: Holder[] = [];
-  for (let gainedAt = 0, cost = Infinity; descent.steps++ <= gainedAt + patience();) {
-    if (tally.cost < cost) {
-      [gainedAt, cost] = [descent.steps, tally.cost];
-      gappy = school.classes.filter((schoolClass) => gapsOf(state, schoolClass) > 0);
-    }
-    if (unsettled.size + gappy.length === 0) return;
-    const seeds = [...unsettled];
+  for (let due = 0, lastFaults = NONE, cost = Infinity; ; descent.steps++) {
+    if (tally.cost < cost) gappy = school.classes.filter((schoolClass) => gapsOf(state, schoolClass) > 0);
+    cost = tally.cost;
+    const seeds = [...unsettled].filter((block) => !isCrowdedOut(block));
+    const waiting = seeds.filter(({ start }) => start === NONE).length;
+    const faults = gappy.length + waiting + Math.max(0, seeds.length - homeless);
+    if (faults !== lastFaults) due = descent.steps + Math.min(PATIENCE.most, PATIENCE.least + PATIENCE.aFault * faults);
+    lastFaults = faults;
+    if (seeds.length + gappy.length === 0 || descent.steps > due) return;
+
     for (const schoolClass of gappy) {
       if (isOver()) return;
       for (let i = 0; i < SWAPS.gaps; i++) aims.visitHolder(schoolClass);
       const last = lastBlockOf(state, schoolClass, random(school.slots.dayCount));
       if (last?.isPinned === false) seeds.push(last);
-      yield;
+      if (++visits % CLASSES_A_YIELD === 0) yield;
     }
     for (const seed of shuffle(seeds, random)) {
       if (isOver()) return;

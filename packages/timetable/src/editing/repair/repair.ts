@@ -1,4 +1,5 @@
 import { compileInSlices, filled, NONE } from '../../compile';
+import { precheck } from '../../diagnosis';
 import type { SchoolData } from '../../entities/records';
 import type { Lesson } from '../../entities/version';
 import { lossOf, scoreAt, trimDays } from '../../generator/loss';
@@ -16,7 +17,9 @@ const BLOCKS_A_YIELD = 250;
 /** The generator is hurried by this much, which leaves time to bring back what it moved needlessly. */
 const KEPT_FOR_HOMECOMING = 1.5;
 /** A few seconds on a phone. */
-const USUAL_PIECES = 8000;
+const USUAL_PIECES = { least: 5000, aCourse: 2 };
+/** A school that fails the pre-check has to change again anyway. */
+const EFFORT_WHEN_BLOCKED = 0.3;
 
 /** `lessons` is the timetable after `moves`. It has no conflict; `inspect` tells whether it is complete. */
 export type Repair = { lessons: readonly Lesson[]; moves: Move[] };
@@ -59,9 +62,10 @@ function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly L
 }
 
 /** Where the caller sets no limit, one is counted in pieces of work, so that a repair is the same on every device. */
-function* withinUsualEffort(start: (usedShare: () => number) => Work<Repair>): Work<Repair> {
+function* withinUsualEffort(data: SchoolData, lessons: readonly Lesson[]): Work<Repair> {
   let pieces = 0;
-  const work = start(() => pieces / USUAL_PIECES);
+  const most = USUAL_PIECES.least + USUAL_PIECES.aCourse * data.requirements.length;
+  const work = repair(data, lessons, () => pieces / most);
   for (; ; pieces++) {
     const step = work.next();
     if (step.done) return step.value;
@@ -75,15 +79,16 @@ function* withinUsualEffort(start: (usedShare: () => number) => Work<Repair>): W
  * gone: by 1 the result is the best so far, and still has no conflict.
  */
 export function* repair(data: SchoolData, lessons: readonly Lesson[], usedShare?: () => number): Work<Repair> {
-  if (!usedShare) return yield* withinUsualEffort((share) => repair(data, lessons, share));
+  if (!usedShare) return yield* withinUsualEffort(data, lessons);
   const school = yield* compileInSlices(data);
   const homes = yield* findHomes(school, lessons);
   const state = yield* settle(school, homes);
   pinUnmovable(state);
   const run = createRun(state, 1, usedShare, () => {});
-  yield* mend(run, homes);
+  const isBlocked = precheck(data).length > 0;
+  yield* mend(run, homes, isBlocked ? EFFORT_WHEN_BLOCKED : 1);
   trimDays(state);
-  yield* tryForHigherScore(run, homes);
+  if (!isBlocked) yield* tryForHigherScore(run, homes);
   const moves = yield* listMoves(state, homes, lessons);
   return { lessons: moves.length === 0 ? lessons : applyMoves(lessons, moves), moves };
 }
