@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { buildSchool, perfectTimetables } from '../testing';
+import { away, buildSchool, perfectTimetables } from '../testing';
 import { precheck } from './precheck';
 
 test('acceptance 5: a teacher with 12 hours and a maximum of 10 blocks generation', () => {
@@ -43,6 +43,37 @@ test('unavailable cells count once, and only inside the week', () => {
     teachers: { T1: { unavailable } },
   });
   expect(precheck(data)).toEqual([{ kind: 'teacherOverAvailability', teacherId: 'T1', hours: 4, available: 3 }]);
+});
+
+test('the daily and days maximum count with the absences', () => {
+  const blockersWith = (hours) =>
+    precheck(
+      buildSchool({
+        rows: [['7A', 'Maths', 'T1', hours]],
+        teachers: { T1: { maxDailyHours: 3, maxDays: 2, ...away('.... xx.. xxx. xxxx xxx.') } },
+      }),
+    );
+  expect(blockersWith(5)).toEqual([]);
+  expect(blockersWith(6)).toEqual([{ kind: 'teacherOverLimits', teacherId: 'T1', hours: 6, available: 5 }]);
+});
+
+test('courses that run together count once, against the periods open to the class, and must agree', () => {
+  const blockersWith = (hours) =>
+    precheck(
+      buildSchool({
+        week: { days: [0] },
+        rows: [
+          ['7A', 'French', 'T1', 3, { togetherId: 'languages' }],
+          ['7A', 'German', null, hours, { togetherId: 'languages' }],
+        ],
+        classes: { '7A': away('...x') },
+      }),
+    );
+  expect(blockersWith(3)).toEqual([]);
+  expect(blockersWith(2)).toEqual([
+    { kind: 'classOverCapacity', classId: '7A', hours: 5, capacity: 3 },
+    { kind: 'togetherMismatch', requirementIds: ['q1', 'q0'], field: 'weeklyHours' },
+  ]);
 });
 
 test('every failure is listed at once', () => {

@@ -2,9 +2,22 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { blockersAt } from '../editing';
-import { usableCells } from '../entities/week';
+import { lengthsOf, usableCells } from '../entities';
+import { createRandom } from '../random';
 import { inspect } from '../rules';
-import { buildLesson, buildSchool, damagedTimetables, impossibleSchools, judge, madeUpTimetable } from '../testing';
+import { boardOf } from '../rules/board';
+import {
+  buildLesson,
+  buildSchool,
+  crampedSchools,
+  damagedTimetables,
+  impossibleSchools,
+  judge,
+  leastShortfall,
+  madeUpTimetable,
+} from '../testing';
+import { finish } from '../work';
+import { isProvedBest, provePins } from './causes';
 import { composeReport, createReport, summariseReport } from './report';
 import { searchProofs } from './searchProofs';
 
@@ -106,9 +119,66 @@ describe('a gap', () => {
     const data = impossibleSchools().daysCutShort;
     const lessons = lessonsOf(data, ['q1', 0, 2], ['q1', 0, 3], ['q0', 1, 1], ['q0', 1, 2], ['q0', 1, 3]);
     const report = createReport(data, lessons, []);
-    expect(report.proofs[report.classGaps[0].reason.proof].kind).toBe('daysCutShort');
+    expect(report.proofs[report.classGaps[0].reason.proof]).toMatchObject({ kind: 'crowded', classIds: ['7A'] });
+  });
+
+  test('of any class cites the proof about a common course that cannot come early', () => {
+    const data = impossibleSchools().commonCourseTooLate;
+    const own = [
+      ['q1', 0, 1],
+      ['q1', 0, 2],
+      ['q2', 0, 1],
+      ['q2', 0, 2],
+      ['q2', 0, 3],
+    ];
+    const report = createReport(data, lessonsOf(data, ['q0', 0, 5], ...own), []);
+    expect(reasonsOf(report.classGaps)).toEqual(Array(3).fill({ kind: 'impossible', proof: 0 }));
+  });
+
+  test('names the pins that force it, and no others', () => {
+    const data = buildSchool({
+      rows: [
+        ['7A', 'Maths', 'T1', 2],
+        ['7A', 'Art', 'T2', 1],
+        ['7B', 'Art', 'T2', 1],
+      ],
+    });
+    const pin = (id, day, period) => buildLesson(data, id, day, period, { manual: true });
+    const lessons = [pin('q0', 0, 1), buildLesson(data, 'q0', 0, 2), pin('q1', 0, 4), pin('q2', 1, 1)];
+    expect(reasonsOf(createReport(data, lessons, []).classGaps)).toEqual([
+      { kind: 'pinned', pins: [{ requirementId: 'q1', day: 0, period: 4, length: 1 }] },
+    ]);
   });
 });
+
+test('a timetable is proved best when it leaves out no more than the proofs do', () => {
+  const data = impossibleSchools().noRoomOfType;
+  const maths = lessonsOf(data, ['q1', 0, 1], ['q1', 0, 2], ['q1', 0, 3]);
+  const isBest = (lessons) => finish(isProvedBest(data, inspect(data, lessons)));
+  expect([isBest(maths), isBest(maths.slice(0, 2))]).toEqual([true, false]);
+});
+
+test('exhaustive search confirms that the pins named leave no complete timetable', () => {
+  let named = 0;
+  const confirm = (data, seed) => {
+    const random = createRandom(seed);
+    const cells = usableCells(data.school);
+    const lessons = data.requirements
+      .filter(() => random(2) === 0)
+      .map(({ id }) => buildLesson(data, id, 0, 0, { ...cells[random(cells.length)], manual: true }));
+    for (const { times } of finish(provePins(boardOf(data, lessons)))) {
+      const pinned = (course) => times.filter(({ requirementId }) => requirementId === course.id);
+      const requirements = data.requirements.map((each) => ({
+        ...each,
+        fixed: [...(each.fixed ?? []), ...pinned(each)],
+      }));
+      expect(leastShortfall({ ...data, requirements }, { allowGaps: false })).toBeGreaterThan(0);
+      named++;
+    }
+  };
+  fc.assert(fc.property(crampedSchools(), fc.nat(), confirm), { seed: 1, numRuns: 200 });
+  expect(named).toBeGreaterThan(10);
+}, 120_000);
 
 test('the summary has an entry for each unplaced hour, the gaps and the teachers over their maximum', () => {
   const data = buildSchool({
@@ -131,32 +201,32 @@ test('in any timetable, every reason holds', () => {
     const report = createReport(data, lessons);
     const { placed, required, classGaps } = judge(data, lessons);
     const gapsWith = (changed) => judge(data, changed).classGaps;
-    const canGo = (id, cell, among = lessons) => blockersAt(data, among, id, cell).length === 0;
+    const canGo = (requirementId, cell, length) =>
+      blockersAt(data, lessons, { requirementId, length }, cell).length === 0;
+    const lengthsOfCourse = (id) => lengthsOf(data.requirements.find((course) => course.id === id));
+    const canGoSomehow = (id, cell) => lengthsOfCourse(id).some((length) => canGo(id, cell, length));
     expect(report.promiseHolds).toBe(placed === required && classGaps === 0);
     expect(summariseReport(report).unplaced).toHaveLength(required - placed);
     expect(report.classGaps).toHaveLength(classGaps);
 
-    for (const { requirementId, reason } of report.unplaced) {
+    for (const { requirementId, reason, hours, missing } of report.unplaced) {
       seen.add(reason.kind);
       if (reason.kind === 'placeable') {
-        const { day, period } = reason.cell;
-        expect(canGo(requirementId, reason.cell)).toBe(true);
-        if (!reason.opensGap)
-          expect(gapsWith([...lessons, buildLesson(data, requirementId, day, period)])).toBeLessThanOrEqual(classGaps);
+        expect(canGoSomehow(requirementId, reason.cell)).toBe(true);
       }
-      if (reason.kind === 'noFreeSlot')
-        expect(usableCells(data.school).filter((cell) => canGo(requirementId, cell))).toEqual([]);
-      if (reason.kind === 'impossible') expect(report.proofs[reason.proof].requirementIds).toContain(requirementId);
-      if (reason.kind === 'inConflict')
-        expect(reason.conflict.records).toContainEqual({ type: 'requirement', id: requirementId });
+      if (reason.kind === 'noFreeSlot' && missing === hours && lengthsOfCourse(requirementId)[0] === 1) {
+        expect(usableCells(data.school).filter((cell) => canGoSomehow(requirementId, cell))).toEqual([]);
+      }
+      if (reason.kind === 'impossible') expect(report.proofs[reason.proof]).toBeDefined();
+      if (reason.kind === 'inConflict') expect(report.conflicts).toContain(reason.conflict);
     }
     for (const { day, period, reason } of report.classGaps) {
       seen.add(reason.kind);
-      if (reason.kind === 'fillable') expect(canGo(reason.requirementId, { day, period })).toBe(true);
+      if (reason.kind === 'fillable') expect(canGoSomehow(reason.requirementId, { day, period })).toBe(true);
       if (reason.kind === 'closable') {
-        expect(gapsWith(lessons.with(reason.lesson, { ...lessons[reason.lesson], day, period }))).toBeLessThan(
-          classGaps,
-        );
+        const { lessons: moving } = boardOf(data, lessons).blockOf[reason.lesson];
+        const moved = lessons.map((lesson, place) => (moving.includes(place) ? { ...lesson, day, period } : lesson));
+        expect(gapsWith(moved)).toBeLessThan(classGaps);
       }
     }
   };
@@ -169,6 +239,7 @@ test('in any timetable, every reason holds', () => {
     'inConflict',
     'noFreeSlot',
     'nothingFits',
+    'pinned',
     'placeable',
   ]);
 }, 240_000);

@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { finish } from '../work';
-import { createPace } from './pace';
-import { findShortages } from './shortages';
+import { createPace, findShortages } from './shortages';
 
 const PLACES = [0, 1, 2, 3, 4];
 const total = (numbers) => numbers.reduce((a, b) => a + b, 0);

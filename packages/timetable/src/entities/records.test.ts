@@ -24,14 +24,19 @@ describe('a record', () => {
     ['teacher', 'name', [letters(80)], ['', letters(81)]],
     ['teacher', 'shortCode', [letters(1), letters(6)], ['', letters(7)]],
     ['teacher', 'maxWeeklyHours', [1, 60], [0, 61, 1.5, null]],
-    ['teacher', 'unavailable', [[{ day: 5, period: 12 }]], [[{ day: 6, period: 1 }], [{ day: 0, period: 0 }]]],
+    ['teacher', 'unavailable', [[{ day: 6, period: 12 }]], [[{ day: 7, period: 1 }], [{ day: 0, period: 0 }]]],
     ['subject', 'name', [letters(80)], ['', letters(81)]],
     ['subject', 'color', ['#000000', '#ABCDEF'], ['red', '1d99e9', '#1d99e', '#1d99eg']],
     ['subject', 'requiresRoomType', ['Lab', null], [letters(41), 1]],
     ['room', 'name', [letters(80)], ['', letters(81)]],
     ['room', 'capacity', [0, 500, null], [-1, 2.5]],
     ['requirement', 'weeklyHours', [1, 20], [0, 21, 1.5, '2']],
-    ['requirement', 'teacherId', ['t2'], ['', null]],
+    ['requirement', 'teacherId', ['t2', null], ['', undefined]],
+    ['requirement', 'longLessons', [[], [2]], [[1], [3], [2, 2], 2]],
+    ['requirement', 'fixed', [[{ day: 0, period: 1 }]], [[{ day: 0, period: 1, length: 2 }], [{ day: 0 }]]],
+    ['requirement', 'sharedWith', [[], ['c2']], [[''], 'c2']],
+    ['teacher', 'maxDailyHours', [1, 12, null], [0, 13]],
+    ['teacher', 'maxDays', [1, 7, null], [0, 8]],
     ['requirement', 'subjectId', ['s2'], ['', null]],
     ['requirement', 'roomId', ['r', null], ['']],
   ])('%s.%s keeps to its bounds', (kind, field, good, bad) => {
@@ -57,9 +62,11 @@ describe('a record', () => {
     });
   });
 
-  it('has no class exactly when it is a common course', () => {
+  it('may leave its class out only when it is a common course, and needs a class or a teacher', () => {
     expect(parse('requirement', { isCommon: true, classId: undefined }).data.classId).toBeNull();
     expect(fieldsAtFault('requirement', { isCommon: true })).toEqual(['classId']);
-    expect(fieldsAtFault('requirement', { classId: null })).toEqual(['classId']);
+    expect(fieldsAtFault('requirement', { classId: undefined })).toEqual(['classId']);
+    expect(fieldsAtFault('requirement', { classId: null })).toBeUndefined();
+    expect(fieldsAtFault('requirement', { classId: null, teacherId: null })).toEqual(['teacherId']);
   });
 });

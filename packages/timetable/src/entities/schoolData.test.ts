@@ -80,9 +80,9 @@ describe.each([
 
 it('lists every dangling reference', () => {
   expect(findDanglingReferences({ ...school(), rooms: [], teachers: school().teachers.slice(0, 1) })).toEqual([
-    { position: 0, type: 'room', id: 'Lab' },
-    { position: 1, type: 'teacher', id: 'T2' },
-    { position: 1, type: 'room', id: 'Studio' },
-    { position: 2, type: 'teacher', id: 'T2' },
+    { position: 0, field: 'roomId', type: 'room', id: 'Lab' },
+    { position: 1, field: 'teacherId', type: 'teacher', id: 'T2' },
+    { position: 1, field: 'roomId', type: 'room', id: 'Studio' },
+    { position: 2, field: 'teacherId', type: 'teacher', id: 'T2' },
   ]);
 });

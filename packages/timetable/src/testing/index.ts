@@ -6,4 +6,3 @@ export * from './exhaustive';
 export * from './impossibleSchools';
 export * from './legality';
 export * from './madeUpSchool';
-export * from './madeUpSecondary';

@@ -187,8 +187,8 @@ const teachDay = (plot: Plot, day: number, earlyEndOdds: number): void => {
       const { id, gapsAllowed } = record;
       if (!atSchool.includes(id) || isAway(record, day, period) || busyAt(plot, cell).includes(id)) continue;
       const rests = plot.lessons.length > 0 && random(gapsAllowed ? 3 : earlyEndOdds) === 0;
-      const isTaught = !rests && teachSomething(plot, id, cell, atSchool);
-      if (!isTaught && !gapsAllowed) atSchool = atSchool.filter((each) => each !== id);
+      if (!rests) teachSomething(plot, id, cell, atSchool);
+      if (!gapsAllowed && !busyAt(plot, cell).includes(id)) atSchool = atSchool.filter((each) => each !== id);
     }
     if (random(300) < habits.alone) teachSomething(plot, null, cell, []);
   }
