@@ -45,9 +45,10 @@ export const createProgram = (): Command => {
       'where to write the result, or - for the standard output (default: a new timetable.json)',
     )
     .option('--seed <number>', 'the same seed gives the same timetable', wholeNumber(0, 2 ** 32 - 1), 1)
-    .option('--seconds <number>', 'stop after this long', seconds, TIME_LIMIT_MS / 1000)
+    .option('--seconds <number>', 'be done within this long, report included', seconds, TIME_LIMIT_MS / 1000)
     .option('--first', 'stop at the first timetable with every lesson and no class gap')
     .option('--from <result>', 'instead, repair this result, moving as few lessons as possible')
+    .option('--improve', 'with --from: make that result more comfortable, around its pins')
     .addHelpText('after', GENERATE_NOTES)
     .action(runGenerate);
 
@@ -56,7 +57,7 @@ export const createProgram = (): Command => {
     .summary("list a timetable's conflicts")
     .description('Lists the conflicts of a timetable, however it was made.')
     .argument('<school>', SCHOOL_FILE)
-    .argument('<result>', 'a JSON file with lessons: [{ requirementId, day, period, roomId }]')
+    .argument('<result>', 'a JSON file with lessons: [{ requirementId, day, period, length, roomId }]')
     .option('--json', 'print data instead of words')
     .addHelpText('after', CHECK_NOTES)
     .action(runCheck);

@@ -1,24 +1,30 @@
-import type { Report } from '@school-timetable/timetable';
+import { DISCOMFORT_NAMES, type Report } from '@school-timetable/timetable';
 import type { Finding, Wording } from '@school-timetable/wording';
 
 export const inWords = ({ text, cause, advice }: Finding): string => [text, cause, advice].filter(Boolean).join(' ');
 
-const withMessages = <Item>(items: readonly Item[], word: (item: Item) => Finding): (Item & { message: string })[] =>
-  items.map((item) => ({ ...item, message: inWords(word(item)) }));
+export type WordedReport = Record<'conflicts' | 'unplaced' | 'classGaps' | 'smallRooms' | 'proofs', Finding[]>;
+
+export const wordReport = (report: Report, words: Wording): WordedReport => ({
+  conflicts: report.conflicts.map(words.conflict),
+  unplaced: report.unplaced.map((unplaced) => words.unplaced(unplaced, report)),
+  classGaps: report.classGaps.map((gap) => words.gap(gap, report)),
+  smallRooms: report.smallRooms.map(words.smallRoom),
+  proofs: report.proofs.map(words.proof),
+});
 
 /** The report as files hold it: what is wrong as data and in words, and discomfort as counts. */
-export const reportData = (report: Report, words: Wording): object => ({
+export const reportData = (report: Report, worded: WordedReport): object => ({
   placed: report.placed,
   required: report.required,
   gaps: report.classGaps.length,
   discomfort: report.discomfort,
-  bunching: report.bunching,
-  unevenness: report.unevenness,
-  teacherGaps: report.teacherGaps,
+  ...Object.fromEntries(DISCOMFORT_NAMES.map((name) => [name, report[name]])),
   overCap: report.overCap.map(({ teacherId }) => teacherId),
-  conflicts: withMessages(report.conflicts, words.conflict),
-  unplaced: withMessages(report.unplaced, (unplaced) => words.unplaced(unplaced, report)),
-  classGaps: withMessages(report.classGaps, (gap) => words.gap(gap, report)),
-  smallRooms: withMessages(report.smallRooms, words.smallRoom),
-  proofs: withMessages(report.proofs, words.proof),
+  ...Object.fromEntries(
+    (Object.keys(worded) as (keyof WordedReport)[]).map((list) => [
+      list,
+      report[list].map((item, i) => ({ ...item, message: inWords(worded[list][i]!) })),
+    ]),
+  ),
 });

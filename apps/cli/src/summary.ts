@@ -1,7 +1,7 @@
-import type { Report } from '@school-timetable/timetable';
-import type { Finding, Wording } from '@school-timetable/wording';
+import { DISCOMFORT_NAMES, type Report } from '@school-timetable/timetable';
+import type { Finding } from '@school-timetable/wording';
 
-import { inWords } from './reportData';
+import { inWords, type WordedReport } from './reportData';
 import { bulleted, counted } from './text';
 
 /** Findings with one cause are listed together, and the cause is given once, below them. */
@@ -20,24 +20,20 @@ const section = (title: string, findings: readonly Finding[], most: number): str
   return lines.length > 0 ? ['', `${title}:`, ...lines] : [];
 };
 
+/** Such as "teacher gaps 3". The report's own keys keep a complete run from loading the phrases. */
+const termCounts = (report: Report): string[] =>
+  DISCOMFORT_NAMES.map((name) => `${name.replace(/[A-Z]/, ' $&').toLowerCase()} ${report[name]}`);
+
 /** `most` shortens each list. */
-export const summarise = (report: Report, words: Wording, most = Infinity): string[] => {
-  const { score, placed, required, conflicts, classGaps, discomfort, bunching, unevenness, teacherGaps } = report;
+export const summarise = (report: Report, worded: WordedReport, most = Infinity): string[] => {
+  const { score, placed, required, conflicts, classGaps, discomfort } = report;
   const faults = `${counted(conflicts.length, 'conflict')}, ${counted(classGaps.length, 'class gap')}`;
   return [
     `Score ${score}: ${placed} of ${counted(required, 'lesson')} placed, ${faults}.`,
-    `Discomfort ${discomfort}: bunching ${bunching}, unevenness ${unevenness}, teacher gaps ${teacherGaps}.`,
-    ...section('Conflicts', conflicts.map(words.conflict), most),
-    ...section(
-      'Unplaced lessons',
-      report.unplaced.map((unplaced) => words.unplaced(unplaced, report)),
-      most,
-    ),
-    ...section(
-      'Class gaps',
-      classGaps.map((gap) => words.gap(gap, report)),
-      most,
-    ),
-    ...section('Rooms too small', report.smallRooms.map(words.smallRoom), most),
+    `Discomfort ${discomfort}: ${termCounts(report).join(', ')}.`,
+    ...section('Conflicts', worded.conflicts, most),
+    ...section('Unplaced lessons', worded.unplaced, most),
+    ...section('Class gaps', worded.classGaps, most),
+    ...section('Rooms too small', worded.smallRooms, most),
   ];
 };

@@ -87,7 +87,7 @@ const explainUnplaced = (
 
 export const wordUnplaced = (words: Vocabulary, unplaced: ExplainedUnplaced, report: Report): Finding => ({
   text: words.say('report.unplaced', {
-    count: unplaced.hours,
+    count: unplaced.missing || unplaced.hours,
     lesson: words.name('requirement', unplaced.requirementId),
     teacher: words.teacherName(teacherIdsOf(words.requirement(unplaced.requirementId)!)[0] ?? null),
   }),
@@ -123,11 +123,13 @@ export const wordGap = (words: Vocabulary, gap: ExplainedGap, report: Report): F
 
 export const wordPromise = (
   { say, list }: Vocabulary,
-  { promiseHolds, placed, required, classGaps }: Report,
+  { promiseHolds, placed, required, missing, classGaps }: Report,
 ): string => {
   if (promiseHolds) return say('report.promiseHolds');
+  const inConflict = required - placed - missing;
   const faults = [
-    ...(placed < required ? [say('report.unplacedCount', { count: required - placed })] : []),
+    ...(missing > 0 ? [say('report.unplacedCount', { count: missing })] : []),
+    ...(inConflict > 0 ? [say('report.conflictCount', { count: inConflict })] : []),
     ...(classGaps.length > 0 ? [say('report.gapCount', { count: classGaps.length })] : []),
   ];
   return faults.length > 0 ? say('report.promiseBroken', { faults: list(faults) }) : say('report.nothingToPlace');

@@ -24,7 +24,7 @@ const complaint = (issue: z.core.$ZodIssue, value: unknown): string => {
       return typeof value === 'number' ? `must be at least ${issue.minimum}, not ${value}` : 'must not be empty';
     case 'too_big':
       if (typeof value === 'number') return `must be at most ${issue.maximum}, not ${value}`;
-      return `must have at most ${issue.maximum} characters`;
+      return `must have at most ${issue.maximum} ${Array.isArray(value) ? 'entries' : 'characters'}`;
     case 'invalid_format':
       return `${issue.message}, not ${quote(value)}`;
     default:

@@ -1,4 +1,4 @@
-import type { Lesson, SchoolData } from '@school-timetable/timetable';
+import { compile, type Lesson, lessonLengthSchema, type SchoolData } from '@school-timetable/timetable';
 import * as z from 'zod';
 
 import { readJson } from './readJson';
@@ -16,6 +16,7 @@ const createFormat = () => {
     roomId: z.string().nullish(),
     day: z.int(),
     period: z.int(),
+    length: lessonLengthSchema.optional(),
     manual: z.boolean().default(false),
   });
   const schema = z.object({
@@ -29,7 +30,7 @@ const createFormat = () => {
 export const readLessons = (path: string, data: SchoolData): Lesson[] => {
   const { lessons } = validate(readJson(path), createFormat());
   const requirements = new Map(data.requirements.map((requirement) => [requirement.id, requirement]));
-  const read = lessons.map(({ requirementId, classId, teacherId, roomId, day, period, manual }) => {
+  const read = lessons.map(({ requirementId, classId, teacherId, roomId, day, period, length = 1, manual }) => {
     const requirement = requirements.get(requirementId) ?? { classId: '', teacherId: '' };
     return {
       requirementId,
@@ -38,11 +39,13 @@ export const readLessons = (path: string, data: SchoolData): Lesson[] => {
       roomId: roomId || null,
       day,
       period,
+      ...(length > 1 && { length }),
       manual,
     };
   });
-  const attended = read.reduce((count, { classId }) => count + (classId === null ? data.classes.length : 1), 0);
-  checkLimit(path, attended, 'lessons, counting a common one for every class', MAX_LESSONS);
+  const classesOf = ({ requirementId: id }: Lesson): number => compile(data).courseById.get(id)?.classes.length || 1;
+  const attended = read.reduce((count, lesson) => count + classesOf(lesson), 0);
+  checkLimit(path, attended, 'lessons, counting a shared one for each of its classes', MAX_LESSONS);
   return read;
 };
 

@@ -8,14 +8,14 @@ import {
   teacherSchema,
 } from '@school-timetable/timetable';
 
-import { readJson } from './readJson';
-import { checkLimit, fieldOf, listIn, validate } from './validate';
+import { type JsonFile, readJson } from './readJson';
+import { checkLimit, fieldOf, listIn, LONGEST_UNSCREENED, validate } from './validate';
 
 export const MAX_CLASSES = 2000;
 /** Each one is work for every class. */
 const MAX_COMMON_COURSES = 200;
-/** For the lists inside a record. A week has at most 72 cells, but they may be repeated. */
-const MAX_INNER_ENTRIES = 1000;
+/** For the lists inside a record. A week has at most 84 cells, and a course can be shared by every class. */
+const MAX_INNER_ENTRIES = MAX_CLASSES;
 
 const LISTS = {
   classes: { most: MAX_CLASSES, record: classSchema },
@@ -25,14 +25,23 @@ const LISTS = {
   requirements: { most: 50_000, record: requirementSchema },
 };
 
+const INNER_LISTS = ['unavailable', 'sharedWith', 'coTeacherIds', 'longLessons', 'fixed'];
+
+/** Validation goes through every entry of a list, however long. */
+const checkInnerLists = ({ path, json, length }: JsonFile): void => {
+  const check = (record: unknown, place: string, names: readonly string[]): void =>
+    names.forEach((name) =>
+      checkLimit(path, listIn(record, name).length, `entries in ${place}.${name}`, MAX_INNER_ENTRIES),
+    );
+  check(fieldOf(json, 'school'), 'school', ['days', 'halfDays', 'breaksAfter', 'breaks', 'ownTimes', 'otherBells']);
+  for (const list of length > LONGEST_UNSCREENED ? Object.keys(LISTS) : []) {
+    listIn(json, list).forEach((record, i) => check(record, `${list}[${i}]`, INNER_LISTS));
+  }
+};
+
 export const readSchool = (path: string): SchoolData => {
   const file = readJson(path);
-  for (const name of ['days', 'halfDays']) {
-    checkLimit(path, listIn(fieldOf(file.json, 'school'), name).length, `entries in school.${name}`, MAX_INNER_ENTRIES);
-  }
-  listIn(file.json, 'teachers').forEach((teacher, i) =>
-    checkLimit(path, listIn(teacher, 'unavailable').length, `entries in teachers[${i}].unavailable`, MAX_INNER_ENTRIES),
-  );
+  checkInnerLists(file);
   const data = validate(file, { kind: 'school', schema: schoolDataSchema, lists: LISTS });
   checkLimit(path, data.requirements.filter(({ isCommon }) => isCommon).length, 'common courses', MAX_COMMON_COURSES);
   return data;

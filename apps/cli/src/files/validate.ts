@@ -6,7 +6,7 @@ import type { JsonFile } from './readJson';
 
 const FAULTS_LISTED = 20;
 /** A longer text could hold so many faults that collecting them all would take seconds. */
-const LONGEST_UNSCREENED = 200_000;
+export const LONGEST_UNSCREENED = 200_000;
 
 /** `lists` are those at the top of the file, each with its limit and the schema of one record. */
 type Format<Output> = {

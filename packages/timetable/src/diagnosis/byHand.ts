@@ -1,6 +1,7 @@
 // Whether one edit by hand would place a lesson or close a gap, and if not, what stops it.
+import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../compile';
-import type { Cell } from '../entities/week';
+import { type Cell, DAYS_A_WEEK } from '../entities/week';
 import type { Conflict } from '../rules';
 import { blocksOf, type Board, type BoardBlock, isFixed, isSameCell } from '../rules/board';
 import { tryChange } from '../rules/trial';
@@ -36,6 +37,18 @@ const startsFreeFor = (
   return startsIn(slots, free, length);
 };
 
+/** The courses that need one type of room share its list of rooms. */
+const startsInAnyOf = cachedByIdentity((board: Board) =>
+  cachedByIdentity((rooms: Holder[]) => {
+    const known: number[] = [];
+    return (length: number, day: number): number =>
+      (known[length * DAYS_A_WEEK + day] ??= rooms.reduce(
+        (any, room) => any | startsFreeFor(board, [room], length, day),
+        0,
+      ));
+  }),
+);
+
 /** The best place for one more lesson: in a gap, then at the end of the shortest day, then anywhere. */
 export const findPlace = (board: Board, bundle: Bundle): Extract<UnplacedReason, { kind: 'placeable' }> | null => {
   const { school, busy } = board;
@@ -44,9 +57,7 @@ export const findPlace = (board: Board, bundle: Bundle): Extract<UnplacedReason,
   const places = school.slots.usable.flatMap((_, day) => {
     let starts = bundle.kinds.reduce((mask, kind) => mask | (kind.length === length ? kind.starts[day]! : 0), 0);
     starts &= startsFreeFor(board, bundle.holders, length, day);
-    for (const { rooms } of starts === 0 ? [] : bundle.picking) {
-      starts &= rooms!.reduce((mask, room) => mask | startsFreeFor(board, [room], length, day), 0);
-    }
+    for (const { rooms } of bundle.picking) starts &= startsInAnyOf(board)(rooms!)(length, day);
     return slotsIn(school.slots, day, starts).map((slot) => {
       const bit = school.slots.bitOf[slot]!;
       const afterLast = strict.map(({ open, dayRow }) => open[day]! & ~UP_TO_LAST[busy[dayRow + day]!]!);

@@ -7,17 +7,22 @@ import { uncountedOf } from '../rules/findConflicts';
 import type { Work } from '../work';
 import { distinct } from './lists';
 import { type Blocker, precheck } from './precheck';
-import { type Proof, provedShortfall, type SetTime } from './proof';
+import { type Proof, provedShortfall, type SetTime, type Shortfall } from './proof';
 import type { Bottleneck, Cause } from './reason';
 import { fixedTimesOfSchool, proveAround, searchProofs } from './searchProofs';
 
 const BOTTLENECKS_NAMED = 3;
 
+/** No timetable that falls so short scores more. In a small school a gap can cost less than the lessons behind it. */
+export const bestPoints = ({ unplaced, unplacedWithoutGaps }: Shortfall, required: number): number =>
+  Math.max(
+    (100 * (required - unplacedWithoutGaps)) / required,
+    (100 * (required - unplaced)) / required - SCORE_PENALTY.classGap,
+  );
+
 /** Whether the proofs show that no timetable of the school scores more, so that generating again cannot help. */
 export function* isProvedBest(data: SchoolData, { points, required }: Inspection): Work<boolean> {
-  const { unplaced, unplacedWithoutGaps } = provedShortfall(yield* searchProofs(data));
-  const pointsFor = (lost: number): number => (100 * (required - lost)) / required;
-  return points >= Math.max(pointsFor(unplacedWithoutGaps), pointsFor(unplaced) - SCORE_PENALTY.classGap);
+  return points >= bestPoints(provedShortfall(yield* searchProofs(data)), required);
 }
 
 /** Proofs that the timetable's pins leave no way to complete it without a gap. Their `times` are those pins. */

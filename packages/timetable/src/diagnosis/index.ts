@@ -1,6 +1,6 @@
-export { isProvedBest, provePins } from './causes';
+export { bestPoints, isProvedBest, provePins } from './causes';
 export { type Blocker, precheck } from './precheck';
 export * from './proof';
 export * from './reason';
 export * from './report';
-export { searchProofs } from './searchProofs';
+export { fixedTimesOfSchool, proveAround, searchProofs } from './searchProofs';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { inspect, precheck, searchProofs } from '@school-timetable/timetable';
+import { findGapsToAllow, inspect, precheck, searchProofs } from '@school-timetable/timetable';
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +36,8 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
   const isBlocked = blockers.length > 0;
   const search = useCallback(() => searchProofs(data), [data]);
   const proofs = useWork(useIsFocused() && !isBlocked ? search : null);
+  const tryGaps = useCallback(() => findGapsToAllow(data), [data]);
+  const gapsToAllow = useWork(useIsFocused() && proofs?.length ? tryGaps : null);
 
   const questions = questionsFor(target, active);
   const begin = (): void => (questions.length > 0 ? setAsking(true) : onStart({ pinned: [] }));
@@ -61,7 +63,12 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
       const findings = findingsOf(proofs, words.proof);
       return (
         <FindingList
-          header={<Banner tone="warning" message={t('generate.impossible')} />}
+          header={
+            <>
+              <Banner tone="warning" message={t('generate.impossible')} />
+              {!!gapsToAllow?.length && <Banner message={words.gapsToAllow(gapsToAllow).text} />}
+            </>
+          }
           groups={[{ title: t('report.proofs'), tone: 'warning', findings, shownAtFirst: 2 }]}
           onFollow={follow}
         />
