@@ -122,7 +122,7 @@ test('pasted rows are corrected, previewed, applied whole, and not added twice',
 
   await paste('Class,Subject,Lehrer,Hours', '007,Maths,1E2,4', '007,Art,AR1,2');
   await expect(shown(page, 'No column holds the teachers')).toBeVisible();
-  await button(page, /Columns$/).click();
+  await button(page, 'Say what the columns hold').click();
   await field(page, 'Column C · Lehrer').selectOption('Teacher');
   await button(page, 'Save').click();
   await apply(page);

@@ -5,7 +5,7 @@ export { describeBlockers, describeWeek } from './plan/describePlan';
 export type { NewId } from './plan/ids';
 export { type Outcome, type Plan, planImport } from './plan/planImport';
 export { readSource, refusalBySize, type Source } from './readSource';
-export { describeRemark, type Remark } from './remark';
+export { describeRemark, isAboutColumns, type Remark } from './remark';
 export { COLUMN_ROLES, type ColumnRole } from './sheets/headings';
 export { type Column, describeColumns, guessLayout, type Layout, layoutOfSheet } from './sheets/layout';
 export type { Sheet } from './sheets/sheet';

@@ -12,12 +12,21 @@ const exportWith = (cli, periods, ...options) => {
   cli.write('result.json', { lessons: periods.map((period) => ({ requirementId: 'q0', day: 0, period })) });
   return cli.run('export', 'school.json', 'result.json', ...options);
 };
-const sheetNames = (cli) => finish(readSource(readFileSync(cli.path('out.xlsx')))).sheets.map(({ name }) => name);
+const sheetsOf = (cli) => finish(readSource(readFileSync(cli.path('out.xlsx')))).sheets;
+const sheetNames = (cli) => sheetsOf(cli).map(({ name }) => name);
 
 describe('export', () => {
   test('writes the grids and the list of lessons', ({ cli }) => {
     expect(exportWith(cli, [1, 2], '--out', 'out.xlsx')).toMatchObject({ status: 0, stderr: '' });
     expect(sheetNames(cli)).toEqual(['Classes', 'Teachers', 'Lessons']);
+  });
+
+  test('keeps a long lesson whole', ({ cli }) => {
+    cli.write('sheet.csv', 'Class,Subject,Teacher,Hours,Lessons\n7A,Science,SC1,2,2');
+    cli.run('import', 'sheet.csv', '--out', 'school.json');
+    cli.run('generate', 'school.json', '--first', '--out', 'result.json');
+    expect(cli.run('export', 'school.json', 'result.json', '--out', 'out.xlsx').stderr).toBe('');
+    expect(sheetsOf(cli).at(-1).rows[1].cells.slice(1, 5)).toEqual(['1', '08:00', '10:00', '2']);
   });
 
   test('warns of what is wrong with the timetable, and still writes it', ({ cli }) => {

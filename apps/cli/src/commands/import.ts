@@ -24,7 +24,7 @@ Exit status: 0 when the file can be imported; 2 for a bad file or option.`;
 
 const refusal = (exchange: typeof Exchange, path: string, faults: readonly Exchange.Remark[]): Error => {
   const listed = bulleted(faults, (fault) => exchange.describeRemark('en', fault), MOST_LISTED);
-  const hint = faults.some(({ kind }) => /column|grid/i.test(kind)) ? ['--columns says what each column holds.'] : [];
+  const hint = faults.some(exchange.isAboutColumns) ? ['--columns says what each column holds.'] : [];
   return new Error([`${path} cannot be imported:`, ...listed, ...hint].join('\n'));
 };
 

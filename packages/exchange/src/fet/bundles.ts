@@ -1,6 +1,6 @@
-import type { Work } from '@school-timetable/timetable';
+import { groupBy, type Work } from '@school-timetable/timetable';
 
-import { addTo, distinct, groupedBy, memoised } from '../collections';
+import { addTo, distinct, memoised } from '../collections';
 import { createDisjointSets } from '../disjointSets';
 import { checkCount } from '../limits';
 import type { Activity } from './activities';
@@ -40,7 +40,7 @@ const common = (a: readonly Slot[], b: readonly Slot[]): Slot[] => {
 const sameStarts = ({ rules, byId }: Fet): Activity[][] =>
   rules.hard('ActivitiesSameStartingTime').flatMap((rule) => {
     const named = textsIn(rule, 'Activity_Id').flatMap((id) => byId.get(Number(id)) ?? []);
-    const lists = [...groupedBy(named, ({ length }) => length).values()];
+    const lists = [...groupBy(named, ({ length }) => length).values()];
     if (lists.length <= 1) rules.carry(rule);
     return lists;
   });
@@ -83,7 +83,7 @@ function* bundle(
   }
 
   const bundles: Bundle[] = [];
-  for (const activities of groupedBy(fet.activities, sets.rootOf).values()) {
+  for (const activities of groupBy(fet.activities, sets.rootOf).values()) {
     bundles.push({
       activities,
       classes: distinct(activities.flatMap(({ atoms }) => audienceOf(atoms).classes)),

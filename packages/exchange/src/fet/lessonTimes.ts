@@ -1,6 +1,6 @@
-import type { Work } from '@school-timetable/timetable';
+import { groupBy, type Work } from '@school-timetable/timetable';
 
-import { addTo, groupedBy } from '../collections';
+import { addTo } from '../collections';
 import type { Activity } from './activities';
 import type { Fet } from './context';
 import { kindOf } from './rules';
@@ -30,13 +30,13 @@ export const closedTo = (week: FetWeek, { starts, length }: Activity): Slot[] =>
   return week.open.filter((slot) => !covered.has(slot));
 };
 
-export const startsOutside = (week: FetWeek, length: number, closed: ReadonlySet<Slot>): Slot[] =>
+const startsOutside = (week: FetWeek, length: number, closed: ReadonlySet<Slot>): Slot[] =>
   week.startsOf(length).filter((start) => !slotsFrom(start, length).some((slot) => closed.has(slot)));
 
 /** Narrows each activity's `starts`. */
 export function* applyLessonTimes(fet: Fet): Work<void> {
   const { week, rules, byId } = fet;
-  const bySubject = groupedBy(fet.activities, ({ subject }) => subject);
+  const bySubject = groupBy(fet.activities, ({ subject }) => subject);
   const kinds = ['Activity', 'Activities', 'Subactivities'].flatMap((whose) =>
     ['StartingTime', 'StartingTimes', 'TimeSlots'].map((what) => `${whose}Preferred${what}`),
   );

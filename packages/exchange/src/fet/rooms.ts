@@ -1,6 +1,6 @@
-import type { Work } from '@school-timetable/timetable';
+import { groupBy, type Work } from '@school-timetable/timetable';
 
-import { addTo, groupedBy, memoised } from '../collections';
+import { addTo, memoised } from '../collections';
 import type { Activity } from './activities';
 import type { Fet } from './context';
 import { listIn, numberIn, type Tag, tagIn, textIn, textsIn } from './tree';
@@ -25,7 +25,7 @@ const findRoomRules = ({ rules, activities, byId }: Fet): Map<Activity, Tag[]> =
       for (const activity of pick(rule) ?? []) addTo(found, activity, rule);
     }
   };
-  const bySubject = groupedBy(activities, ({ subject }) => subject);
+  const bySubject = groupBy(activities, ({ subject }) => subject);
   const ofSubject = (rule: Tag): Activity[] => bySubject.get(textIn(rule, 'Subject')) ?? [];
   const tagged = (rule: Tag, among: readonly Activity[]): Activity[] => {
     const tag = textIn(rule, 'Activity_Tag');
@@ -41,7 +41,7 @@ const findRoomRules = ({ rules, activities, byId }: Fet): Map<Activity, Tag[]> =
     ['TeacherHome', 'Teacher', 'teachers'],
     ['StudentsSetHome', 'Students', 'students'],
   ] as const) {
-    const byOwner = groupedBy(homeless, (activity) => activity[field].length === 1 && activity[field][0]);
+    const byOwner = groupBy(homeless, (activity) => activity[field].length === 1 && activity[field][0]);
     apply(kind, (rule) => byOwner.get(textIn(rule, tag)));
   }
   return found;
@@ -79,7 +79,7 @@ export function* applyRooms(fet: Fet): Work<FetRooms> {
   const kindOfSubject = new Map<string, string>();
   const kinds = new Map<string, string>();
   const keyOf = (activity: Activity): string => JSON.stringify(choices.get(activity) ?? []);
-  for (const [subject, activities] of groupedBy(fet.activities, (activity) => activity.subject)) {
+  for (const [subject, activities] of groupBy(fet.activities, (activity) => activity.subject)) {
     const undecided = activities.filter(({ room }) => room === null);
     const rooms = choices.get(undecided[0]!) ?? [];
     const key = keyOf(undecided[0]!);

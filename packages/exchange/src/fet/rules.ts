@@ -1,4 +1,5 @@
-import { groupedBy } from '../collections';
+import { groupBy } from '@school-timetable/timetable';
+
 import type { Remark } from '../remark';
 import { type FetFile, isActive, numberIn, type Tag, tagIn } from './tree';
 
@@ -24,7 +25,7 @@ export const readRules = ({ root }: FetFile): Rules => {
   const all = ['Time_Constraints_List', 'Space_Constraints_List']
     .flatMap((list) => tagIn(root, list)?.children ?? [])
     .filter(isActive);
-  const hard = groupedBy(all.filter(isHard), kindOf);
+  const hard = groupBy(all.filter(isHard), kindOf);
   const carried = new Set(all.filter((rule) => kindOf(rule).startsWith('BasicCompulsory')));
   const dropped = new Set<Tag>();
   return {
@@ -34,7 +35,7 @@ export const readRules = ({ root }: FetFile): Rules => {
     leftBehind: () => {
       const left = all.filter((rule) => !carried.has(rule) || dropped.has(rule));
       const counted = (kind: Remark['kind'], rules: Tag[]): Remark[] =>
-        [...groupedBy(rules, kindOf)]
+        [...groupBy(rules, kindOf)]
           .sort(([, a], [, b]) => b.length - a.length)
           .map(([rule, { length }]) => ({ kind, values: { rule: labelOf(rule), count: length } }));
       return [

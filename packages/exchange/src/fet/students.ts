@@ -1,4 +1,6 @@
-import { distinct, groupedBy, memoised } from '../collections';
+import { groupBy } from '@school-timetable/timetable';
+
+import { distinct, memoised } from '../collections';
 import { checkCount } from '../limits';
 import { type FetFile, listIn, numberIn, type Tag, tagsIn, textIn } from './tree';
 
@@ -76,7 +78,7 @@ export const splitClass = (
   { sets }: Students,
 ): FetClass[] => {
   const kinds = distinct(audiences);
-  const parts = groupedBy(whole.atoms, (atom) => kinds.map((audience) => +audience.has(atom)).join(''));
+  const parts = groupBy([...whole.atoms], (atom) => kinds.map((audience) => +audience.has(atom)).join(''));
   if (parts.size === 1) return [whole];
   return [...parts.values()].map((atoms) => ({
     name: atoms[0]!,

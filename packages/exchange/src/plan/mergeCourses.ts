@@ -1,4 +1,4 @@
-import {
+import { groupBy,
   courseWithIds,
   findSplitFault,
   findTogetherMismatches,
@@ -9,7 +9,6 @@ import {
   type Work,
 } from '@school-timetable/timetable';
 
-import { groupedBy } from '../collections';
 import type { Incoming, IncomingCourse } from '../incoming';
 import { claimName } from '../names';
 import type { Remark } from '../remark';
@@ -83,7 +82,7 @@ export function* mergeCourses(
   ids: Ids,
   nameOf: (course: Requirement) => string,
 ): Work<MergedCourses> {
-  const free = groupedBy(existing, keyOf);
+  const free = groupBy(existing, keyOf);
   const courses: IncomingCourse[] = [];
   const matches: (Requirement | undefined)[] = [];
   for (const course of incoming.requirements) {

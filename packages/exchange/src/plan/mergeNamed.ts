@@ -1,4 +1,4 @@
-import {
+import { groupBy,
   defaultMaximum,
   LONGEST_NAME,
   lookAlikeKey,
@@ -14,7 +14,6 @@ import {
   type Work,
 } from '@school-timetable/timetable';
 
-import { groupedBy } from '../collections';
 import type { Incoming, Named } from '../incoming';
 import type { NamedType } from '../names';
 import { type Change, changedFields, type Changes, withStated } from './changes';
@@ -31,7 +30,7 @@ const matchByName = <Each extends NamedRecord>(
   const matches = new Map<string, Each>();
   for (const keyOf of existing.length > 0 ? [nameKey, lookAlikeKey] : []) {
     const matched = new Set(matches.values());
-    const free = groupedBy(
+    const free = groupBy(
       existing.filter((each) => !matched.has(each)),
       ({ name }) => keyOf(name),
     );

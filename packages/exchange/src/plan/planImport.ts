@@ -1,4 +1,4 @@
-import {
+import { groupBy,
   type Blocker,
   isSameWeek,
   lengthOf,
@@ -13,7 +13,6 @@ import {
 } from '@school-timetable/timetable';
 
 import type { Backup } from '../backup/writeBackup';
-import { groupedBy } from '../collections';
 import type { Incoming } from '../incoming';
 import { checkCount } from '../limits';
 import { type OnProgress, partOf } from '../progress';
@@ -80,7 +79,7 @@ function* newVersionsOf(
   existing: readonly TimetableVersion[],
   ids: Ids,
 ): Work<TimetableVersion[]> {
-  const byTime = groupedBy(existing, ({ createdAt }) => createdAt);
+  const byTime = groupBy(existing, ({ createdAt }) => createdAt);
   const added: TimetableVersion[] = [];
   for (const version of versions) {
     const match = byTime.get(version.createdAt)?.find(({ lessons }) => timesOf(lessons) === timesOf(version.lessons));

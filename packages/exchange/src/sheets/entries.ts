@@ -1,6 +1,5 @@
-import { lookAlikeKey, type Work } from '@school-timetable/timetable';
+import { groupBy, lookAlikeKey, type Work } from '@school-timetable/timetable';
 
-import { groupedBy } from '../collections';
 import { checkCount } from '../limits';
 import { listed, type Remark } from '../remark';
 import { isNoHours, looksLikeHours } from './cells';
@@ -49,7 +48,7 @@ export function* readEntries(sheet: Sheet, layout: Layout): Work<Entries> {
     if (isAmongHours && lines.some(({ row }) => looksLikeHours(row.cells[column] ?? '')))
       faults.push({ kind: 'gridHeadingMissing', values: { column: columnLetters(column) } });
   }
-  for (const columns of groupedBy(grid, (column) => lookAlikeKey(headings[column] ?? '')).values()) {
+  for (const columns of groupBy(grid, (column) => lookAlikeKey(headings[column] ?? '')).values()) {
     const [first, second] = columns.map(columnLetters);
     if (second) faults.push({ kind: 'columnTwice', values: { first: first!, second } });
   }

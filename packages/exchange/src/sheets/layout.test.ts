@@ -71,6 +71,7 @@ it.each([
   [['Teacher,Subject,A,B,A', 'MA1,Maths,4,4,5'], 'Columns C and E'],
   [['Class,Subject,Teacher,Lessons,Hours', '7A,Maths,MA1,4,3', '7A,Art,AR1,2,2'], 'Columns D and E'],
   [['Class,Subject,Teacher,Periods (fortnight)', '7A,Maths,MA1,8'], 'weekly hours'],
+  [['Day,Period,Class,Subject,Teacher', 'Monday,3,7A,Maths,MA1'], 'weekly hours'],
   [['Teacher,Subject,7A,7B', 'MA1,,4,4', 'AR1,Art,1,1'], 'Row 2: It has no subject'],
 ])('does not guess at %j', (rows, cause) => expect(read(rows).faults).toEqual([expect.stringContaining(cause)]));
 

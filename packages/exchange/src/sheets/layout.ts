@@ -1,6 +1,6 @@
-import { lookAlikeKey } from '@school-timetable/timetable';
+import { groupBy, lookAlikeKey } from '@school-timetable/timetable';
 
-import { distinct, groupedBy } from '../collections';
+import { distinct } from '../collections';
 import type { Remark } from '../remark';
 import { looksLikeHours } from './cells';
 import { findHeadingRow, headingsAt, isUnknownHeading } from './headingRow';
@@ -12,6 +12,7 @@ export type Layout = { sheet: number; headingRow: number; roles: readonly (Colum
 
 type Roles = (ColumnRole | null)[];
 
+const TIME_OF_DAY = /^(p[eé]riode?|hour|heure|horaire|lesson)$/i;
 const ROWS_SAMPLED = 500;
 /** A longer lesson is rare, so a column of such numbers counts lessons. */
 const LONGEST_USUAL_LESSON = 2;
@@ -20,7 +21,9 @@ const bodyOf = (rows: readonly Row[], headingRow: number): Row[] =>
   rows.slice(headingRow + 1, headingRow + 1 + ROWS_SAMPLED);
 
 const recognisedRoles = (texts: readonly (string | undefined)[]): Roles => {
-  const headings = texts.map(recogniseHeading);
+  // Beside "Day", "Period" says when a lesson is: the sheet is a timetable, and has no weekly hours.
+  const hasDays = texts.some((text) => /^(day|jour)$/i.test(text ?? ''));
+  const headings = texts.map((text) => (hasDays && TIME_OF_DAY.test(text ?? '') ? null : recogniseHeading(text)));
   const best = new Map<ColumnRole, number>();
   for (const each of headings) if (each) best.set(each.role, Math.min(each.rank, best.get(each.role) ?? Infinity));
   return headings.map((each) => (each && each.rank === best.get(each.role) ? each.role : null));
@@ -48,7 +51,7 @@ const findGrid = (headings: readonly (string | undefined)[], roles: Roles, body:
 /** Whether most classes are told apart only by their year, as "A" is. */
 const needYears = (classes: readonly (readonly [name?: string, year?: string])[]): boolean => {
   const named = classes.filter(([name]) => name);
-  const alike = [...groupedBy(named, ([name]) => lookAlikeKey(name!))];
+  const alike = [...groupBy(named, ([name]) => lookAlikeKey(name!))];
   const vague = alike.filter(
     ([name, each]) => name.length === 1 || distinct(each.flatMap(([, year]) => year || [])).length > 1,
   );

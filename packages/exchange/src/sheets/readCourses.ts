@@ -1,7 +1,7 @@
-import { LONGEST_NAME, lookAlikeKey, type SchoolData, type Work } from '@school-timetable/timetable';
+import { groupBy, LONGEST_NAME, lookAlikeKey, type SchoolData, type Work } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 
-import { groupedBy, memoised } from '../collections';
+import { memoised } from '../collections';
 import { createDisjointSets } from '../disjointSets';
 import type { Incoming, IncomingCourse } from '../incoming';
 import { type NamedType, tidyName } from '../names';
@@ -22,7 +22,7 @@ const SPREADSHEET_ERROR = /^#(REF!|N\/A|NAME\?|NOM\?|VALUE!|VALEUR!|DIV\/0!|NULL
 const joinTogether = (courses: IncomingCourse[], labels: readonly string[]): void => {
   const labelled = [...courses.keys()].filter((place) => labels[place]);
   let number = 0;
-  for (const places of groupedBy(labelled, (place) => lookAlikeKey(labels[place]!)).values()) {
+  for (const places of groupBy(labelled, (place) => lookAlikeKey(labels[place]!)).values()) {
     const sets = createDisjointSets<number | string>();
     const hasCommon = places.some((place) => courses[place]!.isCommon);
     for (const place of places) {
@@ -32,7 +32,7 @@ const joinTogether = (courses: IncomingCourse[], labels: readonly string[]): voi
       else for (const id of [classId, ...sharedWith]) sets.join(place, id);
     }
     const label = labels[places[0]!]!.slice(0, LONGEST_NAME.group);
-    [...groupedBy(places, sets.rootOf).values()]
+    [...groupBy(places, sets.rootOf).values()]
       .filter((set) => set.length > 1)
       .forEach((set, i) => {
         const togetherId = i === 0 ? label : `${label} #${++number}`;

@@ -1,7 +1,7 @@
 type Fields = Record<string, string | number | boolean | readonly (string | number)[]>;
 
 /** A field that holds a list is repeated. */
-export const tags = (fields: Fields): string =>
+const tags = (fields: Fields): string =>
   Object.entries(fields)
     .flatMap(([name, values]) => [values].flat().map((value) => `<${name}>${value}</${name}>\n`))
     .join('');

@@ -85,3 +85,6 @@ test.each(['=1+1', '+A1', '007', '1E2', '<b>&amp;"', 'constructor', '__proto__',
     expect(JSON.stringify(finish(readSource(bytes)).sheets.at(-1))).toContain(JSON.stringify(name));
   },
 );
+
+test('every fill has a pattern, as strict readers demand', async () =>
+  expect(strFromU8(unzipSync(await timetableWorkbook(timetable))['xl/styles.xml'])).not.toContain('<fill/>'));

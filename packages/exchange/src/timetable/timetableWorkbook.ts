@@ -1,5 +1,6 @@
+import { sayIn } from '@school-timetable/wording';
+
 import { workbookBytes } from '../xlsx/workbookBytes';
-import { HEADINGS } from './headings';
 import { gridTable, lessonTable, type Table, type Timetable } from './timetableTables';
 
 const GRID_COLUMN_WIDTH = 18;
@@ -16,14 +17,14 @@ const escaped = (text: string): string =>
 
 /** The whole school's grids for classes, teachers and rooms, and a flat list of lessons, as an .xlsx file. */
 export const timetableWorkbook = (timetable: Timetable): Promise<Uint8Array> => {
-  const names = HEADINGS[timetable.language].sheets;
+  const say = sayIn(timetable.language);
   const grids = (['class', 'teacher', 'room'] as const).map((type): Sheet => {
     const table = gridTable(timetable, type);
     const widths = table[0]!.map(() => GRID_COLUMN_WIDTH);
-    return { name: names[type], table, widths, headingRows: 2 };
+    return { name: say(`workbook.${type}`), table, widths, headingRows: 2 };
   });
   const list: Sheet = {
-    name: names.lessons,
+    name: say('workbook.lessons'),
     table: lessonTable(timetable),
     widths: LESSON_COLUMN_WIDTHS,
     headingRows: 1,

@@ -104,3 +104,14 @@ export const template = {
   common: 'All classes|Assembly|HD1|1',
   meeting: '-|Staff meeting|MA1 + SC1|1',
 };
+
+export const workbook = {
+  class: 'Classes',
+  teacher: 'Teachers',
+  room: 'Rooms',
+  lessons: 'Lessons',
+  headings: 'Day|Period|Start|End|Length|Classes|Subject|Group|Teachers|Room',
+  lunch: 'Lunch',
+  everyClass: 'All classes',
+  deletedCourse: 'Deleted course',
+};

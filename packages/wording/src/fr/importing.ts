@@ -116,3 +116,14 @@ export const template = {
   common: 'Toutes les classes|Assemblée|DI1|1',
   meeting: '-|Concertation|MA1 + SC1|1',
 };
+
+export const workbook = {
+  class: 'Classes',
+  teacher: 'Enseignants',
+  room: 'Salles',
+  lessons: 'Cours',
+  headings: 'Jour|Période|Début|Fin|Durée|Classes|Matière|Groupe|Enseignants|Salle',
+  lunch: 'Déjeuner',
+  everyClass: 'Toutes les classes',
+  deletedCourse: 'Cours supprimé',
+};

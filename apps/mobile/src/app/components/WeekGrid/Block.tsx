@@ -5,14 +5,20 @@ import type { Box, GridBlock, Look, Scale } from './look';
 import { Tile } from './Tile';
 
 /** In points, for one of the courses that share a block. */
-const LEAST_WIDTH = 52;
+const LEAST_WIDTH = { onScreen: 52, onPaper: 44 };
 const LEAST_HEIGHT = 14;
+
+/** Paper leaves nothing out, and three lines in a low tile would be too small to read. */
+const asOneText = ({ title, detail, note, ...ground }: Look): Look => ({
+  ...ground,
+  detail: [title, detail, note].filter(Boolean).join(' · '),
+});
 
 /** Side by side where there is room, and otherwise one above another. */
 const shareOut = (parts: readonly Look[], box: Box, { line, isPrinted }: Scale): { look: Look; box: Box }[] => {
-  const isAcross = box.width / line / parts.length >= LEAST_WIDTH;
+  const isAcross = box.width / line / parts.length >= (isPrinted ? LEAST_WIDTH.onPaper : LEAST_WIDTH.onScreen);
   const most = isAcross || isPrinted ? parts.length : Math.max(1, Math.floor(box.height / LEAST_HEIGHT));
-  const shown = parts.slice(0, most);
+  const shown = isPrinted && !isAcross && most > 1 ? parts.map(asOneText) : parts.slice(0, most);
   const hidden = parts.length - shown.length;
   const [width, height] = isAcross ? [box.width / shown.length, box.height] : [box.width, box.height / shown.length];
   return shown.map((look, i) => ({

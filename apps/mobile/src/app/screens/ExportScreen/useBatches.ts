@@ -16,7 +16,7 @@ export type Choice = { format: (typeof FORMATS)[number]; type: HolderType; ids: 
 export type Holder = { id: string; name: string };
 
 /** Those that were chosen and still exist, or else all. */
-export const holdersOf = (data: SchoolData, { type, ids }: Choice): readonly Holder[] => {
+const holdersOf = (data: SchoolData, { type, ids }: Choice): readonly Holder[] => {
   const wanted = new Set(ids);
   const chosen = data[LIST_OF[type]].filter(({ id }) => wanted.has(id));
   return chosen.length > 0 ? chosen : data[LIST_OF[type]];

@@ -7,14 +7,14 @@ import type { Exchange } from '../../../repositories/files';
 import { ListRow } from '../../components/ListRow';
 import { SearchList } from '../../components/SearchList';
 import { Sheet } from '../../components/Sheet';
-import { importing } from '../../translations/en';
+import { lostFields } from '../../translations/en';
 
 type Props = { exchange: Exchange; outcome: Outcome; type: RecordType; onClose: () => void };
 
 type Named = { id: string; name: string };
 type Item = { id: string } & Change<Named | Requirement>;
 
-const isWorded = (field: string): field is keyof typeof importing.fields => field in importing.fields;
+const isWorded = (field: string): field is keyof typeof lostFields => field in lostFields;
 
 /** Each record of a type that the import changes or adds. */
 export const ChangesSheet = ({ exchange, outcome, type, onClose }: Props): ReactElement => {
@@ -30,7 +30,7 @@ export const ChangesSheet = ({ exchange, outcome, type, onClose }: Props): React
   const detailOf = ({ before, after }: Item): string => {
     if (before) {
       const fields = exchange.changedFields(before, after).map(String).filter(isWorded);
-      return t('importing.changedFields', { fields: fields.map((field) => t(`importing.fields.${field}`)).join(', ') });
+      return t('importing.changedFields', { fields: fields.map((field) => t(`lostFields.${field}`)).join(', ') });
     }
     if ('name' in after) return '';
     const room = data.rooms.find(({ id }) => id === after.roomId)?.name;

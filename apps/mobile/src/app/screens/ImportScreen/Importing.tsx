@@ -69,15 +69,20 @@ export const Importing = ({ exchange, content, onLeave }: Props): ReactElement =
     if (await attempt(() => imports.apply(outcome!, into.data.school))) navigation.dispatch(showSection('Dashboard'));
     else setAppliedTo(undefined);
   };
+  const sheets = source?.kind === 'sheets' ? source.sheets : null;
   const footer = outcome ? (
     <>
       <ActionButton kind="main" label={t('importing.apply')} busy={busy} disabled={!!appliedTo} onPress={apply} />
       {cancel}
     </>
   ) : (
-    <ActionButton label={t('importing.again')} onPress={onLeave} />
+    <>
+      {sheets && plan.faults.some(exchange.isAboutColumns) && (
+        <ActionButton kind="main" label={t('importing.setColumns')} onPress={() => setIsSettingColumns(true)} />
+      )}
+      <ActionButton label={t('importing.again')} onPress={onLeave} />
+    </>
   );
-  const sheets = source?.kind === 'sheets' ? source.sheets : null;
   const hasVersions = source?.kind === 'school' && !!source.backup?.versions.length;
 
   return (

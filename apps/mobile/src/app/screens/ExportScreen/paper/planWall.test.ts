@@ -71,6 +71,16 @@ it('makes a double one tile, stacks groups, and spells out what it shortens', ()
   expect(key.replace(/[\u2068\u2069]/g, '').replace(/\s+/g, ' ')).toBe('PE = Physical Education · LOV = Ada Lovelace');
 });
 
+it('keeps a subject whole in a wide tile, and lets short names share a line', () => {
+  const base = buildSchool({ week: { periodsPerDay: 8 }, rows: [['7A', 'Science', 'T1', 3, 'L1']] });
+  const data = { ...base, requirements: [{ ...base.requirements[0], longLessons: [2], group: 'Science' }] };
+  const lessons = [buildLesson(data, 'q0', 0, 1, { length: 2 }), buildLesson(data, 'q0', 1, 1)];
+  expect(plan({ data, lessons }, 'class')[0].rows[0].tiles.map(({ lines }) => lines)).toEqual([
+    ['Science', 'T1, L1'],
+    ['Scie', 'T1', 'L1'],
+  ]);
+});
+
 it('never gives two names one short form', () => {
   const names = [
     'Year 7A',

@@ -36,7 +36,7 @@ const namesIn = ({ subjects, classes, teachers, rooms, requirements }: SchoolDat
   ...new Set(requirements.flatMap(({ group }) => group || [])),
 ];
 
-/** What a tile says, a name a line. The row's own class, teacher or room goes without saying. */
+/** What a tile says, its subject first. The row's own class, teacher or room goes without saying. */
 const namesOf = (t: TFunction, part: Part, type: Source['type']): string[] => {
   const others = {
     class: part.isCommon ? [t('lesson.everyClass')] : part.classes.map(({ name }) => name),
@@ -46,7 +46,7 @@ const namesOf = (t: TFunction, part: Part, type: Source['type']): string[] => {
   const listed = (names: string[]): string[] => (names.length > 2 ? [names[0]!, `+${names.length - 1}`] : names);
   return [
     part.subject?.name ?? t('lesson.deletedCourse'),
-    ...(part.group ? [part.group] : []),
+    ...(part.group && part.group !== part.subject?.name ? [part.group] : []),
     ...(['class', 'teacher', 'room'] as const).flatMap((other) => (other === type ? [] : listed(others[other]))),
   ];
 };
@@ -74,6 +74,18 @@ export function* planWall(
       .map((name) => `\u2068${forms.get(name)}\u2069\u00a0=\u00a0\u2068${name}\u2069`)
       .join('  ·  ');
 
+  /** The subject is whole where the tile is wide enough. The other names share lines where they can. */
+  const wordsOf = ([subject, ...others]: string[], width: number): { lines: string[]; names: string[] } => {
+    const isWhole = keeps(subject!, typeSize, width, 1);
+    const lines: string[] = [];
+    for (const form of others.map((name) => forms.get(name) ?? name)) {
+      const shared = `${lines.at(-1)}${form.startsWith('+') ? '' : ','} ${form}`;
+      if (lines.length > 0 && keeps(shared, typeSize, width, 1)) lines[lines.length - 1] = shared;
+      else lines.push(form);
+    }
+    return { lines: [isWhole ? subject! : forms.get(subject!)!, ...lines], names: isWhole ? others : [subject!, ...others] };
+  };
+
   const rowOf = (band: WallBand, name: string, blocks: readonly ShownBlock[]): WallRow & { names: string[] } => {
     const row = { name, tiles: [] as WallTile[], names: [] as string[] };
     let mostLines = 2;
@@ -82,20 +94,13 @@ export function* planWall(
       const columns = band.columns.filter((at) => at.day === day && at.period >= period && at.period < period + length);
       if (columns.length === 0) continue;
       const [{ x }, last] = [columns[0]!, columns.at(-1)!];
-      const texts = block.parts.map((part) => namesOf(t, part, type));
-      const lineCount = texts.flat().length;
+      const width = last.x + last.width - x;
+      const texts = block.parts.map((part) => wordsOf(namesOf(t, part, type), width));
+      const lineCount = texts.flatMap(({ lines }) => lines).length;
       let top = lane / lanes;
-      for (const [i, names] of texts.entries()) {
-        const height = names.length / lineCount / lanes;
-        const lines = names.map((each) => forms.get(each) ?? each);
-        row.tiles.push({
-          x,
-          width: last.x + last.width - x,
-          top,
-          height,
-          color: block.parts[i]!.subject?.color,
-          lines,
-        });
+      for (const [i, { lines, names }] of texts.entries()) {
+        const height = lines.length / lineCount / lanes;
+        row.tiles.push({ x, width, top, height, color: block.parts[i]!.subject?.color, lines });
         row.names.push(...names);
         top += height;
       }
