@@ -9,6 +9,7 @@ const bytesOf = (name) => `Uint8Array.from([${readFileSync(`${here}testing/sheet
 
 // The long texts make every step that works in pieces take several, with characters of all lengths across their ends.
 const SCRIPT = `
+  import 'intl-pluralrules'; // As the app does.
   import { finish, generate } from '@school-timetable/timetable';
   import { strToU8 } from 'fflate';
   import { layoutOfSheet, readSource, timetableWorkbook, writeBackup, writeTemplate } from './index';

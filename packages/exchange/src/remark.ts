@@ -17,7 +17,8 @@ export const refusalIn = (error: unknown): Remark[] => {
 };
 
 /** Whether saying what each column holds could put it right. */
-export const isAboutColumns = ({ kind }: Remark): boolean => /ColumnMissing$|^columnTwice$|^badGrid$|^gridHeading/.test(kind);
+export const isAboutColumns = ({ kind }: Remark): boolean =>
+  /ColumnMissing$|^columnTwice$|^badGrid$|^gridHeading/.test(kind);
 
 const LONGEST_QUOTED = 60;
 const MOST_LISTED = 10;

@@ -1,7 +1,8 @@
-import { groupBy,
+import {
   courseWithIds,
   findSplitFault,
   findTogetherMismatches,
+  groupBy,
   groupTogether,
   LONGEST_NAME,
   lookAlikeKey,

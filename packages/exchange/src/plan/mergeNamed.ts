@@ -1,5 +1,6 @@
-import { groupBy,
+import {
   defaultMaximum,
+  groupBy,
   LONGEST_NAME,
   lookAlikeKey,
   MAX_TEACHER_HOURS,

@@ -1,5 +1,6 @@
-import { groupBy,
+import {
   type Blocker,
+  groupBy,
   isSameWeek,
   lengthOf,
   type Lesson,

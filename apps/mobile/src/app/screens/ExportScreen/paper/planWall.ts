@@ -83,7 +83,10 @@ export function* planWall(
       if (lines.length > 0 && keeps(shared, typeSize, width, 1)) lines[lines.length - 1] = shared;
       else lines.push(form);
     }
-    return { lines: [isWhole ? subject! : forms.get(subject!)!, ...lines], names: isWhole ? others : [subject!, ...others] };
+    return {
+      lines: [isWhole ? subject! : forms.get(subject!)!, ...lines],
+      names: isWhole ? others : [subject!, ...others],
+    };
   };
 
   const rowOf = (band: WallBand, name: string, blocks: readonly ShownBlock[]): WallRow & { names: string[] } => {
