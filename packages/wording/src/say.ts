@@ -25,19 +25,28 @@ const start = (): i18n => {
     defaultNS: 'wording',
     lng: 'en',
     initAsync: false,
-    // Names are users' text, which is shown as it is.
-    interpolation: { escapeValue: false, skipOnVariables: true },
   });
   return started;
 };
 
-export const sayIn =
-  (lng: WordingLanguage): Say =>
-  (key, values = {}) => {
+const templates = new Map<string, string>();
+
+/** Looking a phrase up costs many times as much as filling it in, and a report may say one phrase thousands of times. */
+const templateFor = (lng: WordingLanguage, key: PhraseKey, count: number | undefined): string => {
+  const id = `${lng} ${key} ${count}`;
+  if (!templates.has(id)) {
     // An app's own i18next key types apply to every instance, so this one goes by `PhraseKey` instead.
     const translate = (instance ??= start()).t as unknown as (key: string, options: object) => string;
-    return translate(key, { lng, count: values.count, replace: values, nest: false });
-  };
+    templates.set(id, translate(key, { lng, count, skipInterpolation: true }));
+  }
+  return templates.get(id)!;
+};
+
+/** Names are users' text, which is shown as it is. */
+export const sayIn =
+  (lng: WordingLanguage): Say =>
+  (key, values = {}) =>
+    templateFor(lng, key, values.count).replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));
 
 export type Day = keyof Phrases['days'];
 

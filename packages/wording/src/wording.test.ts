@@ -36,16 +36,26 @@ test('a blocker names the teacher and the numbers, and leads to the record', () 
 test.each([
   ['noRoomOfType', 'Science needs a room of type lab, but the school has none. At least 3 lessons cannot be placed.'],
   ['roomOfWrongType', 'Science needs a room of type lab, but is set in Hall, which is not one.'],
-  ['roomsOverbooked', 'T1 and T2 need Lab for 4 hours, but it can hold 3 at the times when they are available.'],
-  ['commonShortOfSlots', 'The common courses Assembly and Choir have 3 hours, but 2 periods to go in.'],
-  ['teacherBesideCommon', 'T2 has 4 hours with single classes, but is left with 3 periods for them.'],
-  ['teachersShareSlots', 'T1 and T2 have 4 hours with 7A, but between them are available in only 3 periods.'],
-  ['daysCutShort', 'its days can hold 3, because none of its teachers is available on Monday period 1.'],
-  ['teachersOutOfReach', 'T2 has 1 hour with 7A, but is available in no period that can be reached without a gap.'],
-  ['periodsShortOfHours', 'on Monday period 1 and Tuesday period 1. Only T1 is available then, with 1 hour'],
-  ['periodShortOfTeachers', 'Monday period 1 needs a teacher for 2 classes (7A and 7B), but only 1 of their teachers'],
-  ['periodShortOfRooms', 'Monday period 1 needs a room for 2 classes (7A and 7B)'],
-  ['periodShortOfClasses', 'on Monday period 1 the 3 of them have only 7A and 7B to teach.'],
+  ['roomsOverbooked', 'Lab needs 4 periods for lessons. Only 3 are open to them.'],
+  ['teacherBesideCommon', 'T2 needs 5 periods for lessons. That includes Assembly for all classes'],
+  ['teachersShareSlots', '7A needs 4 periods for Maths for 7A and Art for 7A. They are taught by T1 and T2.'],
+  ['daysCutShort', 'Only 3 can be reached without a gap. The day ends early, since no lesson can be held on Monday'],
+  ['lateOnTwoDays', 'will take 2 days. To have no gap, 7A must fill 2 periods beforehand, but has 1 hour'],
+  ['periodsShortOfHours', 'on Monday period 1 and Tuesday period 1. All that can be held then is Maths for 7A'],
+  ['periodShortOfTeachers', 'on Monday period 1. Every lesson that they can have then needs the same teacher: T1.'],
+  ['periodShortOfRooms', 'needs the same room: Lab.'],
+  ['periodShortOfClasses', 'must teach on Monday period 1. They have only 2 classes to teach then: 7A and 7B.'],
+  ['teacherWantedTwice', 'French / German for 7A run together, but two of them need T1.'],
+  ['noPeriodOpenToAll', 'No period is open to French / German for 7A'],
+  ['noStretchLongEnough', 'Art for 7A needs 3 periods in a row'],
+  ['tooFewStretches', 'T1 needs 2 stretches of 3 periods for lessons. Only 1 fits between lunch, breaks and absences.'],
+  ['doublesOverDailyMaximum', 'their daily and days maximum leave room for 2.'],
+  ['fixedTimeClosed', 'Art for 7A is fixed at a time that is closed'],
+  [
+    'fixedTimesClash',
+    'Lessons that need T1 are fixed at the same time. Fixed times: Art for 7A on Monday period 1 and',
+  ],
+  ['fixedTimeForcesGap', 'has 2 hours of other lessons. Fixed time: Swimming for 7A on Monday period 4.'],
   ['weekTooThin', 'the week holds 6 of their 9 hours. At least 3 lessons cannot be placed without a gap.'],
 ])('the proof %s gives its cause, and what to change, in both languages', (kind, sentence) => {
   const data = impossibleSchools()[kind];
@@ -70,6 +80,23 @@ test('the report says why the promise does not hold, and what would help', () =>
   expect(words.gap(report.classGaps[1], report)).toMatchObject({
     text: '7B has a gap on Monday period 1.',
     cause: 'Maths for 7B can move there from Monday period 3.',
+  });
+});
+
+test('a lesson in conflict is not called unplaced', () => {
+  const lessons = lessonsOf(school, ['q1', 0, 1], ['q0', 0, 1], ['q2', 1, 1]);
+  const report = createReport(school, lessons);
+  const words = createWording('en', school, lessons);
+  expect(words.promise(report)).toBe('There are empty hours: 1 lesson is not placed and 1 lesson is in conflict.');
+  expect(words.unplaced(report.unplaced[0], report).text).toContain('1 hour is not placed');
+});
+
+test('a pin that forces a gap is named, and generating again is not advised', () => {
+  const lessons = [buildLesson(school, 'q1', 0, 2, { manual: true })];
+  const report = createReport(school, lessons, []);
+  expect(createWording('en', school, lessons).gap(report.classGaps[0], report)).toMatchObject({
+    cause: 'No timetable with this pin has every lesson and no gap: Maths for 7B on Monday period 2.',
+    advice: 'Move or unpin it.',
   });
 });
 

@@ -1,14 +1,22 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, linkSync, lstatSync, mkdirSync, readdirSync, symlinkSync } from 'node:fs';
+import { existsSync, linkSync, lstatSync, mkdirSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { buildSchool, judge, madeUpSchool, madeUpTimetable } from '@school-timetable/timetable/testing';
+import { DISCOMFORT_NAMES } from '@school-timetable/timetable';
+import {
+  buildSchool,
+  impossibleSchools,
+  judge,
+  madeUpSchool,
+  madeUpTimetable,
+} from '@school-timetable/timetable/testing';
 import { describe, expect } from 'vitest';
 
 import { PROGRAM, test } from '../testing/workspace';
 
 const EXAMPLE = fileURLToPath(new URL('../../../../examples/small-school.json', import.meta.url));
+const SECONDARY = EXAMPLE.replace('small-school', 'secondary-school');
 const school = madeUpSchool({ classes: 3, seed: 1 });
 const oneDay = { days: [0], periodsPerDay: 2 };
 
@@ -20,13 +28,21 @@ describe('generate', () => {
     expect(cli.read('out.json').lessons).toHaveLength(76);
   });
 
-  test('writes the score and report that an independent checker finds', ({ cli }) => {
-    cli.write('school.json', school);
-    expect(cli.run('generate', 'school.json', '--first', '--out', 'out.json')).toMatchObject({ status: 0, stderr: '' });
+  test('completes the secondary school, with the score and report that an independent checker and check find', ({
+    cli,
+  }) => {
+    expect(cli.run('generate', SECONDARY, '--first', '--out', 'out.json')).toMatchObject({ status: 0, stderr: '' });
     const result = cli.read('out.json');
-    const { broken, score, placed, required, discomfort, teacherGaps } = judge(school, result.lessons);
-    expect({ broken, score }).toEqual({ broken: [], score: 100 });
-    expect(result).toMatchObject({ format: 1, score, report: { placed, required, discomfort, teacherGaps, gaps: 0 } });
+    const judged = judge(JSON.parse(readFileSync(SECONDARY, 'utf8')), result.lessons);
+    const counts = Object.fromEntries(
+      ['placed', 'required', 'discomfort', ...DISCOMFORT_NAMES].map((name) => [name, judged[name]]),
+    );
+    expect(judged).toMatchObject({ broken: [], score: 100 });
+    expect(result).toMatchObject({ format: 1, score: 100, report: { ...counts, gaps: 0 } });
+    expect(JSON.parse(cli.run('check', SECONDARY, 'out.json', '--json').stdout)).toEqual({
+      score: 100,
+      ...result.report,
+    });
   });
 
   test('gives the same timetable for the same seed only', ({ cli }) => {
@@ -51,20 +67,14 @@ describe('generate', () => {
     expect(stdout).toMatch(/Unplaced lessons:\n.*Science.*\n.*Lab/);
   });
 
-  test('says how to try again when it found no way in time', ({ cli }) => {
-    expect(cli.run('generate', EXAMPLE, '--first').stdout).not.toContain('another --seed');
-    // Class A's 2 hours cannot fill the 5 periods before the assembly, which no proof says.
-    const unavailable = [1, 2, 3, 4, 5].map((period) => ({ day: 0, period }));
-    const rows = [
-      [null, 'Assembly', 'Head', 1],
-      ['A', 'Art', 'Teacher 1', 2],
-      ['B', 'Art', 'Teacher 2', 5],
-    ];
-    cli.write(
-      'school.json',
-      buildSchool({ week: { days: [0], periodsPerDay: 6 }, rows, teachers: { Head: { unavailable } } }),
-    );
-    expect(cli.run('generate', 'school.json').stdout).toMatch(/No way was found in time[^]*give another --seed/);
+  test('advises another seed only when it found no way in time, and free periods where they complete it', ({ cli }) => {
+    cli.write('school.json', madeUpSchool({ classes: 30, seed: 1, tightness: 1 }));
+    expect(cli.run('generate', 'school.json', '--seconds', '0.001').stdout).toContain('give another --seed');
+    cli.write('school.json', impossibleSchools().commonCourseTooLate);
+    const { stdout } = cli.run('generate', 'school.json', '--out', 'out.json');
+    expect(stdout).toContain('Allowing free periods for 7A and 7B would complete the timetable.');
+    expect(stdout).not.toMatch(/generate again/i);
+    expect(cli.read('out.json').gapsToAllow).toEqual(['7A', '7B']);
   });
 
   test('lists every class and teacher that blocks it, and writes nothing', ({ cli }) => {
@@ -99,6 +109,7 @@ describe('generate', () => {
     ['--seconds', '0'],
     ['--seconds', 'soon'],
     ['--fast'],
+    ['--improve'],
   ])('refuses the option %s %s', (option, { cli }) => {
     const { status, stderr } = cli.run('generate', EXAMPLE, ...option);
     expect(status).toBe(2);
@@ -141,6 +152,21 @@ describe('generate --from', () => {
     expect(moved.length).toBeLessThanOrEqual(4);
     expect(after.moves.map((move) => move.to)).toEqual(expect.arrayContaining(moved));
     expect(stdout).toContain('Mathematics for 7A moves from');
+    expect(after.changed.teacherIds).toContain(teacherId);
+  });
+
+  test('with --improve makes a timetable more comfortable around its pins, and says whose week changed', ({ cli }) => {
+    const { data, lessons } = madeUpTimetable({ classes: 3, seed: 1, wholeModel: true });
+    const pin = { ...lessons.find(({ length }) => length > 1), manual: true };
+    cli.write('school.json', data);
+    const isPin = ({ requirementId, day }) => requirementId === pin.requirementId && day === pin.day;
+    cli.write('before.json', { lessons: lessons.map((lesson) => (isPin(lesson) ? pin : lesson)) });
+    const { stdout } = cli.run('generate', 'school.json', '--from', 'before.json', '--improve', '--out', 'after.json');
+    const after = cli.read('after.json');
+    expect(judge(data, after.lessons)).toMatchObject({ broken: [], score: 100 });
+    expect(after.report.discomfort).toBeLessThan(judge(data, lessons).discomfort);
+    expect(after.lessons).toContainEqual(pin);
+    expect(stdout).toContain('need a new sheet');
   });
 
   const writeLongRepair = (cli) => {

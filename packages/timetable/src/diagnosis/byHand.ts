@@ -4,6 +4,7 @@ import { type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../comp
 import { type Cell, DAYS_A_WEEK } from '../entities/week';
 import type { Conflict } from '../rules';
 import { blocksOf, type Board, type BoardBlock, isFixed, isSameCell } from '../rules/board';
+import { leftToPlace } from '../rules/breaches';
 import { tryChange } from '../rules/trial';
 import type { GapReason, UnplacedReason } from './reason';
 import { before } from './survey';
@@ -20,10 +21,8 @@ const refusalOf = (
 
 /** The length of the shortest lesson that a bundle lacks. */
 const missingLength = (board: Board, bundle: Bundle): number => {
-  const lengths = bundle.kinds.flatMap(({ length, count }) => new Array<number>(count).fill(length));
-  for (const { length } of blocksOf(board, bundle))
-    if (lengths.includes(length)) lengths.splice(lengths.indexOf(length), 1);
-  return lengths.length > 0 ? Math.min(...lengths) : 1;
+  const lengths = bundle.kinds.map(({ length }) => length).sort((a, b) => a - b);
+  return lengths.find((length) => leftToPlace(bundle, length, blocksOf(board, bundle)).count > 0) ?? 1;
 };
 
 const startsFreeFor = (

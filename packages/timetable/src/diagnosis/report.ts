@@ -53,8 +53,13 @@ export function* composeReport(
       .flatMap((place) => inspection.conflictsOfLesson.get(place) ?? []);
     if (conflict && missing === 0) return { kind: 'inConflict', conflict };
     waiting.add(bundle);
+    // What a search has just left out rarely has a place, and there may be thousands to try.
+    const cause = bottlenecks && (yield* causeOf(bundle));
+    if (cause?.kind === 'impossible') return cause;
     const place = findPlace(board, bundle);
-    return place?.opensGap === false ? place : ((yield* causeOf(bundle)) ?? place ?? listRefusals(board, bundle));
+    return place?.opensGap === false
+      ? place
+      : (cause ?? (yield* causeOf(bundle)) ?? place ?? listRefusals(board, bundle));
   }
 
   function* explainGap(gap: ClassCell): Work<GapReason> {

@@ -1,5 +1,6 @@
 import { filled } from '../compile';
 import type { Work } from '../work';
+import { distinct } from './lists';
 
 /** Counts steps, and says when about a millisecond's worth has been spent. */
 export type Pace = (steps: number) => boolean;
@@ -29,6 +30,8 @@ export function* findShortages<Place, Item extends Claim<Place>>(
   const takers = new Map<Place, number[]>();
   /** By claim. One that a failed search has reached can never move again. */
   const stuckIn = filled<Shortage<number> | null>(claims.length, null);
+  /** The places that only such claims hold, each with one of them. */
+  const closedBy = new Map<Place, number>();
   const seenIn = filled(claims.length, 0);
   let search = 0;
   let steps = 0;
@@ -54,6 +57,7 @@ export function* findShortages<Place, Item extends Claim<Place>>(
     if (stuckIn[claim]) return false;
     if (takeFreePlaces(claim, 1) === 0) return true;
     return claims[claim]!.options.some((place) => {
+      if (closedBy.has(place)) return makeWay(closedBy.get(place)!, met, seenPlaces);
       const taken = takers.get(place)!;
       if (seenPlaces.has(place) || taken.includes(claim)) return false;
       seenPlaces.add(place);
@@ -64,13 +68,15 @@ export function* findShortages<Place, Item extends Claim<Place>>(
     });
   };
 
-  const giveUp = (met: number[], missing: number): void => {
-    const joined = [...new Set(met.map((claim) => stuckIn[claim] ?? { claims: [claim], missing: 0 }))];
+  const giveUp = (met: number[], seenPlaces: Set<Place>, missing: number): void => {
+    seenPlaces.forEach((place) => closedBy.set(place, met[0]!));
+    const joined = distinct(met.map((claim) => stuckIn[claim] ?? { claims: [claim], missing: 0 }));
     const group = joined.reduce((a, b) => (b.claims.length > a.claims.length ? b : a));
     group.missing = joined.reduce((total, other) => total + other.missing, missing);
-    for (const other of joined) if (other !== group) group.claims.push(...other.claims);
-    for (const claim of group.claims) stuckIn[claim] = group;
-    steps += 2 * group.claims.length;
+    const moving = joined.flatMap((other) => (other === group ? [] : other.claims));
+    group.claims.push(...moving);
+    for (const claim of moving.concat(group.claims[0]!)) stuckIn[claim] = group;
+    steps += 4 * (met.length + moving.length);
   };
 
   for (let claim = 0; claim < claims.length; claim++) {
@@ -79,10 +85,10 @@ export function* findShortages<Place, Item extends Claim<Place>>(
       if (pace(steps + 2)) yield;
       steps = 0;
       if (wanted === 0) break;
-      const met: number[] = [];
+      const [met, seenPlaces] = [[] as number[], new Set<Place>()];
       search++;
-      if (makeWay(claim, met, new Set())) wanted--;
-      else giveUp(met, wanted);
+      if (makeWay(claim, met, seenPlaces)) wanted--;
+      else giveUp(met, seenPlaces, wanted);
     } while (!stuckIn[claim]);
   }
   return [...new Set(stuckIn)].flatMap((group) =>

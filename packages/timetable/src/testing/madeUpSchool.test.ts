@@ -19,6 +19,12 @@ describe('a made-up school', { timeout: 60_000 }, () => {
     },
   );
 
+  it.each([1, 6, 30, 300])('with the whole model and %i classes is valid, and has a perfect timetable', (classes) => {
+    const { data, lessons } = madeUpTimetable({ classes, seed: 1, wholeModel: true });
+    expect(schoolDataSchema.parse(data)).toEqual(data);
+    expect((classes > 30 ? inspect : judge)(data, lessons).score).toBe(100);
+  });
+
   it('is still so with 1,000 classes', () => {
     const { data, lessons } = madeUpTimetable({ classes: 1000, seed: 1 });
     expect(schoolDataSchema.parse(data).classes).toHaveLength(1000);
