@@ -1,6 +1,6 @@
 export * from './chains';
 export * from './changes';
-export { type Edit, type Effect, effectBetween } from './effect';
+export { compareEffects, type Edit, type Effect, effectBetween } from './effect';
 export { blockersAt, type FillList, fillList, verdictsForUnplaced } from './fill';
 export * from './freeAt';
 export * from './history';

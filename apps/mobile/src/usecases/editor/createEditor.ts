@@ -31,7 +31,7 @@ import { versionDataOf } from '../views/versionData';
 import { afterDeletions } from './afterDeletions';
 import { createSaving } from './createSaving';
 import type { EditorState, Note, OpenSheet } from './editorState';
-import { goalOf, type Hand, handWithPlaced, handWithUnplaced, isSameCell, type Unplaced } from './hand';
+import { goalOf, type Hand, handWithPlaced, handWithUnplaced, isSameCell, type Unplaced, verdictOn } from './hand';
 import { placeOfMoves, viewShowing } from './whereToLook';
 
 /** All that the user can do to one version on the timetable screen. No action ever changes its identity. */
@@ -51,6 +51,7 @@ export type Editor = {
   /** In the whole school, `id` says whose row the cell is in. */
   press: (cell: Cell, id?: string) => void;
   lift: (cell: Cell, id?: string) => void;
+  aim: (cell: Cell | null) => void;
   /** Puts the lesson in hand down, to start in a cell, or lets go of it. */
   drop: (cell: Cell | null) => void;
   pickUp: (index: number) => void;
@@ -75,7 +76,7 @@ type Dependencies = Pick<DataServices, 'state' | 'versions'> & {
 export const blocksAt = (blocks: readonly ShownBlock[], { day, period }: Cell): ShownBlock[] =>
   blocks.filter((block) => block.day === day && period >= block.period && period < block.period + block.length);
 
-const AT_REST = { hand: null, sheet: null, note: null, chosen: null };
+const AT_REST = { hand: null, aimed: null, sheet: null, note: null, chosen: null };
 
 export const createEditor = (dependencies: Dependencies, first: TimetableVersion): Editor => {
   const { state: app, versions, pacer, histories } = dependencies;
@@ -131,7 +132,7 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
   const hold = (held: Hand | null): void => {
     const goal = held && goalOf(held);
     const hand = held && { ...held, chains: goal && ('seeking' as const) };
-    set({ hand, sheet: null, note: null });
+    set({ hand, aimed: null, sheet: null, note: null });
     if (!hand || !goal) return;
     const isWanted = (): boolean => get().hand === hand;
     void pacer.nextTurn().then(async () => {
@@ -174,7 +175,7 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
   const drop = (cell: Cell | null): void => {
     const { hand } = get();
     if (!hand) return;
-    const verdict = hand.verdicts.find((each) => isSameCell(each.cell, cell));
+    const verdict = verdictOn(hand, cell);
     if (verdict?.kind === 'refused') hold({ ...hand, refused: verdict });
     else if (verdict && 'edit' in verdict) apply(verdict.edit);
     else set(AT_REST);
@@ -218,6 +219,10 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
       if (!block) return;
       set(lookingAt(view));
       pickUp(block.index);
+    },
+    aim: (cell) => {
+      const aimed = verdictOn(get().hand, cell);
+      if (aimed !== get().aimed) set({ aimed });
     },
     drop,
     pickUp,

@@ -6,6 +6,7 @@ import type {
   Move,
   SchoolData,
   TimetableVersion,
+  Verdict,
   View,
 } from '@school-timetable/timetable';
 
@@ -13,7 +14,7 @@ import type { Hand } from './hand';
 
 export type OpenSheet =
   | { name: 'lesson' | 'fill' | 'free'; cell: Cell }
-  | { name: 'choose' | 'chains' | 'unplaced' | 'problems' | 'repair' | 'improve' | 'report' };
+  | { name: 'choose' | 'offers' | 'chains' | 'unplaced' | 'problems' | 'repair' | 'improve' | 'report' };
 
 /** What was just done or pointed out. */
 export type Note =
@@ -41,6 +42,8 @@ export type EditorState = {
   chosen: Cell | null;
 
   hand: Hand | null;
+  /** On the cell that the lesson in hand is being dragged over. */
+  aimed: Verdict | null;
   sheet: OpenSheet | null;
   note: Note | null;
 };

@@ -2,6 +2,7 @@ import {
   blockAt,
   type Cell,
   type ChainGoal,
+  compareEffects,
   type Edit,
   type Lesson,
   type SchoolData,
@@ -26,7 +27,18 @@ export type Hand = Unplaced & {
 
 export const isSameCell = (a: Cell, b: Cell | null | undefined): boolean => a.day === b?.day && a.period === b.period;
 
-export const fitsSomewhere = ({ verdicts }: Hand): boolean => verdicts.some((verdict) => 'edit' in verdict);
+type Offer = Extract<Verdict, { edit: Edit }>;
+
+const isOffer = (verdict: Verdict): verdict is Offer => 'edit' in verdict;
+
+export const fitsSomewhere = ({ verdicts }: Hand): boolean => verdicts.some(isOffer);
+
+/** The moves and swaps that are legal, best first. */
+export const offersOf = ({ verdicts }: Hand): Offer[] =>
+  verdicts.filter(isOffer).sort((a, b) => compareEffects(a.edit.effect, b.edit.effect));
+
+export const verdictOn = (hand: Hand | null, cell: Cell | null): Verdict | null =>
+  hand?.verdicts.find((each) => isSameCell(each.cell, cell)) ?? null;
 
 export const handWithPlaced = (data: SchoolData, lessons: readonly Lesson[], index: number, view: View): Hand => {
   const { day, period, length } = blockAt(data, lessons, index);

@@ -36,6 +36,7 @@ type Props = {
   onPressCell: (cell: Cell, id: string) => void;
   /** Without it, nothing can be dragged. */
   onLift?: (cell: Cell, id: string) => void;
+  onAim: (cell: Cell | null) => void;
   onDrop: (cell: Cell | null) => void;
 };
 
@@ -49,7 +50,7 @@ const range = (from: number, to: number): number[] =>
 
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
-  const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onDrop } = props;
+  const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onAim, onDrop } = props;
   const { line } = useTheme();
   const isWeek = days.length > 1;
   const leftWidth = width > 600 && rows.some(({ name }) => name.length > 6) ? 132 : 68;
@@ -144,7 +145,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
         return <RowHeading key={id} id={id} name={name} trouble={troubleOf(id)} row={row} onPress={onPressRow} />;
       })}
     >
-      <DragLayer trackAt={trackAt} onTap={tap} onDrop={onDrop} viewport={viewport} scale={SCALE}>
+      <DragLayer trackAt={trackAt} onTap={tap} onAim={onAim} onDrop={onDrop} viewport={viewport} scale={SCALE}>
         <View style={{ width: layout.width, height: contentHeight }}>
           {daysInSight.map((day) => (
             <DayLines key={day.day} {...day} />

@@ -37,14 +37,15 @@ type Props = GridContent & {
   leastRowHeight?: number;
   /** Scrolled into sight whenever it is a new object. */
   revealed?: Cell | null;
-  /** With these two, blocks can be held and dragged. */
+  /** With these, blocks can be held and dragged. */
   onLift?: (cell: Cell) => void;
+  onAim?: (cell: Cell | null) => void;
   onDrop?: (cell: Cell | null) => void;
 };
 
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, width, height, onPressDay, rowHeight: fixedHeight, leastRowHeight = TOUCH, ...rest } = props;
-  const { revealed, onLift, onDrop, ...content } = rest;
+  const { revealed, onLift, onAim, onDrop, ...content } = rest;
   const dayRowHeight = onPressDay ? TOUCH : DAY_ROW_HEIGHT;
   const sightHeight = height - dayRowHeight;
   const fillingHeight = Math.floor(rowHeightToFill(week, sightHeight));
@@ -89,6 +90,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
               hasButtons
               trackAt={() => track}
               onTap={tap}
+              onAim={onAim}
               onDrop={onDrop}
               viewport={viewport}
               scale={layout.scale}

@@ -17,7 +17,7 @@ const ROW_WITH_ROOM = 52;
 
 const OneWeek = ({ view }: { view: View }): ReactElement => {
   const { t } = useTranslation();
-  const { press, lift, drop } = useEditor();
+  const { press, lift, aim, drop } = useEditor();
   const data = useData();
   const lessons = useLessons();
   const hand = useEditorState((state) => state.hand);
@@ -34,6 +34,7 @@ const OneWeek = ({ view }: { view: View }): ReactElement => {
       revealed={chosen}
       onPressCell={(...cell) => isSecondTap() || press(...cell)}
       onLift={isLocked ? undefined : lift}
+      onAim={aim}
       onDrop={drop}
     />
   );
@@ -46,7 +47,7 @@ const rememberedById = (contentOf: (id: string) => WeekContent): typeof contentO
 
 const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
   const { t } = useTranslation();
-  const { press, lift, drop, jump, open } = useEditor();
+  const { press, lift, aim, drop, jump, open } = useEditor();
   const data = useData();
   const lessons = useLessons();
   const hand = useEditorState((state) => state.hand);
@@ -76,6 +77,7 @@ const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
       onPressPeriod={(cell) => open({ name: 'free', cell })}
       onPressCell={(...cell) => isSecondTap() || press(...cell)}
       onLift={isLocked ? undefined : lift}
+      onAim={aim}
       onDrop={drop}
     />
   );

@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { fitsSomewhere, type Hand } from '../../../usecases/editor/hand';
 import { ActionButton } from '../../components/ActionButton';
 import { Bar, BarGap } from './Bar';
-import { useEditor, useWords } from './editorContext';
+import { useEditor, useEditorState, useWords } from './editorContext';
+
+const PLAIN = { kind: 'bare', tone: 'plain' } as const;
 
 const sentenceOf = (t: TFunction, words: Wording, hand: Hand): string => {
   const { requirementId, length, from, refused, chains } = hand;
@@ -18,36 +20,37 @@ const sentenceOf = (t: TFunction, words: Wording, hand: Hand): string => {
   return `${t(from ? 'timetable.moving' : 'timetable.placing', { lesson })} ${where}`;
 };
 
+const Actions = ({ hand }: { hand: Hand }): ReactElement => {
+  const { t } = useTranslation();
+  const { open, remove } = useEditor();
+  const { from, chains } = hand;
+  const isSeeking = chains === 'seeking';
+  if (isSeeking || chains?.length) {
+    const onPress = (): void => open({ name: 'chains' });
+    return <ActionButton {...PLAIN} icon="swap" label={t('timetable.makeRoom')} busy={isSeeking} onPress={onPress} />;
+  }
+  return (
+    <>
+      {from && <ActionButton {...PLAIN} icon="delete" label={t('timetable.remove')} onPress={() => remove(from.index)} />}
+      {fitsSomewhere(hand) && (
+        <ActionButton {...PLAIN} icon="star" label={t('timetable.offers')} onPress={() => open({ name: 'offers' })} />
+      )}
+    </>
+  );
+};
+
+/** While a lesson is dragged, it says what dropping it there would do. */
 export const HandBar = ({ hand }: { hand: Hand }): ReactElement => {
   const { t } = useTranslation();
-  const { open, remove, drop } = useEditor();
+  const { drop } = useEditor();
   const words = useWords();
-  const { from, refused, chains } = hand;
-  const tone = refused ? 'danger' : 'accent';
+  const aimed = useEditorState((state) => (state.aimed?.kind === 'current' ? null : state.aimed));
+  const tone = (aimed ?? hand.refused)?.kind === 'refused' ? 'danger' : 'accent';
   return (
-    <Bar sentence={sentenceOf(t, words, hand)} tone={tone} wash={tone}>
-      {chains?.length ? (
-        <ActionButton
-          kind="bare"
-          tone="plain"
-          icon="swap"
-          label={t('timetable.makeRoom')}
-          busy={chains === 'seeking'}
-          onPress={() => open({ name: 'chains' })}
-        />
-      ) : (
-        from && (
-          <ActionButton
-            kind="bare"
-            tone="plain"
-            icon="delete"
-            label={t('timetable.remove')}
-            onPress={() => remove(from.index)}
-          />
-        )
-      )}
+    <Bar sentence={aimed ? `${words.verdict(aimed)}.` : sentenceOf(t, words, hand)} tone={tone} wash={tone}>
+      <Actions hand={hand} />
       <BarGap />
-      <ActionButton kind="bare" tone="plain" label={t('common.cancel')} onPress={() => drop(null)} />
+      <ActionButton {...PLAIN} label={t('common.cancel')} onPress={() => drop(null)} />
     </Bar>
   );
 };

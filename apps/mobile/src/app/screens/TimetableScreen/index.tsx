@@ -4,11 +4,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createEditor, type Editor } from '../../../usecases/editor/createEditor';
-import { ActionButton } from '../../components/ActionButton';
-import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useActiveVersion, useServices, useVersions } from '../../stores';
+import { NoTimetable } from '../VersionsScreen/NoTimetable';
 import { EditorScope } from './editorContext';
 import { LostVersions } from './Notices';
 import { Workspace } from './Workspace';
@@ -38,7 +37,7 @@ const VersionPage = ({ version, params }: { version: TimetableVersion; params: P
   );
 };
 
-export const TimetableScreen = ({ route: { params }, navigation }: ScreenProps<'Timetable'>): ReactElement => {
+export const TimetableScreen = ({ route: { params } }: ScreenProps<'Timetable'>): ReactElement => {
   const { t } = useTranslation();
   const active = useActiveVersion();
   const version = useVersions().find(({ id }) => id === params?.versionId) ?? active;
@@ -46,9 +45,7 @@ export const TimetableScreen = ({ route: { params }, navigation }: ScreenProps<'
   return (
     <Page title={t('sections.Timetable')}>
       <LostVersions />
-      <NothingYet icon="timetable" title={t('timetable.noVersion')} hint={t('timetable.noVersionHint')}>
-        <ActionButton kind="main" label={t('generate.start')} onPress={() => navigation.navigate('Generate')} />
-      </NothingYet>
+      <NoTimetable icon="timetable" hint={t('timetable.noVersionHint')} />
     </Page>
   );
 };

@@ -55,6 +55,7 @@ export const timetable = {
   swap: 'Swap',
   blocked: 'Blocked',
   leavesGap: 'opens gap',
+  offers: 'Best places',
   makeRoom: 'Make room',
   seeking: 'Looking for moves that make room…',
   noChain: 'No short chain of moves was found to make room.',
@@ -77,11 +78,15 @@ export const timetable = {
   improving: 'Looking for a more comfortable week. Pinned lessons stay where they are.',
   improves: 'Discomfort: {{from}} now, {{to}} after. Score: {{before}} now, {{after}} after. Pinned lessons stay.',
   noBetter: 'Nothing better was found',
-  noBetterHint: 'Fewer pins, or generating again, would leave more room.',
+  noBetterHint: 'The timetable stays as it is.',
+  noBetterAroundPins: 'Pinned lessons were left where they are. Unpinning some would leave more room.',
+  worse: 'What gets worse',
+  better: 'What gets better',
+  left: 'What would be left',
+  nothingWorse: 'Nothing gets worse.',
   repairing: 'Looking for the fewest changes…',
   repairsAll: 'This leaves no conflict and no empty hour. Score: {{before}} now, {{after}} after.',
-  repairsSome:
-    'This leaves no conflict, but {{remaining}}. Generating again may do better. Score: {{before}} now, {{after}} after.',
+  repairsSome: 'This still leaves {{remaining}}. Score: {{before}} now, {{after}} after.',
 };
 
 export const wholeSchool = {

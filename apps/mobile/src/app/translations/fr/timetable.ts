@@ -57,6 +57,7 @@ export const timetable: typeof en.timetable = {
   swap: 'Échange',
   blocked: 'Bloqué',
   leavesGap: 'crée un trou',
+  offers: 'Meilleurs choix',
   makeRoom: 'Faire de la place',
   seeking: 'Recherche de déplacements qui font de la place…',
   noChain: 'Aucune courte suite de déplacements n’a été trouvée.',
@@ -81,11 +82,16 @@ export const timetable: typeof en.timetable = {
   improves:
     'Inconfort : {{from}} maintenant, {{to}} ensuite. Score : {{before}} maintenant, {{after}} ensuite. Les cours épinglés restent en place.',
   noBetter: 'Rien de mieux n’a été trouvé',
-  noBetterHint: 'Moins de cours épinglés, ou une nouvelle génération, laisserait plus de liberté.',
+  noBetterHint: 'L’emploi du temps reste tel quel.',
+  noBetterAroundPins: 'Les cours épinglés sont restés en place. En désépingler laisserait plus de liberté.',
+  worse: 'Ce qui se dégrade',
+  better: 'Ce qui s’améliore',
+  left: 'Ce qui resterait',
+  nothingWorse: 'Rien ne se dégrade.',
   repairing: 'Recherche de la solution qui change le moins…',
   repairsAll: 'Il ne restera ni conflit ni heure creuse. Score : {{before}} maintenant, {{after}} ensuite.',
   repairsSome:
-    'Il ne restera aucun conflit, mais {{remaining}}. Générer à nouveau peut faire mieux. Score : {{before}} maintenant, {{after}} ensuite.',
+    'Il restera {{remaining}}. Score : {{before}} maintenant, {{after}} ensuite.',
 };
 
 export const wholeSchool: typeof en.wholeSchool = {

@@ -52,14 +52,16 @@ const Carried = ({ drag, scale }: { drag: Drag; scale: Scale }): ReactElement =>
 
 type Props = Pick<TouchAreaProps, 'onTap' | 'hasButtons' | 'children'> & {
   trackAt: (point: Point) => Track | null;
-  /** With the cell where the lesson would start, or null off the grid. A lesson that is only held is not dropped. */
+  /** With the cell where the lesson would start, or null off the grid. */
+  onAim?: (cell: Cell | null) => void;
+  /** Likewise. A lesson that is only held is not dropped. */
   onDrop: (cell: Cell | null) => void;
   viewport: Viewport;
   scale: Scale;
 };
 
 /** Lets the blocks under it be dragged. A drag redraws only the carried block, and scrolls at the edges. */
-export const DragLayer = ({ trackAt, onDrop, viewport, scale, children, ...taps }: Props): ReactElement => {
+export const DragLayer = ({ trackAt, onAim, onDrop, viewport, scale, children, ...taps }: Props): ReactElement => {
   const [shown, setShown] = useState<Drag | null>(null);
   // A drop can come before the last move is drawn.
   const latest = useRef<Drag>(null);
@@ -72,11 +74,12 @@ export const DragLayer = ({ trackAt, onDrop, viewport, scale, children, ...taps 
       const point = drag && viewport.nudge(drag.point);
       if (drag && point && point !== drag.point) latest.current = { ...drag, point };
       setShown(latest.current);
+      if (latest.current) onAim?.(landingOf(latest.current));
       frame = requestAnimationFrame(follow);
     };
     frame = requestAnimationFrame(follow);
     return () => cancelAnimationFrame(frame);
-  }, [hasMoved, viewport]);
+  }, [hasMoved, viewport, onAim]);
 
   const lift = (point: Point): void => {
     latest.current = grab(trackAt(point), point);

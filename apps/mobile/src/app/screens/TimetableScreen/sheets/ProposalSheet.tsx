@@ -1,11 +1,15 @@
 import {
   type Changes,
   changesBetween,
+  composeReport,
+  DISCOMFORT_NAMES,
+  type Effect,
   effectBetween,
   inspect,
   type Inspection,
   isStale,
   type Lesson,
+  type Report,
   type SchoolData,
   type Work,
 } from '@school-timetable/timetable';
@@ -17,22 +21,32 @@ import { ActionButton } from '../../../components/ActionButton';
 import { Banner } from '../../../components/Banner';
 import { changeGroups } from '../../../components/changeGroups';
 import { FindingList } from '../../../components/FindingList';
+import { ListRow } from '../../../components/ListRow';
 import { NothingYet } from '../../../components/NothingYet';
+import { emptyHourGroups, hasFindings } from '../../../components/QualityReport/reportGroups';
 import { useWork } from '../../../stores';
+import { useWording } from '../../../translations/useWording';
 import { useData, useEditor, useEditorState, useLessons, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';
 import { Remark } from './Remark';
 
 type Kind = 'repair' | 'improve';
-type Preview = { before: Inspection; after: Inspection; changes: Changes; effect: ReturnType<typeof effectBetween> };
+type Preview = { before: Inspection; after: Report; changes: Changes; effect: Effect };
 
 function* preview(data: SchoolData, lessons: readonly Lesson[], proposed: readonly Lesson[]): Work<Preview> {
-  const after = inspect(data, proposed);
+  const after = yield* composeReport(data, proposed);
   yield;
   const changes = changesBetween(data, lessons, proposed);
   yield;
   return { before: inspect(data, lessons), after, changes, effect: effectBetween(data, lessons, proposed) };
 }
+
+/** The part of an effect that is for the worse, or the part that is for the better. */
+const partOf = (effect: Effect, isWorse: boolean): Effect => ({
+  ...effect,
+  ...Object.fromEntries(DISCOMFORT_NAMES.map((name) => [name, effect[name] > 0 === isWorse ? effect[name] : 0])),
+  ...(isWorse ? { gapsClosed: 0 } : { gapsOpened: 0, pinsMoved: 0, roomTooSmall: false }),
+});
 
 const outcomeOf = (t: TFunction, kind: Kind, { before, after }: Preview): ReactElement => {
   const scores = { before: before.score, after: after.score };
@@ -41,6 +55,7 @@ const outcomeOf = (t: TFunction, kind: Kind, { before, after }: Preview): ReactE
     return <Banner tone="accent" icon="check" message={message} />;
   }
   const remaining = [
+    after.conflicts.length > 0 && t('timetable.conflicts', { count: after.conflicts.length }),
     after.missing > 0 && t('timetable.unplaced', { count: after.missing }),
     after.classGaps.length > 0 && t('timetable.gaps', { count: after.classGaps.length }),
   ].filter(Boolean);
@@ -68,6 +83,7 @@ export const ProposalSheet = ({ kind, proposed, waiting }: Props): ReactElement 
   const data = useData();
   const lessons = useLessons();
   const words = useWords();
+  const wordsAfter = useWording(proposed, data);
   const isForOtherWeek = useEditorState(({ version }) => isStale(version, data.school));
   const start = useCallback(() => preview(data, lessons, proposed!), [data, lessons, proposed]);
   const found = useWork(proposed ? start : null);
@@ -77,16 +93,22 @@ export const ProposalSheet = ({ kind, proposed, waiting }: Props): ReactElement 
   const body = (): ReactElement => {
     if (!found) return waiting;
     if (kind === 'improve' && !isWorthApplying) {
-      return <NothingYet icon="check" title={t('timetable.noBetter')} hint={t('timetable.noBetterHint')} />;
+      const hint = t(lessons.some(({ manual }) => manual) ? 'timetable.noBetterAroundPins' : 'timetable.noBetterHint');
+      return <NothingYet icon="check" title={t('timetable.noBetter')} hint={hint} />;
     }
-    const effect = words.effect({ moves, effect: found.effect });
+    const [worse, better] = [true, false].map((isWorse) => words.effect({ moves, effect: partOf(found.effect, isWorse) }));
     const header = (
       <>
         {outcomeOf(t, kind, found)}
-        <Remark>{`${words.repair({ moves })} ${effect && `${effect}.`}`.trim()}</Remark>
+        <Remark>{words.repair({ moves }) + (worse || moves.length === 0 ? '' : ` ${t('timetable.nothingWorse')}`)}</Remark>
+        {!!worse && <ListRow tone="warning" icon="warning" title={t('timetable.worse')} detail={worse} />}
+        {!!better && <ListRow tone="accent" icon="check" title={t('timetable.better')} detail={better} />}
       </>
     );
-    return <FindingList header={header} groups={moves.length > 0 ? changeGroups(t, words, data, found.changes) : []} />;
+    const changes = moves.length > 0 ? changeGroups(t, words, data, found.changes) : [];
+    const [first, ...others] = emptyHourGroups(t, wordsAfter, found.after).filter(hasFindings);
+    const left = first ? [{ ...first, section: t('timetable.left') }, ...others] : [];
+    return <FindingList header={header} groups={[...changes, ...left]} />;
   };
   const footer = (
     <ActionButton

@@ -1,3 +1,4 @@
+import type { Edit } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ import { FillSheet } from './FillSheet';
 import { FreeSheet } from './FreeSheet';
 import { ImproveSheet } from './ImproveSheet';
 import { LessonSheet } from './LessonSheet';
+import { OffersSheet } from './OffersSheet';
 import { ProblemsSheet } from './ProblemsSheet';
 import { RepairSheet } from './RepairSheet';
 import { UnpinAll } from './UnpinAll';
@@ -36,10 +38,8 @@ const ReportSheet = (): ReactElement => {
   );
 };
 
-const ChainsSheet = (): ReactElement | null => {
+const ChainsSheet = ({ chains }: { chains: Edit[] | 'seeking' }): ReactElement => {
   const { t } = useTranslation();
-  const chains = useEditorState(({ hand }) => hand?.chains);
-  if (!chains) return null;
   return (
     <EditorSheet title={t('timetable.makeRoom')}>
       <Chains chains={chains === 'seeking' ? undefined : chains} />
@@ -51,6 +51,7 @@ export const Sheets = (): ReactElement | null => {
   const { t } = useTranslation();
   const sheet = useEditorState((state) => state.sheet);
   const view = useEditorState((state) => state.view);
+  const hand = useEditorState((state) => (state.sheet ? state.hand : null));
   switch (sheet?.name) {
     case undefined:
       return null;
@@ -76,8 +77,10 @@ export const Sheets = (): ReactElement | null => {
       return <RepairSheet />;
     case 'improve':
       return <ImproveSheet />;
+    case 'offers':
+      return hand && <OffersSheet hand={hand} />;
     case 'chains':
-      return <ChainsSheet />;
+      return hand?.chains ? <ChainsSheet chains={hand.chains} /> : null;
     case 'report':
       return <ReportSheet />;
   }
