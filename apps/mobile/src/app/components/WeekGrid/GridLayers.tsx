@@ -53,6 +53,7 @@ const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
               key={`${block.day} ${block.period} ${lane}`}
               parts={block.parts}
               icons={block.icons}
+              isLong={block.length > 1}
               box={{ ...box, x: box.x + (lane * box.width) / lanes, width: box.width / lanes }}
               scale={scale}
               time={ownTimeOf(block)}

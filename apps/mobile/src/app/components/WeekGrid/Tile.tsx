@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { inkOn } from '../../styles/contrast';
 import { type Theme, useTheme } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon';
-import { fitTexts, LINE_HEIGHT } from './fitTexts';
+import { fitsOnLine, fitTexts, LINE_HEIGHT } from './fitTexts';
 import type { Box, Look, Scale } from './look';
 import { frameOf } from './shapes';
 
@@ -19,31 +19,53 @@ const LINES = [
 const SMALLEST_TYPE = 8.5;
 const CORNER_ICON = 10;
 const MIDDLE_ICON = 15;
+/** A lower tile has one line, beside its icons. */
+const TWO_LINES = 27;
 
 export const paintOf = (theme: Theme, { color, wash, ink }: Look): { ground: string | undefined; ink: string } => ({
   ground: color ?? (wash && theme.wash[wash]),
   ink: color ? inkOn(color) : theme.ink[ink ?? wash ?? 'plain'],
 });
 
-type Props = { look: Look & { time?: string }; box: Box; scale: Scale; icons?: readonly IconName[] };
+const onOneLine = ({ title, detail, icon }: Look, size: number, width: number): Look => {
+  const both = [title, detail].filter(Boolean).join(' · ');
+  return { icon, title: fitsOnLine(both, size, width) ? both : title };
+};
+
+type Props = {
+  look: Look & { time?: string };
+  box: Box;
+  scale: Scale;
+  icons?: readonly IconName[];
+  /** Its words run upwards, as on a book's spine. */
+  isTurned?: boolean;
+};
 
 /** A look in its box. The platform sets the words, because SVG text neither wraps nor joins Arabic letters on phones. */
-export const Tile = ({ look, box, scale, icons = [] }: Props): ReactElement => {
-  const { ground, ink } = paintOf(useTheme(), look);
+export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): ReactElement => {
+  const { ground, ink } = paintOf(useTheme(), whole);
   const { isPrinted, line, text: zoom } = scale;
-  const paddingTop = icons.length > 0 && box.height < 72 * zoom ? CORNER_ICON : 0;
+  const [across, down] = isTurned ? [box.height, box.width] : [box.width, box.height];
+  const isLow = !isPrinted && down < TWO_LINES * zoom;
+  const areIconsBeside = isLow || isTurned;
+  const paddingRight = (areIconsBeside ? icons.length * CORNER_ICON * zoom : 0) + 1;
+  const paddingTop = !areIconsBeside && icons.length > 0 && down < 72 * zoom ? CORNER_ICON : 0;
+  const width = across / line - paddingRight - 2;
+  const look: Props['look'] = isLow ? onOneLine(whole, LINES[0].onScreen * zoom, width) : whole;
   const parts = LINES.filter(({ part }) => look[part]);
   const fitted = fitTexts(
     parts.map(({ part, onScreen, onPaper }) => ({
       text: look[part]!,
       size: isPrinted ? (look.color ? onPaper : Math.min(onPaper, 11)) : onScreen * zoom,
     })),
-    { width: box.width / line - 3, height: box.height / line - paddingTop - (look.icon ? MIDDLE_ICON : 0) - 2 },
+    { width, height: down / line - paddingTop - (look.icon ? MIDDLE_ICON : 0) - 2 },
     isPrinted ? 0 : SMALLEST_TYPE,
   );
   const boldPart = isPrinted ? look.color && 'title' : 'detail';
+  const middle = { x: box.x + (box.width - across) / 2, y: box.y + (box.height - down) / 2 };
+  const frame = frameOf({ ...middle, width: across, height: down });
   return (
-    <View style={[styles.tile, { ...frameOf(box), paddingTop, backgroundColor: ground }]}>
+    <View style={[styles.tile, isTurned && styles.turned, { ...frame, paddingTop, paddingRight, backgroundColor: ground }]}>
       {look.icon && <Icon name={look.icon} size={MIDDLE_ICON} color={ink} />}
       {parts.map(({ part }, i) => {
         const { size, lines } = fitted[i]!;
@@ -73,7 +95,8 @@ export const Tile = ({ look, box, scale, icons = [] }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingHorizontal: 1 },
+  tile: { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingLeft: 1 },
+  turned: { transform: [{ rotate: '-90deg' }] },
   plain: { maxWidth: '100%', textAlign: 'center', fontWeight: '500' },
   bold: { maxWidth: '100%', textAlign: 'center', fontWeight: '700' },
   icons: { position: 'absolute', top: 2, right: 2, flexDirection: 'row' },

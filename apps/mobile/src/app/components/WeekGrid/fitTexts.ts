@@ -92,11 +92,13 @@ export const fitTexts = (
   return fitted.map(({ size, lines }) => ({ size, lines }));
 };
 
+export const fitsOnLine = (text: string, size: number, width: number): boolean =>
+  wordsOf(text).reduce((sum, { withSpace }) => sum + withSpace, 0) <= (STEP * width) / size;
+
 /** As much of the text as should fit on one line, ending in an ellipsis if that is not all. */
 export const cutToLine = (text: string, size: number, width: number): string => {
-  const room = (STEP * width) / size;
-  if (wordsOf(text).reduce((sum, { withSpace }) => sum + withSpace, 0) <= room) return text;
-  let left = room - emsOf('M');
+  if (fitsOnLine(text, size, width)) return text;
+  let left = (STEP * width) / size - emsOf('M');
   const kept = [...text].filter((letter) => (left -= emsOfLetter(letter)) >= 0);
   return `${kept.join('').trimEnd()}…`;
 };

@@ -44,7 +44,7 @@ const Carried = ({ drag, scale }: { drag: Drag; scale: Scale }): ReactElement =>
     <View aria-hidden style={styles.layer}>
       {target && <View style={[styles.target, frameOf(target), { borderColor: ink.plain }]} />}
       <View style={[styles.carried, { width, height, transform }]}>
-        <Block parts={block.parts} box={{ x: 0, y: 0, width, height }} scale={scale} />
+        <Block parts={block.parts} box={{ x: 0, y: 0, width, height }} scale={scale} isLong={height > width} />
       </View>
     </View>
   );

@@ -13,7 +13,8 @@ import { StyleSheet, View as Box } from 'react-native';
 import { blocksAt } from '../../../../usecases/editor/createEditor';
 import { ActionButton } from '../../../components/ActionButton';
 import { Banner } from '../../../components/Banner';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, type Remark } from '../../../components/ListRow';
+import { SectionTitle } from '../../../components/SectionTitle';
 import { subjectNameOf, traitsOf } from '../../../components/WeekGrid';
 import { detailLine } from '../../../records/detailLine';
 import { MARGIN } from '../../../styles/metrics';
@@ -21,10 +22,11 @@ import { useData, useEditor, useEditorState, useIsLocked, useLessons, useWords }
 import { EditorSheet } from './EditorSheet';
 import { UnpinAll } from './UnpinAll';
 
+type Named = { id: string; name: string };
 type Props = { block: ShownBlock; view: View };
 
 /** Each course that runs in the block, with the weeks that it is in. */
-const Courses = ({ block, view }: Props): ReactElement[] => {
+const Courses = ({ block, view }: Props): ReactElement => {
   const { t } = useTranslation();
   const { jump } = useEditor();
   const { school } = useData();
@@ -34,39 +36,46 @@ const Courses = ({ block, view }: Props): ReactElement[] => {
   const times = `${periodTimes(school, period, day).start}–${periodTimes(school, period + length - 1, day).end}`;
   const facts = detailLine(times, ...traitsOf(t, block).map(({ text }) => text));
 
-  return allParts.map((part, place) => {
-    const { index, lesson, subject, group, classes, teachers, room, isCommon, isRoomTooSmall } = part;
-    const holder = (type: HolderType, { id, name }: { id: string; name: string }): ReactElement | false =>
-      (id !== view.id || isWholeSchool) && (
-        <ListRow
-          key={id}
-          icon={type}
-          title={name}
-          remark={
-            type === 'room' && isRoomTooSmall ? { text: t('timetable.roomTooSmall'), tone: 'warning' } : undefined
-          }
-          value={t('timetable.showWeek')}
-          leadsOn
-          onPress={() => jump({ type, id }, { day, period }, words.block(lesson.requirementId, length))}
-        />
-      );
-    // Courses that run together mostly share their classes, which are then listed once.
-    const newClasses = classes.filter(
-      (each) => !allParts.slice(0, place).some((other) => other.classes.includes(each)),
+  const holder = (type: HolderType, { id, name }: Named, remark?: Remark): ReactElement | false =>
+    (id !== view.id || isWholeSchool) && (
+      <ListRow
+        key={id}
+        icon={type}
+        title={name}
+        remark={remark}
+        value={t('timetable.showWeek')}
+        leadsOn
+        onPress={() => jump({ type, id }, { day, period }, words.block(allParts[0]!.lesson.requirementId, length))}
+      />
     );
-    return (
-      <Fragment key={index}>
-        <ListRow
-          color={subject?.color}
-          title={detailLine(subjectNameOf(t, part), group)}
-          detail={place === 0 ? facts : undefined}
-        />
-        {!isCommon && newClasses.map((schoolClass) => holder('class', schoolClass))}
-        {teachers.map((teacher) => holder('teacher', teacher))}
-        {room && holder('room', room)}
-      </Fragment>
-    );
-  });
+  const classes = [...new Set(allParts.flatMap((part) => (part.isCommon ? [] : part.classes)))];
+  const classRows = classes.map((schoolClass) => holder('class', schoolClass));
+  // Courses that run together hold their classes jointly, so those come after them all.
+  const isAlone = allParts.length === 1;
+  const tooSmall: Remark = { text: t('timetable.roomTooSmall'), tone: 'warning' };
+
+  return (
+    <>
+      {allParts.map((part, place) => (
+        <Fragment key={part.index}>
+          <ListRow
+            color={part.subject?.color}
+            title={detailLine(subjectNameOf(t, part), part.group)}
+            detail={place === 0 ? facts : undefined}
+          />
+          {isAlone && classRows}
+          {part.teachers.map((teacher) => holder('teacher', teacher))}
+          {part.room && holder('room', part.room, part.isRoomTooSmall ? tooSmall : undefined)}
+        </Fragment>
+      ))}
+      {!isAlone && classRows.some(Boolean) && (
+        <>
+          <SectionTitle>{t('compare.classes')}</SectionTitle>
+          {classRows}
+        </>
+      )}
+    </>
+  );
 };
 
 const Actions = ({ block: { index, isFixed, isPinned, conflicts } }: Pick<Props, 'block'>): ReactElement => {
