@@ -1,6 +1,26 @@
 import type { Locator, Page } from '@playwright/test';
+import type { Lesson, SchoolData } from '@school-timetable/timetable';
 
-import { button, cell } from './steps';
+import type { Account } from './account';
+import { LAPTOP } from './browser';
+import { type SeededSchool, seedSchool } from './seed';
+import { button, cell, enterSchool } from './steps';
+
+export const SIZES = [
+  ['on a phone', {}],
+  ['on a laptop', LAPTOP],
+] as const;
+
+type Timetable = { data: SchoolData; lessons: Lesson[]; fields?: Parameters<SeededSchool['addVersion']>[1] };
+
+/** Signs in to a school with one version, and ends on its timetable. */
+export const enterTimetable = async (page: Page, account: Account, timetable: Timetable): Promise<SeededSchool> => {
+  const school = await seedSchool(account, timetable.data);
+  await school.addVersion(timetable.lessons, timetable.fields);
+  await enterSchool(page, account, school);
+  await button(page, 'View timetable').click();
+  return school;
+};
 
 export const DAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 

@@ -194,6 +194,7 @@ test('without Pro a locked version has to be unlocked first', async ({ page, acc
   await expect(shown(page, 'Ready to generate')).toBeVisible();
   await expect(button(page, 'Generate')).toBeDisabled();
   await button(page, 'Unlock').click();
+  await button(page.getByRole('alertdialog'), 'Unlock').click();
   await expect(shown(page, 'This replaces “Version 1”.')).toBeVisible();
   await expect(button(page, 'Generate')).toBeEnabled();
 });

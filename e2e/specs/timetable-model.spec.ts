@@ -13,7 +13,7 @@ import {
   shown,
   test,
 } from '../harness';
-import { dragOver, gridLabels, schoolCell } from '../harness/timetable';
+import { dragOver, enterTimetable, gridLabels, schoolCell, SIZES } from '../harness/timetable';
 
 const LONG_NAME = 'Environmental Systems and Societies with Fieldwork and Laboratory Practice';
 const PLAIN = buildSchool({
@@ -55,23 +55,14 @@ const LESSONS = [
   buildLesson(SCHOOL, 'q6', 0, 2),
 ];
 
-const enter = async (page, account, { data = SCHOOL, lessons = LESSONS, fields = {} } = {}) => {
-  const school = await seedSchool(account, data);
-  await school.addVersion(lessons, fields);
-  await enterSchool(page, account, school);
-  await button(page, 'View timetable').click();
-  return school;
-};
+const enter = (page, account, changes = {}) => enterTimetable(page, account, { data: SCHOOL, lessons: LESSONS, ...changes });
 const sheet = (page) => page.getByRole('dialog');
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const expectDay = (page, day, subjects) =>
   expect.poll(async () => (await gridLabels(page))[day].map((label) => label.split(',')[0])).toEqual(subjects);
 const tileOf = (page, title) => page.getByText(title, { exact: true }).locator('..').boundingBox();
 
-for (const [size, options] of [
-  ['on a phone', {}],
-  ['on a laptop', LAPTOP],
-]) {
+for (const [size, options] of SIZES) {
   const isPhone = options !== LAPTOP;
   test.describe(size, () => {
     test.use(options);
@@ -103,6 +94,13 @@ for (const [size, options] of [
       for (const text of ['French · Set 1', 'Teacher 2', 'German · Set 2', 'Teacher 3', 'Annex', '09:50–10:35']) {
         await expect(shown(sheet(page), text)).toBeVisible();
       }
+    });
+
+    test('each course of a crowded block is named', async ({ page, account }) => {
+      await goPro(account);
+      await enter(page, account, madeUpTimetable({ classes: 6, seed: 7, wholeModel: true }));
+      const [, ...together] = Object.values(await gridLabels(page)).flat().find((label) => /(.* \+ ){2}/.test(label)).match(/^([^,]+).*? \+ ([^,]+).*? \+ ([^,]+)/);
+      for (const subject of together) await expect(shown(page, subject).first()).toBeVisible();
     });
 
     test('a lesson is dragged and pinned, and undo goes to it after a change of data', async ({ page, account }) => {

@@ -1,8 +1,8 @@
 import { unpackLessons } from '@school-timetable/api';
 import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
 
-import { button, cell, enterSchool, expect, field, openSection, seedSchool, shown, test } from '../harness';
-import { chooseView, gridLabels } from '../harness/timetable';
+import { button, cell, expect, field, openSection, shown, test } from '../harness';
+import { chooseView, enterTimetable, gridLabels } from '../harness/timetable';
 
 const SCHOOL = buildSchool({
   week: { days: [0, 1], periodsPerDay: 4 },
@@ -18,13 +18,7 @@ const SCHOOL = buildSchool({
 /** On Monday 7A has Maths, Art and Music, and 7B has French, Maths and Sport. Tuesday is free. */
 const LESSONS = SCHOOL.requirements.map(({ id }, i) => buildLesson(SCHOOL, id, 0, (i % 3) + 1));
 
-const enter = async (page, account, { data = SCHOOL, lessons = LESSONS, fields = {} } = {}) => {
-  const school = await seedSchool(account, data);
-  await school.addVersion(lessons, fields);
-  await enterSchool(page, account, school);
-  await button(page, 'View timetable').click();
-  return school;
-};
+const enter = (page, account, changes = {}) => enterTimetable(page, account, { data: SCHOOL, lessons: LESSONS, ...changes });
 const sheet = (page) => page.getByRole('dialog');
 const act = async (page, period, action) => {
   await cell(page, 'Monday', period).click();
@@ -225,6 +219,7 @@ test('a locked version is read-only until it is unlocked', async ({ page, accoun
   await button(page, 'Close').click();
 
   await button(page, 'Unlock').click();
+  await button(page.getByRole('alertdialog'), 'Unlock').click();
   await act(page, 2, 'Remove');
   await expect(button(page, '2 unplaced')).toBeVisible();
 });
