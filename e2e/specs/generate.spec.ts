@@ -149,6 +149,22 @@ test('an impossible school is explained before and after generating anyway', asy
   await expect(button(page, 'Add room')).toBeVisible();
 });
 
+test('where only the no-gap rule is in the way, it names the class to allow free periods', async ({
+  page,
+  account,
+}) => {
+  const unavailable = [0, 1, 2, 3, 4].map((day) => ({ day, period: 1 }));
+  await enter(
+    page,
+    account,
+    buildSchool({ rows: [['7A', 'Maths', 'Teacher 1', 2]], teachers: { 'Teacher 1': { unavailable } } }),
+  );
+  await expect(button(page, /^Allowing free periods for 7A/)).toBeVisible();
+  await button(page, 'Generate anyway').click();
+  await expect(field(page, 'Lessons placed: 2 of 2')).toBeVisible({ timeout: 60_000 });
+  await expect(button(page, /^Allowing free periods for 7A/)).toBeVisible();
+});
+
 test('a line of the report leads to its place in the timetable', async ({ page, account }) => {
   const data = school({
     rows: [['7B', 'Art', 'Teacher 5', 1, 'Studio']],

@@ -55,7 +55,8 @@ const LESSONS = [
   buildLesson(SCHOOL, 'q6', 0, 2),
 ];
 
-const enter = (page, account, changes = {}) => enterTimetable(page, account, { data: SCHOOL, lessons: LESSONS, ...changes });
+const enter = (page, account, changes = {}) =>
+  enterTimetable(page, account, { data: SCHOOL, lessons: LESSONS, ...changes });
 const sheet = (page) => page.getByRole('dialog');
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 const expectDay = (page, day, subjects) =>
@@ -99,7 +100,10 @@ for (const [size, options] of SIZES) {
     test('each course of a crowded block is named', async ({ page, account }) => {
       await goPro(account);
       await enter(page, account, madeUpTimetable({ classes: 6, seed: 7, wholeModel: true }));
-      const [, ...together] = Object.values(await gridLabels(page)).flat().find((label) => /(.* \+ ){2}/.test(label)).match(/^([^,]+).*? \+ ([^,]+).*? \+ ([^,]+)/);
+      const [, ...together] = Object.values(await gridLabels(page))
+        .flat()
+        .find((label) => /(.* \+ ){2}/.test(label))
+        .match(/^([^,]+).*? \+ ([^,]+).*? \+ ([^,]+)/);
       for (const subject of together) await expect(shown(page, subject).first()).toBeVisible();
     });
 

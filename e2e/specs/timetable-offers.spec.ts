@@ -24,7 +24,10 @@ const SWAP = /^Swap with Art for 7A · Adds 4 days with a lone lesson/;
 
 const sheet = (page) => page.getByRole('dialog');
 const awayOn = (...cells) =>
-  buildSchool({ ...sketch, teachers: { 'Teacher 1': { unavailable: cells.map(([day, period]) => ({ day, period })) } } });
+  buildSchool({
+    ...sketch,
+    teachers: { 'Teacher 1': { unavailable: cells.map(([day, period]) => ({ day, period })) } },
+  });
 const previewRepair = async (page) => {
   await button(page, /^\d conflicts?$/).click();
   await button(page, 'Repair').click();
@@ -65,7 +68,10 @@ for (const [size, options] of SIZES) {
     }
 
     test('Repair says what gets worse, and who needs a new sheet', async ({ page, account }) => {
-      await enterTimetable(page, account, { data: awayOn([0, 2], [0, 3], [0, 4], [1, 2], [1, 3], [1, 4]), lessons: LESSONS });
+      await enterTimetable(page, account, {
+        data: awayOn([0, 2], [0, 3], [0, 4], [1, 2], [1, 3], [1, 4]),
+        lessons: LESSONS,
+      });
       await previewRepair(page);
       await expect(shown(page, /^This leaves no conflict and no empty hour/)).toBeVisible();
       await expect(shown(page, 'What gets worse').locator('..')).toContainText('lone lesson');

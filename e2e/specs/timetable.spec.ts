@@ -18,7 +18,8 @@ const SCHOOL = buildSchool({
 /** On Monday 7A has Maths, Art and Music, and 7B has French, Maths and Sport. Tuesday is free. */
 const LESSONS = SCHOOL.requirements.map(({ id }, i) => buildLesson(SCHOOL, id, 0, (i % 3) + 1));
 
-const enter = (page, account, changes = {}) => enterTimetable(page, account, { data: SCHOOL, lessons: LESSONS, ...changes });
+const enter = (page, account, changes = {}) =>
+  enterTimetable(page, account, { data: SCHOOL, lessons: LESSONS, ...changes });
 const sheet = (page) => page.getByRole('dialog');
 const act = async (page, period, action) => {
   await cell(page, 'Monday', period).click();

@@ -1,8 +1,7 @@
 import type { Finding } from '@school-timetable/wording';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Follow } from '../navigation/useFollow';
 import { MARGIN } from '../styles/metrics';
@@ -71,6 +70,9 @@ const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement =>
   );
 };
 
+/** A screenful comes over a few frames, so that none is long. */
+const ROWS_AT_ONCE = 6;
+
 type Props = { groups: FindingGroup[]; header?: ReactElement; onFollow?: Follow };
 
 type Row = { key: string; group: FindingGroup } & (
@@ -110,13 +112,14 @@ export const FindingList = ({ groups, header, onFollow }: Props): ReactElement =
     );
   };
   return (
-    <FlashList
+    <FlatList
       data={groups.flatMap((group) => rowsOf(group, opened[group.title]))}
       ListHeaderComponent={header}
       keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={{ disabled: true }}
-      drawDistance={120}
+      initialNumToRender={ROWS_AT_ONCE}
+      maxToRenderPerBatch={ROWS_AT_ONCE}
+      updateCellsBatchingPeriod={16}
+      windowSize={3}
       renderItem={({ item }) => renderRow(item)}
     />
   );

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
 import { type Tone, useTheme } from '../styles/theme';
+import { Strokes } from './Strokes';
 
 const ring = (x: number, y: number, r: number): string =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
@@ -57,20 +57,10 @@ export type IconName = keyof typeof STROKES;
 
 type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
 
-const Strokes = ({ name, size = 22, tone = 'plain', color }: Props): ReactElement => {
+const Drawing = ({ name, size = 22, tone = 'plain', color }: Props): ReactElement => {
   const theme = useTheme();
-  return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
-      <Path
-        d={STROKES[name]}
-        fill="none"
-        stroke={color ?? theme.ink[tone]}
-        strokeWidth={size < 16 ? 2.4 : size > 40 ? 1 : 1.6}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
+  const weight = size < 16 ? 2.4 : size > 40 ? 1 : 1.6;
+  return <Strokes path={STROKES[name]} size={size} color={color ?? theme.ink[tone]} weight={weight} />;
 };
 
-export const Icon = memo(Strokes);
+export const Icon = memo(Drawing);

@@ -20,6 +20,7 @@ import { Banner } from '../Banner';
 import { FindingList } from '../FindingList';
 import { Waiting } from '../Waiting';
 import { Words } from '../Words';
+import { GapsToAllow } from './GapsToAllow';
 import { type Cases, comfortGroups, faultGroups } from './reportGroups';
 
 const Figure = ({ value, label }: { value: string; label: string }): ReactElement => (
@@ -82,6 +83,7 @@ export const QualityReport = ({ data, lessons, bottlenecks, caption, onFollow, o
         icon={promiseHolds ? 'check' : undefined}
         message={words.promise(report)}
       />
+      {report.proofs.length > 0 && <GapsToAllow data={data} onFollow={onFollow} />}
     </>
   );
   const [first, ...comfort] = comfortGroups(t, words, data, report, cases);

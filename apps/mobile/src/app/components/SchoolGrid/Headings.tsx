@@ -1,4 +1,5 @@
 import { type Cell, periodTimes, type Week } from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { dayName } from '../../translations/days';
 import { Icon } from '../Icon';
+import { BareText, BareView } from '../WeekGrid/bare';
 import { GridSpot } from '../WeekGrid/GridSpot';
 import { Words } from '../Words';
 import { type DayColumns, ROW_HEIGHT } from './schoolLayout';
@@ -17,7 +19,7 @@ type DayProps = DayColumns & { week: Week; isNamed: boolean; asked: number | nul
 
 const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }: DayProps): ReactElement => {
   const { t } = useTranslation();
-  const { line, wash } = useTheme();
+  const { ink, line, wash } = useTheme();
   const name = dayName(t, day);
   return (
     <View style={[styles.day, { left: x, width, borderColor: line.strong }]}>
@@ -33,15 +35,16 @@ const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }:
               key={column.period}
               label={t('wholeSchool.whoIsFree', { day: name, period: column.period })}
               onPress={() => onPress({ day, period: column.period })}
-              style={[
-                styles.period,
-                { left: column.x - x, width: column.width },
-                column.period === asked && { backgroundColor: wash.accent },
-              ]}
+              kind={styles.period}
+              style={{
+                left: column.x - x,
+                width: column.width,
+                backgroundColor: column.period === asked ? wash.accent : undefined,
+              }}
             >
-              <Words tone="accent" centered allowFontScaling={false} style={styles.periodName}>
+              <BareText kind={styles.periodName} style={{ color: ink.accent }}>
                 {`${column.period}\n${periodTimes(week, column.period, day).start}`}
-              </Words>
+              </BareText>
             </GridSpot>
           ),
       )}
@@ -51,27 +54,20 @@ const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }:
 
 export const DayHeading = memo(PeriodsOfDay);
 
-type RowProps = { id: string; name: string; trouble: string; row: number; onPress: (id: string) => void };
+type RowProps = { id: string; name: string; trouble: string; row: number; t: TFunction; onPress: (id: string) => void };
 
-const NameOfRow = ({ id, name, trouble, row, onPress }: RowProps): ReactElement => {
-  const { t } = useTranslation();
-  const { line } = useTheme();
+const NameOfRow = ({ id, name, trouble, row, t, onPress }: RowProps): ReactElement => {
+  const { ink, line } = useTheme();
   return (
     <GridSpot
       label={[t('wholeSchool.weekOf', { name }), trouble].filter(Boolean).join(', ')}
       onPress={() => onPress(id)}
-      style={[styles.row, { top: row * ROW_HEIGHT, borderBottomColor: line.hairline, borderRightColor: line.strong }]}
+      kind={styles.row}
+      style={{ top: row * ROW_HEIGHT, borderColor: line.hairline }}
     >
-      <Words
-        size="hint"
-        bold
-        tone={trouble ? 'danger' : 'plain'}
-        numberOfLines={2}
-        allowFontScaling={false}
-        style={styles.name}
-      >
+      <BareText kind={styles.name} style={{ color: trouble ? ink.danger : ink.plain }} lines={2}>
         {name}
-      </Words>
+      </BareText>
       {!!trouble && <Icon name="warning" size={12} tone="danger" />}
     </GridSpot>
   );
@@ -90,7 +86,7 @@ const LinesOfDay = ({ columns }: DayColumns): ReactElement[] => {
       borderRightWidth: EDGE_WIDTHS[edge],
       backgroundColor: isLunch ? wash.muted : undefined,
     };
-    return <View key={period} style={[styles.column, { left: x, width, ...paint }]} />;
+    return <BareView key={period} kind={styles.column} style={{ left: x, width, ...paint }} />;
   });
 };
 
@@ -101,7 +97,7 @@ const styles = StyleSheet.create({
   day: { position: 'absolute', top: 0, bottom: 0, borderRightWidth: 1, borderBottomWidth: 1 },
   dayName: { paddingLeft: 8, paddingTop: 6 },
   period: { position: 'absolute', bottom: 0, height: TOUCH, justifyContent: 'center' },
-  periodName: { fontSize: 11, lineHeight: 15 },
+  periodName: { fontSize: 11, lineHeight: 15, textAlign: 'center' },
   row: {
     position: 'absolute',
     left: 0,
@@ -114,6 +110,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderRightWidth: 1,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0, fontSize: 12, fontWeight: '600', textAlign: 'left' },
   column: { position: 'absolute', top: 0, bottom: 0 },
 });

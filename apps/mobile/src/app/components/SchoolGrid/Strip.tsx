@@ -1,13 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
-import { dayName } from '../../translations/days';
+import { BareText, BareView } from '../WeekGrid/bare';
 import { cutToLine, LINE_HEIGHT } from '../WeekGrid/fitTexts';
 import { inLanes, type Laned } from '../WeekGrid/lanes';
 import { covers, type GridBlock, type WeekContent } from '../WeekGrid/look';
+import { placeOf } from '../WeekGrid/placeOf';
 import { paintOf } from '../WeekGrid/Tile';
 import { ROW_HEIGHT, type SchoolLayout } from './schoolLayout';
 
@@ -20,48 +20,59 @@ const linesOf = ({ parts, isAlert }: GridBlock): string[] => {
   return [`${isAlert ? '! ' : ''}${title}`, others ?? detail ?? ''].filter(Boolean);
 };
 
-type PatchesProps = { blocks: Laned<GridBlock>[]; name: string; row: number; layout: SchoolLayout };
+type PatchesProps = {
+  blocks: Laned<GridBlock>[];
+  name: string;
+  row: number;
+  day: number;
+  layout: SchoolLayout;
+  language: string;
+};
 
 /** Hundreds of lessons are in sight at once, so each is a single text, which is its own ground. */
-const Texts = ({ blocks, name, row, layout }: PatchesProps): (ReactElement | null)[] => {
-  const { t } = useTranslation();
+const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): ReactElement => {
   const theme = useTheme();
+  const { x, width } = layout.days.find((each) => each.day === day)!;
   const fontSize = layout.columnWidth < 56 ? 10 : layout.columnWidth < 80 ? 11 : 13;
-  return blocks.map(({ block, lane, lanes }) => {
+  const lineHeight = fontSize * LINE_HEIGHT;
+  const patches = blocks.map(({ block, lane, lanes }) => {
     const box = layout.boxOf(block, row);
     if (!box) return null;
     const { ground, ink } = paintOf(theme, block.parts[0]!);
     const borderWidth = block.isAlert ? 2 : 0;
     const height = ROW_HEIGHT / lanes - 1;
     const lines = linesOf(block).slice(0, lanes > 1 ? 1 : 2);
-    const lineHeight = fontSize * LINE_HEIGHT;
-    const place = t('grid.cell', { day: dayName(t, block.day), period: block.period });
-    const frame = { left: box.x, top: box.y + lane * (height + 1), width: box.width - 1, height, borderWidth };
+    const frame = { left: box.x - x, top: lane * (height + 1), width: box.width - 1, height };
     const paddingTop = Math.max(0, (height - lines.length * lineHeight) / 2 - borderWidth);
-    const paint = { backgroundColor: ground, color: ink, borderColor: theme.line.alert, fontSize, lineHeight };
+    const alert = block.isAlert && { borderWidth, borderColor: theme.line.alert };
     return (
-      <Text
+      <BareText
         key={`${block.period} ${lane}`}
-        role="img"
-        aria-label={`${name}, ${place} ${block.description}`}
-        allowFontScaling={false}
-        numberOfLines={2}
-        style={[styles.patch, { ...frame, ...paint, paddingTop }]}
+        label={`${name}, ${placeOf(language, block)} ${block.description}`}
+        lines={2}
+        kind={styles.patch}
+        style={{ ...frame, ...alert, paddingTop, backgroundColor: ground, color: ink, fontSize, lineHeight }}
       >
         {lines.map((line) => cutToLine(line, fontSize, frame.width - 2 * borderWidth)).join('\n')}
-      </Text>
+      </BareText>
     );
   });
+  return (
+    <BareView kind={styles.strip} style={{ left: x, top: row * ROW_HEIGHT, width }}>
+      {patches}
+    </BareView>
+  );
 };
 
 const Patches = memo(Texts, isEqual);
 
-type Props = Omit<PatchesProps, 'blocks'> & { id: string; day: number; contentOf: (id: string) => WeekContent };
+type Props = Omit<PatchesProps, 'blocks'> & { id: string; contentOf: (id: string) => WeekContent };
 
-const DayOfRow = ({ id, day, contentOf, ...rest }: Props): ReactElement => {
+const DayOfRow = ({ id, contentOf, ...rest }: Props): ReactElement => {
+  const { day, layout } = rest;
   const { blocks, lookOf } = contentOf(id);
   const lessons = blocks.filter((block) => block.day === day);
-  const { columns } = rest.layout.days.find((each) => each.day === day)!;
+  const { columns } = layout.days.find((each) => each.day === day)!;
   const signs = columns.flatMap(({ period }): GridBlock[] => {
     const cell = { day, period };
     const look = lookOf(cell);
@@ -74,4 +85,7 @@ const DayOfRow = ({ id, day, contentOf, ...rest }: Props): ReactElement => {
 /** One day of one row. An edit redraws only the strips whose lessons it changes. */
 export const Strip = memo(DayOfRow);
 
-const styles = StyleSheet.create({ patch: { position: 'absolute', textAlign: 'center', fontWeight: '500' } });
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', height: ROW_HEIGHT },
+  patch: { position: 'absolute', textAlign: 'center', fontWeight: '500' },
+});

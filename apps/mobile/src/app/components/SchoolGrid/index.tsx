@@ -1,10 +1,12 @@
 import type { Cell, Week } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { BareView } from '../WeekGrid/bare';
 import { createViewport } from '../WeekGrid/dragging/createViewport';
 import { DragLayer, type Track } from '../WeekGrid/dragging/DragLayer';
 import type { GridMark, Point, WeekContent } from '../WeekGrid/look';
@@ -43,7 +45,7 @@ type Props = {
 const SCALE = { line: 1, text: 1, isPrinted: false };
 /** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
 const SPARE = { rows: 3, points: 120 };
-const STRIPS_A_FRAME = 12;
+const STRIPS_A_FRAME = 8;
 
 const range = (from: number, to: number): number[] =>
   Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
@@ -51,6 +53,7 @@ const range = (from: number, to: number): number[] =>
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
   const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onAim, onDrop } = props;
+  const { t, i18n } = useTranslation();
   const { line } = useTheme();
   const isWeek = days.length > 1;
   const leftWidth = width > 600 && rows.some(({ name }) => name.length > 6) ? 132 : 68;
@@ -142,7 +145,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       ))}
       left={inOrder.map((row) => {
         const { id, name } = rows[row]!;
-        return <RowHeading key={id} id={id} name={name} trouble={troubleOf(id)} row={row} onPress={onPressRow} />;
+        return <RowHeading key={id} id={id} name={name} trouble={troubleOf(id)} row={row} t={t} onPress={onPressRow} />;
       })}
     >
       <DragLayer trackAt={trackAt} onTap={tap} onAim={onAim} onDrop={onDrop} viewport={viewport} scale={SCALE}>
@@ -151,14 +154,26 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
             <DayLines key={day.day} {...day} />
           ))}
           {inOrder.map((row) => (
-            <View
+            <BareView
               key={row}
-              style={[styles.rule, { top: (row + 1) * ROW_HEIGHT - 1, backgroundColor: line.hairline }]}
+              kind={styles.rule}
+              style={{ top: (row + 1) * ROW_HEIGHT - 1, backgroundColor: line.hairline }}
             />
           ))}
           {strips.map(({ key, row, day }) => {
             const { id, name } = rows[row]!;
-            return <Strip key={key} id={id} name={name} row={row} day={day} layout={layout} contentOf={contentOf} />;
+            return (
+              <Strip
+                key={key}
+                id={id}
+                name={name}
+                row={row}
+                day={day}
+                layout={layout}
+                language={i18n.language}
+                contentOf={contentOf}
+              />
+            );
           })}
           {markedRow !== -1 && (
             <View style={[styles.marks, { top: markedRow * ROW_HEIGHT }]}>

@@ -21,7 +21,8 @@ const Headings = ({ layout, height, onPressDay }: Props): ReactElement => {
           key={day}
           label={dayName(t, day)}
           onPress={onPressDay && (() => onPressDay(day))}
-          style={[styles.heading, { width: columnWidth }]}
+          kind={styles.heading}
+          style={{ width: columnWidth }}
         >
           <Words
             tone={onPressDay ? 'accent' : 'muted'}

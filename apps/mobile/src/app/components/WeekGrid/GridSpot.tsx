@@ -1,26 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useTheme } from '../../styles/theme';
 import { takesPress } from '../doubleTap';
+import { BareButton, BareView } from './bare';
+import type { BareProps } from './bareProps';
 
-type Props = { label: string; onPress?: () => void; style: StyleProp<ViewStyle>; children?: ReactNode };
+type Props = BareProps & { label: string; onPress?: () => void };
 
 /** A cell or a heading: named for screen readers, and a button that takes quick taps when it has something to do. */
-export const GridSpot = ({ label, onPress, style, children }: Props): ReactElement => {
+export const GridSpot = ({ onPress, ...spot }: Props): ReactElement => {
   const veil = `${useTheme().ink.plain}22`;
   return onPress ? (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => takesPress('grid') && onPress()}
-      style={({ pressed }) => [style, pressed && { backgroundColor: veil }]}
-    >
-      {children}
-    </Pressable>
+    <BareButton {...spot} pressedColor={veil} onPress={() => takesPress('grid') && onPress()} />
   ) : (
-    <View accessible role="img" aria-label={label} style={style}>
-      {children}
-    </View>
+    <BareView {...spot} />
   );
 };

@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Words } from '../Words';
+import { useTheme } from '../../styles/theme';
+import { BareText } from './bare';
 import { GridSpot } from './GridSpot';
 import type { WeekLayout } from './weekLayout';
 
@@ -15,6 +16,7 @@ type Props = { layout: WeekLayout; onPress?: (period: number) => void };
 const Headings = ({ layout, onPress }: Props): ReactElement[] => {
   const { t } = useTranslation();
   const { week, days, timeWidth, rowHeight, scale, boxOf } = layout;
+  const { ink } = useTheme();
   const zoom = scale.line * scale.text;
   return Array.from({ length: week.periodsPerDay }, (_, i) => {
     const period = i + 1;
@@ -26,14 +28,15 @@ const Headings = ({ layout, onPress }: Props): ReactElement[] => {
         key={period}
         label={t('grid.periodHeading', { period, start, end })}
         onPress={isActive ? () => onPress(period) : undefined}
-        style={[styles.heading, { top: boxOf({ day: days[0]!, period })?.y, width: timeWidth, height: rowHeight }]}
+        kind={styles.heading}
+        style={{ top: boxOf({ day: days[0]!, period })?.y, width: timeWidth, height: rowHeight }}
       >
-        <Words tone={isActive ? 'accent' : 'plain'} centered allowFontScaling={false} style={{ fontSize: 12 * zoom }}>
+        <BareText kind={styles.text} style={{ color: isActive ? ink.accent : ink.plain, fontSize: 12 * zoom }}>
           {period}
-        </Words>
-        <Words tone="muted" centered allowFontScaling={false} style={{ fontSize: 10 * zoom }}>
+        </BareText>
+        <BareText kind={styles.text} style={{ color: ink.muted, fontSize: 10 * zoom }}>
           {times}
-        </Words>
+        </BareText>
       </GridSpot>
     );
   });
@@ -41,4 +44,7 @@ const Headings = ({ layout, onPress }: Props): ReactElement[] => {
 
 export const PeriodHeadings = memo(Headings);
 
-const styles = StyleSheet.create({ heading: { position: 'absolute', left: 0, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  heading: { position: 'absolute', left: 0, justifyContent: 'center' },
+  text: { textAlign: 'center' },
+});

@@ -3,16 +3,16 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { dayName } from '../../translations/days';
 import { GridSpot } from './GridSpot';
 import type { Box } from './look';
+import { placeOf } from './placeOf';
 import { frameOf } from './shapes';
 import type { WeekLayout } from './weekLayout';
 
 type SpotProps = { cell: Cell; box: Box; label: string; onPress?: (cell: Cell) => void };
 
 const CellSpot = ({ cell, box, label, onPress }: SpotProps): ReactElement => (
-  <GridSpot label={label} onPress={onPress && (() => onPress(cell))} style={[styles.spot, frameOf(box)]} />
+  <GridSpot label={label} onPress={onPress && (() => onPress(cell))} kind={styles.spot} style={frameOf(box)} />
 );
 
 const Spot = memo(CellSpot);
@@ -21,7 +21,10 @@ type Props = { layout: WeekLayout; describe: (cell: Cell) => string; onPress?: (
 
 /** The top layer: a clear box on each cell, which takes its taps and names it for screen readers. */
 export const Spots = ({ layout, describe, onPress }: Props): ReactElement[] => {
-  const { t } = useTranslation();
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation();
   const spots = useMemo(
     () =>
       layout.cells.map((cell) => {
@@ -29,17 +32,24 @@ export const Spots = ({ layout, describe, onPress }: Props): ReactElement[] => {
         return {
           cell,
           box: layout.boxOf(cell)!,
-          isUsable: kind === 'usable',
-          place: t('grid.cell', { day: dayName(t, cell.day), period: cell.period }),
-          whenBare: t(kind === 'lunch' || kind === 'usable' ? `grid.${kind}` : 'grid.pastHalfDay'),
+          place: placeOf(language, cell),
+          kind,
         };
       }),
-    [t, layout],
+    [language, layout],
   );
-  return spots.map(({ cell, box, isUsable, place, whenBare }) => {
+  return spots.map(({ cell, box, place, kind }) => {
     const content = describe(cell);
-    const label = `${place} ${content || whenBare}`;
-    return <Spot key={place} cell={cell} box={box} label={label} onPress={isUsable || content ? onPress : undefined} />;
+    const label = `${place} ${content || t(kind === 'lunch' || kind === 'usable' ? `grid.${kind}` : 'grid.pastHalfDay')}`;
+    return (
+      <Spot
+        key={place}
+        cell={cell}
+        box={box}
+        label={label}
+        onPress={kind === 'usable' || content ? onPress : undefined}
+      />
+    );
   });
 };
 

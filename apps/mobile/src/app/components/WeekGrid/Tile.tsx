@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { inkOn } from '../../styles/contrast';
 import { type Theme, useTheme } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon';
+import { BareText, BareView } from './bare';
 import { fitsOnLine, fitTexts, LINE_HEIGHT } from './fitTexts';
 import type { Box, Look, Scale } from './look';
 import { frameOf } from './shapes';
@@ -65,21 +66,24 @@ export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): 
   const middle = { x: box.x + (box.width - across) / 2, y: box.y + (box.height - down) / 2 };
   const frame = frameOf({ ...middle, width: across, height: down });
   return (
-    <View style={[styles.tile, isTurned && styles.turned, { ...frame, paddingTop, paddingRight, backgroundColor: ground }]}>
+    <BareView
+      kind={isTurned ? styles.turned : styles.tile}
+      style={{ ...frame, paddingTop, paddingRight, backgroundColor: ground }}
+    >
       {look.icon && <Icon name={look.icon} size={MIDDLE_ICON} color={ink} />}
       {parts.map(({ part }, i) => {
         const { size, lines } = fitted[i]!;
         const type = { color: ink, fontSize: size * line, lineHeight: size * line * LINE_HEIGHT };
         return (
           lines > 0 && (
-            <Text
+            <BareText
               key={part}
-              allowFontScaling={false}
-              numberOfLines={isPrinted ? undefined : lines}
-              style={[part === boldPart ? styles.bold : styles.plain, type]}
+              lines={isPrinted ? undefined : lines}
+              kind={part === boldPart ? styles.bold : styles.plain}
+              style={type}
             >
               {look[part]}
-            </Text>
+            </BareText>
           )
         );
       })}
@@ -90,13 +94,15 @@ export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): 
           ))}
         </View>
       )}
-    </View>
+    </BareView>
   );
 };
 
+const TILE = { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingLeft: 1 } as const;
+
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingLeft: 1 },
-  turned: { transform: [{ rotate: '-90deg' }] },
+  tile: TILE,
+  turned: { ...TILE, transform: [{ rotate: '-90deg' }] },
   plain: { maxWidth: '100%', textAlign: 'center', fontWeight: '500' },
   bold: { maxWidth: '100%', textAlign: 'center', fontWeight: '700' },
   icons: { position: 'absolute', top: 2, right: 2, flexDirection: 'row' },

@@ -1,4 +1,5 @@
 import {
+  cachedByIdentity,
   type HolderType,
   type Lesson,
   type SchoolData,
@@ -69,6 +70,25 @@ const blockOnScreen = (t: TFunction, block: ShownBlock, type: HolderType, teache
   };
 };
 
+const drawnIn = cachedByIdentity((_data: SchoolData) =>
+  cachedByIdentity((_t: TFunction) => cachedByIdentity((_lesson: Lesson) => new Map<string, GridBlock>())),
+);
+
+/** An edit keeps the identity of the lessons that it leaves, and a sound lesson by itself then looks as it did. */
+const rememberedBlock = (
+  t: TFunction,
+  data: SchoolData,
+  block: ShownBlock,
+  type: HolderType,
+  teacherAs: TeacherAs,
+): GridBlock => {
+  if (block.allParts.length > 1 || block.conflicts.length > 0) return blockOnScreen(t, block, type, teacherAs);
+  const drawn = drawnIn(data)(t)(block.parts[0]!.lesson);
+  const key = type + teacherAs;
+  if (!drawn.has(key)) drawn.set(key, blockOnScreen(t, block, type, teacherAs));
+  return drawn.get(key)!;
+};
+
 const lookOfFreeCell = (t: TFunction, cell: ShownCell): CellLook | undefined => {
   if (cell.isTaken || cell.kind !== 'usable') return undefined;
   if (cell.isEmptySlot) return { outline: 'alert', icon: 'add', ink: 'danger', description: t('lesson.emptySlot') };
@@ -108,7 +128,7 @@ export const weekContentOf = (
     week.days.map((cells) => [cells[0]!.day, cells.map((cell) => withFixedTime(t, data, week, cell))]),
   );
   return {
-    blocks: week.blocks.map((block) => blockOnScreen(t, block, view.type, teacherAs)),
+    blocks: week.blocks.map((block) => rememberedBlock(t, data, block, view.type, teacherAs)),
     lookOf: ({ day, period }) => looks.get(day)?.[period - 1],
   };
 };

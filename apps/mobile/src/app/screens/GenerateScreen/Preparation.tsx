@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { findGapsToAllow, inspect, precheck, searchProofs } from '@school-timetable/timetable';
+import { inspect, precheck, searchProofs } from '@school-timetable/timetable';
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { FindingList, findingsOf } from '../../components/FindingList';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
+import { GapsToAllow } from '../../components/QualityReport/GapsToAllow';
 import { Waiting } from '../../components/Waiting';
 import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
@@ -36,8 +37,6 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
   const isBlocked = blockers.length > 0;
   const search = useCallback(() => searchProofs(data), [data]);
   const proofs = useWork(useIsFocused() && !isBlocked ? search : null);
-  const tryGaps = useCallback(() => findGapsToAllow(data), [data]);
-  const gapsToAllow = useWork(useIsFocused() && proofs?.length ? tryGaps : null);
 
   const questions = questionsFor(target, active);
   const begin = (): void => (questions.length > 0 ? setAsking(true) : onStart({ pinned: [] }));
@@ -66,7 +65,7 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
           header={
             <>
               <Banner tone="warning" message={t('generate.impossible')} />
-              {!!gapsToAllow?.length && <Banner message={words.gapsToAllow(gapsToAllow).text} />}
+              <GapsToAllow data={data} onFollow={follow} />
             </>
           }
           groups={[{ title: t('report.proofs'), tone: 'warning', findings, shownAtFirst: 2 }]}

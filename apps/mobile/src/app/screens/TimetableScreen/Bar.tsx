@@ -35,7 +35,16 @@ export const BarGap = (): ReactElement => <View style={styles.gap} />;
 const styles = StyleSheet.create({
   bar: { paddingBottom: 4 },
   status: { pointerEvents: 'none' },
-  sentence: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 1, justifyContent: 'center', paddingHorizontal: MARGIN, paddingTop: 4 },
+  sentence: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: 1,
+    justifyContent: 'center',
+    paddingHorizontal: MARGIN,
+    paddingTop: 4,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: TOUCH, paddingHorizontal: 8 },
   gap: { flexGrow: 1 },
 });

@@ -23,7 +23,11 @@ const OneWeek = ({ view }: { view: View }): ReactElement => {
   const hand = useEditorState((state) => state.hand);
   const chosen = useEditorState((state) => state.chosen);
   const isLocked = useIsLocked();
-  const { blocks, lookOf } = weekContentOf(t, { data, lessons }, view, useIsWide() ? 'name' : 'shortCode');
+  const teacherAs = useIsWide() ? 'name' : 'shortCode';
+  const { blocks, lookOf } = useMemo(
+    () => weekContentOf(t, { data, lessons }, view, teacherAs),
+    [t, data, lessons, view, teacherAs],
+  );
   return (
     <WeekGrid
       week={data.school}

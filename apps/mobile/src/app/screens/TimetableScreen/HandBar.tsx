@@ -31,7 +31,9 @@ const Actions = ({ hand }: { hand: Hand }): ReactElement => {
   }
   return (
     <>
-      {from && <ActionButton {...PLAIN} icon="delete" label={t('timetable.remove')} onPress={() => remove(from.index)} />}
+      {from && (
+        <ActionButton {...PLAIN} icon="delete" label={t('timetable.remove')} onPress={() => remove(from.index)} />
+      )}
       {fitsSomewhere(hand) && (
         <ActionButton {...PLAIN} icon="star" label={t('timetable.offers')} onPress={() => open({ name: 'offers' })} />
       )}

@@ -90,8 +90,7 @@ export const timetable: typeof en.timetable = {
   nothingWorse: 'Rien ne se dégrade.',
   repairing: 'Recherche de la solution qui change le moins…',
   repairsAll: 'Il ne restera ni conflit ni heure creuse. Score : {{before}} maintenant, {{after}} ensuite.',
-  repairsSome:
-    'Il restera {{remaining}}. Score : {{before}} maintenant, {{after}} ensuite.',
+  repairsSome: 'Il restera {{remaining}}. Score : {{before}} maintenant, {{after}} ensuite.',
 };
 
 export const wholeSchool: typeof en.wholeSchool = {

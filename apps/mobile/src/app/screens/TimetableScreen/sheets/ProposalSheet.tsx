@@ -96,11 +96,15 @@ export const ProposalSheet = ({ kind, proposed, waiting }: Props): ReactElement 
       const hint = t(lessons.some(({ manual }) => manual) ? 'timetable.noBetterAroundPins' : 'timetable.noBetterHint');
       return <NothingYet icon="check" title={t('timetable.noBetter')} hint={hint} />;
     }
-    const [worse, better] = [true, false].map((isWorse) => words.effect({ moves, effect: partOf(found.effect, isWorse) }));
+    const [worse, better] = [true, false].map((isWorse) =>
+      words.effect({ moves, effect: partOf(found.effect, isWorse) }),
+    );
     const header = (
       <>
         {outcomeOf(t, kind, found)}
-        <Remark>{words.repair({ moves }) + (worse || moves.length === 0 ? '' : ` ${t('timetable.nothingWorse')}`)}</Remark>
+        <Remark>
+          {words.repair({ moves }) + (worse || moves.length === 0 ? '' : ` ${t('timetable.nothingWorse')}`)}
+        </Remark>
         {!!worse && <ListRow tone="warning" icon="warning" title={t('timetable.worse')} detail={worse} />}
         {!!better && <ListRow tone="accent" icon="check" title={t('timetable.better')} detail={better} />}
       </>
