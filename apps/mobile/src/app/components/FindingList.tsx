@@ -1,5 +1,5 @@
 import type { Finding } from '@school-timetable/wording';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -75,9 +75,13 @@ const ROWS_AT_ONCE = 6;
 
 type Props = { groups: FindingGroup[]; header?: ReactElement; onFollow?: Follow };
 
-type Row = { key: string; group: FindingGroup } & (
-  { kind: 'heading' | 'more'; shown: number } | { kind: 'finding'; word: () => Finding }
-);
+type Row = {
+  key: string;
+  group: FindingGroup;
+  kind: 'heading' | 'finding' | 'more';
+  shown?: number;
+  word?: () => Finding;
+};
 
 const rowsOf = (group: FindingGroup, isOpen: boolean | undefined): Row[] => {
   const { title, findings, shownAtFirst = 0 } = group;
@@ -91,26 +95,30 @@ const rowsOf = (group: FindingGroup, isOpen: boolean | undefined): Row[] => {
   ];
 };
 
+type LineProps = Omit<Row, 'key'> & { onFollow?: Follow; onFold: (title: string, isOpen: boolean) => void };
+
+const LineOfRow = ({ group, kind, shown = 0, word, onFollow, onFold }: LineProps): ReactElement => {
+  const { t } = useTranslation();
+  if (word) return <FindingRow finding={word()} onFollow={onFollow} />;
+  if (kind === 'more') {
+    const title = t('report.more', { count: group.findings.length - shown });
+    return <ListRow tone="accent" title={title} onPress={() => onFold(group.title, true)} />;
+  }
+  return (
+    <>
+      {!!group.section && <SectionTitle>{group.section}</SectionTitle>}
+      {group.lead}
+      <GroupHeading group={group} isOpen={shown > 0} onPress={() => onFold(group.title, shown === 0)} />
+    </>
+  );
+};
+
+const Line = memo(LineOfRow);
+
 /** Findings under headings that fold. Give it a parent of bounded height. */
 export const FindingList = ({ groups, header, onFollow }: Props): ReactElement => {
-  const { t } = useTranslation();
   const [opened, setOpened] = useState<Record<string, boolean>>({});
-  const renderRow = (row: Row): ReactElement => {
-    if (row.kind === 'finding') return <FindingRow finding={row.word()} onFollow={onFollow} />;
-    const { group, shown } = row;
-    const setOpen = (isOpen: boolean): void => setOpened({ ...opened, [group.title]: isOpen });
-    if (row.kind === 'more') {
-      const title = t('report.more', { count: group.findings.length - shown });
-      return <ListRow tone="accent" title={title} onPress={() => setOpen(true)} />;
-    }
-    return (
-      <>
-        {!!group.section && <SectionTitle>{group.section}</SectionTitle>}
-        {group.lead}
-        <GroupHeading group={group} isOpen={shown > 0} onPress={() => setOpen(shown === 0)} />
-      </>
-    );
-  };
+  const fold = (title: string, isOpen: boolean): void => setOpened((were) => ({ ...were, [title]: isOpen }));
   return (
     <FlatList
       data={groups.flatMap((group) => rowsOf(group, opened[group.title]))}
@@ -120,7 +128,9 @@ export const FindingList = ({ groups, header, onFollow }: Props): ReactElement =
       maxToRenderPerBatch={ROWS_AT_ONCE}
       updateCellsBatchingPeriod={16}
       windowSize={3}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={({ item: { group, kind, shown, word } }) => (
+        <Line {...{ group, kind, shown, word, onFollow }} onFold={fold} />
+      )}
     />
   );
 };

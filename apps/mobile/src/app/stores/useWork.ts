@@ -14,8 +14,9 @@ export const useWork = <Result>(start: Start<Result> | null): Result | undefined
   useEffect(() => {
     if (!start) return;
     let isWanted = true;
-    pacer
-      .nextTurn()
+    // The screen that waits for it is drawn first.
+    new Promise(requestAnimationFrame)
+      .then(pacer.nextTurn)
       .then(() => runInSlices(start(), pacer, () => isWanted))
       .then(
         (result) => isWanted && setOutcome({ start, result }),

@@ -9,11 +9,15 @@ import { useTheme } from '../../styles/theme';
 import { dayName } from '../../translations/days';
 import { Icon } from '../Icon';
 import { BareText, BareView } from '../WeekGrid/bare';
+import { fitTexts, LINE_HEIGHT } from '../WeekGrid/fitTexts';
 import { GridSpot } from '../WeekGrid/GridSpot';
 import { Words } from '../Words';
 import { type DayColumns, ROW_HEIGHT } from './schoolLayout';
 
 export const DAY_NAME_HEIGHT = 22;
+
+/** With an allowance for bold type. */
+const NAME_MARGINS = 12;
 
 type DayProps = DayColumns & { week: Week; isNamed: boolean; asked: number | null; onPress: (cell: Cell) => void };
 
@@ -54,10 +58,20 @@ const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }:
 
 export const DayHeading = memo(PeriodsOfDay);
 
-type RowProps = { id: string; name: string; trouble: string; row: number; t: TFunction; onPress: (id: string) => void };
+type RowProps = {
+  id: string;
+  name: string;
+  trouble: string;
+  row: number;
+  width: number;
+  t: TFunction;
+  onPress: (id: string) => void;
+};
 
-const NameOfRow = ({ id, name, trouble, row, t, onPress }: RowProps): ReactElement => {
+const NameOfRow = ({ id, name, trouble, row, width, t, onPress }: RowProps): ReactElement => {
   const { ink, line } = useTheme();
+  const room = { width: width - NAME_MARGINS, height: ROW_HEIGHT - 4 };
+  const { size, lines } = fitTexts([{ text: name, size: 12 }], room, 9)[0]!;
   return (
     <GridSpot
       label={[t('wholeSchool.weekOf', { name }), trouble].filter(Boolean).join(', ')}
@@ -65,10 +79,18 @@ const NameOfRow = ({ id, name, trouble, row, t, onPress }: RowProps): ReactEleme
       kind={styles.row}
       style={{ top: row * ROW_HEIGHT, borderColor: line.hairline }}
     >
-      <BareText kind={styles.name} style={{ color: trouble ? ink.danger : ink.plain }} lines={2}>
+      <BareText
+        kind={styles.name}
+        style={{ color: trouble ? ink.danger : ink.plain, fontSize: size, lineHeight: size * LINE_HEIGHT }}
+        lines={lines}
+      >
         {name}
       </BareText>
-      {!!trouble && <Icon name="warning" size={12} tone="danger" />}
+      {!!trouble && (
+        <View style={styles.warning}>
+          <Icon name="warning" size={11} tone="danger" />
+        </View>
+      )}
     </GridSpot>
   );
 };
@@ -110,6 +132,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderRightWidth: 1,
   },
-  name: { flex: 1, minWidth: 0, fontSize: 12, fontWeight: '600', textAlign: 'left' },
+  name: { flex: 1, minWidth: 0, fontWeight: '600', textAlign: 'left' },
+  warning: { position: 'absolute', right: 2, bottom: 2 },
   column: { position: 'absolute', top: 0, bottom: 0 },
 });

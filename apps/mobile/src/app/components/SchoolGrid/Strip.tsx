@@ -35,14 +35,19 @@ const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): Reac
   const { x, width } = layout.days.find((each) => each.day === day)!;
   const fontSize = layout.columnWidth < 56 ? 10 : layout.columnWidth < 80 ? 11 : 13;
   const lineHeight = fontSize * LINE_HEIGHT;
-  const patches = blocks.map(({ block, lane, lanes }) => {
-    const box = layout.boxOf(block, row);
-    if (!box) return null;
+  const placed = blocks.flatMap((laned) => {
+    const box = layout.boxOf(laned.block, row);
+    return box ? { ...laned, box } : [];
+  });
+  const patches = placed.map(({ block, lane, lanes, box }, i) => {
+    const before = placed[i - 1]?.box;
+    // In a row and not each at its own position, which would make each a layer for a browser to sort.
+    const marginLeft = box.x - (before ? before.x + before.width - 1 : x);
     const { ground, ink } = paintOf(theme, block.parts[0]!);
     const borderWidth = block.isAlert ? 2 : 0;
     const height = ROW_HEIGHT / lanes - 1;
     const lines = linesOf(block).slice(0, lanes > 1 ? 1 : 2);
-    const frame = { left: box.x - x, top: lane * (height + 1), width: box.width - 1, height };
+    const frame = { marginLeft, marginTop: lane * (height + 1), width: box.width - 1, height };
     const paddingTop = Math.max(0, (height - lines.length * lineHeight) / 2 - borderWidth);
     const alert = block.isAlert && { borderWidth, borderColor: theme.line.alert };
     return (
@@ -86,6 +91,6 @@ const DayOfRow = ({ id, contentOf, ...rest }: Props): ReactElement => {
 export const Strip = memo(DayOfRow);
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', height: ROW_HEIGHT },
-  patch: { position: 'absolute', textAlign: 'center', fontWeight: '500' },
+  strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT },
+  patch: { flexShrink: 0, textAlign: 'center', fontWeight: '500' },
 });

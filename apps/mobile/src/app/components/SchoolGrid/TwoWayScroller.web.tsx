@@ -13,7 +13,14 @@ export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => 
   return (
     <div
       ref={scroller}
-      style={{ position: 'absolute', inset: 0, overflow: 'auto', contain: 'strict', overflowAnchor: 'none' }}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        overflow: 'auto',
+        contain: 'strict',
+        overflowAnchor: 'none',
+        willChange: 'scroll-position',
+      }}
       onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
     >
       <div style={{ display: 'grid', gridTemplate, width: leftWidth + width }}>

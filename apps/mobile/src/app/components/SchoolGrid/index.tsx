@@ -45,7 +45,7 @@ type Props = {
 const SCALE = { line: 1, text: 1, isPrinted: false };
 /** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
 const SPARE = { rows: 3, points: 120 };
-const STRIPS_A_FRAME = 8;
+const STRIPS_A_FRAME = 6;
 
 const range = (from: number, to: number): number[] =>
   Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
@@ -145,7 +145,18 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       ))}
       left={inOrder.map((row) => {
         const { id, name } = rows[row]!;
-        return <RowHeading key={id} id={id} name={name} trouble={troubleOf(id)} row={row} t={t} onPress={onPressRow} />;
+        return (
+          <RowHeading
+            key={id}
+            id={id}
+            name={name}
+            trouble={troubleOf(id)}
+            row={row}
+            width={leftWidth}
+            t={t}
+            onPress={onPressRow}
+          />
+        );
       })}
     >
       <DragLayer trackAt={trackAt} onTap={tap} onAim={onAim} onDrop={onDrop} viewport={viewport} scale={SCALE}>

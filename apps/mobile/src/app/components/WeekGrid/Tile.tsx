@@ -53,7 +53,7 @@ export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): 
   const paddingTop = !areIconsBeside && icons.length > 0 && down < 72 * zoom ? CORNER_ICON : 0;
   const width = across / line - paddingRight - 2;
   const look: Props['look'] = isLow ? onOneLine(whole, LINES[0].onScreen * zoom, width) : whole;
-  const parts = LINES.filter(({ part }) => look[part]);
+  const parts = LINES.filter(({ part }) => look[part] && !(isTurned && part === 'note'));
   const fitted = fitTexts(
     parts.map(({ part, onScreen, onPaper }) => ({
       text: look[part]!,

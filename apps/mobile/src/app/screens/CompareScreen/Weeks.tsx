@@ -1,5 +1,5 @@
 import { type Lesson, LIST_OF, type View, weekView } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View as Box } from 'react-native';
 
@@ -65,18 +65,20 @@ type Props = { comparison: Comparison; view: View; onShow: (view: View) => void;
 export const Weeks = ({ comparison, view, onShow, onChoose }: Props): ReactElement => {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { sides, changes } = comparison;
+  const { sides, changed } = comparison;
   const views = viewsThatDiffer(comparison);
   const { name = '' } =
     sides.map(({ data }) => findById<{ id: string; name: string }>(data[LIST_OF[view.type]], view.id)).find(Boolean) ??
     {};
-  const changed = [
-    new Set(changes.moves.flatMap((move) => (move.kind === 'add' ? [] : move.from))),
-    new Set(changes.moves.flatMap((move) => (move.kind === 'remove' ? [] : move.to))),
-  ];
-  const weeks = sides.map((side, place) => (
-    <WeekOfSide key={place} side={side} view={view} changed={changed[place]!} isWide={isWide} />
-  ));
+  // The second week follows a frame later, so that the tab answers at once.
+  const showsBoth = useDeferredValue(true, false);
+  const weeks = sides.map((side, place) =>
+    place === 0 || showsBoth ? (
+      <WeekOfSide key={place} side={side} view={view} changed={changed[place]!} isWide={isWide} />
+    ) : (
+      <Box key={place} style={styles.fill} />
+    ),
+  );
   return (
     <>
       <NameStepper

@@ -13,7 +13,8 @@ import {
 /** A version, judged by its own data. */
 export type Side = { id: string; name: string; data: SchoolData; lessons: readonly Lesson[]; inspection: Inspection };
 
-export type Comparison = { sides: [Side, Side]; changes: Changes };
+/** `changed` has each side's lessons that the other lacks. */
+export type Comparison = { sides: [Side, Side]; changes: Changes; changed: ReadonlySet<Lesson>[] };
 
 function* sideOf(version: TimetableVersion, today: SchoolData): Work<Side> {
   const { id, name, lessons } = version;
@@ -27,5 +28,11 @@ function* sideOf(version: TimetableVersion, today: SchoolData): Work<Side> {
 export function* compare(from: TimetableVersion, to: TimetableVersion, today: SchoolData): Work<Comparison> {
   const before = yield* sideOf(from, today);
   const after = yield* sideOf(to, today);
-  return { sides: [before, after], changes: changesBetween(after.data, before.lessons, after.lessons, before.data) };
+  const changes = changesBetween(after.data, before.lessons, after.lessons, before.data);
+  yield;
+  const changed = [
+    new Set(changes.moves.flatMap((move) => (move.kind === 'add' ? [] : move.from))),
+    new Set(changes.moves.flatMap((move) => (move.kind === 'remove' ? [] : move.to))),
+  ];
+  return { sides: [before, after], changes, changed };
 }

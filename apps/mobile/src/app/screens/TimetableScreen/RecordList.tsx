@@ -1,33 +1,34 @@
-import { LIST_OF } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import { type HolderType, LIST_OF } from '@school-timetable/timetable';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { ListRow } from '../../components/ListRow';
 import { SearchList } from '../../components/SearchList';
-import { useEditor, useEditorState } from './editorContext';
-import { useTroubles } from './useTroubles';
+import { useData, useEditor, useEditorState } from './editorContext';
+import { useTrouble } from './useTroubles';
 
 type Named = { id: string; name: string; shortCode?: string };
 
 const searchTextOf = ({ name, shortCode = '' }: Named): string => `${name} ${shortCode}`;
 
-const RecordRow = ({ id, name, trouble }: Named & { trouble: string }): ReactElement => {
-  const { show, store } = useEditor();
+const RecordRow = ({ type, id, name }: Named & { type: HolderType }): ReactElement => {
+  const { show } = useEditor();
   const isShown = useEditorState(({ view }) => view?.id === id);
-  const onPress = (): void => show({ type: store.getState().type, id });
+  const trouble = useTrouble(id);
+  const onPress = (): void => show({ type, id });
   return <ListRow title={name} value={trouble} valueTone="danger" selected={isShown} onPress={onPress} />;
 };
 
 /** The classes, teachers or rooms, each with what is wrong in its week. */
 export const RecordList = (): ReactElement => {
-  const type = useEditorState((state) => state.type);
-  const records: readonly Named[] = useEditorState(({ data }) => data[LIST_OF[type]]);
-  const troubleOf = useTroubles();
+  // Beside a week, it follows once that is drawn.
+  const type = useDeferredValue(useEditorState((state) => state.type));
+  const records: readonly Named[] = useData()[LIST_OF[type]];
   return (
     <SearchList
       key={type}
       items={records}
       textOf={searchTextOf}
-      renderRow={({ id, name }) => <RecordRow id={id} name={name} trouble={troubleOf(id)} />}
+      renderRow={({ id, name }) => <RecordRow type={type} id={id} name={name} />}
     />
   );
 };

@@ -10,7 +10,7 @@ import { useTheme } from '../../styles/theme';
 import { shortDayName } from '../../translations/days';
 import { useEditor, useEditorState } from './editorContext';
 import { useShownDay } from './useShownDay';
-import { useTroubles } from './useTroubles';
+import { useTrouble } from './useTroubles';
 
 const TYPES: HolderType[] = ['class', 'teacher', 'room'];
 
@@ -20,8 +20,8 @@ const RecordStepper = (): ReactElement | null => {
   const type = useEditorState((state) => state.type);
   const records: readonly { id: string; name: string }[] = useEditorState(({ data }) => data[LIST_OF[type]]);
   const place = useEditorState(({ view }) => records.findIndex(({ id }) => id === view?.id));
-  const troubleOf = useTroubles();
   const record = records[place];
+  const trouble = useTrouble(record?.id ?? '');
   if (!record) return null;
   return (
     <NameStepper
@@ -29,7 +29,7 @@ const RecordStepper = (): ReactElement | null => {
       place={place}
       name={record.name}
       label={t(`timetable.chosen.${type}`, { name: record.name })}
-      trouble={troubleOf(record.id)}
+      trouble={trouble}
       onStep={({ id }) => show({ type, id })}
       onPress={() => open({ name: 'choose' })}
     />

@@ -1,20 +1,43 @@
-import { troubleByView } from '@school-timetable/timetable';
+import {
+  cachedByIdentity,
+  type HolderType,
+  type Lesson,
+  type SchoolData,
+  type Trouble,
+  troubleByView,
+} from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useData, useEditorState, useLessons } from './editorContext';
+import type { EditorState } from '../../../usecases/editor/editorState';
+import { useEditorState } from './editorContext';
 
-/** Gives a function that says what is wrong in the week of a class, teacher or room of the type on screen, if anything. */
+type Troubles = Map<string, Trouble>;
+
+const known = cachedByIdentity((_: SchoolData) =>
+  cachedByIdentity((_: readonly Lesson[]): Partial<Record<HolderType, Troubles>> => ({})),
+);
+
+const troublesIn = ({ data, version: { lessons }, type }: EditorState): Troubles =>
+  (known(data)(lessons)[type] ??= troubleByView(data, lessons, type));
+
+const wordTrouble = (t: TFunction, { conflicts = 0, emptySlots = 0 }: Partial<Trouble> = {}): string =>
+  [
+    conflicts > 0 && t('timetable.conflicts', { count: conflicts }),
+    emptySlots > 0 && t('timetable.emptySlots', { count: emptySlots }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+/** What is wrong in the week of a class, teacher or room of the type on screen, if anything. */
+export const useTrouble = (id: string): string => {
+  const { t } = useTranslation();
+  return useEditorState((state) => wordTrouble(t, troublesIn(state).get(id)));
+};
+
+/** The same for any of them. It changes with every edit. */
 export const useTroubles = (): ((id: string) => string) => {
   const { t } = useTranslation();
-  const type = useEditorState((state) => state.type);
-  const troubles = troubleByView(useData(), useLessons(), type);
-  return (id) => {
-    const { conflicts = 0, emptySlots = 0 } = troubles.get(id) ?? {};
-    return [
-      conflicts > 0 && t('timetable.conflicts', { count: conflicts }),
-      emptySlots > 0 && t('timetable.emptySlots', { count: emptySlots }),
-    ]
-      .filter(Boolean)
-      .join(', ');
-  };
+  const troubles = useEditorState(troublesIn);
+  return (id) => wordTrouble(t, troubles.get(id));
 };
