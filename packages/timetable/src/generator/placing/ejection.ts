@@ -1,4 +1,4 @@
-import { type Holder, NONE } from '../../compile';
+import { type Holder, NONE, slotsIn } from '../../compile';
 import type { Random } from '../../random';
 import { type Block, dayExcess, isOpenStart, limitsOf, periodsAt, type State, weekExcess } from '../../state';
 import { createPressure } from './pressure';
@@ -107,7 +107,7 @@ export const createEjection = (
       const block = grid[holder.slotRow + (++each % count)]!;
       if (block === null || block.isPinned || block.kind.bundle.classCount < 2 || !isOpenStart(state, block, slot))
         continue;
-      const price = pressure.filledBy(block) + historyOf(block.kind).price[slot]!;
+      const price = pressure.filledBy(block) + historyOf(block.kind)[slot]!;
       if (price >= bestPrice || priceAt(block, slot, 0) === Infinity) continue;
       best = block;
       bestPrice = price;
@@ -123,7 +123,7 @@ export const createEjection = (
     let start = cheapestStart(block);
     if (start === NONE) return void stranded.push(block);
     if (strain[block.number]! > GAMBLE.strain && random(GAMBLE.odds) === 0) {
-      const { starts } = historyOf(block.kind);
+      const starts = block.kind.starts.flatMap((mask, day) => slotsIn(school.slots, day, mask));
       const any = starts[random(starts.length)]!;
       if (priceAt(block, any, UNAFFORDABLE) < UNAFFORDABLE) start = any;
     }

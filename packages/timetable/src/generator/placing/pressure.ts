@@ -1,7 +1,6 @@
 // What the search has learnt. Blocks that are hard to place, and cells that are hard to fill, both get heavier, so that
 // the easy ones give way to them.
-import { cachedByIdentity } from '../../cachedByIdentity';
-import { countAll, filled, FIRST, type Holder, type Kind, NONE, slotsIn, UP_TO_LAST } from '../../compile';
+import { countAll, filled, FIRST, type Holder, type Kind, NONE, UP_TO_LAST } from '../../compile';
 import type { Block, State } from '../../state';
 
 /** The price of what cannot be done. */
@@ -10,13 +9,10 @@ export const NEVER = 1_000_000;
 const EVICTION = { block: 100, furtherPeriod: 50, furtherHolder: 15 };
 const GROWTH = { history: 24, block: 8, hole: 8 };
 /** Each time that a hole has gained this much, the search takes stronger measures to fill it. */
-const SORE = 600;
+const SORE = 250;
 /** Everything halves once in so many steps a block. */
-const MEMORY = 4;
+const MEMORY = 3;
 const FEWEST_BLOCKS_REMEMBERED = 250;
-
-/** A kind's open starts, and by slot what it has come to cost to try one again. */
-export type History = { starts: number[]; price: number[] };
 
 export type Pressure = {
   /** By block: the price of evicting it. That is its size, its `strain`, and the weight of the cells that it fills. */
@@ -26,7 +22,8 @@ export type Pressure = {
   cellWeight: number[];
   /** The weight of the cells that a placed block fills. */
   filledBy: (block: Block) => number;
-  historyOf: (kind: Kind) => History;
+  /** By slot: what it has come to cost to try that start again. */
+  historyOf: (kind: Kind) => number[];
   noteEviction: (block: Block) => void;
   notePlacing: (block: Block, hadToEvict: boolean) => void;
   /** Weighs down the cells that the waiting block's holders must still fill. Gives one that is now sore, or `NONE`. */
@@ -46,19 +43,18 @@ export const createPressure = (state: State): Pressure => {
   const weight = blocks.map((block) => (block.isPinned ? NEVER : sizes[block.kind.number]!));
   const strain = filled(blocks.length, 0);
   const cellWeight = filled(grid.length, 0);
-  const histories = filled<History | null>(school.kinds.length, null);
+  const histories = filled<number[] | null>(school.kinds.length, null);
   const isFull = school.holders.map(({ hours, open }) => hours >= countAll(open));
   const weighedCells: number[] = [];
   const tried: Kind[] = [];
   const forgetEvery = MEMORY * Math.max(FEWEST_BLOCKS_REMEMBERED, blocks.length);
   let untilForgetting = forgetEvery;
 
-  const slotsOf = cachedByIdentity((starts: number[]) => starts.flatMap((mask, day) => slotsIn(slots, day, mask)));
-  const openHistory = (kind: Kind): History => {
+  const openHistory = (kind: Kind): number[] => {
     tried.push(kind);
-    return { starts: slotsOf(kind.starts), price: filled(slots.count, 0) };
+    return filled(slots.count, 0);
   };
-  const historyOf = (kind: Kind): History => (histories[kind.number] ??= openHistory(kind));
+  const historyOf = (kind: Kind): number[] => (histories[kind.number] ??= openHistory(kind));
 
   const filledBy = ({ held, start, length }: Block): number => {
     let sum = 0;
@@ -74,7 +70,7 @@ export const createPressure = (state: State): Pressure => {
 
   const forget = (): void => {
     untilForgetting = forgetEvery;
-    for (const history of histories) if (history) for (const start of history.starts) history.price[start]! >>= 1;
+    for (const kind of tried) histories[kind.number] = historyOf(kind).map((price) => price >> 1);
     for (const cell of weighedCells.splice(0)) if ((cellWeight[cell]! >>= 1) > 0) weighedCells.push(cell);
     for (const block of blocks) {
       strain[block.number]! >>= 1;
@@ -114,10 +110,10 @@ export const createPressure = (state: State): Pressure => {
     historyOf,
     reset,
     noteEviction: ({ kind, start }) => {
-      historyOf(kind).price[start]! += GROWTH.history * (kind.bundle.classCount || 1);
+      historyOf(kind)[start]! += GROWTH.history * (kind.bundle.classCount || 1);
     },
     notePlacing: (block, hadToEvict) => {
-      historyOf(block.kind).price[block.start]! += GROWTH.history;
+      historyOf(block.kind)[block.start]! += GROWTH.history;
       if (hadToEvict) strain[block.number]! += GROWTH.block;
       reweigh(block);
     },

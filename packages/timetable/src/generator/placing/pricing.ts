@@ -1,6 +1,6 @@
-import { COUNT, filled, NONE, UP_TO_LAST } from '../../compile';
+import { COUNT, filled, FIRST, type Holder, LAST, NONE, UP_TO_LAST } from '../../compile';
 import type { Random } from '../../random';
-import { type Block, dayExcess, type Limits, limitsOf, periodsAt, type State, weekExcess } from '../../state';
+import { type Block, dayExcess, type Limits, limitsOf, type State, weekExcess } from '../../state';
 import { NEVER, type Pressure } from './pressure';
 import { isRagged, slackOf } from './reach';
 import type { Victims } from './victims';
@@ -11,7 +11,7 @@ export const UNAFFORDABLE = NEVER / 2;
 export type Pricing = {
   /** What the waiting block would evict there, less the holes that it would fill. Not exact from `bound` up. */
   priceAt: (block: Block, start: number, bound: number) => number;
-  /** With the history of each start. `NONE` when pinned blocks leave it none. */
+  /** With the history of each start, and the limits of its holders. `NONE` when pinned blocks leave it none. */
   cheapestStart: (block: Block) => number;
 };
 
@@ -26,7 +26,7 @@ export const createPricing = (
   bias?: Bias,
 ): Pricing => {
   const { school, grid, busy } = state;
-  const { dayOf, bitOf } = school.slots;
+  const { dayCount, width, dayOf, bitOf } = school.slots;
   const { weight, cellWeight, historyOf } = pressure;
   const { paidAt } = victims;
   const limits = limitsOf(school);
@@ -36,6 +36,13 @@ export const createPricing = (
   const slack = filled(ragged.length, 0);
   const lastPrice = filled(ragged.length, 0);
   let survey = 0;
+
+  const surveyClass = (holder: Holder): void => {
+    surveyedAt[holder.number] = survey;
+    slack[holder.number] = slackOf(state, holder);
+    victims.cheapestLast(holder, NONE);
+    lastPrice[holder.number] = victims.price;
+  };
 
   const priceOfReach = ({ kind, length }: Block, start: number): number => {
     const { holders, classCount } = kind.bundle;
@@ -48,26 +55,24 @@ export const createPricing = (
       if (!ragged[number]) continue;
       const added = COUNT[reached & holder.open[day]! & ~UP_TO_LAST[busy[holder.dayRow + day]!]!]!;
       if (added === 0) continue;
-      if (surveyedAt[number] !== survey) {
-        surveyedAt[number] = survey;
-        slack[number] = slackOf(state, holder);
-        victims.cheapestLast(holder, NONE);
-        lastPrice[number] = victims.price;
-      }
+      if (surveyedAt[number] !== survey) surveyClass(holder);
       if (added > slack[number]!) price += (added - slack[number]!) * lastPrice[number]!;
     }
     return price;
   };
 
-  const priceOfLimits = (limited: Limits[], block: Block, start: number): number => {
-    const day = dayOf[start]!;
-    const periods = periodsAt(state, block, start);
+  /** Much the same at every start of a day, so it is worked out for one. */
+  const priceOfLimits = (limited: Limits[], { kind, length }: Block, day: number): number => {
+    const starts = kind.starts[day]!;
     let price = 0;
+    victims.mark++;
     for (let i = 0; i < limited.length; i++) {
       const each = limited[i]!;
-      const excess = dayExcess(each, day, busy[each.holder.dayRow + day]! | periods);
+      const before = busy[each.holder.dayRow + day]!;
+      const periods = ((1 << length) - 1) << LAST[starts & ~before || starts]!;
+      const excess = dayExcess(each, day, before | periods);
       if (excess > 0) victims.cheapestOfDay(each.holder, day);
-      else if (weekExcess(state, each, day) > 0) victims.lightestDay(each.holder);
+      else if (before === 0 && weekExcess(state, each, day) > 0) victims.lightestDay(each.holder);
       else continue;
       price += (excess || 1) * victims.price;
     }
@@ -78,12 +83,13 @@ export const createPricing = (
     const { kind, length } = block;
     const { bundle } = kind;
     const { holders, classCount } = bundle;
+    const cells = grid;
     const mark = ++victims.mark;
     let price = 0;
     for (let h = holders.length - 1; h >= 0; h--) {
       for (let cell = holders[h]!.slotRow + start, end = cell + length; cell < end; cell++) {
         price -= cellWeight[cell]!;
-        const other = grid[cell]!;
+        const other = cells[cell]!;
         if (other === null || paidAt[other.number] === mark) continue;
         if (other.isPinned || (other.kind === kind && other.start === start)) return Infinity;
         paidAt[other.number] = mark;
@@ -91,8 +97,6 @@ export const createPricing = (
       }
     }
     if (price < bound && (classCount > 1 || ragged[holders[0]!.number])) price += priceOfReach(block, start);
-    const limited = limits[bundle.number]!;
-    if (price < bound && limited.length > 0) price += priceOfLimits(limited, block, start);
     if (price >= bound || bundle.picking.length === 0) return price;
     victims.cheapestRooms(block, start);
     return price + victims.price;
@@ -103,32 +107,45 @@ export const createPricing = (
     const cells = grid;
     const weights = weight;
     const holes = cellWeight;
-    const { holders } = block.kind.bundle;
-    const { starts, price: history } = historyOf(block.kind);
-    const count = starts.length;
-    // Most blocks are one period of a class, a teacher and perhaps a room, and the first two rule out most starts.
-    const isScreened = block.length === 1 && (holders.length === 2 || holders.length === 3);
-    const firstRow = isScreened ? holders[0]!.slotRow : 0;
-    const secondRow = isScreened ? holders[1]!.slotRow : 0;
+    const firstOf = FIRST;
+    const { kind } = block;
+    const { holders, classCount, number } = kind.bundle;
+    const history = historyOf(kind);
+    const limited = limits[number]!;
+    // The first period of the first class and teacher rules out most starts.
+    const one = holders[0]!;
+    const oneRow = one.slotRow;
+    const otherRow = (holders[classCount] ?? one).slotRow;
     let best = NONE;
     let bestPrice = UNAFFORDABLE;
+    let overreach = 0;
     survey++;
-    for (let left = count, i = random(count || 1); left > 0; left--) {
-      if (++i === count) i = 0;
-      const start = starts[i]!;
-      const tried = bias ? history[start]! + bias(block, start) : history[start]!;
-      if (isScreened) {
-        const first = cells[firstRow + start]!;
-        const second = cells[secondRow + start]!;
-        let least = tried - holes[firstRow + start]! - holes[secondRow + start]!;
+    if (ragged[one.number]) {
+      surveyClass(one);
+      if (slack[one.number]! <= 0) overreach = lastPrice[one.number]!;
+    }
+    for (let left = dayCount, day = random(dayCount); left > 0; left--) {
+      if (++day === dayCount) day = 0;
+      let starts = kind.starts[day]!;
+      if (starts === 0) continue;
+      const dawn = day * width;
+      const dusk = dawn + LAST[busy[one.dayRow + day]!]!;
+      const dayPrice = limited.length === 0 ? 0 : priceOfLimits(limited, block, day);
+      for (; starts !== 0; starts &= starts - 1) {
+        const start = dawn + firstOf[starts]!;
+        const tried = dayPrice + (bias ? history[start]! + bias(block, start) : history[start]!);
+        const first = cells[oneRow + start]!;
+        const second = cells[otherRow + start]!;
+        let least = tried - holes[oneRow + start]! - holes[otherRow + start]!;
         if (first !== null) least += weights[first.number]!;
+        else if (start > dusk) least += overreach;
         if (second !== null && second !== first) least += weights[second.number]!;
         if (least >= bestPrice) continue;
+        const price = tried + priceAt(block, start, bestPrice - tried);
+        if (price >= bestPrice) continue;
+        best = start;
+        bestPrice = price;
       }
-      const price = tried + priceAt(block, start, bestPrice - tried);
-      if (price >= bestPrice) continue;
-      best = start;
-      bestPrice = price;
     }
     return best;
   };
