@@ -10,7 +10,7 @@ import { classGapsIn, readingsOf } from '../rules/readings';
 import { type Arrival, tryChange } from '../rules/trial';
 import { type Block, createTrail, type Loaded, loadLessons, roomsOf, waitingBlock } from '../state';
 import type { Work } from '../work';
-import { type Budget, searchChains, type Link, type Task } from './chainSearch';
+import { type Budget, type Link, searchChains, type Task } from './chainSearch';
 import { compareEffects, type Edit, toEdit } from './effect';
 import { startsOver } from './fill';
 import { bundleOf, byHand, isWaiting, roomsWith, waitingFor, type Wanted } from './waiting';
