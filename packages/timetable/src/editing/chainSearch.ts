@@ -1,7 +1,9 @@
 // The shortest ways to put a block down, by deepening a search over the blocks that it displaces.
 import { firstOf, type Holder, NONE, slotsIn } from '../compile';
-import type { Block, State, Trail } from '../state';
-import { blocksInTheWay, dayExcess, fitsAt, holdersAt, lastBlockOf, limitsOf, periodsAt, weekExcess } from '../state';
+import { dayExcess, fitsAt, limitsOf, weekExcess } from '../state/limits';
+import { holdersAt } from '../state/rooms';
+import { type Block, blocksInTheWay, lastBlockOf, periodsAt, type State } from '../state/state';
+import type { Trail } from '../state/trail';
 import { classGaps } from '../terms';
 import type { Work } from '../work';
 

@@ -1,7 +1,8 @@
 import { countAll, type Holder, NONE, type Topic } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
-import { type Board, boardOf, isPinned } from '../rules/board';
+import { isPinned } from '../rules/blocks';
+import { type Board, boardOf } from '../rules/board';
 import { isRoomTooSmall } from '../rules/breaches';
 import { classGapsIn, type Discomfort, discomfortIn, type Reading, readingsOf, readTerms } from '../rules/readings';
 import { duringTrial, type Trial } from '../rules/trial';

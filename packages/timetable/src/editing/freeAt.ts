@@ -2,7 +2,8 @@ import { COUNT, type Holder, NONE, slotAt } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
-import { blocksOf, boardOf, hoursIn } from '../rules/board';
+import { blocksOf, hoursIn } from '../rules/blocks';
+import { boardOf } from '../rules/board';
 import { weeklyBreach } from '../rules/breaches';
 import { limitBreaches } from '../rules/trial';
 

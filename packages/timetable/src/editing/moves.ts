@@ -3,7 +3,7 @@ import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { groupBy } from '../groupBy';
-import { isSameCell } from '../rules/board';
+import { isSameCell } from '../rules/blocks';
 
 /** One lesson's part in a change. `index` is its place in the list before the change. */
 export type Move =

@@ -4,7 +4,8 @@ import type { HolderType, Room, SchoolClass, SchoolData, Subject, Teacher } from
 import type { Lesson } from '../entities/version';
 import { type Cell, type CellKind, cellKind } from '../entities/week';
 import { groupBy, groupByEach } from '../groupBy';
-import { blocksOf, type Board, type BoardBlock, boardOf, isFixed, isPinned, lessonsHolding } from '../rules/board';
+import { blocksOf, isFixed, isPinned, lessonsHolding } from '../rules/blocks';
+import { type Board, type BoardBlock, boardOf } from '../rules/board';
 import { isRoomTooSmall } from '../rules/breaches';
 import type { Conflict } from '../rules/conflict';
 import { holderOf, holdersOfLesson, type View, viewOf } from '../rules/holders';
@@ -144,8 +145,9 @@ const conflictsByHolder = cachedByIdentity((board: Board): Map<Holder, Conflict[
 export const weekView = (data: SchoolData, lessons: readonly Lesson[], view: View): WeekView => {
   const board = boardOf(data, lessons);
   const holder = holderOf(board.school, view);
-  const blocks = (holder ? blocksOf(board, holder) : []).slice();
-  blocks.sort((a, b) => a.day - b.day || a.cell.period - b.cell.period);
+  const blocks = holder
+    ? [...blocksOf(board, holder)].sort((a, b) => a.day - b.day || a.cell.period - b.cell.period)
+    : [];
   const show = (block: BoardBlock): ShownBlock => showBlock(board, block, holder!);
   return {
     days: showDays(board, holder),
@@ -160,13 +162,11 @@ export const weekView = (data: SchoolData, lessons: readonly Lesson[], view: Vie
 export const troubleByView = (data: SchoolData, lessons: readonly Lesson[], type: HolderType): Map<string, Trouble> => {
   const board = boardOf(data, lessons);
   const { emptySlotsOfClass } = inspectBoard(board);
-  const troubles = new Map<string, Trouble>();
-  board.school.holderById[type].forEach((holder, id) => {
+  const troubles = [...board.school.holderById[type]].map(([id, holder]): [string, Trouble] => {
     const conflicts = conflictsByHolder(board).get(holder)?.length ?? 0;
-    const emptySlots = (type === 'class' && emptySlotsOfClass.get(id)) || 0;
-    if (conflicts + emptySlots > 0) troubles.set(id, { conflicts, emptySlots });
+    return [id, { conflicts, emptySlots: (type === 'class' && emptySlotsOfClass.get(id)) || 0 }];
   });
-  return troubles;
+  return new Map(troubles.filter(([, { conflicts, emptySlots }]) => conflicts + emptySlots > 0));
 };
 
 /** Where to look for a conflict: at a record at fault if its week shows the conflict, else at the first lesson's. */

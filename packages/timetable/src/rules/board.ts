@@ -40,19 +40,14 @@ export type Board = Masks & {
 
 const NOTHING: never[] = [];
 
-export const blockAtCell = (
-  { school: { slots }, topics: { ofBundle } }: Board,
-  bundle: Bundle | null,
-  { day: weekday, period }: Cell,
-  length: number,
-  lessons: number[] = NOTHING,
-): BoardBlock => {
-  const { width } = slots;
-  const day = period > 0 && period <= width ? (slots.dayNumber[weekday] ?? NONE) : NONE;
+export const blockAtCell = (board: Board, bundle: Bundle | null, at: Cell, length: number): BoardBlock => {
+  const { width, dayNumber, cells } = board.school.slots;
+  const { period } = at;
+  const day = period > 0 && period <= width ? (dayNumber[at.day] ?? NONE) : NONE;
   const periods = day === NONE ? 0 : (((1 << length) - 1) << (period - 1)) & ((1 << width) - 1);
-  const cell = day === NONE ? { day: weekday, period } : slots.cells[day * width + period - 1]!;
-  const held = bundle ? bundle.holders : NOTHING;
-  return { lessons, bundle, cell, length, day, periods, held, topics: bundle ? ofBundle[bundle.number]! : NOTHING };
+  const cell = day === NONE ? { day: at.day, period } : cells[day * width + period - 1]!;
+  const topics = bundle ? board.topics.ofBundle[bundle.number]! : NOTHING;
+  return { lessons: NOTHING, bundle, cell, length, day, periods, held: bundle ? bundle.holders : NOTHING, topics };
 };
 
 /** Enters a block in the masks or, with a `change` of −1, takes it out. Tells whether a holder was busy then. */
@@ -100,7 +95,8 @@ const gatherBlocks = (board: Board): void => {
   for (let place = 0, count = 0; place < lessons.length; place++) {
     const lesson = lessons[place]!;
     const course = school.courseById.get(lesson.requirementId);
-    let block = blockAtCell(board, course ? course.bundle : null, lesson, lesson.length ?? 1, [place]);
+    let block = blockAtCell(board, course ? course.bundle : null, lesson, lesson.length ?? 1);
+    block.lessons = [place];
     if (course && course.bundle.courses.length > 1) {
       const key = `${course.bundle.number} ${lesson.day} ${lesson.period} ${block.length}`;
       const first = firstAt.get(key);
@@ -149,48 +145,5 @@ const boardsOf = cachedByIdentity((data: SchoolData) =>
 /** Cached by the identity of both arguments. */
 export const boardOf = (data: SchoolData, lessons: readonly Lesson[]): Board => boardsOf(data)(lessons);
 
-const indexOf = cachedByIdentity(({ school, blocks, busy }: Board) => {
-  const ofHolder = school.holders.map((): BoardBlock[] => []);
-  const ofBundle = school.bundles.map((): BoardBlock[] => []);
-  const ofDay = filled<BoardBlock[] | null>(busy.length, null);
-  blocks.forEach((block) => {
-    if (block.bundle !== null) ofBundle[block.bundle.number]!.push(block);
-    for (let i = 0, { held, day } = block; i < held.length; i++) {
-      ofHolder[held[i]!.number]!.push(block);
-      if (day !== NONE) (ofDay[held[i]!.dayRow + day] ??= []).push(block);
-    }
-  });
-  return { ofHolder, ofBundle, ofDay };
-});
-
-/** In stored order. */
-export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] =>
-  indexOf(board)['courses' in owner ? 'ofBundle' : 'ofHolder'][owner.number]!;
-
-/** Those of a holder's blocks that take any of a day's `periods`. */
-export const blocksDuring = (board: Board, { dayRow }: Holder, day: number, periods: number): BoardBlock[] =>
-  indexOf(board).ofDay[dayRow + day]?.filter((block) => (block.periods & periods) !== 0) ?? [];
-
-export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce((sum, { length }) => sum + length, 0);
-
-export const overlaps = (a: BoardBlock, b: BoardBlock): boolean => a.day === b.day && (a.periods & b.periods) !== 0;
-
-export const isSameCell = (a: Cell | null, b: Cell): boolean => a !== null && a.day === b.day && a.period === b.period;
-
 export const hasLesson = ({ lessons }: Board, block: BoardBlock, { record }: Course): boolean =>
   block.lessons.some((place) => lessons[place]!.requirementId === record.id);
-
-/** Those of a block's lessons that have this class, teacher or room. */
-export const lessonsHolding = (
-  { school, lessons }: Board,
-  { lessons: places }: BoardBlock,
-  holder: Holder,
-): number[] =>
-  places.length === 1 ? places : places.filter((place) => holdersOfLesson(school, lessons[place]!).includes(holder));
-
-/** Whether the block stands at one of its course's fixed times. */
-export const isFixed = ({ bundle, cell, length }: BoardBlock): boolean =>
-  bundle !== null && bundle.kinds.some((kind) => kind.length === length && isSameCell(kind.fixedAt, cell));
-
-export const isPinned = ({ lessons }: Board, block: BoardBlock): boolean =>
-  block.lessons.some((place) => lessons[place]!.manual);

@@ -2,11 +2,12 @@ import { cachedByIdentity } from '../cachedByIdentity';
 import { type Course, firstOf, type Holder, lastOf, NONE } from '../compile';
 import { type Cell, placeInWeek } from '../entities/week';
 import { loadLessons } from '../state';
-import type { Board, BoardBlock } from './board';
-import { blocksDuring, blocksOf, hasLesson, hoursIn, isFixed, isSameCell, lessonsHolding } from './board';
+import { isLimit } from '../terms';
+import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding } from './blocks';
+import { type Board, type BoardBlock, hasLesson } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
-import { limitsIn, readingsOf } from './readings';
+import { type Reading, readingsOf } from './readings';
 
 const conflictAmong = (board: Board, breach: Breach, cell: Cell | null, lessons: number[]): Conflict => {
   const courseIds = lessons.map((place) => board.lessons[place]!.requirementId);
@@ -58,13 +59,12 @@ const findClashes = (board: Board): Conflict[] => {
 };
 
 /** A day's limit is shown at the day's last lesson. */
-const findOverLimits = (board: Board): Conflict[] =>
-  limitsIn(readingsOf(board)).map((reading) => {
-    const { holder, day, mask } = reading;
-    const blocks = blocksOf(board, holder).filter((block) => day === NONE || block.day === day);
-    const cell = day === NONE ? null : cellAt(board, day, lastOf(mask));
-    return conflictAmong(board, limitBreach(reading), cell, lessonsOfHolder(board, blocks, holder));
-  });
+const findOverLimit = (board: Board, reading: Reading): Conflict => {
+  const { holder, day, mask } = reading;
+  const blocks = blocksOf(board, holder).filter((block) => day === NONE || block.day === day);
+  const cell = day === NONE ? null : cellAt(board, day, lastOf(mask));
+  return conflictAmong(board, limitBreach(reading), cell, lessonsOfHolder(board, blocks, holder));
+};
 
 const findSurplus = (board: Board, course: Course): Conflict[] => {
   const isOwn = (place: number): boolean => board.lessons[place]!.requirementId === course.record.id;
@@ -92,12 +92,13 @@ const findOverruns = (board: Board): Conflict[] =>
 export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
   const suspects = [...board.suspects];
   const courses = new Set(suspects.flatMap(({ bundle }) => bundle?.courses ?? []));
+  const overLimits = readingsOf(board).filter(({ name }) => isLimit(name));
   const rankOf = ({ cell }: Conflict): number =>
     cell === null ? Number.MAX_SAFE_INTEGER : placeInWeek(board.school.data.school, cell.day) * 100 + cell.period;
   return [
     ...suspects.flatMap((block) => findInBlock(board, block)),
     ...findClashes(board),
-    ...findOverLimits(board),
+    ...overLimits.map((reading) => findOverLimit(board, reading)),
     ...[...courses].flatMap((course) => findSurplus(board, course)),
     ...findOverruns(board),
   ].sort((a, b) => rankOf(a) - rankOf(b));

@@ -89,13 +89,11 @@ const findEmptySlots = (board: Board, unplaced: Unplaced[]): EmptySlots => {
       return cellsIn(holder, day, (after & -after) | (holder.gapsAllowed ? freeBetween(busy) & open : 0));
     });
 
-  const gaps = classGapsIn(readingsOf(board));
-  const gapsOfClass = filled(classes.length, 0);
-  for (const { holder, count } of gaps) gapsOfClass[holder.number]! += count;
   const missing = missingOfClasses(board, unplaced);
-  const classGaps = gaps.flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
-  const short = classes.filter(({ number }) => missing[number]! > gapsOfClass[number]!);
-  const counts = classes.map(({ number }) => Math.max(missing[number]!, gapsOfClass[number]!));
+  const classGaps = classGapsIn(readingsOf(board)).flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
+  const gapsOf = groupBy(classGaps, ({ classId }) => classId);
+  const counts = classes.map(({ id, number }) => Math.max(missing[number]!, gapsOf.get(id)?.length ?? 0));
+  const short = classes.filter(({ id, number }) => missing[number]! > (gapsOf.get(id)?.length ?? 0));
   return {
     classGaps,
     emptySlots: classGaps.concat(short.flatMap(whereToAdd)),

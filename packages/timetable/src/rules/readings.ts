@@ -33,21 +33,16 @@ const daysIn = (rows: number[], dayRow: number, open: number[], weekBitOf: numbe
   return days;
 };
 
-/** What these holders and topics count, on these days and in the week. Periods closed to a holder are left out. */
-export const readTerms = (board: Board, holders: Holder[], topics: Topic[], days: number[]): Reading[] => {
+/** What `all` the terms count for these owners, on these days and in the week. Closed periods are left out. */
+export const readTerms = (board: Board, holders: Holder[], topics: Topic[], days: number[], all = TERMS): Reading[] => {
   const { weekBitOf } = board.school.slots;
   const readings: Reading[] = [];
 
   /** With `lessons`, the terms count those and not the masks. */
-  const read = <Owner extends Holder | Topic>(
-    terms: Term<Owner>[],
-    owners: Owner[],
-    on: number[],
-    lessons?: number[],
-  ): void => {
-    const areTopics = owners === (topics as Owner[]);
+  const read = <Of extends Holder | Topic>(terms: Term<Of>[], owners: Of[], on: number[], lessons?: number[]): void => {
+    const areTopics = owners === (topics as Of[]);
     const rows = areTopics ? board.topicBusy : board.busy;
-    for (let t = 0; t < terms.length && owners.length > 0; t++) {
+    for (let t = 0; t < terms.length; t++) {
       const { name, normOf, count: countIn, periods } = terms[t]!;
       for (let i = 0; i < owners.length; i++) {
         const norm = normOf(owners[i]!);
@@ -68,11 +63,11 @@ export const readTerms = (board: Board, holders: Holder[], topics: Topic[], days
     }
   };
 
-  read(TERMS.holderDay, holders, days);
-  read(TERMS.holderWeek, holders, THE_WEEK);
-  read(TERMS.topicDay, topics, days);
-  read(TERMS.topicLessons, topics, days, board.topicLessons);
-  read(TERMS.topicWeek, topics, THE_WEEK);
+  read(all.holderDay, holders, days);
+  read(all.holderWeek, holders, THE_WEEK);
+  read(all.topicDay, topics, days);
+  read(all.topicLessons, topics, days, board.topicLessons);
+  read(all.topicWeek, topics, THE_WEEK);
   return readings;
 };
 
@@ -83,7 +78,8 @@ export const readingsOf = cachedByIdentity((board: Board): Reading[] => {
 
 export const classGapsIn = (readings: Reading[]): Reading[] => readings.filter(({ name }) => name === 'classGaps');
 
-export const limitsIn = (readings: Reading[]): Reading[] => readings.filter(({ name }) => isLimit(name));
+const onlyLimits = (terms: Term<Holder>[]): Term<Holder>[] => terms.filter(({ name }) => isLimit(name));
+export const LIMITS = { ...TERMS, holderDay: onlyLimits(TERMS.holderDay), holderWeek: onlyLimits(TERMS.holderWeek) };
 
 const NO_DISCOMFORT = Object.fromEntries(['discomfort', ...DISCOMFORT_NAMES].map((name) => [name, 0])) as Discomfort;
 

@@ -4,13 +4,13 @@ import { type Bundle, type Course, type Holder, NONE, wantedTwice } from '../com
 import type { Lesson } from '../entities/version';
 import type { Cell } from '../entities/week';
 import { limitsOf } from '../state';
-import { blockAtCell, blocksDuring, blocksOf, type Board, type BoardBlock, hoursIn } from './board';
-import { isFixed, isSameCell, lessonsHolding, mark, openKindFor, overlaps } from './board';
+import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding, overlaps } from './blocks';
+import { blockAtCell, type Board, type BoardBlock, mark, openKindFor } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
 import { uncountedOf } from './findConflicts';
 import { viewOf } from './holders';
-import { limitsIn, readTerms } from './readings';
+import { LIMITS, readTerms } from './readings';
 
 /** A whole block to put down, with the classes and teachers that its courses have now. */
 export type Arrival = {
@@ -107,7 +107,7 @@ const weeklyBreaches = (board: Board, { bundle, from, length }: Arrival): Breach
 export const limitBreaches = (draft: Board, holder: Holder, day: number, periods: number): Breach[] => {
   const before = draft.busy[holder.dayRow + day]!;
   draft.busy[holder.dayRow + day]! |= periods;
-  const readings = limitsIn(readTerms(draft, [holder], [], [day]));
+  const readings = readTerms(draft, [holder], [], [day], LIMITS);
   draft.busy[holder.dayRow + day] = before;
   const isNewDay = (before & holder.open[day]!) === 0;
   return readings.filter((each) => isNewDay || each.day === day).map(limitBreach);
