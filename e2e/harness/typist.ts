@@ -12,10 +12,16 @@ export const typistAt = (page: Page) => {
       await act(...args);
     };
   const tap = counted('taps', 1, (name: string | RegExp) => button(page, name).click());
+  /** Waits for the sheet to go, since saving may lead on to another screen. */
+  const save = async (): Promise<void> => {
+    await tap('Save');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  };
   const type = counted('typedFields', 1, (label: string, text: string) => field(page, label).fill(text));
   return {
     effort,
     tap,
+    save,
     type,
     tick: counted('taps', 1, (name: string) => page.getByRole('checkbox', { name }).click()),
     tab: counted('taps', 1, (name: string) => page.getByRole('tab', { name }).click()),

@@ -79,7 +79,7 @@ const DAYS_AWAY = {
 const YEARS = [1, 2, 3, 4, 5, 6];
 
 test('a primary of six classes with visiting teachers takes at most 100 taps', async ({ page, account }) => {
-  const { effort, tap, type, pick, tick, tab, tapCell, addAnother, startSchool } = typistAt(page);
+  const { effort, tap, save, type, pick, tick, tab, tapCell, addAnother, startSchool } = typistAt(page);
   await startSchool(account);
   await type('Start time', '8:45');
   await type('Minutes per period', '45');
@@ -88,11 +88,11 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
   await tap('Add a break');
   await type('Minutes', '20');
   await expect(shown(page, 'From 08:45 to 14:35')).toBeVisible();
-  await tap('Save');
+  await save();
 
   await tap('Add your first class');
   await type('Name', 'Year 1');
-  await tap('Save');
+  await save();
   await tap('Add course');
   for (const [subject, hours, teacher = 'Teacher 1'] of PRIMARY_COURSES) {
     await type('Subject name', subject);
@@ -111,7 +111,7 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
   await tap(/^More options/);
   await tap(/^Set times/);
   await tapCell('Friday', 1);
-  await tap('Save');
+  await save();
   await expect(shown(page, '30 of 30 h')).toBeVisible();
 
   await tap('Back');
@@ -121,7 +121,7 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
   for (const year of YEARS.slice(1)) {
     await type('Name', `Year ${year}`);
     await type('Teacher name', `Teacher ${year}`);
-    await (year < 6 ? addAnother(`Year ${year}`) : tap('Save'));
+    await (year < 6 ? addAnother(`Year ${year}`) : save());
   }
 
   await tab('Teachers');
@@ -135,13 +135,13 @@ test('a primary of six classes with visiting teachers takes at most 100 taps', a
     await tap(subject);
     await tap(/^More options/);
     await tick('Better in the morning');
-    await tap('Save');
+    await save();
   }
   await tab('Rooms');
   await tap('Add your first room');
   await type('Name', 'Hall');
   await type('Room type', 'Hall');
-  await tap('Save');
+  await save();
   await tap('Back');
   await generate(page, tap);
   expect(effort.taps).toBe(65);
@@ -165,7 +165,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   page,
   account,
 }) => {
-  const { tap, type, pick, tick, tab, tapCell, addAnother, startSchool } = typistAt(page);
+  const { tap, save, type, pick, tick, tab, tapCell, addAnother, startSchool } = typistAt(page);
   const course = async (subject, teacher, hours) => {
     await type('Subject name', subject);
     await (teacher ? type('Teacher name', teacher) : pick('Teacher', 'No teacher'));
@@ -178,7 +178,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
     if (group) await type('Group', group);
   };
   await startSchool(account);
-  await tap('Save');
+  await save();
   await tap('Add your first class');
   await type('Name', '9A');
   await addAnother('9A');
@@ -186,7 +186,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await tap(/^More options/);
   await tap(/^Times without lessons/);
   await tapCell('Monday', 1);
-  await tap('Save');
+  await save();
   await tap('Back');
   await tap(/^9A/);
 
@@ -211,7 +211,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await tap('Save and add another');
   await expect(page.getByRole('alert')).toHaveText(/need teachers and rooms of their own/);
   await type('Teacher name', 'Teacher 5');
-  await tap('Save');
+  await save();
   await expect(shown(page, '12 of 30 h')).toBeVisible();
   await expect(page.getByRole('group', { name: 'At the same time' })).toHaveText([
     /^At the same time3 hFrench.*Spanish/,
@@ -234,7 +234,7 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await tapCell('Monday', 1);
   await expect(page.getByRole('alert')).toHaveText('9B is unavailable then.');
   await tapCell('Wednesday', 1);
-  await tap('Save');
+  await save();
   await tap('Back');
   await expect(button(page, /^9B/)).toContainText('14 of 29 h');
 
@@ -243,12 +243,12 @@ test('a secondary with a double, a shared lesson, options, half classes, a set t
   await tap(/^More options/);
   await type('Most days a week', '3');
   await type('Most hours a day', '2');
-  await tap('Save');
+  await save();
   await tap(/^Teacher 6/);
   await tap('Add course');
   await pick('Subject', 'New…');
   await type('Subject name', 'Meeting');
-  await tap('Save');
+  await save();
   await tap('Back');
   await tap('Back');
   await generate(page, tap);

@@ -7,6 +7,7 @@ import { MARGIN } from '../styles/metrics';
 import { NothingYet } from './NothingYet';
 import { RestsWhenCovered } from './RestsWhenCovered';
 import { SearchField } from './SearchField';
+import { FIRST_ROWS, useIsFirstFrame } from './useIsFirstFrame';
 import { useSearch } from './useSearch';
 
 type Props<Item> = {
@@ -23,6 +24,8 @@ type Props<Item> = {
 
 const idOf = ({ id }: { id: string }): string => id;
 const DRAWN_BEYOND_SIGHT = 100;
+/** By default the first screenful is drawn and measured two rows at a time. */
+const ALL_AT_ONCE = { initialDrawBatchSize: 30 };
 const STAYS_PUT = { disabled: true };
 
 /** A virtualised list under a search field. Give it a parent of bounded height. */
@@ -32,6 +35,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
   const list = useRef<FlashListRef<Item>>(null);
   const [typed, setTyped] = useState('');
   const found = useSearch(items, textOf, useDeferredValue(typed));
+  const isFirstFrame = useIsFirstFrame();
 
   const index = found.findIndex(({ id }) => id === revealed?.id);
   const [lastRevealed, setLastRevealed] = useState(revealed);
@@ -62,8 +66,9 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
         <RestsWhenCovered>
           <FlashList
             drawDistance={DRAWN_BEYOND_SIGHT}
+            overrideProps={ALL_AT_ONCE}
             ref={list}
-            data={found}
+            data={isFirstFrame ? found.slice(0, FIRST_ROWS) : found}
             keyExtractor={idOf}
             renderItem={({ item }) => renderRow(item)}
             maintainVisibleContentPosition={STAYS_PUT}

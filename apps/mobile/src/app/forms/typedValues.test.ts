@@ -17,6 +17,22 @@ describe('readWholeNumber', () => {
     expect(readWholeNumber('45 h', 'minutes')).toBeNaN();
   });
 
+  it.each(['4h00', '4:00', '4 hrs.', '4 periods', '4 périodes'])('reads %j as 4 hours', (typed) =>
+    expect(readWholeNumber(typed, 'hours')).toBe(4),
+  );
+
+  it.each(['90’', '90 min.', '1h30', '1 h 30 min', '1:30', '١:٣٠'])('reads %j as 90 minutes', (typed) =>
+    expect(readWholeNumber(typed, 'minutes')).toBe(90),
+  );
+
+  it('reads a whole hour as minutes, and no fraction of one', () =>
+    expect(['1h', '1 heure', '1h5', '1.5h'].map((typed) => readWholeNumber(typed, 'minutes'))).toEqual([
+      60,
+      60,
+      NaN,
+      NaN,
+    ]));
+
   it.each(['2.5', '1h30', '2 4', '1e2', '0x10', 'two', '½'])('never guesses at %j', (typed) =>
     expect(readWholeNumber(typed, 'hours')).toBeNaN(),
   );
@@ -37,13 +53,19 @@ describe('readClockTime', () => {
     '8 30',
     '8:30:00',
     '8:30 AM',
+    '8h30min',
+    '08:30 h',
+    '\u200f8\u00a0h\u202f30 ',
     '٨:٣٠',
+    '۸٫۳۰',
     '８：３０',
   ])('reads %j as 08:30', (typed) => expect(readClockTime(typed)).toBe('08:30'));
 
   it.each([
     ['8', '08:00'],
     ['8h', '08:00'],
+    ['8h00', '08:00'],
+    ['8 heures', '08:00'],
     ['13', '13:00'],
     ['1315', '13:15'],
     ['1:15 p.m.', '13:15'],

@@ -21,7 +21,7 @@ export type RecordFormProps<Shape> = {
   onClose: () => void;
 };
 
-type Props<Typed extends FieldValues, Checked> = Omit<RecordFormProps<never>, 'record'> & {
+export type RecordSheetProps<Typed extends FieldValues, Checked> = Omit<RecordFormProps<never>, 'record'> & {
   type: RecordType;
   /** The record that is being edited; left out for a new one. */
   existing?: Saved;
@@ -38,7 +38,9 @@ type Props<Typed extends FieldValues, Checked> = Omit<RecordFormProps<never>, 'r
 };
 
 /** What the forms of all records share: Save, "Save and add another", Delete, and how the record stands with sync. */
-export const RecordSheet = <Typed extends FieldValues, Checked>(props: Props<Typed, Checked>): ReactElement => {
+export const RecordSheet = <Typed extends FieldValues, Checked>(
+  props: RecordSheetProps<Typed, Checked>,
+): ReactElement => {
   const { type, existing, form, ask, save, startAnother, onSaved, onDone, onClose, children } = props;
   const { t } = useTranslation();
   const { records } = useServices();

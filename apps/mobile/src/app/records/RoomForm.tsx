@@ -10,7 +10,8 @@ import { readWholeNumber } from '../forms/typedValues';
 import { useSchoolData } from '../stores';
 import { AvailabilityFold } from './AvailabilityGrid';
 import { namesOf } from './detailLine';
-import { type RecordFormProps, RecordSheet } from './RecordSheet';
+import { NamedSheet } from './NamedSheet';
+import type { RecordFormProps } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
 import { readRoomType, roomsFor, subjectsRelyingOn } from './roomTypes';
 import { useNamedForm } from './useNamedForm';
@@ -47,40 +48,24 @@ export const RoomForm = ({ record, ...handlers }: RecordFormProps<Room>): ReactE
     : [];
 
   return (
-    <RecordSheet {...sheet} {...handlers}>
-      {(submit) => (
-        <>
-          <FormText
-            control={control}
-            name="name"
-            label={t('records.name')}
-            autoFocus={!record}
-            onSubmitEditing={submit}
-          />
-          <FieldRow>
-            <FormText
-              control={control}
-              name="roomType"
-              label={t('records.roomType')}
-              hint={t('records.roomTypeHint')}
-            />
-            <FormNumber control={control} name="capacity" label={t('records.seats')} hint={t('records.optional')} />
-          </FieldRow>
-          <RoomTypeHints onChoose={(type) => setValue('roomType', type, { shouldDirty: true })} />
-          {stranded.length > 0 && (
-            <RemarkLine
-              tone="warning"
-              text={t('records.lastOfType', { roomType: record?.roomType, names: namesOf(stranded) })}
-            />
-          )}
-          <AvailabilityFold
-            title={t('records.roomAway')}
-            hint={t('records.roomAwayHint')}
-            unavailable={unavailable}
-            onChange={setUnavailable}
-          />
-        </>
+    <NamedSheet {...sheet} {...handlers}>
+      <FieldRow>
+        <FormText control={control} name="roomType" label={t('records.roomType')} hint={t('records.roomTypeHint')} />
+        <FormNumber control={control} name="capacity" label={t('records.seats')} hint={t('records.optional')} />
+      </FieldRow>
+      <RoomTypeHints onChoose={(type) => setValue('roomType', type, { shouldDirty: true })} />
+      {stranded.length > 0 && (
+        <RemarkLine
+          tone="warning"
+          text={t('records.lastOfType', { roomType: record?.roomType, names: namesOf(stranded) })}
+        />
       )}
-    </RecordSheet>
+      <AvailabilityFold
+        title={t('records.roomAway')}
+        hint={t('records.roomAwayHint')}
+        unavailable={unavailable}
+        onChange={setUnavailable}
+      />
+    </NamedSheet>
   );
 };

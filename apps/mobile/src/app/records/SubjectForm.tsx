@@ -9,7 +9,8 @@ import { useSchoolData } from '../stores';
 import { AvailabilityFold } from './AvailabilityGrid';
 import { ColorChoice } from './ColorChoice';
 import { detailLine } from './detailLine';
-import { type RecordFormProps, RecordSheet } from './RecordSheet';
+import { NamedSheet } from './NamedSheet';
+import type { RecordFormProps } from './RecordSheet';
 import { RoomTypeHints } from './RoomTypeHints';
 import { readRoomType } from './roomTypes';
 import { useNamedForm } from './useNamedForm';
@@ -42,46 +43,35 @@ export const SubjectForm = ({ record, ...handlers }: RecordFormProps<Subject>): 
   const prefersMorning = useWatch({ control, name: 'prefersMorning' });
 
   return (
-    <RecordSheet {...sheet} {...handlers}>
-      {(submit) => (
-        <>
-          <FormText
-            control={control}
-            name="name"
-            label={t('records.name')}
-            autoFocus={!record}
-            onSubmitEditing={submit}
-          />
-          <FormText
-            control={control}
-            name="requiresRoomType"
-            label={t('records.requiresRoomType')}
-            hint={t('records.roomTypeHint')}
-          />
-          <RoomTypeHints onChoose={(type) => setValue('requiresRoomType', type, { shouldDirty: true })} />
-          <ColorChoice value={color} original={record?.color} onChange={setColor} />
-          <Fold
-            title={t('records.more')}
-            summary={detailLine(
-              prefersMorning && t('records.prefersMorning'),
-              unavailable.length > 0 && t('records.avoid'),
-            )}
-          >
-            <FormCheck
-              control={control}
-              name="prefersMorning"
-              label={t('records.prefersMorning')}
-              hint={t('records.prefersMorningHint')}
-            />
-            <AvailabilityFold
-              title={t('records.avoid')}
-              hint={t('records.subjectAwayHint')}
-              unavailable={unavailable}
-              onChange={setUnavailable}
-            />
-          </Fold>
-        </>
-      )}
-    </RecordSheet>
+    <NamedSheet {...sheet} {...handlers}>
+      <FormText
+        control={control}
+        name="requiresRoomType"
+        label={t('records.requiresRoomType')}
+        hint={t('records.roomTypeHint')}
+      />
+      <RoomTypeHints onChoose={(type) => setValue('requiresRoomType', type, { shouldDirty: true })} />
+      <ColorChoice value={color} original={record?.color} onChange={setColor} />
+      <Fold
+        title={t('records.more')}
+        summary={detailLine(
+          prefersMorning && t('records.prefersMorning'),
+          unavailable.length > 0 && t('records.avoid'),
+        )}
+      >
+        <FormCheck
+          control={control}
+          name="prefersMorning"
+          label={t('records.prefersMorning')}
+          hint={t('records.prefersMorningHint')}
+        />
+        <AvailabilityFold
+          title={t('records.avoid')}
+          hint={t('records.subjectAwayHint')}
+          unavailable={unavailable}
+          onChange={setUnavailable}
+        />
+      </Fold>
+    </NamedSheet>
   );
 };

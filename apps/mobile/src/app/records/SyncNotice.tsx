@@ -1,5 +1,6 @@
 import type { SyncedType } from '@school-timetable/api';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/Banner';
 import { LostWork } from '../components/LostWork';
@@ -9,7 +10,8 @@ type Props = { type: SyncedType; id: string; offersBack?: boolean };
 
 /** On a record's own screen: that it was refused, clashes with another, or lost an edit, which it offers back. */
 export const SyncNotice = ({ type, id, offersBack = true }: Props): ReactElement => {
-  const remark = useSyncRemark(type, id, { tellsLostWork: false });
+  const { t } = useTranslation();
+  const remark = useSyncRemark(t, type, id, { tellsLostWork: false });
   return (
     <>
       {remark && remark.tone !== 'muted' && <Banner tone={remark.tone} message={remark.text} />}

@@ -14,7 +14,8 @@ import { FieldRow } from '../forms/FieldRow';
 import { Fold } from '../forms/Fold';
 import { FormNumber, FormText } from '../forms/FormFields';
 import { useSchoolData } from '../stores';
-import { type RecordFormProps, RecordSheet } from './RecordSheet';
+import { NamedSheet } from './NamedSheet';
+import type { RecordFormProps } from './RecordSheet';
 import { limitsLine, readLimit, TEACHER_LIMITS, type TeacherLimit } from './teacherLimits';
 import { useNamedForm } from './useNamedForm';
 
@@ -58,17 +59,9 @@ export const TeacherForm = ({ record, ...handlers }: RecordFormProps<Teacher>): 
   const [name, maxDailyHours, maxDays] = useWatch({ control, name: ['name', 'maxDailyHours', 'maxDays'] });
 
   return (
-    <RecordSheet {...sheet} {...handlers}>
+    <NamedSheet {...sheet} {...handlers} nameField={{ autoCapitalize: 'words' }}>
       {(submit) => (
         <>
-          <FormText
-            control={control}
-            name="name"
-            label={t('records.name')}
-            autoCapitalize="words"
-            autoFocus={!record}
-            onSubmitEditing={submit}
-          />
           <FieldRow>
             <FormText
               control={control}
@@ -111,6 +104,6 @@ export const TeacherForm = ({ record, ...handlers }: RecordFormProps<Teacher>): 
           </Fold>
         </>
       )}
-    </RecordSheet>
+    </NamedSheet>
   );
 };

@@ -3,15 +3,18 @@ import {
   defaultMaximum,
   lookAlikeKey,
   nextColor,
+  type Requirement,
   type SchoolData,
   shortCodeFor,
   teacherSchema,
 } from '@school-timetable/timetable';
 
 import type { RecordToSave } from '../../usecases/createRecordActions';
+import { teacherInTwoPlaces } from '../../usecases/records/courses';
 import { faultsOf } from '../forms/resolverFor';
 import { NEW_RECORD } from '../navigation/routes';
 import { i18n } from '../translations/i18n';
+import { findById } from './findById';
 
 type Named = { id: string; name: string };
 
@@ -70,14 +73,13 @@ export const startNaming = (data: SchoolData, newId: () => string): Naming => {
   };
 };
 
-/** By the id of the teacher who is replaced. One who is left out stays. */
-export type Successors = Record<string, Picked>;
-
-export const successorIds = (successors: Successors, naming: Naming): Map<string, string> =>
-  new Map(Object.entries(successors).map(([id, picked]) => [id, naming.teacherId(picked)]));
-
-export const hasNameFault = (successors: Successors): boolean => Object.values(successors).some(nameFault);
-
-/** Without those who teach none of the courses any more, as after another class was chosen to copy. */
-export const successorsOf = (teacherIds: readonly string[], successors: Successors = {}): Successors =>
-  Object.fromEntries(Object.entries(successors).filter(([id]) => teacherIds.includes(id)));
+/** That these courses would put a teacher in two places at once. Some of the teachers may be newly named. */
+export const twoPlacesFault = (
+  data: SchoolData,
+  courses: readonly Requirement[],
+  { added }: Naming,
+): string | undefined => {
+  const id = teacherInTwoPlaces(data.requirements, courses) ?? null;
+  const teacher = findById(data.teachers, id) ?? added.find(({ record }) => record.id === id)?.record;
+  return teacher && 'name' in teacher ? i18n.t('course.twoPlaces', { name: teacher.name }) : undefined;
+};

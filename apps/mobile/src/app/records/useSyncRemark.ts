@@ -1,5 +1,5 @@
 import type { SyncedType } from '@school-timetable/api';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 
 import type { Remark } from '../components/ListRow';
 import { useSyncTrouble } from '../components/SyncBanner';
@@ -8,11 +8,11 @@ import { refusalText } from '../translations/problemText';
 
 /** What to say on a record that was refused, clashes with another, lost an edit, or has to wait. */
 export const useSyncRemark = (
+  t: TFunction,
   type: SyncedType,
   id: string,
   { tellsLostWork } = { tellsLostWork: true },
 ): Remark | undefined => {
-  const { t } = useTranslation();
   const { refusal, nameClash, dangling, mismatched, pending } = useRecordState(type, id);
   const hasLostWork = useHasOffer(id);
   const isSyncBehind = useSyncTrouble() !== null;

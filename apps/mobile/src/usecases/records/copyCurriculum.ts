@@ -1,6 +1,5 @@
 import { groupTogether, type Requirement } from '@school-timetable/timetable';
 
-import type { RecordChange } from '../copy/changes';
 import { attends, handedOver, withClasses } from './courses';
 
 /** The courses of the class `from` in the subjects that `to` lacks. A class that is yet to be made has no id. */
@@ -15,11 +14,13 @@ type Copying = { from: string; to: string; successors: ReadonlyMap<string, strin
 export const copyCurriculum = (
   courses: readonly Requirement[],
   { from, to, successors, newId }: Copying,
-): RecordChange[] =>
+): Requirement[] =>
   groupTogether(coursesToCopy(courses, from, to)).flatMap((set) => {
     const togetherId = set.length > 1 ? newId() : null;
     return set.map((course) => ({
-      type: 'requirement',
-      record: { ...handedOver(withClasses(course, [to]), successors), id: newId(), togetherId, fixed: [] },
+      ...handedOver(withClasses(course, [to]), successors),
+      id: newId(),
+      togetherId,
+      fixed: [],
     }));
   });

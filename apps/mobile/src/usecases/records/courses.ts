@@ -46,6 +46,25 @@ export const partnersOf = (
   { id, togetherId }: Pick<Requirement, 'id' | 'togetherId'>,
 ): Requirement[] => (togetherId ? courses.filter((other) => other.togetherId === togetherId && other.id !== id) : []);
 
+export const sharesTeacherOrRoom = (a: Requirement, b: Requirement): boolean =>
+  teacherIdsOf(a).some((id) => teaches(b, id)) || (a.roomId !== null && a.roomId === b.roomId);
+
+/** A teacher whom the `changed` courses would newly need in two courses at the same time. */
+export const teacherInTwoPlaces = (
+  courses: readonly Requirement[],
+  changed: readonly Requirement[],
+): string | undefined => {
+  const before = new Map(courses.filter(({ togetherId }) => togetherId).map((course) => [course.id, course]));
+  const after = [...new Map([...before, ...changed.map((course) => [course.id, course] as const)]).values()];
+  return changed.flatMap((course) => {
+    const old = before.get(course.id);
+    const partners = partnersOf(after, course);
+    return teacherIdsOf(course).filter(
+      (id) => !(old && teaches(old, id)) && partners.some((each) => teaches(each, id)),
+    );
+  })[0];
+};
+
 /** The course once a record has gone: the same object if it never used it, and null if it goes too. */
 export const courseWithout = (course: Requirement, { type, id }: RecordRef, isKept: boolean): Requirement | null => {
   if (type === 'class' && !course.isCommon && attends(course, id)) {

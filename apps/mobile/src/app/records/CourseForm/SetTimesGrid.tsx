@@ -13,7 +13,7 @@ import { MARGIN, TOUCH } from '../../styles/metrics';
 import { findById } from '../findById';
 import { includesCell } from '../toggleCells';
 import type { CourseFieldsProps } from './courseDraft';
-import { boundBy, cellsOf, fits, lengthsLeft, whoIsAway } from './setTimes';
+import { boundBy, cellsOf, fits, lengthsLeft, setBefore, whoIsAway } from './setTimes';
 
 export const SetTimesGrid = ({ draft, onChange, faultAt }: CourseFieldsProps): ReactElement => {
   const { t } = useTranslation();
@@ -23,7 +23,8 @@ export const SetTimesGrid = ({ draft, onChange, faultAt }: CourseFieldsProps): R
   const [refusal, setRefusal] = useState<string>();
   const lengths = [...new Set(lengthsLeft({ ...course, weeklyHours: hours }, fixed))];
   const length = lengths.find((each) => String(each) === wanted) ?? lengths[0];
-  const bound = boundBy(data, [course, ...partners]);
+  const set = [course, ...partners];
+  const bound = [...setBefore(data, set), ...boundBy(data, set)];
   const color = findById(data.subjects, course.subjectId)?.color;
 
   const place = (cell: Cell): string | undefined => {
@@ -33,13 +34,21 @@ export const SetTimesGrid = ({ draft, onChange, faultAt }: CourseFieldsProps): R
     const time = length > 1 ? { ...cell, length } : cell;
     if (!fits(data, time, fixed)) return t('course.doesNotFit', { count: length });
     const away = whoIsAway(bound, cellsOf(time));
-    if (away) return away.name ? t('course.away', { name: away.name }) : t('course.avoided');
+    if (away)
+      return away.name ? t(away.isSet ? 'course.taken' : 'course.away', { name: away.name }) : t('course.avoided');
     onChange({ fixed: [...fixed, time] });
   };
-  const lookOf: LookOf = (cell) =>
-    cellKind(data.school, cell) === 'usable' && whoIsAway(bound, [cell])
-      ? { wash: 'muted', icon: 'minus', description: t('teacher.unavailable') }
-      : undefined;
+  const lookOf: LookOf = (cell) => {
+    const away = cellKind(data.school, cell) === 'usable' && whoIsAway(bound, [cell]);
+    if (!away) return undefined;
+    return away.isSet
+      ? { wash: 'muted', ink: 'muted', title: away.name }
+      : { wash: 'muted', icon: 'minus', description: t('teacher.unavailable') };
+  };
+  const clear = (): void => {
+    setRefusal(undefined);
+    onChange({ fixed: [] });
+  };
 
   return (
     <>
@@ -68,9 +77,7 @@ export const SetTimesGrid = ({ draft, onChange, faultAt }: CourseFieldsProps): R
         />
       </View>
       <FaultLine fault={refusal ?? faultAt('fixed')} />
-      {fixed.length > 0 && (
-        <ActionButton kind="bare" tone="muted" label={t('course.clearTimes')} onPress={() => onChange({ fixed: [] })} />
-      )}
+      {fixed.length > 0 && <ActionButton kind="bare" tone="muted" label={t('course.clearTimes')} onPress={clear} />}
     </>
   );
 };

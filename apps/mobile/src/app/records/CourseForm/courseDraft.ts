@@ -14,7 +14,14 @@ import {
 import isEqual from 'fast-deep-equal';
 
 import type { RecordChange } from '../../../usecases/copy/changes';
-import { attends, courseChange, partnersOf, withClasses, withTeachers } from '../../../usecases/records/courses';
+import {
+  attends,
+  courseChange,
+  partnersOf,
+  sharesTeacherOrRoom,
+  withClasses,
+  withTeachers,
+} from '../../../usecases/records/courses';
 import type { Faults } from '../../forms/resolverFor';
 import { readOptionalText, readWholeNumber } from '../../forms/typedValues';
 import type { TypedFields } from '../../forms/useCheckedForm';
@@ -197,7 +204,6 @@ export const findCourseFaults = (typed: TypedCourse, setting: Setting): Faults =
   const joined = isJoining ? partners[0] : undefined;
   const name = joined && findById(data.subjects, joined.subjectId)?.name;
   const hasOtherHours = joined && joined.weeklyHours !== hours;
-  const teacherIds = teacherIdsOf(course);
   const lostItsClass = opened?.classId && !findById(data.classes, opened.classId);
   return {
     subjectName: nameFault({ id: typed.subjectId, name: typed.subjectName }),
@@ -210,12 +216,7 @@ export const findCourseFaults = (typed: TypedCourse, setting: Setting): Faults =
       !hasOtherHours &&
       splitText(joined) !== splitText({ ...course, weeklyHours: hours }) &&
       t('course.otherSplit', { name, split: splitText(joined) }),
-    partnerId:
-      partners.some(
-        (other) =>
-          teacherIdsOf(other).some((id) => teacherIds.includes(id)) ||
-          (course.roomId && other.roomId === course.roomId),
-      ) && t('course.partnerClash'),
+    partnerId: partners.some((other) => sharesTeacherOrRoom(course, other)) && t('course.partnerClash'),
     fixed: findSplitFault(course, fixed) === 'fixedWithoutLesson' && t('faults.fixedWithoutLesson'),
   };
 };

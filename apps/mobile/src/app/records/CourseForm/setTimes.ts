@@ -3,6 +3,8 @@ import {
   cellKind,
   classIdsOf,
   type FixedTime,
+  fixedTimesOf,
+  groupTogether,
   lengthOf,
   lengthsOf,
   type Requirement,
@@ -10,6 +12,7 @@ import {
   teacherIdsOf,
 } from '@school-timetable/timetable';
 
+import { attends, sharesTeacherOrRoom } from '../../../usecases/records/courses';
 import { findById } from '../findById';
 import { includesCell } from '../toggleCells';
 
@@ -23,7 +26,8 @@ export const lengthsLeft = (course: Requirement, fixed: readonly FixedTime[]): n
   return left;
 };
 
-type Unavailable = { name?: string; unavailable?: Cell[] };
+/** With `isSet`, the name is the subject of another course, and the cells are its set times. */
+type Unavailable = { name?: string; unavailable?: Cell[]; isSet?: boolean };
 
 /** All whose unavailable cells bind these courses. The courses themselves have no name. */
 export const boundBy = (data: SchoolData, courses: readonly Requirement[]): Unavailable[] =>
@@ -36,6 +40,23 @@ export const boundBy = (data: SchoolData, courses: readonly Requirement[]): Unav
       course,
     ])
     .filter((record): record is Unavailable => !!record?.unavailable?.length);
+
+/** The other courses whose set times hold a class, a teacher or the room of these. */
+export const setBefore = (data: SchoolData, courses: readonly Requirement[]): Unavailable[] => {
+  const meets = (other: Requirement): boolean =>
+    courses.some(
+      (course) =>
+        sharesTeacherOrRoom(course, other) || classIdsOf(course, data.classes).some((id) => attends(other, id)),
+    );
+  const others = data.requirements.filter(({ id }) => !findById(courses, id));
+  return groupTogether(others.filter(({ fixed, togetherId }) => fixed?.length || togetherId))
+    .filter((set) => set.some(({ fixed }) => fixed?.length) && set.some(meets))
+    .map((set) => ({
+      name: findById(data.subjects, set[0]!.subjectId)?.name,
+      unavailable: fixedTimesOf(set).flatMap(cellsOf),
+      isSet: true,
+    }));
+};
 
 export const whoIsAway = (records: readonly Unavailable[], cells: readonly Cell[]): Unavailable | undefined =>
   records.find(({ unavailable }) => cells.some((cell) => includesCell(unavailable!, cell)));

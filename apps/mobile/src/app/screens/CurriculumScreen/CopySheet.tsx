@@ -2,17 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { copyCurriculum, coursesToCopy } from '../../../usecases/records/copyCurriculum';
+import { coursesToCopy } from '../../../usecases/records/copyCurriculum';
 import { PickerField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
 import { Fold } from '../../forms/Fold';
 import { useAttempt } from '../../forms/useAttempt';
+import { planCopies, type Successors } from '../../records/copying';
 import { findById } from '../../records/findById';
-import { hasNameFault, startNaming, successorIds, type Successors, successorsOf } from '../../records/naming';
 import { choicesOf } from '../../records/PickOrName';
 import { RecordChips } from '../../records/RecordChips';
-import { SuccessorFields, teachersOf } from '../../records/SuccessorFields';
+import { SuccessorFields } from '../../records/SuccessorFields';
 import { classesToCopy } from '../../records/workload';
 import { useSchoolData, useServices } from '../../stores';
 
@@ -26,30 +26,23 @@ export const CopySheet = ({ classId, onClose }: { classId: string; onClose: () =
   const [from, setFrom] = useState((findById(models, classId) ?? models[0])?.id ?? '');
   const [chosen, setChosen] = useState(from === classId ? [] : [classId]);
   const [successors, setSuccessors] = useState<Record<string, Successors>>({});
-  const [isTried, setIsTried] = useState(false);
+  const [isRefused, setIsRefused] = useState(false);
 
   const others = data.classes.filter(({ id }) => id !== from);
   const targets = others
     .filter(({ id }) => chosen.includes(id))
-    .map(({ id, name }) => {
-      const courses = coursesToCopy(data.requirements, from, id);
-      return { id, name, courses, successors: successorsOf(teachersOf(courses), successors[id]) };
-    });
+    .map(({ id, name }) => ({
+      id,
+      name,
+      courses: coursesToCopy(data.requirements, from, id),
+      successors: successors[id],
+    }));
+  const faults = isRefused ? planCopies(data, from, targets, records.newId).faults : undefined;
 
   const copy = async (): Promise<void> => {
-    setIsTried(true);
-    if (targets.length === 0 || targets.some((target) => hasNameFault(target.successors))) return;
-    const { newId } = records;
-    const naming = startNaming(data, newId);
-    const copies = targets.flatMap((target) =>
-      copyCurriculum(data.requirements, {
-        from,
-        to: target.id,
-        successors: successorIds(target.successors, naming),
-        newId,
-      }),
-    );
-    if (await attempt(() => records.saveMany([...naming.added, ...copies]))) onClose();
+    const copying = planCopies(data, from, targets, records.newId);
+    if (targets.length === 0 || copying.faults.size > 0) setIsRefused(true);
+    else if (await attempt(() => records.saveMany(copying.changes))) onClose();
   };
 
   return (
@@ -67,21 +60,21 @@ export const CopySheet = ({ classId, onClose }: { classId: string; onClose: () =
         records={others}
         chosen={chosen}
         onChange={setChosen}
-        error={isTried && targets.length === 0 ? t('faults.choose') : undefined}
+        error={isRefused && targets.length === 0 ? t('faults.choose') : undefined}
       />
       {targets.map((target) => (
         <View key={target.id} role="group" aria-label={target.name}>
           <Fold
             title={t('curriculum.teachersOf', { name: target.name })}
             summary={t('curriculum.courseCount', { count: target.courses.length })}
-            needsAttention={target.id === chosen[0] || (isTried && hasNameFault(target.successors))}
+            needsAttention={faults ? faults.has(target.id) : target.id === chosen[0]}
           >
             {target.courses.length === 0 && <Words tone="muted">{t('curriculum.nothingToCopy')}</Words>}
             <SuccessorFields
               courses={target.courses}
-              value={target.successors}
+              value={target.successors ?? {}}
               onChange={(next) => setSuccessors({ ...successors, [target.id]: next })}
-              showsFaults={isTried}
+              fault={faults?.get(target.id)}
             />
           </Fold>
         </View>

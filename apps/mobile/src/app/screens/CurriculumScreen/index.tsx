@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { attends } from '../../../usecases/records/courses';
+import { attends, hasClass } from '../../../usecases/records/courses';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
+import { FIRST_ROWS, useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { LeaveScreen } from '../../navigation/LeaveScreen';
 import { NEW_RECORD, type ScreenProps } from '../../navigation/routes';
 import { ClassForm } from '../../records/ClassForm';
@@ -19,7 +20,7 @@ import { LoadSummary } from '../../records/LoadSummary';
 import { splitText } from '../../records/splits';
 import { SyncNotice } from '../../records/SyncNotice';
 import { useCourseSheet } from '../../records/useCourseSheet';
-import { classesToCopy, classLoad } from '../../records/workload';
+import { classLoad } from '../../records/workload';
 import { useKeptForForm, useRecords, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -56,11 +57,13 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
   const { openCourse, courseSheet } = useCourseSheet({ classId }, params.form);
   const [sheet, setSheet] = useState<'class' | 'copy'>();
   const schoolClass = useKeptForForm(findById(data.classes, classId), courseSheet?.key ?? sheet);
+  const isFirstFrame = useIsFirstFrame();
   if (!schoolClass) return <LeaveScreen />;
 
   const { hours, limit } = classLoad(data, classId);
   const courses = allCourses.filter((course) => attends(course, classId));
-  const canCopy = data.classes.length > 1 && classesToCopy(data).length > 0;
+  const sets = groupTogether(inOrderOf(data.subjects, 'subjectId', courses));
+  const canCopy = data.classes.length > 1 && data.requirements.some((course) => hasClass(course) && !course.isCommon);
   const closeSheet = (): void => setSheet(undefined);
 
   return (
@@ -91,7 +94,7 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
         <NothingYet icon="subject" title={t('curriculum.empty')} hint={t('curriculum.emptyHint')} />
       ) : (
         <ScrollView>
-          {groupTogether(inOrderOf(data.subjects, 'subjectId', courses)).map((set) => (
+          {(isFirstFrame ? sets.slice(0, FIRST_ROWS) : sets).map((set) => (
             <CourseSet key={set[0]!.id} set={set} onOpen={openCourse} />
           ))}
         </ScrollView>

@@ -15,6 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
+import { useHeldWhileCovered } from '../../navigation/useHeldWhileCovered';
 import { LoadSummary } from '../../records/LoadSummary';
 import { classLoad } from '../../records/workload';
 import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
@@ -24,7 +25,6 @@ import { FirstSteps } from './FirstSteps';
 import { Notices } from './Notices';
 import { Obstacles } from './Obstacles';
 import { TimetableSummary } from './TimetableSummary';
-import { useHeldWhileCovered } from './useHeldWhileCovered';
 import { useInspection } from './useInspection';
 
 type Props = { data: SchoolData; allCourses: readonly Requirement[]; version: TimetableVersion | null };
@@ -40,6 +40,8 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
   const hours = loads.reduce((sum, load) => sum + load.hours, 0);
   const slots = loads.reduce((sum, load) => sum + load.limit, 0);
   const inspection = useInspection(data, version);
+  // A locked version is scored by its own copy of the school, so it says nothing about today's.
+  const isInDoubt = !version || version.status === 'locked' || (!!inspection && inspection.score < 100);
 
   const generate = { label: t('sections.Generate'), onPress: () => navigation.navigate('Generate') };
   const view = { label: t('dashboard.view'), onPress: () => navigation.navigate('Timetable') };
@@ -62,7 +64,7 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
         </>
       }
     >
-      <Obstacles data={data} isInDoubt={!version || (!!inspection && inspection.score < 100)} />
+      <Obstacles data={data} isInDoubt={isInDoubt} />
       <Notices data={data} allCourses={allCourses} />
       <View style={styles.head}>
         <Words size="title" bold>

@@ -45,6 +45,7 @@ export const ClassRow = ({ record, onEdit, t, navigation }: RowProps<SchoolClass
   const limit = useSchoolValue((data) => classLoad(data, id).limit);
   return (
     <SyncedRow
+      t={t}
       type="class"
       id={id}
       title={name}
@@ -65,6 +66,7 @@ export const TeacherRow = ({ record, onEdit, t, navigation }: RowProps<Teacher>)
   const hours = useSchoolValue((data) => teacherLoad(data, id).hours);
   return (
     <SyncedRow
+      t={t}
       type="teacher"
       id={id}
       title={name}
@@ -83,6 +85,7 @@ export const SubjectRow = ({ record, onEdit, t }: RowProps<Subject>): ReactEleme
   const lacksRoom = !!roomType && roomsFor(record, rooms).length === 0;
   return (
     <SyncedRow
+      t={t}
       type="subject"
       id={id}
       title={name}
@@ -96,5 +99,5 @@ export const SubjectRow = ({ record, onEdit, t }: RowProps<Subject>): ReactEleme
 
 export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit, t }: RowProps<Room>): ReactElement => {
   const detail = detailLine(roomType, capacity !== null && t('records.seatCount', { count: capacity }));
-  return <SyncedRow type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
+  return <SyncedRow t={t} type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
 };

@@ -92,6 +92,7 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
         ListHeaderComponent={deletedSchools}
         renderItem={({ item: school }) => (
           <SyncedRow
+            t={t}
             type="school"
             id={school.id}
             icon="school"

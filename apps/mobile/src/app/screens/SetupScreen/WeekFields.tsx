@@ -52,7 +52,7 @@ export const WeekFields = (props: Part<TypedSchool> & { hasFoldedFault: boolean 
   const firstDay = Number(typed.firstDay);
   const summary = detailLine(
     typed.breaks.length > 0 && t('setup.breakCount', { count: typed.breaks.length }),
-    typed.lunchMinutes !== '' && t('setup.lunchSummary', { minutes: typed.lunchMinutes }),
+    week.lunchPeriod !== null && !!week.lunchMinutes && t('setup.lunchSummary', { minutes: week.lunchMinutes }),
     typed.ownTimes.length > 0 && t('setup.ownTimes'),
     typed.otherBells.length > 0 && t('setup.otherBells'),
   );

@@ -15,6 +15,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { confirm } from '../../components/confirm';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
+import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { WeekGrid } from '../../components/WeekGrid';
 import { Words } from '../../components/Words';
 import { FormText } from '../../forms/FormFields';
@@ -46,6 +47,7 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const guard = useLimitGuard('school');
   const [isDuplicating, setIsDuplicating] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const isFirstFrame = useIsFirstFrame();
   const form = useCheckedForm<TypedSchool, School>({
     values: typedSchoolOf(school),
     resetOptions: { keepDirtyValues: true },
@@ -109,13 +111,13 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
         <WeekFields {...fields} week={week} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
       {preview ? (
-        <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
+        !isFirstFrame && <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
       ) : (
         <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>
           {t('setup.noPreview')}
         </Words>
       )}
-      {requirements.length > 0 && (
+      {!isFirstFrame && requirements.length > 0 && (
         <ActionButton
           icon="copy"
           label={t('setup.duplicate')}

@@ -51,7 +51,7 @@ export const typedSchoolOf = (school: School): TypedSchool => ({
   otherBells: (school.otherBells ?? []).map((bells) => ({ days: bells.days, ...typedBellsOf(bells) })),
 });
 
-const hasMinutes = ({ minutes }: TypedBreak): boolean => minutes.trim() !== '';
+const hasMinutes = ({ minutes }: TypedBreak): boolean => (readWholeNumber(minutes, 'minutes') ?? 0) !== 0;
 
 /** Where a break's minutes are in what `readSchool` gives, or −1 if it has none. */
 export const placeAmongTimed = (breaks: readonly TypedBreak[], pause: TypedBreak): number =>

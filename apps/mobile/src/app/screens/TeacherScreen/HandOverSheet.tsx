@@ -2,13 +2,13 @@ import type { Requirement, Teacher } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { courseChange, handedOver } from '../../../usecases/records/courses';
+import { courseChange, handedOver, teaches } from '../../../usecases/records/courses';
 import { Sheet } from '../../components/Sheet';
 import { useAttempt } from '../../forms/useAttempt';
 import { classesText, subjectText } from '../../records/courseTexts';
 import { detailLine } from '../../records/detailLine';
 import { findById } from '../../records/findById';
-import { nameFault, type Picked, startNaming } from '../../records/naming';
+import { nameFault, type Picked, startNaming, twoPlacesFault } from '../../records/naming';
 import { PickOrName } from '../../records/PickOrName';
 import { teacherLoad } from '../../records/workload';
 import { useSchoolData, useServices } from '../../stores';
@@ -25,6 +25,7 @@ export const HandOverSheet = ({ teacher, courses, onClose }: Props): ReactElemen
   const [forAll, setForAll] = useState<Picked>({ id: teacher.id, name: '' });
   const [byCourse, setByCourse] = useState<Record<string, Picked | undefined>>({});
   const [isTried, setIsTried] = useState(false);
+  const [clash, setClash] = useState<string>();
   const successorOf = (course: Requirement): Picked => byCourse[course.id] ?? forAll;
   const moved = courses.filter((course) => successorOf(course).id !== teacher.id);
 
@@ -32,20 +33,30 @@ export const HandOverSheet = ({ teacher, courses, onClose }: Props): ReactElemen
     setIsTried(true);
     if (moved.map(successorOf).some(nameFault)) return;
     const naming = startNaming(data, records.newId);
-    const changes = moved.map((course) =>
-      courseChange(course, handedOver(course, new Map([[teacher.id, naming.teacherId(successorOf(course))]]))),
+    const handed = moved.map((course) =>
+      handedOver(course, new Map([[teacher.id, naming.teacherId(successorOf(course))]])),
     );
+    const fault = twoPlacesFault(data, handed, naming);
+    setClash(fault);
+    if (fault) return;
+    const changes = moved.map((course, i) => courseChange(course, handed[i]!));
     if (await attempt(() => records.saveMany([...naming.added, ...changes]))) onClose();
   };
   const loadAfter = ({ id }: Picked): string | undefined => {
     if (id === teacher.id || !findById(data.teachers, id)) return undefined;
     const { hours, limit } = teacherLoad(data, id);
-    const gained = moved.filter((course) => successorOf(course).id === id);
+    const gained = moved.filter((course) => successorOf(course).id === id && !teaches(course, id));
     return t('teacher.wouldHave', { hours: gained.reduce((sum, course) => sum + course.weeklyHours, hours), limit });
   };
 
   return (
-    <Sheet title={t('teacher.handOverTitle')} onSave={save} hasChanges={moved.length > 0} {...{ onClose, busy, error }}>
+    <Sheet
+      title={t('teacher.handOverTitle')}
+      onSave={save}
+      hasChanges={moved.length > 0}
+      error={clash ?? error}
+      {...{ onClose, busy }}
+    >
       <PickOrName
         type="teacher"
         label={t('teacher.allTo')}

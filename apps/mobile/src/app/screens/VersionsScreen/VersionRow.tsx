@@ -23,6 +23,7 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
   ];
   return (
     <SyncedRow
+      t={t}
       {...row}
       type="version"
       id={id}
