@@ -5,7 +5,7 @@ import { inspect, type Lesson, LIST_OF, type RecordType, type SchoolData, weekOf
 
 import type { Account } from './account';
 
-const PUTS_AT_ONCE = 20;
+const WRITES_AT_ONCE = 1000;
 const LISTS_OF_IDS: Partial<Record<string, RecordType>> = { sharedWith: 'class', coTeacherIds: 'teacher' };
 
 export type SeededSchool = {
@@ -42,9 +42,12 @@ export const seedSchool = async (account: Account, data: SchoolData): Promise<Se
   await account.call('createSchool', { ...data.school, id: schoolId, updatedAt: new Date().toISOString() });
   for (const type of Object.keys(LIST_OF) as RecordType[]) {
     const records = data[LIST_OF[type]];
-    for (let from = 0; from < records.length; from += PUTS_AT_ONCE) {
-      const batch = records.slice(from, from + PUTS_AT_ONCE);
-      await Promise.all(batch.map((record) => put(type, idOf(type, record.id), withUuids(record))));
+    for (let from = 0; from < records.length; from += WRITES_AT_ONCE) {
+      const batch = records.slice(from, from + WRITES_AT_ONCE);
+      const writes = batch.map((record) => ({ type, id: idOf(type, record.id), record: withUuids(record) }));
+      const { results } = await account.call('writeRecords', { id: schoolId, writes });
+      const refused = results.find((result) => 'error' in result);
+      if (refused) throw new Error(`A ${type} was refused: ${JSON.stringify(refused)}`);
     }
   }
 

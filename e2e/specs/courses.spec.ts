@@ -1,6 +1,6 @@
 import { buildSchool } from '@school-timetable/timetable/testing';
 
-import { button, enterSchool, expect, field, seedSchool, shown, test } from '../harness';
+import { button, cell, enterSchool, expect, field, seedSchool, shown, test } from '../harness';
 
 const ROWS = [
   ['7A', 'Art', 'Teacher 1', 1],
@@ -113,4 +113,62 @@ test('a course whose class another device deleted asks for one that is left', as
   await tick(page, '7A');
   await button(page, 'Save').click();
   await expect(shown(page, '11 of 20 h')).toBeVisible();
+});
+
+test('neither copying nor handing over puts a teacher in two courses at the same time', async ({ page, account }) => {
+  const options = { togetherId: 'options' };
+  const rows = [
+    ['7A', 'French', 'Teacher 1', 2, options],
+    ['7A', 'Spanish', 'Teacher 2', 2, options],
+  ];
+  const school = await enter(page, account, { rows, classes: { '7B': {} } });
+  const twoPlaces = 'Teacher 2 would teach two courses that run at the same time.';
+  await openClass(page, '7B');
+  await button(page, 'Copy a curriculum').click();
+  await field(page, 'In place of Teacher 1').selectOption('Teacher 2');
+  await button(page, 'Copy').click();
+  await expect(page.getByRole('alert')).toHaveText(twoPlaces);
+  await field(page, 'In place of Teacher 2').selectOption('Teacher 1');
+  await button(page, 'Copy').click();
+  await expect.poll(() => school.stored('requirement')).toHaveLength(4);
+
+  await button(page, 'Back').click();
+  await button(page, 'Add class').click();
+  await field(page, 'Name').fill('7C');
+  await field(page, 'Curriculum').selectOption('Copy of 7A');
+  await field(page, 'In place of Teacher 1').selectOption('Teacher 2');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(twoPlaces);
+  await field(page, 'Curriculum').selectOption('Start empty');
+  await button(page, 'Save').click();
+
+  await page.getByRole('tab', { name: 'Teachers' }).click();
+  await button(page, /^Teacher 1/).click();
+  await button(page, 'Hand courses to others').click();
+  await field(page, 'All courses go to').selectOption('Teacher 2');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(twoPlaces);
+});
+
+test('a time cannot be set where another course of the class or the teacher has one', async ({ page, account }) => {
+  const at = (day) => ({ fixed: [{ day, period: 1 }] });
+  const rows = [
+    ['7A', 'Art', 'Teacher 1', 1],
+    [null, 'Assembly', 'Teacher 2', 1, at(0)],
+    ['7B', 'Music', 'Teacher 1', 1, at(1)],
+    ['7B', 'Sport', 'Teacher 3', 1, at(2)],
+  ];
+  await enter(page, account, { rows, classes: { '7C': {} } });
+  await expect(shown(page, 'no courses yet')).toHaveCount(0);
+  await openClass(page, '7A');
+  await button(page, /^Art/).click();
+  await button(page, /^More options/).click();
+  await button(page, /^Set times/).click();
+  await cell(page, 'Monday', 1).click();
+  await expect(page.getByRole('alert')).toHaveText('Assembly is set for then.');
+  await cell(page, 'Tuesday', 1).click();
+  await expect(page.getByRole('alert')).toHaveText('Music is set for then.');
+  await cell(page, 'Wednesday', 1).click();
+  await button(page, 'Save').click();
+  await expect(button(page, /^Art/)).toContainText('1 set time');
 });

@@ -96,7 +96,11 @@ test('a form names each fault beside its field, keeps what was typed, and asks b
   await expect(field(page, 'Name')).toHaveValue(' TEA\u200bCHER 2');
   await field(page, 'Name').fill('\u200b');
   await field(page, 'Short code').fill(' t');
-  await expect(page.getByRole('alert')).toHaveText(['Fill this in.', 'Teacher 1 has this code.', 'Enter a whole number.']);
+  await expect(page.getByRole('alert')).toHaveText([
+    'Fill this in.',
+    'Teacher 1 has this code.',
+    'Enter a whole number.',
+  ]);
   await field(page, 'Name').fill('Teacher 3');
   await field(page, 'Short code').fill('');
   await field(page, 'Maximum hours').fill('１８');
@@ -115,7 +119,10 @@ test('the sheet keeps its field and Save in the room that a keyboard leaves', as
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
 });
 
-test('search ignores case and accents and hides no new record, and deleting says which courses go too', async ({ page, account }) => {
+test('search ignores case and accents and hides no new record, and deleting says which courses go too', async ({
+  page,
+  account,
+}) => {
   const school = await enter(page, account);
   await button(page, 'Subjects: 2').click();
   await field(page, 'Search').fill('GEOG');
@@ -176,7 +183,10 @@ test('availability switches by cell, day and period, however fast the taps come'
   await expect.poll(stored).toEqual(['0.1', '0.3', '0.4', '1.4', '2.4', '3.4', '4.4']);
 });
 
-test('a teacher’s course opens on their page, and hours that do not fit show on both sides', async ({ page, account }) => {
+test('a teacher’s course opens on their page, and hours that do not fit show on both sides', async ({
+  page,
+  account,
+}) => {
   await enter(page, account);
   await button(page, 'Teachers: 2').click();
   await shown(page, 'Teacher 1').click();
@@ -264,10 +274,15 @@ test('a long list draws only the rows near the screen, and a fast wheel reaches 
   const { school, classes } = madeUpSchool({ classes: 120, seed: 1 });
   await enter(page, account, { school, classes, teachers: [], subjects: [], rooms: [], requirements: [] });
   await button(page, 'Classes: 120').click();
-  await button(page, /^Edit /).first().hover();
+  await button(page, /^Edit /)
+    .first()
+    .hover();
   for (let turn = 0; turn < 6; turn++) await page.mouse.wheel(0, 3000);
 
-  const last = classes.map(({ name }) => name).sort(new Intl.Collator('en', { numeric: true }).compare).at(-1);
+  const last = classes
+    .map(({ name }) => name)
+    .sort(new Intl.Collator('en', { numeric: true }).compare)
+    .at(-1);
   await expect(button(page, `Edit ${last}`)).toBeInViewport();
   expect(await button(page, /^Edit /).count()).toBeLessThan(60);
   await field(page, 'Search').fill(classes[0].name);

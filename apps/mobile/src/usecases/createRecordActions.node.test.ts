@@ -145,7 +145,7 @@ test('a copy keeps rooms, splits and options, takes other teachers, and repeats 
   const copying = { from: id('7A'), successors: new Map([[id('T2'), id('T1')]]), newId: app.records.newId };
   const copyTo = (name) => copyCurriculum(dataOf(app).requirements, { ...copying, to: id(name) });
   expect(copyTo('7B')).toHaveLength(2);
-  await app.records.saveMany(copyTo('7C'));
+  await app.records.saveMany(copyTo('7C').map((record) => ({ type: 'requirement', record })));
   expect(copyTo('7C')).toEqual([]);
 
   const copyOf = (subject) => courses(subject).find(({ classId }) => classId === id('7C'));

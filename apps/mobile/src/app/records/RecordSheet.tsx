@@ -8,6 +8,7 @@ import { Sheet } from '../components/Sheet';
 import { Words } from '../components/Words';
 import { useAttempt } from '../forms/useAttempt';
 import { useServices } from '../stores';
+import { detailLine } from './detailLine';
 import { SyncNotice } from './SyncNotice';
 import { useConfirmRemoval } from './useConfirmRemoval';
 
@@ -25,6 +26,8 @@ export type RecordSheetProps<Typed extends FieldValues, Checked> = Omit<RecordFo
   type: RecordType;
   /** The record that is being edited; left out for a new one. */
   existing?: Saved;
+  /** Follows the title, where the screen behind does not say what the record belongs to. */
+  place?: string;
   form: UseFormReturn<Typed, unknown, Checked>;
   /** Asks what has to be asked first. Resolves to what to save, or to null if the user thinks better of it. */
   ask?: (checked: Checked) => Promise<Checked | null>;
@@ -41,7 +44,7 @@ export type RecordSheetProps<Typed extends FieldValues, Checked> = Omit<RecordFo
 export const RecordSheet = <Typed extends FieldValues, Checked>(
   props: RecordSheetProps<Typed, Checked>,
 ): ReactElement => {
-  const { type, existing, form, ask, save, startAnother, onSaved, onDone, onClose, children } = props;
+  const { type, existing, place, form, ask, save, startAnother, onSaved, onDone, onClose, children } = props;
   const { t } = useTranslation();
   const { records } = useServices();
   const { attempt, busy, error } = useAttempt();
@@ -89,7 +92,7 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(
   );
   return (
     <Sheet
-      title={t(`records.${type}.${existing ? 'edit' : 'new'}`)}
+      title={detailLine(t(`records.${type}.${existing ? 'edit' : 'new'}`), place)}
       onClose={onClose}
       onSave={submit}
       busy={busy}

@@ -11,8 +11,9 @@ type Outcome<Result> = { start: Start<Result> } & ({ result: Result | undefined 
 export const useWork = <Result>(start: Start<Result> | null): Result | undefined => {
   const { pacer } = useServices();
   const [outcome, setOutcome] = useState<Outcome<Result>>();
+  const isDone = outcome?.start === start;
   useEffect(() => {
-    if (!start) return;
+    if (!start || isDone) return;
     let isWanted = true;
     // The screen that waits for it is drawn first.
     new Promise(requestAnimationFrame)
@@ -25,7 +26,7 @@ export const useWork = <Result>(start: Start<Result> | null): Result | undefined
     return () => {
       isWanted = false;
     };
-  }, [pacer, start]);
+  }, [pacer, start, isDone]);
 
   if (outcome?.start !== start) return undefined;
   if ('failure' in outcome) throw outcome.failure;

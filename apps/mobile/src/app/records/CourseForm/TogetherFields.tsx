@@ -1,4 +1,5 @@
-import { groupTogether, type Requirement } from '@school-timetable/timetable';
+import { groupTogether, type Requirement, type SchoolData } from '@school-timetable/timetable';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,14 @@ import { classesText, setText } from '../courseTexts';
 import { detailLine } from '../detailLine';
 import type { CourseFieldsProps } from './courseDraft';
 
+/** Worded only when it is shown or searched, since a large school has thousands. */
+const choiceOf = (t: TFunction, data: SchoolData, set: Requirement[]): Choice => ({
+  value: set[0]!.id,
+  get label() {
+    return detailLine(setText(t, data, set), classesText(t, data, set[0]!));
+  },
+});
+
 export const TogetherFields = ({ typed, draft, onChange, faultAt }: CourseFieldsProps): ReactElement => {
   const { t } = useTranslation();
   const data = useSchoolData();
@@ -18,11 +27,7 @@ export const TogetherFields = ({ typed, draft, onChange, faultAt }: CourseFields
   const sets = groupTogether(useRecords('requirement').filter((other) => other.id !== id)).reverse();
   const isNear = (set: Requirement[]): boolean =>
     set.some((other) => classIds.some((classId) => attends(other, classId)));
-  const choiceOf = (set: Requirement[]): Choice => ({
-    value: set[0]!.id,
-    label: detailLine(setText(t, data, set), classesText(t, data, set[0]!)),
-  });
-  const choices = [...sets.filter(isNear), ...sets.filter((set) => !isNear(set))].map(choiceOf);
+  const choices = [...sets.filter(isNear), ...sets.filter((set) => !isNear(set))].map((set) => choiceOf(t, data, set));
   return (
     <>
       <PickerField

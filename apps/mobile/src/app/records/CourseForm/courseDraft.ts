@@ -30,6 +30,7 @@ import { i18n } from '../../translations/i18n';
 import { findById } from '../findById';
 import { findByName, nameFault } from '../naming';
 import { doubles, readSplit, splitText } from '../splits';
+import { teacherLoad } from '../workload';
 
 export const NOBODY = 'nobody';
 export const OWN_SPLIT = 'own';
@@ -125,10 +126,9 @@ export type Draft = {
   isJoining: boolean;
 };
 
-const usualTeacher = ({ teachers, requirements }: SchoolData, like: Requirement | undefined): string => {
+const usualTeacher = (data: SchoolData, like: Requirement | undefined): string => {
   if (like) return like.teacherId ?? NOBODY;
-  const busy = new Set(requirements.flatMap(teacherIdsOf));
-  return teachers.every(({ id }) => busy.has(id)) ? NEW_RECORD : '';
+  return data.teachers.every(({ id }) => teacherLoad(data, id).hours > 0) ? NEW_RECORD : '';
 };
 
 const namedId = (records: readonly { id: string; name: string }[], id: string, name: string): string =>

@@ -8,7 +8,7 @@ import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { FieldRow } from '../../forms/FieldRow';
 import { useSchoolData } from '../../stores';
-import { subjectText } from '../courseTexts';
+import { classesText, subjectText } from '../courseTexts';
 import { findById } from '../findById';
 import { choicesOf, PickOrName } from '../PickOrName';
 import { type RecordFormProps, RecordSheet } from '../RecordSheet';
@@ -57,6 +57,7 @@ export const CourseForm = ({ record, preset = {}, ...handlers }: Props): ReactEl
     <RecordSheet
       type="requirement"
       existing={record && { id: record.id, name: subjectText(t, data, record) }}
+      place={preset.subjectId && !showsClasses ? classesText(t, data, draft.course) : undefined}
       {...sheet}
       {...handlers}
     >

@@ -36,7 +36,7 @@ const ClassHeading = ({ data, id, name, row, t }: RowProps): ReactElement => {
   const style = [styles.schoolClass, { top: row * ROW_HEIGHT, borderColor: useTheme().line.hairline }];
   const { hours, limit } = classLoad(data, id);
   const title = (
-    <Words size="small" bold numberOfLines={id ? 1 : 2} allowFontScaling={false}>
+    <Words size="small" bold numberOfLines={2} allowFontScaling={false}>
       {name}
     </Words>
   );

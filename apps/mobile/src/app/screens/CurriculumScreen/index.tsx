@@ -32,9 +32,17 @@ const CourseSet = ({ set, onOpen }: { set: Requirement[]; onOpen: (id: string) =
   const borderColor = useTheme().line.focus;
   const first = set[0]!;
   const isGrouped = set.length > 1;
-  const rows = set.map((course) => (
-    <CourseRow key={course.id} course={course} within="class" isGrouped={isGrouped} onPress={() => onOpen(course.id)} />
-  ));
+  const rows = [...set]
+    .sort((a, b) => (a.group ?? '').localeCompare(b.group ?? ''))
+    .map((course) => (
+      <CourseRow
+        key={course.id}
+        course={course}
+        within="class"
+        isGrouped={isGrouped}
+        onPress={() => onOpen(course.id)}
+      />
+    ));
   if (!isGrouped) return rows[0]!;
   return (
     <View role="group" aria-label={t('course.atOnce')}>

@@ -22,12 +22,12 @@ export const HandOverSheet = ({ teacher, courses, onClose }: Props): ReactElemen
   const { records } = useServices();
   const data = useSchoolData();
   const { attempt, busy, error } = useAttempt();
-  const [forAll, setForAll] = useState<Picked>({ id: teacher.id, name: '' });
+  const [forAll, setForAll] = useState<Picked>({ id: '', name: '' });
   const [byCourse, setByCourse] = useState<Record<string, Picked | undefined>>({});
   const [isTried, setIsTried] = useState(false);
   const [clash, setClash] = useState<string>();
   const successorOf = (course: Requirement): Picked => byCourse[course.id] ?? forAll;
-  const moved = courses.filter((course) => successorOf(course).id !== teacher.id);
+  const moved = courses.filter((course) => !['', teacher.id].includes(successorOf(course).id));
 
   const save = async (): Promise<void> => {
     setIsTried(true);

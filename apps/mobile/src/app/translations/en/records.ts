@@ -92,7 +92,7 @@ export const records = {
   reducesTeachers_other: '{{count}} courses go on with their other teachers.',
   lastOfType: 'No other room has the type {{roomType}}, so {{names}} could not be placed.',
   keepCourses_one: 'Delete, but keep the course',
-  keepCourses_other: 'Delete, but keep the {{count}} courses',
+  keepCourses_other: 'Delete, but keep {{count}} courses',
 };
 
 export const teacher = {
@@ -104,7 +104,7 @@ export const teacher = {
   available: 'Available',
   unavailable: 'Unavailable',
   courses: 'Subjects by class',
-  noCourses: 'None yet. Choose this teacher in a class’s curriculum.',
+  noCourses: 'None yet.',
   maxWeeklyHours: 'Maximum weekly hours',
   maxDailyHours: 'Most hours a day',
   maxDays: 'Most days a week',

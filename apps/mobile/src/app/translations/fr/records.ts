@@ -94,7 +94,7 @@ export const records: typeof en.records = {
   reducesTeachers_other: '{{count}} cours continuent avec leurs autres enseignants.',
   lastOfType: 'Aucune autre salle n’est du type {{roomType}} : il n’y aurait plus de place pour {{names}}.',
   keepCourses_one: 'Supprimer, mais garder le cours',
-  keepCourses_other: 'Supprimer, mais garder les {{count}} cours',
+  keepCourses_other: 'Supprimer, mais garder {{count}} cours',
 };
 
 export const teacher: typeof en.teacher = {
@@ -106,10 +106,10 @@ export const teacher: typeof en.teacher = {
   available: 'Disponible',
   unavailable: 'Indisponible',
   courses: 'Matières par classe',
-  noCourses: 'Aucune pour l’instant. Choisissez cet enseignant dans le programme d’une classe.',
+  noCourses: 'Aucune pour l’instant.',
   maxWeeklyHours: 'Maximum par semaine',
-  maxDailyHours: 'Maximum par jour',
-  maxDays: 'Jours au maximum',
+  maxDailyHours: 'Heures max. par jour',
+  maxDays: 'Jours max. par semaine',
   maxDaysHint: 'Le générateur choisit les jours',
   hoursADay: '{{count}} h par jour',
   daysAWeek_one: '{{count}} jour par semaine',
