@@ -9,12 +9,16 @@ const bytesOf = (name) => `Uint8Array.from([${readFileSync(`${here}testing/sheet
 
 // The long texts make every step that works in pieces take several, with characters of all lengths across their ends.
 const SCRIPT = `
-  import 'intl-pluralrules'; // As the app does.
   import { finish, generate } from '@school-timetable/timetable';
   import { strToU8 } from 'fflate';
   import { layoutOfSheet, readSource, timetableWorkbook, writeBackup, writeTemplate } from './index';
   import { courseLines, fetFile, imported, rule, workbookFile } from './testing';
 
+  // A bare Hermes has no Intl, and a phone gets its plural rules from the app.
+  (globalThis.Intl ??= {}).PluralRules ??= class {
+    select = (count) => (count === 1 ? 'one' : 'other');
+    resolvedOptions = () => ({ pluralCategories: ['one', 'other'] });
+  };
   const read = (content, options) => {
     const { data, faults, notes } = imported(content, options);
     return { courses: data ? courseLines(data) : [], faults, notes };

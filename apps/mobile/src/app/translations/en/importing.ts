@@ -34,7 +34,7 @@ export const importing = {
   needsPro: '{{limit}}. This import needs Pro.',
   withVersions: 'Restore its versions too',
   toPutRight: 'To put right',
-  changes: 'What it does',
+  changes: 'What changes',
   otherRows: 'What the file has so far',
   blockers: 'To put right before generating',
   notes: 'Notes',

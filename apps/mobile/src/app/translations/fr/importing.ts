@@ -37,7 +37,7 @@ export const importing: typeof en.importing = {
   needsPro: '{{limit}}. Cet import demande Pro.',
   withVersions: 'Restaurer aussi ses versions',
   toPutRight: 'À corriger',
-  changes: 'Ce qu’il fait',
+  changes: 'Ce qui change',
   otherRows: 'Ce qui a pu être lu',
   blockers: 'À corriger avant de générer',
   notes: 'Remarques',

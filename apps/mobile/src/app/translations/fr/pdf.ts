@@ -11,7 +11,7 @@ export const pdf: typeof en.pdf = {
   several: 'Plusieurs',
   done: 'OK',
   format: 'Format',
-  formats: { pages: 'Une page chacun', files: 'Un fichier chacun', wall: 'Tableau mural', xlsx: 'Classeur' },
+  formats: { pages: 'Une page chacun', files: 'Un fichier chacun', wall: 'Tableau mural', xlsx: 'Tableur' },
   formatHints: {
     pages: 'Un PDF, avec une semaine par page.',
     files: 'Un PDF pour chacun, tous partagés en une fois.',
