@@ -140,15 +140,15 @@ const WORDINGS: Wordings = {
     leadsTo: toCourse(proof),
   }),
 
-  periodsShortOfHours: (words, { classIds, cells, fillerIds, needed, available }) => ({
+  periodsShortOfHours: (words, { classId, cells, fillerIds, needed, available }) => ({
     text: paragraph(
-      words.say('proof.mustFill', { className: words.names('class', classIds), cells: words.cells(cells) }),
+      words.say('proof.mustFill', { className: words.name('class', classId), cells: words.cells(cells) }),
       fillerIds.length === 0
         ? words.say('proof.noFiller')
         : words.say('proof.fillers', { lessons: lessonsOf(words, fillerIds), hours: words.hours(available) }),
     ),
     advice: words.say('proof.periodsShortOfHoursAdvice', { excess: needed - available }),
-    leadsTo: toRecord('class', classIds[0]!),
+    leadsTo: toRecord('class', classId),
   }),
 
   periodShort: (words, { cell, busy, means, shared, needed, available }) => {

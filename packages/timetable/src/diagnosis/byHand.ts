@@ -1,9 +1,9 @@
 // Whether one edit by hand would place a lesson or close a gap, and if not, what stops it.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../compile';
-import { type Cell, DAYS_A_WEEK } from '../entities/week';
+import type { Cell } from '../entities/week';
 import type { Conflict } from '../rules';
-import { blocksOf, isFixed, isSameCell } from '../rules/blocks';
+import { blocksDuring, blocksOf, isFixed } from '../rules/blocks';
 import type { Board, BoardBlock } from '../rules/board';
 import { leftToPlace } from '../rules/breaches';
 import { tryChange } from '../rules/trial';
@@ -12,13 +12,8 @@ import { before } from './survey';
 
 const REFUSALS_KEPT = 6;
 
-const refusalOf = (
-  board: Board,
-  bundle: Bundle,
-  length: number,
-  cell: Cell,
-  from: BoardBlock[] = [],
-): Conflict | undefined => tryChange(board, [{ bundle, length, cell, from, manual: true }]).conflicts[0];
+const refusalOf = (board: Board, bundle: Bundle, length: number, cell: Cell, from?: BoardBlock): Conflict | undefined =>
+  tryChange(board, [{ bundle, length, cell, from: from ? [from] : [], manual: true }]).conflicts[0];
 
 /** The length of the shortest lesson that a bundle lacks. */
 const missingLength = (board: Board, bundle: Bundle): number => {
@@ -26,27 +21,16 @@ const missingLength = (board: Board, bundle: Bundle): number => {
   return lengths.find((length) => leftToPlace(bundle, length, blocksOf(board, bundle)).count > 0) ?? 1;
 };
 
-const startsFreeFor = (
-  { school: { slots }, busy }: Board,
-  holders: readonly Holder[],
-  length: number,
-  day: number,
-): number => {
-  let free = slots.usable[day]!;
-  for (let i = 0; i < holders.length; i++) free &= holders[i]!.open[day]! & ~busy[holders[i]!.dayRow + day]!;
-  return startsIn(slots, free, length);
-};
+const freeFor = ({ school, busy }: Board, holders: readonly Holder[]): number[] =>
+  school.slots.usable.map((usable, day) =>
+    holders.reduce((free, { open, dayRow }) => free & open[day]! & ~busy[dayRow + day]!, usable),
+  );
 
 /** The courses that need one type of room share its list of rooms. */
-const startsInAnyOf = cachedByIdentity((board: Board) =>
-  cachedByIdentity((rooms: Holder[]) => {
-    const known: number[] = [];
-    return (length: number, day: number): number =>
-      (known[length * DAYS_A_WEEK + day] ??= rooms.reduce(
-        (any, room) => any | startsFreeFor(board, [room], length, day),
-        0,
-      ));
-  }),
+const freeInAnyOf = cachedByIdentity((board: Board) =>
+  cachedByIdentity((rooms: Holder[]) =>
+    rooms.map((room) => freeFor(board, [room])).reduce((any, free) => any.map((mask, day) => mask | free[day]!)),
+  ),
 );
 
 /** The best place for one more lesson: in a gap, then at the end of the shortest day, then anywhere. */
@@ -54,11 +38,10 @@ export const findPlace = (board: Board, bundle: Bundle): Extract<UnplacedReason,
   const { school, busy } = board;
   const length = missingLength(board, bundle);
   const strict = bundle.holders.filter(({ gapsAllowed }) => !gapsAllowed);
-  const places = school.slots.usable.flatMap((_, day) => {
-    let starts = bundle.kinds.reduce((mask, kind) => mask | (kind.length === length ? kind.starts[day]! : 0), 0);
-    starts &= startsFreeFor(board, bundle.holders, length, day);
-    for (const { rooms } of bundle.picking) starts &= startsInAnyOf(board)(rooms!)(length, day);
-    return slotsIn(school.slots, day, starts).map((slot) => {
+  const places = freeFor(board, bundle.holders).flatMap((free, day) => {
+    for (const { rooms } of bundle.picking) free &= rooms!.length > 0 ? freeInAnyOf(board)(rooms!)[day]! : 0;
+    const starts = bundle.kinds.reduce((mask, kind) => mask | (kind.length === length ? kind.starts[day]! : 0), 0);
+    return slotsIn(school.slots, day, starts & startsIn(school.slots, free, length)).map((slot) => {
       const bit = school.slots.bitOf[slot]!;
       const afterLast = strict.map(({ open, dayRow }) => open[day]! & ~UP_TO_LAST[busy[dayRow + day]!]!);
       const opensGap = afterLast.some((periods) => before(periods, bit) !== 0);
@@ -74,10 +57,9 @@ export const listRefusals = (board: Board, bundle: Bundle): UnplacedReason => {
   const { slots } = board.school;
   const length = missingLength(board, bundle);
   const pupils = bundle.holders.slice(0, bundle.classCount || 1);
-  const free = slots.usable.flatMap((_, day) => slotsIn(slots, day, startsFreeFor(board, pupils, length, day)));
-  const refusals = free
-    .slice(0, REFUSALS_KEPT)
-    .flatMap((at) => refusalOf(board, bundle, length, slots.cells[at]!) ?? []);
+  const free = freeFor(board, pupils).flatMap((mask, day) => slotsIn(slots, day, startsIn(slots, mask, length)));
+  const first = free.slice(0, REFUSALS_KEPT);
+  const refusals = first.flatMap((slot) => refusalOf(board, bundle, length, slots.cells[slot]!) ?? []);
   return { kind: 'noFreeSlot', free: free.length, refusals };
 };
 
@@ -89,13 +71,12 @@ export const tryToClose = (board: Board, schoolClass: Holder, cell: Cell, waitin
     if (!refusal) return { kind: 'fillable', requirementId: bundle.courses[0]!.record.id };
     refusals.push(refusal);
   }
-  const blocks = blocksOf(board, schoolClass);
-  for (const block of blocks) {
+  for (const block of blocksOf(board, schoolClass)) {
     const { bundle, length, day, periods } = block;
     if (bundle?.classCount !== 1 || bundle.holders[0] !== schoolClass || periods === 0 || isFixed(block)) continue;
     if (board.busy[schoolClass.dayRow + day]! > UP_TO_LAST[periods]!) continue;
-    if (blocks.some((other) => other !== block && isSameCell(other.cell, block.cell))) continue;
-    const refusal = refusalOf(board, bundle, length, cell, [block]);
+    if (blocksDuring(board, schoolClass, day, periods).length > 1) continue;
+    const refusal = refusalOf(board, bundle, length, cell, block);
     if (!refusal) return { kind: 'closable', lesson: block.lessons[0]! };
     refusals.push(refusal);
   }

@@ -1,6 +1,5 @@
 import type { Bundle, Holder } from '../compile';
-import type { SchoolData } from '../entities/records';
-import { groupBy } from '../groupBy';
+import { groupByEach } from '../groupBy';
 import { type Inspection, SCORE_PENALTY } from '../rules';
 import { isFixed, isPinned } from '../rules/blocks';
 import type { Board } from '../rules/board';
@@ -21,11 +20,6 @@ export const bestPoints = ({ unplaced, unplacedWithoutGaps }: Shortfall, require
     (100 * (required - unplaced)) / required - SCORE_PENALTY.classGap,
   );
 
-/** Whether the proofs show that no timetable of the school scores more, so that generating again cannot help. */
-export function* isProvedBest(data: SchoolData, { points, required }: Inspection): Work<boolean> {
-  return points >= bestPoints(provedShortfall(yield* searchProofs(data)), required);
-}
-
 /** Proofs that the timetable's pins leave no way to complete it without a gap. Their `times` are those pins. */
 export function* provePins(board: Board): Work<Proof[]> {
   const uncounted = uncountedOf(board);
@@ -40,11 +34,8 @@ export function* provePins(board: Board): Work<Proof[]> {
 
 /** Gives the proofs that bear on some bundles. */
 const indexProofs = (proofs: readonly Proof[]): ((bundles: readonly Bundle[]) => Proof[]) => {
-  const index = groupBy(
-    proofs.flatMap((proof) => proof.requirementIds.map((id) => ({ id, proof }))),
-    ({ id }) => id,
-  );
-  return (bundles) => bundles.flatMap(({ courses }) => index.get(courses[0]!.record.id) ?? []).map((it) => it.proof);
+  const index = groupByEach(proofs, ({ requirementIds }) => requirementIds);
+  return (bundles) => bundles.flatMap(({ courses }) => index.get(courses[0]!.record.id) ?? []);
 };
 
 const holds = ({ holders, picking }: Bundle, { type, id }: { type: string; id: string }): boolean =>
@@ -66,7 +57,7 @@ export function* findCauses(board: Board, inspection: Inspection, bottlenecks?: 
   const { data } = board.school;
   const blockers = precheck(data);
   const proofs = yield* searchProofs(data);
-  const isBest = proofs.length > 0 && (yield* isProvedBest(data, inspection));
+  const isBest = proofs.length > 0 && inspection.points >= bestPoints(provedShortfall(proofs), inspection.required);
   const pinProofs = isBest ? [] : yield* provePins(board);
   const [proofsAbout, pinProofsAbout] = [indexProofs(proofs), indexProofs(pinProofs)];
 

@@ -10,8 +10,8 @@ import {
   courseIdsOf,
   coverOf,
   earliest,
-  fixedTimesIn,
   hoursOf,
+  isTiedToADay,
   slotsOf,
   type Survey,
 } from './survey';
@@ -23,8 +23,7 @@ export const periodsToFill = (survey: Survey, { number, open, gapsAllowed }: Hol
   const spare = countAll(cover) - hoursOf(lots);
   if (gapsAllowed || spare < 0) return cover.map((mask) => (spare === 0 ? mask : 0));
   const periods = cover.map((mask, day) => earliest(open[day]!, COUNT[mask]! - spare));
-  for (const { starts, length } of lots) {
-    if (starts.filter(Boolean).length !== 1) continue;
+  for (const { starts, length } of lots.filter(isTiedToADay)) {
     const day = starts.findIndex(Boolean);
     periods[day]! |= earliest(open[day]!, COUNT[before(open[day]!, starts[day]!)]! + length);
   }
@@ -65,9 +64,13 @@ function* proveShortOfHours(survey: Survey, schoolClass: Holder): Work<Proof[]> 
   return shortages.map(({ claims: short, missing }) => {
     const cells = short.map(({ cell }) => cell);
     const facts = { cells, fillerIds: courseIdsOf(short.flatMap(({ options }) => options)), needed: cells.length };
-    const argument = { kind: 'periodsShortOfHours', ...facts, available: cells.length - missing } as const;
-    const times = fixedTimesIn(lots).filter(({ day }) => cells.some((cell) => cell.day === day));
-    return { ...conclude(argument, lots, 1, [schoolClass]), times };
+    const argument = {
+      kind: 'periodsShortOfHours',
+      classId: schoolClass.id,
+      ...facts,
+      available: cells.length - missing,
+    } as const;
+    return conclude(argument, lots, 1, [schoolClass]);
   });
 }
 

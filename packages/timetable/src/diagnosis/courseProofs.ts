@@ -5,7 +5,7 @@ import { groupBy } from '../groupBy';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
 import type { Proof } from './proof';
-import { conclude, hasStart, type Survey } from './survey';
+import { conclude, hasStart, hoursOf, type Survey } from './survey';
 
 const proveNoRoom = (courses: readonly Course[]): Proof => {
   const { record, subject } = courses[0]!;
@@ -17,7 +17,7 @@ const proveNoRoom = (courses: readonly Course[]): Proof => {
       ? { kind: 'noRoomOfType' as const, subjectIds: distinct(courses.map((course) => course.subject.id)), ...facts }
       : { kind: 'roomOfWrongType' as const, subjectId: subject.id, roomId: record.roomId, ...facts };
   const kinds = bundles.flatMap((bundle) => bundle.kinds);
-  return { ...conclude(argument, kinds, lost), times: [] };
+  return conclude(argument, kinds, lost);
 };
 
 const lackOf = ({ record: { roomId }, subject }: Course): string =>
@@ -33,11 +33,11 @@ export function* proveCourses({ school, ofBundle, pace }: Survey): Work<Proof[]>
     if (withoutRoom.length > 0) roomless.push(...withoutRoom);
     else if (holder) {
       const argument = { holder: { type: holder.type, id: holder.id }, needed: 2, available: 1 };
-      proofs.push({ ...conclude({ kind: 'wantedTwice', ...argument }, kinds, hours * courses.length), times: [] });
+      proofs.push(conclude({ kind: 'wantedTwice', ...argument }, kinds, hours * courses.length));
     } else {
       for (const alike of groupBy(kinds, (kind) => !hasStart(kind) && (kind.fixedAt ? 'fixed' : 'free')).values()) {
         if (hasStart(alike[0]!)) continue;
-        const needed = sum(alike.map(({ length, count }) => length * count));
+        const needed = hoursOf(alike);
         const length = Math.min(...alike.map((kind) => kind.length));
         proofs.push(conclude({ kind: 'noOpenStart', length, needed, available: 0 }, alike, needed * courses.length));
       }

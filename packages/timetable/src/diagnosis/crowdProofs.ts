@@ -7,7 +7,18 @@ import { distinct, sum } from './lists';
 import { hasLimits, withinLimits } from './precheck';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';
-import { cellsOf, conclude, courseIdsOf, coverOf, idsOf, type Lot, slotsOf, type Survey } from './survey';
+import {
+  cellsOf,
+  classesBehind,
+  conclude,
+  courseIdsOf,
+  coverOf,
+  idsOf,
+  isTiedToADay,
+  type Lot,
+  slotsOf,
+  type Survey,
+} from './survey';
 
 const lengthsIn = (lots: readonly Lot[]): number[] => distinct([1, ...lots.map(({ length }) => length)]);
 
@@ -40,9 +51,6 @@ const fitsAtAGlance = (claims: readonly { count: number; marks: number[] }[]): b
     .every(({ count, places }) => (taken += count) <= places);
 };
 
-const classesBehind = ({ narrowedBy }: Survey, lots: readonly Lot[]): Holder[] =>
-  distinct(lots.flatMap((lot) => narrowedBy.get(lot) ?? []));
-
 /** Each of `groups` takes one of the holders at a time. */
 function* proveCrowds(survey: Survey, holders: readonly Holder[], groups: readonly Lot[][]): Work<Proof[]> {
   const { pace, cuts, school } = survey;
@@ -67,18 +75,16 @@ function* proveCrowds(survey: Survey, holders: readonly Holder[], groups: readon
     }
     for (const { claims: short, missing } of yield* findShortages(claims, (slot: number) => capacity[slot]!, pace)) {
       const crowd = short.flatMap((claim) => claim.lots);
-      const classes = classesBehind(survey, crowd);
+      const classes = classesBehind(crowd);
       const needed = sum(short.map(({ count }) => count));
       const unused = coverOf(survey, crowd).map((mask, day) => holders[0]!.open[day]! & ~mask);
-      const closed =
-        classes.length > 0 ? distinct(classes.flatMap((each) => cuts.get(each)!)) : cellsOf(survey, unused);
+      const closed = classes.length > 0 ? classes.flatMap((each) => cuts.get(each)!) : cellsOf(survey, unused);
       const beside = holders.length > 1 ? [] : crowd.filter(({ bundle }) => !bundle.holders.includes(holders[0]!));
       const party = { type: holders[0]!.type, ids: idsOf(holders) };
-      const facts = { party, length, besideIds: courseIdsOf(beside), closed, needed, available: needed - missing };
-      if (pace(20 * crowd.length)) yield;
-      if (beside.length < crowd.length) {
-        proofs.push(conclude({ kind: 'crowded', ...facts }, crowd, missing * length, classes));
-      }
+      const facts = { party, length, besideIds: courseIdsOf(beside), needed, available: needed - missing };
+      const proof = conclude({ kind: 'crowded', closed: distinct(closed), ...facts }, crowd, missing * length);
+      if (beside.length < crowd.length) proofs.push(proof);
+      if (pace(30 * crowd.length)) yield;
     }
   }
   return proofs;
@@ -92,7 +98,7 @@ const proveLimits = (survey: Survey, teacher: Holder, lots: readonly Lot[]): Pro
     const available = withinLimits(teacher, marks, length);
     if (needed <= available || available === countAll(marks)) return [];
     const argument = { kind: 'overLimits', teacherId: teacher.id, length, needed, available } as const;
-    return conclude(argument, long, (needed - available) * length, classesBehind(survey, long));
+    return conclude(argument, long, (needed - available) * length);
   });
 
 const holderSetOf = cachedByIdentity(({ holders }: Bundle) => new Set(holders));
@@ -122,8 +128,8 @@ export const poolsOf = cachedByIdentity(({ rooms, roomsOfType }: Survey['school'
 
 /** In a survey without gaps, only what that rule has narrowed is looked at again. */
 export function* proveCrowding(survey: Survey): Work<Proof[]> {
-  const { school, ofHolder, ofBundle, narrowedBy, pace } = survey;
-  const isNew = (lots: readonly Lot[]): boolean => narrowedBy.size === 0 || lots.some((lot) => narrowedBy.has(lot));
+  const { school, ofHolder, ofBundle, cuts, pace } = survey;
+  const isNew = (lots: readonly Lot[]): boolean => cuts.size === 0 || lots.some((lot) => lot.narrowedBy);
   const proofs: Proof[] = [];
   for (const holder of school.holders) {
     const own = ofHolder[holder.number]!;
@@ -131,9 +137,8 @@ export function* proveCrowding(survey: Survey): Work<Proof[]> {
     if (own.length === 0 || !isNew(own)) continue;
     const groups = own.concat(lotsBeside(survey, holder)).map((lot) => [lot]);
     proofs.push(...(yield* proveCrowds(survey, [holder], groups)));
-    if (!hasLimits(holder)) continue;
-    const tiedToADay = own.filter(({ starts }) => starts.filter(Boolean).length === 1);
-    proofs.push(...proveLimits(survey, holder, own), ...proveLimits(survey, holder, tiedToADay));
+    if (hasLimits(holder))
+      proofs.push(...[own, own.filter(isTiedToADay)].flatMap((lots) => proveLimits(survey, holder, lots)));
   }
 
   const pools = poolsOf(school);

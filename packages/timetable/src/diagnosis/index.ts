@@ -1,4 +1,4 @@
-export { bestPoints, isProvedBest, provePins } from './causes';
+export { bestPoints } from './causes';
 export { type Blocker, precheck } from './precheck';
 export * from './proof';
 export * from './reason';

@@ -4,7 +4,7 @@ import type { HolderType } from '../entities/records';
 import type { Work } from '../work';
 import { periodsToFill } from './classProofs';
 import { poolsOf } from './crowdProofs';
-import { distinct } from './lists';
+import { distinct, sum } from './lists';
 import type { Proof } from './proof';
 import { findShortages, type Shortage } from './shortages';
 import { conclude, idsOf, type Lot, type Survey } from './survey';
@@ -19,13 +19,9 @@ export const isOpenAt = ({ school: { slots } }: Survey, masks: readonly number[]
   (masks[slots.dayOf[slot]!]! & slots.bitOf[slot]!) !== 0;
 
 /** One holder of this type that the bundle needs. The first of the rooms of a type stands for them all. */
-const meansOf = (
-  { school }: Survey,
-  { holders, classCount, courses }: Bundle,
-  type: HolderType,
-): Holder | undefined => {
-  if (type === 'room') return poolsOf(school).get(courses[0]!.rooms?.[0] as Holder)?.[0];
-  const holder = holders[type === 'class' ? 0 : classCount];
+const meansOf = ({ school }: Survey, bundle: Bundle, type: HolderType): Holder | undefined => {
+  if (type === 'room') return poolsOf(school).get(bundle.courses[0]!.rooms?.[0] as Holder)?.[0];
+  const holder = bundle.holders[type === 'class' ? 0 : bundle.classCount];
   return holder?.type === type ? holder : undefined;
 };
 
@@ -54,8 +50,8 @@ export function* findShortHolders(
 }
 
 /** A shared lesson may save a short period, so those prove nothing until they outnumber its hours. */
-function* proveShort(survey: Survey, holders: readonly Holder[], means: HolderType): Work<Proof[]> {
-  const { school, ofHolder, narrowedBy, pace } = survey;
+export function* provePeriods(survey: Survey, holders: readonly Holder[], means: HolderType): Work<Proof[]> {
+  const { school, ofHolder, pace } = survey;
   const toFill: number[][] = [];
   for (const holder of holders) {
     toFill.push(periodsToFill(survey, holder));
@@ -66,17 +62,14 @@ function* proveShort(survey: Survey, holders: readonly Holder[], means: HolderTy
     const busy = holders.filter((_, i) => isOpenAt(survey, toFill[i]!, slot));
     if (pace(4 * holders.length)) yield;
     const shortages = yield* findShortHolders(survey, busy, means, slot);
-    const savers = shortages.map(({ claims: short }) => {
-      const lots = short.flatMap(({ holder }) => ofHolder[holder.number]!);
-      const options = lots.filter((lot) => isShared(lot.bundle, busy[0]!.type) && isOpenAt(survey, lot.cover, slot));
-      return { lots, options: distinct(options) };
+    const candidates = shortages.map((shortage) => {
+      const lots = shortage.claims.flatMap(({ holder }) => ofHolder[holder.number]!);
+      const savers = lots.filter((lot) => isShared(lot.bundle, busy[0]!.type) && isOpenAt(survey, lot.cover, slot));
+      return { slot, shortage, count: 1, options: distinct(savers) };
     });
     // One shared lesson may save several groups at once, so a period makes one claim: that which is hardest to save.
-    const hardest = savers.reduce(
-      (best, { options }, i) => (options.length < savers[best]!.options.length ? i : best),
-      0,
-    );
-    if (shortages.length > 0) claims.push({ slot, count: 1, ...savers[hardest]!, shortage: shortages[hardest]! });
+    claims.push(...candidates.sort((a, b) => a.options.length - b.options.length).slice(0, 1));
+    if (pace(40 * sum(shortages.map((shortage) => shortage.claims.length)))) yield;
   }
 
   const proofs: Proof[] = [];
@@ -93,22 +86,11 @@ function* proveShort(survey: Survey, holders: readonly Holder[], means: HolderTy
       needed: shortage.claims.length,
       available: shortage.claims.length - shortage.missing,
     } as const;
-    const lots = distinct(periods.flatMap((period) => period.lots));
-    const busy = periods.flatMap((period) => period.shortage.claims.map(({ holder }) => holder));
-    const classes = busy
-      .filter(({ gapsAllowed }) => !gapsAllowed)
-      .concat(lots.flatMap((lot) => narrowedBy.get(lot) ?? []));
-    proofs.push({ ...conclude(argument, lots, 1, classes), times: [] });
+    const busy = distinct(periods.flatMap((period) => period.shortage.claims.map(({ holder }) => holder)));
+    const lots = distinct(busy.flatMap(({ number }) => ofHolder[number]!));
+    const strict = busy.filter(({ gapsAllowed }) => !gapsAllowed);
+    proofs.push(conclude(argument, lots, 1, strict));
     if (pace(30 * lots.length)) yield;
   }
   return proofs;
-}
-
-export function* provePeriods(survey: Survey, withoutGaps: Survey): Work<Proof[]> {
-  const { classes, teachers, rooms } = survey.school;
-  const ofRooms = rooms.length > 0 ? yield* proveShort(withoutGaps, classes, 'room') : [];
-  return ofRooms.concat(
-    yield* proveShort(withoutGaps, classes, 'teacher'),
-    yield* proveShort(survey, teachers, 'class'),
-  );
 }

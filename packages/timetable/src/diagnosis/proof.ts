@@ -36,7 +36,7 @@ export type Argument = { needed: number; available: number } & (
   /** The periods that come before these courses' lessons, on the `days` that they take, against the class's other hours. */
   | { kind: 'tooLate'; days: number }
   /** Periods that a class must fill, against the hours of the only courses that can be held then. */
-  | { kind: 'periodsShortOfHours'; cells: Cell[]; fillerIds: string[] }
+  | { kind: 'periodsShortOfHours'; classId: string; cells: Cell[]; fillerIds: string[] }
   /**
    * Classes or teachers that must be `busy` in a period, against the teachers, rooms or classes that their lessons then
    * need. Shared lessons could save `shared.hours` of the `shared.cells` like it.

@@ -49,7 +49,12 @@ function* proveGiven(school: Compiled, times: readonly SetTime[], pace: Pace): W
   const plain = [...(yield* proveCourses(survey)), ...(yield* proveCrowding(survey))];
   const narrowed = withoutGaps === survey ? [] : yield* proveCrowding(withoutGaps);
   const ofClasses = yield* proveClasses(survey, withoutGaps);
-  const ofPeriods = [...(yield* provePeriods(survey, withoutGaps)), ...(yield* proveWeek(survey))];
+  const ofPeriods = [
+    ...(school.rooms.length > 0 ? yield* provePeriods(withoutGaps, school.classes, 'room') : []),
+    ...(yield* provePeriods(withoutGaps, school.classes, 'teacher')),
+    ...(yield* provePeriods(survey, school.teachers, 'class')),
+    ...(yield* proveWeek(survey)),
+  ];
 
   // When a class's own days are cut short, what that does to its teachers and rooms is no further cause.
   const byParty = groupBy(narrowed, (proof) => proof.kind === 'crowded' && proof.party.type === 'class');

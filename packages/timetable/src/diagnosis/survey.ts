@@ -5,8 +5,10 @@ import { distinct, sum } from './lists';
 import type { Argument, Proof, SetTime } from './proof';
 import type { Pace } from './shortages';
 
-/** The blocks of a kind, with the starts that an argument leaves them, and by day the periods that they can then fill. */
-export type Lot = Omit<Kind, 'number'> & { cover: number[] };
+type Blocks = Omit<Kind, 'number'>;
+
+/** A kind with the starts that an argument leaves it, the periods that it can then fill, and whose no-gap rule took any. */
+export type Lot = Blocks & { cover: number[]; narrowedBy?: Holder[] };
 
 /** What the arguments start from. */
 export type Survey = {
@@ -15,8 +17,6 @@ export type Survey = {
   /** By bundle, and by holder. Kinds that have no start in any timetable are left out. */
   ofBundle: Lot[][];
   ofHolder: Lot[][];
-  /** The classes whose no-gap rule has taken starts from a lot. */
-  narrowedBy: Map<Lot, Holder[]>;
   /** By class: the periods that end its days, since none of its lessons can be held in them. */
   cuts: Map<Holder, Cell[]>;
 };
@@ -24,7 +24,7 @@ export type Survey = {
 const spread = (starts: number, length: number): number =>
   length === 1 ? starts : starts | spread(starts << 1, length - 1);
 
-const lotOf = ({ bundle, length, count, fixedAt }: Omit<Lot, 'cover'>, starts: number[]): Lot => {
+const lotOf = ({ bundle, length, count, fixedAt }: Blocks, starts: number[]): Lot => {
   const cover = length === 1 ? starts : starts.map((mask) => spread(mask, length));
   return { bundle, length, count, fixedAt, starts, cover };
 };
@@ -33,15 +33,15 @@ const lotOf = ({ bundle, length, count, fixedAt }: Omit<Lot, 'cover'>, starts: n
 const keptWithin = (lot: Lot, periods: readonly number[]): Lot => {
   if (lot.cover.every((mask, day) => (mask & ~periods[day]!) === 0)) return lot;
   const startsOutside = (day: number): number => spread(~periods[day]!, lot.length) >> (lot.length - 1);
-  return lotOf(
-    lot,
-    lot.starts.map((mask, day) => mask & ~startsOutside(day)),
-  );
+  const starts = lot.starts.map((mask, day) => mask & ~startsOutside(day));
+  return lotOf(lot, starts);
 };
 
 export const hasStart = ({ starts }: Pick<Lot, 'starts'>): boolean => starts.some(Boolean);
 
-export const hoursOf = (lots: readonly Lot[]): number => sum(lots.map(({ length, count }) => length * count));
+export const isTiedToADay = ({ starts }: Lot): boolean => starts.filter(Boolean).length === 1;
+
+export const hoursOf = (lots: readonly Blocks[]): number => sum(lots.map(({ length, count }) => length * count));
 
 export const coverOf = ({ school }: Survey, lots: readonly Lot[]): number[] => {
   const cover = filled(school.slots.dayCount, 0);
@@ -75,25 +75,33 @@ export const idsOf = (holders: readonly Holder[]): string[] =>
 export const courseIdsOf = (lots: readonly Pick<Lot, 'bundle'>[]): string[] =>
   distinct(lots.map(({ bundle }) => bundle)).flatMap(({ courses }) => courses.map(({ record }) => record.id));
 
-export const fixedTimesIn = (lots: readonly Omit<Lot, 'cover'>[]): SetTime[] =>
+export const fixedTimesIn = (lots: readonly Blocks[]): SetTime[] =>
   lots.flatMap(({ fixedAt, bundle, length }) =>
     fixedAt ? { ...fixedAt, requirementId: bundle.courses[0]!.record.id, length } : [],
   );
 
-/** The proof that `lost` periods of these lots stay unplaced, unless one of `classes` has a gap. */
+const TIMELESS: Proof['kind'][] = ['noRoomOfType', 'roomOfWrongType', 'wantedTwice', 'periodShort', 'weekTooThin'];
+
+/** The classes whose no-gap rule these lots rest on. */
+export const classesBehind = (lots: readonly Partial<Lot>[]): Holder[] =>
+  distinct(lots.flatMap(({ narrowedBy = [] }) => narrowedBy));
+
+/** The proof that `lost` periods of these lots stay unplaced, unless one of `classes`, or of those behind them, has a gap. */
 export const conclude = (
   argument: Argument,
-  lots: readonly Omit<Lot, 'cover'>[],
+  lots: readonly Blocks[],
   lost: number,
   classes: readonly Holder[] = [],
-): Proof => ({
-  ...argument,
-  unplaced: classes.length > 0 ? 0 : lost,
-  unplacedWithoutGaps: lost,
-  requirementIds: courseIdsOf(lots),
-  classIds: idsOf(classes),
-  times: fixedTimesIn(lots),
-});
+): Proof => {
+  const classIds = idsOf(classes.concat(classesBehind(lots)));
+  const loss = {
+    unplaced: classIds.length > 0 ? 0 : lost,
+    unplacedWithoutGaps: lost,
+    requirementIds: courseIdsOf(lots),
+  };
+  // Where a lesson is fixed is beside the point of an argument that takes in whole weeks, or no time at all.
+  return { ...argument, ...loss, classIds, times: TIMELESS.includes(argument.kind) ? [] : fixedTimesIn(lots) };
+};
 
 function* listByHolder(survey: Omit<Survey, 'ofHolder'>): Work<Survey> {
   const ofHolder: Lot[][] = [];
@@ -131,13 +139,12 @@ export function* surveySchool(school: Compiled, times: readonly SetTime[], pace:
     if (pace(20)) yield;
   }
   for (const time of times) if (pace(50 + 30 * holdAt(school, ofBundle, time))) yield;
-  return yield* listByHolder({ school, pace, ofBundle, narrowedBy: new Map(), cuts: new Map() });
+  return yield* listByHolder({ school, pace, ofBundle, cuts: new Map() });
 }
 
 /** Leaves the starts that classes can reach: a day ends at a period that no lesson can fill, or when all hours are used. */
 export function* surveyWithoutGaps(survey: Survey): Work<Survey> {
   const ofBundle = survey.ofBundle.slice();
-  const narrowedBy = new Map<Lot, Holder[]>();
   const cuts = new Map<Holder, Cell[]>();
   for (const schoolClass of survey.school.classes.filter(({ gapsAllowed }) => !gapsAllowed)) {
     const lots = survey.ofHolder[schoolClass.number]!;
@@ -151,11 +158,10 @@ export function* surveyWithoutGaps(survey: Survey): Work<Survey> {
     for (const { number } of schoolClass.bundles) {
       ofBundle[number] = ofBundle[number]!.map((lot) => {
         const narrowed = keptWithin(lot, reach);
-        if (narrowed !== lot) narrowedBy.set(narrowed, [...(narrowedBy.get(lot) ?? []), schoolClass]);
-        return narrowed;
+        return narrowed === lot ? lot : { ...narrowed, narrowedBy: [...classesBehind([lot]), schoolClass] };
       });
     }
     if (survey.pace(60 * lots.length)) yield;
   }
-  return cuts.size === 0 ? survey : yield* listByHolder({ ...survey, ofBundle, narrowedBy, cuts });
+  return cuts.size === 0 ? survey : yield* listByHolder({ ...survey, ofBundle, cuts });
 }

@@ -1,6 +1,6 @@
 // A class that has no teacher in one period can have no later lesson that day, so thin periods shorten the week.
 import type { Holder, Slots } from '../compile';
-import { groupBy } from '../groupBy';
+import { groupByEach } from '../groupBy';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
 import { findShortHolders, isOpenAt, isShared } from './periodProofs';
@@ -38,12 +38,11 @@ const weekCapacity = ({ bitOf }: Slots, week: readonly Staffing[], classes: numb
 };
 
 const findAbsentees = (survey: Survey, classes: readonly Holder[], slot: number): string[] => {
-  const loads = classes
-    .flatMap(({ bundles }) => bundles)
-    .flatMap(({ holders, classCount, hours }) => holders.slice(classCount).map((teacher) => ({ teacher, hours })))
-    .filter(({ teacher }) => teacher.type === 'teacher' && !isOpenAt(survey, teacher.open, slot));
-  return [...groupBy(loads, ({ teacher }) => teacher.id)]
-    .map(([id, load]) => ({ id, hours: sum(load.map(({ hours }) => hours)) }))
+  const lots = classes.flatMap(({ number }) => survey.ofHolder[number]!);
+  const isAbsent = ({ type, open }: Holder): boolean => type === 'teacher' && !isOpenAt(survey, open, slot);
+  const loads = groupByEach(lots, ({ bundle }) => bundle.holders.filter(isAbsent));
+  return [...loads]
+    .map(([{ id }, load]) => ({ id, hours: hoursOf(load) }))
     .sort((a, b) => b.hours - a.hours)
     .map(({ id }) => id);
 };
@@ -69,7 +68,7 @@ function* proveThinWeek(survey: Survey, classes: readonly Holder[], week: readon
   // A period of a shared lesson is one for each of its classes.
   const lost = Math.ceil((needed - available) / Math.max(1, ...shared.map(({ bundle }) => bundle.classCount)));
   const argument = { kind: 'weekTooThin', thinPeriods, absentIds, needed, available } as const;
-  return [{ ...conclude(argument, attended, lost, classes), times: [] }];
+  return [conclude(argument, attended, lost, classes)];
 }
 
 /** How many classes, over all the smaller groups tried, for each class of the school. It keeps the cost linear. */
