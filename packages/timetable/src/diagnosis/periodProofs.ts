@@ -37,12 +37,15 @@ export function* findShortHolders(
   const bit = survey.school.slots.bitOf[slot]!;
   for (const holder of holders) {
     const lots = survey.ofHolder[holder.number]!;
-    const options: (Holder | undefined)[] = [];
-    for (let i = 0; i < lots.length; i++) {
+    let options: Holder[] | null = [];
+    for (let i = 0; options && i < lots.length; i++) {
       const { cover, bundle } = lots[i]!;
-      if (cover[day]! & bit && !isShared(bundle, holder.type)) options.push(meansOf(survey, bundle, means));
+      if ((cover[day]! & bit) === 0 || isShared(bundle, holder.type)) continue;
+      const needed = meansOf(survey, bundle, means);
+      if (needed) options.push(needed);
+      else options = null;
     }
-    if (!options.includes(undefined)) claims.push({ holder, count: 1, options: options as Holder[] });
+    if (options) claims.push({ holder, count: 1, options });
     if (survey.pace(10 + 8 * lots.length)) yield;
   }
   const pools = poolsOf(survey.school);

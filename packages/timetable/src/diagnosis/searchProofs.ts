@@ -1,7 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Compiled, compileInSlices, type Holder } from '../compile';
+import { type Bundle, type Compiled, compileInSlices, type Holder } from '../compile';
 import type { SchoolData } from '../entities/records';
-import { groupBy } from '../groupBy';
 import type { Work } from '../work';
 import { proveClasses } from './classProofs';
 import { proveCourses } from './courseProofs';
@@ -49,20 +48,24 @@ function* proveGiven(school: Compiled, times: readonly SetTime[], pace: Pace): W
   const plain = [...(yield* proveCourses(survey)), ...(yield* proveCrowding(survey))];
   const narrowed = withoutGaps === survey ? [] : yield* proveCrowding(withoutGaps);
   const ofClasses = yield* proveClasses(survey, withoutGaps);
-  const ofPeriods = [
-    ...(school.rooms.length > 0 ? yield* provePeriods(withoutGaps, school.classes, 'room') : []),
-    ...(yield* provePeriods(withoutGaps, school.classes, 'teacher')),
-    ...(yield* provePeriods(survey, school.teachers, 'class')),
-    ...(yield* proveWeek(survey)),
-  ];
 
   // When a class's own days are cut short, what that does to its teachers and rooms is no further cause.
-  const byParty = groupBy(narrowed, (proof) => proof.kind === 'crowded' && proof.party.type === 'class');
-  const cutShort = new Set(byParty.get(true)?.flatMap(({ classIds }) => classIds));
-  const further = [...(byParty.get(false) ?? []), ...ofPeriods].filter(
-    ({ classIds }) => classIds.length === 0 || classIds.some((id) => !cutShort.has(id)),
-  );
-  return yield* dropEchoes([...plain, ...ofClasses, ...(byParty.get(true) ?? []), ...further], pace);
+  const isOfClass = (proof: Proof): boolean => proof.kind === 'crowded' && proof.party.type === 'class';
+  const cutShort = new Set(narrowed.filter(isOfClass).flatMap(({ classIds }) => classIds));
+  const causes = narrowed.filter((proof) => isOfClass(proof) || proof.classIds.some((id) => !cutShort.has(id)));
+  const told = new Set(plain.flatMap(({ requirementIds }) => requirementIds));
+  const isUntold = ({ courses }: Bundle): boolean => !told.has(courses[0]!.record.id);
+  const classes = school.classes.filter(({ id, bundles }) => !cutShort.has(id) && bundles.some(isUntold));
+  const ofPeriods = [
+    ...(school.rooms.length > 0 ? yield* provePeriods(withoutGaps, classes, 'room') : []),
+    ...(yield* provePeriods(withoutGaps, classes, 'teacher')),
+    ...(yield* provePeriods(survey, school.teachers, 'class')),
+    ...(yield* proveWeek(
+      survey,
+      classes.filter(({ gapsAllowed }) => !gapsAllowed),
+    )),
+  ];
+  return yield* dropEchoes([...plain, ...ofClasses, ...causes, ...ofPeriods], pace);
 }
 
 /** How many kinds all the trials of `proveAround` may survey between them. */

@@ -75,8 +75,7 @@ function* proveThinWeek(survey: Survey, classes: readonly Holder[], week: readon
 const TRIALS_A_CLASS = 6;
 
 /** Trouble among a few classes is lost in a large school's totals, so the groups that compete are tried alone too. */
-export function* proveWeek(survey: Survey): Work<Proof[]> {
-  const classes = survey.school.classes.filter(({ gapsAllowed, hours }) => !gapsAllowed && hours > 0);
+export function* proveWeek(survey: Survey, classes: readonly Holder[]): Work<Proof[]> {
   if (classes.length < 2) return [];
   const week = yield* measureStaffing(survey, classes);
   const proofs = yield* proveThinWeek(survey, classes, week);
