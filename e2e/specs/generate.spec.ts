@@ -137,7 +137,7 @@ test('an impossible school is explained before and after generating anyway', asy
     subjects: { Maths: { requiresRoomType: 'Lab' }, English: { requiresRoomType: 'Lab' } },
   });
   await enter(page, account, data);
-  const proof = button(page, /Lab.* 30 hours.* 25/);
+  const proof = button(page, /Lab.* 30 periods.* 25/);
   await expect(proof).toContainText('At least 5 lessons cannot be placed.');
 
   await button(page, 'Generate anyway').click();

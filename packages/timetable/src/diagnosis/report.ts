@@ -1,9 +1,8 @@
 import type { Bundle, Holder } from '../compile';
 import type { SchoolData } from '../entities/records';
 import type { Lesson, ReportSummary } from '../entities/version';
-import { groupBy } from '../groupBy';
 import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules';
-import { isPinned } from '../rules/blocks';
+import { blocksOf, hoursIn, isPinned } from '../rules/blocks';
 import { boardOf } from '../rules/board';
 import { finish, type Work } from '../work';
 import { findPlace, listRefusals, tryToClose } from './byHand';
@@ -37,7 +36,6 @@ export function* composeReport(
   const inspection = inspect(data, lessons);
   const promiseHolds = inspection.required > 0 && inspection.unplaced.length + inspection.classGaps.length === 0;
   const report: Report = { ...inspection, unplaced: [], classGaps: [], proofs: [], promiseHolds };
-  const uncounted = groupBy(inspection.uncounted, (place) => lessons[place]!.requirementId);
   const waiting = new Set<Bundle>();
   let causes: Causes | undefined;
 
@@ -47,12 +45,13 @@ export function* composeReport(
     return causes.of(subject);
   }
 
-  function* explainUnplaced({ requirementId, missing }: Unplaced): Work<UnplacedReason> {
+  function* explainUnplaced({ requirementId }: Unplaced): Work<UnplacedReason> {
     const { bundle } = courseById.get(requirementId)!;
-    const [conflict] = (uncounted.get(requirementId) ?? [])
-      .flatMap((place) => [place, ...board.blockOf[place]!.lessons])
-      .flatMap((place) => inspection.conflictsOfLesson.get(place) ?? []);
-    if (conflict && missing === 0) return { kind: 'inConflict', conflict };
+    const blocks = blocksOf(board, bundle);
+    const [conflict] = blocks
+      .flatMap((block) => block.lessons)
+      .flatMap((it) => inspection.conflictsOfLesson.get(it) ?? []);
+    if (conflict && hoursIn(blocks) >= bundle.hours) return { kind: 'inConflict', conflict };
     waiting.add(bundle);
     // What a search has just left out rarely has a place, and there may be thousands to try.
     const cause = bottlenecks && (yield* causeOf(bundle));
