@@ -44,7 +44,7 @@ const STOPPED_EARLY = ['', 'Stopped early, with the best timetable so far.'];
 const TRY_ANOTHER_SEED = ['', 'To generate again, give another --seed: the same one gives the same timetable.'];
 
 /** The report on a very incomplete timetable takes up to this many times as long as reading its school did. */
-const REPORT_PER_READING = 4;
+const REPORT_PER_READING = 7;
 
 const clock = (): number => performance.now();
 
