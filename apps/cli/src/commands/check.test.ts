@@ -95,6 +95,6 @@ test('a common lesson counts towards the limit once for each class', ({ cli }) =
   cli.write('result.json', { lessons: Array(2001).fill({ requirementId: 'q0', day: 0, period: 1 }) });
   expect(cli.run('check', 'school.json', 'result.json')).toMatchObject({
     status: 2,
-    stderr: 'result.json has 200100 lessons, counting a common one for every class, and the limit is 200000.\n',
+    stderr: 'result.json has 200100 lessons, counting a shared one for each of its classes, and the limit is 200000.\n',
   });
 });

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { existsSync, linkSync, lstatSync, mkdirSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
-import { DISCOMFORT_NAMES } from '@school-timetable/timetable';
+import { DISCOMFORT_NAMES, schoolDataSchema } from '@school-timetable/timetable';
 import {
   buildSchool,
   impossibleSchools,
@@ -33,7 +33,7 @@ describe('generate', () => {
   }) => {
     expect(cli.run('generate', SECONDARY, '--first', '--out', 'out.json')).toMatchObject({ status: 0, stderr: '' });
     const result = cli.read('out.json');
-    const judged = judge(JSON.parse(readFileSync(SECONDARY, 'utf8')), result.lessons);
+    const judged = judge(schoolDataSchema.parse(JSON.parse(readFileSync(SECONDARY, 'utf8'))), result.lessons);
     const counts = Object.fromEntries(
       ['placed', 'required', 'discomfort', ...DISCOMFORT_NAMES].map((name) => [name, judged[name]]),
     );
@@ -68,8 +68,10 @@ describe('generate', () => {
   });
 
   test('advises another seed only when it found no way in time, and free periods where they complete it', ({ cli }) => {
-    cli.write('school.json', madeUpSchool({ classes: 30, seed: 1, tightness: 1 }));
-    expect(cli.run('generate', 'school.json', '--seconds', '0.001').stdout).toContain('give another --seed');
+    // Five classes in a ring, each sharing a lesson with the next, need three periods, which no proof says.
+    const rows = [...'ABCDE'].map((id, i) => [id, 'Art', null, 1, { sharedWith: ['BCDEA'[i]] }]);
+    cli.write('school.json', buildSchool({ week: oneDay, rows }));
+    expect(cli.run('generate', 'school.json', '--seconds', '2').stdout).toMatch(/No way was found[^]*another --seed/);
     cli.write('school.json', impossibleSchools().commonCourseTooLate);
     const { stdout } = cli.run('generate', 'school.json', '--out', 'out.json');
     expect(stdout).toContain('Allowing free periods for 7A and 7B would complete the timetable.');

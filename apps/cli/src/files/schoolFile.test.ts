@@ -56,8 +56,8 @@ describe('a school file', () => {
       changed((data) => data.classes.push({ id: 'b', name: '7é' })),
     ],
     [
-      'teachers[0].unavailable[0].day ("Teacher 1"): must be at most 5, not 6',
-      changed((data) => (data.teachers[0].unavailable = [{ day: 6, period: 1 }])),
+      'teachers[0].unavailable[0].day ("Teacher 1"): must be at most 6, not 7',
+      changed((data) => (data.teachers[0].unavailable = [{ day: 7, period: 1 }])),
     ],
     [
       'teachers[0].shortCode ("Teacher 1"): must have at most 6 characters',
@@ -70,6 +70,22 @@ describe('a school file', () => {
     [
       'requirements[0].teacherId ("q0"): no teacher has the id "t9"',
       changed((data) => (data.requirements[0].teacherId = 't9')),
+    ],
+    [
+      'requirements[0].longLessons ("q0"): take more hours than the course has',
+      changed((data) => (data.requirements[0].longLessons = [6, 6])),
+    ],
+    [
+      'requirements[0].fixed ("q0"): sets a time that no lesson matches: the course has no lesson of that length left',
+      changed((data) => (data.requirements[0].fixed = [{ day: 0, period: 1, length: 2 }])),
+    ],
+    [
+      'requirements[1].weeklyHours ("q1"): differs from requirements[0], which runs together with it',
+      buildSchool({ rows: [1, 2].map((hours) => ['7A', 'Art', `T${hours}`, hours, { togetherId: 'halves' }]) }),
+    ],
+    [
+      'requirements[0].sharedWith ("q0"): no class has the id "7Z"',
+      changed((data) => (data.requirements[0].sharedWith = ['7Z'])),
     ],
   ])('gets the message %s', ([message, content], { cli }) => {
     expect(generateFrom(cli, content)).toMatchObject({
@@ -85,7 +101,7 @@ describe('a school file', () => {
 
   test.for([
     [10_000, 300, /unavailable\[19\].*\n {2}… and more\n$/],
-    [1, 3_000_000, /^school.json has 3000000 entries in teachers\[0\].unavailable, and the limit is 1000.\n$/],
+    [1, 3_000_000, /^school.json has 3000000 entries in teachers\[0\].unavailable, and the limit is 2000.\n$/],
   ])('is refused in little memory when %i teachers have %i bad cells', ([teachers, cells, message], { cli }) => {
     const teacher = { ...school().teachers[0], unavailable: Array(cells).fill(0) };
     cli.write('school.json', { ...school(), teachers: Array(teachers).fill(teacher) });
