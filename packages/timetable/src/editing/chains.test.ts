@@ -74,3 +74,12 @@ test('clears two singles out of a double’s way, and moves courses that run tog
     'q0 to 1, q3 to 4, q1 to 3, q2 to 3',
   ]);
 });
+
+test('does not take a gap for closed while a lesson in conflict still comes after it', () => {
+  const school = { ...data, school: { ...data.school, days: [0, 1] } };
+  const lessons = [at('q0', 1), at('q1', 3), { ...at('q1', 3), requirementId: 'gone' }];
+  const goal = { kind: 'fill', view: { type: 'class', id: 'A' }, cell: cell(2) };
+  const chains = finish(findChains(school, lessons, goal));
+  expect(chains[0].moves).toMatchObject([{ to: { requirementId: 'q1', ...cell(2) } }]);
+  expect(chains.map(({ effect }) => effect.gapsClosed)).not.toContain(0);
+});

@@ -109,7 +109,7 @@ function* findShortest(loaded: LoadedBoard, attempts: Attempt[]): Work<Edit[]> {
         if (seen.has(key)) return;
         const trial = tryChange(loaded.board, arrivals);
         const edit = trial.conflicts.length === 0 && toEdit(trial);
-        if (!edit || edit.effect.gapsOpened > 0) return;
+        if (!edit || edit.effect.gapsOpened > 0 || (!attempt.request && edit.effect.gapsClosed === 0)) return;
         seen.add(key);
         if (edits.push(edit) === CHAINS_COMPARED) share.left = 0;
       });
