@@ -4,6 +4,7 @@ import { afterAll, expect, test, vi } from 'vitest';
 
 import { aTeacher, aTimetable, enterSchool, newUser } from '../../infrastructures/testing/samples';
 import { createEditor } from './createEditor';
+import { offersOf } from './hand';
 
 const server = await startStandIn();
 afterAll(server.close);
@@ -31,6 +32,18 @@ test('an edit shows at once, and keeps its note and its lessons when it has been
   await vi.waitFor(() => expect(read().version).toBe(stored()));
   expect(stored().lessons).toBe(shown);
   expect(read().note.kind).toBe('edit');
+});
+
+test('aiming gives a cell’s verdict without changing the hand, until the lesson is let go', async () => {
+  const { editor, read } = await openEditor();
+  editor.lift(FIRST);
+  const { hand } = read();
+  const [best] = offersOf(hand);
+  editor.aim(best.cell);
+  expect(read().aimed).toBe(best);
+  expect(read().hand).toBe(hand);
+  editor.drop(null);
+  expect(read()).toMatchObject({ aimed: null, hand: null });
 });
 
 test('undo goes to what it changes, also after a change of data', async () => {

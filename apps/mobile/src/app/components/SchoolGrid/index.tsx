@@ -45,7 +45,7 @@ type Props = {
 const SCALE = { line: 1, text: 1, isPrinted: false };
 /** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
 const SPARE = { rows: 3, points: 120 };
-const STRIPS_A_FRAME = 6;
+const STRIPS_A_FRAME = 5;
 
 const range = (from: number, to: number): number[] =>
   Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);

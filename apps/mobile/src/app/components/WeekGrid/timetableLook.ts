@@ -70,6 +70,7 @@ const blockOnScreen = (t: TFunction, block: ShownBlock, type: HolderType, teache
   };
 };
 
+/** By school, language and lesson, then by the kind of week. */
 const drawnIn = cachedByIdentity((_data: SchoolData) =>
   cachedByIdentity((_t: TFunction) => cachedByIdentity((_lesson: Lesson) => new Map<string, GridBlock>())),
 );

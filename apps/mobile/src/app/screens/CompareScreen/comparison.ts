@@ -1,6 +1,4 @@
 import {
-  type Changes,
-  changesBetween,
   dataOfVersion,
   inspect,
   type Inspection,
@@ -10,11 +8,13 @@ import {
   type Work,
 } from '@school-timetable/timetable';
 
+import { listChanges, type ListedChanges } from '../../components/changeGroups';
+
 /** A version, judged by its own data. */
 export type Side = { id: string; name: string; data: SchoolData; lessons: readonly Lesson[]; inspection: Inspection };
 
 /** `changed` has each side's lessons that the other lacks. */
-export type Comparison = { sides: [Side, Side]; changes: Changes; changed: ReadonlySet<Lesson>[] };
+export type Comparison = { sides: [Side, Side]; changes: ListedChanges; changed: ReadonlySet<Lesson>[] };
 
 function* sideOf(version: TimetableVersion, today: SchoolData): Work<Side> {
   const { id, name, lessons } = version;
@@ -28,8 +28,7 @@ function* sideOf(version: TimetableVersion, today: SchoolData): Work<Side> {
 export function* compare(from: TimetableVersion, to: TimetableVersion, today: SchoolData): Work<Comparison> {
   const before = yield* sideOf(from, today);
   const after = yield* sideOf(to, today);
-  const changes = changesBetween(after.data, before.lessons, after.lessons, before.data);
-  yield;
+  const changes = yield* listChanges(before, after);
   const changed = [
     new Set(changes.moves.flatMap((move) => (move.kind === 'add' ? [] : move.from))),
     new Set(changes.moves.flatMap((move) => (move.kind === 'remove' ? [] : move.to))),

@@ -50,7 +50,7 @@ const Compared = ({ from, to }: { from: TimetableVersion; to: TimetableVersion }
     return (
       <Box style={[styles.readable, styles.fill]}>
         <FindingList
-          groups={changeGroups(t, words, sides[1].data, changes)}
+          groups={changeGroups(t, words, changes)}
           onFollow={(place) => place.to === 'timetable' && show(place.view)}
         />
       </Box>

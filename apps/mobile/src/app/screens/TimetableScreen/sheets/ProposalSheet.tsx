@@ -1,6 +1,4 @@
 import {
-  type Changes,
-  changesBetween,
   composeReport,
   DISCOMFORT_NAMES,
   type Effect,
@@ -19,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { Banner } from '../../../components/Banner';
-import { changeGroups } from '../../../components/changeGroups';
+import { changeGroups, listChanges, type ListedChanges } from '../../../components/changeGroups';
 import { FindingList } from '../../../components/FindingList';
 import { ListRow } from '../../../components/ListRow';
 import { NothingYet } from '../../../components/NothingYet';
@@ -31,13 +29,12 @@ import { EditorSheet } from './EditorSheet';
 import { Remark } from './Remark';
 
 type Kind = 'repair' | 'improve';
-type Preview = { before: Inspection; after: Report; changes: Changes; effect: Effect };
+type Preview = { before: Inspection; after: Report; changes: ListedChanges; effect: Effect };
 
 function* preview(data: SchoolData, lessons: readonly Lesson[], proposed: readonly Lesson[]): Work<Preview> {
   const after = yield* composeReport(data, proposed);
   yield;
-  const changes = changesBetween(data, lessons, proposed);
-  yield;
+  const changes = yield* listChanges({ data, lessons }, { data, lessons: proposed });
   return { before: inspect(data, lessons), after, changes, effect: effectBetween(data, lessons, proposed) };
 }
 
@@ -109,7 +106,7 @@ export const ProposalSheet = ({ kind, proposed, waiting }: Props): ReactElement 
         {!!better && <ListRow tone="accent" icon="check" title={t('timetable.better')} detail={better} />}
       </>
     );
-    const changes = moves.length > 0 ? changeGroups(t, words, data, found.changes) : [];
+    const changes = moves.length > 0 ? changeGroups(t, words, found.changes) : [];
     const [first, ...others] = emptyHourGroups(t, wordsAfter, found.after).filter(hasFindings);
     const left = first ? [{ ...first, section: t('timetable.left') }, ...others] : [];
     return <FindingList header={header} groups={[...changes, ...left]} />;
