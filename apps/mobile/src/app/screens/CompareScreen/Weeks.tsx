@@ -1,10 +1,11 @@
 import { type Lesson, LIST_OF, type View, weekView } from '@school-timetable/timetable';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View as Box } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { NameStepper } from '../../components/NameStepper';
+import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { type GridMark, weekContentOf, WeekGrid } from '../../components/WeekGrid';
 import { Words } from '../../components/Words';
 import { useRoutes } from '../../navigation/routes';
@@ -71,7 +72,7 @@ export const Weeks = ({ comparison, view, onShow, onChoose }: Props): ReactEleme
     sides.map(({ data }) => findById<{ id: string; name: string }>(data[LIST_OF[view.type]], view.id)).find(Boolean) ??
     {};
   // The second week follows a frame later, so that the tab answers at once.
-  const showsBoth = useDeferredValue(true, false);
+  const showsBoth = !useIsFirstFrame();
   const weeks = sides.map((side, place) =>
     place === 0 || showsBoth ? (
       <WeekOfSide key={place} side={side} view={view} changed={changed[place]!} isWide={isWide} />

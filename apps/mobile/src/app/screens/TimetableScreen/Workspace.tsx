@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
+import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { useRoutes } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { PANEL_WIDTH } from '../../styles/metrics';
@@ -29,12 +30,13 @@ const BarUnderGrid = (): ReactElement => {
 
 /** The list keeps the panel's place, so that the week holds still when a sheet opens over it. */
 const ListUnderSheets = (): ReactElement => {
+  const isFirstFrame = useIsFirstFrame();
   const isCovered = useEditorState(({ sheet }) => sheet !== null);
   const borderColor = useTheme().line.hairline;
   return (
     <>
       <View aria-hidden={isCovered} {...{ inert: isCovered }} style={[styles.list, { borderColor }]}>
-        <RecordList />
+        {!isFirstFrame && <RecordList />}
       </View>
       <View style={styles.overList}>
         <Sheets />
