@@ -71,8 +71,8 @@ const blockOnScreen = (t: TFunction, block: ShownBlock, type: HolderType, teache
 };
 
 /** By school, language and lesson, then by the kind of week. */
-const drawnIn = cachedByIdentity((_data: SchoolData) =>
-  cachedByIdentity((_t: TFunction) => cachedByIdentity((_lesson: Lesson) => new Map<string, GridBlock>())),
+const drawnIn: (data: SchoolData) => (t: TFunction) => (lesson: Lesson) => Map<string, GridBlock> = cachedByIdentity(
+  () => cachedByIdentity(() => cachedByIdentity(() => new Map())),
 );
 
 /** An edit keeps the identity of the lessons that it leaves, and a sound lesson by itself then looks as it did. */

@@ -14,9 +14,8 @@ import { useEditorState } from './editorContext';
 
 type Troubles = Map<string, Trouble>;
 
-const known = cachedByIdentity((_: SchoolData) =>
-  cachedByIdentity((_: readonly Lesson[]): Partial<Record<HolderType, Troubles>> => ({})),
-);
+const known: (data: SchoolData) => (lessons: readonly Lesson[]) => Partial<Record<HolderType, Troubles>> =
+  cachedByIdentity(() => cachedByIdentity(() => ({})));
 
 const troublesIn = ({ data, version: { lessons }, type }: EditorState): Troubles =>
   (known(data)(lessons)[type] ??= troubleByView(data, lessons, type));
