@@ -1,7 +1,6 @@
 // Lessons that cannot overlap, and need more periods, or more stretches of periods, than are open to them.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, countAll, type Course, filled, type Holder } from '../compile';
-import { groupBy } from '../groupBy';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
 import { hasLimits, withinLimits } from './precheck';
@@ -60,6 +59,7 @@ function* proveCrowds(survey: Survey, holders: readonly Holder[], groups: readon
   const proofs: Proof[] = [];
   for (const length of lengthsIn(lots)) {
     const allMarks = markStretches(survey, lots, length);
+    if (pace(5 * lots.length)) yield;
     const wishes = [];
     for (const group of groups) {
       const long = length === 1 ? group : group.filter((lot) => lot.length >= length);
@@ -79,6 +79,7 @@ function* proveCrowds(survey: Survey, holders: readonly Holder[], groups: readon
       const needed = sum(short.map(({ count }) => count));
       const unused = coverOf(survey, crowd).map((mask, day) => holders[0]!.open[day]! & ~mask);
       const closed = classes.length > 0 ? classes.flatMap((each) => cuts.get(each)!) : cellsOf(survey, unused);
+      if (pace(10 * crowd.length)) yield;
       const beside = holders.length > 1 ? [] : crowd.filter(({ bundle }) => !bundle.holders.includes(holders[0]!));
       const party = { type: holders[0]!.type, ids: idsOf(holders) };
       const facts = { party, length, besideIds: courseIdsOf(beside), needed, available: needed - missing };
@@ -142,12 +143,17 @@ export function* proveCrowding(survey: Survey): Work<Proof[]> {
   }
 
   const pools = poolsOf(school);
-  const inRooms = school.courses.filter(({ rooms }) => rooms?.length);
-  for (const [pool, courses] of groupBy(inRooms, ({ rooms }) => pools.get(rooms![0]!)!)) {
-    if (pool.length === 1) continue;
-    const loads = groupBy<Course, Holder | Course>(courses, (course) => course.teachers[0] ?? course);
-    const groups = [...loads.values()].map((load) => load.flatMap(({ bundle }) => ofBundle[bundle.number]!));
-    if (pace(20 * courses.length)) yield;
+  const loadsOfPool = new Map<Holder[], Map<Holder | Course, Lot[]>>();
+  for (const course of school.courses) {
+    const pool = pools.get(course.rooms?.[0] as Holder);
+    if (!pool || pool.length === 1) continue;
+    const loads = loadsOfPool.get(pool) ?? new Map<Holder | Course, Lot[]>();
+    const owner = course.teachers[0] ?? course;
+    loadsOfPool.set(pool, loads.set(owner, ofBundle[course.bundle.number]!.concat(loads.get(owner) ?? [])));
+    if (pace(20)) yield;
+  }
+  for (const [pool, loads] of loadsOfPool) {
+    const groups = [...loads.values()];
     if (groups.some(isNew)) proofs.push(...(yield* proveCrowds(survey, pool, groups)));
   }
   return proofs;

@@ -56,14 +56,12 @@ function* proveGiven(school: Compiled, times: readonly SetTime[], pace: Pace): W
   const told = new Set(plain.flatMap(({ requirementIds }) => requirementIds));
   const isUntold = ({ courses }: Bundle): boolean => !told.has(courses[0]!.record.id);
   const classes = school.classes.filter(({ id, bundles }) => !cutShort.has(id) && bundles.some(isUntold));
+  const strict = classes.filter(({ gapsAllowed }) => !gapsAllowed);
   const ofPeriods = [
     ...(school.rooms.length > 0 ? yield* provePeriods(withoutGaps, classes, 'room') : []),
     ...(yield* provePeriods(withoutGaps, classes, 'teacher')),
     ...(yield* provePeriods(survey, school.teachers, 'class')),
-    ...(yield* proveWeek(
-      survey,
-      classes.filter(({ gapsAllowed }) => !gapsAllowed),
-    )),
+    ...(yield* proveWeek(survey, strict)),
   ];
   return yield* dropEchoes([...plain, ...ofClasses, ...causes, ...ofPeriods], pace);
 }

@@ -76,15 +76,15 @@ export const courseIdsOf = (lots: readonly Pick<Lot, 'bundle'>[]): string[] =>
   distinct(lots.map(({ bundle }) => bundle)).flatMap(({ courses }) => courses.map(({ record }) => record.id));
 
 export const fixedTimesIn = (lots: readonly Blocks[]): SetTime[] =>
-  lots.flatMap(({ fixedAt, bundle, length }) =>
-    fixedAt ? { ...fixedAt, requirementId: bundle.courses[0]!.record.id, length } : [],
-  );
+  lots
+    .filter((lot) => lot.fixedAt)
+    .map(({ fixedAt, bundle, length }) => ({ ...fixedAt!, requirementId: bundle.courses[0]!.record.id, length }));
 
 const TIMELESS: Proof['kind'][] = ['noRoomOfType', 'roomOfWrongType', 'wantedTwice', 'periodShort', 'weekTooThin'];
 
 /** The classes whose no-gap rule these lots rest on. */
 export const classesBehind = (lots: readonly Partial<Lot>[]): Holder[] =>
-  distinct(lots.flatMap(({ narrowedBy = [] }) => narrowedBy));
+  distinct(lots.filter((lot) => lot.narrowedBy).flatMap((lot) => lot.narrowedBy!));
 
 /** The proof that `lost` periods of these lots stay unplaced, unless one of `classes`, or of those behind them, has a gap. */
 export const conclude = (
