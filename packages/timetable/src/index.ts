@@ -1,5 +1,5 @@
 export * from './cachedByIdentity';
-export { compile, type Compiled, countAll, type Holder } from './compile';
+export { compile, type Compiled, compileInSlices, countAll, type Holder } from './compile';
 export * from './diagnosis';
 export * from './editing';
 export * from './entities';

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /** How many rows a list draws in its first frame. */
-export const FIRST_ROWS = 5;
+export const FIRST_ROWS = 4;
 
 /**
  * True until a screen has been shown once. It draws its top meanwhile, so that it answers the tap at once, and the rest

@@ -1,46 +1,78 @@
 import {
   cachedByIdentity,
-  compile,
-  countAll,
-  type Holder,
+  groupTogether,
+  type Requirement,
   type SchoolClass,
   type SchoolData,
+  usableCells,
 } from '@school-timetable/timetable';
 
 import { findById } from './findById';
+import { includesCell } from './toggleCells';
 
 export type Load = { hours: number; limit: number };
 
-const NO_LOAD: Load = { hours: 0, limit: 0 };
+/** The class of the courses that none attends. */
+export const NO_CLASS = '';
+
+/** Lists need these after every save, and compiling the school for them would take several times as long. */
+const indexOf = cachedByIdentity((courses: readonly Requirement[]) => {
+  const common: Requirement[] = [];
+  const byClass = new Map<string, Requirement[]>();
+  const teacherHours = new Map<string, number>();
+  const subjectHours = new Map<string, number>();
+  const list = (classId: string, course: Requirement): void => {
+    const listed = byClass.get(classId);
+    if (!listed) byClass.set(classId, [course]);
+    else if (listed[listed.length - 1] !== course) listed.push(course);
+  };
+  const count = (hours: Map<string, number>, id: string, { weeklyHours }: Requirement): unknown =>
+    hours.set(id, (hours.get(id) ?? 0) + weeklyHours);
+
+  for (const course of courses) {
+    const { classId, sharedWith, teacherId, coTeacherIds } = course;
+    if (course.isCommon) common.push(course);
+    else {
+      list(classId ?? sharedWith?.[0] ?? NO_CLASS, course);
+      sharedWith?.forEach((id) => list(id, course));
+    }
+    if (teacherId) count(teacherHours, teacherId, course);
+    coTeacherIds?.forEach(
+      (id, i) => id !== teacherId && coTeacherIds.indexOf(id) === i && count(teacherHours, id, course),
+    );
+    count(subjectHours, course.subjectId, course);
+  }
+  return { common, byClass, teacherHours, subjectHours };
+});
+
+export const coursesOfClass = (data: SchoolData, id: string): readonly Requirement[] => {
+  const { common, byClass } = indexOf(data.requirements);
+  return [...(id === NO_CLASS ? [] : common), ...(byClass.get(id) ?? [])];
+};
+
+/** Those that run together count once. */
+export const hoursOf = (courses: readonly Requirement[]): number =>
+  groupTogether(courses).reduce((sum, set) => sum + set[0]!.weeklyHours, 0);
+
+const usableIn = cachedByIdentity(usableCells);
 
 /** A class's hours against its open periods, as the pre-check counts them. */
 export const classLoad = (data: SchoolData, id: string): Load => {
-  const holder = compile(data).holderById.class.get(id);
-  return holder ? { hours: holder.hours, limit: countAll(holder.open) } : NO_LOAD;
+  const usable = usableIn(data.school);
+  const closed = findById(data.classes, id)?.unavailable;
+  const open = closed ? usable.filter((cell) => !includesCell(closed, cell)) : usable;
+  return { hours: hoursOf(coursesOfClass(data, id)), limit: open.length };
 };
-
-/** A teacher's hours follow from the courses alone, so no other change compiles the school for them. */
-const teachersByCourses = new WeakMap<SchoolData['requirements'], Map<string, Holder>>();
 
 /** A teacher's hours against their weekly maximum. */
-export const teacherLoad = (data: SchoolData, id: string): Load => {
-  const teachers = teachersByCourses.get(data.requirements) ?? compile(data).holderById.teacher;
-  teachersByCourses.set(data.requirements, teachers);
-  return { hours: teachers.get(id)?.hours ?? 0, limit: findById(data.teachers, id)?.maxWeeklyHours ?? 0 };
-};
-
-const hoursBySubject = cachedByIdentity((courses: SchoolData['requirements']) => {
-  const hours = new Map<string, number>();
-  for (const { subjectId, weeklyHours } of courses) hours.set(subjectId, (hours.get(subjectId) ?? 0) + weeklyHours);
-  return hours;
+export const teacherLoad = (data: SchoolData, id: string): Load => ({
+  hours: indexOf(data.requirements).teacherHours.get(id) ?? 0,
+  limit: findById(data.teachers, id)?.maxWeeklyHours ?? 0,
 });
 
-export const subjectHours = (data: SchoolData, id: string): number => hoursBySubject(data.requirements).get(id) ?? 0;
+export const subjectHours = (data: SchoolData, id: string): number =>
+  indexOf(data.requirements).subjectHours.get(id) ?? 0;
 
 /** The classes that have more than the common courses. */
-export const classesToCopy = (data: SchoolData): SchoolClass[] => {
-  const { classes } = compile(data);
-  return data.classes.filter((_, i) =>
-    classes[i]!.bundles.some(({ courses }) => courses.some(({ record }) => !record.isCommon)),
-  );
-};
+export const classesToCopy = (data: SchoolData): SchoolClass[] =>
+  data.classes.filter(({ id }) => indexOf(data.requirements).byClass.has(id));

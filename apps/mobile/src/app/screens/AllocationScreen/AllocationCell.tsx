@@ -1,4 +1,4 @@
-import { groupTogether, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
+import { type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { findById } from '../../records/findById';
-import { teacherLoad } from '../../records/workload';
+import { hoursOf, teacherLoad } from '../../records/workload';
 import { useTheme } from '../../styles/theme';
 import { COLUMN_WIDTH, ROW_HEIGHT } from './allocation';
 
@@ -15,7 +15,7 @@ type Content = { hours: number; codes: string; names: string; isOver: boolean; i
 export const contentOf = (data: SchoolData, courses: readonly Requirement[] = []): Content => {
   const teachers = [...new Set(courses.flatMap(teacherIdsOf))].map((id) => findById(data.teachers, id)!);
   return {
-    hours: groupTogether(courses).reduce((sum, [first]) => sum + first!.weeklyHours, 0),
+    hours: hoursOf(courses),
     codes: teachers.map(({ shortCode }) => shortCode).join(' '),
     names: teachers.map(({ name }) => name).join(', '),
     isOver: teachers.some(({ id, maxWeeklyHours }) => teacherLoad(data, id).hours > maxWeeklyHours),

@@ -4,15 +4,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { hasClass } from '../../../usecases/records/courses';
 import { Tappable } from '../../components/Tappable';
 import { FIRST_ROWS, useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { Words } from '../../components/Words';
 import { useRoutes } from '../../navigation/routes';
-import { classLoad } from '../../records/workload';
+import { classLoad, coursesOfClass, NO_CLASS } from '../../records/workload';
 import { inkOn } from '../../styles/contrast';
 import { useTheme } from '../../styles/theme';
-import { COLUMN_WIDTH, coursesInRow, NO_CLASS, placesInSight, ROW_HEIGHT } from './allocation';
+import { COLUMN_WIDTH, coursesInRow, placesInSight, ROW_HEIGHT } from './allocation';
 import { AllocationCell, contentOf } from './AllocationCell';
 
 const HEADING_WIDTH = 96;
@@ -80,9 +79,10 @@ export const AllocationTable = ({ data, onPress }: { data: SchoolData; onPress: 
   const [firstRow, setFirstRow] = useState(0);
   const [firstColumn, setFirstColumn] = useState(0);
   const { subjects } = data;
-  const classes = data.requirements.every(hasClass)
-    ? data.classes
-    : [...data.classes, { ...NO_CLASS, name: t('course.noClass') }];
+  const classes =
+    coursesOfClass(data, NO_CLASS).length === 0
+      ? data.classes
+      : [...data.classes, { id: NO_CLASS, name: t('course.noClass') }];
   const columns = placesInSight(firstColumn, window.width - HEADING_WIDTH, COLUMN_WIDTH, subjects.length);
   const sight = useIsFirstFrame() ? (FIRST_ROWS - 1) * ROW_HEIGHT : window.height - FRAME_HEIGHT;
   const rows = placesInSight(firstRow, sight, ROW_HEIGHT, classes.length);

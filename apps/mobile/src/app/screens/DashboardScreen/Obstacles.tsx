@@ -1,5 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { precheck, type SchoolData, searchProofs } from '@school-timetable/timetable';
+import {
+  type Blocker,
+  compileInSlices,
+  precheck,
+  type Proof,
+  type SchoolData,
+  searchProofs,
+  type Work,
+} from '@school-timetable/timetable';
 import { createWording, type WordingLanguage } from '@school-timetable/wording';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,19 +18,24 @@ import { useWork } from '../../stores';
 
 type Props = {
   data: SchoolData;
-  /** False while a complete timetable may show that there is no proof to find. */
+  /** False while a complete timetable may show that there is nothing to find. */
   isInDoubt: boolean;
 };
+
+function* findObstacles(data: SchoolData): Work<{ blockers: Blocker[]; proofs: Proof[] }> {
+  yield* compileInSlices(data);
+  const blockers = precheck(data);
+  return { blockers, proofs: blockers.length > 0 ? [] : yield* searchProofs(data) };
+}
 
 /** That the school is blocked or proved impossible, with the first reason. Generate lists them all. */
 export const Obstacles = ({ data, isInDoubt }: Props): ReactElement | null => {
   const { t, i18n } = useTranslation();
   const navigation = useRoutes();
-  const blockers = precheck(data);
-  const search = useCallback(() => searchProofs(data), [data]);
-  const proofs = useWork(useIsFocused() && isInDoubt && blockers.length === 0 ? search : null);
+  const find = useCallback(() => findObstacles(data), [data]);
+  const { blockers = [], proofs = [] } = useWork(useIsFocused() && isInDoubt ? find : null) ?? {};
   const [blocker] = blockers;
-  const proof = proofs?.[0];
+  const [proof] = proofs;
   if (blocker ? blocker.kind === 'nothingToPlace' : !proof) return null;
 
   const words = createWording(i18n.language as WordingLanguage, data);

@@ -1,21 +1,26 @@
 import {
+  compileInSlices,
   dataOfVersion,
   inspect,
   type Inspection,
   type SchoolData,
   type TimetableVersion,
+  type Work,
 } from '@school-timetable/timetable';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+
+import { useWork } from '../../stores';
+
+function* inspectVersion(data: SchoolData, version: TimetableVersion): Work<Inspection> {
+  const judgedBy = dataOfVersion(version, data);
+  yield* compileInSlices(judgedBy);
+  const { lessons } = version;
+  yield;
+  return inspect(judgedBy, lessons);
+}
 
 /** The version judged by its data. For a large school that takes a while, so the page is drawn first. */
 export const useInspection = (data: SchoolData, version: TimetableVersion | null): Inspection | undefined => {
-  const [done, setDone] = useState<{ data: SchoolData; version: TimetableVersion; inspection: Inspection }>();
-  useEffect(() => {
-    if (!version) return;
-    const timer = setTimeout(() =>
-      setDone({ data, version, inspection: inspect(dataOfVersion(version, data), version.lessons) }),
-    );
-    return () => clearTimeout(timer);
-  }, [data, version]);
-  return done?.data === data && done.version === version ? done.inspection : undefined;
+  const start = useCallback(() => inspectVersion(data, version!), [data, version]);
+  return useWork(version && start);
 };
