@@ -63,6 +63,9 @@ global.fetch = async (url, { method, body }) => {
   return new Response(JSON.stringify(reply));
 };
 
+// React Native has it, and its Jest preset does not.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+
 beforeEach(() => Object.assign(mockPhone, { databases: {}, isFull: false, openedBy: null }));
 
 const SLOW = { timeout: 30_000 };
