@@ -170,7 +170,7 @@ test('a school is duplicated for next year, without its timetable', async ({ pag
   await field(page, 'Name of the copy').fill('Next year');
   await button(page.getByRole('dialog'), 'Save').click();
 
-  await expect(shown(page, 'Next year')).toBeVisible();
+  await expect(shown(page, 'Next year').last()).toBeVisible();
   await expect(button(page, 'Classes: 2')).toBeVisible();
   await expect(button(page, 'View timetable')).toBeDisabled();
   await expect.poll(async () => (await account.call('listSchools', {})).schools).toHaveLength(2);

@@ -48,7 +48,7 @@ export const importing = {
     '« {{text}} » a perdu une lettre. Saisissez-le de nouveau et enregistrez le fichier en « CSV UTF-8 » ou en .xlsx.',
   cellError: 'Une cellule contient l’erreur {{text}}.',
   cellDate:
-    'Le tableur a changé un nom en date : {{text}}. Mettez la cellule au format texte et saisissez-le de nouveau.',
+    'Le tableur a changé un nom en date : {{text}}. Mettez la cellule au format texte et saisissez-le de nouveau.',
   togetherDiffers:
     '{{course}} a lieu en même temps que {{other}} : il leur faut les mêmes heures et les mêmes séances.',
   splitNoLongerFits:
