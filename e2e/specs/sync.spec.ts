@@ -37,6 +37,7 @@ const remove = async (page, name) => {
   await button(page.getByRole('alertdialog'), 'Delete').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 };
+/** Sorted, because a list recycles its rows in any order. */
 const listed = (page) => button(page, /^Edit /).evaluateAll((rows) => rows.map((row) => row.ariaLabel.slice(5)).sort());
 const onServer = async (school) => (await school.stored('teacher')).map(({ name }) => name).sort();
 
@@ -118,6 +119,7 @@ test('two devices edit and delete the same records, and end up equal', async ({ 
   await button(first, 'Edit Newer edit').click();
   await expect(shown(first.getByRole('dialog'), '(name: Older edit) was replaced')).toBeVisible();
   await button(first, 'Restore').click();
+  await expect(first.getByRole('dialog')).toHaveCount(0);
   await expect.poll(() => onServer(school)).toEqual(['Deleted, then edited', 'Older edit']);
 
   await openSection(second, 'Dashboard');

@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import type { Fields, SchoolCopy } from '../repositories/deviceData';
 import { editsOf, type RecordChange } from './copy/changes';
 import { type Edit, liveRecord, liveRecords } from './copy/entries';
+import { isBlank } from './copy/parts';
 import { activeVersionOf, lessonsOf, versionsNewestFirst } from './copy/versions';
 import type { SchoolEditor } from './createSchoolEditor';
 import { courseChange, courseWithout } from './records/courses';
@@ -36,16 +37,13 @@ export type RecordActions = {
   remove: (type: RecordType, id: string, options?: { keepsCourses: boolean }) => Promise<void>;
 };
 
-const saysNothing = (value: unknown): boolean =>
-  value === undefined || value === null || value === false || (Array.isArray(value) && value.length === 0);
-
 /** A record gains none of the optional fields that it has no use for. */
 const withoutUnused = (copy: SchoolCopy, change: RecordChange): RecordChange => {
   if (!change.record || !('id' in change.record)) return change;
   const shape: Record<string, z.ZodType> = recordSchemas[change.type].shape;
   const before: Record<string, unknown> = change.from ?? liveRecord(copy, change.type, change.record.id!) ?? {};
   const used = Object.entries(change.record).filter(
-    ([field, value]) => shape[field]?.type !== 'optional' || !saysNothing(value) || !saysNothing(before[field]),
+    ([field, value]) => shape[field]?.type !== 'optional' || !isBlank(value) || !isBlank(before[field]),
   );
   return { ...change, record: Object.fromEntries(used) } as RecordChange;
 };

@@ -3,6 +3,7 @@ import { fastify, type FastifyError, type FastifyInstance, type FastifyReply, ty
 
 import { accountDeleted } from '../accounts/sessions';
 import { type Log, rootCause } from '../log';
+import { createPause } from '../pause';
 import { invalid, isRefusal, orRefusal, storageFull } from '../refusal';
 import { MINUTE } from '../time';
 import { checkBody } from './checkBody';
@@ -46,10 +47,11 @@ export const createHttp = (trustedProxies: string | undefined, log: Log): Fastif
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    const pause = createPause();
     const fault = orRefusal(() => checkBody(body));
     if (fault) done(fault);
     else if (body.length === 0) done(null, undefined);
-    else void parseJson(request, body.toString(), done);
+    else void parseJson(request, body.toString(), (error, parsed) => void pause().then(() => done(error, parsed)));
   });
   return app;
 };

@@ -93,7 +93,7 @@ const prepareCommit = (db: Database) => {
           ${turn.revision} - ${given('count')}::int + place, json, erase_at
         from ${turn}, unnest(
           ${given('id')}::uuid[], ${given('type')}::text[], ${given('schoolId')}::uuid[], ${given('updatedAt')}::text[],
-          ${given('json')}::text[], ${given('eraseAt')}::text[]::timestamptz[]
+          string_to_array(${given('json')}::text, chr(10), ''), ${given('eraseAt')}::text[]::timestamptz[]
         ) with ordinality as row (id, type, school_id, updated_at, json, erase_at, place)`,
       )
       .onConflictDoUpdate({
@@ -165,7 +165,7 @@ export const createRecordTable = (db: Database): RecordTable => {
     countLive: async (userId, schoolId, types) =>
       Object.fromEntries((await countLive.execute({ userId, schoolId, types })).map(({ type, live }) => [type, live])),
     commit: async ({ account, rows, ...terms }) => {
-      const columns = (['id', 'type', 'schoolId', 'updatedAt', 'json'] as const).map((column) => [
+      const columns = (['id', 'type', 'schoolId', 'updatedAt'] as const).map((column) => [
         column,
         rows.map((row) => row[column]),
       ]);
@@ -173,6 +173,8 @@ export const createRecordTable = (db: Database): RecordTable => {
         .execute({
           ...terms,
           ...Object.fromEntries(columns),
+          // A line each, which is empty for a tombstone. In an array, every quote would be escaped and read back.
+          json: rows.map(({ json }) => json).join('\n'),
           eraseAt: rows.map(({ eraseAt }) => eraseAt?.toISOString() ?? null),
           count: rows.length,
           userId: account.id,

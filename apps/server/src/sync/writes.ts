@@ -157,7 +157,9 @@ export const createWrites = ({ table, history, entitlements, makeRoom, now }: Ne
 
   return {
     put: async (userId, type, fields) => {
+      const pause = createPause();
       const record = parseRecord(type, fields);
+      await pause();
       const { id, updatedAt } = record;
       const schoolId = 'schoolId' in record ? record.schoolId : id;
       return (await runOne(userId, schoolId, checked({ type, id, updatedAt }, record))).json!;

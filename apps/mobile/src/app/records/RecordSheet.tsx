@@ -100,7 +100,7 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(
       error={error}
       footer={footer}
     >
-      {existing && <SyncNotice type={type} id={existing.id} />}
+      {existing && <SyncNotice type={type} id={existing.id} onRestored={isDirty ? undefined : onClose} />}
       {children(submit)}
     </Sheet>
   );

@@ -55,7 +55,7 @@ const split = (type: SyncedType, record: Fields): Parts => {
 };
 
 /** A form gives these for a field that the record leaves out. */
-const isBlank = (value: unknown): boolean =>
+export const isBlank = (value: unknown): boolean =>
   value === undefined || value === null || value === false || (Array.isArray(value) && value.length === 0);
 
 export const differingParts = (type: SyncedType, one: Fields, other: Fields): string[] => {

@@ -95,10 +95,11 @@ export const createSync = ({ store, backend, surroundings, now }: Dependencies):
     await exchange(link).catch(async (error: unknown) => {
       const problem = problemOf(error);
       const keptUntil = problem.kind === 'refused' ? problem.keptUntil : undefined;
-      // Offline, a locked version takes its copy from what the device holds, provided that none of that is missing.
-      if (problem.kind === 'offline')
+      if (keptUntil === undefined) {
+        // With no pull, a locked version takes its copy from what the device holds, provided that none of that is missing.
         await link.keep((data) => (data.profile.foundDamage ? data : mapSchools(data, withSnapshots)));
-      if (keptUntil === undefined) throw error;
+        throw error;
+      }
       await link.keep((data) =>
         mapSchools(withSettings(data, { seen: keptUntil }), (copy) => withHistoryLost(copy, keptUntil)),
       );

@@ -7,13 +7,13 @@ import {
 } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 
-import type { Deletion, Entry, LostWork, SchoolCopy, Step, TypedEntry } from '../../repositories/deviceData';
+import type { Deletion, Entry, SchoolCopy, Step, TypedEntry } from '../../repositories/deviceData';
 import { withEdits } from '../copy/edits';
 import { entryOf, liveRecord, withEntries } from '../copy/entries';
 import { editOfStep, lostWork, withLostWork } from '../copy/lostWork';
 import { differingParts, EXISTENCE, withParts } from '../copy/parts';
 import { queuedEntries } from '../copy/queue';
-import { credible, hasMovedOn, isLive, isLockedAgainst, mergeRecord, unsentParts } from './mergeRecord';
+import { credible, hasMovedOn, isLive, isLockedAgainst, isUsers, mergeRecord, unsentParts } from './mergeRecord';
 
 // A deletion clashes with any edit to what it takes. The newer of the two stands whole, and the other is offered back.
 
@@ -90,8 +90,6 @@ const settleOwnDeletion = (copy: SchoolCopy, deletion: Deletion, arrivals: Arriv
     const parts = isUnsentDeletion(current) ? [EXISTENCE] : partsSetAt(current, at);
     return parts.length > 0 ? [{ type, id: current.id, record: current.record, parts }] : [];
   });
-  const offer = (kind: LostWork['kind'], steps: Step[]): LostWork[] =>
-    deleted.some(({ current }) => current.queued !== 'upkeep') ? [lostWork(kind, steps, at)] : [];
 
   if (!isLocked && at > latestOf(clashing.map(({ updatedAt }) => credible(updatedAt, now)))) {
     const had = new Map(before.map(({ entry }) => [entry.id, entry.record!]));
@@ -102,14 +100,15 @@ const settleOwnDeletion = (copy: SchoolCopy, deletion: Deletion, arrivals: Arriv
         ? { ...step, record: theirs, parts: [EXISTENCE, ...differingParts(step.type, mine, theirs)] }
         : { ...step, record: mine };
     });
-    return withLostWork(copy, offer('overruled', undoing));
+    return withLostWork(copy, [lostWork('overruled', undoing, at)]);
   }
   const undone = withEntries(
     copy,
     touched.map((each) => ({ type: each.type, entry: takenBack(each, each.current, at, now) })),
   );
   const deletions = copy.deletions.filter((each) => each !== deletion);
-  return withLostWork({ ...undone, deletions }, offer('undeleted', redoing));
+  const isTold = deleted.some(({ current }) => isUsers(current, EXISTENCE));
+  return withLostWork({ ...undone, deletions }, isTold ? [lostWork('undeleted', redoing, at)] : []);
 };
 
 /** Takes back each unsent deletion of something that another device has since edited or locked. */
@@ -144,7 +143,7 @@ export const settleTheirDeletions = (
     const unsent = (
       isSchool ? queuedEntries(before).map(({ entry }) => entry) : members.map(({ held }) => held)
     ).filter(({ queued }) => queued);
-    const isUsers = unsent.some(({ queued }) => queued !== 'upkeep') || (isSchool && before.lost.length > 0);
+    const isOnlyHere = unsent.length > 0 || (isSchool && before.lost.length > 0);
     const steps = [
       ...members.map(({ type, held }) => ({
         type,
@@ -154,10 +153,9 @@ export const settleTheirDeletions = (
       })),
       ...stepsToRelink(before, arrivals, new Set(members.map(({ held }) => held.id))),
     ];
-    if (unsent.length === 0 && !isUsers)
-      return { ...copy, taken: [...(copy.taken ?? []), steps].slice(-DELETIONS_REMEMBERED) };
+    if (!isOnlyHere) return { ...copy, taken: [...(copy.taken ?? []), steps].slice(-DELETIONS_REMEMBERED) };
     const editedAt = latestOf(unsent.map(({ updatedAt }) => updatedAt));
-    if (editedAt <= credible(at, now)) return withLostWork(copy, isUsers ? [lostWork('deleted', steps, at)] : []);
+    if (editedAt <= credible(at, now)) return withLostWork(copy, [lostWork('deleted', steps, at)]);
     const edits = steps
       .flatMap((step) => editOfStep(copy, step) ?? [])
       .map((edit) => ({ ...edit, unseen: [EXISTENCE] }));

@@ -25,6 +25,9 @@ export const unsentParts = (entry: Entry): string[] =>
     ? Object.keys(entry.edits ?? {}).filter((part) => stampOf(entry, part) !== stampOf(entry.base, part))
     : [];
 
+/** Whether a queued part is this user's work. What is only sent again may be another device's, which then offers it. */
+export const isUsers = ({ queued, own }: Entry, part: string): boolean => queued !== 'upkeep' || !!own?.includes(part);
+
 /** Whether the server's record is a version under a lock that this device's user has not lifted. */
 export const isLockedAgainst = (local: Entry, remote: Entry, now: number): boolean => {
   const locked = remote.record as Version | null;
@@ -99,9 +102,10 @@ const weigh = (type: SyncedType, local: LiveEntry, remote: LiveEntry, differing:
     const [mine, theirs] = [local.edits?.[part], remote.edits?.[part]];
     const theirStamp = theirs?.at === stampOf(local.base, part) ? undefined : theirs?.at;
     const at = (mine?.at === stampOf(local.base, part) ? undefined : mine?.at) ?? local.updatedAt;
-    const isClash = isMine && isTheirs && local.queued !== 'upkeep';
+    const isClash = isMine && isTheirs;
     if (!isMine || (isTheirs && at <= credible(theirStamp ?? remote.updatedAt, now))) {
-      if (isClash || (mine && theirs?.over?.includes(mine.at) && local.own?.includes(part))) verdict.lost.push(part);
+      const wasReplacedUnseen = mine && theirs?.over?.includes(mine.at) && local.own?.includes(part);
+      if (wasReplacedUnseen || (isClash && isUsers(local, part))) verdict.lost.push(part);
       continue;
     }
     verdict.kept.push(part);
@@ -131,11 +135,11 @@ export const mergeRecord = (type: SyncedType, local: LiveEntry, remote: LiveEntr
   ) {
     // The lock now holds other lessons than its user saw. They need a new snapshot, and the user is offered those seen.
     kept = kept.filter((part) => part !== SNAPSHOT);
-    if (local.queued !== 'upkeep') lost = [...new Set([...lost, LESSONS])];
+    if (isUsers(local, LOCK)) lost = [...new Set([...lost, LESSONS])];
   }
   const record = withParts(type, remote.record, local.record, kept);
   const isRefused = (isLocked && !addsSnapshot) || (kept.length > 0 && !isValidMix(type, record));
-  if (isRefused) [lost, overruled] = [local.queued === 'upkeep' ? lost : [...lost, ...kept], []];
+  if (isRefused) [lost, overruled] = [[...lost, ...kept.filter((part) => isUsers(local, part))], []];
 
   const offer = (kind: LostWork['kind'], from: LiveEntry, parts: string[]): LostWork[] => {
     const restorable = parts.filter((part) => part !== LOCK && part !== SNAPSHOT);

@@ -353,6 +353,23 @@ describe('a server that is restored from a backup', () => {
     expect([offersOn(a), offersOn(b)]).toEqual([[], []]);
   });
 
+  test.each(['edit', 'deletion', 'lock'])(
+    'has work that it lost offered back when a newer %s meets it',
+    async (met) => {
+      const { a, b, versionId } = await twoDevices();
+      const restoreServer = await server.backUp();
+      await a.versions.rename(versionId, 'Lost');
+      await a.sync.now();
+      await restoreServer();
+      later();
+      const { rename, remove, lock } = b.versions;
+      await { edit: rename, deletion: remove, lock }[met](versionId, 'Newer');
+      await settle(b, a);
+      expect(a.read().offers).toMatchObject([{ steps: [{ record: { name: 'Lost' } }] }]);
+      expect(offersOn(b)).toEqual([]);
+    },
+  );
+
   test('gets back a school that it never had, and loses one that was deleted since', async () => {
     const { a, credentials } = await twoDevices();
     const restoreServer = await server.backUp();
