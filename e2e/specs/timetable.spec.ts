@@ -106,7 +106,7 @@ test('a move that breaks a rule is refused, with the conflict named', async ({ p
   await act(page, 1, 'Move');
   await expect(cell(page, 'Monday', 2)).toHaveAccessibleName(/: Blocked, Art/);
   await cell(page, 'Monday', 2).click();
-  await expect(shown(page, 'Teacher 4 teaches 7B then')).toBeVisible();
+  await expect(shown(page, 'Teacher 4 teaches 7B then. Maths for 7B cannot take its place')).toBeVisible();
   await button(page, 'Cancel').click();
   await expectMonday(page, ['Maths', 'Art', 'Music', 'Free']);
   await expect(button(page, 'Undo')).toBeDisabled();

@@ -138,7 +138,14 @@ export const wordVerdict = (words: Vocabulary, verdict: Verdict): string => {
     const refusal = verdict.swapConflicts[0] ?? verdict.conflicts[0]!;
     const text = wordRefusal(words, refusal);
     if (refusal.cell === null || isSameCell(refusal.cell, verdict.cell)) return text;
-    return say('edit.noSwap', { lesson: words.block(requirementsOf(refusal)[0]!), refusal: text });
+    const partner = requirementsOf(refusal)[0]!;
+    // Why another class's lesson is in the way is not plain, so that is said first.
+    const clashes = verdict.conflicts.filter(({ lessons }) =>
+      lessons.some((place) => words.lessons[place]?.requirementId === partner),
+    );
+    const unseen = clashes.some(({ kind }) => kind === 'classClash') ? undefined : clashes[0];
+    const noSwap = say('edit.noSwap', { lesson: words.block(partner), refusal: text });
+    return paragraph(!!unseen && `${wordRefusal(words, unseen)}.`, noSwap);
   }
   if (verdict.kind === 'free') return sideBySide([say('edit.free'), wordEffect(words, verdict.edit)]);
   const partners = movesByBlock(words.data, verdict.edit.moves).filter(
