@@ -1,4 +1,4 @@
-import { unpackLessons } from '@school-timetable/api';
+import { packLessons, unpackLessons } from '@school-timetable/api';
 import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
 
 import { button, cell, expect, field, openSection, shown, test } from '../harness';
@@ -267,10 +267,14 @@ test('edits that lose to another device can be restored', async ({ page, context
   await button(page, 'View timetable').click();
   const [version] = await school.stored('version');
   const updatedAt = new Date(Date.now() + 5000).toISOString();
-  await account.call('putRecord', { ...version, type: 'version', name: 'Autumn', updatedAt });
+  const only7A = unpackLessons(version.lessons).filter(
+    ({ classId }) => classId === school.idOf('class', SCHOOL.classes[0].id),
+  );
+  await account.call('putRecord', { ...version, type: 'version', lessons: packLessons(only7A), updatedAt });
   await context.setOffline(false);
 
   await expectMonday(page, ['Maths', 'Art', 'Music', 'Free']);
-  await button(page, 'Restore my edits').click();
+  await button(page, 'Restore').click();
+  await button(page.getByRole('alertdialog'), 'Restore').click();
   await expectMonday(page, ['Maths', 'Art', 'Empty slot', 'Free']);
 });
