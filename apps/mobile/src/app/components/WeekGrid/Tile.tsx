@@ -50,7 +50,7 @@ export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): 
   const isLow = !isPrinted && down < TWO_LINES * zoom;
   const areIconsBeside = isLow || isTurned;
   const paddingRight = (areIconsBeside ? icons.length * CORNER_ICON * zoom : 0) + 1;
-  const paddingTop = !areIconsBeside && icons.length > 0 && down < 72 * zoom ? CORNER_ICON : 0;
+  const paddingTop = !areIconsBeside && icons.length > 0 ? CORNER_ICON : 0;
   const width = across / line - paddingRight - 2;
   const look: Props['look'] = isLow ? onOneLine(whole, LINES[0].onScreen * zoom, width) : whole;
   const parts = LINES.filter(({ part }) => look[part] && !(isTurned && part === 'note'));
