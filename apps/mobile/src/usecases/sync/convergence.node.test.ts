@@ -70,6 +70,11 @@ const factsOf = (app) =>
     ),
   );
 
+const factsOnOffer = (app) =>
+  [...app.read().stored.schools.values()]
+    .flatMap(({ lost }) => lost)
+    .flatMap(({ steps }) => steps.map(({ id, record }) => factsOfRecord(id, record)));
+
 const liveRecordsOf = (app) =>
   app.read().schools.flatMap(({ id }) =>
     allEntries(app.read().stored.schools.get(id))
@@ -158,9 +163,10 @@ const play = async (script) => {
       restore: () => app.lostWork.restore(app.read().offers.slice(0, 1)),
     };
     const before = factsOf(app);
+    const seen = [before, ...factsOnOffer(app)];
     await actions[kind]().catch((error) => expect(['missing', 'locked']).toContain(problemOf(error).kind));
     for (const [fact, value] of Object.entries(factsOf(app))) {
-      if (value !== before[fact]) saved.push({ fact, value, serial, seen: before });
+      if (value !== before[fact]) saved.push({ fact, value, serial, seen, isReturn: !(fact in before) });
     }
   };
 
@@ -206,8 +212,7 @@ const play = async (script) => {
     expect(app.read()).toMatchObject({ syncPhase: 'idle', pending: 0, refused: 0 });
     expect(liveRecordsOf(app)).toEqual(liveRecordsOf(onServer));
   }
-  const offers = phones.flatMap(({ app }) => [...app.read().stored.schools.values()].flatMap(({ lost }) => lost));
-  const onOffer = offers.flatMap(({ steps }) => steps.map(({ id, record }) => factsOfRecord(id, record)));
+  const onOffer = phones.flatMap(({ app }) => factsOnOffer(app));
   const gone = [schoolId, versionId, ...[...teachers, ...courses].map(({ id }) => id)].map((id) =>
     factsOfRecord(id, null),
   );
@@ -230,12 +235,17 @@ const checkIntent = ({ saved, standing, isKept, schoolId, teachers, courses }) =
   // Names and lessons never repeat, so they show whether the later user saw what they replaced. A device forgets which
   // edits were its own once their record is deleted.
   const isKnowing = (later, { fact, value }) =>
-    !/ (name|lessons)$/.test(fact) || later.seen[fact] === value || (later.fact === fact && wasDeleted(fact));
+    !/ (name|lessons)$/.test(fact) ||
+    later.seen.some((facts) => facts[fact] === value) ||
+    (later.fact === fact && wasDeleted(fact));
   const replaces = (later, change) =>
     later.serial > change.serial &&
     [change.fact, ...existencesOf(change.fact)].includes(later.fact) &&
     isKnowing(later, change);
-  const lost = saved.filter((change) => !isKept(change) && !saved.some((later) => replaces(later, change)));
+  // Bringing a record back sets its fields without being an edit of them.
+  const lost = saved.filter(
+    (change) => !change.isReturn && !isKept(change) && !saved.some((later) => replaces(later, change)),
+  );
   expect(isSchoolOnOffer ? [] : lost.map(({ seen, ...change }) => change)).toEqual([]);
   teachers.forEach(({ id }, at) => expect(standing[`${id} exists`]).toBe(standing[`${courses[at].id} exists`]));
 };
