@@ -1,6 +1,6 @@
 import { classIdsOf, finish, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
 
-import { planImport, type Plan, type PlanOptions } from '../plan/planImport';
+import { type Plan, planImport, type PlanOptions } from '../plan/planImport';
 import { readSource } from '../readSource';
 import { describeRemark } from '../remark';
 
