@@ -21,7 +21,10 @@ export const ejectionSteps = ({ blocks }: State, attempt: number): number =>
 export const salvageSteps = (state: State, isHopeless: boolean): number =>
   isSmall(state) ? 60_000 : isHopeless ? 1_200_000 : 300_000;
 
-const POLISH = { aBlock: 7000, small: 900_000, most: 11_000_000 };
+const POLISH = { aBlock: 5000, small: 900_000, usual: 2_400_000, most: 11_000_000, mostABlock: 20_000 };
 
-export const polishSteps = (state: State, isComplete: boolean): number =>
-  Math.min(isSmall(state) ? POLISH.small : POLISH.most, POLISH.aBlock * state.blocks.length) / (isComplete ? 1 : 4);
+export const polishSteps = (state: State, isComplete: boolean): number => {
+  const { length } = state.blocks;
+  const bySize = isSmall(state) ? POLISH.small : Math.min(POLISH.most, Math.max(POLISH.usual, POLISH.aBlock * length));
+  return Math.min(bySize, POLISH.mostABlock * length) / (isComplete ? 1 : 4);
+};
