@@ -1,8 +1,19 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { searchProofs } from '../diagnosis';
 import { inspect } from '../rules';
-import { anySchools, judge, madeUpSchool, outdatedTimetables, perfectTimetables } from '../testing';
+import {
+  anySchools,
+  away,
+  buildLesson,
+  buildSchool,
+  judge,
+  madeUpSchool,
+  outdatedTimetables,
+  perfectTimetables,
+} from '../testing';
+import { finish } from '../work';
 import { createGeneration, generate } from './createGeneration';
 
 /** Each reading is `stepMs` later than the last, as on a device of a chosen speed. */
@@ -81,6 +92,34 @@ describe('a generation', { timeout: 120_000 }, () => {
     expect([...new Set(reports.map(({ pass }) => pass))]).toEqual([1, 2, 3]);
     expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
     expect(reports.at(-1)).toMatchObject({ fraction: 1, placed: reports[0].required });
+  });
+
+  const timeTaken = (data, options) => {
+    let now = 0;
+    generate(data, { seed: 1, clock: () => (now += 1), limitMs: 10_000, ...options });
+    return now;
+  };
+
+  it('stops early where a proof shows that the pins force a gap', () => {
+    const rows = [
+      ['7A', 'Maths', 'T1', 2],
+      ['7A', 'Art', 'T2', 1],
+    ];
+    const data = buildSchool({ rows, teachers: { T1: away('x...') } });
+    expect(timeTaken(data, { pinned: [buildLesson(data, 'q1', 0, 2)] })).toBeLessThan(5000);
+  });
+
+  it('goes on to the time limit where it is stuck and has no proof', () => {
+    // Five lessons in a ring, each sharing a teacher with the next, need three periods.
+    const ring = [0, 1, 2, 3, 4];
+    const data = buildSchool({
+      week: { days: [0], periodsPerDay: 2 },
+      rows: ring.map((i) => [`C${i}`, 'Art', `T${i}`, 1, { coTeacherIds: [`T${(i + 1) % 5}`] }]),
+      classes: Object.fromEntries(ring.map((i) => [`C${i}`, { gapsAllowed: true }])),
+    });
+    expect(finish(searchProofs(data))).toEqual([]);
+    expect(timeTaken(data)).toBeGreaterThan(8000);
+    expect(timeTaken(data)).toBeLessThan(10_100);
   });
 
   it('shortens the polish on a slow device, and ends complete at the limit', () => {

@@ -10,9 +10,9 @@ export type Descent = {
   steps: number;
   /**
    * `shake` disturbs the state and gives the blocks to place, which takes up to `most` ejections. The state is left at
-   * the cheapest point on that way, and so is never dearer than before. Gives whether it is cheaper.
+   * the cheapest point on that way, and so is never dearer than before.
    */
-  trial: (shake: (mover: Mover) => Block[], most: number) => Work<boolean>;
+  trial: (shake: (mover: Mover) => Block[], most: number) => Work<void>;
 };
 
 /** Improves a state by short runs of ejection, which find a way where every holder is too busy for a swap. */
@@ -21,9 +21,8 @@ export const createDescent = ({ state, random, evictions }: Run, tally: Tally, b
   const waiting: Block[] = [];
   const ejection = createEjection({ ...state, put: trail.put, lift: trail.lift }, waiting, evictions, random, bias);
 
-  function* trial(shake: (mover: Mover) => Block[], most: number): Work<boolean> {
-    const before = tally.cost;
-    let least = before;
+  function* trial(shake: (mover: Mover) => Block[], most: number): Work<void> {
+    let least = tally.cost;
     let mark = 0;
     trail.forget();
     ejection.reset();
@@ -38,7 +37,6 @@ export const createDescent = ({ state, random, evictions }: Run, tally: Tally, b
       ejection.run(1);
     }
     trail.undoTo(mark);
-    return least < before;
   }
 
   const descent: Descent = { steps: 0, trial };

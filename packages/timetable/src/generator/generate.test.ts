@@ -1,7 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, it } from 'vitest';
 
 import { precheck } from '../diagnosis';
-import { usableCells } from '../entities';
+import { schoolDataSchema, usableCells } from '../entities';
 import { createRandom, shuffle } from '../random';
 import { inspect } from '../rules';
 import { buildLesson, buildSchool, judge, madeUpSchool } from '../testing';
@@ -115,6 +117,43 @@ describe('a school that can be completed', { timeout: 60_000 }, () => {
   });
 });
 
+describe('the whole model', { timeout: 60_000 }, () => {
+  it('completes a made-up secondary school, and polishes it', () => {
+    const data = madeUpSchool({ classes: 12, seed: 2, wholeModel: true });
+    const first = judge(data, lessonsFor(data, { stopAtFirst: true }));
+    const polished = judge(data, lessonsFor(data));
+    expect([first, polished]).toMatchObject(Array(2).fill({ broken: [], score: 100 }));
+    expect(polished.discomfort).toBeLessThan(first.discomfort / 4);
+  });
+
+  it('puts a double where it spans neither lunch nor a break', () => {
+    const week = { days: [0], periodsPerDay: 6, lunchPeriod: 4, breaksAfter: [1, 2] };
+    const data = buildSchool({ week, rows: [['7A', 'Art', 'T1', 5, { longLessons: [2] }]] });
+    expect(lessonsFor(data).filter(({ length }) => length === 2)).toMatchObject([{ period: 5 }]);
+  });
+
+  it('keeps a fixed time for every course that runs with it, and fills the day up to it', () => {
+    const rows = [
+      ['7A', 'French', 'T1', 1, { togetherId: 'options', fixed: [{ day: 2, period: 3 }] }],
+      ['7A', 'German', 'T2', 1, { togetherId: 'options' }],
+      ['7A', 'Maths', 'T3', 2],
+    ];
+    expect(cellsOf(lessonsFor(buildSchool({ rows })))).toEqual(['2/1', '2/2', '2/3', '2/3']);
+  });
+
+  it("picks a part-timer's days, and keeps their daily maximum", () => {
+    const data = threeClasses({ teachers: { T4: { maxDays: 3, maxDailyHours: 3 } } });
+    const days = lessonsFor(data).flatMap(({ teacherId, day }) => (teacherId === 'T4' ? [day] : []));
+    expect(WEEKDAYS.map((day) => days.filter((each) => each === day).length).sort()).toEqual([0, 0, 3, 3, 3]);
+  });
+
+  it.for([1, 2, 3])('completes ragged classes of part-timers (seed %i)', (seed) => {
+    const data = JSON.parse(readFileSync(new URL('../testing/raggedPartTimers.json', import.meta.url), 'utf8'));
+    const school = schoolDataSchema.parse(data);
+    expect(judge(school, lessonsFor(school, { seed, stopAtFirst: true })).score).toBe(100);
+  });
+});
+
 describe('rooms', { timeout: 60_000 }, () => {
   const subjects = { Science: { requiresRoomType: 'Lab' } };
   const roomsOf = (lessons, requirementId) => [
@@ -143,6 +182,22 @@ describe('rooms', { timeout: 60_000 }, () => {
       rooms: { Small: { roomType: 'Lab', capacity: 15 }, Big: { roomType: 'Lab', capacity: 32 } },
     });
     expect(inspect(data, lessonsFor(data))).toMatchObject({ score: 100, smallRooms: [] });
+  });
+
+  it('hands rooms out so that all fit, even in a first timetable', () => {
+    const sizes = [10, 20, 30, 40];
+    const data = buildSchool({
+      rows: sizes.map((size) => [`C${size}`, 'Science', `T${size}`, 20]),
+      subjects,
+      classes: Object.fromEntries(sizes.map((size) => [`C${size}`, { studentCount: size }])),
+      rooms: Object.fromEntries(sizes.map((size) => [`R${size}`, { roomType: 'Lab', capacity: size }])),
+    });
+    for (const seed of [1, 2, 3]) {
+      expect(inspect(data, lessonsFor(data, { seed, stopAtFirst: true }))).toMatchObject({
+        score: 100,
+        smallRooms: [],
+      });
+    }
   });
 
   it('uses a room that is too small rather than leave lessons out', () => {

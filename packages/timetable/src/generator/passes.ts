@@ -1,9 +1,8 @@
-import { type Compiled, NONE } from '../compile';
-import { precheck, provedShortfall, searchProofs } from '../diagnosis';
-import { restore, snapshotOf } from '../state';
+import { NONE } from '../compile';
+import { bestPoints, fixedTimesOfSchool, precheck, proveAround, provedShortfall, searchProofs } from '../diagnosis';
+import { restore, snapshotOf, type State } from '../state';
 import type { Work } from '../work';
 import { ATTEMPTS, ejectionSteps, salvageSteps, stepsBeforeProof } from './effort';
-import { gapLoss, PERIOD_LOSS } from './loss';
 import { placeBlocks } from './placing/placing';
 import type { Bias } from './placing/pricing';
 import { pullBackReach } from './placing/reach';
@@ -14,17 +13,29 @@ import { salvage } from './salvage';
 /** The share of the progress bar for all attempts together. */
 const ATTEMPTS_SHARE = 0.6;
 
-/** No timetable loses less. In a small school a gap can cost less than the lessons behind it. */
-export function* provedLoss(school: Compiled): Work<number> {
-  const { unplaced, unplacedWithoutGaps } = provedShortfall(yield* searchProofs(school.data));
-  const least = Math.min(PERIOD_LOSS * unplacedWithoutGaps, PERIOD_LOSS * unplaced + gapLoss(school));
+/** No timetable with the state's pins loses less. */
+export function* provedLoss({ school, blocks }: State): Work<number> {
+  const pins = blocks
+    .filter(({ isPinned, start, kind }) => isPinned && start !== NONE && !kind.fixedAt)
+    .map(({ start, length, kind }) => ({
+      ...school.slots.cells[start]!,
+      length,
+      requirementId: kind.bundle.courses[0]!.record.id,
+    }));
+  let proofs = yield* searchProofs(school.data);
+  if (proofs.length === 0 && pins.length > 0)
+    proofs = yield* proveAround(school, fixedTimesOfSchool(school).concat(pins), []);
+  const least = Math.round((100 - bestPoints(provedShortfall(proofs), school.requiredHours)) * school.requiredHours);
   return least || (precheck(school.data).length > 0 ? 1 : 0);
 }
 
-/** Places and repairs, restarting while a higher score may be in reach. `bias` is for the first attempt. Gives the progress made. */
+/**
+ * Places and salvages, restarting while a higher score may be in reach. `bias` is for the first attempt. Gives the
+ * progress made.
+ */
 export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
   const { state, hurry } = run;
-  const { school, blocks } = state;
+  const { blocks } = state;
   const isOverreached = !pullBackReach(state);
   let isHopeless = isOverreached;
   let floor: number | undefined;
@@ -32,7 +43,7 @@ export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
 
   // Proofs cost more than most schools do to complete, so they wait until the search is stuck.
   function* askForProof(): Work<void> {
-    floor ??= yield* provedLoss(school);
+    floor ??= yield* provedLoss(state);
     isHopeless ||= floor > 0;
   }
 
@@ -46,7 +57,8 @@ export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
       yield* askForProof();
       return !isHopeless && steps < most && hurry() < 0;
     };
-    const before = attempt === 0 ? Infinity : run.best!.loss;
+    // Where no timetable is complete, only a restart that gained earns the last one.
+    const before = attempt < ATTEMPTS - 2 ? Infinity : run.best!.loss;
     if (attempt > 0) for (const block of blocks) if (block.start !== NONE && !block.isPinned) state.lift(block);
     const placing = yield* placeBlocks(run, goOn, (pass) => report(pass, 0), attempt === 0 ? bias : undefined);
     if (placing === 'complete' && !isOverreached) {

@@ -12,7 +12,7 @@ const SPREAD = 0.006;
 /** Shares of the effort. The short round gives a good timetable early, and is all that an easy school needs. */
 const ROUNDS = [0.05, 0.95];
 /** The more steps a block there are, the hotter a round can start and still have time to cool. */
-const HEAT = { stepsABlock: 1200, most: 6, cold: 0.25 };
+const HEAT = { least: 0.6, stepsADegree: 3500, most: 6, cold: 0.25 };
 const EVICTION = 4;
 
 /** Pass 3: anneals from the best timetable for the least discomfort, and ends on the best. */
@@ -26,7 +26,7 @@ export function* polish(run: Run, onProgress: (fraction: number) => void): Work<
   for (const share of ROUNDS) {
     const best = yield* anneal(state, tally, random, {
       steps: share * steps,
-      hot: Math.min(HEAT.most, Math.sqrt((share * steps) / state.blocks.length / HEAT.stepsABlock)),
+      hot: Math.min(HEAT.most, HEAT.least + (share * steps) / state.blocks.length / HEAT.stepsADegree),
       cold: HEAT.cold,
       eviction: EVICTION,
       floor: 0,

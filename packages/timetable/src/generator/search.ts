@@ -1,6 +1,6 @@
 import { compile, compileInSlices, NONE } from '../compile';
-import { lengthOf } from '../entities/courses';
 import type { Bottleneck } from '../diagnosis';
+import { lengthOf } from '../entities/courses';
 import type { SchoolData } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { addLessons, type Block, createState, restore, snapshotOf, type State } from '../state';

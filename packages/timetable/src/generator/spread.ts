@@ -1,12 +1,13 @@
-import { type Block, type Tally } from '../state';
+import { NONE } from '../compile';
+import type { Block, Tally } from '../state';
 import type { Work } from '../work';
 import { createDescent } from './descent';
 import type { Run } from './run';
 
 /** What a point of bunching weighs against evictions. */
-const BIAS = 35;
-const LONGEST_TRIAL = 300;
-const PATIENCE = 100000;
+const BIAS = 15;
+const LONGEST_TRIAL = 600;
+const BLOCKS_A_YIELD = 100;
 
 /** Spreads the subjects of a complete timetable over the week, which annealing is slow to do in a tight school. */
 export function* spread(run: Run, tally: Tally, mostSteps: number): Work<void> {
@@ -32,13 +33,16 @@ export function* spread(run: Run, tally: Tally, mostSteps: number): Work<void> {
       return lessons.some((there, day) => kind.starts[day] && lessonsCost[there + 1]! - lessonsCost[there]! < saved);
     });
 
-  for (let due = PATIENCE, before = -1; descent.steps > before;) {
+  for (let before = NONE; descent.steps > before;) {
     before = descent.steps;
     for (const block of blocks) {
-      if (descent.steps > Math.min(due, mostSteps) || hurry() >= 0) return;
-      if (block.number % 100 === 0) yield;
+      if (descent.steps > mostSteps || hurry() >= 0) return;
+      if (block.number % BLOCKS_A_YIELD === 0) yield;
       if (block.isPinned || !hasBetterDay(block)) continue;
-      if (yield* descent.trial(({ lift }) => (lift(block), [block]), LONGEST_TRIAL)) due = descent.steps + PATIENCE;
+      yield* descent.trial(({ lift }) => {
+        lift(block);
+        return [block];
+      }, LONGEST_TRIAL);
     }
   }
 }

@@ -54,7 +54,7 @@ export function* mend(run: Run, homes: Homes, effort = 1): Work<void> {
   };
 
   /** Sends a group back to the homes that are free, and places the rest afresh. A settled seed is to leave its home. */
-  const trialAround = (seed: Block): Work<boolean> => {
+  const trialAround = (seed: Block): Work<void> => {
     const leaver = unsettled.has(seed) ? null : seed;
     const group = gather(seed, 1 << random(DOUBLINGS.group + 1));
     // Half as many trials are twice as long, so each length gets the same effort.

@@ -30,7 +30,7 @@ function* tryForHigherScore(run: Run, homes: Homes): Work<void> {
   const { school } = state;
   const mended = { snapshot: snapshotOf(state), loss: lossOf(state) };
   const score = scoreAt(school, mended.loss);
-  if (score === 100 || run.hurry() >= 0 || score >= scoreAt(school, yield* provedLoss(school))) return;
+  if (score === 100 || run.hurry() >= 0 || score >= scoreAt(school, yield* provedLoss(state))) return;
   const attempts = { ...run, best: mended, hurry: () => run.hurry() + KEPT_FOR_HOMECOMING };
   yield* attemptBestScore(attempts, homeBias(run, homes));
   const isHigher = scoreAt(school, attempts.best.loss) > score;
