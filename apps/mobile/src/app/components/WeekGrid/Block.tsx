@@ -18,7 +18,8 @@ type Share = { look: Look; box: Box; isTurned: boolean };
 
 /** Side by side where there is room. Otherwise they are stacked, unless that would pass for one after another. */
 const shareOut = (parts: readonly Look[], box: Box, { line, isPrinted }: Scale, isLong?: boolean): Share[] => {
-  const isRoomy = parts.length === 1 || box.width / line / parts.length >= LEAST_WIDTH[isPrinted ? 'onPaper' : 'onScreen'];
+  const isRoomy =
+    parts.length === 1 || box.width / line / parts.length >= LEAST_WIDTH[isPrinted ? 'onPaper' : 'onScreen'];
   const isTurned = !isRoomy && !!isLong && !isPrinted;
   const isAcross = isRoomy || isTurned;
   const room = isTurned ? box.width : box.height;
