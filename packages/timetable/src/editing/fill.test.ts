@@ -109,3 +109,12 @@ test('a fixed lesson is offered at its time alone', () => {
   expect(fill([], 'C', 1).blocked).toMatchObject([{ conflicts: [{ kind: 'notAtFixedTime', times }] }]);
   expect(fill([], 'C', 2).options).toHaveLength(1);
 });
+
+test('a lesson that is stored twice at its fixed time leaves no hour to fill', () => {
+  const school = buildSchool({ rows: [['A', 'Maths', 'T1', 2, { fixed: [{ day: 0, period: 1 }] }]] });
+  const twice = [buildLesson(school, 'q0', 0, 1), buildLesson(school, 'q0', 0, 1)];
+  expect(fillList(school, twice, { type: 'class', id: 'A' }, { day: 1, period: 1 })).toMatchObject({
+    options: [],
+    blocked: [{ conflicts: [{ kind: 'tooManyLessons' }] }],
+  });
+});

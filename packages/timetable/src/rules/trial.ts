@@ -82,14 +82,14 @@ const pickRoom = (board: Board, course: Course, free: Holder[], from: BoardBlock
   return free[merits.indexOf(Math.max(...merits))]!;
 };
 
-/** Whether the course may have one more lesson of this length there, beside those that count as placed. */
+/** Whether the course may have one more lesson of this length there, beside those that are placed or fixed. */
 const surplusBreach = (trial: Trial, { bundle, from }: Arrival, block: BoardBlock): Breach | null => {
   const course = bundle.courses[0]!;
   const fixed = from.find((source) => isFixed(source) && !isSameCell(source.cell, block.cell));
   if (fixed) return { kind: 'notAtFixedTime', requirementId: course.record.id, times: [fixed.cell] };
   const uncounted = uncountedOf(trial.board);
   if (from.length === 1 && !uncounted.has(from[0]!)) return null;
-  const counted = staying(trial, bundle).filter((other) => !uncounted.has(other));
+  const counted = staying(trial, bundle).filter((other) => !uncounted.has(other) || isFixed(other));
   counted.push(block, ...trial.arrived.filter((other) => other.bundle === bundle));
   return hoursBreach(course, hoursIn(counted)) ?? splitBreach(course, block.length, counted);
 };
