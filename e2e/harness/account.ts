@@ -24,7 +24,10 @@ const callerOf =
   };
 
 export const newCredentials = (): { email: string; password: string } => ({
-  email: `${randomUUID().slice(0, 8)}@example.org`,
+  // With no digits, since the menu shows it, and a spec that looks for the class 7A would find "7a".
+  email: `${randomUUID()
+    .slice(0, 8)
+    .replace(/\d/g, (digit) => 'ghijklmnop'.charAt(Number(digit)))}@example.org`,
   password: randomUUID(),
 });
 
