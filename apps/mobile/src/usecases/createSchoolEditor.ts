@@ -6,6 +6,7 @@ import { withEdits } from './copy/edits';
 import { type Edit, liveRecords, schoolOf, withSchool } from './copy/entries';
 import { checkLimit, checkNames, type NamedType } from './copy/validation';
 import type { DeviceStore } from './createDeviceStore';
+import { withSnapshots } from './snapshots';
 import { serverTimeOf } from './sync/clock';
 import { type OpenSchool, viewOpenSchool } from './views/openSchool';
 
@@ -47,9 +48,11 @@ export const createSchoolEditor = (store: DeviceStore, clock: () => number): Sch
     edit: async (plan) => {
       const { id } = current();
       await store.changeAccount((data) => {
-        const before = data.schools.get(id);
-        const school = before && schoolOf(before);
+        const held = data.schools.get(id);
+        const school = held && schoolOf(held);
         if (!school) throw failure({ kind: 'missing' });
+        // An edit may come before the first sync has ended, and must not reach what was locked.
+        const before = data.profile.foundDamage ? held : withSnapshots(held);
         const open = viewOpenSchool(before, school, store.state.getState().open ?? undefined);
         const moment = momentOf(data, clock());
         return withSchool(data, id, withCheckedEdits(before, plan(before, { ...moment, open }), moment));

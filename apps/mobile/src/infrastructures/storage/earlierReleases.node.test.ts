@@ -75,6 +75,15 @@ describe('format 1', () => {
     expect(dataOfVersion(locked, dataOf(app))).toEqual(before);
     expect(locked.lessons).toHaveLength(3);
   });
+
+  test('gives its locked version a copy before an edit that comes sooner than any sync', async () => {
+    const app = await createTestDevice(server.url, format1).launch();
+    const before = dataOf(app);
+    await app.records.remove('teacher', before.teachers[0].id);
+    const locked = app.read().open.versions[1];
+    expect(dataOfVersion(locked, dataOf(app))).toEqual(before);
+    expect(locked.lessons).toHaveLength(3);
+  });
 });
 
 test('format 2 opens whole', async () => {

@@ -9,11 +9,11 @@ import { entryOf, mapSchools, pickedFromEntries, schoolOf } from '../copy/entrie
 import type { DeviceStore, SyncPhase } from '../createDeviceStore';
 import { createSignedInCall } from '../createSignedInCall';
 import { sendSignOuts } from '../signOuts';
+import { withSnapshots } from '../snapshots';
 import type { Link } from './link';
 import { withHistoryLost } from './merge';
 import { listSchools, pullEntitlement, pullSchool } from './pull';
 import { pushSchool } from './push';
-import { withSnapshots } from './snapshots';
 
 /** Pulls, merges, then pushes. It never rejects: how it went shows in `syncPhase`. */
 export type SyncOnce = () => Promise<void>;

@@ -1,7 +1,7 @@
-import type { SchoolCopy } from '../../repositories/deviceData';
-import { writtenOf } from '../copy/edits';
-import { entryOf, liveRecords, schoolOf, withEntries } from '../copy/entries';
-import { viewOpenSchool } from '../views/openSchool';
+import type { SchoolCopy } from '../repositories/deviceData';
+import { writtenOf } from './copy/edits';
+import { entryOf, liveRecords, schoolOf, withEntries } from './copy/entries';
+import { viewOpenSchool } from './views/openSchool';
 
 /** Gives its own copy of the school to each locked version that has none, as those that the first release locked. */
 export const withSnapshots = (copy: SchoolCopy): SchoolCopy => {
