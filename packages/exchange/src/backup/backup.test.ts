@@ -101,8 +101,14 @@ it('a name that two devices each gave is told apart, so that the backup opens', 
 });
 
 it.each([
-  [{ teachers: [{ ...data.teachers[0], maxWeeklyHours: 99 }] }, 'teachers[0].maxWeeklyHours'],
-  [{ subjects: [] }, 'requirements[0].subjectId'],
+  [{ teachers: [{ ...data.teachers[0], maxWeeklyHours: 99 }] }, 'teachers[0].maxWeeklyHours must be at most'],
+  [{ teachers: [{ ...data.teachers[0], name: ' ' }] }, 'teachers[0].name is missing or empty'],
+  [{ teachers: [{ ...data.teachers[0], name: 'x'.repeat(500) }] }, 'teachers[0].name is longer than the limit'],
+  [{ teachers: undefined }, 'teachers is missing'],
+  [{ teachers: 3 }, 'teachers holds the wrong kind of value'],
+  [{ classes: [...data.classes, data.classes[0]] }, 'classes[2].id is the same as that of an earlier record'],
+  [{ school: { ...data.school, startTime: '23:00' } }, 'does not agree with the rest of its week'],
+  [{ subjects: [] }, 'requirements[0].subjectId points at a record that is not in the file'],
   [{ versions: [{ ...backup.versions[0], lessons: [{ ...lesson, day: 9 }] }] }, 'versions[0].lessons[0].day'],
   [{ versionsFormat: 2 }, 'newer release'],
 ])('names the fault in %#', (fields, cause) =>

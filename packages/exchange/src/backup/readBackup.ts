@@ -19,7 +19,8 @@ import * as z from 'zod';
 import type { Incoming } from '../incoming';
 import { checkCount } from '../limits';
 import type { OnProgress } from '../progress';
-import { quoted, refuse } from '../remark';
+import { refuse } from '../remark';
+import { remarkOn } from './remarkOn';
 import { type Backup, BACKUP_FORMAT } from './writeBackup';
 
 const LISTS = {
@@ -32,7 +33,7 @@ const LISTS = {
 
 const id = z.string().min(1);
 const optionalId = id.nullable().default(null);
-const list = z.custom<unknown[]>(Array.isArray, 'must be a list');
+const list = z.custom<unknown[]>(Array.isArray);
 
 const lessonSchema = cellSchema.extend({
   requirementId: id,
@@ -81,11 +82,8 @@ const extrasSchema = z.object({
 type Path = readonly PropertyKey[];
 
 const parsed = <Output>(schema: z.ZodType<Output>, value: unknown, path: Path): Output => {
-  const { data, error } = schema.safeParse(value);
-  if (!error) return data;
-  const issue = error.issues[0]!;
-  const place = z.core.toDotPath([...path, ...issue.path]);
-  return refuse({ kind: 'badSchoolFile', values: { place: quoted(place), cause: issue.message } });
+  const { data, error } = schema.safeParse(value, { reportInput: true });
+  return error ? refuse(remarkOn(error.issues[0]!, path)) : data;
 };
 
 function* parsedEach<Output>(schema: z.ZodType<Output>, items: readonly unknown[], path: Path): Work<Output[]> {

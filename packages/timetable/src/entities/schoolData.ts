@@ -12,21 +12,24 @@ import {
   teacherSchema,
 } from './records';
 
+/** Found in the `params.fault` of a validation issue, for wording in the user's language. */
+export type SchoolDataFault = 'idRepeated' | 'nameRepeated' | 'unknownId' | 'partnersDiffer';
+
 export const refineSchoolData = (data: SchoolData, context: z.RefinementCtx): void => {
-  const refuse = (path: (string | number)[], message: string): void =>
-    context.addIssue({ code: 'custom', path, message });
+  const refuse = (fault: SchoolDataFault, path: (string | number)[], message: string): void =>
+    context.addIssue({ code: 'custom', path, message, params: { fault } });
 
   for (const list of Object.values(LIST_OF)) {
     for (const { position, firstPosition } of findRepeats(data[list].map((record) => record.id))) {
-      refuse([list, position, 'id'], `repeats the id of ${list}[${firstPosition}]`);
+      refuse('idRepeated', [list, position, 'id'], `repeats the id of ${list}[${firstPosition}]`);
     }
     if (list === 'requirements') continue;
     for (const { position, firstPosition } of findRepeatedNames(data[list])) {
-      refuse([list, position, 'name'], `repeats the name of ${list}[${firstPosition}]`);
+      refuse('nameRepeated', [list, position, 'name'], `repeats the name of ${list}[${firstPosition}]`);
     }
   }
   for (const { position, field, type, id } of findDanglingReferences(data)) {
-    refuse(['requirements', position, field], `no ${type} has the id ${JSON.stringify(id)}`);
+    refuse('unknownId', ['requirements', position, field], `no ${type} has the id ${JSON.stringify(id)}`);
   }
   for (const { position, firstPosition, field } of findTogetherMismatches(data.requirements)) {
     const partner = `requirements[${firstPosition}], which runs together with it`;
@@ -34,7 +37,7 @@ export const refineSchoolData = (data: SchoolData, context: z.RefinementCtx): vo
       field === 'fixed'
         ? `sets a time that no lesson matches, counting the times set for ${partner}`
         : `differs from ${partner}`;
-    refuse(['requirements', position, field], message);
+    refuse('partnersDiffer', ['requirements', position, field], message);
   }
 };
 

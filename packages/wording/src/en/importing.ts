@@ -1,3 +1,5 @@
+const NOT_A_BACKUP = 'The file is not a valid backup or school file.';
+
 export const importing = {
   inRow: 'Row {{row}}: {{text}}',
 
@@ -18,7 +20,15 @@ export const importing = {
   xmlEntities: 'The file declares XML entities, which are not read. Save it again from the program that it is for.',
   otherXml: 'The file is XML, but not from FET. Save a spreadsheet as .xlsx or CSV.',
   badJson: 'The file is not valid JSON. It may have been cut short.',
-  badSchoolFile: 'The file is not a valid backup or school file. {{place}}: {{cause}}.',
+  backupMissing: `${NOT_A_BACKUP} {{place}} is missing or empty.`,
+  backupWrongValue: `${NOT_A_BACKUP} {{place}} holds the wrong kind of value.`,
+  backupTooBig: `${NOT_A_BACKUP} {{place}} must be at most {{limit}}.`,
+  backupTooSmall: `${NOT_A_BACKUP} {{place}} must be at least {{limit}}.`,
+  backupTooLong: `${NOT_A_BACKUP} {{place}} is longer than the limit of {{limit}}.`,
+  backupRepeat: `${NOT_A_BACKUP} {{place}} is the same as that of an earlier record.`,
+  backupUnknownId: `${NOT_A_BACKUP} {{place}} points at a record that is not in the file.`,
+  backupPartnersDiffer: `${NOT_A_BACKUP} {{place}} disagrees with a course that runs at the same time.`,
+  backupMisfit: `${NOT_A_BACKUP} {{place}} does not agree with the rest of its week or course.`,
   newerBackup: 'The backup was made by a newer release. Update, and try again.',
 
   classColumnMissing: 'No column holds the classes. Its heading could be “Class”.',

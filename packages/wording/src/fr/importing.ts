@@ -1,3 +1,5 @@
+const NOT_A_BACKUP = 'Le fichier n’est pas une sauvegarde ni un fichier d’établissement valide.';
+
 export const importing = {
   inRow: 'Ligne {{row}} : {{text}}',
 
@@ -21,7 +23,15 @@ export const importing = {
     'Le fichier déclare des entités XML, qui ne sont pas lues. Enregistrez-le de nouveau depuis son logiciel.',
   otherXml: 'Le fichier est du XML, mais ne vient pas de FET. Enregistrez un tableau en .xlsx ou en CSV.',
   badJson: 'Le fichier n’est pas du JSON valide. Il est peut-être tronqué.',
-  badSchoolFile: 'Le fichier n’est pas une sauvegarde ni un fichier d’établissement valide. {{place}} : {{cause}}.',
+  backupMissing: `${NOT_A_BACKUP} {{place}} est absent ou vide.`,
+  backupWrongValue: `${NOT_A_BACKUP} {{place}} contient une valeur du mauvais type.`,
+  backupTooBig: `${NOT_A_BACKUP} {{place}} doit valoir au plus {{limit}}.`,
+  backupTooSmall: `${NOT_A_BACKUP} {{place}} doit valoir au moins {{limit}}.`,
+  backupTooLong: `${NOT_A_BACKUP} {{place}} dépasse la longueur maximale de {{limit}}.`,
+  backupRepeat: `${NOT_A_BACKUP} {{place}} est identique à celui d’une fiche précédente.`,
+  backupUnknownId: `${NOT_A_BACKUP} {{place}} renvoie à une fiche absente du fichier.`,
+  backupPartnersDiffer: `${NOT_A_BACKUP} {{place}} ne concorde pas avec un cours qui a lieu en même temps.`,
+  backupMisfit: `${NOT_A_BACKUP} {{place}} ne concorde pas avec le reste de sa semaine ou de son cours.`,
   newerBackup: 'La sauvegarde vient d’une version plus récente. Faites la mise à jour et réessayez.',
 
   classColumnMissing: 'Aucune colonne ne contient les classes. Son titre pourrait être « Classe ».',
