@@ -22,15 +22,17 @@ const CORNER_ICON = 10;
 const MIDDLE_ICON = 15;
 /** A lower tile has one line, beside its icons. */
 const TWO_LINES = 27;
+/** A lower tile has no room for icons above two lines. */
+const ICONS_ABOVE = TWO_LINES + CORNER_ICON;
 
 export const paintOf = (theme: Theme, { color, wash, ink }: Look): { ground: string | undefined; ink: string } => ({
   ground: color ?? (wash && theme.wash[wash]),
   ink: color ? inkOn(color) : theme.ink[ink ?? wash ?? 'plain'],
 });
 
-const onOneLine = ({ title, detail, icon }: Look, size: number, width: number): Look => {
+const onOneLine = ({ title, detail, icon }: Look, width: number): Look => {
   const both = [title, detail].filter(Boolean).join(' · ');
-  return { icon, title: fitsOnLine(both, size, width) ? both : title };
+  return { icon, title: fitsOnLine(both, SMALLEST_TYPE, width) ? both : title };
 };
 
 type Props = {
@@ -48,11 +50,11 @@ export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): 
   const { isPrinted, line, text: zoom } = scale;
   const [across, down] = isTurned ? [box.height, box.width] : [box.width, box.height];
   const isLow = !isPrinted && down < TWO_LINES * zoom;
-  const areIconsBeside = isLow || isTurned;
+  const areIconsBeside = isTurned || (!isPrinted && down < ICONS_ABOVE * zoom);
   const paddingRight = (areIconsBeside ? icons.length * CORNER_ICON * zoom : 0) + 1;
   const paddingTop = !areIconsBeside && icons.length > 0 ? CORNER_ICON : 0;
   const width = across / line - paddingRight - 2;
-  const look: Props['look'] = isLow ? onOneLine(whole, LINES[0].onScreen * zoom, width) : whole;
+  const look: Props['look'] = isLow ? onOneLine(whole, width) : whole;
   const parts = LINES.filter(({ part }) => look[part] && !(isTurned && part === 'note'));
   const fitted = fitTexts(
     parts.map(({ part, onScreen, onPaper }) => ({
