@@ -89,6 +89,12 @@ test('a curriculum goes to several classes with their own teachers, and Common a
   await expect(button(page, '7A, Art: 1 h, Teacher 1')).toBeVisible();
 });
 
+test('a subject’s heading in the allocation table breaks no word', async ({ page, account }) => {
+  await enter(page, account, { rows: [['7A', 'Mathematics', 'Teacher 1', 4]] });
+  await button(page, /^Allocation table/).click();
+  expect((await shown(page, 'Mathematics').boundingBox()).height).toBeLessThan(20);
+});
+
 test('a teacher’s courses are handed to others in one sheet', async ({ page, account }) => {
   await enter(page, account, { rows: [...ROWS, ['7B', 'Maths', 'Teacher 3', 4], ['7C', 'Maths', 'Teacher 3', 2]] });
   await button(page, 'Teachers: 3').click();

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Tappable } from '../../components/Tappable';
 import { FIRST_ROWS, useIsFirstFrame } from '../../components/useIsFirstFrame';
+import { fitTexts } from '../../components/WeekGrid/fitTexts';
 import { Words } from '../../components/Words';
 import { useRoutes } from '../../navigation/routes';
 import { classLoad, coursesOfClass, NO_CLASS } from '../../records/workload';
@@ -16,19 +17,30 @@ import { AllocationCell, contentOf } from './AllocationCell';
 
 const HEADING_WIDTH = 96;
 const HEADING_HEIGHT = 40;
+const SUBJECT_BOX = { width: COLUMN_WIDTH - 6, height: HEADING_HEIGHT };
+const SMALLEST_HEADING = 9;
 /** The top bar, the headings and the key under the table take about this much of the window. */
 const FRAME_HEIGHT = 130;
 
 type RowProps = { data: SchoolData; id: string; name: string; row: number; t: TFunction };
 type OnPress = (classId: string, subjectId: string) => void;
 
-const SubjectHeading = ({ subject, column }: { subject: Subject; column: number }): ReactElement => (
-  <View style={[styles.subject, { left: column * COLUMN_WIDTH, backgroundColor: subject.color }]}>
-    <Words size="hint" bold centered numberOfLines={2} allowFontScaling={false} style={{ color: inkOn(subject.color) }}>
-      {subject.name}
-    </Words>
-  </View>
-);
+const SubjectHeading = ({ subject: { name, color }, column }: { subject: Subject; column: number }): ReactElement => {
+  const { size, lines } = fitTexts([{ text: name, size: 12 }], SUBJECT_BOX, SMALLEST_HEADING)[0]!;
+  return (
+    <View style={[styles.subject, { left: column * COLUMN_WIDTH, backgroundColor: color }]}>
+      <Words
+        bold
+        centered
+        numberOfLines={lines}
+        allowFontScaling={false}
+        style={{ color: inkOn(color), fontSize: size }}
+      >
+        {name}
+      </Words>
+    </View>
+  );
+};
 
 const ClassHeading = ({ data, id, name, row, t }: RowProps): ReactElement => {
   const navigation = useRoutes();
