@@ -144,6 +144,16 @@ test('search ignores case and accents and hides no new record, and deleting says
   await expect.poll(() => school.stored('requirement')).toHaveLength(1);
 });
 
+test('Tab and screen readers meet a renamed record where the screen shows it', async ({ page, account }) => {
+  await enter(page, account);
+  await button(page, 'Classes: 2').click();
+  await button(page, 'Edit 7A').click();
+  await field(page, 'Name').fill('7C');
+  await button(page, 'Save').click();
+  const labels = () => button(page, /^Edit /).evaluateAll((all) => all.map((each) => each.ariaLabel));
+  await expect.poll(labels).toEqual(['Edit 7B', 'Edit 7C']);
+});
+
 test('a subject says when no room has its type, and a room takes that type with a tap', async ({ page, account }) => {
   await enter(page, account);
   await button(page, 'Subjects: 2').click();

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, useFlashListContext } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '../styles/metrics';
+import { ListCell } from './ListCell';
 import { NothingYet } from './NothingYet';
 import { RestsWhenCovered } from './RestsWhenCovered';
 import { SearchField } from './SearchField';
@@ -27,12 +28,6 @@ const DRAWN_BEYOND_SIGHT = 100;
 /** By default the first screenful is drawn and measured two rows at a time. */
 const ALL_AT_ONCE = { initialDrawBatchSize: 30 };
 const STAYS_PUT = { disabled: true };
-
-/** A row's size can arrive after a deferred render has shortened the list, and FlashList would throw on it. */
-const Cell = ({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement => {
-  const list = useFlashListContext();
-  return <View {...view} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />;
-};
 
 /** A virtualised list under a search field. Give it a parent of bounded height. */
 export const SearchList = <Item extends { id: string }>(props: Props<Item>): ReactElement => {
@@ -73,7 +68,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
           <FlashList
             drawDistance={DRAWN_BEYOND_SIGHT}
             overrideProps={ALL_AT_ONCE}
-            CellRendererComponent={Cell}
+            CellRendererComponent={ListCell}
             ref={list}
             data={isFirstFrame ? found.slice(0, FIRST_ROWS) : found}
             keyExtractor={idOf}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Exchange } from '../../../repositories/files';
+import { ListCell } from '../../components/ListCell';
 import { PickerField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { MARGIN } from '../../styles/metrics';
@@ -70,6 +71,7 @@ export const ColumnsSheet = ({ exchange, sheets, layout, onSave, onClose }: Prop
       }}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={exchange.describeColumns(sheets, draft)}
         keyExtractor={({ letters }) => letters}
         ListHeaderComponent={header}

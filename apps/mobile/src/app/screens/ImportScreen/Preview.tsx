@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Exchange } from '../../../repositories/files';
+import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { currentLanguage } from '../../translations/i18n';
@@ -85,6 +86,7 @@ export const Preview = ({ exchange, plan: { faults, notes, outcome }, children }
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={lines}
         renderItem={({ item }) => item()}
         ListHeaderComponent={<>{children}</>}
