@@ -23,7 +23,7 @@ const createFormat = () => {
     format: z.literal(FORMAT, `must be ${FORMAT}; a higher one needs a newer release of this command`).optional(),
     lessons: z.array(lesson),
   });
-  return { kind: 'result', schema, lists: { lessons: { most: MAX_LESSONS, record: lesson } } };
+  return { kind: 'result', schema: z.compile(schema), lists: { lessons: { most: MAX_LESSONS, record: lesson } } };
 };
 
 /** A lesson that names no class or teacher takes those of its requirement. */

@@ -7,6 +7,7 @@ import {
   subjectSchema,
   teacherSchema,
 } from '@school-timetable/timetable';
+import * as z from 'zod';
 
 import { type JsonFile, readJson } from './readJson';
 import { checkLimit, fieldOf, listIn, LONGEST_UNSCREENED, validate } from './validate';
@@ -40,9 +41,10 @@ const checkInnerLists = ({ path, json, length }: JsonFile): void => {
 };
 
 export const readSchool = (path: string): SchoolData => {
+  const schema = z.compile(schoolDataSchema);
   const file = readJson(path);
   checkInnerLists(file);
-  const data = validate(file, { kind: 'school', schema: schoolDataSchema, lists: LISTS });
+  const data = validate(file, { kind: 'school', schema, lists: LISTS });
   checkLimit(path, data.requirements.filter(({ isCommon }) => isCommon).length, 'common courses', MAX_COMMON_COURSES);
   return data;
 };

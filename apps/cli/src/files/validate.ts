@@ -8,7 +8,7 @@ const FAULTS_LISTED = 20;
 /** A longer text could hold so many faults that collecting them all would take seconds. */
 export const LONGEST_UNSCREENED = 200_000;
 
-/** `lists` are those at the top of the file, each with its limit and the schema of one record. */
+/** On an interpreter, a `schema` from `z.compile` is about six times as fast. `lists` are those at the top of the file, each with its limit and the schema of one record. */
 type Format<Output> = {
   kind: string;
   schema: z.ZodType<Output>;
@@ -51,10 +51,9 @@ export const validate = <Output>(file: JsonFile, { kind, schema, lists }: Format
   };
 
   for (const [name, { most }] of Object.entries(lists)) checkLimit(path, listIn(json, name).length, name, most);
-  const faults = length > LONGEST_UNSCREENED ? firstFaults(json, lists) : [];
+  const faults = length > LONGEST_UNSCREENED && !z.validate(schema, json) ? firstFaults(json, lists) : [];
   if (faults.length > FAULTS_LISTED) throw refusal(faults);
-  // On an interpreter, the compiled schema is about six times as fast.
-  const { data, error } = z.compile(schema).safeParse(json);
+  const { data, error } = schema.safeParse(json);
   if (error) throw refusal(error.issues);
   return data;
 };

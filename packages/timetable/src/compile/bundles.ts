@@ -47,7 +47,7 @@ const addKind = ({ slots, kinds }: Compiled, bundle: Bundle, length: number, cou
   const starts = length === 1 ? bundle.open : bundle.open.map((open) => startsIn(slots, open, length));
   const kind = { number: kinds.length, bundle, length, count, starts, fixedAt: null };
   kinds.push(kind);
-  bundle.kinds.push(kind);
+  bundle.kinds = bundle.kinds.length === 0 ? [kind] : [...bundle.kinds, kind];
   return kind;
 };
 

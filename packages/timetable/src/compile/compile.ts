@@ -39,13 +39,13 @@ function* build(data: SchoolData): Work<Compiled> {
     if (key && together.has(key)) return together.get(key)!;
     const bundle: Bundle = {
       number: bundles.length,
-      courses: [],
+      courses: NOTHING,
       hours: record.weeklyHours,
       holders: NOTHING,
       classCount: 0,
       picking: NOTHING,
       open: NOTHING,
-      kinds: [],
+      kinds: NOTHING,
     };
     bundles.push(bundle);
     if (key) together.set(key, bundle);
@@ -70,7 +70,8 @@ function* build(data: SchoolData): Work<Compiled> {
     for (let i = 0; i < classes.length; i++) pupils += data.classes[classes[i]!.number]!.studentCount ?? 0;
     const bundle = bundleFor(record);
     const course: Course = { number, record, subject, classes, teachers, rooms, pupils, bundle };
-    bundle.courses.push(course);
+    if (bundle.courses === NOTHING) bundle.courses = [course];
+    else bundle.courses.push(course);
     courses.push(course);
     courseById.set(record.id, course);
     school.requiredHours += record.weeklyHours;

@@ -41,6 +41,8 @@ const eachOf = (periods: Term<never>['count']): Pick<Term<never>, 'count' | 'per
 
 const when = (applies: boolean, norm = 0): number | null => (applies ? norm : null);
 
+const beyond = (mask: number, most: number): number => (COUNT[mask]! > most ? COUNT[mask]! - most : 0);
+
 const waits = eachOf((busy, _, open) => freeBetween(busy) & open);
 
 /** The one term that the score counts. */
@@ -69,7 +71,7 @@ const holderDay: Term<Holder>[] = [
   {
     name: 'dailyMaximum',
     normOf: ({ maxDailyHours }) => when(maxDailyHours < Infinity, maxDailyHours),
-    count: (busy, most) => Math.max(0, COUNT[busy]! - most),
+    count: beyond,
   },
   classGaps,
   { name: 'freePeriods', normOf: ({ type, gapsAllowed }) => when(type === 'class' && gapsAllowed), ...waits },
@@ -87,7 +89,7 @@ const holderDay: Term<Holder>[] = [
   {
     name: 'longDays',
     normOf: (holder) => (holder.type === 'teacher' ? longestFairDay(holder) : null),
-    count: (busy, longest) => Math.max(0, COUNT[busy]! - longest),
+    count: beyond,
   },
 ];
 
@@ -96,7 +98,7 @@ const holderWeek: Term<Holder>[] = [
   {
     name: 'daysMaximum',
     normOf: ({ maxDays }) => when(maxDays < Infinity, maxDays),
-    count: (days, most) => Math.max(0, COUNT[days]! - most),
+    count: beyond,
   },
 ];
 
@@ -115,8 +117,7 @@ const topicLessons: Term<Topic>[] = [
   {
     name: 'bunching',
     normOf: ({ lessons, openDays }) => lessons / openDays,
-    count: (lessons, share, open) =>
-      open === 0 ? 0 : Math.max(0, lessons - Math.ceil(share), Math.floor(share) - lessons),
+    count: (lessons, share, open) => (open === 0 ? 0 : (lessons > share ? lessons - share : share - lessons) | 0),
   },
 ];
 

@@ -1,45 +1,56 @@
-import { FIRST, type Kind, NONE } from '../../compile';
+import { FIRST, type Holder, type Kind, NONE } from '../../compile';
 import type { Random } from '../../random';
-import { type Block, holdersAt, limitsOf, passesLimit, type State } from '../../state';
+import { type Block, fitsAt, holdersAt, limitsOf, type State } from '../../state';
 import { drawShapes } from './reach';
 
 /** Gives a function that puts a kind's blocks at free starts, a day apart, and sends those that find none to wait. */
 export const createFirstFit = (state: State, waiting: Block[], random: Random): ((kind: Kind) => void) => {
-  const { school, blocks, firstBlock, busy, put } = state;
+  const { school, blocks, firstBlock, grid, busy, put, lift } = state;
   const { dayCount, width } = school.slots;
   const limits = limitsOf(school);
   const shapes = drawShapes(state, random);
-  let nextDay = random(dayCount);
+  let lastDay = random(dayCount);
 
-  return ({ number, count, bundle, length, starts }) => {
+  /**
+   * Puts a block at the first start that its holders have free. One that stands is moved there. A `shoved` holder
+   * need not be free, if its block there can be moved in that way.
+   */
+  const fit = (block: Block, shoved: Holder | null): boolean => {
+    const { bundle, starts, length } = block.kind;
     const { holders } = bundle;
-    const limited = limits[bundle.number]!;
-    const isPlain = limited.length === 0 && bundle.picking.length === 0;
-    const lastHolder = holders.length - 1;
-    let day = nextDay;
-    nextBlock: for (let i = firstBlock[number]!, end = i + count; i < end; i++) {
-      const block = blocks[i]!;
-      if (block.isPinned || block.start !== NONE) continue;
-      for (let daysLeft = dayCount; daysLeft > 0; daysLeft--) {
-        if (++day === dayCount) day = 0;
-        let free = -1;
-        for (let h = lastHolder; h >= 0; h--) {
-          const row = holders[h]!.dayRow + day;
-          free &= shapes[row]! & ~busy[row]!;
-        }
-        let fits = starts[day]! & free;
-        for (let later = 1; later < length; later++) fits &= free >> later;
-        for (; fits !== 0; fits &= fits - 1) {
-          const start = day * width + FIRST[fits]!;
-          if (!isPlain && passesLimit(state, limited, block, start)) continue;
-          const held = isPlain ? holders : holdersAt(state, block, start);
-          if (held === null) continue;
-          put(block, start, held);
-          continue nextBlock;
-        }
+    const isPlain = shoved === null && limits[bundle.number]!.length === 0 && bundle.picking.length === 0;
+    for (let left = dayCount, day = lastDay; left > 0; left--) {
+      if (++day === dayCount) day = 0;
+      let free = -1;
+      for (let h = holders.length - 1; h >= 0; h--) {
+        const holder = holders[h]!;
+        const row = holder.dayRow + day;
+        free &= holder === shoved ? shapes[row]! : shapes[row]! & ~busy[row]!;
       }
-      waiting.push(block);
+      let fits = starts[day]! & free;
+      for (let later = 1; later < length; later++) fits &= free >> later;
+      for (; fits !== 0; fits &= fits - 1) {
+        const start = day * width + FIRST[fits]!;
+        if (shoved !== null) {
+          const other = grid[shoved.slotRow + start]!;
+          if (other === null || other.isPinned || !fit(other, null)) continue;
+        }
+        const held = isPlain ? holders : holdersAt(state, block, start);
+        if (held === null || !(isPlain || fitsAt(state, block, start, held))) continue;
+        if (block.start !== NONE) lift(block);
+        put(block, start, held);
+        lastDay = day;
+        return true;
+      }
     }
-    nextDay = day;
+    return false;
+  };
+
+  return ({ number, count }) => {
+    for (let i = firstBlock[number]!, end = i + count; i < end; i++) {
+      const block = blocks[i]!;
+      if (block.isPinned || block.start !== NONE || fit(block, null)) continue;
+      if (!block.kind.bundle.holders.some((holder) => fit(block, holder))) waiting.push(block);
+    }
   };
 };
