@@ -8,6 +8,7 @@ import {
   type RecordType,
   type Requirement,
   type SchoolData,
+  shownGroup,
   teacherIdsOf,
 } from '@school-timetable/timetable';
 
@@ -107,7 +108,9 @@ export const createVocabulary = (
 
   const courses = (ids: readonly string[], length = 1): string => {
     const records = recordsOf(ids);
-    const group = records.length === 1 && records[0]!.group;
+    const group =
+      records.length === 1 &&
+      shownGroup(records[0]!.group, compile(data).courseById.get(records[0]!.id)?.subject?.name);
     const subject = group
       ? say('terms.group', { subject: subjectsOf(ids), group: isolateName(group) })
       : subjectsOf(ids);

@@ -89,3 +89,8 @@ test('the counts for choosing a view are those of its week, and add up to the sc
     { seed: 1, numRuns: 150 },
   );
 });
+
+test('a group that only repeats its subject is not shown', () => {
+  const school = buildSchool({ rows: [['A', 'French', 'T1', 1, { group: 'french' }]] });
+  expect(blockAt(school, [buildLesson(school, 'q0', 0, 1)], 0).parts[0].group).toBeNull();
+});

@@ -1,5 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { freeBetween, type Holder, NONE } from '../compile';
+import { shownGroup } from '../entities/names';
 import type { HolderType, Room, SchoolClass, SchoolData, Subject, Teacher } from '../entities/records';
 import type { Lesson } from '../entities/version';
 import { type Cell, type CellKind, cellKind } from '../entities/week';
@@ -69,7 +70,7 @@ const showLesson = ({ school, lessons }: Board, index: number): ShownLesson => {
     index,
     lesson,
     subject: course?.subject ?? null,
-    group: course?.record.group || null,
+    group: shownGroup(course?.record.group, course?.subject?.name),
     classes: [],
     teachers: [],
     room: null,

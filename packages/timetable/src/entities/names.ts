@@ -13,3 +13,7 @@ const APOSTROPHES = /[`´ʹʻʼ‘’‛′]/g;
  * It is empty for a name that shows nothing.
  */
 export const lookAlikeKey = (name: string): string => nameKey(name.replace(INVISIBLE, '').replace(APOSTROPHES, "'"));
+
+/** A course's group label, unless it only repeats the subject, as an option's often does. */
+export const shownGroup = (group: string | null | undefined, subjectName = ''): string | null =>
+  group && nameKey(group) !== nameKey(subjectName) ? group : null;

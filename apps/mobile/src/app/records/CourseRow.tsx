@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSchoolData } from '../stores';
-import { classesText, subjectText, teachersText } from './courseTexts';
+import { classesText, setText, teachersText } from './courseTexts';
 import { detailLine } from './detailLine';
 import { findById } from './findById';
 import { roomsFor } from './roomTypes';
@@ -44,7 +44,7 @@ export const CourseRow = ({ course, within, isGrouped, onPress }: Props): ReactE
       type="requirement"
       id={course.id}
       color={subject?.color}
-      title={detailLine(subjectText(t, data, course), course.group)}
+      title={setText(t, data, [course])}
       detail={detailLine(
         (within !== 'class' || classIdsOf(course, []).length !== 1) && classes,
         (within !== 'teacher' || teacherIds.length > 1) && teachersText(t, data, course),

@@ -1,4 +1,4 @@
-import { classIdsOf, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
+import { classIdsOf, type Requirement, type SchoolData, shownGroup, teacherIdsOf } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 
 import { detailLine, namesOf } from './detailLine';
@@ -22,5 +22,5 @@ export const classesText = (t: TFunction, data: SchoolData, course: Requirement)
 export const setText = (t: TFunction, data: SchoolData, set: readonly Requirement[]): string =>
   detailLine(
     [...new Set(set.map((course) => subjectText(t, data, course)))].join(' / '),
-    set.flatMap(({ group }) => group || []).join(' / '),
+    set.flatMap((course) => shownGroup(course.group, subjectText(t, data, course)) ?? []).join(' / '),
   );

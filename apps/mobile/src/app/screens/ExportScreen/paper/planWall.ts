@@ -46,7 +46,7 @@ const namesOf = (t: TFunction, part: Part, type: Source['type']): string[] => {
   const listed = (names: string[]): string[] => (names.length > 2 ? [names[0]!, `+${names.length - 1}`] : names);
   return [
     part.subject?.name ?? t('lesson.deletedCourse'),
-    ...(part.group && part.group !== part.subject?.name ? [part.group] : []),
+    ...(part.group ? [part.group] : []),
     ...(['class', 'teacher', 'room'] as const).flatMap((other) => (other === type ? [] : listed(others[other]))),
   ];
 };
