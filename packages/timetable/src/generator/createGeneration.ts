@@ -9,7 +9,7 @@ import {
 import { createSearch } from './search';
 
 /** Leaves room for the piece of work that is under way, so that a slice ends within 12 ms. */
-const SLICE_MS = 6;
+const SLICE_MS = 4;
 
 export const createGeneration = (data: SchoolData, options: GenerationOptions): Generation => {
   const { clock, limitMs = TIME_LIMIT_MS } = options;

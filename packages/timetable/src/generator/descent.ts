@@ -1,9 +1,11 @@
 import { type Block, createTrail, type Mover, type Tally } from '../state';
 import type { Work } from '../work';
 import { createEjection } from './placing/ejection';
-import { STEPS_A_YIELD } from './placing/placing';
 import type { Bias } from './placing/pricing';
 import type { Run } from './run';
+
+const STEPS_A_YIELD = 25;
+const UNDONE_A_YIELD = 300;
 
 export type Descent = {
   /** Ejections so far, with one more for each trial. */
@@ -36,6 +38,7 @@ export const createDescent = ({ state, random, evictions }: Run, tally: Tally, b
       if (left === 0 || waiting.length === 0) break;
       ejection.run(1);
     }
+    for (; trail.mark() > mark + UNDONE_A_YIELD; yield) trail.undoTo(trail.mark() - UNDONE_A_YIELD);
     trail.undoTo(mark);
   }
 

@@ -21,7 +21,7 @@ export const ejectionSteps = ({ blocks }: State, attempt: number): number =>
 export const salvageSteps = (state: State, isHopeless: boolean): number =>
   isSmall(state) ? 60_000 : isHopeless ? 1_200_000 : 300_000;
 
-const POLISH = { aBlock: 5000, small: 900_000, usual: 2_400_000, most: 11_000_000, mostABlock: 20_000 };
+const POLISH = { aBlock: 5000, small: 750_000, usual: 2_400_000, most: 11_000_000, mostABlock: 20_000 };
 
 export const polishSteps = (state: State, isComplete: boolean): number => {
   const { length } = state.blocks;

@@ -12,8 +12,11 @@ const periodsOf = ({ length, kind }: Block): number => length * kind.bundle.cour
 const gapsOn = ({ busy }: State, { gapsAllowed, dayRow, open }: Holder, day: number): number =>
   gapsAllowed ? 0 : classGaps.count(busy[dayRow + day]!, 0, open[day]!);
 
-export const placedHours = ({ blocks }: State): number =>
-  blocks.reduce((hours, block) => (block.start === NONE ? hours : hours + periodsOf(block)), 0);
+export const placedHours = ({ school, blocks }: State): number => {
+  let hours = school.requiredHours;
+  for (let i = blocks.length - 1; i >= 0; i--) if (blocks[i]!.start === NONE) hours -= periodsOf(blocks[i]!);
+  return hours;
+};
 
 export const gapsOf = (state: State, schoolClass: Holder): number =>
   schoolClass.open.reduce((gaps, _, day) => gaps + gapsOn(state, schoolClass, day), 0);

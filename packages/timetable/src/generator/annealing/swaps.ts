@@ -1,5 +1,5 @@
 import { filled, type Holder, NONE } from '../../compile';
-import { type Block, holdersAt, type State, type Tally } from '../../state';
+import { type Block, fitsAt, holdersAt, type State, type Tally } from '../../state';
 import { type Effort, STEPS } from './effort';
 
 /**
@@ -24,7 +24,7 @@ export const createSwaps = (state: State, tally: Tally, effort: Effort): TrySwap
   const linkedAt = filled(blocks.length, 0);
   let stamp = 0;
 
-  /** Blocks that pick a room go last, when the named rooms are taken. Gives false if one finds none. */
+  /** Blocks that pick a room go last, when the named rooms are taken. Gives false if one lacks a room. */
   const putAll = (size: number): boolean => {
     let isPicking = false;
     for (let i = 0; i < size; i++) {
@@ -37,7 +37,7 @@ export const createSwaps = (state: State, tally: Tally, effort: Effort): TrySwap
       const block = links[i]!;
       if (block.start !== NONE) continue;
       const held = holdersAt(state, block, targets[i]!);
-      if (held === null) return false;
+      if (held === null || !fitsAt(state, block, targets[i]!, held)) return false;
       put(block, targets[i]!, held);
     }
     return true;

@@ -9,7 +9,7 @@ import type { Bias } from './pricing';
 import { createRefill, suitsRefilling } from './refill';
 
 const KINDS_A_YIELD = 200;
-export const STEPS_A_YIELD = 40;
+const STEPS_A_YIELD = 40;
 /** Where refilling suits, it takes turns with the ejections. */
 const REFILLS_A_YIELD = 1;
 
