@@ -4,8 +4,10 @@ const SLICE_MS = 20;
 /** Another request needs several turns of the event loop, and more the longer it has been kept waiting. */
 const RESTING_SHARE = 0.1;
 
-/** Between the steps of a large call: awaiting the result lets other requests in whenever a slice of time has passed. */
-export const createPause = (): (() => Promise<void>) => {
+/** Awaited between the steps of a large call, it lets other requests in whenever a slice of time has passed. */
+export type Pause = () => Promise<void>;
+
+export const createPause = (): Pause => {
   let sliceStart = performance.now();
   return async () => {
     const busyMs = performance.now() - sliceStart;

@@ -14,9 +14,14 @@ export const orRefusal = <Result>(act: () => Result): Result | Refusal => {
   try {
     return act();
   } catch (error) {
-    if (isRefusal(error)) return error;
-    throw error;
+    return keepRefusal(error);
   }
+};
+
+/** For a promise's `catch`: gives a refusal back as a value. */
+export const keepRefusal = (error: unknown): Refusal => {
+  if (isRefusal(error)) return error;
+  throw error;
 };
 
 export const storageFull = (): Refusal => refusal('storageFull', "The server's disk is full. Try again later.");

@@ -1,6 +1,7 @@
 import type { Session, User } from '@school-timetable/api';
 import { eq, sql } from 'drizzle-orm';
 
+import { batched } from '../database/batched';
 import type { Database } from '../database/database';
 import { sessions } from '../database/schema';
 import { type Refusal, refusal } from '../refusal';
@@ -25,11 +26,12 @@ export type Sessions = {
 };
 
 export const createSessions = (db: Database, now: Clock): Sessions => {
-  const find = db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt, isUnused: sessions.isUnused })
+  const findSessions = db
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')}::text[])`)
+    .prepare('find_sessions');
+  const find = batched('tokenHash', (tokenHashes) => findSessions.execute({ tokenHashes }));
   const nextExpiry = (): Date => new Date(now() + LIFETIME);
 
   return {
@@ -43,7 +45,7 @@ export const createSessions = (db: Database, now: Clock): Sessions => {
     identify: async (token) => {
       if (!token) throw signedOut();
       const tokenHash = digest(token);
-      const [session] = await find.execute({ tokenHash });
+      const [session] = await find(tokenHash);
       if (!session || session.expiresAt.getTime() <= now()) throw signedOut();
       if (!session.userId) throw accountDeleted();
       if (session.isUnused || session.expiresAt.getTime() < now() + LIFETIME - DAY) {

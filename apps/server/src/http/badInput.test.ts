@@ -82,6 +82,8 @@ test('bulk is refused before each of its faults is listed', async () => {
   for (const unavailable of [list({}, 200_000), list(9, 2_000_000)]) {
     await expect(owner.add('teacher', { unavailable })).rejects.toMatchObject({ status: 413 });
   }
+  const oddKeys = list({}).map((_, i) => ({ [`key${i}`]: 0 }));
+  await expect(owner.add('version', { lessons: oddKeys })).rejects.toMatchObject({ status: 413 });
   const punctuated = await owner.add('class', { name: `\\"${'['.repeat(36)}` });
   expect(await owner.stored(punctuated.id)).toEqual(punctuated);
 });

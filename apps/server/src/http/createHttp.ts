@@ -51,7 +51,10 @@ export const createHttp = (trustedProxies: string | undefined, log: Log): Fastif
     const fault = orRefusal(() => checkBody(body));
     if (fault) done(fault);
     else if (body.length === 0) done(null, undefined);
-    else void parseJson(request, body.toString(), (error, parsed) => void pause().then(() => done(error, parsed)));
+    else {
+      const finish = (error: Error | null, parsed?: unknown): void => void pause().then(() => done(error, parsed));
+      void pause().then(() => parseJson(request, body.toString(), finish));
+    }
   });
   return app;
 };

@@ -11,8 +11,8 @@ import {
 import { findRepeats } from '@school-timetable/timetable';
 
 import type { Entitlements } from '../billing/entitlements';
-import { createPause } from '../pause';
-import { invalid, isRefusal, orRefusal, type Refusal, refusal } from '../refusal';
+import { createPause, type Pause } from '../pause';
+import { invalid, isRefusal, keepRefusal, orRefusal, type Refusal, refusal } from '../refusal';
 import type { Clock } from '../time';
 import type { CheckedWrite } from './decide';
 import { createDraft, type Draft, type Stored } from './draft';
@@ -51,12 +51,12 @@ const checked = (write: Omit<Write, 'record'>, record: WrittenRecord | null): Ch
 });
 
 /** A write with a base comes from a device that holds the whole record, so fields of a later release are kept. */
-const checkedInSchool = (write: Write, schoolId: string, now: number): CheckedWrite => {
+const checkedInSchool = async (write: Write, schoolId: string, now: number, pause: Pause): Promise<CheckedWrite> => {
   const { type, id, base, updatedAt = new Date(now).toISOString() } = write;
   if (type === 'school' && id !== schoolId) throw invalid('id', 'differs from the one in the path');
   if (!write.record) return checked(write, null);
   const { schoolId: _, ...sent } = write.record as { schoolId?: unknown };
-  const record = parseRecord(type, { ...sent, id, schoolId, updatedAt });
+  const record = await parseRecord(type, { ...sent, id, schoolId, updatedAt }, pause);
   return checked(write, base === undefined ? record : { ...sent, ...record });
 };
 
@@ -144,6 +144,8 @@ export const createWrites = ({ table, history, entitlements, makeRoom, now }: Ne
     if (rows.length === 0) return { outcomes, revision: stored.account.revision };
     makeRoom(rows.reduce((bytes, row) => bytes + bytesOf(row), 0));
     const revision = await table.commit(commit);
+    // The embedded database works on this thread, and a large reply is still to come.
+    await pause();
     if (revision === undefined) return run(call);
     rows.forEach((row, i) => (row.revision = revision - rows.length + 1 + i));
     return { outcomes, revision };
@@ -157,9 +159,7 @@ export const createWrites = ({ table, history, entitlements, makeRoom, now }: Ne
 
   return {
     put: async (userId, type, fields) => {
-      const pause = createPause();
-      const record = parseRecord(type, fields);
-      await pause();
+      const record = await parseRecord(type, fields, createPause());
       const { id, updatedAt } = record;
       const schoolId = 'schoolId' in record ? record.schoolId : id;
       return (await runOne(userId, schoolId, checked({ type, id, updatedAt }, record))).json!;
@@ -173,7 +173,7 @@ export const createWrites = ({ table, history, entitlements, makeRoom, now }: Ne
       const pause = createPause();
       const entries: Entry[] = [];
       for (const write of writes) {
-        const entry = orRefusal(() => checkedInSchool(write, schoolId, now()));
+        const entry = await checkedInSchool(write, schoolId, now(), pause).catch(keepRefusal);
         entries.push(isRefusal(entry) ? { ...checked(write, null), fault: entry } : entry);
         await pause();
       }
