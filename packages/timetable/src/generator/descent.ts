@@ -22,10 +22,12 @@ export const createDescent = ({ state, random, evictions }: Run, tally: Tally, b
   const trail = createTrail(tally);
   const waiting: Block[] = [];
   const ejection = createEjection({ ...state, put: trail.put, lift: trail.lift }, waiting, evictions, random, bias);
+  let yieldAt = 0;
 
   function* trial(shake: (mover: Mover) => Block[], most: number): Work<void> {
     let least = tally.cost;
     let mark = 0;
+    descent.steps++;
     trail.forget();
     ejection.reset();
     waiting.push(...shake(trail));
@@ -34,9 +36,12 @@ export const createDescent = ({ state, random, evictions }: Run, tally: Tally, b
         least = tally.cost;
         mark = trail.mark();
       }
-      if (++descent.steps % STEPS_A_YIELD === 0) yield;
+      if (descent.steps >= yieldAt) {
+        yieldAt = descent.steps + STEPS_A_YIELD;
+        yield;
+      }
       if (left === 0 || waiting.length === 0) break;
-      ejection.run(1);
+      descent.steps += ejection.step();
     }
     for (; trail.mark() > mark + UNDONE_A_YIELD; yield) trail.undoTo(trail.mark() - UNDONE_A_YIELD);
     trail.undoTo(mark);

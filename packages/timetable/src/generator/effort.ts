@@ -1,4 +1,4 @@
-import type { State } from '../state';
+import type { Block, State } from '../state';
 
 // Effort is counted in steps, never in time, so a seed gives the same timetable on every device that finishes in time.
 // The figures keep a small school under two seconds, and the largest within the time limit, on an interpreter.
@@ -6,6 +6,9 @@ import type { State } from '../state';
 const SMALL_SCHOOL_CLASSES = 6;
 
 const isSmall = ({ school }: State): boolean => school.classes.length <= SMALL_SCHOOL_CLASSES;
+
+/** The steps that handling a block counts for: 1, and more for one of many holders. */
+export const effortOf = ({ held }: Block): number => 1 + (held.length >> 3);
 
 /** The first attempt, and three restarts. */
 export const ATTEMPTS = 4;

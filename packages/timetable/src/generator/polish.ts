@@ -12,8 +12,8 @@ const SPREAD = 0.006;
 /** Shares of the effort. The short round gives a good timetable early, and is all that an easy school needs. */
 const ROUNDS = [0.05, 0.95];
 /** The more steps a block there are, the hotter a round can start and still have time to cool. */
-const HEAT = { least: 0.6, stepsADegree: 3500, most: 6, cold: 0.25 };
-const EVICTION = 4;
+const HEAT = { least: 0.3, stepsADegree: 2500, most: 9, cold: 0.2 };
+const EVICTION = 7;
 
 /** Pass 3: anneals from the best timetable for the least discomfort, and ends on the best. */
 export function* polish(run: Run, onProgress: (fraction: number) => void): Work<void> {

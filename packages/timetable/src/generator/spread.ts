@@ -5,8 +5,8 @@ import { createDescent } from './descent';
 import type { Run } from './run';
 
 /** What a point of bunching weighs against evictions. */
-const BIAS = 15;
-const LONGEST_TRIAL = 600;
+const BIAS = 18;
+const LONGEST_TRIAL = 2000;
 const BLOCKS_A_YIELD = 100;
 
 /** Spreads the subjects of a complete timetable over the week, which annealing is slow to do in a tight school. */

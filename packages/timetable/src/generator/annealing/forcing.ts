@@ -1,11 +1,13 @@
 import { filled, type Holder, NONE } from '../../compile';
 import type { Random } from '../../random';
 import { type Block, createTrail, holdersAt, type State, type Tally } from '../../state';
+import { effortOf } from '../effort';
 import { type Effort, STEPS } from './effort';
 
+/** The most that a start can gain over the bunching of its day, at a guess. */
 const DAY_SLACK = 4;
-const MOST_MOVES = 10;
-const MOST_HOMELESS = 3;
+const MOST_MOVES = 16;
+const MOST_HOMELESS = 4;
 
 /** Keeps the change if it adds no more than `allowance` to the cost. `to` is an open start, or `NONE` for the cheapest. */
 export type TryForcing = (seed: Block, to: number, allowance: number) => boolean;
@@ -56,7 +58,9 @@ export const createForcing = (
     return true;
   };
 
-  const cheapestStart = ({ kind, length }: Block): number => {
+  const cheapestStart = (block: Block): number => {
+    const { kind, length } = block;
+    const aStart = STEPS.start * effortOf(block);
     const cells = grid;
     const { holders, number } = kind.bundle;
     const own = topics[number]!;
@@ -77,7 +81,7 @@ export const createForcing = (
         starts >>= 1, start++, periods <<= 1
       ) {
         if ((starts & 1) === 0) continue;
-        effort.steps += STEPS.start;
+        effort.steps += aStart;
         let price = dayPrice;
         let last: Block | null = null;
         for (let h = holders.length - 1; h >= 0; h--) {

@@ -1,5 +1,6 @@
 import { filled, type Holder, NONE } from '../../compile';
 import { type Block, fitsAt, holdersAt, type State, type Tally } from '../../state';
+import { effortOf } from '../effort';
 import { type Effort, STEPS } from './effort';
 
 /**
@@ -77,9 +78,9 @@ export const createSwaps = (state: State, tally: Tally, effort: Effort): TrySwap
     linked[seed.number] = mark;
 
     for (let i = 0; i < size; i++) {
-      effort.steps++;
       const block = chain[i]!;
       const { start: from, length, kind, held } = block;
+      effort.steps++;
       const fromDay = days[from]!;
       const toDay = daySum - fromDay;
       const to = mirror !== 0 ? mirror - from - length : fromDay === seedDay ? from + shift : from - shift;
@@ -92,6 +93,7 @@ export const createSwaps = (state: State, tally: Tally, effort: Effort): TrySwap
       const { bundle } = kind;
 
       const own = topics[bundle.number]!;
+      if (own.length > 1) effort.steps += effortOf(block) - 1;
       for (let t = own.length - 1; t >= 0; t--) {
         const topic = own[t]!;
         const there = topic.busy[toDay]!;

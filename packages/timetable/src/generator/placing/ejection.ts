@@ -1,6 +1,7 @@
 import { type Holder, NONE, slotsIn } from '../../compile';
 import type { Random } from '../../random';
 import { type Block, dayExcess, isOpenStart, limitsOf, periodsAt, type State, weekExcess } from '../../state';
+import { effortOf } from '../effort';
 import { createPressure } from './pressure';
 import { type Bias, createPricing, UNAFFORDABLE } from './pricing';
 import { isRagged, slackOf } from './reach';
@@ -10,8 +11,8 @@ import { createVictims } from './victims';
 const GAMBLE = { strain: 100, odds: 100 };
 
 export type Ejection = {
-  /** Takes up to this many steps, and stops when no block waits. */
-  run: (steps: number) => void;
+  /** Places the next block that waits, and gives the steps that this counts for. */
+  step: () => number;
   /** Blocks that left the queue, as they have no start beside the pinned ones. */
   stranded: Block[];
   /** Empties the queue, and unlearns what earlier steps taught. */
@@ -118,7 +119,7 @@ export const createEjection = (
     } else if (ragged[holder.number]) clear(holder, slot, width - (slot % width));
   };
 
-  const step = (block: Block): void => {
+  const place = (block: Block): void => {
     const sore = noteWait(block);
     let start = cheapestStart(block);
     if (start === NONE) return void stranded.push(block);
@@ -137,8 +138,10 @@ export const createEjection = (
       waiting.length = stranded.length = 0;
       pressure.reset();
     },
-    run: (steps) => {
-      for (; steps > 0 && waiting.length > 0; steps--) step(waiting.shift()!);
+    step: () => {
+      const block = waiting.shift()!;
+      place(block);
+      return effortOf(block);
     },
   };
 };

@@ -3,6 +3,9 @@ import type { Random } from '../../random';
 import { type Block, fitsAt, holdersAt, limitsOf, type State } from '../../state';
 import { drawShapes } from './reach';
 
+/** A block of more holders seldom has only one other in its way, or a free start. */
+const MOST_SHOVED = 8;
+
 /** Gives a function that puts a kind's blocks at free starts, a day apart, and sends those that find none to wait. */
 export const createFirstFit = (state: State, waiting: Block[], random: Random): ((kind: Kind) => void) => {
   const { school, blocks, firstBlock, grid, busy, put, lift } = state;
@@ -33,7 +36,7 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
         const start = day * width + FIRST[fits]!;
         if (shoved !== null) {
           const other = grid[shoved.slotRow + start]!;
-          if (other === null || other.isPinned || !fit(other, null)) continue;
+          if (other === null || other.isPinned || other.held.length > MOST_SHOVED || !fit(other, null)) continue;
         }
         const held = isPlain ? holders : holdersAt(state, block, start);
         if (held === null || !(isPlain || fitsAt(state, block, start, held))) continue;
@@ -50,7 +53,8 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
     for (let i = firstBlock[number]!, end = i + count; i < end; i++) {
       const block = blocks[i]!;
       if (block.isPinned || block.start !== NONE || fit(block, null)) continue;
-      if (!block.kind.bundle.holders.some((holder) => fit(block, holder))) waiting.push(block);
+      const { holders } = block.kind.bundle;
+      if (holders.length > MOST_SHOVED || !holders.some((holder) => fit(block, holder))) waiting.push(block);
     }
   };
 };

@@ -8,10 +8,8 @@ import { rankKinds } from './order';
 import type { Bias } from './pricing';
 import { createRefill, suitsRefilling } from './refill';
 
-const KINDS_A_YIELD = 200;
+const KINDS_A_YIELD = 80;
 const STEPS_A_YIELD = 40;
-/** Where refilling suits, it takes turns with the ejections. */
-const REFILLS_A_YIELD = 1;
 
 /** `stranded`: the only blocks left have no start beside the pinned ones. */
 export type Placing = 'complete' | 'stranded' | 'stuck';
@@ -45,8 +43,8 @@ export function* placeBlocks(
     const refill = suitsRefilling(school) ? createRefill(state, waiting, random) : null;
     for (let steps = 0; waiting.length > 0; steps += STEPS_A_YIELD) {
       if (!(yield* goOn(steps))) return ejection.stranded.length > 0 ? 'stranded' : 'stuck';
-      ejection.run(STEPS_A_YIELD);
-      for (let i = 0; refill && i < REFILLS_A_YIELD && waiting.length > 0 && ejection.stranded.length === 0; i++) {
+      for (let left = STEPS_A_YIELD; left > 0 && waiting.length > 0;) left -= ejection.step();
+      if (refill && waiting.length > 0 && ejection.stranded.length === 0) {
         yield;
         refill();
       }
