@@ -1,5 +1,4 @@
 import {
-  blockersAt,
   changesBetween,
   DISCOMFORT_NAMES,
   discomfortCases,
@@ -11,7 +10,7 @@ import {
   usableCells,
   verdictsFor,
 } from '@school-timetable/timetable';
-import { away, buildLesson, buildSchool, damagedTimetables } from '@school-timetable/timetable/testing';
+import { away, blockersAt, buildLesson, buildSchool, damagedTimetables } from '@school-timetable/timetable/testing';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 

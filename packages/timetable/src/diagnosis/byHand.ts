@@ -1,7 +1,7 @@
 // Whether one edit by hand would place a lesson or close a gap, and if not, what stops it.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../compile';
-import type { Cell } from '../entities/week';
+import type { Cell } from '../entities';
 import type { Conflict } from '../rules';
 import { blocksDuring, blocksOf, isFixed } from '../rules/blocks';
 import type { Board, BoardBlock } from '../rules/board';

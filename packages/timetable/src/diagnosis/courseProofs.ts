@@ -1,7 +1,8 @@
 // Lessons that have no place even in an empty timetable.
 import { type Course, wantedTwice } from '../compile';
-import { nameKey } from '../entities/names';
+import { nameKey } from '../entities';
 import { groupBy } from '../groupBy';
+import { viewOf } from '../rules/holders';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
 import type { Proof } from './proof';
@@ -32,8 +33,8 @@ export function* proveCourses({ school, ofBundle, pace }: Survey): Work<Proof[]>
     const [holder] = wantedTwice(courses);
     if (withoutRoom.length > 0) roomless.push(...withoutRoom);
     else if (holder) {
-      const argument = { holder: { type: holder.type, id: holder.id }, needed: 2, available: 1 };
-      proofs.push(conclude({ kind: 'wantedTwice', ...argument }, kinds, hours * courses.length));
+      const argument = { kind: 'wantedTwice', holder: viewOf(holder), needed: 2, available: 1 } as const;
+      proofs.push(conclude(argument, kinds, hours * courses.length));
     } else {
       for (const alike of groupBy(kinds, (kind) => !hasStart(kind) && (kind.fixedAt ? 'fixed' : 'free')).values()) {
         if (hasStart(alike[0]!)) continue;

@@ -1,6 +1,6 @@
 // Classes or teachers that must all be busy in one period, and lack the teachers, rooms or classes for it.
 import type { Bundle, Holder } from '../compile';
-import type { HolderType } from '../entities/records';
+import type { HolderType } from '../entities';
 import type { Work } from '../work';
 import { periodsToFill } from './classProofs';
 import { poolsOf } from './crowdProofs';

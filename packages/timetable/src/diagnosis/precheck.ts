@@ -1,7 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { compile, COUNT, countAll, type Holder } from '../compile';
-import { findTogetherMismatches, type TogetherMismatch } from '../entities/integrity';
-import type { SchoolData } from '../entities/records';
+import { findTogetherMismatches, type SchoolData, type TogetherMismatch } from '../entities';
 import { sumOfLargest } from './lists';
 
 /** A fault in the school's data that stops generation. */

@@ -1,5 +1,4 @@
-import type { HolderType, RecordRef } from '../entities/records';
-import type { Cell } from '../entities/week';
+import type { Cell, HolderType, RecordRef } from '../entities';
 
 /** How many periods, summed over courses, no timetable can place, at the least. */
 export type Shortfall = {

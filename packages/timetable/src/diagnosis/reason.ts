@@ -1,11 +1,10 @@
-import type { HolderType, RecordRef } from '../entities/records';
-import type { Cell } from '../entities/week';
-import type { Conflict } from '../rules';
+import type { Cell } from '../entities';
+import type { Conflict, View } from '../rules';
 import type { Blocker } from './precheck';
 import type { SetTime } from './proof';
 
 /** A record that the search fought over, and how many evictions it caused. */
-export type Bottleneck = RecordRef<HolderType> & { evictions: number };
+export type Bottleneck = View & { evictions: number };
 
 /** What the school's data or the search has to say, when no simple edit would help. */
 export type Cause =

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { blockersAt } from '../editing';
 import { lengthsOf, usableCells } from '../entities';
 import { createRandom } from '../random';
 import { inspect } from '../rules';
 import { boardOf } from '../rules/board';
 import {
+  blockersAt,
   buildLesson,
   buildSchool,
   crampedSchools,

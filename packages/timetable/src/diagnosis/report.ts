@@ -1,6 +1,5 @@
 import type { Bundle, Holder } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson, ReportSummary } from '../entities/version';
+import type { Lesson, ReportSummary, SchoolData } from '../entities';
 import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules';
 import { blocksOf, hoursIn, isPinned } from '../rules/blocks';
 import { boardOf } from '../rules/board';

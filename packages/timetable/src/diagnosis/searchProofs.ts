@@ -1,6 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Compiled, compileInSlices, type Holder } from '../compile';
-import type { SchoolData } from '../entities/records';
+import type { SchoolData } from '../entities';
 import type { Work } from '../work';
 import { proveClasses } from './classProofs';
 import { proveCourses } from './courseProofs';

@@ -13,7 +13,7 @@ export const createPace = (): Pace => {
 };
 
 /** Wants `count` different places out of `options`. */
-export type Claim<Place> = { count: number; options: readonly Place[] };
+type Claim<Place> = { count: number; options: readonly Place[] };
 
 /** Claims that together get `missing` fewer places than they want, however the places are shared out. */
 export type Shortage<Item> = { claims: Item[]; missing: number };

@@ -1,5 +1,5 @@
 import { type Compiled, filled, type Holder, type Kind, slotAt, slotsIn } from '../compile';
-import type { Cell } from '../entities/week';
+import type { Cell } from '../entities';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
 import type { Argument, Proof, SetTime } from './proof';

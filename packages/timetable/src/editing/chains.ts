@@ -1,12 +1,10 @@
 import { type Bundle, filled, type Holder, NONE, slotAt, slotsIn } from '../compile';
-import { lengthOf } from '../entities/courses';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import { type Cell, lengthOf } from '../entities';
 import { isFixed } from '../rules/blocks';
-import { type Board, type BoardBlock, boardOf } from '../rules/board';
+import type { Board, BoardBlock } from '../rules/board';
 import { uncountedOf } from '../rules/findConflicts';
 import { holderOf, type View } from '../rules/holders';
+import { onBoard } from '../rules/onBoard';
 import { classGapsIn, readingsOf } from '../rules/readings';
 import { type Arrival, tryChange } from '../rules/trial';
 import { type Block, createTrail, type Loaded, loadLessons, roomsOf, waitingBlock } from '../state';
@@ -143,8 +141,7 @@ const candidatesFor = (board: Board, goal: ChainGoal): Candidate[] => {
  * Up to three of the shortest chains that break no rule, open no new gap and move no other pinned or fixed lesson, best
  * first. Only the block that was asked for is pinned by them.
  */
-export function* findChains(data: SchoolData, lessons: readonly Lesson[], goal: ChainGoal): Work<Edit[]> {
-  const board = boardOf(data, lessons);
+export const findChains = onBoard(function* (board, goal: ChainGoal): Work<Edit[]> {
   const { school } = board;
   const slot = goal.cell ? slotAt(school.slots, goal.cell) : NONE;
   if ((goal.cell && slot === NONE) || school.kinds.length === 0) return [];
@@ -162,4 +159,4 @@ export function* findChains(data: SchoolData, lessons: readonly Lesson[], goal: 
   if ((tolerated[key]! & bit) === 0) return [];
   tolerated[key]! &= ~bit;
   return yield* findShortest(loaded, [{ request: null, classes: [holder], tolerated, from: [] }]);
-}
+});

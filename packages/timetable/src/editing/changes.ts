@@ -1,6 +1,5 @@
 import { compile, type Course, type Holder } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
+import type { Lesson, SchoolData } from '../entities';
 import { holderOf, holdersOfLesson } from '../rules/holders';
 import { isPinning, type Move, movesBetween } from './moves';
 

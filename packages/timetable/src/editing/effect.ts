@@ -1,9 +1,9 @@
 import { countAll, type Holder, NONE, type Topic } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
+import type { Lesson } from '../entities';
 import { isPinned } from '../rules/blocks';
 import { type Board, boardOf } from '../rules/board';
 import { isRoomTooSmall } from '../rules/breaches';
+import { onBoard } from '../rules/onBoard';
 import { classGapsIn, type Discomfort, discomfortIn, type Reading, readingsOf, readTerms } from '../rules/readings';
 import { duringTrial, type Trial } from '../rules/trial';
 import { type Move, movesBetween, movesTo } from './moves';
@@ -38,10 +38,9 @@ const effectOf = ({ school }: Board, before: Reading[], after: Reading[], moves:
     pinsMoved: 0,
   });
 
-export const effectBetween = (data: SchoolData, before: readonly Lesson[], after: readonly Lesson[]): Effect => {
-  const board = boardOf(data, before);
-  return effectOf(board, readingsOf(board), readingsOf(boardOf(data, after)), movesBetween(before, after));
-};
+export const effectBetween = onBoard((board, after: readonly Lesson[]): Effect =>
+  effectOf(board, readingsOf(board), readingsOf(boardOf(board.school.data, after)), movesBetween(board.lessons, after)),
+);
 
 /** The moves and the effect of a legal trial. It reads only the weeks that the trial touches. */
 export const toEdit = (trial: Trial): Edit => {

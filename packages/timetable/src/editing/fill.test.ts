@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { inspect } from '../rules';
-import { buildLesson, buildSchool } from '../testing';
-import { blockersAt, fillList, verdictsForUnplaced } from './fill';
+import { blockersAt, buildLesson, buildSchool } from '../testing';
+import { fillList, verdictsForUnplaced } from './fill';
 import { applyMoves } from './moves';
 import { waitingIn } from './waiting';
 

@@ -1,11 +1,9 @@
 import type { Holder } from '../compile';
-import { lengthOf } from '../entities/courses';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import { type Cell, usableCells } from '../entities/week';
-import { type Board, boardOf } from '../rules/board';
+import { type Cell, lengthOf, type Lesson, usableCells } from '../entities';
+import type { Board } from '../rules/board';
 import type { Conflict } from '../rules/conflict';
 import { holderOf, type View } from '../rules/holders';
+import { onBoard } from '../rules/onBoard';
 import { type Trial, tryChange } from '../rules/trial';
 import { compareEffects, type Edit, toEdit } from './effect';
 import { type Verdict, verdictOn } from './verdicts';
@@ -19,7 +17,7 @@ export type FillList = {
 };
 
 /** In a room's view, the lesson goes in that room. */
-const tryPlacing = (board: Board, wanted: Wanted, cell: Cell, shown?: Holder): Trial => {
+export const tryPlacing = (board: Board, wanted: Wanted, cell: Cell, shown?: Holder): Trial => {
   const bundle = bundleOf(board, wanted)!;
   return tryChange(board, [{ ...byHand(board, bundle, lengthOf(wanted), cell), rooms: roomsWith(bundle, shown) }]);
 };
@@ -28,8 +26,7 @@ const tryPlacing = (board: Board, wanted: Wanted, cell: Cell, shown?: Holder): T
 export const startsOver = ({ day, period }: Cell, length: number): Cell[] =>
   Array.from({ length: Math.max(1, Math.min(length, period)) }, (_, i) => ({ day, period: period - i }));
 
-export const fillList = (data: SchoolData, lessons: readonly Lesson[], view: View, cell: Cell): FillList => {
-  const board = boardOf(data, lessons);
+export const fillList = onBoard((board, view: View, cell: Cell): FillList => {
   const holder = holderOf(board.school, view);
   const list: FillList = { options: [], blocked: [] };
   for (const waiting of waitingFor(board, holder)) {
@@ -44,16 +41,11 @@ export const fillList = (data: SchoolData, lessons: readonly Lesson[], view: Vie
   }
   list.options.sort((a, b) => compareEffects(a.edit.effect, b.edit.effect) || b.count * b.length - a.count * a.length);
   return list;
-};
-
-/** What stops one more lesson of a course from starting in a cell; nothing when it can. */
-export const blockersAt = (data: SchoolData, lessons: readonly Lesson[], wanted: Wanted, cell: Cell): Conflict[] =>
-  tryPlacing(boardOf(data, lessons), wanted, cell).conflicts;
+});
 
 /** Where an unplaced lesson can start: a verdict on every usable cell, or none when no such lesson is left to place. */
-export const verdictsForUnplaced = (data: SchoolData, lessons: readonly Lesson[], wanted: Wanted): Verdict[] => {
-  const board = boardOf(data, lessons);
+export const verdictsForUnplaced = onBoard((board, wanted: Wanted): Verdict[] => {
   const bundle = bundleOf(board, wanted);
   if (!bundle || !isWaiting(board, bundle, lengthOf(wanted))) return [];
-  return usableCells(data.school).map((cell) => verdictOn(tryPlacing(board, wanted, cell), cell));
-};
+  return usableCells(board.school.data.school).map((cell) => verdictOn(tryPlacing(board, wanted, cell), cell));
+});

@@ -1,13 +1,11 @@
 import { COUNT, type Holder, NONE, slotAt } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import type { Cell } from '../entities';
 import { blocksOf, hoursIn } from '../rules/blocks';
-import { boardOf } from '../rules/board';
 import { weeklyBreach } from '../rules/breaches';
+import { onBoard } from '../rules/onBoard';
 import { limitBreaches } from '../rules/trial';
 
-export type FreeTeacher = {
+type FreeTeacher = {
   id: string;
   /** Above 0 for one who is in school that day. */
   hoursThatDay: number;
@@ -19,8 +17,7 @@ export type FreeTeacher = {
 export type Free = { teachers: FreeTeacher[]; rooms: string[]; classes: string[] };
 
 /** Teachers who are in school that day come first, and of those the ones with a lesson nearest to the period. */
-export const freeAt = (data: SchoolData, lessons: readonly Lesson[], cell: Cell): Free => {
-  const board = boardOf(data, lessons);
+export const freeAt = onBoard((board, cell: Cell): Free => {
   const { school, busy } = board;
   const slot = slotAt(school.slots, cell);
   if (slot === NONE) return { teachers: [], rooms: [], classes: [] };
@@ -46,4 +43,4 @@ export const freeAt = (data: SchoolData, lessons: readonly Lesson[], cell: Cell)
     .map(describe);
   const idsOf = (holders: Holder[]): string[] => holders.filter(isFree).map(({ id }) => id);
   return { teachers, rooms: idsOf(school.rooms), classes: idsOf(school.classes) };
-};
+});

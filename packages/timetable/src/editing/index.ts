@@ -1,7 +1,7 @@
 export * from './chains';
 export * from './changes';
 export { compareEffects, type Edit, type Effect, effectBetween } from './effect';
-export { blockersAt, type FillList, fillList, verdictsForUnplaced } from './fill';
+export { type FillList, fillList, verdictsForUnplaced } from './fill';
 export * from './freeAt';
 export * from './history';
 export * from './inPlace';

@@ -1,7 +1,5 @@
 import { compile } from '../compile';
-import { lengthOf } from '../entities/courses';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
+import { lengthOf, type Lesson, type SchoolData } from '../entities';
 import { groupBy } from '../groupBy';
 import { isSameCell } from '../rules/blocks';
 

@@ -1,12 +1,11 @@
 import { NONE } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import { type Cell, usableCells } from '../entities/week';
+import { type Cell, usableCells } from '../entities';
 import { blocksDuring, blocksOf, isSameCell, overlaps } from '../rules/blocks';
-import { blockAtCell, type Board, type BoardBlock, boardOf } from '../rules/board';
+import { blockAtCell, type Board, type BoardBlock } from '../rules/board';
 import { type Conflict, toConflict } from '../rules/conflict';
 import { holderOf, type View } from '../rules/holders';
 import { conflictsOfBlock } from '../rules/inspect';
+import { onBoard } from '../rules/onBoard';
 import { type Arrival, type Trial, tryChange } from '../rules/trial';
 import { type Edit, toEdit } from './effect';
 import { byHand } from './waiting';
@@ -110,5 +109,6 @@ const judge = (board: Board, index: number, view: View, cell: Cell): Verdict => 
 };
 
 /** The verdict on moving the block of the lesson at `index` to start in each usable cell. */
-export const verdictsFor = (data: SchoolData, lessons: readonly Lesson[], index: number, view: View): Verdict[] =>
-  usableCells(data.school).map((cell) => judge(boardOf(data, lessons), index, view, cell));
+export const verdictsFor = onBoard((board, index: number, view: View): Verdict[] =>
+  usableCells(board.school.data.school).map((cell) => judge(board, index, view, cell)),
+);

@@ -1,6 +1,4 @@
-import type { SchoolData } from '../entities/records';
-import type { TimetableVersion } from '../entities/version';
-import { weekOf } from '../entities/week';
+import { type SchoolData, type TimetableVersion, weekOf } from '../entities';
 import type { Conflict } from '../rules/conflict';
 import { inspect } from '../rules/inspect';
 import { applyMoves, isPinning, isSameLesson, type Move } from './moves';

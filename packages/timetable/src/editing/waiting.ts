@@ -1,14 +1,13 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import type { Bundle, Holder } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import type { Cell } from '../entities';
 import { blocksOf, hoursIn, isFixed, isSameCell, overlaps } from '../rules/blocks';
-import { blockAtCell, type Board, type BoardBlock, boardOf, hasLesson } from '../rules/board';
+import { blockAtCell, type Board, type BoardBlock, hasLesson } from '../rules/board';
 import { type Left, leftToPlace } from '../rules/breaches';
 import { uncountedOf } from '../rules/findConflicts';
 import { holderOf, type View } from '../rules/holders';
 import { inspectBoard } from '../rules/inspect';
+import { onBoard } from '../rules/onBoard';
 import type { Arrival } from '../rules/trial';
 
 /** A lesson to place, with all that run together with it. Its length is 1 when absent. */
@@ -45,10 +44,9 @@ export const waitingFor = (board: Board, holder: Holder | undefined): Waiting[] 
 };
 
 /** What is left to place in one view's week or, without a view, in the whole school. */
-export const waitingIn = (data: SchoolData, lessons: readonly Lesson[], view?: View): Waiting[] => {
-  const board = boardOf(data, lessons);
-  return view ? waitingFor(board, holderOf(board.school, view)) : [...waitingOf(board).values()].flat();
-};
+export const waitingIn = onBoard((board, view?: View): Waiting[] =>
+  view ? waitingFor(board, holderOf(board.school, view)) : [...waitingOf(board).values()].flat(),
+);
 
 export const isWaiting = (board: Board, bundle: Bundle, length: number): boolean =>
   (waitingOf(board).get(bundle) ?? []).some((waiting) => waiting.length === length);

@@ -1,20 +1,29 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { freeBetween, type Holder, NONE } from '../compile';
-import { shownGroup } from '../entities/names';
-import type { HolderType, Room, SchoolClass, SchoolData, Subject, Teacher } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import { type Cell, type CellKind, cellKind } from '../entities/week';
+import {
+  type Cell,
+  type CellKind,
+  cellKind,
+  type HolderType,
+  type Lesson,
+  type Room,
+  type SchoolClass,
+  shownGroup,
+  type Subject,
+  type Teacher,
+} from '../entities';
 import { groupBy, groupByEach } from '../groupBy';
 import { blocksOf, isFixed, isPinned, lessonsHolding } from '../rules/blocks';
-import { type Board, type BoardBlock, boardOf } from '../rules/board';
+import type { Board, BoardBlock } from '../rules/board';
 import { isRoomTooSmall } from '../rules/breaches';
 import type { Conflict } from '../rules/conflict';
 import { holderOf, holdersOfLesson, type View, viewOf } from '../rules/holders';
 import { conflictsOfBlock, inspectBoard } from '../rules/inspect';
+import { onBoard } from '../rules/onBoard';
 import { type Waiting, waitingFor } from './waiting';
 
 /** One course's lesson in a block. Records that were deleted are null, or left out. */
-export type ShownLesson = {
+type ShownLesson = {
   index: number;
   lesson: Lesson;
   subject: Subject | null;
@@ -110,10 +119,7 @@ const showBlock = (board: Board, block: BoardBlock, holder: Holder): ShownBlock 
 };
 
 /** The block of the lesson at `index`, with all its parts. */
-export const blockAt = (data: SchoolData, lessons: readonly Lesson[], index: number): ShownBlock => {
-  const board = boardOf(data, lessons);
-  return wholeBlocksOf(board)(board.blockOf[index]!);
-};
+export const blockAt = onBoard((board, index: number): ShownBlock => wholeBlocksOf(board)(board.blockOf[index]!));
 
 const emptySlotsOf = cachedByIdentity((board: Board) => groupBy(inspectBoard(board).emptySlots, (at) => at.classId));
 
@@ -143,8 +149,7 @@ const conflictsByHolder = cachedByIdentity((board: Board): Map<Holder, Conflict[
 });
 
 /** All that the grid of one class, teacher or room shows. After the first, a view costs only its own lessons. */
-export const weekView = (data: SchoolData, lessons: readonly Lesson[], view: View): WeekView => {
-  const board = boardOf(data, lessons);
+export const weekView = onBoard((board, view: View): WeekView => {
   const holder = holderOf(board.school, view);
   const blocks = holder
     ? [...blocksOf(board, holder)].sort((a, b) => a.day - b.day || a.cell.period - b.cell.period)
@@ -157,23 +162,22 @@ export const weekView = (data: SchoolData, lessons: readonly Lesson[], view: Vie
     conflicts: (holder && conflictsByHolder(board).get(holder)) ?? [],
     waiting: waitingFor(board, holder),
   };
-};
+});
 
 /** By id, for the classes, teachers or rooms that have any: the conflicts in their weeks, and a class's empty slots. */
-export const troubleByView = (data: SchoolData, lessons: readonly Lesson[], type: HolderType): Map<string, Trouble> => {
-  const board = boardOf(data, lessons);
+export const troubleByView = onBoard((board, type: HolderType): Map<string, Trouble> => {
   const { emptySlotsOfClass } = inspectBoard(board);
   const troubles = [...board.school.holderById[type]].map(([id, holder]): [string, Trouble] => {
     const conflicts = conflictsByHolder(board).get(holder)?.length ?? 0;
     return [id, { conflicts, emptySlots: (type === 'class' && emptySlotsOfClass.get(id)) || 0 }];
   });
   return new Map(troubles.filter(([, { conflicts, emptySlots }]) => conflicts + emptySlots > 0));
-};
+});
 
 /** Where to look for a conflict: at a record at fault if its week shows the conflict, else at the first lesson's. */
-export const viewOfConflict = (data: SchoolData, lessons: readonly Lesson[], conflict: Conflict): View | null => {
-  const { held } = boardOf(data, lessons).blockOf[conflict.lessons[0]!]!;
+export const viewOfConflict = onBoard((board, conflict: Conflict): View | null => {
+  const { held } = board.blockOf[conflict.lessons[0]!]!;
   const atFault = 'classIds' in conflict ? { type: 'class', id: conflict.classIds[0] } : conflict.records[0];
   const holder = held.find(({ type, id }) => type === atFault?.type && id === atFault.id) ?? held[0];
   return holder ? viewOf(holder) : null;
-};
+});

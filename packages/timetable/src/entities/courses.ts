@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { FixedTime, Requirement } from './records';
 
 type Split = { weeklyHours: number; longLessons?: readonly number[] | undefined };
@@ -33,14 +34,9 @@ export const fixedTimesOf = (courses: readonly Requirement[]): FixedTime[] =>
   distinctTimes(courses.flatMap((course) => course.fixed ?? []));
 
 /** Each list holds courses that run together, or one that runs alone. */
-export const groupTogether = <Course extends Requirement>(courses: readonly Course[]): Course[][] => {
-  const sets = new Map<string | Course, Course[]>();
-  for (const course of courses) {
-    const key = course.togetherId || course;
-    if (!sets.get(key)?.push(course)) sets.set(key, [course]);
-  }
-  return [...sets.values()];
-};
+export const groupTogether = <Course extends Requirement>(courses: readonly Course[]): Course[][] => [
+  ...groupBy(courses, (course) => course.togetherId || course).values(),
+];
 
 export const SPLIT_FAULTS = {
   longLessonsOverHours: 'take more hours than the course has',

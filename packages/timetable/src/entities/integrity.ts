@@ -1,9 +1,9 @@
 import { findSplitFault, fixedTimesOf, lengthsOf } from './courses';
 import { nameKey } from './names';
-import type { Requirement, SchoolData } from './records';
+import { LIST_OF, type Requirement, type SchoolData } from './records';
 
 /** `position` is the later record's place in the list, `firstPosition` that of the one it repeats. */
-export type Repeat = { position: number; firstPosition: number };
+type Repeat = { position: number; firstPosition: number };
 
 export const findRepeats = (keys: readonly string[]): Repeat[] => {
   if (new Set(keys).size === keys.length) return [];
@@ -41,22 +41,15 @@ export const referencesOf = (course: Requirement): Reference[] =>
   );
 
 /** The requirement at `position` points at a record that is not there. */
-export type DanglingReference = Reference & { position: number };
+type DanglingReference = Reference & { position: number };
 
 export const findDanglingReferences = (data: Omit<SchoolData, 'school'>): DanglingReference[] => {
-  const idsOf = (records: readonly { id: string }[]): Set<string> => new Set(records.map((record) => record.id));
-  const known = {
-    class: idsOf(data.classes),
-    subject: idsOf(data.subjects),
-    teacher: idsOf(data.teachers),
-    room: idsOf(data.rooms),
-  };
   const { requirements } = data;
   const dangling: DanglingReference[] = [];
   // Field by field, which is several times as fast as `referencesOf` on an interpreter.
   for (const field of REFERENCE_FIELDS) {
     const type = COURSE_REFERENCES[field];
-    const ids = known[type];
+    const ids = new Set(data[LIST_OF[type]].map((record) => record.id));
     for (let position = 0; position < requirements.length; position++) {
       const named = requirements[position]![field];
       if (!named || ids.has(named as string)) continue;

@@ -75,15 +75,13 @@ const fixedTimeSchema = cellSchema.extend({ length: lessonLengthSchema.optional(
 /** Stands for a `classId` that was left out, which only a common course may do. No id is empty. */
 const LEFT_OUT = '';
 
+/** Their keys are in the `params.fault` of a validation issue, for wording in the user's language. */
 const COURSE_FAULTS = {
   classLeftOut: 'must name a class, or be null for a course without one',
   commonWithClass: 'must be null for a common course',
   nobody: 'must name a teacher when the course has no class',
   ...SPLIT_FAULTS,
 };
-
-/** Found in the `params.fault` of a validation issue, for wording in the user's language. */
-export type CourseFault = keyof typeof COURSE_FAULTS;
 
 /** A course whose references have the form of `reference`. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the course's type is inferred from this
@@ -106,7 +104,7 @@ export const requirementSchemaWith = (reference: z.ZodType<string, string>) =>
       fixed: z.array(fixedTimeSchema).max(MAX_REQUIREMENT_HOURS).optional(),
     })
     .check(({ value: course, issues }) => {
-      const refuse = (field: keyof typeof course, fault: CourseFault): unknown =>
+      const refuse = (field: keyof typeof course, fault: keyof typeof COURSE_FAULTS): unknown =>
         issues.push({ code: 'custom', input: course, path: [field], message: COURSE_FAULTS[fault], params: { fault } });
 
       if (course.isCommon) {

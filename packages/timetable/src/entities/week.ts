@@ -3,7 +3,7 @@ import * as z from 'zod';
 export const DAYS_A_WEEK = 7;
 export const LAST_DAY = DAYS_A_WEEK - 1;
 export const MAX_PERIODS = 12;
-export const MAX_PAUSE_MINUTES = 240;
+const MAX_PAUSE_MINUTES = 240;
 const MINUTES_A_DAY = 24 * 60;
 
 export const daySchema = z.int().min(0).max(LAST_DAY);
@@ -116,6 +116,7 @@ export const periodTimes = (week: Week, period: number, day?: number): { start: 
   return { start: clockTime(start), end: clockTime(end) };
 };
 
+/** Their keys are in the `params.fault` of a validation issue, for wording in the user's language. */
 const WEEK_FAULTS = {
   lunchOutsideDay: 'comes after the last period of the day',
   halfDayTooLong: 'has a half day that ends after the last period of the day',
@@ -126,12 +127,9 @@ const WEEK_FAULTS = {
   noUsableSlot: 'leaves no period for lessons',
 };
 
-/** Found in the `params.fault` of a validation issue, for wording in the user's language. */
-export type WeekFault = keyof typeof WEEK_FAULTS;
-
 /** The rules between a week's fields, for `superRefine` on any schema built from `weekShape`. */
 export const refineWeek = (week: Week, context: z.RefinementCtx): void => {
-  const refuse = (field: keyof Week, fault: WeekFault): void =>
+  const refuse = (field: keyof Week, fault: keyof typeof WEEK_FAULTS): void =>
     context.addIssue({ code: 'custom', path: [field], message: WEEK_FAULTS[fault], params: { fault } });
 
   if ((week.lunchPeriod ?? 0) > week.periodsPerDay) refuse('lunchPeriod', 'lunchOutsideDay');

@@ -1,3 +1,4 @@
+import { COURSE_REFERENCES, type Reference } from './integrity';
 import type { RecordType, Requirement, SchoolData } from './records';
 import type { TimetableVersion } from './version';
 
@@ -6,21 +7,16 @@ export type IdType = RecordType | 'version';
 /** The id that takes another's place, for copying a school or a part of one. */
 export type IdOf = (type: IdType, id: string) => string;
 
-type References = Pick<Requirement, 'classId' | 'subjectId' | 'teacherId'> &
-  Partial<Pick<Requirement, 'roomId' | 'sharedWith' | 'coTeacherIds'>>;
-
 /** Its own id stays. */
-export const courseWithIds = <Course extends References>(course: Course, of: IdOf): Course => {
-  const { classId, subjectId, teacherId, roomId, sharedWith, coTeacherIds } = course;
-  return {
-    ...course,
-    classId: classId && of('class', classId),
-    subjectId: of('subject', subjectId),
-    teacherId: teacherId && of('teacher', teacherId),
-    ...(roomId && { roomId: of('room', roomId) }),
-    ...(sharedWith && { sharedWith: sharedWith.map((id) => of('class', id)) }),
-    ...(coTeacherIds && { coTeacherIds: coTeacherIds.map((id) => of('teacher', id)) }),
-  };
+export const courseWithIds = <Course extends Partial<Pick<Requirement, Reference['field']>>>(
+  course: Course,
+  of: IdOf,
+): Course => {
+  const renamed = Object.entries(COURSE_REFERENCES).flatMap(([field, type]) => {
+    const named = course[field as Reference['field']];
+    return named ? [[field, typeof named === 'string' ? of(type, named) : named.map((id) => of(type, id))]] : [];
+  });
+  return { ...course, ...Object.fromEntries(renamed) };
 };
 
 export const dataWithIds = (data: SchoolData, of: IdOf): SchoolData => {

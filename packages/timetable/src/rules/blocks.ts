@@ -1,7 +1,7 @@
 // Questions about a board's blocks.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, filled, type Holder, NONE } from '../compile';
-import type { Cell } from '../entities/week';
+import type { Cell } from '../entities';
 import type { Board, BoardBlock } from './board';
 import { holdersOfLesson } from './holders';
 

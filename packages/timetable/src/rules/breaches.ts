@@ -1,7 +1,5 @@
 import { type Bundle, type Compiled, type Course, type Holder, startsIn } from '../compile';
-import { nameKey } from '../entities/names';
-import type { Lesson } from '../entities/version';
-import { type Cell, cellKind } from '../entities/week';
+import { type Cell, cellKind, type Lesson, nameKey } from '../entities';
 import { groupBy } from '../groupBy';
 import type { LimitName } from '../terms';
 import { isFixed, isSameCell } from './blocks';

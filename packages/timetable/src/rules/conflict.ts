@@ -1,6 +1,5 @@
 import type { Holder } from '../compile';
-import type { RecordRef } from '../entities/records';
-import type { Cell } from '../entities/week';
+import type { Cell, RecordRef } from '../entities';
 import type { LimitName } from '../terms';
 import type { View } from './holders';
 

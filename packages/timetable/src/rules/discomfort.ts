@@ -1,13 +1,12 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { NONE, slotsIn } from '../compile';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import type { Cell } from '../entities';
 import { groupBy } from '../groupBy';
 import type { DiscomfortName } from '../terms';
-import { type Board, boardOf } from './board';
+import type { Board } from './board';
 import { isRoomTooSmall } from './breaches';
 import { type View, viewOf } from './holders';
+import { onBoard } from './onBoard';
 import { DISCOMFORT_NAMES, type Reading, readingsOf } from './readings';
 
 /** What one term counts for a class, a teacher or one of a class's subjects, on one day or in the week. */
@@ -59,7 +58,7 @@ const casesOf = cachedByIdentity((board: Board) => {
 });
 
 /** By term, in the order of the school's classes or teachers. */
-export const discomfortCases = (data: SchoolData, lessons: readonly Lesson[]): Cases => casesOf(boardOf(data, lessons));
+export const discomfortCases = onBoard(casesOf);
 
 export const findSmallRooms = ({ school, lessons }: Board): SmallRoom[] => {
   if (school.rooms.every(({ seats }) => seats === Infinity)) return [];

@@ -1,6 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Course, firstOf, type Holder, lastOf, NONE } from '../compile';
-import { type Cell, placeInWeek } from '../entities/week';
+import { type Cell, placeInWeek } from '../entities';
 import { loadLessons } from '../state';
 import { isLimit } from '../terms';
 import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding } from './blocks';

@@ -1,8 +1,7 @@
 import type { Compiled, Holder } from '../compile';
-import type { HolderType, RecordRef } from '../entities/records';
-import type { Lesson } from '../entities/version';
+import type { HolderType, Lesson, RecordRef } from '../entities';
 
-/** The class, teacher or room whose week is on screen. */
+/** Names a class, teacher or room, such as the one whose week is on screen. */
 export type View = RecordRef<HolderType>;
 
 export const viewOf = ({ type, id }: Holder): View => ({ type, id });

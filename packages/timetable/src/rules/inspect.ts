@@ -1,14 +1,12 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
-import { lengthOf } from '../entities/courses';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import { type Cell, lengthOf } from '../entities';
 import { groupBy, groupByEach } from '../groupBy';
-import { type Board, type BoardBlock, boardOf } from './board';
+import type { Board, BoardBlock } from './board';
 import type { Conflict } from './conflict';
 import { findSmallRooms, type SmallRoom } from './discomfort';
 import { conflictsOf, uncountedOf } from './findConflicts';
+import { onBoard } from './onBoard';
 import { classGapsIn, type Discomfort, discomfortIn, readingsOf } from './readings';
 
 export const SCORE_PENALTY = { classGap: 2, capOverrun: 5 } as const;
@@ -133,5 +131,4 @@ export const conflictsOfBlock = (board: Board, { lessons }: BoardBlock): Conflic
 ];
 
 /** The result is cached by the identity of both arguments, so neither may be changed in place afterwards. */
-export const inspect = (data: SchoolData, lessons: readonly Lesson[]): Inspection =>
-  inspectBoard(boardOf(data, lessons));
+export const inspect = onBoard(inspectBoard);

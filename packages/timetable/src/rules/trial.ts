@@ -1,8 +1,7 @@
 // The rule book's one question: what stops these blocks from going there?
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Course, type Holder, NONE, wantedTwice } from '../compile';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import type { Cell, Lesson } from '../entities';
 import { limitsOf } from '../state';
 import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding, overlaps } from './blocks';
 import { blockAtCell, type Board, type BoardBlock, mark, openKindFor } from './board';

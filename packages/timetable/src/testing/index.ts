@@ -1,4 +1,5 @@
 export * from './arbitraries';
+export * from './blockersAt';
 export * from './buildSchool';
 export * from './checker';
 export * from './crampedSchools';
