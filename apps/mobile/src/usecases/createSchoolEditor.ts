@@ -36,11 +36,15 @@ export const withCheckedEdits = (before: SchoolCopy, edits: readonly Edit[], { n
   return after;
 };
 
+/** An edit may come before the first sync has ended, and must not reach what was locked. */
+const readyToEdit = (copy: SchoolCopy, { profile }: DeviceData): SchoolCopy =>
+  profile.foundDamage ? copy : withSnapshots(copy);
+
 export const createSchoolEditor = (store: DeviceStore, clock: () => number): SchoolEditor => {
   const current = (): SchoolCopy => {
-    const { open } = store.state.getState();
+    const { open, stored } = store.state.getState();
     if (!open) throw failure({ kind: 'missing' });
-    return open.copy;
+    return readyToEdit(open.copy, stored);
   };
 
   return {
@@ -51,8 +55,7 @@ export const createSchoolEditor = (store: DeviceStore, clock: () => number): Sch
         const held = data.schools.get(id);
         const school = held && schoolOf(held);
         if (!school) throw failure({ kind: 'missing' });
-        // An edit may come before the first sync has ended, and must not reach what was locked.
-        const before = data.profile.foundDamage ? held : withSnapshots(held);
+        const before = readyToEdit(held, data);
         const open = viewOpenSchool(before, school, store.state.getState().open ?? undefined);
         const moment = momentOf(data, clock());
         return withSchool(data, id, withCheckedEdits(before, plan(before, { ...moment, open }), moment));

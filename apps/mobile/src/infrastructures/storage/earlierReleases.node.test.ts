@@ -79,6 +79,7 @@ describe('format 1', () => {
   test('gives its locked version a copy before an edit that comes sooner than any sync', async () => {
     const app = await createTestDevice(server.url, format1).launch();
     const before = dataOf(app);
+    expect(app.records.previewRemoval('teacher', before.teachers[0].id).lockedVersions).toEqual([]);
     await app.records.remove('teacher', before.teachers[0].id);
     const locked = app.read().open.versions[1];
     expect(dataOfVersion(locked, dataOf(app))).toEqual(before);
