@@ -34,6 +34,7 @@ const STROKES: Stroke[] = [
   { kinds: ['costly'], shape: sign('m7 4v5.5m0 1.5v1.6'), paint: ({ ink }) => drawn(ink.warning, 1.6) },
   { kinds: ['free', 'focus'], shape: outline, paint: ({ line }) => drawn(line.focus, 2) },
   { kinds: ['alert'], shape: outline, paint: ({ line }) => drawn(line.alert, 2) },
+  { kinds: ['changed'], shape: (box) => boxPath(box, 1), paint: ({ ink }) => drawn(ink.plain, 1.5) },
   { kinds: ['chosen'], shape: (box) => boxPath(box, 3), paint: ({ page }) => drawn(page, 1.5) },
   { kinds: ['chosen'], shape: (box) => boxPath(box, 1.25), paint: ({ ink }) => drawn(ink.plain, 2.5) },
 ];

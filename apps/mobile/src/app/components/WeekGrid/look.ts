@@ -45,7 +45,7 @@ export type GridBlock = Span & {
   description: string;
 };
 
-export type MarkKind = 'alert' | 'focus' | 'chosen' | 'faded' | 'blocked' | 'swap' | 'free' | 'costly';
+export type MarkKind = 'alert' | 'focus' | 'chosen' | 'changed' | 'faded' | 'blocked' | 'swap' | 'free' | 'costly';
 
 /** Drawn over the blocks, and without redrawing them. */
 export type GridMark = Span & {

@@ -29,7 +29,7 @@ const WeekOfSide = ({ side, view, changed, isWide }: WeekProps): ReactElement =>
       day,
       period,
       length,
-      kind: 'chosen',
+      kind: 'changed',
       description: t('compare.differs'),
     }));
   return (
