@@ -163,6 +163,12 @@ test('where only the no-gap rule is in the way, it names the class to allow free
   await button(page, 'Generate anyway').click();
   await expect(field(page, 'Lessons placed: 2 of 2')).toBeVisible({ timeout: 60_000 });
   await expect(button(page, /^Allowing free periods for 7A/)).toBeVisible();
+
+  await openSection(page, 'Dashboard');
+  await button(page, /^Score: /).waitFor();
+  await button(page, 'Generate').click();
+  await button(page, 'Allow free periods for this class').click();
+  await expect(shown(page, 'Ready to generate')).toBeVisible();
 });
 
 test('a line of the report leads to its place in the timetable', async ({ page, account }) => {

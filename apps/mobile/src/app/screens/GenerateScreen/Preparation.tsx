@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
 import { FindingList, findingsOf } from '../../components/FindingList';
+import { ListRow } from '../../components/ListRow';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { GapsToAllow } from '../../components/QualityReport/GapsToAllow';
@@ -13,7 +14,7 @@ import { Waiting } from '../../components/Waiting';
 import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
 import { useFollow } from '../../navigation/useFollow';
-import { useActiveVersion, useGenerationTarget, useSchoolData, useUnlock, useWork } from '../../stores';
+import { useActiveVersion, useGenerationTarget, useSchoolData, useServices, useUnlock, useWork } from '../../stores';
 import { useWording } from '../../translations/useWording';
 import { Questions, questionsFor } from './Questions';
 import type { Decisions } from './useGenerating';
@@ -23,13 +24,14 @@ type Props = { error?: string; wasDeclined?: boolean; startsAtOnce: boolean; onS
 /** The pre-check and the proofs, which follow the school's data, and what generating will replace. */
 export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props): ReactElement => {
   const { t } = useTranslation();
+  const { records } = useServices();
   const unlock = useUnlock();
   const data = useSchoolData();
   const active = useActiveVersion();
   const target = useGenerationTarget();
   const words = useWording();
   const follow = useFollow();
-  const unlocking = useAttempt();
+  const saving = useAttempt();
   const [isAsking, setAsking] = useState(false);
   const [dataAtFirst] = useState(data);
 
@@ -45,6 +47,13 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
   useEffect(() => {
     if (startsAtOnce && isPlainSailing && data === dataAtFirst) beginUnasked();
   }, [startsAtOnce, isPlainSailing, data, dataAtFirst]);
+
+  const allowGaps = (classIds: readonly string[]): Promise<void> =>
+    records.saveMany(
+      data.classes
+        .filter(({ id }) => classIds.includes(id))
+        .map((from) => ({ type: 'class', record: { ...from, gapsAllowed: true }, from })),
+    );
 
   const body = (): ReactElement => {
     if (isBlocked) {
@@ -65,7 +74,18 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
           header={
             <>
               <Banner tone="warning" message={t('generate.impossible')} />
-              <GapsToAllow data={data} onFollow={follow} />
+              <GapsToAllow
+                data={data}
+                onFollow={follow}
+                renderAction={(classIds) => (
+                  <ListRow
+                    tone="accent"
+                    icon="edit"
+                    title={t('generate.allowGaps', { count: classIds.length })}
+                    onPress={() => saving.attempt(() => allowGaps(classIds))}
+                  />
+                )}
+              />
             </>
           }
           groups={[{ title: t('report.proofs'), tone: 'warning', findings, shownAtFirst: 2 }]}
@@ -96,7 +116,7 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
     </>
   );
   return (
-    <Page title={t('sections.Generate')} error={error ?? unlocking.error} footer={footer}>
+    <Page title={t('sections.Generate')} error={error ?? saving.error} footer={footer}>
       {wasDeclined && <Banner message={t('generate.declined')} />}
       {target.kind === 'locked' && active && (
         <Banner
@@ -105,7 +125,7 @@ export const Preparation = ({ error, wasDeclined, startsAtOnce, onStart }: Props
           message={t('generate.locked', { name: active.name })}
           action={{
             label: t('timetable.unlock'),
-            onPress: () => unlocking.attempt(() => unlock(active)),
+            onPress: () => saving.attempt(() => unlock(active)),
           }}
         />
       )}

@@ -13,6 +13,8 @@ export const generate = {
   blocked_other: 'These have to be fixed before generating. Tap one to go there.',
   toFix: 'To fix',
   impossible: 'No timetable of this school can be complete. Fix the cause, or generate the best one possible.',
+  allowGaps_one: 'Allow free periods for this class',
+  allowGaps_other: 'Allow free periods for these {{count}} classes',
   replaces: 'This replaces “{{name}}”.',
   addsVersion: 'This makes a new version, beside “{{name}}”.',
   locked: '“{{name}}” is locked, and without Pro generating would replace it.',

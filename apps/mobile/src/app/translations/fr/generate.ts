@@ -16,6 +16,8 @@ export const generate: typeof en.generate = {
   toFix: 'À corriger',
   impossible:
     'Aucun emploi du temps de cet établissement ne peut être complet. Corrigez la cause, ou générez le meilleur possible.',
+  allowGaps_one: 'Autoriser les heures libres pour cette classe',
+  allowGaps_other: 'Autoriser les heures libres pour ces {{count}} classes',
   replaces: 'Le résultat remplacera « {{name}} ».',
   addsVersion: 'Le résultat sera une nouvelle version, à côté de « {{name}} ».',
   locked: '« {{name}} » est verrouillée et, sans Pro, générer la remplacerait.',
