@@ -12,6 +12,7 @@ import {
   enterSchool,
   expect,
   field,
+  goPro,
   heading,
   newCredentials,
   openSection,
@@ -183,9 +184,21 @@ test('a free account saves the template and a backup, which another restores wit
   const other = await newDevice();
   const restored = await enterEmptySchool(other, await createAccount(server.url));
   await chooseFile(other, backup.name, backup.bytes);
+  await expect(shown(other, /^The school is renamed/)).toBeVisible();
   await apply(other);
   await expect(field(other, 'Score: 100')).toBeVisible();
   await expect.poll(() => restored.stored('version')).toMatchObject([{ name: 'Version 1', score: 100 }]);
   expect(await restored.stored('school')).toMatchObject([data.school]);
   expect(await restored.stored('requirement')).toHaveLength(data.requirements.length);
+});
+
+test('a backup that is restored beside its original keeps the name that was typed', async ({ page, account }) => {
+  const data = madeUpSchool({ classes: 2, seed: 1 });
+  await goPro(account);
+  await seedSchool(account, data);
+  const restored = await enterEmptySchool(page, account);
+  await chooseFile(page, 'backup.json', JSON.stringify(data));
+  await apply(page);
+  await expect.poll(() => restored.stored('class')).toHaveLength(2);
+  expect(await restored.stored('school')).toMatchObject([{ name: restored.name }]);
 });

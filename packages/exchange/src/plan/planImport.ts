@@ -36,6 +36,8 @@ export type PlanOptions = {
   layout?: Layout;
   /** Takes only the school from a backup. */
   leavesVersions?: boolean;
+  /** Even an empty school keeps its name, and does not take a backup's. */
+  keepsName?: boolean;
   onProgress?: OnProgress;
 };
 
@@ -61,13 +63,13 @@ export type Outcome = {
 const NO_RECORDS = { classes: [], teachers: [], subjects: [], rooms: [], requirements: [] };
 
 /** A school keeps its name, unless it is still empty and a backup is restored into it. */
-const schoolAfter = (incoming: Incoming, into: PlanOptions['into']): School => {
+const schoolAfter = (incoming: Incoming, into: PlanOptions['into'], keepsName?: boolean): School => {
   if (!('data' in into))
     return { name: incoming.school?.name || into.name, ...weekOf(incoming.school ?? chooseWeek(incoming)) };
   const { school, ...lists } = into.data;
   if (!incoming.school) return school;
   const isRestored = incoming.backup && Object.values(lists).every((list) => list.length === 0);
-  const name = isRestored ? incoming.school.name : school.name;
+  const name = isRestored && !keepsName ? incoming.school.name : school.name;
   return !isRestored && isSameWeek(school, incoming.school) ? school : { name, ...weekOf(incoming.school) };
 };
 
@@ -91,14 +93,14 @@ function* newVersionsOf(
   return added;
 }
 
-function* merge(incoming: Incoming, { into, newId, leavesVersions }: PlanOptions): Work<Plan> {
+function* merge(incoming: Incoming, { into, newId, leavesVersions, keepsName }: PlanOptions): Work<Plan> {
   const before = 'data' in into ? into : null;
   const records = before?.data ?? NO_RECORDS;
   checkCount('Classes', incoming.classes.length);
   for (const list of [incoming.teachers, incoming.subjects, incoming.rooms]) checkCount('Records', list.length);
 
   const ids = createIds(newId);
-  const school = schoolAfter(incoming, into);
+  const school = schoolAfter(incoming, into, keepsName);
   const named = yield* mergeNamed(incoming, records, school, ids);
   const lists = {
     classes: applied(records.classes, named.class),

@@ -99,7 +99,7 @@ export const Importing = ({ exchange, content, onLeave }: Props): ReactElement =
           message={t('importing.needsPro', { limit: t(`paywall.limits.${limit}`, { limit: FREE_LIMITS[limit] }) })}
         />
       )}
-      <Preview exchange={exchange} plan={plan}>
+      <Preview exchange={exchange} plan={plan} schoolName={into.data.school.name}>
         <ListRow
           icon="import"
           title={name}

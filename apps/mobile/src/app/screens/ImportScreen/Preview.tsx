@@ -1,5 +1,6 @@
 import type { Outcome, Plan, Remark } from '@school-timetable/exchange';
 import { LIST_OF, type RecordType } from '@school-timetable/timetable';
+import { isolateName } from '@school-timetable/wording';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { currentLanguage } from '../../translations/i18n';
 import { ChangesSheet } from './ChangesSheet';
 
-type Props = { exchange: Exchange; plan: Plan; children: ReactNode };
+type Props = { exchange: Exchange; plan: Plan; schoolName: string; children: ReactNode };
 
 /** A line is worded only when it is in sight, since every row of a sheet may be bad. */
 type Line = () => ReactElement;
@@ -19,7 +20,7 @@ type Line = () => ReactElement;
 const MOST_BLOCKERS = 20;
 
 /** The faults, or else what will be added and changed. `children` stand above. */
-export const Preview = ({ exchange, plan: { faults, notes, outcome }, children }: Props): ReactElement => {
+export const Preview = ({ exchange, plan: { faults, notes, outcome }, schoolName, children }: Props): ReactElement => {
   const { t } = useTranslation();
   const language = currentLanguage();
   const [opened, setOpened] = useState<RecordType>();
@@ -33,6 +34,9 @@ export const Preview = ({ exchange, plan: { faults, notes, outcome }, children }
 
   const changeLines = ({ school, changes, newVersions }: Outcome): Line[] => {
     const lines: Line[] = [];
+    if (school && school.name !== schoolName) {
+      lines.push(() => <ListRow icon="edit" title={t('importing.renamed', { name: isolateName(school.name) })} />);
+    }
     if (school)
       lines.push(() => (
         <ListRow

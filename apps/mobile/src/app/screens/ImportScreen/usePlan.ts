@@ -1,8 +1,9 @@
 import type { Backup, Layout, Plan, Source } from '@school-timetable/exchange';
+import { lookAlikeKey } from '@school-timetable/timetable';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { Exchange } from '../../../repositories/files';
-import { useServices, useWork } from '../../stores';
+import { useSchools, useServices, useWork } from '../../stores';
 import type { Content } from './Start';
 
 /** Reading takes about this share of the whole. */
@@ -36,11 +37,14 @@ export const usePlan = (exchange: Exchange, content: Content, { into, layout, le
     [exchange, held],
   );
   const source = useWork(read) ?? refused ?? undefined;
+  const nameInFile = (source?.kind === 'school' && source.backup?.data.school.name) || '';
+  // Restored beside its original, a school could not be told from it.
+  const keepsName = useSchools().some(({ name }) => lookAlikeKey(name) === lookAlikeKey(nameInFile));
   const makePlan = useMemo(() => {
     const onProgress = (share: number): void => setPercent(Math.round((READING + share * (1 - READING)) * 100));
     return source
-      ? () => exchange.planImport(source, { into, layout, leavesVersions, newId: imports.newId, onProgress })
+      ? () => exchange.planImport(source, { into, layout, leavesVersions, keepsName, newId: imports.newId, onProgress })
       : null;
-  }, [exchange, imports, source, into, layout, leavesVersions]);
+  }, [exchange, imports, source, into, layout, leavesVersions, keepsName]);
   return { source, plan: useWork(makePlan), percent, isUnreadable };
 };

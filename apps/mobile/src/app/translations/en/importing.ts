@@ -42,6 +42,7 @@ export const importing = {
   changed: '{{number}} to change',
   changedFields: 'Changes: {{fields}}',
   runsTogether: 'Runs with others',
+  renamed: 'The school is renamed “{{name}}”',
   week: 'The week of {{name}}',
   types: { class: 'Classes', teacher: 'Teachers', subject: 'Subjects', room: 'Rooms', requirement: 'Courses' },
 

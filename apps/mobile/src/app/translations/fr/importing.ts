@@ -45,6 +45,7 @@ export const importing: typeof en.importing = {
   changed: '{{number}} à modifier',
   changedFields: 'Changements : {{fields}}',
   runsTogether: 'En même temps que d’autres',
+  renamed: 'L’établissement est renommé « {{name}} »',
   week: 'La semaine de {{name}}',
   types: { class: 'Classes', teacher: 'Enseignants', subject: 'Matières', room: 'Salles', requirement: 'Cours' },
 
