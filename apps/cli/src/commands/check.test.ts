@@ -70,16 +70,19 @@ describe('check', () => {
   });
 });
 
-// Users keep such files. Never change these two: add others beside them.
-describe('the files of release 0.1', () => {
+// Users keep such files. Never change these: add others beside them.
+describe.each([
+['0.1', 76],
+['0.2', 22],
+])('the files of release %s', (release, periods) => {
   const [schoolFile, resultFile] = ['school', 'result'].map((name) =>
-    fileURLToPath(new URL(`../testing/fixtures/${name}-0.1.json`, import.meta.url)),
+    fileURLToPath(new URL(`../testing/fixtures/${name}-${release}.json`, import.meta.url)),
   );
 
   test('open whole', ({ cli }) => {
     const { status, stdout } = cli.run('check', schoolFile, resultFile, '--json');
     expect(status).toBe(0);
-    expect(JSON.parse(stdout)).toMatchObject({ score: 100, placed: 76, required: 76 });
+    expect(JSON.parse(stdout)).toMatchObject({ score: 100, placed: periods, required: periods });
   });
 
   test('need no repair', ({ cli }) => {
