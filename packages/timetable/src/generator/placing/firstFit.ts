@@ -3,8 +3,8 @@ import type { Random } from '../../random';
 import { type Block, fitsAt, holdersAt, limitsOf, type State } from '../../state';
 import { drawShapes } from './reach';
 
-/** A block of more holders seldom has only one other in its way, or a free start. */
-const MOST_SHOVED = 8;
+/** By the length of the chain: a block of more holders seldom has so few others in its way. */
+const MOST_HOLDERS = [8, 8, 3];
 
 /** Gives a function that puts a kind's blocks at free starts, a day apart, and sends those that find none to wait. */
 export const createFirstFit = (state: State, waiting: Block[], random: Random): ((kind: Kind) => void) => {
@@ -15,10 +15,10 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
   let lastDay = random(dayCount);
 
   /**
-   * Puts a block at the first start that its holders have free. One that stands is moved there. A `shoved` holder
-   * need not be free, if its block there can be moved in that way.
+   * Puts a block at the first start that its holders have free. One that stands is moved there. A `shoved` holder need
+   * not be free, if its block there can go elsewhere, shoving as many others as the chain has `links` left.
    */
-  const fit = (block: Block, shoved: Holder | null): boolean => {
+  const fit = (block: Block, shoved: Holder | null, links: number): boolean => {
     const { bundle, starts, length } = block.kind;
     const { holders } = bundle;
     const isPlain = shoved === null && limits[bundle.number]!.length === 0 && bundle.picking.length === 0;
@@ -36,7 +36,7 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
         const start = day * width + FIRST[fits]!;
         if (shoved !== null) {
           const other = grid[shoved.slotRow + start]!;
-          if (other === null || other.isPinned || other.held.length > MOST_SHOVED || !fit(other, null)) continue;
+          if (other === null || other === block || other.isPinned || !shove(other, links - 1, shoved)) continue;
         }
         const held = isPlain ? holders : holdersAt(state, block, start);
         if (held === null || !(isPlain || fitsAt(state, block, start, held))) continue;
@@ -49,12 +49,17 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
     return false;
   };
 
+  const shove = (block: Block, links: number, spared?: Holder): boolean => {
+    const { holders } = block.kind.bundle;
+    if (holders.length > MOST_HOLDERS[links]!) return false;
+    return links === 0 ? fit(block, null, 0) : holders.some((holder) => holder !== spared && fit(block, holder, links));
+  };
+
   return ({ number, count }) => {
     for (let i = firstBlock[number]!, end = i + count; i < end; i++) {
       const block = blocks[i]!;
-      if (block.isPinned || block.start !== NONE || fit(block, null)) continue;
-      const { holders } = block.kind.bundle;
-      if (holders.length > MOST_SHOVED || !holders.some((holder) => fit(block, holder))) waiting.push(block);
+      if (block.isPinned || block.start !== NONE) continue;
+      if (!fit(block, null, 0) && !shove(block, 1) && !shove(block, 2)) waiting.push(block);
     }
   };
 };
