@@ -110,7 +110,9 @@ const WORDINGS: Wordings = {
 
   noOpenStart: ({ say, courses }, proof) => {
     const { length, times, requirementIds } = proof;
-    const key = times.length > 0 ? 'proof.fixedClosed' : length > 1 ? 'proof.noStretch' : 'proof.noPeriod';
+    const [single, long] =
+      times.length > 0 ? (['fixedClosed', 'fixedCut'] as const) : (['noPeriod', 'noStretch'] as const);
+    const key = `proof.${length > 1 ? long : single}` as const;
     const text = say(key, { lesson: courses(requirementIds), length });
     return { text, advice: say(`${key}Advice`), leadsTo: toCourse(proof) };
   },

@@ -50,6 +50,7 @@ test.each([
   ['noStretchLongEnough', 'Art for 7A needs 3 periods in a row'],
   ['tooFewStretches', 'T1 needs 2 stretches of 3 periods for lessons. Only 1 fits between lunch, breaks and absences.'],
   ['doublesOverDailyMaximum', 'their daily and days maximum leave room for 2.'],
+  ['fixedOverBreak', 'Art for 7A is fixed where its 2 periods would meet lunch, a break,'],
   ['fixedTimeClosed', 'Art for 7A is fixed at a time that is closed'],
   [
     'fixedTimesClash',

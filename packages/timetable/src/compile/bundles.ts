@@ -1,4 +1,4 @@
-import { fixedTimesOf, lengthOf, lengthsOf } from '../entities/courses';
+import { fixedTimesOf, lengthOf, lengthsOf } from '../entities';
 import type { Bundle, Compiled, Course, Holder, Kind } from './compiled';
 import { filled, NONE } from './masks';
 import { slotAt, type Slots, startsIn, without } from './slots';

@@ -1,8 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { classIdsOf, lengthsOf, teacherIdsOf } from '../entities/courses';
-import { nameKey } from '../entities/names';
-import type { Requirement, SchoolData } from '../entities/records';
-import { finish, type Work } from '../work';
+import { classIdsOf, lengthsOf, nameKey, type Requirement, type SchoolData, teacherIdsOf } from '../entities';
+import { finish, sharedWork, type Work } from '../work';
 import { completeBundle } from './bundles';
 import type { Bundle, Compiled, Course } from './compiled';
 import { compileHolders } from './holders';
@@ -84,13 +82,7 @@ function* build(data: SchoolData): Work<Compiled> {
   return school;
 }
 
-const memoOf = cachedByIdentity<SchoolData, { school?: Compiled }>(() => ({}));
-
-export function* compileInSlices(data: SchoolData): Work<Compiled> {
-  const memo = memoOf(data);
-  const school = memo.school ?? (yield* build(data));
-  return (memo.school ??= school);
-}
+export const compileInSlices = sharedWork(build);
 
 /** Cached by the identity of `data`. */
-export const compile = (data: SchoolData): Compiled => memoOf(data).school ?? finish(compileInSlices(data));
+export const compile = cachedByIdentity((data: SchoolData): Compiled => finish(compileInSlices(data)));

@@ -1,4 +1,4 @@
-import type { HolderType, Requirement, SchoolData, Subject } from '../entities/records';
+import type { HolderType, Requirement, SchoolData, Subject } from '../entities';
 import type { Slots } from './slots';
 
 /** A class, teacher or room: what holds one lesson at a time. */

@@ -1,18 +1,16 @@
-import { nameKey } from '../entities/names';
-import type { HolderType, Room, SchoolClass, SchoolData, Teacher } from '../entities/records';
+import { type HolderType, nameKey, type Room, type SchoolClass, type SchoolData, type Teacher } from '../entities';
+import { groupBy } from '../groupBy';
 import type { Compiled, Holder } from './compiled';
 import { type Slots, without } from './slots';
 
 type Holders = Pick<Compiled, 'holders' | 'classes' | 'teachers' | 'rooms' | 'holderById' | 'roomsOfType'>;
 
 const groupByType = (records: readonly Room[], rooms: Holder[]): Map<string, Holder[]> => {
-  const groups = new Map<string, Holder[]>();
-  const smallestFirst = rooms.map((_, i) => i).sort((a, b) => rooms[a]!.seats - rooms[b]!.seats || a - b);
-  for (const i of smallestFirst) {
-    const key = nameKey(records[i]!.roomType ?? '');
-    if (key && !groups.get(key)?.push(rooms[i]!)) groups.set(key, [rooms[i]!]);
-  }
-  return groups;
+  const typeOf = new Map(rooms.map((room, i) => [room, nameKey(records[i]!.roomType ?? '')]));
+  const smallestFirst = rooms
+    .filter((room) => typeOf.get(room))
+    .sort((a, b) => a.seats - b.seats || a.number - b.number);
+  return groupBy(smallestFirst, (room) => typeOf.get(room)!);
 };
 
 export const compileHolders = (data: SchoolData, slots: Slots): Holders => {

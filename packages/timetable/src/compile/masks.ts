@@ -1,5 +1,5 @@
 // A day mask has one bit for each period of a day, lunch included, with period 1 in bit 0.
-import { MAX_PERIODS } from '../entities/week';
+import { MAX_PERIODS } from '../entities';
 
 export const NONE = -1;
 
@@ -21,9 +21,6 @@ for (let mask = 1; mask < MASKS; mask++) {
   LAST[mask] = LAST[rest]! + 1;
   UP_TO_LAST[mask] = (UP_TO_LAST[rest]! << 1) | 1;
 }
-
-export const firstOf = (mask: number): number => FIRST[mask]!;
-export const lastOf = (mask: number): number => LAST[mask]!;
 
 /** The free periods before a day's last lesson. */
 export const freeBeforeLast = (busy: number): number => UP_TO_LAST[busy]! & ~busy;

@@ -1,5 +1,5 @@
-import { type Cell, cellKind, DAYS_A_WEEK, daysInOrder, placeInWeek, type Week } from '../entities/week';
-import { filled, firstOf, NONE } from './masks';
+import { type Cell, cellKind, DAYS_A_WEEK, daysInOrder, placeInWeek, type Week } from '../entities';
+import { filled, FIRST, NONE } from './masks';
 
 /**
  * Every cell of the week, lunch and the ends of half days included, as `day * width + period - 1`. Below `compile`, a
@@ -64,7 +64,7 @@ export const slotAt = ({ dayNumber, width }: Slots, { day, period }: Cell): numb
 /** The slots of a day's mask, in order. */
 export const slotsIn = ({ width }: Slots, day: number, mask: number): number[] => {
   const found: number[] = [];
-  for (; mask !== 0; mask &= mask - 1) found.push(day * width + firstOf(mask));
+  for (; mask !== 0; mask &= mask - 1) found.push(day * width + FIRST[mask]!);
   return found;
 };
 

@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import type { Subject } from '../entities/records';
+import type { Subject } from '../entities';
 import type { Bundle, Compiled, Holder } from './compiled';
 import { filled } from './masks';
 

@@ -9,7 +9,7 @@ import { distinct } from './lists';
 import { type Blocker, precheck } from './precheck';
 import { type Proof, provedShortfall, type SetTime, type Shortfall } from './proof';
 import type { Bottleneck, Cause } from './reason';
-import { fixedTimesOfSchool, proveAround, searchProofs } from './searchProofs';
+import { proveAround, searchProofs } from './searchProofs';
 
 const BOTTLENECKS_NAMED = 3;
 
@@ -26,8 +26,8 @@ export function* provePins(board: Board): Work<Proof[]> {
   const pins = board.blocks
     .filter((block) => isPinned(board, block) && !isFixed(block) && !uncounted.has(block))
     .map(({ bundle, cell, length }): SetTime => ({ ...cell, length, requirementId: bundle!.courses[0]!.record.id }));
-  const times = pins.length > 0 ? fixedTimesOfSchool(board.school).concat(pins) : [];
-  return (yield* proveAround(board.school, times, yield* searchProofs(board.school.data)))
+  if (pins.length === 0) return [];
+  return (yield* proveAround(board.school, pins, yield* searchProofs(board.school.data)))
     .map((proof) => ({ ...proof, times: proof.times.filter((time) => pins.includes(time)) }))
     .filter((proof) => proof.times.length > 0);
 }

@@ -1,6 +1,7 @@
 // Lessons that cannot overlap, and need more periods, or more stretches of periods, than are open to them.
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, countAll, type Course, filled, type Holder } from '../compile';
+import { type Bundle, countAll, filled, type Holder } from '../compile';
+import { groupBy } from '../groupBy';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
 import { hasLimits, withinLimits } from './precheck';
@@ -143,17 +144,11 @@ export function* proveCrowding(survey: Survey): Work<Proof[]> {
   }
 
   const pools = poolsOf(school);
-  const loadsOfPool = new Map<Holder[], Map<Holder | Course, Lot[]>>();
-  for (const course of school.courses) {
-    const pool = pools.get(course.rooms?.[0] as Holder);
+  for (const [pool, courses] of groupBy(school.courses, ({ rooms }) => pools.get(rooms?.[0] as Holder))) {
     if (!pool || pool.length === 1) continue;
-    const loads = loadsOfPool.get(pool) ?? new Map<Holder | Course, Lot[]>();
-    const owner = course.teachers[0] ?? course;
-    loadsOfPool.set(pool, loads.set(owner, ofBundle[course.bundle.number]!.concat(loads.get(owner) ?? [])));
-    if (pace(20)) yield;
-  }
-  for (const [pool, loads] of loadsOfPool) {
-    const groups = [...loads.values()];
+    const loads = groupBy(courses, (course) => course.teachers[0] ?? course);
+    const groups = [...loads.values()].map((own) => own.flatMap(({ bundle }) => ofBundle[bundle.number]!));
+    if (pace(20 * courses.length)) yield;
     if (groups.some(isNew)) proofs.push(...(yield* proveCrowds(survey, pool, groups)));
   }
   return proofs;

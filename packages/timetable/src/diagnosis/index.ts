@@ -3,4 +3,4 @@ export { type Blocker, precheck } from './precheck';
 export * from './proof';
 export * from './reason';
 export * from './report';
-export { fixedTimesOfSchool, proveAround, searchProofs } from './searchProofs';
+export { proveAround, searchProofs } from './searchProofs';

@@ -69,6 +69,7 @@ describe('each way to be impossible has a proof that names its records and numbe
     doublesOverDailyMaximum: ['overLimits', [3, 2, 2, 2], { teacherId: 'T1', length: 2 }],
     fixedOverDaysMaximum: ['overLimits', [2, 1, 1, 1], { times: [mondayFirst, tuesdayFirst] }],
     fixedTimeClosed: ['noOpenStart', [1, 0, 1, 1], { times: [mondayFirst] }],
+    fixedOverBreak: ['noOpenStart', [2, 0, 2, 2], { length: 2, times: [mondayFirst] }],
     fixedTimesClash: ['crowded', [2, 1, 1, 1], { party: party('teacher', 'T1'), times: [mondayFirst, mondayFirst] }],
     fixedTimeForcesGap: ['tooLate', [3, 2, 0, 1], { classIds: ['7A'], times: [{ requirementId: 'q0', period: 4 }] }],
     fixedTimeTakesTheTeacher: ['crowded', [2, 1, 0, 1], { classIds: ['7A'], times: [{ requirementId: 'q0' }] }],

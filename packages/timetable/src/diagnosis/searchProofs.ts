@@ -1,7 +1,6 @@
-import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Compiled, compileInSlices, type Holder } from '../compile';
 import type { SchoolData } from '../entities';
-import type { Work } from '../work';
+import { sharedWork, type Work } from '../work';
 import { proveClasses } from './classProofs';
 import { proveCourses } from './courseProofs';
 import { proveCrowding } from './crowdProofs';
@@ -71,8 +70,9 @@ const KINDS_TRIED = 15_000;
 
 const meets = (a: Loss, b: Loss): boolean => a.requirementIds.some((id) => b.requirementIds.includes(id));
 
-/** Proofs, beyond those `known`, that lessons at these times leave no way. Each keeps few of the times. */
-export function* proveAround(school: Compiled, times: readonly SetTime[], known: readonly Loss[]): Work<Proof[]> {
+/** Proofs, beyond those `known`, that the fixed times and these pins leave no way. Each keeps few of the times. */
+export function* proveAround(school: Compiled, pins: readonly SetTime[], known: readonly Loss[]): Work<Proof[]> {
+  const times = fixedTimesIn(school.kinds.filter(hasStart)).concat(pins);
   const pace = createPace();
   const holdersOf = (id: string): Holder[] => school.courseById.get(id)!.bundle.holders;
   const told = new Set(known.flatMap(({ requirementIds }) => requirementIds));
@@ -102,27 +102,9 @@ export function* proveAround(school: Compiled, times: readonly SetTime[], known:
   return yield* dropEchoes(found, pace);
 }
 
-export const fixedTimesOfSchool = ({ kinds }: Compiled): SetTime[] =>
-  fixedTimesIn(kinds.filter((kind) => kind.fixedAt && hasStart(kind)));
-
-function* prove(data: SchoolData): Work<Proof[]> {
+/** Proofs that the school has no complete timetable without a gap, costliest first. None does not show that it has one. */
+export const searchProofs = sharedWork(function* (data: SchoolData): Work<Proof[]> {
   const school = yield* compileInSlices(data);
   const proofs = yield* proveGiven(school, [], createPace());
-  return proofs.length > 0 ? proofs : yield* proveAround(school, fixedTimesOfSchool(school), []);
-}
-
-/** Callers share one search for each school, so whoever asks next carries on where the last one stopped. */
-const searchOf = cachedByIdentity((data: SchoolData): { work: Work<Proof[]>; proofs?: Proof[] } => ({
-  work: prove(data),
-}));
-
-/** Proofs that the school has no complete timetable without a gap, costliest first. None does not show that it has one. */
-export function* searchProofs(data: SchoolData): Work<Proof[]> {
-  const search = searchOf(data);
-  while (search.proofs === undefined) {
-    const step = search.work.next();
-    if (step.done) search.proofs = step.value;
-    else yield;
-  }
-  return search.proofs;
-}
+  return proofs.length > 0 ? proofs : yield* proveAround(school, [], []);
+});

@@ -1,5 +1,5 @@
 // The shortest ways to put a block down, by deepening a search over the blocks that it displaces.
-import { firstOf, type Holder, NONE, slotsIn } from '../compile';
+import { FIRST, type Holder, NONE, slotsIn } from '../compile';
 import { dayExcess, fitsAt, limitsOf, weekExcess } from '../state/limits';
 import { holdersAt } from '../state/rooms';
 import { type Block, blocksInTheWay, lastBlockOf, periodsAt, type State } from '../state/state';
@@ -85,7 +85,7 @@ export function* searchChains(
       for (let i = 0; most === 0 && block.start === NONE && i < holders.length; i++)
         open &= ~busy[holders[i]!.dayRow + day]!;
       for (; open !== 0; open &= open - 1) {
-        const start = day * slots.width + firstOf(open);
+        const start = day * slots.width + FIRST[open]!;
         if (start === block.start || (starts && !starts.includes(start))) continue;
         budget.left -= 1 + (holders.length >> 2);
         const evicted = blocksInTheWay(state, block, start, holders);

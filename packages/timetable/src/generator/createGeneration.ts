@@ -1,4 +1,4 @@
-import type { SchoolData } from '../entities/records';
+import type { SchoolData } from '../entities';
 import {
   type Draft,
   type Generation,

@@ -1,6 +1,6 @@
 import { compileInSlices } from '../compile';
 import { precheck, searchProofs } from '../diagnosis';
-import type { SchoolData } from '../entities/records';
+import type { SchoolData } from '../entities';
 import { inspect } from '../rules';
 import type { Work } from '../work';
 import { createSearch } from './search';

@@ -1,5 +1,5 @@
 import type { Bottleneck } from '../diagnosis';
-import type { Lesson } from '../entities/version';
+import type { Lesson } from '../entities';
 
 export const TIME_LIMIT_MS = 20_000;
 

@@ -1,5 +1,5 @@
 import { NONE } from '../compile';
-import { bestPoints, fixedTimesOfSchool, precheck, proveAround, provedShortfall, searchProofs } from '../diagnosis';
+import { bestPoints, precheck, proveAround, provedShortfall, searchProofs } from '../diagnosis';
 import { restore, snapshotOf, type State } from '../state';
 import type { Work } from '../work';
 import { ATTEMPTS, ejectionSteps, salvageSteps, stepsBeforeProof } from './effort';
@@ -23,8 +23,7 @@ export function* provedLoss({ school, blocks }: State): Work<number> {
       requirementId: kind.bundle.courses[0]!.record.id,
     }));
   let proofs = yield* searchProofs(school.data);
-  if (proofs.length === 0 && pins.length > 0)
-    proofs = yield* proveAround(school, fixedTimesOfSchool(school).concat(pins), []);
+  if (proofs.length === 0 && pins.length > 0) proofs = yield* proveAround(school, pins, []);
   const least = Math.round((100 - bestPoints(provedShortfall(proofs), school.requiredHours)) * school.requiredHours);
   return least || (precheck(school.data).length > 0 ? 1 : 0);
 }

@@ -1,8 +1,6 @@
 import { compile, compileInSlices, NONE } from '../compile';
 import type { Bottleneck } from '../diagnosis';
-import { lengthOf } from '../entities/courses';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
+import { lengthOf, type Lesson, type SchoolData } from '../entities';
 import { addLessons, type Block, createState, restore, snapshotOf, type State } from '../state';
 import { finish, type Work } from '../work';
 import type { Draft, GenerationOptions, GenerationProgress } from './generation';

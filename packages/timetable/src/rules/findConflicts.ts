@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Course, firstOf, type Holder, lastOf, NONE } from '../compile';
+import { type Course, FIRST, type Holder, LAST, NONE } from '../compile';
 import { type Cell, placeInWeek } from '../entities';
 import { loadLessons } from '../state';
 import { isLimit } from '../terms';
@@ -45,7 +45,7 @@ const findClashes = (board: Board): Conflict[] => {
         const lessons = lessonsOfHolder(board, met, holder);
         if ((holder.type === 'class' ? met : lessons).length < 2) continue;
         const key = `${holder.type === 'class' ? NONE : holder.number} ${met.map((block) => block.lessons[0])}`;
-        const cell = cellAt(board, day, firstOf(left));
+        const cell = cellAt(board, day, FIRST[left]!);
         const clash = clashes.get(key) ?? { holders: new Set(), cell, lessons: new Set() };
         clash.holders.add(holder);
         for (const place of lessons) clash.lessons.add(place);
@@ -62,7 +62,7 @@ const findClashes = (board: Board): Conflict[] => {
 const findOverLimit = (board: Board, reading: Reading): Conflict => {
   const { holder, day, mask } = reading;
   const blocks = blocksOf(board, holder).filter((block) => day === NONE || block.day === day);
-  const cell = day === NONE ? null : cellAt(board, day, lastOf(mask));
+  const cell = day === NONE ? null : cellAt(board, day, LAST[mask]!);
   return conflictAmong(board, limitBreach(reading), cell, lessonsOfHolder(board, blocks, holder));
 };
 

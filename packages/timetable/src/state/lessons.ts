@@ -1,7 +1,6 @@
 // Between the lessons that are stored and the blocks of a state.
 import { type Bundle, type Compiled, type Course, filled, type Holder, NONE, slotAt } from '../compile';
-import { lengthOf } from '../entities/courses';
-import type { Lesson } from '../entities/version';
+import { lengthOf, type Lesson } from '../entities';
 import { fitsAt } from './limits';
 import { roomsOf } from './rooms';
 import { type Block, createState, isOpenStart, type State, waitingBlock } from './state';

@@ -168,6 +168,10 @@ export const impossibleSchools = (): Record<string, SchoolData> => ({
     teachers: { T1: { maxDays: 1 } },
   }),
   fixedTimeClosed: buildSchool({ rows: [['7A', 'Art', 'T1', 1, fixedOn(0, 1)]], teachers: { T1: away('x') } }),
+  fixedOverBreak: buildSchool({
+    week: { breaksAfter: [1] },
+    rows: [['7A', 'Art', 'T1', 2, { longLessons: [2], fixed: [{ day: 0, period: 1, length: 2 }] }]],
+  }),
   fixedTimesClash: buildSchool({ rows: ['7A', '7B'].map((id) => [id, 'Art', 'T1', 1, fixedOn(0, 1)]) }),
   fixedTimeForcesGap: buildSchool({
     rows: [

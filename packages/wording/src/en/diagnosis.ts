@@ -36,6 +36,9 @@ export const proof = {
   noStretchAdvice: 'Shorten the lesson, or let it span a break.',
   fixedClosed: '{{lesson}} is fixed at a time that is closed to it, or to one of its classes, teachers or rooms.',
   fixedClosedAdvice: 'Fix it at another time, or open that one.',
+  fixedCut:
+    '{{lesson}} is fixed where its {{length}} periods would meet lunch, a break, an absence or the end of the day.',
+  fixedCutAdvice: 'Fix it where enough periods in a row are open.',
   fixedClash: 'Lessons that need {{holder}} are fixed at the same time.',
   fixedAdvice: 'Change or remove a fixed time.',
   fixed_one: 'Fixed time: {{times}}.',

@@ -41,6 +41,9 @@ export const proof: typeof en.proof = {
   fixedClosed:
     '{{lesson}} est fixé à un moment exclu pour ce cours, ou pour une de ses classes, un de ses enseignants ou sa salle.',
   fixedClosedAdvice: 'Fixez-le à un autre moment, ou libérez celui-ci.',
+  fixedCut:
+    '{{lesson}} est fixé là où ses {{length}} périodes rencontreraient le déjeuner, une pause, une absence ou la fin de la journée.',
+  fixedCutAdvice: 'Fixez-le là où assez de périodes de suite sont libres.',
   fixedClash: 'Des cours qui demandent {{holder}} sont fixés au même moment.',
   fixedAdvice: 'Changez ou retirez un horaire fixé.',
   fixed_one: 'Horaire fixé : {{times}}.',

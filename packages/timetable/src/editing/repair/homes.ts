@@ -1,8 +1,7 @@
 // A home is a time at which a lesson stood before the repair. Blocks of a kind are interchangeable, so a block is at
 // home in any of its kind's.
 import { type Compiled, filled, type Holder, type Kind, NONE, slotAt } from '../../compile';
-import { lengthOf } from '../../entities/courses';
-import type { Lesson } from '../../entities/version';
+import { lengthOf, type Lesson } from '../../entities';
 import { type Block, createState, fitsAt, heldBy, holdersAt, type Mover, type State, waitingBlock } from '../../state';
 import type { Work } from '../../work';
 
@@ -33,6 +32,7 @@ export const isAsItWas = (block: Block, { held }: Home): boolean =>
 
 export function* findHomes(school: Compiled, lessons: readonly Lesson[]): Work<Homes> {
   const { dayOf, bitOf } = school.slots;
+  const lessonAt = (place: number): Lesson => lessons[place]!;
   const homes = school.kinds.map((): Home[] => []);
   for (let place = 0; place < lessons.length; place++) {
     if (place % LESSONS_A_YIELD === 0) yield;
@@ -50,12 +50,7 @@ export function* findHomes(school: Compiled, lessons: readonly Lesson[]): Work<H
         own.push((home = { kind, start, places: filled(bundle.courses.length, NONE), held: null, isManual: false }));
       if (home.places[part] === NONE || lesson.manual) home.places[part] = place;
       home.isManual ||= lesson.manual;
-      if (!home.places.includes(NONE))
-        home.held = heldBy(
-          school,
-          bundle,
-          home.places.map((each) => lessons[each]!),
-        );
+      if (!home.places.includes(NONE)) home.held = heldBy(school, bundle, home.places.map(lessonAt));
     }
   }
   return homes;

@@ -1,7 +1,6 @@
 import { compileInSlices, filled, NONE } from '../../compile';
 import { precheck } from '../../diagnosis';
-import type { SchoolData } from '../../entities/records';
-import type { Lesson } from '../../entities/version';
+import type { Lesson, SchoolData } from '../../entities';
 import { lossOf, scoreAt, trimDays } from '../../generator/loss';
 import { attemptBestScore, provedLoss } from '../../generator/passes';
 import { pinUnmovable } from '../../generator/pinning';
@@ -54,11 +53,8 @@ function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly L
     });
   }
   yield;
-  return movesTo(
-    lessons,
-    [...lessons.keys()].filter((place) => !stays[place]),
-    arriving,
-  );
+  const leaving = [...lessons.keys()].filter((place) => !stays[place]);
+  return movesTo(lessons, leaving, arriving);
 }
 
 /** Where the caller sets no limit, one is counted in pieces of work, so that a repair is the same on every device. */

@@ -19,7 +19,7 @@ export type Aims = {
 };
 
 export type Tolerance = {
-  /** How much worse the next change may make things. */
+  /** How much worse the next change may make things. Drawing it first lets a hopeless change be dropped early. */
   allowance: () => number;
   /** The forcing move's guess at what an evicted block will cost. */
   eviction: number;

@@ -2,13 +2,15 @@ import type { Random } from '../../random';
 import { type Snapshot, snapshotOf, type State, type Tally } from '../../state';
 import type { Work } from '../../work';
 import { createAims, type Tolerance } from './aims';
-import { createThermostat } from './thermostat';
 
 const STEPS_A_YIELD = 300;
 /** A better state is copied at most once in this many steps a block, so that copying never outweighs the search. */
 const STEPS_A_COPY = 0.5;
+const SAMPLES = 1024;
+// Rounded, so that a last-digit difference between two engines' logarithms cannot change a timetable.
+const SURPRISE = Array.from({ length: SAMPLES }, (_, i) => Math.round(-1000 * Math.log((i + 0.5) / SAMPLES)) / 1000);
 
-export type Cooling = {
+type Cooling = {
   steps: number;
   hot: number;
   cold: number;
@@ -26,8 +28,8 @@ export function* anneal(state: State, tally: Tally, random: Random, cooling: Coo
   const { school, blocks } = state;
   const { steps, hot, cold, floor } = cooling;
   const effort = { steps: 0 };
-  const thermostat = createThermostat(random);
-  const tolerance = { allowance: thermostat.allowance, eviction: cooling.eviction };
+  let temperature = hot;
+  const tolerance = { allowance: () => (temperature * SURPRISE[random(SAMPLES)]!) | 0, eviction: cooling.eviction };
   const { visitHolder, visitBlock } = createAims(state, tally, tolerance, effort, random);
   const holders = school.classes.concat(school.teachers);
   const visitCount = holders.length + blocks.length;
@@ -44,7 +46,7 @@ export function* anneal(state: State, tally: Tally, random: Random, cooling: Coo
   keep();
 
   for (let progress = 0, visit = 0; progress < 1 && bestCost > floor;) {
-    thermostat.set(hot, cold, progress);
+    temperature = cold + (hot - cold) * (1 - progress) * (1 - progress);
     for (const end = effort.steps + STEPS_A_YIELD; effort.steps < end && tally.cost > floor; visit++) {
       if (visit === visitCount) visit = 0;
       if (visit < holders.length) visitHolder(holders[visit]!);
