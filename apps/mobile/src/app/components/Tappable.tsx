@@ -1,11 +1,15 @@
-import { type ReactElement, useId } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useId } from 'react';
+import { type AccessibilityProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { TOUCH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { takesPress } from './doubleTap';
+import { LightPressable } from './light';
 
-type Props = Omit<PressableProps, 'style'> & {
+type Props = Pick<AccessibilityProps, 'role' | Extract<keyof AccessibilityProps, `aria-${string}`>> & {
+  onPress?: () => void;
+  disabled?: boolean;
+  children?: ReactNode;
   /** Takes quick taps one after another, as a stepper does, for as long as it keeps its label. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -15,11 +19,11 @@ type Props = Omit<PressableProps, 'style'> & {
 export const Tappable = ({ repeats, style, disabled, onPress, ...rest }: Props): ReactElement => {
   const theme = useTheme();
   const id = useId();
-  const press: Props['onPress'] = (event) => {
-    if (takesPress(repeats ? `${id} ${rest['aria-label']}` : undefined)) onPress?.(event);
+  const press = (): void => {
+    if (takesPress(repeats ? `${id} ${rest['aria-label']}` : undefined)) onPress?.();
   };
   return (
-    <Pressable
+    <LightPressable
       role="button"
       disabled={disabled}
       {...rest}

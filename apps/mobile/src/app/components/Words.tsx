@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 
 import { type Tone, useTheme } from '../styles/theme';
+import { LightText } from './light';
 
-type Props = TextProps & { size?: keyof typeof sizes; tone?: Tone; bold?: boolean; centered?: boolean };
+type Shape = 'style' | 'children' | 'numberOfLines' | 'allowFontScaling' | 'maxFontSizeMultiplier' | 'role' | 'aria-live';
+type Props = Pick<TextProps, Shape> & { size?: keyof typeof sizes; tone?: Tone; bold?: boolean; centered?: boolean };
 
 /** Platforms take a line's direction from its first letter, even one in a name that `isolateName` has set apart. */
 const leftToRight = (text: ReactNode): ReactNode =>
@@ -21,12 +23,12 @@ export const Words = ({
 }: Props): ReactElement => {
   const color = useTheme().ink[tone];
   return (
-    <Text
+    <LightText
       {...rest}
       style={[sizes[size], { color }, bold && styles.bold, centered ? styles.centered : styles.leading, style]}
     >
       {leftToRight(children)}
-    </Text>
+    </LightText>
   );
 };
 

@@ -3,10 +3,8 @@ import { cachedByIdentity } from '@school-timetable/timetable';
 import { type CSSProperties, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { cssOf } from '../light.web';
 import type { BareButtonProps, BareProps, BareTextProps } from './bareProps';
-
-/** In a browser, `StyleSheet` is also the function that turns styles into class names. */
-const classesOf = StyleSheet as unknown as (styles: object[]) => [string];
 
 const base = StyleSheet.create({
   any$raw: { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', background: 'none' },
@@ -18,7 +16,7 @@ const base = StyleSheet.create({
 } as Record<string, object>);
 
 const classWith = (...styles: (object | undefined)[]): ((kind: object) => string) =>
-  cachedByIdentity((kind: object) => classesOf([base.any$raw!, ...(styles as object[]), kind])[0]);
+  cachedByIdentity((kind: object) => cssOf([base.any$raw!, ...(styles as object[]), kind])[0]);
 
 const viewClass = classWith(base.view$raw);
 const buttonClass = classWith(base.view$raw, base.button);

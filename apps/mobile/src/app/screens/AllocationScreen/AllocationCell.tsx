@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Tappable } from '../../components/Tappable';
-import { Words } from '../../components/Words';
+import { isSecondTap } from '../../components/doubleTap';
+import { BareText } from '../../components/WeekGrid/bare';
+import { GridSpot } from '../../components/WeekGrid/GridSpot';
 import { findById } from '../../records/findById';
 import { hoursOf, teacherLoad } from '../../records/workload';
 import { useTheme } from '../../styles/theme';
@@ -34,32 +35,30 @@ type Props = Content & {
 
 const Cell = (props: Props): ReactElement => {
   const { hours, codes, names, isOver, isJoint, place, column, classId, subjectId, onPress, t } = props;
-  const { line, wash } = useTheme();
+  const { ink, line, wash } = useTheme();
+  const backgroundColor = isOver ? wash.danger : isJoint ? wash.accent : undefined;
   const hoursText = hours > 0 ? t('common.hours', { count: hours }) : undefined;
   const spoken = hoursText
     ? [hoursText, names || t('course.noTeacher'), isJoint && t('course.atOnce'), isOver && t('allocation.teacherOver')]
     : [t('allocation.none')];
   return (
-    <Tappable
-      aria-label={`${place}: ${spoken.filter(Boolean).join(', ')}`}
-      onPress={() => onPress(classId, subjectId)}
-      style={[
-        styles.cell,
-        { left: column * COLUMN_WIDTH, borderColor: line.hairline },
-        (isOver || isJoint) && { backgroundColor: isOver ? wash.danger : wash.accent },
-      ]}
+    <GridSpot
+      label={`${place}: ${spoken.filter(Boolean).join(', ')}`}
+      onPress={() => isSecondTap() || onPress(classId, subjectId)}
+      kind={styles.cell}
+      style={{ left: column * COLUMN_WIDTH, borderColor: line.hairline, backgroundColor }}
     >
       {hoursText && (
         <>
-          <Words size="small" bold centered allowFontScaling={false}>
+          <BareText kind={styles.hours} style={{ color: ink.plain }}>
             {isJoint ? `${hoursText} ∥` : hoursText}
-          </Words>
-          <Words size="hint" tone={isOver ? 'danger' : 'muted'} centered numberOfLines={1} allowFontScaling={false}>
+          </BareText>
+          <BareText kind={styles.codes} style={{ color: isOver ? ink.danger : ink.muted }} lines={1}>
             {isOver ? `! ${codes}` : codes || '–'}
-          </Words>
+          </BareText>
         </>
       )}
-    </Tappable>
+    </GridSpot>
   );
 };
 
@@ -71,8 +70,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: COLUMN_WIDTH,
     height: ROW_HEIGHT,
+    justifyContent: 'center',
     paddingHorizontal: 3,
     borderRightWidth: 1,
     borderBottomWidth: 1,
   },
+  hours: { fontSize: 13, fontWeight: '600', textAlign: 'center' },
+  codes: { fontSize: 12, textAlign: 'center' },
 });

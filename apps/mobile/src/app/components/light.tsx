@@ -1,0 +1,1 @@
+export { Pressable as LightPressable, Text as LightText } from 'react-native';
