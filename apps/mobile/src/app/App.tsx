@@ -1,5 +1,4 @@
 import { type ReactElement, useLayoutEffect } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import { Navigation } from './navigation/Navigation';
 import { useLanguage, useServices, useStartup } from './stores';
 import { DARK_THEME, LIGHT_THEME, ThemeScope } from './styles/theme';
 import { deviceLanguage, i18n } from './translations/i18n';
+import { useTranslation } from './translations/useTranslation';
 
 const OnceOpened = (): ReactElement => {
   const { t } = useTranslation();
@@ -46,21 +46,19 @@ export const App = (): ReactElement => {
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
 
   return (
-    <I18nextProvider i18n={i18n}>
-      <ThemeScope value={theme}>
-        <GestureHandlerRootView style={styles.fill}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-            <Surface style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
-              <CrashGuard>
-                <OnceOpened />
-                <ConfirmHost />
-              </CrashGuard>
-            </Surface>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </ThemeScope>
-    </I18nextProvider>
+    <ThemeScope value={theme}>
+      <GestureHandlerRootView style={styles.fill}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+          <Surface style={styles.fill} onStartShouldSetResponderCapture={noteTouch}>
+            <CrashGuard>
+              <OnceOpened />
+              <ConfirmHost />
+            </CrashGuard>
+          </Surface>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeScope>
   );
 };
 

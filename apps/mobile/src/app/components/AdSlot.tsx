@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRoutes } from '../navigation/routes';
 import { useEntitlement } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { Surface } from './Surface';
 import { Tappable } from './Tappable';
 import { Words } from './Words';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '../styles/metrics';
+import { useTranslation } from '../translations/useTranslation';
 import { ActionButton } from './ActionButton';
 import { useAsked } from './confirm';
 import { Overlay } from './Overlay';

@@ -1,11 +1,11 @@
 import type { Finding } from '@school-timetable/wording';
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Follow } from '../navigation/useFollow';
 import { MARGIN } from '../styles/metrics';
 import { type Tone, useTheme } from '../styles/theme';
+import { useTranslation } from '../translations/useTranslation';
 import { FindingRow } from './FindingRow';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { ActionButton } from './ActionButton';
 
 /** The publisher's terms and privacy policy. A build for the stores cannot be made without them. */

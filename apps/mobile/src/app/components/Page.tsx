@@ -1,6 +1,5 @@
 import { DrawerActions, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { isSectionRoute } from '../navigation/sections';
 import { MARGIN, READABLE_WIDTH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { useIsWide } from '../styles/useIsWide';
+import { useTranslation } from '../translations/useTranslation';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 import { SyncBanner } from './SyncBanner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useTranslation } from '../translations/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { LineInput } from './LineInput';

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '../styles/metrics';
+import { useTranslation } from '../translations/useTranslation';
 import { ListCell } from './ListCell';
 import { NothingYet } from './NothingYet';
 import { RestsWhenCovered } from './RestsWhenCovered';

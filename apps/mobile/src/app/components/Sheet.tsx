@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { useCloseGuard } from '../navigation/useCloseGuard';
 import { MARGIN, PANEL_WIDTH, READABLE_WIDTH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { useIsWide } from '../styles/useIsWide';
+import { useTranslation } from '../translations/useTranslation';
 import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
 import { confirmDiscard } from './confirm';

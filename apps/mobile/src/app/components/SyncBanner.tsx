@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type SyncStatus, useSyncStatus } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { Banner } from './Banner';
 
 const SLOW_AFTER_MS = 2000;

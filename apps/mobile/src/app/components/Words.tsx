@@ -4,7 +4,8 @@ import { StyleSheet, type TextProps } from 'react-native';
 import { type Tone, useTheme } from '../styles/theme';
 import { LightText } from './light';
 
-type Shape = 'style' | 'children' | 'numberOfLines' | 'allowFontScaling' | 'maxFontSizeMultiplier' | 'role' | 'aria-live';
+type Shape =
+  'style' | 'children' | 'numberOfLines' | 'allowFontScaling' | 'maxFontSizeMultiplier' | 'role' | 'aria-live';
 type Props = Pick<TextProps, Shape> & { size?: keyof typeof sizes; tone?: Tone; bold?: boolean; centered?: boolean };
 
 /** Platforms take a line's direction from its first letter, even one in a name that `isolateName` has set apart. */

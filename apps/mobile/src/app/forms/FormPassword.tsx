@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../components/IconButton';
@@ -8,6 +7,7 @@ import { Labelled } from '../components/Labelled';
 import { LineInput } from '../components/LineInput';
 import type { TextFieldProps } from '../components/TextField';
 import { TOUCH } from '../styles/metrics';
+import { useTranslation } from '../translations/useTranslation';
 
 type Props<Typed extends FieldValues> = TextFieldProps & {
   control: Control<Typed>;

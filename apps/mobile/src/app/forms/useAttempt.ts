@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRoutes } from '../navigation/routes';
 import { problemOf } from '../stores';
 import { problemText } from '../translations/problemText';
+import { useTranslation } from '../translations/useTranslation';
 
 /** A save on the device is over sooner, and a spinner would only flicker. */
 const BUSY_AFTER_MS = 150;

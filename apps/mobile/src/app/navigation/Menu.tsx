@@ -1,7 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import { type ReactElement, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -13,6 +12,7 @@ import { Words } from '../components/Words';
 import { useOpenSchool, useSession } from '../stores';
 import { CORNER, MARGIN } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
+import { useTranslation } from '../translations/useTranslation';
 import { ACCOUNT_SECTIONS, isSection, SCHOOL_SECTIONS, type Section, showSection } from './sections';
 
 type Props = { container: NavigationContainerRef<ParamListBase>; staysOpen: boolean; onClose: () => void };

@@ -6,7 +6,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { withdrawQuestion } from '../components/confirm';
@@ -14,6 +13,7 @@ import { useSession } from '../stores';
 import { MENU_WIDTH, TOUCH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { useIsWide } from '../styles/useIsWide';
+import { useTranslation } from '../translations/useTranslation';
 import { linking, STACK_ROUTE } from './linking';
 import { Menu } from './Menu';
 import { ScreenStack } from './ScreenStack';

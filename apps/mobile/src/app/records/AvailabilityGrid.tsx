@@ -1,6 +1,5 @@
 import { type Cell, usableCells } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type LookOf, WeekGrid } from '../components/WeekGrid';
@@ -8,6 +7,7 @@ import { Words } from '../components/Words';
 import { Fold } from '../forms/Fold';
 import { useSchoolData } from '../stores';
 import { MARGIN, TOUCH } from '../styles/metrics';
+import { useTranslation } from '../translations/useTranslation';
 import { includesCell, toggleCells } from './toggleCells';
 
 type Props = { hint: string; unavailable: readonly Cell[]; onChange: (unavailable: Cell[]) => void };

@@ -1,7 +1,6 @@
 import { type Cell, classSchema, type SchoolClass } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { coursesToCopy } from '../../usecases/records/copyCurriculum';
 import { FieldRow } from '../forms/FieldRow';
@@ -10,6 +9,7 @@ import { FormCheck, FormNumber, FormPicker, FormText } from '../forms/FormFields
 import { readOptionalText, readWholeNumber } from '../forms/typedValues';
 import { NEW_RECORD, useRoutes } from '../navigation/routes';
 import { useSchoolData, useServices } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { AvailabilityFold } from './AvailabilityGrid';
 import { planCopies, type Successors } from './copying';
 import { detailLine } from './detailLine';

@@ -1,12 +1,12 @@
 import { SUBJECT_COLORS } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { Labelled } from '../components/Labelled';
 import { Tappable } from '../components/Tappable';
 import { inkOn } from '../styles/contrast';
+import { useTranslation } from '../translations/useTranslation';
 
 type Props = { value: string; original?: string; onChange: (color: string) => void };
 

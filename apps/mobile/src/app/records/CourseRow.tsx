@@ -1,8 +1,8 @@
 import { classIdsOf, type Requirement, teacherIdsOf } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSchoolData } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { classesText, setText, teachersText } from './courseTexts';
 import { detailLine } from './detailLine';
 import { findById } from './findById';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldPathByValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { TextFieldProps } from '../components/TextField';
 import { FormText } from '../forms/FormFields';
+import { useTranslation } from '../translations/useTranslation';
 import { RecordSheet, type RecordSheetProps } from './RecordSheet';
 
 type Props<Typed extends { name: string }, Checked> = Omit<RecordSheetProps<Typed, Checked>, 'children'> & {

@@ -1,12 +1,12 @@
 import { cachedByIdentity } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Choice, PickerField } from '../components/PickerField';
 import { TextField } from '../components/TextField';
 import { FieldRow } from '../forms/FieldRow';
 import { NEW_RECORD } from '../navigation/routes';
 import { useRecords } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import type { Picked } from './naming';
 
 export const choicesOf = cachedByIdentity((records: readonly { id: string; name: string }[]): Choice[] =>

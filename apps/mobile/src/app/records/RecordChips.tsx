@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Labelled, type LabelProps } from '../components/Labelled';
 import { SearchField } from '../components/SearchField';
 import { useSearch } from '../components/useSearch';
 import { Words } from '../components/Words';
 import { Chips } from '../forms/Chips';
+import { useTranslation } from '../translations/useTranslation';
 
 type Named = { id: string; name: string };
 type Props = LabelProps & { records: readonly Named[]; chosen: readonly string[]; onChange: (ids: string[]) => void };

@@ -1,13 +1,13 @@
 import type { RecordType } from '@school-timetable/timetable';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../components/ActionButton';
 import { Sheet } from '../components/Sheet';
 import { Words } from '../components/Words';
 import { useAttempt } from '../forms/useAttempt';
 import { useServices } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { detailLine } from './detailLine';
 import { SyncNotice } from './SyncNotice';
 import { useConfirmRemoval } from './useConfirmRemoval';

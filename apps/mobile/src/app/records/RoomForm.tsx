@@ -1,13 +1,13 @@
 import { type Cell, type Room, roomSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { RemarkLine } from '../components/ListRow';
 import { FieldRow } from '../forms/FieldRow';
 import { FormNumber, FormText } from '../forms/FormFields';
 import { readWholeNumber } from '../forms/typedValues';
 import { useSchoolData } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { AvailabilityFold } from './AvailabilityGrid';
 import { namesOf } from './detailLine';
 import { NamedSheet } from './NamedSheet';

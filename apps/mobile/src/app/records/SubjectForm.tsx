@@ -1,11 +1,11 @@
 import { type Cell, nextColor, type Subject, subjectSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Fold } from '../forms/Fold';
 import { FormCheck, FormText } from '../forms/FormFields';
 import { useSchoolData } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { AvailabilityFold } from './AvailabilityGrid';
 import { ColorChoice } from './ColorChoice';
 import { detailLine } from './detailLine';

@@ -1,10 +1,10 @@
 import type { Requirement } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { teaches } from '../../usecases/records/courses';
 import { FaultLine } from '../forms/FaultLine';
 import { useSchoolData } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { type Successors, teachersOf } from './copying';
 import { detailLine } from './detailLine';
 import { findById } from './findById';

@@ -1,9 +1,9 @@
 import type { SyncedType } from '@school-timetable/api';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/Banner';
 import { LostWork } from '../components/LostWork';
+import { useTranslation } from '../translations/useTranslation';
 import { useSyncRemark } from './useSyncRemark';
 
 type Props = { type: SyncedType; id: string; offersBack?: boolean; onRestored?: () => void };

@@ -8,12 +8,12 @@ import {
 } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '../forms/FieldRow';
 import { Fold } from '../forms/Fold';
 import { FormNumber, FormText } from '../forms/FormFields';
 import { useSchoolData } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { NamedSheet } from './NamedSheet';
 import type { RecordFormProps } from './RecordSheet';
 import { limitsLine, readLimit, TEACHER_LIMITS, type TeacherLimit } from './teacherLimits';

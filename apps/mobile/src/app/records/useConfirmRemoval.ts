@@ -1,9 +1,9 @@
 import type { RecordType } from '@school-timetable/timetable';
 import { isolateName } from '@school-timetable/wording';
-import { useTranslation } from 'react-i18next';
 
 import { choose } from '../components/confirm';
 import { useServices } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { namesOf } from './detailLine';
 import { findById } from './findById';
 import { subjectsRelyingOn } from './roomTypes';

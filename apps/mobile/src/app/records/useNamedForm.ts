@@ -1,13 +1,13 @@
 import { lookAlikeKey } from '@school-timetable/timetable';
 import { useState } from 'react';
 import type { DefaultValues, Path, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 import { type Faults, resolverFor } from '../forms/resolverFor';
 import { useCheckedForm } from '../forms/useCheckedForm';
 import type { NamedType } from '../navigation/routes';
 import { type Fields, useRecords, useServices } from '../stores';
+import { useTranslation } from '../translations/useTranslation';
 import { findByName } from './naming';
 import type { Saved } from './RecordSheet';
 

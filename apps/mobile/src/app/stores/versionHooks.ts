@@ -1,11 +1,11 @@
 import { isStale, type TimetableVersion } from '@school-timetable/timetable';
-import { useTranslation } from 'react-i18next';
 
 import { problemOf } from '../../repositories/problem';
 import type { GeneratedTimetable } from '../../usecases/createVersionActions';
 import { type VersionData, versionDataOf } from '../../usecases/views/versionData';
 import { confirm } from '../components/confirm';
 import { useServices } from '../contexts/services';
+import { useTranslation } from '../translations/useTranslation';
 import { useActiveVersion, useGenerationTarget, useSchoolData } from './schoolHooks';
 
 /** What a version shows, scores and prints by: its own copy while it is locked, and otherwise today's data. */

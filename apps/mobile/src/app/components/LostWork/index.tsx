@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LESSONS } from '../../../usecases/copy/parts';
 import { useAttempt } from '../../forms/useAttempt';
 import { type Offer, useOffers, useSchoolData, useServices } from '../../stores';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { ActionButton } from '../ActionButton';
 import { Banner } from '../Banner';
 import { confirm } from '../confirm';

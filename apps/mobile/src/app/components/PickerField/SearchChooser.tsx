@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../translations/useTranslation';
 import { SearchField } from '../SearchField';
 import { Tappable } from '../Tappable';
 import { useSearch } from '../useSearch';

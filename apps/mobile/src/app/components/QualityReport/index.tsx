@@ -8,12 +8,12 @@ import {
   type Work,
 } from '@school-timetable/timetable';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Follow } from '../../navigation/useFollow';
 import { useWork } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { useWording } from '../../translations/useWording';
 import { ActionButton } from '../ActionButton';
 import { Banner } from '../Banner';

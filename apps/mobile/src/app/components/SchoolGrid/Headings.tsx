@@ -1,12 +1,12 @@
 import { type Cell, periodTimes, type Week } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { dayName } from '../../translations/days';
+import { useTranslation } from '../../translations/useTranslation';
 import { Icon } from '../Icon';
 import { BareText, BareView } from '../WeekGrid/bare';
 import { fitTexts, LINE_HEIGHT } from '../WeekGrid/fitTexts';

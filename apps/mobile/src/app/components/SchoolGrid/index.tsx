@@ -1,11 +1,11 @@
 import type { Cell, Week } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { BareView } from '../WeekGrid/bare';
 import { createViewport } from '../WeekGrid/dragging/createViewport';
 import { DragLayer, type Track } from '../WeekGrid/dragging/DragLayer';
@@ -53,7 +53,7 @@ const range = (from: number, to: number): number[] =>
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
   const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onAim, onDrop } = props;
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { line } = useTheme();
   const isWeek = days.length > 1;
   const leftWidth = width > 600 && rows.some(({ name }) => name.length > 6) ? 132 : 68;
@@ -181,7 +181,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
                 row={row}
                 day={day}
                 layout={layout}
-                language={i18n.language}
+                language={language}
                 contentOf={contentOf}
               />
             );

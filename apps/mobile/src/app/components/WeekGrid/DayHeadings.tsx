@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 import { dayName, shortDayName } from '../../translations/days';
+import { useTranslation } from '../../translations/useTranslation';
 import { Words } from '../Words';
 import { GridSpot } from './GridSpot';
 import type { WeekLayout } from './weekLayout';

@@ -1,8 +1,8 @@
 import { type Cell, cellKind } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../translations/useTranslation';
 import { Block } from './Block';
 import { inLanes } from './lanes';
 import { type CellLook, covers, type GridBlock, type GridMark, type Look, type LookOf } from './look';

@@ -1,9 +1,9 @@
 import { periodTimes } from '@school-timetable/timetable';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { BareText } from './bare';
 import { GridSpot } from './GridSpot';
 import type { WeekLayout } from './weekLayout';

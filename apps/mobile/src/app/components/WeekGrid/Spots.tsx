@@ -1,8 +1,8 @@
 import { type Cell, cellKind } from '@school-timetable/timetable';
 import { memo, type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../translations/useTranslation';
 import { GridSpot } from './GridSpot';
 import type { Box } from './look';
 import { placeOf } from './placeOf';
@@ -21,10 +21,7 @@ type Props = { layout: WeekLayout; describe: (cell: Cell) => string; onPress?: (
 
 /** The top layer: a clear box on each cell, which takes its taps and names it for screen readers. */
 export const Spots = ({ layout, describe, onPress }: Props): ReactElement[] => {
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation();
+  const { t, language } = useTranslation();
   const spots = useMemo(
     () =>
       layout.cells.map((cell) => {

@@ -1,6 +1,5 @@
 import { lengthsOf } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PickerField } from '../../components/PickerField';
@@ -8,6 +7,7 @@ import { TextField } from '../../components/TextField';
 import { FieldRow } from '../../forms/FieldRow';
 import { Fold } from '../../forms/Fold';
 import { useSchoolData } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { AvailabilityFold } from '../AvailabilityGrid';
 import { classesText, setText } from '../courseTexts';
 import { detailLine, namesOf } from '../detailLine';

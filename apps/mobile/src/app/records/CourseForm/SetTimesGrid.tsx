@@ -1,6 +1,5 @@
 import { type Cell, cellKind, lengthOf } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -10,6 +9,7 @@ import { Words } from '../../components/Words';
 import { FaultLine } from '../../forms/FaultLine';
 import { useSchoolData } from '../../stores';
 import { MARGIN, TOUCH } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { findById } from '../findById';
 import { includesCell } from '../toggleCells';
 import type { CourseFieldsProps } from './courseDraft';

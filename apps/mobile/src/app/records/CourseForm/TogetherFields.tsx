@@ -1,12 +1,12 @@
 import { groupTogether, type Requirement, type SchoolData } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { attends } from '../../../usecases/records/courses';
 import { type Choice, PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { useRecords, useSchoolData } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { classesText, setText } from '../courseTexts';
 import { detailLine } from '../detailLine';
 import type { CourseFieldsProps } from './courseDraft';

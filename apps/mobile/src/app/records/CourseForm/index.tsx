@@ -1,6 +1,5 @@
 import type { Requirement } from '@school-timetable/timetable';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from '../../components/CheckRow';
 import { RemarkLine } from '../../components/ListRow';
@@ -8,6 +7,7 @@ import { PickerField } from '../../components/PickerField';
 import { TextField } from '../../components/TextField';
 import { FieldRow } from '../../forms/FieldRow';
 import { useSchoolData } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { classesText, subjectText } from '../courseTexts';
 import { findById } from '../findById';
 import { choicesOf, PickOrName } from '../PickOrName';

@@ -1,7 +1,6 @@
 import { classIdsOf, type Requirement, requirementSchema } from '@school-timetable/timetable';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { attends, replaceTwins, twinsOf } from '../../../usecases/records/courses';
 import { choose, confirm } from '../../components/confirm';
@@ -9,6 +8,7 @@ import { resolverFor } from '../../forms/resolverFor';
 import { useCheckedForm, useTyped } from '../../forms/useCheckedForm';
 import { NEW_RECORD } from '../../navigation/routes';
 import { useRecords, useSchoolData, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { subjectText } from '../courseTexts';
 import { namesOf } from '../detailLine';
 import { findById } from '../findById';

@@ -1,7 +1,6 @@
 import type { SchoolData, Subject } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
@@ -12,6 +11,7 @@ import { useRoutes } from '../../navigation/routes';
 import { classLoad, coursesOfClass, NO_CLASS } from '../../records/workload';
 import { inkOn } from '../../styles/contrast';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { COLUMN_WIDTH, coursesInRow, placesInSight, ROW_HEIGHT } from './allocation';
 import { AllocationCell, contentOf } from './AllocationCell';
 

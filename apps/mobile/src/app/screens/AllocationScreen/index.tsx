@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
@@ -12,6 +11,7 @@ import { CourseRow } from '../../records/CourseRow';
 import { findById } from '../../records/findById';
 import { useCourseSheet } from '../../records/useCourseSheet';
 import { useSchoolData, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { coursesInRow } from './allocation';
 import { AllocationTable } from './AllocationTable';
 

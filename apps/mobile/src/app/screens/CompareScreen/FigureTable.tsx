@@ -1,7 +1,6 @@
 import type { Inspection } from '@school-timetable/timetable';
 import type { Wording } from '@school-timetable/wording';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -9,6 +8,7 @@ import { termsOf } from '../../components/QualityReport/reportGroups';
 import { Words } from '../../components/Words';
 import { MARGIN } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import type { Comparison } from './comparison';
 
 type Row = { title: string; figureOf: (inspection: Inspection) => number; isMoreBetter?: boolean; isPart?: boolean };

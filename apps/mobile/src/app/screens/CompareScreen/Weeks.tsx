@@ -1,6 +1,5 @@
 import { type Lesson, LIST_OF, type View, weekView } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View as Box } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -12,6 +11,7 @@ import { useRoutes } from '../../navigation/routes';
 import { findById } from '../../records/findById';
 import { MARGIN } from '../../styles/metrics';
 import { useIsWide } from '../../styles/useIsWide';
+import { useTranslation } from '../../translations/useTranslation';
 import type { Comparison, Side } from './comparison';
 
 /** Low enough for most of both weeks to show on a phone. */

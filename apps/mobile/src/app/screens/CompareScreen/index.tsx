@@ -1,6 +1,5 @@
 import type { TimetableVersion, View } from '@school-timetable/timetable';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View as Box } from 'react-native';
 
 import { changeGroups } from '../../components/changeGroups';
@@ -12,6 +11,7 @@ import { Waiting } from '../../components/Waiting';
 import type { ScreenProps } from '../../navigation/routes';
 import { useActiveVersion, useSchoolData, useVersions, useWork } from '../../stores';
 import { READABLE_WIDTH } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { useWording } from '../../translations/useWording';
 import { compare } from './comparison';
 import { FigureTable } from './FigureTable';

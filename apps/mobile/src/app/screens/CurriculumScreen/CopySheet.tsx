@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { coursesToCopy } from '../../../usecases/records/copyCurriculum';
@@ -15,6 +14,7 @@ import { RecordChips } from '../../records/RecordChips';
 import { SuccessorFields } from '../../records/SuccessorFields';
 import { classesToCopy } from '../../records/workload';
 import { useSchoolData, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 /** Starts on a copy from this class or, if it has nothing of its own, to it. */
 export const CopySheet = ({ classId, onClose }: { classId: string; onClose: () => void }): ReactElement => {

@@ -1,6 +1,5 @@
 import { groupTogether, type Requirement } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { attends, hasClass } from '../../../usecases/records/courses';
@@ -24,6 +23,7 @@ import { classLoad } from '../../records/workload';
 import { useKeptForForm, useRecords, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { CopySheet } from './CopySheet';
 
 /** A course, or those that run together under their one count of hours. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { type Tone, useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 
 /** `label` agrees with the number, and `name` is read out before it. */
 export type Figure = { label: string; name?: string; value: number | undefined; tone?: Tone; onPress: () => void };

@@ -1,6 +1,5 @@
 import type { SchoolClass } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -8,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { NEW_RECORD, useRoutes } from '../../navigation/routes';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = { firstClass: SchoolClass | undefined; hasCourses: boolean };
 

@@ -1,6 +1,5 @@
 import type { Requirement, SchoolData } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { LostWork } from '../../components/LostWork';
@@ -8,6 +7,7 @@ import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
 import { classLoad } from '../../records/workload';
 import { useFoundDamage, useServices, useSyncStatus } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { useShowRefused } from './useShowRefused';
 
 /** What would otherwise go unseen until the user came upon the record. */

@@ -8,13 +8,13 @@ import {
   searchProofs,
   type Work,
 } from '@school-timetable/timetable';
-import { createWording, type WordingLanguage } from '@school-timetable/wording';
+import { createWording } from '@school-timetable/wording';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { useRoutes } from '../../navigation/routes';
 import { useWork } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = {
   data: SchoolData;
@@ -30,7 +30,7 @@ function* findObstacles(data: SchoolData): Work<{ blockers: Blocker[]; proofs: P
 
 /** That the school is blocked or proved impossible, with the first reason. Generate lists them all. */
 export const Obstacles = ({ data, isInDoubt }: Props): ReactElement | null => {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const navigation = useRoutes();
   const find = useCallback(() => findObstacles(data), [data]);
   const { blockers = [], proofs = [] } = useWork(useIsFocused() && isInDoubt ? find : null) ?? {};
@@ -38,7 +38,7 @@ export const Obstacles = ({ data, isInDoubt }: Props): ReactElement | null => {
   const [proof] = proofs;
   if (blocker ? blocker.kind === 'nothingToPlace' : !proof) return null;
 
-  const words = createWording(i18n.language as WordingLanguage, data);
+  const words = createWording(language, data);
   const message = blocker
     ? `${t('dashboard.blocked', { count: blockers.length })} ${words.blocker(blocker).text}`
     : `${t('dashboard.impossible')} ${words.proof(proof!).text}`;

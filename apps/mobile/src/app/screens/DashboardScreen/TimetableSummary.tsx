@@ -1,11 +1,11 @@
 import { type Inspection, isStale, type SchoolData, type TimetableVersion } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useRoutes } from '../../navigation/routes';
 import { SyncNotice } from '../../records/SyncNotice';
+import { useTranslation } from '../../translations/useTranslation';
 import { Figures } from './Figures';
 
 type Props = { data: SchoolData; version: TimetableVersion; inspection: Inspection | undefined };

@@ -6,7 +6,6 @@ import {
   usableCells,
 } from '@school-timetable/timetable';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -20,6 +19,7 @@ import { LoadSummary } from '../../records/LoadSummary';
 import { classLoad } from '../../records/workload';
 import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { Figures } from './Figures';
 import { FirstSteps } from './FirstSteps';
 import { Notices } from './Notices';

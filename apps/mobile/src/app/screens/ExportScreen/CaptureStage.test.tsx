@@ -1,6 +1,5 @@
 import { buildLesson, buildSchool } from '@school-timetable/timetable/testing';
 import { render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
@@ -20,13 +19,11 @@ it.each([1, 2, 2.625, 3, 3.5])('captures a whole page 2,400 pixels wide on a scr
   const onMounted = jest.fn();
   render(
     <ServicesProvider services={services}>
-      <I18nextProvider i18n={i18n}>
-        <CaptureStage
-          source={{ data, version, type: 'class', validFrom: '' }}
-          page={{ title: '7A', holderId: '7A' }}
-          onMounted={onMounted}
-        />
-      </I18nextProvider>
+      <CaptureStage
+        source={{ data, version, type: 'class', validFrom: '' }}
+        page={{ title: '7A', holderId: '7A' }}
+        onMounted={onMounted}
+      />
     </ServicesProvider>,
   );
   for (const words of ['School', '7A', 'Spring', 'Mon', '08:00–08:45', 'Maths', 'Teacher 1']) {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HandOver } from '../../../repositories/sharing';
@@ -7,6 +6,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Meter } from '../../components/Meter';
 import { Words } from '../../components/Words';
 import { useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import type { ExportState } from './useExportRun';
 
 type Props = { state: ExportState; disabled: boolean; onExport: (handOver: HandOver) => void; onCancel: () => void };

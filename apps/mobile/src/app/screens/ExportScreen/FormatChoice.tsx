@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Labelled } from '../../components/Labelled';
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
+import { useTranslation } from '../../translations/useTranslation';
 import { type Choice, FORMATS } from './useBatches';
 
 type Props = { value: Choice['format']; onChange: (format: Choice['format']) => void };

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PAPER } from '../../../repositories/printing';
 import { IconButton } from '../../components/IconButton';
 import { Words } from '../../components/Words';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import type { PageContent, Source } from './paper/pages';
 import { PaperPage } from './paper/PaperPage';
 

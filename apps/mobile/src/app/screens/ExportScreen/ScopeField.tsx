@@ -1,6 +1,5 @@
 import { type HolderType, LIST_OF, type SchoolData } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -9,6 +8,7 @@ import { PickerField } from '../../components/PickerField';
 import { SearchList } from '../../components/SearchList';
 import { Sheet } from '../../components/Sheet';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import type { Holder } from './useBatches';
 
 type Props = { data: SchoolData; type: HolderType; ids: readonly string[]; onChange: (ids: readonly string[]) => void };

@@ -1,6 +1,5 @@
 import { LIST_OF, type TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { HandOver } from '../../../repositories/sharing';
@@ -17,6 +16,7 @@ import { useRoutes } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useEntitlement, useSchoolData, useVersionData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { CaptureStage } from './CaptureStage';
 import { doubtsAbout } from './doubtsAbout';
 import { ExportFooter } from './ExportFooter';

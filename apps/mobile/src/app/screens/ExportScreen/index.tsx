@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Page } from '../../components/Page';
 import { useActiveVersion } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { NoTimetable } from '../VersionsScreen/NoTimetable';
 import { VersionExport } from './VersionExport';
 

@@ -1,9 +1,9 @@
 import { type HolderType, LIST_OF, type SchoolData, type TimetableVersion } from '@school-timetable/timetable';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { distinctNames, fileNameOf, FILES_AT_ONCE, inRunsOf, PAGES_PER_FILE } from '../../../usecases/exportFiles';
 import { useWork } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import type { PageContent } from './paper/pages';
 import { planWall } from './paper/planWall';
 import type { Batch } from './useExportRun';

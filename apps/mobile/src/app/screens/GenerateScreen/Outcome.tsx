@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
@@ -8,6 +7,7 @@ import { useRoutes } from '../../navigation/routes';
 import { useFollow } from '../../navigation/useFollow';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useSchoolData, useVersions } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import type { Stage } from './useGenerating';
 
 type Props = { stage: Extract<Stage, { draft: unknown }>; onAgain: () => void };

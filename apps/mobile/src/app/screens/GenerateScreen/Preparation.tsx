@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { inspect, precheck, searchProofs } from '@school-timetable/timetable';
 import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
@@ -15,6 +14,7 @@ import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
 import { useFollow } from '../../navigation/useFollow';
 import { useActiveVersion, useGenerationTarget, useSchoolData, useServices, useUnlock, useWork } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { useWording } from '../../translations/useWording';
 import { Questions, questionsFor } from './Questions';
 import type { Decisions } from './useGenerating';

@@ -1,12 +1,12 @@
 import type { GenerationProgress } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Meter } from '../../components/Meter';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = { progress: GenerationProgress | null; onCancel: () => void; onSettle: () => void };
 

@@ -1,11 +1,11 @@
 import type { Lesson, TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { type GenerationTarget, useVersions } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { VersionRow } from '../VersionsScreen/VersionRow';
 import type { Decisions } from './useGenerating';
 

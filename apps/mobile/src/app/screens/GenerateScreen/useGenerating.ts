@@ -1,10 +1,10 @@
 import { type Draft, type GenerationProgress, type Lesson, summariseReport } from '@school-timetable/timetable';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type GenerationRun, randomSeed, runGeneration } from '../../../usecases/runGeneration';
 import { useSaveGenerated, useSchoolData, useServices, useVersionToReplace } from '../../stores';
 import { problemText } from '../../translations/problemText';
+import { useTranslation } from '../../translations/useTranslation';
 
 /** What the user decided before the start. `deleteId` is deleted only once the new timetable is saved. */
 export type Decisions = { pinned: readonly Lesson[]; deleteId?: string };

@@ -1,13 +1,13 @@
 import type { Change, Outcome } from '@school-timetable/exchange';
 import { lengthsOf, type RecordType, type Requirement } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Exchange } from '../../../repositories/files';
 import { ListRow } from '../../components/ListRow';
 import { SearchList } from '../../components/SearchList';
 import { Sheet } from '../../components/Sheet';
 import { lostFields } from '../../translations/en';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = { exchange: Exchange; outcome: Outcome; type: RecordType; onClose: () => void };
 

@@ -1,7 +1,6 @@
 import type { ColumnRole, Layout, Sheet as Table } from '@school-timetable/exchange';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Exchange } from '../../../repositories/files';
@@ -9,6 +8,7 @@ import { ListCell } from '../../components/ListCell';
 import { PickerField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = {
   exchange: Exchange;

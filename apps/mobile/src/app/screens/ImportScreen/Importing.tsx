@@ -1,7 +1,6 @@
 import { FREE_LIMITS } from '@school-timetable/api';
 import type { Backup, Layout, Outcome } from '@school-timetable/exchange';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Exchange } from '../../../repositories/files';
@@ -18,6 +17,7 @@ import { useRoutes } from '../../navigation/routes';
 import { showSection } from '../../navigation/sections';
 import { useEntitlement, useServices } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { ColumnsSheet } from './ColumnsSheet';
 import { Preview } from './Preview';
 import type { Content } from './Start';

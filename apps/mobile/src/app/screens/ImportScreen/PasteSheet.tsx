@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = { rows: string; onClose: () => void; onPreview: (rows: string) => void };
 

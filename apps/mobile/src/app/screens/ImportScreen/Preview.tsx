@@ -3,13 +3,13 @@ import { LIST_OF, type RecordType } from '@school-timetable/timetable';
 import { isolateName } from '@school-timetable/wording';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Exchange } from '../../../repositories/files';
 import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { currentLanguage } from '../../translations/i18n';
+import { useTranslation } from '../../translations/useTranslation';
 import { ChangesSheet } from './ChangesSheet';
 
 type Props = { exchange: Exchange; plan: Plan; schoolName: string; children: ReactNode };

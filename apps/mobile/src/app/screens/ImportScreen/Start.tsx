@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ChosenFile, Exchange } from '../../../repositories/files';
 import type { OutgoingFile } from '../../../repositories/sharing';
@@ -9,6 +8,7 @@ import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useServices } from '../../stores';
 import { currentLanguage } from '../../translations/i18n';
+import { useTranslation } from '../../translations/useTranslation';
 import { PasteSheet } from './PasteSheet';
 import { useBackup } from './useBackup';
 

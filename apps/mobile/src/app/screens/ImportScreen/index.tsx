@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { Waiting } from '../../components/Waiting';
 import { useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { Importing } from './Importing';
 import { type Content, Start } from './Start';
 

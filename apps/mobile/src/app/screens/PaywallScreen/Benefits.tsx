@@ -1,10 +1,10 @@
 import { MAX_VERSIONS } from '@school-timetable/api';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Words } from '../../components/Words';
+import { useTranslation } from '../../translations/useTranslation';
 
 const BENEFITS = [
   { name: 'unlimited', icon: 'school' },

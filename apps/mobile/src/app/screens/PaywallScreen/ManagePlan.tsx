@@ -1,10 +1,10 @@
 import type { Store } from '@school-timetable/api';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Words } from '../../components/Words';
+import { useTranslation } from '../../translations/useTranslation';
 import { ownStore, STORES } from './ownStore';
 
 /** Leads to where a plan is cancelled, resumed or paid for again. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Offer } from '../../../repositories/billing';
@@ -8,6 +7,7 @@ import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
 import { CORNER } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = { offer: Offer; isChosen: boolean; onChoose: () => void };
 

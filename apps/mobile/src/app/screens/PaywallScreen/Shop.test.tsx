@@ -1,5 +1,4 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
 import { ServicesProvider } from '../../contexts/services';
@@ -16,9 +15,7 @@ const openShop = (purchases, lastSource = null) => {
   const legalLinks = { termsUrl: 'https://example.org/terms', privacyUrl: '' };
   render(
     <ServicesProvider services={{ purchases, legalLinks, device: { start: () => undefined } }}>
-      <I18nextProvider i18n={i18n}>
-        <Shop lastSource={lastSource} />
-      </I18nextProvider>
+      <Shop lastSource={lastSource} />
     </ServicesProvider>,
   );
 };

@@ -1,7 +1,6 @@
 import type { Plan, Store } from '@school-timetable/api';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -11,6 +10,7 @@ import { Waiting } from '../../components/Waiting';
 import { Words } from '../../components/Words';
 import { useServices } from '../../stores';
 import { problemText } from '../../translations/problemText';
+import { useTranslation } from '../../translations/useTranslation';
 import { ManagePlan } from './ManagePlan';
 import { ownStore, STORES } from './ownStore';
 import { PlanChoice } from './PlanChoice';

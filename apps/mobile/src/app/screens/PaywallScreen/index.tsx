@@ -1,6 +1,5 @@
 import { FREE_LIMITS } from '@school-timetable/api';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -9,6 +8,7 @@ import { Words } from '../../components/Words';
 import type { ScreenProps } from '../../navigation/routes';
 import { useEntitlement } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { Benefits } from './Benefits';
 import { ManagePlan } from './ManagePlan';
 import { planStatus } from './planStatus';

@@ -1,7 +1,6 @@
 import { teacherSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Sheet } from '../../components/Sheet';
@@ -11,6 +10,7 @@ import { useAttempt } from '../../forms/useAttempt';
 import { useCheckedForm } from '../../forms/useCheckedForm';
 import { readLimit, TEACHER_LIMITS, type TeacherLimit } from '../../records/teacherLimits';
 import { useRecords, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Typed = { limit: TeacherLimit; value: string };
 

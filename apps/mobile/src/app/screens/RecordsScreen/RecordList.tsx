@@ -1,5 +1,4 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
@@ -7,6 +6,7 @@ import { SearchList } from '../../components/SearchList';
 import { type NamedType, NEW_RECORD, useRoutes } from '../../navigation/routes';
 import type { RecordFormProps, Saved } from '../../records/RecordSheet';
 import { useKeptForForm } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import type { RowProps } from './RecordRows';
 
 export type ListControls = { form: string | undefined; setForm: (form: string | undefined) => void; onAdd: () => void };

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -13,6 +12,7 @@ import { RoomForm } from '../../records/RoomForm';
 import { SubjectForm } from '../../records/SubjectForm';
 import { TeacherForm } from '../../records/TeacherForm';
 import { useRecords } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { AllTeachersSheet } from './AllTeachersSheet';
 import { type ListControls, RecordList } from './RecordList';
 import { ClassRow, RoomRow, SubjectRow, TeacherRow } from './RecordRows';

@@ -1,6 +1,5 @@
 import { usableCells } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -17,6 +16,7 @@ import { showSection } from '../../navigation/sections';
 import { useLimitGuard } from '../../navigation/useLimitGuard';
 import { SyncedRow } from '../../records/SyncedRow';
 import { useOpenSchool, useSchools, useServices, useSyncStatus } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { useNewSchool } from './useNewSchool';
 
 export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElement => {

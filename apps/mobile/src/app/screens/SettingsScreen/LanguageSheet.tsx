@@ -1,12 +1,12 @@
 import { type Language, LANGUAGES } from '@school-timetable/api';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useAttempt } from '../../forms/useAttempt';
 import { useLanguage, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 /** A language goes by its own name, so that its speakers find it. */
 export const languageName = (t: TFunction, language: Language | null): string =>

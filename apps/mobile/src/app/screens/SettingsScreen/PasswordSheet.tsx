@@ -1,7 +1,6 @@
 import { MIN_PASSWORD_LENGTH, registrationSchema } from '@school-timetable/api';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
@@ -9,6 +8,7 @@ import { FormPassword } from '../../forms/FormPassword';
 import { resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';
 import { useSetPassword } from '../../queries';
+import { useTranslation } from '../../translations/useTranslation';
 
 const resolver = resolverFor<{ password: string }, { password: string }>(registrationSchema.pick({ password: true }));
 

@@ -1,7 +1,6 @@
 import { type Ticket, ticketRequestSchema } from '@school-timetable/api';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
 import { FormText } from '../../forms/FormFields';
@@ -9,6 +8,7 @@ import { resolverFor } from '../../forms/resolverFor';
 import { useSendTicket } from '../../queries';
 import { useServices, useSession } from '../../stores';
 import { problemText } from '../../translations/problemText';
+import { useTranslation } from '../../translations/useTranslation';
 import { keepDraft, useSupportDrafts } from './supportDraft';
 
 type Typed = { subject: string; message: string };

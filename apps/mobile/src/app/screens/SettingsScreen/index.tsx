@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { LegalLinks } from '../../components/LegalLinks';
@@ -9,6 +8,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAccountDetails } from '../../queries';
 import { useEntitlement, useLanguage, useSession } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { planStatus } from '../PaywallScreen/planStatus';
 import { languageName, LanguageSheet } from './LanguageSheet';
 import { PasswordSheet } from './PasswordSheet';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { choose, confirm } from '../../components/confirm';
 import { type Attempt, useAttempt } from '../../forms/useAttempt';
 import { useDeleteAccount } from '../../queries';
 import { useEntitlement, useServices, useSession, useSyncStatus } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Leaving = Omit<Attempt, 'attempt'> & { signOut: () => Promise<void>; deleteAccount: () => Promise<void> };
 

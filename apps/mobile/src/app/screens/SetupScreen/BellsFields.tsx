@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -8,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
 import { FaultLine } from '../../forms/FaultLine';
 import { FieldRow } from '../../forms/FieldRow';
+import { useTranslation } from '../../translations/useTranslation';
 import { PeriodPicker } from './PeriodPicker';
 import { type Part, periodsUpTo, placeAmongTimed, type TypedBells, usualTimes } from './typedSchool';
 

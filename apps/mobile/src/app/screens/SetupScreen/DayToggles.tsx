@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Labelled, type LabelProps } from '../../components/Labelled';
 import { Chips } from '../../forms/Chips';
 import { dayName, shortDayName } from '../../translations/days';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = LabelProps & { days: readonly number[]; chosen: readonly number[]; onChange: (days: number[]) => void };
 

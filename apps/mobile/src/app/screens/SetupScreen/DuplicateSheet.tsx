@@ -1,7 +1,6 @@
 import { schoolSchema } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Sheet } from '../../components/Sheet';
@@ -11,6 +10,7 @@ import { useAttempt } from '../../forms/useAttempt';
 import { useRoutes } from '../../navigation/routes';
 import { showSection } from '../../navigation/sections';
 import { useSchoolData, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Named = { name: string };
 

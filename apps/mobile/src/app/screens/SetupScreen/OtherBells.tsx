@@ -1,11 +1,11 @@
 import { daysInOrder } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { FaultLine } from '../../forms/FaultLine';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { BellsFields, changedAt, Removable, StartAndLength } from './BellsFields';
 import { DayToggles } from './DayToggles';
 import type { Part, TypedSchool } from './typedSchool';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../components/PickerField';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = { label: string; periods: readonly number[]; value: number; onChange: (period: number) => void };
 

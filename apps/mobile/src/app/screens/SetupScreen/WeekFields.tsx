@@ -1,12 +1,12 @@
 import { daysInOrder, MAX_PERIODS } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerField } from '../../components/PickerField';
 import { FieldRow } from '../../forms/FieldRow';
 import { Fold } from '../../forms/Fold';
 import { detailLine } from '../../records/detailLine';
 import { dayName } from '../../translations/days';
+import { useTranslation } from '../../translations/useTranslation';
 import { BellsFields, StartAndLength } from './BellsFields';
 import { DayToggles } from './DayToggles';
 import { OtherBells } from './OtherBells';

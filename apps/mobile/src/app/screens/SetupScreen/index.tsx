@@ -8,7 +8,6 @@ import {
 } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -29,6 +28,7 @@ import { useLimitGuard } from '../../navigation/useLimitGuard';
 import { SyncNotice } from '../../records/SyncNotice';
 import { useOpenSchool, useSchoolData, useServices, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { DuplicateSheet } from './DuplicateSheet';
 import { readSchool, type TypedSchool, typedSchoolOf, untouched } from './typedSchool';
 import { WeekFields } from './WeekFields';

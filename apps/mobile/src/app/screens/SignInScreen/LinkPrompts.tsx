@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
 import { Words } from '../../components/Words';
@@ -7,6 +6,7 @@ import { useAttempt } from '../../forms/useAttempt';
 import { useLinkNews, useOpenedLink } from '../../navigation/openedLink';
 import { useVerifyMagicLink } from '../../queries';
 import { useSession } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { PasswordSheet } from '../SettingsScreen/PasswordSheet';
 
 const SwitchSheet = ({ token, onClose }: { token: string; onClose: () => void }): ReactElement => {

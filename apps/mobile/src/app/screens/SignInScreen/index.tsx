@@ -1,6 +1,5 @@
 import { MAGIC_LINK_MINUTES } from '@school-timetable/api';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -15,6 +14,7 @@ import { useServerFeatures } from '../../queries';
 import { useExpiredEmail } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { problemText } from '../../translations/problemText';
+import { useTranslation } from '../../translations/useTranslation';
 import { useWaysIn, type WayIn } from './useWaysIn';
 
 export const SignInScreen = (): ReactElement => {

@@ -1,6 +1,5 @@
 import { type Cell, type Teacher, usableCells, type Week } from '@school-timetable/timetable';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -8,6 +7,7 @@ import { AvailabilityGrid } from '../../records/AvailabilityGrid';
 import { includesCell } from '../../records/toggleCells';
 import { useServices } from '../../stores';
 import { problemText } from '../../translations/problemText';
+import { useTranslation } from '../../translations/useTranslation';
 
 /** Each tap is saved at once. */
 export const Availability = ({ teacher, week }: { teacher: Teacher; week: Week }): ReactElement => {

@@ -1,6 +1,5 @@
 import type { Requirement, Teacher } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { courseChange, handedOver, teaches } from '../../../usecases/records/courses';
 import { Sheet } from '../../components/Sheet';
@@ -12,6 +11,7 @@ import { nameFault, type Picked, startNaming, twoPlacesFault } from '../../recor
 import { PickOrName } from '../../records/PickOrName';
 import { teacherLoad } from '../../records/workload';
 import { useSchoolData, useServices } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 const AS_ABOVE = 'asAbove';
 

@@ -1,6 +1,5 @@
 import { precheck } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { teaches } from '../../../usecases/records/courses';
@@ -25,6 +24,7 @@ import { useCourseSheet } from '../../records/useCourseSheet';
 import { teacherLoad } from '../../records/workload';
 import { useKeptForForm, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { useWording } from '../../translations/useWording';
 import { Availability } from './Availability';
 import { HandOverSheet } from './HandOverSheet';

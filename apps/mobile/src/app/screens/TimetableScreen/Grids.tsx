@@ -1,12 +1,12 @@
 import { daysInOrder, LIST_OF, type View } from '@school-timetable/timetable';
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isSecondTap } from '../../components/doubleTap';
 import { NothingYet } from '../../components/NothingYet';
 import { SchoolGrid } from '../../components/SchoolGrid';
 import { type WeekContent, weekContentOf, WeekGrid } from '../../components/WeekGrid';
 import { useIsWide } from '../../styles/useIsWide';
+import { useTranslation } from '../../translations/useTranslation';
 import { useData, useEditor, useEditorState, useIsLocked, useLessons } from './editorContext';
 import { marksOf } from './marksOf';
 import { useShownDay } from './useShownDay';

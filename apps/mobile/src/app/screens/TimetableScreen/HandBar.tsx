@@ -1,10 +1,10 @@
 import type { Wording } from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { fitsSomewhere, type Hand } from '../../../usecases/editor/hand';
 import { ActionButton } from '../../components/ActionButton';
+import { useTranslation } from '../../translations/useTranslation';
 import { Bar, BarGap } from './Bar';
 import { useEditor, useEditorState, useWords } from './editorContext';
 

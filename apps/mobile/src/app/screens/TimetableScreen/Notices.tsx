@@ -1,12 +1,12 @@
 import { isStale } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { LostWork } from '../../components/LostWork';
 import { useAttempt } from '../../forms/useAttempt';
 import { useActiveVersion, useSchoolData, useServices, useUnlock, useVersionData } from '../../stores';
 import { problemText } from '../../translations/problemText';
+import { useTranslation } from '../../translations/useTranslation';
 import { useEditor, useEditorState } from './editorContext';
 
 export const LostVersions = (): ReactElement => <LostWork only={({ steps }) => steps[0]!.type === 'version'} />;

@@ -1,10 +1,10 @@
 import { inspect } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
 import { Words } from '../../components/Words';
+import { useTranslation } from '../../translations/useTranslation';
 import { useData, useEditor, useEditorState, useLessons } from './editorContext';
 
 export const ScoreButton = (): ReactElement => {

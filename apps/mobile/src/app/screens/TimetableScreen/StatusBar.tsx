@@ -2,11 +2,11 @@ import { canRedo, canUndo, inspect } from '@school-timetable/timetable';
 import type { Wording } from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Note } from '../../../usecases/editor/editorState';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
+import { useTranslation } from '../../translations/useTranslation';
 import { Bar, BarGap } from './Bar';
 import { useData, useEditor, useEditorState, useIsLocked, useLessons, useWords } from './editorContext';
 

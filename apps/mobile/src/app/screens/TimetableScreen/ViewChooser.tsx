@@ -1,6 +1,5 @@
 import { daysInOrder, type HolderType, LIST_OF } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -8,6 +7,7 @@ import { NameStepper } from '../../components/NameStepper';
 import { UnderlinedTabs } from '../../components/UnderlinedTabs';
 import { useTheme } from '../../styles/theme';
 import { shortDayName } from '../../translations/days';
+import { useTranslation } from '../../translations/useTranslation';
 import { useEditor, useEditorState } from './editorContext';
 import { useShownDay } from './useShownDay';
 import { useTrouble } from './useTroubles';

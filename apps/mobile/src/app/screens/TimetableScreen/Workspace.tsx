@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -10,6 +9,7 @@ import { useRoutes } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { PANEL_WIDTH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { useEditorState } from './editorContext';
 import { Grids } from './Grids';
 import { HandBar } from './HandBar';

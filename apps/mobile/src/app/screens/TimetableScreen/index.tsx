@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createEditor, type Editor } from '../../../usecases/editor/createEditor';
 import { Page } from '../../components/Page';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useActiveVersion, useServices, useVersions } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { NoTimetable } from '../VersionsScreen/NoTimetable';
 import { EditorScope } from './editorContext';
 import { LostVersions } from './Notices';

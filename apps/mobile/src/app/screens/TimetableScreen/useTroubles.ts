@@ -7,9 +7,9 @@ import {
   troubleByView,
 } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import type { EditorState } from '../../../usecases/editor/editorState';
+import { useTranslation } from '../../translations/useTranslation';
 import { useEditorState } from './editorContext';
 
 type Troubles = Map<string, Trouble>;

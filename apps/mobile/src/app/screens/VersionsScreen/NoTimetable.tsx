@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../components/ActionButton';
 import type { IconName } from '../../components/Icon';
 import { NothingYet } from '../../components/NothingYet';
 import { useRoutes } from '../../navigation/routes';
+import { useTranslation } from '../../translations/useTranslation';
 
 export const NoTimetable = ({ icon, hint }: { icon: IconName; hint: string }): ReactElement => {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { recordSchemas } from '@school-timetable/api';
 import type { TimetableVersion } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '../../components/Sheet';
 import { FormText } from '../../forms/FormFields';
@@ -10,6 +9,7 @@ import { resolverFor } from '../../forms/resolverFor';
 import { useAttempt } from '../../forms/useAttempt';
 import { findByName } from '../../records/naming';
 import { useServices, useVersions } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 
 const resolver = resolverFor<{ name: string }, { name: string }>(recordSchemas.version.pick({ name: true }));
 

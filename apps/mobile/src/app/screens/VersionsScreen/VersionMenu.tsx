@@ -1,6 +1,5 @@
 import type { TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { confirm } from '../../components/confirm';
@@ -10,6 +9,7 @@ import { useAttempt } from '../../forms/useAttempt';
 import { useRoutes } from '../../navigation/routes';
 import { SyncNotice } from '../../records/SyncNotice';
 import { useActiveVersion, useServices, useVersions } from '../../stores';
+import { useTranslation } from '../../translations/useTranslation';
 import { RenameSheet } from './RenameSheet';
 
 export const VersionMenu = ({ version, onClose }: { version: TimetableVersion; onClose: () => void }): ReactElement => {

@@ -1,12 +1,12 @@
 import { inspect, isStale, type TimetableVersion } from '@school-timetable/timetable';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ListRow } from '../../components/ListRow';
 import { detailLine } from '../../records/detailLine';
 import { SyncedRow } from '../../records/SyncedRow';
 import { useActiveVersion, useSchoolData, useVersionData } from '../../stores';
 import { dateTimeText } from '../../translations/dates';
+import { useTranslation } from '../../translations/useTranslation';
 
 type Props = Pick<ComponentProps<typeof ListRow>, 'onPress' | 'disabled' | 'accessory'> & { version: TimetableVersion };
 

@@ -1,7 +1,6 @@
 import { MAX_VERSIONS } from '@school-timetable/api';
 import type { TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -12,6 +11,7 @@ import { useAttempt } from '../../forms/useAttempt';
 import type { ScreenProps } from '../../navigation/routes';
 import { useEntitlement, useServices, useUnlock, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
+import { useTranslation } from '../../translations/useTranslation';
 import { NoTimetable } from './NoTimetable';
 import { VersionMenu } from './VersionMenu';
 import { VersionRow } from './VersionRow';

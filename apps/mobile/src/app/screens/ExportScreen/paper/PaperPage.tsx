@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PAPER } from '../../../../repositories/printing';
 import { Surface } from '../../../components/Surface';
 import { printedBlocksOf, PrintedWeekGrid, PrintedWords } from '../../../components/WeekGrid';
 import { PAPER_THEME, ThemeScope } from '../../../styles/theme';
+import { useTranslation } from '../../../translations/useTranslation';
 import { BODY, EDGE, HEAD_HEIGHT, type PageContent, type Source } from './pages';
 import { WallGrid } from './WallGrid';
 

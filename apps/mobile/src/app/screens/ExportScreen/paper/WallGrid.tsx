@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -10,6 +9,7 @@ import { boxPath } from '../../../components/WeekGrid/shapes';
 import { paleForPaper } from '../../../styles/contrast';
 import { PAPER_THEME } from '../../../styles/theme';
 import { dayName } from '../../../translations/days';
+import { useTranslation } from '../../../translations/useTranslation';
 import { BODY } from './pages';
 import { HEADING_HEIGHT, KEY_GAP, SMALLEST_TYPE, type WallPage } from './planWall';
 import { NAME_WIDTH } from './wallColumns';

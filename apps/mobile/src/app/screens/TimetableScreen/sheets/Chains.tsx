@@ -1,6 +1,5 @@
 import type { Edit } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
@@ -8,6 +7,7 @@ import { Waiting } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
 import { MARGIN } from '../../../styles/metrics';
 import { useTheme } from '../../../styles/theme';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useEditor, useWords } from '../editorContext';
 import { Remark } from './Remark';
 

@@ -1,11 +1,11 @@
 import { type Cell, fillList, findChains, type View, weekView } from '@school-timetable/timetable';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isSameCell } from '../../../../usecases/editor/hand';
 import { ActionButton } from '../../../components/ActionButton';
 import { ListRow } from '../../../components/ListRow';
 import { useWork } from '../../../stores';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useEditor, useLessons, useWords } from '../editorContext';
 import { Chains } from './Chains';
 import { courseRow, keyOfWaiting } from './courseRow';

@@ -1,10 +1,10 @@
 import { type Cell, freeAt, type HolderType } from '@school-timetable/timetable';
 import type { Finding } from '@school-timetable/wording';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type FindingGroup, FindingList, findingsOf } from '../../../components/FindingList';
 import { detailLine } from '../../../records/detailLine';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useEditor, useLessons, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';
 

@@ -1,6 +1,5 @@
 import type { Lesson, SchoolData } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type GenerationRun, randomSeed, runGeneration } from '../../../../usecases/runGeneration';
@@ -9,6 +8,7 @@ import { Meter } from '../../../components/Meter';
 import { Words } from '../../../components/Words';
 import { useServices } from '../../../stores';
 import { problemText } from '../../../translations/problemText';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useLessons } from '../editorContext';
 import { ProposalSheet } from './ProposalSheet';
 

@@ -7,7 +7,6 @@ import {
   weekView,
 } from '@school-timetable/timetable';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View as Box } from 'react-native';
 
 import { blocksAt } from '../../../../usecases/editor/createEditor';
@@ -18,6 +17,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { subjectNameOf, traitsOf } from '../../../components/WeekGrid';
 import { detailLine } from '../../../records/detailLine';
 import { MARGIN } from '../../../styles/metrics';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useEditor, useEditorState, useIsLocked, useLessons, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';
 import { UnpinAll } from './UnpinAll';

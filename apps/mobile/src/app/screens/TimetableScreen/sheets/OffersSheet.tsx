@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Hand, offersOf } from '../../../../usecases/editor/hand';
 import { ListRow } from '../../../components/ListRow';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useEditor, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';
 import { Remark } from './Remark';

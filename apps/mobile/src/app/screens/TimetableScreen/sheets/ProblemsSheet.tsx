@@ -1,6 +1,5 @@
 import { composeReport, inspect } from '@school-timetable/timetable';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { FindingList } from '../../../components/FindingList';
@@ -9,6 +8,7 @@ import { conflictGroups, emptyHourGroups, hasFindings } from '../../../component
 import { Waiting } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
 import { useWork } from '../../../stores';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useEditor, useIsLocked, useLessons, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';
 import { useFollowInEditor } from './useFollowInEditor';

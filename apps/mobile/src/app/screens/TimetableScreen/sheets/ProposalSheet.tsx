@@ -13,7 +13,6 @@ import {
 } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { Banner } from '../../../components/Banner';
@@ -23,6 +22,7 @@ import { ListRow } from '../../../components/ListRow';
 import { NothingYet } from '../../../components/NothingYet';
 import { emptyHourGroups, hasFindings } from '../../../components/QualityReport/reportGroups';
 import { useWork } from '../../../stores';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useWording } from '../../../translations/useWording';
 import { useData, useEditor, useEditorState, useLessons, useWords } from '../editorContext';
 import { EditorSheet } from './EditorSheet';

@@ -1,9 +1,9 @@
 import { repair } from '@school-timetable/timetable';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Waiting } from '../../../components/Waiting';
 import { useServices, useWork } from '../../../stores';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useLessons } from '../editorContext';
 import { ProposalSheet } from './ProposalSheet';
 

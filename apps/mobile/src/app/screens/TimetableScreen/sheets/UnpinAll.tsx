@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionButton } from '../../../components/ActionButton';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useEditor, useIsLocked, useLessons } from '../editorContext';
 
 /** Shown while any lesson is pinned. It can be undone, so it does not ask. */

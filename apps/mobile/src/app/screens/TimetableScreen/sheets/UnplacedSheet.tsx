@@ -1,9 +1,9 @@
 import { type Waiting, waitingIn } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow';
 import { SearchList } from '../../../components/SearchList';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useEditor, useEditorState, useIsLocked, useLessons, useWords } from '../editorContext';
 import { courseRow, keyOfWaiting } from './courseRow';
 import { EditorSheet } from './EditorSheet';

@@ -1,8 +1,8 @@
 import type { Edit } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QualityReport } from '../../../components/QualityReport';
+import { useTranslation } from '../../../translations/useTranslation';
 import { useData, useEditor, useEditorState, useIsLocked, useLessons } from '../editorContext';
 import { RecordList } from '../RecordList';
 import { Chains } from './Chains';
