@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { NEW_RECORD } from '../navigation/routes';
 import { useKeptForForm, useRecords } from '../stores';
 import { CourseForm, type Preset } from './CourseForm';
-import { findById } from './findById';
 
 type CourseSheet = {
   /** Takes a course's id, or `NEW_RECORD`. */
@@ -14,7 +13,10 @@ type CourseSheet = {
 /** The course form of a screen. `first` is open from the start, and `usual` is the preset unless another is given. */
 export const useCourseSheet = (usual: Preset, first?: string): CourseSheet => {
   const [form, setForm] = useState(first ? { id: first, preset: usual } : undefined);
-  const edited = useKeptForForm(findById(useRecords('requirement'), form?.id ?? null), form);
+  const edited = useKeptForForm(
+    useRecords('requirement').find(({ id }) => id === form?.id),
+    form,
+  );
   return {
     openCourse: (id, preset = usual) => setForm({ id, preset }),
     courseSheet:

@@ -34,8 +34,9 @@ const soundIds = cachedByIdentity(
 export const recordStateOf = (type: SyncedType, id: string, copy?: SchoolCopy, data?: SchoolData): RecordState => {
   const entry = copy && entryOf(copy, type, id);
   const isLive = copy !== undefined && liveRecord(copy, type, id) !== null;
-  const leftOut =
-    type === 'requirement' && copy && data && !soundIds(data.requirements).has(id) && liveRecord(copy, type, id);
+  const areSomeLeftOut =
+    type === 'requirement' && copy && data && data.requirements.length < liveRecords(copy, type).length;
+  const leftOut = areSomeLeftOut && !soundIds(data.requirements).has(id) && liveRecord(copy, type, id);
   const dangling = !!leftOut && referencesOf(leftOut).some((named) => !liveRecord(copy, named.type, named.id));
   return {
     pending: Boolean(entry?.queued && !entry.refusal),

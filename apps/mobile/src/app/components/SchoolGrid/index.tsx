@@ -1,6 +1,6 @@
 import type { Cell, Week } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, startTransition, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
@@ -71,7 +71,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const onScroll = (offset: Point): void => {
     const next = { row: Math.floor(offset.y / ROW_HEIGHT), x: offset.x - (offset.x % SPARE.points) };
     viewport.scrolled(offset);
-    if (!isEqual(next, corner)) setCorner(next);
+    startTransition(() => setCorner((old) => (isEqual(next, old) ? old : next)));
   };
   useEffect(() => {
     const sight = { width: sightWidth, height: sightHeight };
