@@ -32,21 +32,23 @@ const amountOf = ({ say, periods }: Vocabulary, count: number, length: number): 
 export const wordTimes = ({ say, list, block, cell }: Vocabulary, times: readonly SetTime[]): string =>
   list(times, undefined, (time) => say('proof.time', { lesson: block(time.requirementId), cell: cell(time) }));
 
+const overlap = (a: SetTime, b: SetTime): boolean =>
+  a !== b && a.day === b.day && a.period < b.period + b.length && b.period < a.period + a.length;
+
+/** All of one holder's crowded lessons are fixed, so opening more periods would not help. */
+const isClashOfFixedTimes = ({ party, besideIds, classIds, times, length, needed }: ProofOf<'crowded'>): boolean =>
+  party.ids.length === 1 &&
+  besideIds.length + classIds.length === 0 &&
+  times.reduce((stretches, time) => stretches + Math.floor(time.length / length), 0) === needed &&
+  times.every((time) => times.some((other) => overlap(time, other)));
+
 const wordCrowd = (words: Vocabulary, proof: ProofOf<'crowded'>): Finding => {
   const { say, cells, data } = words;
-  const { party, length, needed, available, besideIds, closed, requirementIds, classIds, times } = proof;
+  const { party, length, needed, available, besideIds, closed, requirementIds, classIds } = proof;
   const holder = namesOf(words, party);
   const leadsTo = party.type === 'room' ? ROOMS : toRecord(party.type, party.ids[0]!);
-  if (
-    party.ids.length === 1 &&
-    besideIds.length === 0 &&
-    times.length === needed &&
-    available > 0 &&
-    !classIds.length
-  ) {
-    const isAtOnce = times.every(({ day, period }) => day === times[0]!.day && period === times[0]!.period);
-    if (isAtOnce) return { text: say('proof.fixedClash', { holder }), advice: say('proof.fixedAdvice'), leadsTo };
-  }
+  if (isClashOfFixedTimes(proof))
+    return { text: say('proof.fixedClash', { holder }), advice: say('proof.fixedAdvice'), leadsTo };
 
   const ownIds = requirementIds.filter((id) => !besideIds.includes(id));
   const { bundles } = compile(data).holderById[party.type].get(party.ids[0]!)!;

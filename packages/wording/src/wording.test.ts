@@ -34,6 +34,25 @@ test('a blocker names the teacher and the numbers, and leads to the record', () 
 });
 
 test.each([
+  [1, 1],
+  [2, 1],
+  [1, 2],
+  [2, 2],
+])('a fixed double that meets a lesson fixed in period %i, of length %i, is a clash', (period, length) => {
+  const data = buildSchool({
+    rows: [
+      ['7A', 'Art', 'T1', 2, { longLessons: [2], fixed: [{ ...at(0, 1), length: 2 }] }],
+      ['7B', 'Art', 'T1', length, { longLessons: length > 1 ? [length] : [], fixed: [{ ...at(0, period), length }] }],
+    ],
+    classes: { '7B': { gapsAllowed: true } },
+  });
+  expect(createWording('en', data).proof(finish(searchProofs(data))[0])).toMatchObject({
+    text: expect.stringContaining('Lessons that need T1 are fixed at the same time.'),
+    advice: 'Change or remove a fixed time.',
+  });
+});
+
+test.each([
   ['noRoomOfType', 'Science needs a room of type lab, but the school has none. At least 3 lessons cannot be placed.'],
   ['roomOfWrongType', 'Science needs a room of type lab, but is set in Hall, which is not one.'],
   ['roomsOverbooked', 'Lab needs 4 periods for lessons. Only 3 are open to them.'],
