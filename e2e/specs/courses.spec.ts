@@ -33,6 +33,7 @@ test('a new course follows its subject, keeps what was typed, and stores nothing
   await field(page, 'Weekly hours').fill('2');
   await field(page, 'Subject').selectOption('Maths');
   await button(page, 'Save and add another').dblclick();
+  await expect(shown(page, 'Added Maths')).toBeVisible();
   await field(page, 'Subject').selectOption('History');
   await button(page, 'Save and add another').click();
   await expect(shown(page, 'Added History')).toBeVisible();
