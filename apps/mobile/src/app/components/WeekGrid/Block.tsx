@@ -8,7 +8,7 @@ import { Tile } from './Tile';
 const LEAST_WIDTH = { onScreen: 52, onPaper: 44 };
 const LEAST_HEIGHT = 14;
 
-/** Paper leaves nothing out, and three lines in a low tile would be too small to read. */
+/** Print leaves nothing out, and three lines in a low tile would be too small to read. */
 const asOneText = ({ title, detail, note, ...ground }: Look): Look => ({
   ...ground,
   detail: [title, detail, note].filter(Boolean).join(' · '),
