@@ -2,8 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 import { fetFile, rule, workbookFile } from '@school-timetable/exchange/testing';
-import { generate } from '@school-timetable/timetable';
-import { madeUpSchool } from '@school-timetable/timetable/testing';
+import { generate, madeUpSchool } from '@school-timetable/timetable/testing';
 
 import {
   type Account,

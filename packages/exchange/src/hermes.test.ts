@@ -9,7 +9,8 @@ const bytesOf = (name) => `Uint8Array.from([${readFileSync(`${here}testing/sheet
 
 // The long texts make every step that works in pieces take several, with characters of all lengths across their ends.
 const SCRIPT = `
-  import { finish, generate } from '@school-timetable/timetable';
+  import { finish } from '@school-timetable/timetable';
+  import { generate } from '@school-timetable/timetable/running';
   import { strToU8 } from 'fflate';
   import { layoutOfSheet, readSource, timetableWorkbook, writeBackup, writeTemplate } from './index';
   import { courseLines, fetFile, imported, rule, workbookFile } from './testing';

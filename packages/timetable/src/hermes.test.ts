@@ -7,7 +7,8 @@ import { hasHermes, runOnHermes, runOnNode } from './testing/hermes';
 
 // The clock stands still, so that only steps count on either engine.
 const SCRIPT = `
-  import { createReport, fillList, finish, generate, inspect, repair, schoolDataSchema } from './index';
+  import { createReport, fillList, finish, inspect, schoolDataSchema } from './index';
+  import { generate, repairUntimed } from './testing/running';
   import { madeUpSchool } from './testing/madeUpSchool';
 
   const run = (school) => {
@@ -30,7 +31,7 @@ const SCRIPT = `
   const changed = { ...data, teachers: data.teachers.map((each) => (each.id === teacherId ? away(each) : each)) };
   const { conflicts } = inspect(changed, lessons);
 
-  print(JSON.stringify({ possible, impossible, fill, conflicts, repaired: finish(repair(changed, lessons)) }));
+  print(JSON.stringify({ possible, impossible, fill, conflicts, repaired: finish(repairUntimed(changed, lessons)) }));
 `;
 
 describe.skipIf(!hasHermes)('on a real Hermes VM', () => {

@@ -1,5 +1,5 @@
-import { createReport, finish, LIST_OF, precheck, repair, searchProofs } from '@school-timetable/timetable';
-import { crampedSchools, damagedTimetables } from '@school-timetable/timetable/testing';
+import { createReport, finish, LIST_OF, precheck, searchProofs } from '@school-timetable/timetable';
+import { crampedSchools, damagedTimetables, repairUntimed } from '@school-timetable/timetable/testing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -52,7 +52,7 @@ test.each(['en', 'fr'])(
     );
     const checkRepair = ({ data, lessons }) => {
       const words = createWording(language, data, lessons);
-      const repaired = finish(repair(data, lessons));
+      const repaired = finish(repairUntimed(data, lessons));
       expectWhole(data, [words.repair(repaired), ...words.moves(repaired.moves)]);
     };
     fc.assert(fc.property(damagedTimetables({ tiny: true }), checkRepair), { seed: 1, numRuns: 40 });

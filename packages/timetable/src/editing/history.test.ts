@@ -2,13 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { isStale, weekOf } from '../entities';
-import { buildLesson, buildSchool, damagedTimetables } from '../testing';
+import { buildLesson, buildSchool, damagedTimetables, repairUntimed } from '../testing';
 import { finish } from '../work';
 import { fillList } from './fill';
 import { EMPTY_HISTORY, HISTORY_LIMIT, recordStep, redo, undo } from './history';
 import { pinningOf, removalOf } from './inPlace';
 import { applyMoves } from './moves';
-import { repair } from './repair/repair';
 import { verdictsFor } from './verdicts';
 import { applyEdit, applyRepair } from './versionEdits';
 
@@ -32,7 +31,7 @@ test('an edit marks the version edited and keeps its other fields', () => {
 test('a locked version refuses edits, repairs, undo and redo', () => {
   const locked = (version) => ({ ...version, status: 'locked' });
   expect(applyEdit(data, locked(generated), removal)).toEqual({ refusal: 'locked' });
-  expect(applyRepair(data, locked(generated), finish(repair(data, lessons)))).toEqual({ refusal: 'locked' });
+  expect(applyRepair(data, locked(generated), finish(repairUntimed(data, lessons)))).toEqual({ refusal: 'locked' });
   expect(undo(history, locked(edited))).toBeNull();
   expect(redo(undo(history, edited).history, locked(generated))).toBeNull();
 });
@@ -47,7 +46,7 @@ test('an edit is refused once the lessons or the school have changed under it', 
 
 test('a repair ends staleness and keeps the status', () => {
   const changed = { ...data, school: { ...data.school, days: [1, 2] } };
-  const { version } = applyRepair(changed, generated, finish(repair(changed, lessons)));
+  const { version } = applyRepair(changed, generated, finish(repairUntimed(changed, lessons)));
   expect(isStale(version, changed.school)).toBe(false);
   expect(version.status).toBe('generated');
 });

@@ -8,13 +8,14 @@ import {
   away,
   buildLesson,
   buildSchool,
+  generate,
   judge,
   madeUpSchool,
   outdatedTimetables,
   perfectTimetables,
 } from '../testing';
 import { finish } from '../work';
-import { createGeneration, generate } from './createGeneration';
+import { createGeneration } from './createGeneration';
 
 /** Each reading is `stepMs` later than the last, as on a device of a chosen speed. */
 const ticking = (stepMs) => {

@@ -1,11 +1,5 @@
 import type { SchoolData } from '../entities';
-import {
-  type Draft,
-  type Generation,
-  type GenerationOptions,
-  type GenerationProgress,
-  TIME_LIMIT_MS,
-} from './generation';
+import { type Generation, type GenerationOptions, type GenerationProgress, TIME_LIMIT_MS } from './generation';
 import { createSearch } from './search';
 
 /** Leaves room for the piece of work that is under way, so that a slice ends within 12 ms. */
@@ -29,11 +23,4 @@ export const createGeneration = (data: SchoolData, options: GenerationOptions): 
   };
 
   return { advance, best: search.best };
-};
-
-/** Runs a generation to its end, for callers that have no screen to keep alive. */
-export const generate = (data: SchoolData, options: GenerationOptions): Draft => {
-  const generation = createGeneration(data, options);
-  while (!generation.advance().done);
-  return generation.best();
 };

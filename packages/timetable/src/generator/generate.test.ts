@@ -6,8 +6,7 @@ import { precheck } from '../diagnosis';
 import { schoolDataSchema, usableCells } from '../entities';
 import { createRandom, shuffle } from '../random';
 import { inspect } from '../rules';
-import { buildLesson, buildSchool, judge, madeUpSchool } from '../testing';
-import { generate } from './createGeneration';
+import { buildLesson, buildSchool, generate, judge, madeUpSchool } from '../testing';
 
 const lessonsFor = (data, options = {}) => generate(data, { seed: 1, clock: () => 0, ...options }).lessons;
 const cellsOf = (lessons) => lessons.map(({ day, period }) => `${day}/${period}`).sort();

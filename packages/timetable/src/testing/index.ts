@@ -7,3 +7,4 @@ export * from './exhaustive';
 export * from './impossibleSchools';
 export * from './legality';
 export * from './madeUpSchool';
+export * from './running';

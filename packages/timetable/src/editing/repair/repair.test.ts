@@ -12,13 +12,14 @@ import {
   madeUpTimetable,
   outdatedTimetables,
   perfectTimetables,
+  repairUntimed,
 } from '../../testing';
 import { finish } from '../../work';
 import { applyMoves } from '../moves';
 import { applyRepair } from '../versionEdits';
 import { repair } from './repair';
 
-const repaired = (data, lessons) => finish(repair(data, lessons));
+const repaired = (data, lessons) => finish(repairUntimed(data, lessons));
 const changeTeacher = (data, id, change) => ({
   ...data,
   teachers: data.teachers.map((teacher) => (teacher.id === id ? { ...teacher, ...change(teacher) } : teacher)),
@@ -177,7 +178,7 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
 
   test('a week that has become too short is filled without a gap, for little work', () => {
     const shorter = { ...data, school: { ...data.school, days: [1, 2, 3, 4] } };
-    const work = repair(shorter, lessons);
+    const work = repairUntimed(shorter, lessons);
     let slices = 0;
     let step;
     while (!(step = work.next()).done) slices++;
@@ -188,7 +189,7 @@ describe('in a school of 30 classes', { timeout: 120_000 }, () => {
 
   test('a large timetable is gone through in slices, even when little is wrong', () => {
     const large = madeUpTimetable({ classes: 300, seed: 1 });
-    const slices = [...repair(large.data, large.lessons.slice(1))].length;
+    const slices = [...repairUntimed(large.data, large.lessons.slice(1))].length;
     expect(slices).toBeGreaterThan((4 * large.lessons.length) / 500);
   });
 

@@ -15,8 +15,6 @@ import { homeBias } from './upheaval';
 const BLOCKS_A_YIELD = 250;
 /** The generator is hurried by this much, which leaves time to bring back what it moved needlessly. */
 const KEPT_FOR_HOMECOMING = 1.5;
-/** A few seconds on a phone. */
-const USUAL_PIECES = { least: 5000, aCourse: 2 };
 /** A school that fails the pre-check has to change again anyway. */
 const EFFORT_WHEN_BLOCKED = 0.3;
 
@@ -57,25 +55,12 @@ function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly L
   return movesTo(lessons, leaving, arriving);
 }
 
-/** Where the caller sets no limit, one is counted in pieces of work, so that a repair is the same on every device. */
-function* withinUsualEffort(data: SchoolData, lessons: readonly Lesson[]): Work<Repair> {
-  let pieces = 0;
-  const most = USUAL_PIECES.least + USUAL_PIECES.aCourse * data.requirements.length;
-  const work = repair(data, lessons, () => pieces / most);
-  for (; ; pieces++) {
-    const step = work.next();
-    if (step.done) return step.value;
-    yield;
-  }
-}
-
 /**
  * Clears every conflict, and then every gap and unplaced lesson that it can, moving as few lessons as it can. Lessons
  * placed by hand stay, unless they are themselves in conflict. `usedShare` is how much of the caller's allowance is
  * gone: by 1 the result is the best so far, and still has no conflict.
  */
-export function* repair(data: SchoolData, lessons: readonly Lesson[], usedShare?: () => number): Work<Repair> {
-  if (!usedShare) return yield* withinUsualEffort(data, lessons);
+export function* repair(data: SchoolData, lessons: readonly Lesson[], usedShare: () => number): Work<Repair> {
   const school = yield* compileInSlices(data);
   const homes = yield* findHomes(school, lessons);
   const state = yield* settle(school, homes);
