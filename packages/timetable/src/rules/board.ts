@@ -1,9 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, compile, type Compiled, type Course, filled, type Holder, NONE } from '../compile';
 import { type Topic, type Topics, topicsOf } from '../compile/topics';
-import type { SchoolData } from '../entities/records';
-import type { Lesson } from '../entities/version';
-import type { Cell } from '../entities/week';
+import type { Cell, Lesson, SchoolData } from '../entities';
 import { holdersOfLesson } from './holders';
 
 /** A block as it is stored: the lessons of one bundle that have the same start and length. It may lack some. */

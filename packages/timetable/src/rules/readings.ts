@@ -1,8 +1,7 @@
 // Reads the table of terms off a timetable's masks. The report, its cases and the effect of an edit all come from here.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { COUNT, type Holder, NONE, type Topic } from '../compile';
-import { DISCOMFORT_WEIGHTS, type DiscomfortName, isDiscomfort, isLimit, TERMS } from '../terms';
-import type { Term, TermName } from '../terms/terms';
+import { DISCOMFORT_WEIGHTS, type DiscomfortName, isDiscomfort, type Term, type TermName, TERMS } from '../terms';
 import type { Board } from './board';
 
 /** A term that counts something for one holder, or for one of a class's topics, on one day or in the week. */
@@ -77,9 +76,6 @@ export const readingsOf = cachedByIdentity((board: Board): Reading[] => {
 });
 
 export const classGapsIn = (readings: Reading[]): Reading[] => readings.filter(({ name }) => name === 'classGaps');
-
-const onlyLimits = (terms: Term<Holder>[]): Term<Holder>[] => terms.filter(({ name }) => isLimit(name));
-export const LIMITS = { ...TERMS, holderDay: onlyLimits(TERMS.holderDay), holderWeek: onlyLimits(TERMS.holderWeek) };
 
 const NO_DISCOMFORT = Object.fromEntries(['discomfort', ...DISCOMFORT_NAMES].map((name) => [name, 0])) as Discomfort;
 

@@ -3,13 +3,14 @@ import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, type Course, type Holder, NONE, wantedTwice } from '../compile';
 import type { Cell, Lesson } from '../entities';
 import { limitsOf } from '../state';
+import { LIMITS } from '../terms';
 import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding, overlaps } from './blocks';
 import { blockAtCell, type Board, type BoardBlock, mark, openKindFor } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
 import { uncountedOf } from './findConflicts';
 import { viewOf } from './holders';
-import { LIMITS, readTerms } from './readings';
+import { readTerms } from './readings';
 
 /** A whole block to put down, with the classes and teachers that its courses have now. */
 export type Arrival = {

@@ -1,6 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Compiled, filled, type Holder } from '../compile';
-import { type Applied, applying, isLimit, TERMS } from '../terms';
+import { type Applied, applying, LIMITS } from '../terms';
 import { type Block, periodsAt, type State } from './state';
 
 /** The hard terms that hold for one holder. */
@@ -9,10 +9,8 @@ export type Limits = { holder: Holder; day: Applied<Holder>[]; week: Applied<Hol
 /** By bundle: the limits of those of its holders that have any. */
 export const limitsOf = cachedByIdentity(({ holders, bundles }: Compiled): Limits[][] => {
   const ofBundle = filled<Limits[]>(bundles.length, []);
-  const dayTerms = TERMS.holderDay.filter(({ name }) => isLimit(name));
-  const weekTerms = TERMS.holderWeek.filter(({ name }) => isLimit(name));
   for (const holder of holders) {
-    const limits = { holder, day: applying(dayTerms, holder), week: applying(weekTerms, holder) };
+    const limits = { holder, day: applying(LIMITS.holderDay, holder), week: applying(LIMITS.holderWeek, holder) };
     if (limits.day.length + limits.week.length === 0) continue;
     for (const { number } of holder.bundles) ofBundle[number] = [...ofBundle[number]!, limits];
   }
@@ -37,17 +35,6 @@ export const weekExcess = ({ school, busy }: State, { holder, week: terms }: Lim
   return excess;
 };
 
-/** Whether a waiting block, put there, would take a holder past one of `limits`, which are its bundle's. */
-export const passesLimit = (state: State, limits: readonly Limits[], block: Block, start: number): boolean => {
-  const day = state.school.slots.dayOf[start]!;
-  for (let i = 0; i < limits.length; i++) {
-    const each = limits[i]!;
-    const busy = state.busy[each.holder.dayRow + day]! | periodsAt(state, block, start);
-    if (dayExcess(each, day, busy) > 0 || weekExcess(state, each, day) > 0) return true;
-  }
-  return false;
-};
-
 /** Whether a waiting block can be put at one of its open starts, holding `held`, with no other block moved. */
 export const fitsAt = (state: State, block: Block, start: number, held: readonly Holder[]): boolean => {
   const { school, busy } = state;
@@ -57,5 +44,11 @@ export const fitsAt = (state: State, block: Block, start: number, held: readonly
     const { open, dayRow } = held[i]!;
     if ((periods & open[day]! & ~busy[dayRow + day]!) !== periods) return false;
   }
-  return !passesLimit(state, limitsOf(school)[block.kind.bundle.number]!, block, start);
+  const limits = limitsOf(school)[block.kind.bundle.number]!;
+  for (let i = 0; i < limits.length; i++) {
+    const each = limits[i]!;
+    const mask = busy[each.holder.dayRow + day]! | periods;
+    if (dayExcess(each, day, mask) > 0 || weekExcess(state, each, day) > 0) return false;
+  }
+  return true;
 };

@@ -1,5 +1,5 @@
 import { filled, NONE, topicsOf, UP_TO_LAST } from '../compile';
-import { DAYS_A_WEEK } from '../entities/week';
+import { DAYS_A_WEEK } from '../entities';
 import { createTabulator, type Table, TERMS, type Weights } from '../terms';
 import type { Work } from '../work';
 import type { Block, Mover, State } from './state';

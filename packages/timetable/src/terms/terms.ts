@@ -1,7 +1,7 @@
 // Every rule and discomfort that can be read off a mask, stated once. The report, the effect of a move and the search
 // all read this table.
 import { COUNT, freeBeforeLast, freeBetween, type Holder, openDaysOf, type Topic } from '../compile';
-import { MAX_PERIODS } from '../entities/week';
+import { MAX_PERIODS } from '../entities';
 
 export const DISCOMFORT_WEIGHTS = {
   bunching: 10,
@@ -132,6 +132,9 @@ const topicWeek: Term<Topic>[] = [
 
 /** By scope. */
 export const TERMS = { holderDay, holderWeek, topicDay, topicLessons, topicWeek };
+
+const onlyLimits = (terms: Term<Holder>[]): Term<Holder>[] => terms.filter(({ name }) => isLimit(name));
+export const LIMITS = { ...TERMS, holderDay: onlyLimits(holderDay), holderWeek: onlyLimits(holderWeek) };
 
 /** A term as it holds for one owner. */
 export type Applied<Owner> = { term: Term<Owner>; norm: number };
