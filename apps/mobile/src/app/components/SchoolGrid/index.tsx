@@ -1,6 +1,6 @@
 import type { Cell, Week } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
-import { type ReactElement, startTransition, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, startTransition, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
@@ -63,6 +63,8 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const layout = useMemo(() => layOutSchool(week, days, columnWidth), [week, days, columnWidth]);
   const contentHeight = rows.length * ROW_HEIGHT;
   const markedRow = rows.findIndex(({ id }) => id === markedId);
+  // An edit shows at once in its own row, and a moment later in any others that it touches.
+  const contentOfOthers = useDeferredValue(contentOf);
 
   // In whole rows, so that most frames of a scroll draw nothing.
   const [corner, setCorner] = useState({ row: 0, x: 0 });
@@ -182,7 +184,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
                 day={day}
                 layout={layout}
                 language={language}
-                contentOf={contentOf}
+                contentOf={row === markedRow ? contentOf : contentOfOthers}
               />
             );
           })}

@@ -6,7 +6,8 @@ import {
   usableCells,
   weekSchema,
 } from '@school-timetable/timetable';
-import { type ReactElement, useEffect, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,6 +37,9 @@ import { WeekFields } from './WeekFields';
 const PREVIEW_ROW_HEIGHT = 30;
 const FOLDED_FIELDS = ['lunchMinutes', 'breaks', 'ownTimes', 'otherBells'];
 const resolver = resolverFor(schoolSchema, readSchool);
+
+/** Typing the name, or saving, makes a new week that is equal to the last. */
+const Preview = memo(WeekGrid, isEqual);
 
 export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement => {
   const { t } = useTranslation();
@@ -111,7 +115,7 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
         <WeekFields {...fields} week={week} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
       {preview ? (
-        !isFirstFrame && <WeekGrid week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
+        !isFirstFrame && <Preview week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
       ) : (
         <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>
           {t('setup.noPreview')}

@@ -1,5 +1,5 @@
-import { precheck } from '@school-timetable/timetable';
-import { type ReactElement, useState } from 'react';
+import { type Blocker, compileInSlices, precheck, type SchoolData, type Work } from '@school-timetable/timetable';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { teaches } from '../../../usecases/records/courses';
@@ -22,17 +22,24 @@ import { TeacherForm } from '../../records/TeacherForm';
 import { limitsLine } from '../../records/teacherLimits';
 import { useCourseSheet } from '../../records/useCourseSheet';
 import { teacherLoad } from '../../records/workload';
-import { useKeptForForm, useSchoolData } from '../../stores';
+import { useKeptForForm, useSchoolData, useWork } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTranslation } from '../../translations/useTranslation';
 import { useWording } from '../../translations/useWording';
 import { Availability } from './Availability';
 import { HandOverSheet } from './HandOverSheet';
 
+function* findBlockers(data: SchoolData): Work<Blocker[]> {
+  yield* compileInSlices(data);
+  return precheck(data);
+}
+
 /** That the teacher's availability and daily limits leave too little room. The weekly maximum has its own meter. */
 const Shortfalls = ({ id }: { id: string }): ReactElement[] => {
   const words = useWording();
-  return precheck(useSchoolData())
+  const data = useSchoolData();
+  const blockers = useWork(useCallback(() => findBlockers(data), [data])) ?? [];
+  return blockers
     .filter((blocker) => 'teacherId' in blocker && blocker.teacherId === id && blocker.kind !== 'teacherOverMaximum')
     .map((blocker) => <Banner key={blocker.kind} tone="danger" message={words.blocker(blocker).text} />);
 };
