@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 import { BareText, BareView } from '../WeekGrid/bare';
@@ -90,10 +90,7 @@ const DayOfRow = ({ id, contentOf, ...rest }: Props): ReactElement => {
 /** One day of one row. An edit redraws only the strips whose lessons it changes. */
 export const Strip = memo(DayOfRow);
 
-/** A browser then paints only the new strips as it scrolls. */
-const OWN_LAYER = Platform.select<object>({ web: { willChange: 'transform' } });
-
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT, ...OWN_LAYER },
+  strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT },
   patch: { flexShrink: 0, textAlign: 'center', fontWeight: '500' },
 });

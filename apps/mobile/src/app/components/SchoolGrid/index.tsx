@@ -1,6 +1,6 @@
 import type { Cell, Week } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
-import { type ReactElement, startTransition, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
@@ -73,7 +73,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const onScroll = (offset: Point): void => {
     const next = { row: Math.floor(offset.y / ROW_HEIGHT), x: offset.x - (offset.x % SPARE.points) };
     viewport.scrolled(offset);
-    startTransition(() => setCorner((old) => (isEqual(next, old) ? old : next)));
+    if (!isEqual(next, corner)) setCorner(next);
   };
   useEffect(() => {
     const sight = { width: sightWidth, height: sightHeight };

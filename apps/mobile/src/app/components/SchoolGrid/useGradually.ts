@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** The wanted items that may be drawn by now: a few more each frame, from the first, so that no frame is long. */
 export const useGradually = <Item extends { key: string }>(wanted: readonly Item[], perFrame: number): Item[] => {
@@ -8,7 +8,7 @@ export const useGradually = <Item extends { key: string }>(wanted: readonly Item
   useEffect(() => {
     if (kept.length === wanted.length) return;
     const next = [...ready, ...wanted.filter((item) => !ready.includes(item)).slice(0, perFrame)];
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(new Set(next.map(({ key }) => key)))));
+    const frame = requestAnimationFrame(() => setDrawn(new Set(next.map(({ key }) => key))));
     return () => cancelAnimationFrame(frame);
   });
   return ready;
