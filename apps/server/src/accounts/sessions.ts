@@ -1,7 +1,6 @@
 import type { Session, User } from '@school-timetable/api';
 import { eq, sql } from 'drizzle-orm';
 
-import { batched } from '../database/batched';
 import type { Database } from '../database/database';
 import { sessions } from '../database/schema';
 import { type Refusal, refusal } from '../refusal';
@@ -26,12 +25,11 @@ export type Sessions = {
 };
 
 export const createSessions = (db: Database, now: Clock): Sessions => {
-  const findSessions = db
-    .select()
+  const find = db
+    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt, isUnused: sessions.isUnused })
     .from(sessions)
-    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')}::text[])`)
-    .prepare('find_sessions');
-  const find = batched('tokenHash', (tokenHashes) => findSessions.execute({ tokenHashes }));
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session');
   const nextExpiry = (): Date => new Date(now() + LIFETIME);
 
   return {
@@ -45,7 +43,7 @@ export const createSessions = (db: Database, now: Clock): Sessions => {
     identify: async (token) => {
       if (!token) throw signedOut();
       const tokenHash = digest(token);
-      const [session] = await find(tokenHash);
+      const [session] = await find.execute({ tokenHash });
       if (!session || session.expiresAt.getTime() <= now()) throw signedOut();
       if (!session.userId) throw accountDeleted();
       if (session.isUnused || session.expiresAt.getTime() < now() + LIFETIME - DAY) {

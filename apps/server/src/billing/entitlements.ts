@@ -1,7 +1,6 @@
 import { type Entitlement, FREE_ENTITLEMENT, type Receipt, type Store, uuidSchema } from '@school-timetable/api';
 import { eq, sql } from 'drizzle-orm';
 
-import { batched } from '../database/batched';
 import type { Database } from '../database/database';
 import { purchases, users } from '../database/schema';
 import { type Log, rootCause } from '../log';
@@ -43,11 +42,10 @@ export const createEntitlements = ({ db, stores, testReceipts, now, log }: Needs
   const findPurchases = db
     .select()
     .from(purchases)
-    .where(sql`${purchases.userId} = any(${sql.placeholder('userIds')}::uuid[])`)
+    .where(eq(purchases.userId, sql.placeholder('userId')))
     .prepare('find_purchases');
-  const find = batched('userId', (userIds) => findPurchases.execute({ userIds }));
   const purchasesOf = async (userId: string): Promise<Purchase[]> =>
-    (await find(userId)).filter(({ store }) => testReceipts || store !== 'local');
+    (await findPurchases.execute({ userId })).filter(({ store }) => testReceipts || store !== 'local');
 
   const isBoughtByOther = async (userId: string, { buyerId }: Subscription): Promise<boolean> =>
     buyerId !== userId && uuidSchema.safeParse(buyerId).success && (await db.$count(users, eq(users.id, buyerId!))) > 0;
