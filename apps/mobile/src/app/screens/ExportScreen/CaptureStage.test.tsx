@@ -5,7 +5,6 @@ import { captureRef } from 'react-native-view-shot';
 
 import { capture } from '../../../infrastructures/printing/capture';
 import { ServicesProvider } from '../../contexts/services';
-import { i18n } from '../../translations/i18n';
 import { CaptureStage } from './CaptureStage';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'picture') }));

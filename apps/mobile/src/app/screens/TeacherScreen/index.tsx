@@ -38,7 +38,8 @@ function* findBlockers(data: SchoolData): Work<Blocker[]> {
 const Shortfalls = ({ id }: { id: string }): ReactElement[] => {
   const words = useWording();
   const data = useSchoolData();
-  const blockers = useWork(useCallback(() => findBlockers(data), [data])) ?? [];
+  const find = useCallback(() => findBlockers(data), [data]);
+  const blockers = useWork(find) ?? [];
   return blockers
     .filter((blocker) => 'teacherId' in blocker && blocker.teacherId === id && blocker.kind !== 'teacherOverMaximum')
     .map((blocker) => <Banner key={blocker.kind} tone="danger" message={words.blocker(blocker).text} />);
