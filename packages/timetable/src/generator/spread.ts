@@ -6,7 +6,8 @@ import type { Run } from './run';
 
 /** What a point of bunching weighs against evictions. */
 const BIAS = 18;
-const LONGEST_TRIAL = 2000;
+/** In ejections. Each sweep allows longer trials, so that the cheap gains come first. */
+const TRIAL = { first: 200, growth: 3, longest: 2000 };
 const BLOCKS_A_YIELD = 100;
 
 /** Spreads the subjects of a complete timetable over the week, which annealing is slow to do in a tight school. */
@@ -33,7 +34,7 @@ export function* spread(run: Run, tally: Tally, mostSteps: number): Work<void> {
       return lessons.some((there, day) => kind.starts[day] && lessonsCost[there + 1]! - lessonsCost[there]! < saved);
     });
 
-  for (let before = NONE; descent.steps > before;) {
+  for (let before = NONE, most = TRIAL.first; descent.steps > before;) {
     before = descent.steps;
     for (const block of blocks) {
       if (descent.steps > mostSteps || hurry() >= 0) return;
@@ -42,7 +43,8 @@ export function* spread(run: Run, tally: Tally, mostSteps: number): Work<void> {
       yield* descent.trial(({ lift }) => {
         lift(block);
         return [block];
-      }, LONGEST_TRIAL);
+      }, most);
     }
+    most = Math.min(TRIAL.longest, TRIAL.growth * most);
   }
 }

@@ -8,7 +8,7 @@ import { createSwaps } from './swaps';
 /** Moves in one visit, by what is wrong with the block. */
 const TRIES = { bunched: 4, awkward: 2, waiting: 8 };
 /** One move in so many is forced. The others are swaps. */
-const FORCING_ODDS = { aimed: 10, stirring: 250 };
+const FORCING_ODDS = { aimed: 24, stirring: 2000 };
 
 /** Which moves are worth trying. Each visit aims at what costs, and stirs the rest a little to open new ways. */
 export type Aims = {

@@ -2,7 +2,7 @@ import { type Compiled, countAll, filled, type Kind, NONE } from '../../compile'
 import { type Random, shuffle } from '../../random';
 import { type Block, limitsOf, type State, waitingBlock } from '../../state';
 
-const SLOTS_REFILLED = 7;
+const SLOTS_REFILLED = 9;
 const MOST_BRANCHES = 3000;
 const MOST_CLASSES = 12;
 /** Teachers and rooms are bits of one number. */
