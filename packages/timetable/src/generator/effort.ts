@@ -22,7 +22,7 @@ export const ejectionSteps = ({ blocks }: State, attempt: number): number =>
 
 /** For a school that could not be completed. With a proof, the time that ejection would take is free for it. */
 export const salvageSteps = (state: State, isHopeless: boolean): number =>
-  isSmall(state) ? 60_000 : isHopeless ? 1_200_000 : 300_000;
+  isSmall(state) ? 60_000 : isHopeless ? 2_200_000 : 300_000;
 
 const POLISH = { aBlock: 5000, small: 750_000, usual: 2_400_000, most: 11_000_000, mostABlock: 20_000 };
 

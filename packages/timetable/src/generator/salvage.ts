@@ -7,7 +7,7 @@ import { keepIfBetter, type Run } from './run';
 
 /** At its true price a gap can be a wall, so the first stage takes it lightly. `gap` is in periods of lessons. */
 const STAGES = [
-  { gap: 1, hot: 40, cold: 14, share: 0.5 },
+  { gap: 1.4, hot: 40, cold: 14, share: 0.5 },
   { gap: Infinity, hot: 25, cold: 8, share: 0.5 },
 ];
 
