@@ -72,8 +72,8 @@ describe('check', () => {
 
 // Users keep such files. Never change these: add others beside them.
 describe.each([
-['0.1', 76],
-['0.2', 22],
+  ['0.1', 76],
+  ['0.2', 22],
 ])('the files of release %s', (release, periods) => {
   const [schoolFile, resultFile] = ['school', 'result'].map((name) =>
     fileURLToPath(new URL(`../testing/fixtures/${name}-${release}.json`, import.meta.url)),
