@@ -34,7 +34,7 @@ export const reactCompiler = (): Plugin => {
       await mkdir(cache, { recursive: true });
     },
     transform: {
-      filter: { id: /\/mobile\/src\/.*\.tsx?$/, code: /\buse[A-Z]|\/>|<\// },
+      filter: { id: /\/mobile\/src\/(?!web\/).*\.tsx?$/, code: /\buse[A-Z]|\/>|<\// },
       handler: async (source, filename) => {
         const kept = path.join(cache, createHash('sha256').update(filename).update(source).digest('hex'));
         try {

@@ -3,10 +3,10 @@ import { Animated, type ViewProps } from 'react-native';
 
 import { ENTRANCE } from '../styles/metrics';
 
-export type EntranceProps = ViewProps & { from: keyof typeof ENTRANCE.offsets };
+type Props = ViewProps & { from: keyof typeof ENTRANCE.offsets };
 
 /** Fades and slides in as it mounts, off the JavaScript thread. */
-export const Entrance = ({ from, style, ...rest }: EntranceProps): ReactElement => {
+export const Entrance = ({ from, style, ...rest }: Props): ReactElement => {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
     const animation = Animated.timing(progress, { toValue: 1, duration: ENTRANCE.ms, useNativeDriver: true });

@@ -2,26 +2,29 @@ import { type ReactElement, useId, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../styles/theme';
-import { isSecondTap } from './doubleTap';
 import { Entrance } from './Entrance';
-import { dismissUppermost, type Layer, removeLayer, showLayer, useOverlays } from './overlayStack';
+import {
+  dismissByTap,
+  dismissUppermost,
+  type Layer,
+  PLACES,
+  removeLayer,
+  showLayer,
+  useOverlays,
+} from './overlayStack';
 
 type Props = Omit<Layer, 'id'>;
-
-const dismissByTap = (): void => void (isSecondTap() || dismissUppermost());
 
 const Veiled = ({ id, place, children }: Pick<Layer, 'id' | 'place' | 'children'>): ReactElement => {
   const veil = { backgroundColor: useTheme().scrim, opacity: place === 'side' ? 0.2 : 0.5 };
   const isCovered = useOverlays(({ layers }) => layers.at(-1)?.id !== id);
   return (
-    // `inert` keeps a browser's Tab key out.
-    <View aria-hidden={isCovered} {...{ inert: isCovered }} style={StyleSheet.absoluteFill}>
+    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
       <Entrance from={place} style={styles.room}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.room, styles[place]]}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.room, PLACES[place]]}>
           {children}
         </KeyboardAvoidingView>
       </Entrance>
-      {/* After the content, so that a browser gives the focus to that. */}
       <Entrance from="middle" style={[StyleSheet.absoluteFill, styles.behind]}>
         <Pressable accessible={false} tabIndex={-1} onPress={dismissByTap} style={[styles.fill, veil]} />
       </Entrance>
@@ -71,7 +74,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   behind: { zIndex: -1 },
   room: { flex: 1, pointerEvents: 'box-none' },
-  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
-  side: { alignItems: 'flex-end' },
-  middle: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,8 @@
 // Texts and controls are most of a screen, and react-native-web gives each a dozen hooks or more that go unused here.
-import { type CSSProperties, type MouseEvent, type ReactElement, type ReactNode, useState } from 'react';
+import { type MouseEvent, type ReactElement, type ReactNode, useState } from 'react';
 import { type AccessibilityProps, StyleSheet } from 'react-native';
 
-/** In a browser, `StyleSheet` is also the function that turns styles into class names and what is left over. */
-export const cssOf = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties];
+import { cssOf } from '../../web/styles';
 
 const BOX = { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', position: 'relative' };
 

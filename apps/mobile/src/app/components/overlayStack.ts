@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+
+import { isSecondTap } from './doubleTap';
+
+export const PLACES = StyleSheet.create({
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  side: { alignItems: 'flex-end' },
+  middle: { alignItems: 'center', justifyContent: 'center' },
+});
 
 export type Layer = {
   id: string;
   label: string;
-  place: 'bottom' | 'side' | 'middle';
+  place: keyof typeof PLACES;
   onDismiss: () => void;
   children: ReactNode;
 };
@@ -39,3 +47,5 @@ export const dismissUppermost = (): boolean => {
   uppermost?.onDismiss();
   return !!uppermost;
 };
+
+export const dismissByTap = (): void => void (isSecondTap() || dismissUppermost());

@@ -1,4 +1,3 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
 import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { useOpenSchool, useSession } from '../stores';
 import { CORNER, MARGIN } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { useTranslation } from '../translations/useTranslation';
+import { useDrawerStatus } from './navigators';
 import { ACCOUNT_SECTIONS, isSection, SCHOOL_SECTIONS, type Section, showSection } from './sections';
 
 type Props = { container: NavigationContainerRef<ParamListBase>; staysOpen: boolean; onClose: () => void };

@@ -1,4 +1,3 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -16,9 +15,9 @@ import { useIsWide } from '../styles/useIsWide';
 import { useTranslation } from '../translations/useTranslation';
 import { linking, STACK_ROUTE } from './linking';
 import { Menu } from './Menu';
+import { Drawer } from './navigators';
 import { ScreenStack } from './ScreenStack';
 
-const Drawer = createDrawerNavigator();
 const DRAWER_WIDTH = 320;
 
 export const Navigation = (): ReactElement => {

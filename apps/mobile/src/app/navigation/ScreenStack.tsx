@@ -1,5 +1,4 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AllocationScreen } from '../screens/AllocationScreen';
 import { CompareScreen } from '../screens/CompareScreen';
@@ -20,9 +19,19 @@ import { TimetableScreen } from '../screens/TimetableScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
 import { useOpenSchool, useSession } from '../stores';
 import { InSchool } from './InSchool';
-import type { Routes } from './routes';
+import { Stack } from './navigators';
+import { StillWhileCovered } from './StillWhileCovered';
 
-const Stack = createNativeStackNavigator<Routes>();
+type Layout = (props: { children: ReactNode }) => ReactElement;
+
+const inSchool: Layout = ({ children }) => <InSchool>{children}</InSchool>;
+
+/** For the screens that lie under others while the school is edited. */
+const stillInSchool: Layout = ({ children }) => (
+  <InSchool>
+    <StillWhileCovered>{children}</StillWhileCovered>
+  </InSchool>
+);
 
 export const ScreenStack = (): ReactElement => {
   const accountId = useSession()?.id;
@@ -43,13 +52,15 @@ export const ScreenStack = (): ReactElement => {
           <Stack.Screen name="Schools" component={SchoolsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Group screenLayout={({ children }) => <InSchool>{children}</InSchool>}>
+          <Stack.Group screenLayout={stillInSchool}>
             <Stack.Screen name="Dashboard" component={DashboardScreen} />
-            <Stack.Screen name="Setup" component={SetupScreen} />
             <Stack.Screen name="Records" component={RecordsScreen} />
             <Stack.Screen name="Teacher" component={TeacherScreen} />
             <Stack.Screen name="Curriculum" component={CurriculumScreen} />
             <Stack.Screen name="Allocation" component={AllocationScreen} />
+          </Stack.Group>
+          <Stack.Group screenLayout={inSchool}>
+            <Stack.Screen name="Setup" component={SetupScreen} />
             <Stack.Screen name="Generate" component={GenerateScreen} />
             <Stack.Screen name="Timetable" component={TimetableScreen} />
             <Stack.Screen name="Versions" component={VersionsScreen} />

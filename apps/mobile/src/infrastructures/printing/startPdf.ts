@@ -1,8 +1,8 @@
-import { PDFDocument } from 'pdf-lib';
-
 import { PAPER, type PdfDraft } from '../../repositories/printing';
+import { loadPdfLib } from './loadPdfLib';
 
 export const startPdf = async (title: string): Promise<PdfDraft> => {
+  const { PDFDocument } = await loadPdfLib();
   const document = await PDFDocument.create();
   document.setTitle(title);
   return {

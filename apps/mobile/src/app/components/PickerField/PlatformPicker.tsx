@@ -6,7 +6,7 @@ import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import type { ChooserProps } from './choices';
 
-/** A dialog on Android, a wheel on iOS and a select in a browser. */
+/** A dialog on Android, and a wheel on iOS. */
 export const PlatformPicker = ({ label, choices, value, onChange }: ChooserProps): ReactElement => {
   const { ink, page } = useTheme();
   return (

@@ -3,7 +3,7 @@ import { cachedByIdentity } from '@school-timetable/timetable';
 import { type CSSProperties, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { cssOf } from '../light.web';
+import { cssOf } from '../../../web/styles';
 import type { BareButtonProps, BareProps, BareTextProps } from './bareProps';
 
 const base = StyleSheet.create({

@@ -4,7 +4,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '../../components/Tappable';
-import { FIRST_ROWS, useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { fitTexts } from '../../components/WeekGrid/fitTexts';
 import { Words } from '../../components/Words';
 import { useRoutes } from '../../navigation/routes';
@@ -96,8 +95,7 @@ export const AllocationTable = ({ data, onPress }: { data: SchoolData; onPress: 
       ? data.classes
       : [...data.classes, { id: NO_CLASS, name: t('course.noClass') }];
   const columns = placesInSight(firstColumn, window.width - HEADING_WIDTH, COLUMN_WIDTH, subjects.length);
-  const sight = useIsFirstFrame() ? (FIRST_ROWS - 1) * ROW_HEIGHT : window.height - FRAME_HEIGHT;
-  const rows = placesInSight(firstRow, sight, ROW_HEIGHT, classes.length);
+  const rows = placesInSight(firstRow, window.height - FRAME_HEIGHT, ROW_HEIGHT, classes.length);
   const width = subjects.length * COLUMN_WIDTH;
   const height = classes.length * ROW_HEIGHT;
   const propsOf = (row: number): RowProps => ({ data, id: classes[row]!.id, name: classes[row]!.name, row, t });

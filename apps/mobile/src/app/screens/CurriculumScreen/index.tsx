@@ -1,14 +1,14 @@
 import { groupTogether, type Requirement } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { attends, hasClass } from '../../../usecases/records/courses';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { LongList } from '../../components/LongList';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
-import { FIRST_ROWS, useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { LeaveScreen } from '../../navigation/LeaveScreen';
 import { NEW_RECORD, type ScreenProps } from '../../navigation/routes';
 import { ClassForm } from '../../records/ClassForm';
@@ -65,7 +65,6 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
   const { openCourse, courseSheet } = useCourseSheet({ classId }, params.form);
   const [sheet, setSheet] = useState<'class' | 'copy'>();
   const schoolClass = useKeptForForm(findById(data.classes, classId), courseSheet?.key ?? sheet);
-  const isFirstFrame = useIsFirstFrame();
   if (!schoolClass) return <LeaveScreen />;
 
   const { hours, limit } = classLoad(data, classId);
@@ -101,11 +100,11 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
       {courses.length === 0 ? (
         <NothingYet icon="subject" title={t('curriculum.empty')} hint={t('curriculum.emptyHint')} />
       ) : (
-        <ScrollView>
-          {(isFirstFrame ? sets.slice(0, FIRST_ROWS) : sets).map((set) => (
-            <CourseSet key={set[0]!.id} set={set} onOpen={openCourse} />
-          ))}
-        </ScrollView>
+        <LongList
+          items={sets}
+          keyOf={(set) => set[0]!.id}
+          renderRow={(set) => <CourseSet set={set} onOpen={openCourse} />}
+        />
       )}
       {courseSheet}
       {sheet === 'class' && <ClassForm record={schoolClass} onClose={closeSheet} />}

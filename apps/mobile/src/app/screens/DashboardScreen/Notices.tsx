@@ -1,4 +1,4 @@
-import type { Requirement, SchoolData } from '@school-timetable/timetable';
+import type { SchoolData } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
@@ -6,23 +6,18 @@ import { LostWork } from '../../components/LostWork';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { findById } from '../../records/findById';
 import { classLoad } from '../../records/workload';
-import { useFoundDamage, useServices, useSyncStatus } from '../../stores';
+import { useFoundDamage, useRecords, useServices, useSyncStatus } from '../../stores';
 import { useTranslation } from '../../translations/useTranslation';
 import { useShowRefused } from './useShowRefused';
 
 /** What would otherwise go unseen until the user came upon the record. */
-export const Notices = ({
-  data,
-  allCourses,
-}: {
-  data: SchoolData;
-  allCourses: readonly Requirement[];
-}): ReactElement => {
+export const Notices = ({ data }: { data: SchoolData }): ReactElement => {
   const { t } = useTranslation();
   const showRefused = useShowRefused();
   const openRecord = useOpenRecord();
   const { device } = useServices();
   const { classes, requirements } = data;
+  const allCourses = useRecords('requirement');
   const { refused } = useSyncStatus();
   const foundDamage = useFoundDamage();
 

@@ -1,11 +1,5 @@
-import {
-  LIST_OF,
-  type Requirement,
-  type SchoolData,
-  type TimetableVersion,
-  usableCells,
-} from '@school-timetable/timetable';
-import { memo, type ReactElement } from 'react';
+import { LIST_OF, usableCells } from '@school-timetable/timetable';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
@@ -14,10 +8,9 @@ import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
-import { useHeldWhileCovered } from '../../navigation/useHeldWhileCovered';
 import { LoadSummary } from '../../records/LoadSummary';
 import { classLoad } from '../../records/workload';
-import { useActiveVersion, useRecords, useSchoolData } from '../../stores';
+import { useActiveVersion, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTranslation } from '../../translations/useTranslation';
 import { Figures } from './Figures';
@@ -27,11 +20,11 @@ import { Obstacles } from './Obstacles';
 import { TimetableSummary } from './TimetableSummary';
 import { useInspection } from './useInspection';
 
-type Props = { data: SchoolData; allCourses: readonly Requirement[]; version: TimetableVersion | null };
-
-const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
+export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useRoutes();
+  const data = useSchoolData();
+  const version = useActiveVersion();
   const { school, classes, requirements } = data;
   const hasCourses = classes.length > 0 && requirements.length > 0;
 
@@ -65,7 +58,7 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
       }
     >
       <Obstacles data={data} isInDoubt={isInDoubt} />
-      <Notices data={data} allCourses={allCourses} />
+      <Notices data={data} />
       <View style={styles.head}>
         <Words size="title" bold>
           {school.name}
@@ -105,16 +98,7 @@ const Dashboard = memo(({ data, allCourses, version }: Props): ReactElement => {
       )}
     </Page>
   );
-});
-
-/** It lies under most other screens, and catches up when it is uncovered, so that it never slows their saves. */
-export const DashboardScreen = (): ReactElement => (
-  <Dashboard
-    data={useHeldWhileCovered(useSchoolData())}
-    allCourses={useHeldWhileCovered(useRecords('requirement'))}
-    version={useHeldWhileCovered(useActiveVersion())}
-  />
-);
+};
 
 const styles = StyleSheet.create({
   head: { padding: MARGIN, gap: 4 },

@@ -1,10 +1,9 @@
 import type { ColumnRole, Layout, Sheet as Table } from '@school-timetable/exchange';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Exchange } from '../../../repositories/files';
-import { ListCell } from '../../components/ListCell';
+import { LongList } from '../../components/LongList';
 import { PickerField } from '../../components/PickerField';
 import { Sheet } from '../../components/Sheet';
 import { MARGIN } from '../../styles/metrics';
@@ -70,12 +69,11 @@ export const ColumnsSheet = ({ exchange, sheets, layout, onSave, onClose }: Prop
         onClose();
       }}
     >
-      <FlashList
-        CellRendererComponent={ListCell}
-        data={exchange.describeColumns(sheets, draft)}
-        keyExtractor={({ letters }) => letters}
-        ListHeaderComponent={header}
-        renderItem={({ item: { letters, heading, example }, index }) => (
+      <LongList
+        items={exchange.describeColumns(sheets, draft)}
+        keyOf={({ letters }) => letters}
+        header={header}
+        renderRow={({ letters, heading, example }, index) => (
           <PickerField
             key={letters}
             label={[t('importing.column', { letters }), heading].filter(Boolean).join(' · ')}

@@ -1,12 +1,11 @@
 import type { Outcome, Plan, Remark } from '@school-timetable/exchange';
 import { LIST_OF, type RecordType } from '@school-timetable/timetable';
 import { isolateName } from '@school-timetable/wording';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { Exchange } from '../../../repositories/files';
-import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
+import { LongList } from '../../components/LongList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { currentLanguage } from '../../translations/i18n';
 import { useTranslation } from '../../translations/useTranslation';
@@ -89,12 +88,11 @@ export const Preview = ({ exchange, plan: { faults, notes, outcome }, schoolName
   ];
   return (
     <>
-      <FlashList
-        CellRendererComponent={ListCell}
-        data={lines}
-        renderItem={({ item }) => item()}
-        ListHeaderComponent={<>{children}</>}
-        maintainVisibleContentPosition={{ disabled: true }}
+      <LongList
+        items={lines}
+        keyOf={(_, place) => String(place)}
+        renderRow={(line) => line()}
+        header={<>{children}</>}
       />
       {outcome && opened && (
         <ChangesSheet exchange={exchange} outcome={outcome} type={opened} onClose={() => setOpened(undefined)} />

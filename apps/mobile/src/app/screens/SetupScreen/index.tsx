@@ -15,7 +15,6 @@ import { ActionButton } from '../../components/ActionButton';
 import { confirm } from '../../components/confirm';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
-import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { WeekGrid } from '../../components/WeekGrid';
 import { Words } from '../../components/Words';
 import { FormText } from '../../forms/FormFields';
@@ -51,7 +50,6 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const guard = useLimitGuard('school');
   const [isDuplicating, setIsDuplicating] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
-  const isFirstFrame = useIsFirstFrame();
   const form = useCheckedForm<TypedSchool, School>({
     values: typedSchoolOf(school),
     resetOptions: { keepDirtyValues: true },
@@ -115,13 +113,13 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
         <WeekFields {...fields} week={week} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
       {preview ? (
-        !isFirstFrame && <Preview week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
+        <Preview week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
       ) : (
         <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>
           {t('setup.noPreview')}
         </Words>
       )}
-      {!isFirstFrame && requirements.length > 0 && (
+      {requirements.length > 0 && (
         <ActionButton
           icon="copy"
           label={t('setup.duplicate')}

@@ -9,7 +9,6 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { Words } from '../../components/Words';
 import { LeaveScreen } from '../../navigation/LeaveScreen';
 import { NEW_RECORD, type ScreenProps } from '../../navigation/routes';
@@ -52,7 +51,6 @@ export const TeacherScreen = ({ route: { params } }: ScreenProps<'Teacher'>): Re
   const { openCourse, courseSheet } = useCourseSheet({ teacherId: id });
   const [sheet, setSheet] = useState<'teacher' | 'handOver'>();
   const teacher = useKeptForForm(findById(data.teachers, id), courseSheet?.key ?? sheet);
-  const isFirstFrame = useIsFirstFrame();
   if (!teacher) return <LeaveScreen />;
 
   const { hours, limit } = teacherLoad(data, id);
@@ -81,23 +79,21 @@ export const TeacherScreen = ({ route: { params } }: ScreenProps<'Teacher'>): Re
         leadsOn
         onPress={edit}
       />
-      {!isFirstFrame && (
-        <>
-          <Availability teacher={teacher} week={data.school} />
-          <Shortfalls id={id} />
-          <SectionTitle>{t('teacher.courses')}</SectionTitle>
-          {courses.map((course) => (
-            <CourseRow key={course.id} course={course} within="teacher" onPress={() => openCourse(course.id)} />
-          ))}
-          <View style={styles.foot}>
-            {courses.length === 0 && <Words tone="muted">{t('teacher.noCourses')}</Words>}
-            <ActionButton icon="add" label={t('records.requirement.add')} onPress={() => openCourse(NEW_RECORD)} />
-            {courses.length > 0 && (
-              <ActionButton icon="swap" label={t('teacher.handOver')} onPress={() => setSheet('handOver')} />
-            )}
-          </View>
-        </>
-      )}
+
+      <Availability teacher={teacher} week={data.school} />
+      <Shortfalls id={id} />
+      <SectionTitle>{t('teacher.courses')}</SectionTitle>
+      {courses.map((course) => (
+        <CourseRow key={course.id} course={course} within="teacher" onPress={() => openCourse(course.id)} />
+      ))}
+      <View style={styles.foot}>
+        {courses.length === 0 && <Words tone="muted">{t('teacher.noCourses')}</Words>}
+        <ActionButton icon="add" label={t('records.requirement.add')} onPress={() => openCourse(NEW_RECORD)} />
+        {courses.length > 0 && (
+          <ActionButton icon="swap" label={t('teacher.handOver')} onPress={() => setSheet('handOver')} />
+        )}
+      </View>
+
       {courseSheet}
       {sheet === 'teacher' && <TeacherForm record={teacher} onClose={closeSheet} />}
       {sheet === 'handOver' && <HandOverSheet teacher={teacher} courses={courses} onClose={closeSheet} />}

@@ -1,0 +1,100 @@
+// FlashList lays a browser's page out several times to place its rows. Here they simply flow, between two spacers.
+import { memo, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+
+import type { LongListProps } from './LongList';
+
+/** Stands for a row that has not been drawn yet. */
+const USUAL_HEIGHT = 58;
+/** The bars above and below a list take at least this much of the window. */
+const BARS_HEIGHT = 150;
+/** The drawn part ends at a multiple of this, and at least this far out of sight. */
+const STRIDE = 200;
+
+const SCROLLER = { flex: '1 1 0', minHeight: 0, overflow: 'hidden auto', position: 'relative' } as const;
+
+/** The part of the list to draw, and the heights of the rows that have been drawn, by key. */
+type Drawn = { from: number; to: number; heights: ReadonlyMap<string, number> };
+
+const measured = (drawn: Drawn, scroller: HTMLElement, rows: HTMLElement): Drawn => {
+  const top = scroller.scrollTop - rows.offsetTop;
+  const from = Math.max(0, Math.floor(top / STRIDE - 1) * STRIDE);
+  const to = Math.ceil((top + scroller.clientHeight) / STRIDE + 1) * STRIDE;
+  const changed = [...rows.querySelectorAll<HTMLElement>(':scope > [data-key]')]
+    .map((row) => [row.dataset.key!, row.getBoundingClientRect().height] as const)
+    .filter(([key, height]) => drawn.heights.get(key) !== height);
+  if (changed.length === 0) return from === drawn.from && to === drawn.to ? drawn : { ...drawn, from, to };
+  return { from, to, heights: new Map([...drawn.heights, ...changed]) };
+};
+
+type RowProps<Item> = Pick<LongListProps<Item>, 'renderRow'> & { id: string; item: Item; index: number };
+
+const PlainRow = <Item,>({ id, item, index, renderRow }: RowProps<Item>): ReactElement => (
+  <div data-key={id}>{renderRow(item, index)}</div>
+);
+const Row = memo(PlainRow) as typeof PlainRow;
+
+/** The browser keeps the rows in sight still when those above turn out taller, provided that it goes by a row. */
+const Spacer = ({ height }: { height: number }): ReactElement => <div style={{ height, overflowAnchor: 'none' }} />;
+
+export const LongList = <Item,>({
+  items,
+  keyOf,
+  renderRow,
+  header,
+  footer,
+  ref,
+}: LongListProps<Item>): ReactElement => {
+  const scroller = useRef<HTMLDivElement>(null);
+  const rows = useRef<HTMLDivElement>(null);
+  const [drawn, setDrawn] = useState<Drawn>({ from: 0, to: window.innerHeight - BARS_HEIGHT, heights: new Map() });
+
+  const keys = items.map(keyOf);
+  const tops = [0];
+  keys.forEach((key, i) => tops.push(tops[i]! + (drawn.heights.get(key) ?? USUAL_HEIGHT)));
+  const placeAt = (y: number): number => {
+    const next = tops.findIndex((top) => top > y);
+    return next < 0 ? items.length : Math.max(0, next - 1);
+  };
+  const [first, end] = [placeAt(drawn.from), Math.min(items.length, placeAt(drawn.to) + 1)];
+
+  useEffect(() => {
+    const [outer, inner] = [scroller.current!, rows.current!];
+    const follow = (): void =>
+      setDrawn((last) => (outer.checkVisibility?.() === false ? last : measured(last, outer, inner)));
+    // What is in sight is shown before what lies beyond is drawn.
+    const sizes = new ResizeObserver(() => requestAnimationFrame(follow));
+    [outer, inner].forEach((element) => sizes.observe(element));
+    outer.addEventListener('scroll', follow);
+    return () => {
+      sizes.disconnect();
+      outer.removeEventListener('scroll', follow);
+    };
+  }, []);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => {
+      if (drawn.from > 0) setDrawn({ ...drawn, from: 0, to: drawn.to - drawn.from });
+      scroller.current!.scrollTop = 0;
+    },
+    scrollTo: (index) => {
+      const { scrollTop, clientHeight } = scroller.current!;
+      const [top, bottom] = [index, index + 1].map((edge) => rows.current!.offsetTop + tops[edge]!);
+      if (top! < scrollTop || bottom! > scrollTop + clientHeight)
+        scroller.current!.scrollTop = top! - 0.3 * clientHeight;
+    },
+  }));
+
+  return (
+    <div ref={scroller} style={SCROLLER}>
+      {header}
+      <div ref={rows}>
+        <Spacer height={tops[first]!} />
+        {keys.slice(first, end).map((key, i) => (
+          <Row key={key} id={key} item={items[first + i]!} index={first + i} renderRow={renderRow} />
+        ))}
+        <Spacer height={tops[items.length]! - tops[end]!} />
+      </div>
+      {footer}
+    </div>
+  );
+};

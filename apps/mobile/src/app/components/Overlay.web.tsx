@@ -1,0 +1,92 @@
+// react-native-web's Modal takes three renders to open, and a browser needs none of the care that iOS does.
+import { type ReactElement, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { cssOf } from '../../web/styles';
+import { ENTRANCE } from '../styles/metrics';
+import { useTheme } from '../styles/theme';
+import {
+  dismissByTap,
+  dismissUppermost,
+  type Layer,
+  PLACES,
+  removeLayer,
+  showLayer,
+  useOverlays,
+} from './overlayStack';
+
+const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):not(:disabled)';
+
+window.addEventListener('keyup', ({ key }) => key === 'Escape' && dismissUppermost());
+
+/** Takes the focus into the dialog, and keeps it there. Gives the function that lets it go. */
+const holdFocus = (dialog: HTMLElement): (() => void) => {
+  const bringBack = (event?: FocusEvent): void => {
+    if (dialog.contains(document.activeElement)) return;
+    const controls = [...dialog.querySelectorAll<HTMLElement>(CONTROLS)];
+    const wentBackwards = !!event && event.relatedTarget === controls[0];
+    (controls.at(wentBackwards ? -1 : 0) ?? dialog).focus({ preventScroll: !event });
+  };
+  bringBack();
+  document.addEventListener('focusin', bringBack);
+  return () => document.removeEventListener('focusin', bringBack);
+};
+
+/** Waits until a dialog below is uncovered. One that has opened meanwhile keeps the focus. */
+const giveFocusBack = (opener: HTMLElement | null): void =>
+  void requestAnimationFrame(() => {
+    const holder = document.activeElement?.closest('[aria-modal]');
+    if (!holder || holder.contains(opener)) opener?.focus({ preventScroll: true });
+  });
+
+export const Overlay = ({ label, place, onDismiss, children }: Omit<Layer, 'id'>): ReactElement => {
+  const id = useId();
+  const dialog = useRef<HTMLDivElement>(null);
+  const [opener] = useState(() => document.activeElement as HTMLElement | null);
+  const veil = { backgroundColor: useTheme().scrim };
+  useLayoutEffect(() => showLayer({ id, label, place, onDismiss, children: null }), [id, label, place, onDismiss]);
+  useLayoutEffect(() => () => removeLayer(id), [id]);
+  const isCovered = useOverlays(({ layers }) => layers.slice(0, -1).some((layer) => layer.id === id));
+
+  useEffect(() => (isCovered ? undefined : holdFocus(dialog.current!)), [isCovered]);
+  useEffect(() => () => giveFocusBack(opener), [opener]);
+
+  return createPortal(
+    <div
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      aria-hidden={isCovered || undefined}
+      inert={isCovered}
+      tabIndex={-1}
+      className={cssOf([styles.dialog])[0]}
+    >
+      <div
+        onClick={dismissByTap}
+        className={
+          cssOf([StyleSheet.absoluteFill, veil, place === 'side' ? styles.light : styles.dark, motions.middle])[0]
+        }
+      />
+      <View style={[styles.room, PLACES[place], motions[place]]}>{children}</View>
+    </div>,
+    document.body,
+  );
+};
+
+const styles = StyleSheet.create({
+  dialog: { position: 'fixed', inset: 0, zIndex: 1, display: 'flex', outlineStyle: 'none' } as object,
+  room: { flex: 1, pointerEvents: 'box-none' },
+  light: { opacity: 0.2 },
+  dark: { opacity: 0.5 },
+});
+
+const motions = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(ENTRANCE.offsets).map(([from, { x, y }]) => {
+      const animationKeyframes = { '0%': { opacity: 0, transform: `translate(${x}px, ${y}px)` } };
+      return [from, { animationKeyframes, animationDuration: `${ENTRANCE.ms}ms` } as ViewStyle];
+    }),
+  ),
+);
