@@ -19,6 +19,7 @@ export const createPacer = (): Pacer => {
 
   return {
     nextTurn,
+    afterPaint: () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))).then(nextTurn),
     inForeground: () => new Promise((resolve) => (leftAt === null ? resolve() : waiting.push(resolve))),
     foregroundClock: () => (leftAt ?? performance.now()) - timeAway,
   };

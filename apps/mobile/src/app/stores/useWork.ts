@@ -15,9 +15,8 @@ export const useWork = <Result>(start: Start<Result> | null): Result | undefined
   useEffect(() => {
     if (!start || isDone) return;
     let isWanted = true;
-    // The screen that waits for it is drawn first.
-    new Promise(requestAnimationFrame)
-      .then(pacer.nextTurn)
+    pacer
+      .afterPaint()
       .then(() => runInSlices(start(), pacer, () => isWanted))
       .then(
         (result) => isWanted && setOutcome({ start, result }),
