@@ -5,8 +5,10 @@ import { completeBundle } from './bundles';
 import type { Bundle, Compiled, Course } from './compiled';
 import { compileHolders } from './holders';
 import { numberSlots } from './slots';
+import { addTopics } from './topics';
 
 const COURSES_A_YIELD = 400;
+const CLASSES_A_YIELD = 50;
 const NOTHING: never[] = [];
 
 function* build(data: SchoolData): Work<Compiled> {
@@ -19,6 +21,7 @@ function* build(data: SchoolData): Work<Compiled> {
     courseById: new Map(),
     bundles: [],
     kinds: [],
+    topics: [],
     requiredHours: 0,
   };
   const { courses, courseById, bundles } = school;
@@ -44,6 +47,7 @@ function* build(data: SchoolData): Work<Compiled> {
       picking: NOTHING,
       open: NOTHING,
       kinds: NOTHING,
+      topics: NOTHING,
     };
     bundles.push(bundle);
     if (key) together.set(key, bundle);
@@ -78,6 +82,10 @@ function* build(data: SchoolData): Work<Compiled> {
   for (let number = 0; number < bundles.length; number++) {
     completeBundle(school, bundles[number]!);
     if (number % COURSES_A_YIELD === COURSES_A_YIELD - 1) yield;
+  }
+  for (let number = 0; number < school.classes.length; number++) {
+    addTopics(school, school.classes[number]!);
+    if (number % CLASSES_A_YIELD === CLASSES_A_YIELD - 1) yield;
   }
   return school;
 }

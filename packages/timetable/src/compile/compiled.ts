@@ -12,6 +12,9 @@ export type Holder = {
   dayRow: number;
   /** By day: the periods in which it can have a lesson. */
   open: number[];
+  /** How many periods, and how many days, are open. */
+  capacity: number;
+  openDays: number;
   /** The bundles that always hold it, and their hours. A room's leave out those that only may pick it. */
   bundles: Bundle[];
   hours: number;
@@ -52,6 +55,8 @@ export type Bundle = {
   /** By day: the periods open to all its holders, subjects and courses. None when its courses can't be held at once. */
   open: number[];
   kinds: Kind[];
+  /** Its topic in each of its classes. */
+  topics: Topic[];
 };
 
 /** A block is one lesson of each course in a bundle, placed and moved as one. Blocks of a kind are interchangeable. */
@@ -64,6 +69,22 @@ export type Kind = {
   starts: number[];
   /** A fixed time is a kind of its own, with one block, and one start unless that is closed. */
   fixedAt: { day: number; period: number } | null;
+};
+
+/** One subject in one class, whoever teaches it. To a class, courses that run together are one subject of their own. */
+export type Topic = {
+  number: number;
+  /** Where its entries begin in a list by topic and day. */
+  dayRow: number;
+  schoolClass: Holder;
+  /** The first of its bundles, which names it. */
+  bundle: Bundle;
+  /** A long lesson counts once. */
+  lessons: number;
+  /** The days on which the class has an open period. */
+  openDays: number;
+  /** The periods that are late for it: the afternoon if it prefers mornings, and otherwise none. */
+  late: number;
 };
 
 /** A school as the engine sees it. Common, shared, co-taught and together courses are only longer lists of holders. */
@@ -82,6 +103,7 @@ export type Compiled = {
   courseById: Map<string, Course>;
   bundles: Bundle[];
   kinds: Kind[];
+  topics: Topic[];
   /** Summed over courses, as the score counts them. */
   requiredHours: number;
 };

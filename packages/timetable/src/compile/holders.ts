@@ -1,6 +1,7 @@
 import { type HolderType, nameKey, type Room, type SchoolClass, type SchoolData, type Teacher } from '../entities';
 import { groupBy } from '../groupBy';
 import type { Compiled, Holder } from './compiled';
+import { countAll } from './masks';
 import { type Slots, without } from './slots';
 
 type Holders = Pick<Compiled, 'holders' | 'classes' | 'teachers' | 'rooms' | 'holderById' | 'roomsOfType'>;
@@ -16,16 +17,20 @@ const groupByType = (records: readonly Room[], rooms: Holder[]): Map<string, Hol
 export const compileHolders = (data: SchoolData, slots: Slots): Holders => {
   const holders: Holder[] = [];
   const holderById: Holders['holderById'] = { class: new Map(), teacher: new Map(), room: new Map() };
+  const capacity = countAll(slots.usable);
 
   const add = (type: HolderType, record: { id: string } & Partial<SchoolClass & Teacher & Room>): Holder => {
     const number = holders.length;
+    const open = without(slots, slots.usable, record.unavailable);
     const holder: Holder = {
       number,
       type,
       id: record.id,
       slotRow: number * slots.count,
       dayRow: number * slots.dayCount,
-      open: without(slots, slots.usable, record.unavailable),
+      open,
+      capacity: open === slots.usable ? capacity : countAll(open),
+      openDays: open.includes(0) ? open.filter(Boolean).length : open.length,
       bundles: [],
       hours: 0,
       gapsAllowed: type !== 'class' || record.gapsAllowed === true,

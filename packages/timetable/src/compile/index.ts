@@ -3,4 +3,3 @@ export * from './compile';
 export type * from './compiled';
 export * from './masks';
 export * from './slots';
-export * from './topics';

@@ -23,7 +23,7 @@ export const bestPoints = ({ unplaced, unplacedWithoutGaps }: Shortfall, require
 /** Proofs that the timetable's pins leave no way to complete it without a gap. Their `times` are those pins. */
 export function* provePins(board: Board): Work<Proof[]> {
   const uncounted = uncountedOf(board);
-  const pins = board.blocks
+  const pins = [...new Set(board.blockOf)]
     .filter((block) => isPinned(board, block) && !isFixed(block) && !uncounted.has(block))
     .map(({ bundle, cell, length }): SetTime => ({ ...cell, length, requirementId: bundle!.courses[0]!.record.id }));
   if (pins.length === 0) return [];

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { lengthsOf, usableCells } from '../entities';
 import { createRandom } from '../random';
 import { inspect } from '../rules';
-import { boardOf } from '../rules/board';
+import { boardOf } from '../rules/boardOf';
 import {
   blockersAt,
   buildLesson,

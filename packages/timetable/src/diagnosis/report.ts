@@ -2,7 +2,7 @@ import type { Bundle, Holder } from '../compile';
 import type { Lesson, ReportSummary, SchoolData } from '../entities';
 import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules';
 import { blocksOf, hoursIn, isPinned } from '../rules/blocks';
-import { boardOf } from '../rules/board';
+import { boardOf } from '../rules/boardOf';
 import { finish, type Work } from '../work';
 import { findPlace, listRefusals, tryToClose } from './byHand';
 import { type Causes, findCauses } from './causes';

@@ -1,10 +1,10 @@
-import { countAll, type Holder, NONE, type Topic } from '../compile';
+import { countAll, NONE } from '../compile';
 import type { Lesson } from '../entities';
 import { isPinned } from '../rules/blocks';
-import { type Board, boardOf } from '../rules/board';
+import type { Board } from '../rules/board';
+import { boardOf, onBoard } from '../rules/boardOf';
 import { isRoomTooSmall } from '../rules/breaches';
-import { onBoard } from '../rules/onBoard';
-import { classGapsIn, type Discomfort, discomfortIn, type Reading, readingsOf, readTerms } from '../rules/readings';
+import { classGapsIn, type Discomfort, discomfortIn, ownersOf, type Reading, readTerms } from '../rules/readings';
 import { duringTrial, type Trial } from '../rules/trial';
 import { type Move, movesBetween, movesTo } from './moves';
 
@@ -39,15 +39,14 @@ const effectOf = ({ school }: Board, before: Reading[], after: Reading[], moves:
   });
 
 export const effectBetween = onBoard((board, after: readonly Lesson[]): Effect =>
-  effectOf(board, readingsOf(board), readingsOf(boardOf(board.school.data, after)), movesBetween(board.lessons, after)),
+  effectOf(board, board.readings, boardOf(board.school.data, after).readings, movesBetween(board.lessons, after)),
 );
 
 /** The moves and the effect of a legal trial. It reads only the weeks that the trial touches. */
 export const toEdit = (trial: Trial): Edit => {
   const { board, leaving, arrived, lessons } = trial;
   const blocks = leaving.concat(arrived);
-  const holders = [...new Set(([] as Holder[]).concat(...blocks.map(({ held }) => held)))];
-  const topics = [...new Set(([] as Topic[]).concat(...blocks.map((block) => block.topics)))];
+  const [holders, topics] = ownersOf(blocks);
   const days = [...new Set(blocks.map(({ day }) => day))].filter((day) => day !== NONE);
   const [first, ...displaced] = arrived;
   const moves = first

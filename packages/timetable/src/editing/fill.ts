@@ -1,9 +1,9 @@
 import type { Holder } from '../compile';
 import { type Cell, lengthOf, type Lesson, usableCells } from '../entities';
 import type { Board } from '../rules/board';
+import { onBoard } from '../rules/boardOf';
 import type { Conflict } from '../rules/conflict';
 import { holderOf, type View } from '../rules/holders';
-import { onBoard } from '../rules/onBoard';
 import { type Trial, tryChange } from '../rules/trial';
 import { compareEffects, type Edit, toEdit } from './effect';
 import { type Verdict, verdictOn } from './verdicts';

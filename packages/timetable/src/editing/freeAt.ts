@@ -1,8 +1,8 @@
 import { COUNT, type Holder, NONE, slotAt } from '../compile';
 import type { Cell } from '../entities';
 import { blocksOf, hoursIn } from '../rules/blocks';
+import { onBoard } from '../rules/boardOf';
 import { weeklyBreach } from '../rules/breaches';
-import { onBoard } from '../rules/onBoard';
 import { limitBreaches } from '../rules/trial';
 
 type FreeTeacher = {

@@ -1,6 +1,6 @@
 // Edits that put nothing down, and so are never refused.
 import type { Board } from '../rules/board';
-import { onBoard } from '../rules/onBoard';
+import { onBoard } from '../rules/boardOf';
 import { tryChange } from '../rules/trial';
 import { type Edit, toEdit } from './effect';
 import type { Move } from './moves';

@@ -3,11 +3,11 @@ import type { Bundle, Holder } from '../compile';
 import type { Cell } from '../entities';
 import { blocksOf, hoursIn, isFixed, isSameCell, overlaps } from '../rules/blocks';
 import { blockAtCell, type Board, type BoardBlock, hasLesson } from '../rules/board';
+import { onBoard } from '../rules/boardOf';
 import { type Left, leftToPlace } from '../rules/breaches';
 import { uncountedOf } from '../rules/findConflicts';
 import { holderOf, type View } from '../rules/holders';
 import { inspectBoard } from '../rules/inspect';
-import { onBoard } from '../rules/onBoard';
 import type { Arrival } from '../rules/trial';
 
 /** A lesson to place, with all that run together with it. Its length is 1 when absent. */

@@ -15,11 +15,11 @@ import {
 import { groupBy, groupByEach } from '../groupBy';
 import { blocksOf, isFixed, isPinned, lessonsHolding } from '../rules/blocks';
 import type { Board, BoardBlock } from '../rules/board';
+import { onBoard } from '../rules/boardOf';
 import { isRoomTooSmall } from '../rules/breaches';
 import type { Conflict } from '../rules/conflict';
 import { holderOf, holdersOfLesson, type View, viewOf } from '../rules/holders';
 import { conflictsOfBlock, inspectBoard } from '../rules/inspect';
-import { onBoard } from '../rules/onBoard';
 import { type Waiting, waitingFor } from './waiting';
 
 /** One course's lesson in a block. Records that were deleted are null, or left out. */

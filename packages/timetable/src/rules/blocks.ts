@@ -1,31 +1,44 @@
 // Questions about a board's blocks.
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, filled, type Holder, NONE } from '../compile';
+import { type Bundle, type Compiled, filled, type Holder } from '../compile';
 import type { Cell } from '../entities';
+import { groupByEach } from '../groupBy';
 import type { Board, BoardBlock } from './board';
 import { holdersOfLesson } from './holders';
 
-const indexOf = cachedByIdentity(({ school, blocks, busy }: Board) => {
-  const ofHolder = school.holders.map((): BoardBlock[] => []);
-  const ofBundle = school.bundles.map((): BoardBlock[] => []);
-  const ofDay = filled<BoardBlock[] | null>(busy.length, null);
-  blocks.forEach((block) => {
-    if (block.bundle !== null) ofBundle[block.bundle.number]!.push(block);
-    for (let i = 0, { held, day } = block; i < held.length; i++) {
-      ofHolder[held[i]!.number]!.push(block);
-      if (day !== NONE) (ofDay[held[i]!.dayRow + day] ??= []).push(block);
-    }
+/** The bundles that may pick each room. */
+const pickersOf = cachedByIdentity(({ bundles }: Compiled) =>
+  groupByEach(bundles, ({ picking }) => picking.flatMap(({ rooms }) => rooms!)),
+);
+
+// An edit looks at few holders, so their lists are made when they are first asked for.
+const indexOf = cachedByIdentity(({ school, blockOf, suspects, busy }: Board) => {
+  const listsFor = ({ length }: unknown[]): (BoardBlock[] | null)[] => filled(length, null);
+  const ofBundle = listsFor(school.bundles);
+  blockOf.forEach((block, place) => {
+    if (block.bundle && block.lessons[0] === place) (ofBundle[block.bundle.number] ??= []).push(block);
   });
-  return { ofHolder, ofBundle, ofDay };
+  const suspectsOf = groupByEach([...suspects], ({ held }) => held);
+  return { ofBundle, suspectsOf, ofHolder: listsFor(school.holders), ofDay: listsFor(busy) };
 });
 
 /** In stored order. */
-export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] =>
-  indexOf(board)['courses' in owner ? 'ofBundle' : 'ofHolder'][owner.number]!;
+export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] => {
+  const { ofBundle, suspectsOf, ofHolder } = indexOf(board);
+  if ('courses' in owner) return ofBundle[owner.number] ?? [];
+  const gather = (): BoardBlock[] => {
+    const bundles = owner.bundles.concat(owner.type === 'room' ? (pickersOf(board.school).get(owner) ?? []) : []);
+    const near = new Set((suspectsOf.get(owner) ?? []).concat(...bundles.map(({ number }) => ofBundle[number] ?? [])));
+    return [...near].filter(({ held }) => held.includes(owner)).sort((a, b) => a.lessons[0]! - b.lessons[0]!);
+  };
+  return (ofHolder[owner.number] ??= gather());
+};
 
 /** Those of a holder's blocks that take any of a day's `periods`. */
-export const blocksDuring = (board: Board, { dayRow }: Holder, day: number, periods: number): BoardBlock[] =>
-  indexOf(board).ofDay[dayRow + day]?.filter((block) => (block.periods & periods) !== 0) ?? [];
+export const blocksDuring = (board: Board, holder: Holder, day: number, periods: number): BoardBlock[] =>
+  (indexOf(board).ofDay[holder.dayRow + day] ??= blocksOf(board, holder).filter((block) => block.day === day)).filter(
+    (block) => (block.periods & periods) !== 0,
+  );
 
 export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce((sum, { length }) => sum + length, 0);
 

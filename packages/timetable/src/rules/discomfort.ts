@@ -4,10 +4,10 @@ import type { Cell } from '../entities';
 import { groupBy } from '../groupBy';
 import type { DiscomfortName } from '../terms';
 import type { Board } from './board';
+import { onBoard } from './boardOf';
 import { isRoomTooSmall } from './breaches';
 import { type View, viewOf } from './holders';
-import { onBoard } from './onBoard';
-import { DISCOMFORT_NAMES, type Reading, readingsOf } from './readings';
+import { DISCOMFORT_NAMES, type Reading } from './readings';
 
 /** What one term counts for a class, a teacher or one of a class's subjects, on one day or in the week. */
 export type DiscomfortCase = {
@@ -51,7 +51,7 @@ const toCase = (board: Board, name: DiscomfortName, reading: Reading): Discomfor
 };
 
 const casesOf = cachedByIdentity((board: Board) => {
-  const readings = groupBy(readingsOf(board), ({ name }) => name);
+  const readings = groupBy(board.readings, ({ name }) => name);
   const casesFor = (name: DiscomfortName): DiscomfortCase[] =>
     readings.get(name)?.map((each) => toCase(board, name, each)) ?? [];
   return Object.fromEntries(DISCOMFORT_NAMES.map((name) => [name, casesFor(name)])) as Cases;

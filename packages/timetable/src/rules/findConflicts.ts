@@ -7,7 +7,7 @@ import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding } 
 import { type Board, type BoardBlock, hasLesson } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
-import { type Reading, readingsOf } from './readings';
+import type { Reading } from './readings';
 
 const conflictAmong = (board: Board, breach: Breach, cell: Cell | null, lessons: number[]): Conflict => {
   const courseIds = lessons.map((place) => board.lessons[place]!.requirementId);
@@ -90,9 +90,9 @@ const findOverruns = (board: Board): Conflict[] =>
 
 /** In the order of the week, and those without a cell last. */
 export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
-  const suspects = [...board.suspects];
+  const suspects = [...board.suspects].sort((a, b) => a.lessons[0]! - b.lessons[0]!);
   const courses = new Set(suspects.flatMap(({ bundle }) => bundle?.courses ?? []));
-  const overLimits = readingsOf(board).filter(({ name }) => isLimit(name));
+  const overLimits = board.readings.filter(({ name }) => isLimit(name));
   const rankOf = ({ cell }: Conflict): number =>
     cell === null ? Number.MAX_SAFE_INTEGER : placeInWeek(board.school.data.school, cell.day) * 100 + cell.period;
   return [

@@ -1,13 +1,14 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
-import { type Cell, lengthOf } from '../entities';
+import type { Cell } from '../entities';
 import { groupBy, groupByEach } from '../groupBy';
-import type { Board, BoardBlock } from './board';
+import { blocksOf, hoursIn } from './blocks';
+import { type Board, type BoardBlock, hasLesson } from './board';
+import { onBoard } from './boardOf';
 import type { Conflict } from './conflict';
 import { findSmallRooms, type SmallRoom } from './discomfort';
 import { conflictsOf, uncountedOf } from './findConflicts';
-import { onBoard } from './onBoard';
-import { classGapsIn, type Discomfort, discomfortIn, readingsOf } from './readings';
+import { classGapsIn, type Discomfort, discomfortIn } from './readings';
 
 export const SCORE_PENALTY = { classGap: 2, capOverrun: 5 } as const;
 
@@ -47,21 +48,15 @@ export type Inspection = Discomfort &
   };
 
 const findUnplaced = (board: Board): Unplaced[] => {
-  const { school, lessons, blockOf } = board;
   const uncounted = uncountedOf(board);
-  if (uncounted.size === 0 && board.blocks.length === school.kinds.reduce((sum, { count }) => sum + count, 0))
-    return [];
-  const stored = filled(school.courses.length, 0);
-  const counted = filled(school.courses.length, 0);
-  lessons.forEach((lesson, place) => {
-    const course = school.courseById.get(lesson.requirementId);
-    if (!course) return;
-    stored[course.number]! += lengthOf(lesson);
-    if (!uncounted.has(blockOf[place]!)) counted[course.number]! += lengthOf(lesson);
-  });
-  return school.courses.flatMap(({ number, bundle: { hours }, record }) => {
-    const missing = Math.max(0, hours - stored[number]!);
-    return counted[number]! < hours ? { requirementId: record.id, hours: hours - counted[number]!, missing } : [];
+  const short = board.school.kinds.filter(({ number, count }) => board.used[number] !== count);
+  const bundles = new Set([...short, ...board.suspects, ...uncounted].map(({ bundle }) => bundle));
+  const courses = [...bundles].flatMap((bundle) => bundle?.courses ?? []).sort((a, b) => a.number - b.number);
+  return courses.flatMap((course) => {
+    const stored = blocksOf(board, course.bundle).filter((block) => hasLesson(board, block, course));
+    const hours = course.bundle.hours - hoursIn(stored.filter((block) => !uncounted.has(block)));
+    const missing = Math.max(0, course.bundle.hours - hoursIn(stored));
+    return hours > 0 ? { requirementId: course.record.id, hours, missing } : [];
   });
 };
 
@@ -88,7 +83,7 @@ const findEmptySlots = (board: Board, unplaced: Unplaced[]): EmptySlots => {
     });
 
   const missing = missingOfClasses(board, unplaced);
-  const classGaps = classGapsIn(readingsOf(board)).flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
+  const classGaps = classGapsIn(board.readings).flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
   const gapsOf = groupBy(classGaps, ({ classId }) => classId);
   const counts = classes.map(({ id, number }) => Math.max(missing[number]!, gapsOf.get(id)?.length ?? 0));
   const short = classes.filter(({ id, number }) => missing[number]! > (gapsOf.get(id)?.length ?? 0));
@@ -121,7 +116,7 @@ export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
     unplaced,
     overCap,
     ...empty,
-    ...discomfortIn(readingsOf(board)),
+    ...discomfortIn(board.readings),
     smallRooms: findSmallRooms(board),
   };
 });

@@ -1,8 +1,7 @@
 // Reads the table of terms off a timetable's masks. The report, its cases and the effect of an edit all come from here.
-import { cachedByIdentity } from '../cachedByIdentity';
 import { COUNT, type Holder, NONE, type Topic } from '../compile';
 import { DISCOMFORT_WEIGHTS, type DiscomfortName, isDiscomfort, type Term, type TermName, TERMS } from '../terms';
-import type { Board } from './board';
+import type { Board, BoardBlock } from './board';
 
 /** A term that counts something for one holder, or for one of a class's topics, on one day or in the week. */
 export type Reading = {
@@ -24,56 +23,72 @@ export const DISCOMFORT_NAMES = Object.keys(DISCOMFORT_WEIGHTS) as DiscomfortNam
 /** Each term's count, and their weighted sum. It never changes the score. */
 export type Discomfort = Record<DiscomfortName | 'discomfort', number>;
 
-const THE_WEEK = [NONE];
-
-const daysIn = (rows: number[], dayRow: number, open: number[], weekBitOf: number[]): number => {
-  let days = 0;
-  for (let day = open.length - 1; day >= 0; day--) if (rows[dayRow + day]! & open[day]!) days |= weekBitOf[day]!;
-  return days;
-};
+type Scope = 'day' | 'lessons' | 'week';
 
 /** What `all` the terms count for these owners, on these days and in the week. Closed periods are left out. */
-export const readTerms = (board: Board, holders: Holder[], topics: Topic[], days: number[], all = TERMS): Reading[] => {
-  const { weekBitOf } = board.school.slots;
+export const readTerms = (board: Board, holders: Holder[], topics: Topic[], on?: number[], all = TERMS): Reading[] => {
+  const { weekBitOf, usable } = board.school.slots;
+  const days = on ?? [...usable.keys()];
   const readings: Reading[] = [];
 
-  /** With `lessons`, the terms count those and not the masks. */
-  const read = <Of extends Holder | Topic>(terms: Term<Of>[], owners: Of[], on: number[], lessons?: number[]): void => {
-    const areTopics = owners === (topics as Of[]);
-    const rows = areTopics ? board.topicBusy : board.busy;
-    for (let t = 0; t < terms.length; t++) {
-      const { name, normOf, count: countIn, periods } = terms[t]!;
-      for (let i = 0; i < owners.length; i++) {
-        const norm = normOf(owners[i]!);
-        if (norm === null) continue;
-        const { dayRow } = owners[i]!;
-        const holder = areTopics ? topics[i]!.schoolClass : holders[i]!;
-        for (let d = 0, { length } = on, opens = holder.open; d < length; d++) {
-          const day = on[d]!;
-          const open = day < 0 ? 0 : opens[day]!;
-          const busy = day < 0 ? daysIn(rows, dayRow, opens, weekBitOf) : rows[dayRow + day]! & open;
-          const count = countIn(lessons ? lessons[dayRow + day]! : busy, norm, open);
-          if (count === 0) continue;
-          const mask = periods ? periods(busy, norm, open) : busy;
-          const amount = lessons ? lessons[dayRow + day]! : COUNT[busy]!;
-          readings.push({ name, holder, topic: areTopics ? topics[i]! : null, day, mask, amount, norm, count });
+  /** Of each owner's `rows`, a term reads the week mask, each day's mask, or each day's number of lessons. */
+  const read = <Of extends Holder | Topic>(terms: Term<Of>[], owners: Of[], scope: Scope, rows: number[]): void =>
+    terms.forEach(({ name, normOf, count: countIn, periods }) => {
+      const areTopics = owners === (topics as Of[]);
+      const note = (owner: Of, day: number, value: number, norm: number, count: number): void => {
+        const topic = areTopics ? (owner as Topic) : null;
+        const holder = topic?.schoolClass ?? (owner as Holder);
+        const open = holder.open[day] ?? 0;
+        const busy = scope === 'lessons' ? board.topicBusy[owner.dayRow + day]! & open : value;
+        const [mask, amount] = [periods?.(busy, norm, open) ?? busy, scope === 'lessons' ? value : COUNT[busy]!];
+        readings.push({ name, holder, topic, day, mask, amount, norm, count });
+      };
+      const unmasked = scope === 'lessons' ? -1 : 0;
+      const isWeek = scope === 'week';
+      owners.forEach((owner) => {
+        const norm = normOf(owner);
+        if (norm === null) return;
+        const { dayRow } = owner;
+        const opens = (areTopics ? (owner as Topic).schoolClass : (owner as Holder)).open;
+        if (isWeek) {
+          let week = 0;
+          for (let day = opens.length; day--;) if (rows[dayRow + day]! & opens[day]!) week |= weekBitOf[day]!;
+          const count = countIn(week, norm, 0);
+          return count && note(owner, NONE, week, norm, count);
         }
-      }
-    }
-  };
+        for (let d = 0, { length } = days; d < length; d++) {
+          const day = on ? on[d]! : d;
+          const open = opens[day]!;
+          const value = rows[dayRow + day]! & (open | unmasked);
+          const count = countIn(value, norm, open);
+          if (count) note(owner, day, value, norm, count);
+        }
+      });
+    });
 
-  read(all.holderDay, holders, days);
-  read(all.holderWeek, holders, THE_WEEK);
-  read(all.topicDay, topics, days);
-  read(all.topicLessons, topics, days, board.topicLessons);
-  read(all.topicWeek, topics, THE_WEEK);
+  read(all.holderDay, holders, 'day', board.busy);
+  read(all.holderWeek, holders, 'week', board.busy);
+  read(all.topicDay, topics, 'day', board.topicBusy);
+  read(all.topicLessons, topics, 'lessons', board.topicLessons);
+  read(all.topicWeek, topics, 'week', board.topicBusy);
   return readings;
 };
 
-export const readingsOf = cachedByIdentity((board: Board): Reading[] => {
-  const { classes, teachers, slots } = board.school;
-  return readTerms(board, classes.concat(teachers), board.topics.all, [...slots.usable.keys()]);
-});
+/** The holders and the topics of these blocks, each once. */
+export const ownersOf = (blocks: BoardBlock[]): [Holder[], Topic[]] => [
+  [...new Set(([] as Holder[]).concat(...blocks.map(({ held }) => held)))],
+  [...new Set(([] as Topic[]).concat(...blocks.map(({ topics }) => topics)))],
+];
+
+/** The board's readings, with those that these blocks bear on taken anew. Each term's stay in the order of their owners. */
+export const readAgain = (board: Board, blocks: BoardBlock[]): Reading[] => {
+  const [holders, topics] = ownersOf(blocks);
+  const stale = new Set([...holders, ...topics]);
+  return board.readings
+    .filter(({ topic, holder }) => !stale.has(topic ?? holder))
+    .concat(readTerms(board, holders, topics))
+    .sort((a, b) => (a.topic ?? a.holder).number - (b.topic ?? b.holder).number);
+};
 
 export const classGapsIn = (readings: Reading[]): Reading[] => readings.filter(({ name }) => name === 'classGaps');
 

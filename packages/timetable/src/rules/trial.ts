@@ -5,7 +5,7 @@ import type { Cell, Lesson } from '../entities';
 import { limitsOf } from '../state';
 import { LIMITS } from '../terms';
 import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding, overlaps } from './blocks';
-import { blockAtCell, type Board, type BoardBlock, mark, openKindFor } from './board';
+import { blockAtCell, type Board, type BoardBlock, mark, openKindFor, withOwnMasks } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
 import { uncountedOf } from './findConflicts';
@@ -35,10 +35,7 @@ export type Trial = {
 };
 
 /** A copy of the board's masks, which every trial changes and then restores, so that none costs more than it moves. */
-const draftOf = cachedByIdentity((board: Board): Board => {
-  const { busy, topicBusy, topicLessons } = board;
-  return { ...board, busy: busy.slice(), topicBusy: topicBusy.slice(), topicLessons: topicLessons.slice() };
-});
+const draftOf = cachedByIdentity(withOwnMasks);
 
 const staying = ({ board, leaving }: Trial, owner: Holder | Bundle): BoardBlock[] =>
   blocksOf(board, owner).filter((block) => !leaving.includes(block));

@@ -1,4 +1,4 @@
-import { filled, NONE, topicsOf, UP_TO_LAST } from '../compile';
+import { filled, NONE, UP_TO_LAST } from '../compile';
 import { DAYS_A_WEEK } from '../entities';
 import { createTabulator, type Table, TERMS, type Weights } from '../terms';
 import type { Work } from '../work';
@@ -64,9 +64,8 @@ function* tabulate({ school }: State, weights: Weights): Work<Tables> {
   const topicDay = createTabulator(TERMS.topicDay, weights);
   const topicLessons = createTabulator(TERMS.topicLessons, weights);
   const topicWeek = createTabulator(TERMS.topicWeek, weights);
-  const { all, ofBundle } = topicsOf(school);
   const tallies: TopicTally[] = [];
-  for (const topic of all) {
+  for (const topic of school.topics) {
     if (topic.number % OWNERS_A_YIELD === 0) yield;
     const dayCost = topicDay(topic)(wholeDay, wholeDay);
     const lessonsCost = topicLessons(topic)(UP_TO_LAST[width]!, wholeDay);
@@ -75,7 +74,7 @@ function* tabulate({ school }: State, weights: Weights): Work<Tables> {
     tables.cost += topic.openDays * (dayCost[0]! + lessonsCost[0]!) + weekCost[0]!;
   }
   yield;
-  tables.topics = ofBundle.map((topics) => topics.map(({ number }) => tallies[number]!));
+  tables.topics = school.bundles.map(({ topics }) => topics.map(({ number }) => tallies[number]!));
   return tables;
 }
 

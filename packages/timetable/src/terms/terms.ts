@@ -1,6 +1,6 @@
 // Every rule and discomfort that can be read off a mask, stated once. The report, the effect of a move and the search
 // all read this table.
-import { COUNT, freeBeforeLast, freeBetween, type Holder, openDaysOf, type Topic } from '../compile';
+import { COUNT, freeBeforeLast, freeBetween, type Holder, type Topic } from '../compile';
 import { MAX_PERIODS } from '../entities';
 
 export const DISCOMFORT_WEIGHTS = {
@@ -64,7 +64,7 @@ const levelOf = ({ open, hours }: Holder): number => {
 };
 
 const longestFairDay = (teacher: Holder): number =>
-  Math.max(USUAL_LONGEST_DAY, 1 + Math.ceil(teacher.hours / Math.min(teacher.maxDays, openDaysOf(teacher) || 1)));
+  Math.max(USUAL_LONGEST_DAY, 1 + Math.ceil(teacher.hours / Math.min(teacher.maxDays, teacher.openDays || 1)));
 
 /** The value is the day mask of a class's or teacher's lessons, within its open periods. */
 const holderDay: Term<Holder>[] = [

@@ -1,6 +1,6 @@
 // What the search has learnt. Blocks that are hard to place, and cells that are hard to fill, both get heavier, so that
 // the easy ones give way to them.
-import { countAll, filled, FIRST, type Holder, type Kind, NONE, UP_TO_LAST } from '../../compile';
+import { filled, FIRST, type Holder, type Kind, NONE, UP_TO_LAST } from '../../compile';
 import type { Block, State } from '../../state';
 
 /** The price of what cannot be done. */
@@ -44,7 +44,6 @@ export const createPressure = (state: State): Pressure => {
   const strain = filled(blocks.length, 0);
   const cellWeight = filled(grid.length, 0);
   const histories = filled<number[] | null>(school.kinds.length, null);
-  const isFull = school.holders.map(({ hours, open }) => hours >= countAll(open));
   const weighedCells: number[] = [];
   const tried: Kind[] = [];
   const forgetEvery = MEMORY * Math.max(FEWEST_BLOCKS_REMEMBERED, blocks.length);
@@ -88,8 +87,7 @@ export const createPressure = (state: State): Pressure => {
     }
   };
 
-  const weighHoles = ({ number, open, dayRow, slotRow }: Holder): number => {
-    const isToBeFull = isFull[number]!;
+  const weighHoles = ({ open, dayRow, slotRow }: Holder, isToBeFull: boolean): number => {
     let sore = NONE;
     for (let day = 0; day < dayCount; day++) {
       const mask = busy[dayRow + day]!;
@@ -123,7 +121,8 @@ export const createPressure = (state: State): Pressure => {
       let sore = NONE;
       for (let h = holders.length - 1; h >= 0; h--) {
         const holder = holders[h]!;
-        const cell = isFull[holder.number] || !holder.gapsAllowed ? weighHoles(holder) : NONE;
+        const isToBeFull = holder.hours >= holder.capacity;
+        const cell = isToBeFull || !holder.gapsAllowed ? weighHoles(holder, isToBeFull) : NONE;
         if (cell !== NONE) sore = cell;
       }
       return sore;

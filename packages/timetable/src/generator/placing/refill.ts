@@ -1,4 +1,4 @@
-import { type Compiled, countAll, filled, type Kind, NONE } from '../../compile';
+import { type Compiled, filled, type Kind, NONE } from '../../compile';
 import { type Random, shuffle } from '../../random';
 import { type Block, limitsOf, type State, waitingBlock } from '../../state';
 
@@ -16,7 +16,7 @@ export const suitsRefilling = (school: Compiled): boolean => {
     classes.length <= MOST_CLASSES &&
     teachers.length <= classes.length + 1 &&
     holders.length - classes.length <= MOST_STAFF &&
-    classes.every(({ hours, open }) => hours === countAll(open)) &&
+    classes.every(({ hours, capacity }) => hours === capacity) &&
     kinds.every(
       ({ length, bundle: { number, classCount, picking } }) =>
         length === 1 && classCount === 1 && picking.length === 0 && limits[number]!.length === 0,

@@ -1,0 +1,82 @@
+import { cachedByIdentity } from '../cachedByIdentity';
+import { type Bundle, compile, type Compiled, filled, type Holder, NONE } from '../compile';
+import type { Lesson, SchoolData } from '../entities';
+import { type Board, type BoardBlock, mark, withOwnMasks } from './board';
+import { enterLessons } from './enterLessons';
+import { readAgain, readTerms } from './readings';
+
+/** Past this share of the bundles, it is quicker to start afresh. */
+const MOST_CHANGED = 0.25;
+
+const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
+  const { holders, classes, teachers, topics, kinds, slots } = school;
+  const rowsFor = (owners: unknown[]): number[] => filled(owners.length * slots.dayCount, 0);
+  const masks = { busy: rowsFor(holders), topicBusy: rowsFor(topics), topicLessons: rowsFor(topics) };
+  const found = { blockOf: [], used: filled(kinds.length, 0), readings: [], crowded: new Set<Holder>() };
+  const board: Board = { ...masks, ...found, school, lessons, suspects: new Set() };
+  enterLessons(board, [...lessons.keys()]);
+  board.readings = readTerms(board, classes.concat(teachers), topics);
+  return board;
+};
+
+/** Enters again only the bundles whose lessons differ from `last`'s. Null when that would not pay. */
+const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
+  const { school, lessons: before } = last;
+  // An edit keeps the lessons' order, so where it adds or removes some, all from the `gap` on have shifted alike.
+  const shift = lessons.length - before.length;
+  let gap = 0;
+  for (const [gone, added] = [Math.max(0, -shift), Math.max(0, shift)]; before[gap + gone] !== lessons[gap + added];)
+    gap++;
+  const shifted = (place: number, by: number): number => (place < gap ? place : place + by < gap ? NONE : place + by);
+  const changed = new Set<Bundle | null>();
+  const noteChanges = (own: readonly Lesson[], others: readonly Lesson[], by: number): void =>
+    own.forEach((lesson, place) => {
+      if (lesson !== others[shifted(place, by)])
+        changed.add(school.courseById.get(lesson.requirementId)?.bundle ?? null);
+    });
+  noteChanges(before, lessons, shift);
+  noteChanges(lessons, before, -shift);
+  if (changed.size > MOST_CHANGED * school.bundles.length) return null;
+
+  const blockOf = new Array<BoardBlock>(lessons.length);
+  const board: Board = { ...withOwnMasks(last), lessons, blockOf, used: last.used.slice() };
+  [board.crowded, board.suspects] = [new Set(), new Set()];
+  const touched: BoardBlock[] = [];
+  last.blockOf.forEach((block, place) => {
+    if (block.lessons[0] !== place) return;
+    if (changed.has(block.bundle)) return void touched.push(block);
+    const kept =
+      shift === 0 || block.lessons.at(-1)! < gap
+        ? block
+        : { ...block, lessons: block.lessons.map((each) => shifted(each, shift)) };
+    for (let i = kept.lessons.length; i--;) blockOf[kept.lessons[i]!] = kept;
+    if (last.suspects.has(block)) board.suspects.add(kept);
+  });
+  touched.forEach((block) => mark(board, block, -1));
+  changed.forEach((bundle) => bundle?.kinds.forEach(({ number }) => (board.used[number] = 0)));
+  const places = [...lessons.keys()].filter((place) => !blockOf[place]);
+  enterLessons(board, places);
+
+  touched.push(...places.map((place) => blockOf[place]!));
+  board.readings = readAgain(board, touched);
+  return board;
+};
+
+const boardsOf = cachedByIdentity((data: SchoolData) => {
+  let last: Board | undefined;
+  // Blocks that clash share their periods in the masks, so one of them cannot be taken out alone.
+  const boardWith = cachedByIdentity(
+    (lessons: readonly Lesson[]): Board =>
+      (last?.crowded.size === 0 && carryOver(last, lessons)) || build(compile(data), lessons),
+  );
+  return (lessons: readonly Lesson[]): Board => (last = boardWith(lessons));
+});
+
+/** Cached by the identity of both arguments. After an edit, it costs little more than what changed. */
+export const boardOf = (data: SchoolData, lessons: readonly Lesson[]): Board => boardsOf(data)(lessons);
+
+/** Makes a question about a board into one about a school and its lessons, which is what callers outside have. */
+export const onBoard =
+  <Rest extends unknown[], Answer>(ask: (board: Board, ...rest: Rest) => Answer) =>
+  (data: SchoolData, lessons: readonly Lesson[], ...rest: Rest): Answer =>
+    ask(boardOf(data, lessons), ...rest);
