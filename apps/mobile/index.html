@@ -25,6 +25,10 @@
       textarea {
         outline: none;
       }
+      /* A cell or a heading of a grid. */
+      .spot:active {
+        box-shadow: inset 0 0 0 200px color-mix(in srgb, CanvasText 13%, transparent);
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #2b2b2b;

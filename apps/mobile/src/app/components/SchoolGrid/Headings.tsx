@@ -1,7 +1,7 @@
 import { type Cell, periodTimes, type Week } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -11,7 +11,6 @@ import { Icon } from '../Icon';
 import { BareText, BareView } from '../WeekGrid/bare';
 import { fitTexts, LINE_HEIGHT } from '../WeekGrid/fitTexts';
 import { GridSpot } from '../WeekGrid/GridSpot';
-import { Words } from '../Words';
 import { type DayColumns, ROW_HEIGHT } from './schoolLayout';
 
 export const DAY_NAME_HEIGHT = 22;
@@ -26,11 +25,11 @@ const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }:
   const { ink, line, wash } = useTheme();
   const name = dayName(t, day);
   return (
-    <View style={[styles.day, { left: x, width, borderColor: line.strong }]}>
+    <BareView kind={styles.day} style={{ left: x, width, borderColor: line.strong }}>
       {isNamed && (
-        <Words size="small" bold allowFontScaling={false} style={styles.dayName}>
+        <BareText kind={styles.dayName} style={{ color: ink.plain }}>
           {name}
-        </Words>
+        </BareText>
       )}
       {columns.map(
         (column) =>
@@ -52,7 +51,7 @@ const PeriodsOfDay = ({ week, day, x, width, columns, isNamed, asked, onPress }:
             </GridSpot>
           ),
       )}
-    </View>
+    </BareView>
   );
 };
 
@@ -71,7 +70,7 @@ type RowProps = {
 const NameOfRow = ({ id, name, trouble, row, width, t, onPress }: RowProps): ReactElement => {
   const { ink, line } = useTheme();
   const room = { width: width - NAME_MARGINS, height: ROW_HEIGHT - 4 };
-  const { size, lines } = fitTexts([{ text: name, size: 12 }], room, 9)[0]!;
+  const { size, lines, isWhole } = fitTexts([{ text: name, size: 12 }], room, 9)[0]!;
   return (
     <GridSpot
       label={[t('wholeSchool.weekOf', { name }), trouble].filter(Boolean).join(', ')}
@@ -83,13 +82,14 @@ const NameOfRow = ({ id, name, trouble, row, width, t, onPress }: RowProps): Rea
         kind={styles.name}
         style={{ color: trouble ? ink.danger : ink.plain, fontSize: size, lineHeight: size * LINE_HEIGHT }}
         lines={lines}
+        isWhole={isWhole}
       >
         {name}
       </BareText>
       {!!trouble && (
-        <View style={styles.warning}>
+        <BareView kind={styles.warning}>
           <Icon name="warning" size={11} tone="danger" />
-        </View>
+        </BareView>
       )}
     </GridSpot>
   );
@@ -117,7 +117,7 @@ export const DayLines = memo(LinesOfDay);
 
 const styles = StyleSheet.create({
   day: { position: 'absolute', top: 0, bottom: 0, borderRightWidth: 1, borderBottomWidth: 1 },
-  dayName: { paddingLeft: 8, paddingTop: 6 },
+  dayName: { paddingLeft: 8, paddingTop: 6, fontSize: 13, fontWeight: '600' },
   period: { position: 'absolute', bottom: 0, height: TOUCH, justifyContent: 'center' },
   periodName: { fontSize: 11, lineHeight: 15, textAlign: 'center' },
   row: {

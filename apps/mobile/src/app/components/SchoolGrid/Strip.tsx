@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 import { BareText, BareView } from '../WeekGrid/bare';
+import type { BareStyle } from '../WeekGrid/bareProps';
 import { cutToLine, LINE_HEIGHT } from '../WeekGrid/fitTexts';
 import { inLanes, type Laned } from '../WeekGrid/lanes';
 import { covers, type GridBlock, type WeekContent } from '../WeekGrid/look';
@@ -20,6 +21,9 @@ const linesOf = ({ parts, isAlert }: GridBlock): string[] => {
   return [`${isAlert ? '! ' : ''}${title}`, others ?? detail ?? ''].filter(Boolean);
 };
 
+const paddingFor = (lines: number, fontSize: number, height: number): number =>
+  (height - lines * fontSize * LINE_HEIGHT) / 2;
+
 type PatchesProps = {
   blocks: Laned<GridBlock>[];
   name: string;
@@ -34,7 +38,6 @@ const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): Reac
   const theme = useTheme();
   const { x, width } = layout.days.find((each) => each.day === day)!;
   const fontSize = layout.columnWidth < 56 ? 10 : layout.columnWidth < 80 ? 11 : 13;
-  const lineHeight = fontSize * LINE_HEIGHT;
   const placed = blocks.flatMap((laned) => {
     const box = layout.boxOf(laned.block, row);
     return box ? { ...laned, box } : [];
@@ -42,23 +45,28 @@ const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): Reac
   const patches = placed.map(({ block, lane, lanes, box }, i) => {
     const before = placed[i - 1]?.box;
     // In a row and not each at its own position, which would make each a layer for a browser to sort.
-    const marginLeft = box.x - (before ? before.x + before.width - 1 : x);
+    const marginLeft = box.x - (before ? before.x + before.width : x);
     const { ground, ink } = paintOf(theme, block.parts[0]!);
     const borderWidth = block.isAlert ? 2 : 0;
-    const height = ROW_HEIGHT / lanes - 1;
     const lines = linesOf(block).slice(0, lanes > 1 ? 1 : 2);
-    const frame = { marginLeft, marginTop: lane * (height + 1), width: box.width - 1, height };
-    const paddingTop = Math.max(0, (height - lines.length * lineHeight) / 2 - borderWidth);
-    const alert = block.isAlert && { borderWidth, borderColor: theme.line.alert };
+    const style: BareStyle = { width: box.width - 1, backgroundColor: ground, color: ink };
+    if (marginLeft !== 0) style.marginLeft = marginLeft;
+    if (block.isAlert) Object.assign(style, { borderWidth, borderColor: theme.line.alert });
+    if (block.isAlert || lines.length < 2) {
+      const height = ROW_HEIGHT / lanes - 1;
+      const paddingTop = Math.max(0, paddingFor(lines.length, fontSize, height) - borderWidth);
+      Object.assign(style, { height, paddingTop, marginTop: lane * (height + 1) });
+    }
     return (
       <BareText
-        key={`${block.period} ${lane}`}
+        key={i}
         label={`${name}, ${placeOf(language, block)} ${block.description}`}
         lines={2}
-        kind={styles.patch}
-        style={{ ...frame, ...alert, paddingTop, backgroundColor: ground, color: ink, fontSize, lineHeight }}
+        isWhole={lanes === 1}
+        kind={styles[fontSize]}
+        style={style}
       >
-        {lines.map((line) => cutToLine(line, fontSize, frame.width - 2 * borderWidth)).join('\n')}
+        {lines.map((line) => cutToLine(line, fontSize, box.width - 1 - 2 * borderWidth)).join('\n')}
       </BareText>
     );
   });
@@ -90,7 +98,21 @@ const DayOfRow = ({ id, contentOf, ...rest }: Props): ReactElement => {
 /** One day of one row. An edit redraws only the strips whose lessons it changes. */
 export const Strip = memo(DayOfRow);
 
+/** The usual patch, which has two lines. */
+const patchIn = (fontSize: number): TextStyle => ({
+  flexShrink: 0,
+  height: ROW_HEIGHT - 1,
+  marginRight: 1,
+  paddingTop: paddingFor(2, fontSize, ROW_HEIGHT - 1),
+  fontSize,
+  lineHeight: fontSize * LINE_HEIGHT,
+  textAlign: 'center',
+  fontWeight: '500',
+});
+
 const styles = StyleSheet.create({
   strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT },
-  patch: { flexShrink: 0, textAlign: 'center', fontWeight: '500' },
+  10: patchIn(10),
+  11: patchIn(11),
+  13: patchIn(13),
 });

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
 import { dayName, shortDayName } from '../../translations/days';
 import { useTranslation } from '../../translations/useTranslation';
-import { Words } from '../Words';
+import { BareText, BareView } from './bare';
 import { GridSpot } from './GridSpot';
 import type { WeekLayout } from './weekLayout';
 
@@ -13,9 +13,13 @@ type Props = { layout: WeekLayout; height: number; onPressDay?: (day: number) =>
 const Headings = ({ layout, height, onPressDay }: Props): ReactElement => {
   const { t } = useTranslation();
   const { days, timeWidth, columnWidth, scale } = layout;
-  const borderColor = useTheme().line.hairline;
+  const { ink, line } = useTheme();
+  const type = { color: onPressDay ? ink.accent : ink.muted, fontSize: 12 * scale.line * scale.text };
   return (
-    <View style={[styles.row, { height, paddingLeft: timeWidth, borderColor, borderBottomWidth: scale.line }]}>
+    <BareView
+      kind={styles.row}
+      style={{ height, paddingLeft: timeWidth, borderColor: line.hairline, borderBottomWidth: scale.line }}
+    >
       {days.map((day) => (
         <GridSpot
           key={day}
@@ -24,20 +28,19 @@ const Headings = ({ layout, height, onPressDay }: Props): ReactElement => {
           kind={styles.heading}
           style={{ width: columnWidth }}
         >
-          <Words
-            tone={onPressDay ? 'accent' : 'muted'}
-            centered
-            allowFontScaling={false}
-            style={{ fontSize: 12 * scale.line * scale.text }}
-          >
+          <BareText kind={styles.name} style={type}>
             {shortDayName(t, day)}
-          </Words>
+          </BareText>
         </GridSpot>
       ))}
-    </View>
+    </BareView>
   );
 };
 
 export const DayHeadings = memo(Headings);
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, heading: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexShrink: 0 },
+  heading: { flexShrink: 0, justifyContent: 'center' },
+  name: { textAlign: 'center' },
+});

@@ -1,8 +1,9 @@
 import { type Cell, cellKind } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../translations/useTranslation';
+import { BareView } from './bare';
 import { Block } from './Block';
 import { inLanes } from './lanes';
 import { type CellLook, covers, type GridBlock, type GridMark, type Look, type LookOf } from './look';
@@ -36,7 +37,7 @@ const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
   const { week, cells, scale, boxOf, ownTimeOf } = layout;
   const lunch: Look = { title: t('grid.lunch'), ink: 'muted' };
   return (
-    <View aria-hidden style={styles.layer}>
+    <>
       {cells.map((cell) => {
         const kind = cellKind(week, cell);
         const look = lookOf?.(cell) ?? (kind === 'lunch' ? lunch : {});
@@ -61,7 +62,7 @@ const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
           )
         );
       })}
-    </View>
+    </>
   );
 };
 
@@ -84,22 +85,23 @@ export const GridLayers = (props: GridContent & { layout: WeekLayout }): ReactEl
   };
 
   return (
-    <View style={{ width, height }}>
+    <BareView kind={styles.frame} style={{ width, height }}>
       <StillGrid layout={layout} />
       <PeriodHeadings layout={layout} onPress={onPressPeriod} />
-      <Blocks layout={layout} lookOf={lookOf} blocks={blocks} />
-      <Marks marks={placed} width={width} height={height} />
-      <View aria-hidden style={styles.layer}>
+      <BareView isHidden kind={styles.layer}>
+        <Blocks layout={layout} lookOf={lookOf} blocks={blocks} />
+        <Marks marks={placed} width={width} height={height} />
         {placed.map(({ label, kind, box }) => {
           const look: Look = { title: label, ink: kind === 'costly' ? 'warning' : 'accent' };
           return !!label && <Block key={`${box.x} ${box.y}`} parts={[look]} box={box} scale={scale} />;
         })}
-      </View>
+      </BareView>
       {!scale.isPrinted && <Spots layout={layout} describe={describe} onPress={onPressCell} />}
-    </View>
+    </BareView>
   );
 };
 
 const styles = StyleSheet.create({
+  frame: { position: 'relative', flexShrink: 0 },
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

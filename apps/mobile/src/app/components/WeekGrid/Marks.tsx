@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { type Theme, useTheme } from '../../styles/theme';
+import { BarePaths } from './bare';
+import type { Paint } from './bareProps';
 import type { Box, MarkKind } from './look';
 import { boxPath } from './shapes';
 
 export type PlacedMark = { kind: MarkKind; box: Box };
 
-type Stroke = { kinds: MarkKind[]; shape: (box: Box) => string; paint: (theme: Theme) => PathProps };
+type Stroke = { kinds: MarkKind[]; shape: (box: Box) => string; paint: (theme: Theme) => Paint };
 
 const outline = (box: Box): string => boxPath(box, 1.5);
-const drawn = (stroke: string, strokeWidth: number): PathProps => ({ fill: 'none', stroke, strokeWidth });
+const drawn = (stroke: string, strokeWidth: number): Paint => ({ fill: 'none', stroke, strokeWidth });
 /** A sign is drawn from the top left of a square of 14 in the top left corner, where blocks have no icons. */
 const sign =
   (strokes: string): Stroke['shape'] =>
@@ -45,14 +45,9 @@ type Props = { marks: readonly PlacedMark[]; width: number; height: number };
 export const Marks = ({ marks, width, height }: Props): ReactElement | null => {
   const theme = useTheme();
   if (marks.length === 0) return null;
-  return (
-    <Svg width={width} height={height} style={styles.layer} aria-hidden>
-      {STROKES.map(({ kinds, shape, paint }, i) => {
-        const path = marks.reduce((drawing, { kind, box }) => drawing + (kinds.includes(kind) ? shape(box) : ''), '');
-        return path !== '' && <Path key={i} d={path} {...paint(theme)} />;
-      })}
-    </Svg>
-  );
+  const paths = STROKES.flatMap(({ kinds, shape, paint }) => {
+    const d = marks.reduce((drawing, { kind, box }) => drawing + (kinds.includes(kind) ? shape(box) : ''), '');
+    return d ? [{ d, ...paint(theme) }] : [];
+  });
+  return <BarePaths width={width} height={height} paths={paths} />;
 };
-
-const styles = StyleSheet.create({ layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' } });

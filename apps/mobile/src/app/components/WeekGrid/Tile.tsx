@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { inkOn } from '../../styles/contrast';
 import { type Theme, useTheme } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon';
-import { BareText, BareView } from './bare';
-import { fitsOnLine, fitTexts, LINE_HEIGHT } from './fitTexts';
+import { BareTile, BareView } from './bare';
+import type { BareStyle, TileText } from './bareProps';
+import { fitsOnLine, fitTexts } from './fitTexts';
 import type { Box, Look, Scale } from './look';
-import { frameOf } from './shapes';
 
 const LINES = [
   { part: 'title', onScreen: 11, onPaper: 13 },
@@ -65,47 +65,34 @@ export const Tile = ({ look: whole, box, scale, icons = [], isTurned }: Props): 
     isPrinted ? 0 : SMALLEST_TYPE,
   );
   const boldPart = isPrinted ? look.color && 'title' : 'detail';
-  const middle = { x: box.x + (box.width - across) / 2, y: box.y + (box.height - down) / 2 };
-  const frame = frameOf({ ...middle, width: across, height: down });
+  const texts: TileText[] = [];
+  fitted.forEach(({ size, lines, isWhole }, i) => {
+    const { part } = parts[i]!;
+    const text = { text: look[part]!, size: size * line, isBold: part === boldPart, isWhole };
+    if (lines > 0) texts.push(isPrinted ? text : { ...text, lines });
+  });
+  const [left, top] = [box.x + (box.width - across) / 2, box.y + (box.height - down) / 2];
+  const style: BareStyle = { left, top, width: across, height: down, backgroundColor: ground };
+  if (icons.length > 0) Object.assign(style, { paddingTop, paddingRight });
   return (
-    <BareView
-      kind={isTurned ? styles.turned : styles.tile}
-      style={{ ...frame, paddingTop, paddingRight, backgroundColor: ground }}
-    >
-      {look.icon && <Icon name={look.icon} size={MIDDLE_ICON} color={ink} />}
-      {parts.map(({ part }, i) => {
-        const { size, lines } = fitted[i]!;
-        const type = { color: ink, fontSize: size * line, lineHeight: size * line * LINE_HEIGHT };
-        return (
-          lines > 0 && (
-            <BareText
-              key={part}
-              lines={isPrinted ? undefined : lines}
-              kind={part === boldPart ? styles.bold : styles.plain}
-              style={type}
-            >
-              {look[part]}
-            </BareText>
-          )
-        );
-      })}
+    <BareTile style={style} ink={ink} texts={texts} isTurned={isTurned}>
+      {look.icon && (
+        <BareView kind={styles.middleIcon}>
+          <Icon name={look.icon} size={MIDDLE_ICON} color={ink} />
+        </BareView>
+      )}
       {icons.length > 0 && (
-        <View style={styles.icons}>
+        <BareView kind={styles.icons}>
           {icons.map((name) => (
             <Icon key={name} name={name} size={CORNER_ICON * zoom} color={ink} />
           ))}
-        </View>
+        </BareView>
       )}
-    </BareView>
+    </BareTile>
   );
 };
 
-const TILE = { position: 'absolute', alignItems: 'center', justifyContent: 'center', paddingLeft: 1 } as const;
-
 const styles = StyleSheet.create({
-  tile: TILE,
-  turned: { ...TILE, transform: [{ rotate: '-90deg' }] },
-  plain: { maxWidth: '100%', textAlign: 'center', fontWeight: '500' },
-  bold: { maxWidth: '100%', textAlign: 'center', fontWeight: '700' },
+  middleIcon: { alignItems: 'center' },
   icons: { position: 'absolute', top: 2, right: 2, flexDirection: 'row' },
 });

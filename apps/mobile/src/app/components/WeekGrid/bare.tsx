@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import type { BareButtonProps, BareProps, BareTextProps } from './bareProps';
+import { useTheme } from '../../styles/theme';
+import type { BareButtonProps, BarePathsProps, BareProps, BareTextProps, BareTileProps } from './bareProps';
+import { LINE_HEIGHT } from './fitTexts';
 
 const named = (label?: string) => label && ({ accessible: true, role: 'img', 'aria-label': label } as const);
 
-export const BareView = ({ kind, style, label, children }: BareProps): ReactElement => (
-  <View {...named(label)} style={[kind, style]}>
+export const BareView = ({ kind, style, label, isHidden, children }: BareProps): ReactElement => (
+  <View {...named(label)} aria-hidden={isHidden} style={[kind, style]}>
     {children}
   </View>
 );
@@ -17,13 +20,48 @@ export const BareText = ({ kind, style, label, lines, children }: BareTextProps)
   </Text>
 );
 
-export const BareButton = ({ kind, style, label, pressedColor, onPress, children }: BareButtonProps): ReactElement => (
-  <Pressable
-    role="button"
-    aria-label={label}
-    onPress={onPress}
-    style={({ pressed }) => [kind, style, pressed && { backgroundColor: pressedColor }]}
-  >
+export const BareButton = ({ kind, style, label, onPress, children }: BareButtonProps): ReactElement => {
+  const veil = { backgroundColor: `${useTheme().ink.plain}22` };
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [kind, style, pressed && veil]}
+    >
+      {children}
+    </Pressable>
+  );
+};
+
+export const BareTile = ({ style, ink, texts, isTurned, children }: BareTileProps): ReactElement => (
+  <View style={[styles.tile, isTurned && styles.turned, style]}>
     {children}
-  </Pressable>
+    {texts.map(({ text, size, lines, isBold }, i) => (
+      <Text
+        key={i}
+        allowFontScaling={false}
+        numberOfLines={lines}
+        style={[styles.text, isBold && styles.bold, { color: ink, fontSize: size, lineHeight: size * LINE_HEIGHT }]}
+      >
+        {text}
+      </Text>
+    ))}
+  </View>
 );
+
+export const BarePaths = ({ width, height, paths }: BarePathsProps): ReactElement => (
+  <Svg width={width} height={height} style={styles.paths} aria-hidden>
+    {paths.map((path, i) => (
+      <Path key={i} {...path} />
+    ))}
+  </Svg>
+);
+
+const styles = StyleSheet.create({
+  tile: { position: 'absolute', justifyContent: 'center', paddingHorizontal: 1 },
+  turned: { transform: [{ rotate: '-90deg' }] },
+  text: { textAlign: 'center', fontWeight: '500' },
+  bold: { fontWeight: '700' },
+  paths: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+});

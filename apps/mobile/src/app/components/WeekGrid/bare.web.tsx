@@ -1,61 +1,108 @@
 // A grid has hundreds of boxes and texts, and react-native-web takes longer over each than the browser does to draw it.
 import { cachedByIdentity } from '@school-timetable/timetable';
-import { type CSSProperties, type ReactElement, useState } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cssOf } from '../../../web/styles';
-import type { BareButtonProps, BareProps, BareTextProps } from './bareProps';
+import type { BareButtonProps, BarePathsProps, BareProps, BareTextProps, BareTileProps, Clamp } from './bareProps';
+import { LINE_HEIGHT } from './fitTexts';
+
+const TEXT = { font: '14px System', whiteSpace: 'pre-wrap', wordWrap: 'break-word' };
 
 const base = StyleSheet.create({
   any$raw: { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', background: 'none' },
-  view$raw: { display: 'flex', flexDirection: 'column', contain: 'layout size', cursor: 'inherit' },
+  view$raw: { display: 'flex', flexDirection: 'column', cursor: 'inherit' },
   button: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },
-  text$raw: { font: '14px System', whiteSpace: 'pre-wrap', wordWrap: 'break-word' },
+  text$raw: TEXT,
+  tile$raw: { ...TEXT, position: 'absolute', alignContent: 'center', textAlign: 'center' },
+  tile: { paddingLeft: 1, paddingRight: 1, fontWeight: '500', lineHeight: String(LINE_HEIGHT) },
+  turned: { transform: 'rotate(-90deg)' },
+  plain: {},
+  bold: { fontWeight: '700' },
+  whole: { unicodeBidi: 'plaintext' },
   clamped: { display: '-webkit-box', WebkitBoxOrient: 'vertical', overflow: 'clip', textOverflow: 'ellipsis' },
   oneLine: { whiteSpace: 'nowrap', overflow: 'clip', textOverflow: 'ellipsis' },
+  paths: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 } as Record<string, object>);
 
 const classWith = (...styles: (object | undefined)[]): ((kind: object) => string) =>
-  cachedByIdentity((kind: object) => cssOf([base.any$raw!, ...(styles as object[]), kind])[0]);
+  cachedByIdentity((kind: object) => cssOf([...styles, kind])[0]);
 
-const viewClass = classWith(base.view$raw);
-const buttonClass = classWith(base.view$raw, base.button);
-const wholeTextClass = classWith(base.text$raw);
-const oneLineClass = classWith(base.text$raw, base.oneLine);
-const clampedClass = classWith(base.text$raw, base.clamped);
+type Cut = 'whole' | 'oneLine' | 'clamped';
 
-export const BareView = ({ kind, style, label, children }: BareProps): ReactElement => (
-  <div role={label && 'img'} aria-label={label} className={viewClass(kind)} style={style}>
+const cutOf = ({ lines, isWhole }: Clamp): Cut => (isWhole || !lines ? 'whole' : lines === 1 ? 'oneLine' : 'clamped');
+
+const classesByCut = (...styles: (object | undefined)[]): Record<Cut, (kind: object) => string> => ({
+  whole: classWith(...styles, base.whole),
+  oneLine: classWith(...styles, base.oneLine),
+  clamped: classWith(...styles, base.clamped),
+});
+
+const viewClass = classWith(base.any$raw, base.view$raw);
+const buttonClass = classWith(base.any$raw, base.view$raw, base.button);
+const textClass = classesByCut(base.any$raw, base.text$raw);
+const tileClass = classWith(base.any$raw, base.tile$raw, base.tile);
+const tileTextClass = classesByCut();
+const ownClass = classWith();
+
+export const BareView = ({ kind, style, label, isHidden, children }: BareProps): ReactElement => (
+  <div role={label && 'img'} aria-label={label} aria-hidden={isHidden} className={viewClass(kind)} style={style}>
     {children}
   </div>
 );
 
-export const BareText = ({ kind, style, label, lines, children }: BareTextProps): ReactElement => {
-  const classOf = !lines ? wholeTextClass : lines === 1 ? oneLineClass : clampedClass;
-  const css: CSSProperties = { ...style, lineHeight: style.lineHeight && `${style.lineHeight}px` };
-  if (classOf === clampedClass) css.WebkitLineClamp = lines;
+export const BareText = (props: BareTextProps): ReactElement => {
+  const { kind, style, label, lines, children } = props;
+  const cut = cutOf(props);
+  const css: CSSProperties = { ...style };
+  if (style?.lineHeight) css.lineHeight = `${style.lineHeight}px`;
+  if (cut === 'clamped') css.WebkitLineClamp = lines;
   return (
-    <div dir="auto" role={label && 'img'} aria-label={label} className={classOf(kind)} style={css}>
+    <div
+      dir={cut === 'whole' ? undefined : 'auto'}
+      role={label && 'img'}
+      aria-label={label}
+      className={textClass[cut](kind)}
+      style={css}
+    >
       {children}
     </div>
   );
 };
 
-export const BareButton = ({ kind, style, label, pressedColor, onPress, children }: BareButtonProps): ReactElement => {
-  const [isPressed, setPressed] = useState(false);
-  const release = (): void => setPressed(false);
+/** index.html veils it while it is pressed. */
+export const BareButton = ({ kind, style, label, onPress, children }: BareButtonProps): ReactElement => (
+  <button type="button" aria-label={label} className={`spot ${buttonClass(kind)}`} style={style} onClick={onPress}>
+    {children}
+  </button>
+);
+
+/** The texts inherit all that they can from the tile, since a style of its own doubles the cost of each. */
+export const BareTile = ({ style, ink, texts, isTurned, children }: BareTileProps): ReactElement => {
+  const fontSize = texts[0]?.size;
   return (
-    <button
-      type="button"
-      aria-label={label}
-      className={buttonClass(kind)}
-      style={isPressed ? { ...style, backgroundColor: pressedColor } : style}
-      onClick={onPress}
-      onPointerDown={() => setPressed(true)}
-      onPointerUp={release}
-      onPointerLeave={release}
-    >
+    <div className={tileClass(isTurned ? base.turned! : base.plain!)} style={{ ...style, color: ink, fontSize }}>
       {children}
-    </button>
+      {texts.map((line, i) => {
+        const cut = cutOf(line);
+        const css: CSSProperties = {};
+        if (line.size !== fontSize) css.fontSize = line.size;
+        if (cut === 'clamped') css.WebkitLineClamp = line.lines;
+        const className = tileTextClass[cut](line.isBold ? base.bold! : base.plain!);
+        return (
+          <div key={i} dir={cut === 'whole' ? undefined : 'auto'} className={className} style={css}>
+            {line.text}
+          </div>
+        );
+      })}
+    </div>
   );
 };
+
+export const BarePaths = ({ width, height, paths }: BarePathsProps): ReactElement => (
+  <svg width={width} height={height} className={ownClass(base.paths!)} aria-hidden>
+    {paths.map((path, i) => (
+      <path key={i} {...path} />
+    ))}
+  </svg>
+);

@@ -2,19 +2,44 @@ import type { ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 
 type Sizes = 'left' | 'top' | 'width' | 'height' | 'fontSize' | 'lineHeight';
-type Edges = 'marginLeft' | 'marginTop' | 'paddingTop' | 'paddingRight' | 'borderWidth' | 'borderRightWidth';
+type Margins = 'marginLeft' | 'marginTop' | 'paddingLeft' | 'paddingTop' | 'paddingRight';
+type Borders = 'borderWidth' | 'borderRightWidth' | 'borderBottomWidth';
 type Colors = 'color' | 'backgroundColor' | 'borderColor';
+
+export type BareStyle = Partial<Record<Sizes | Margins | Borders, number> & Record<Colors, string>>;
 
 export type BareProps = {
   /** From a style sheet. */
   kind: TextStyle;
-  /** What differs from one to the next. */
-  style: Partial<Record<Sizes | Edges, number> & Record<Colors, string>>;
+  /** What differs from one to the next. A browser pays for each entry, so leave out those that change nothing. */
+  style?: BareStyle;
   /** Makes it a picture with this name to a screen reader. */
   label?: string;
+  /** From screen readers. */
+  isHidden?: boolean;
   children?: ReactNode;
 };
 
-export type BareTextProps = BareProps & { lines?: number };
+/** A text ends in an ellipsis after `lines`. One that `isWhole` by then is spared that in a browser, where it is slow. */
+export type Clamp = { lines?: number; isWhole?: boolean };
 
-export type BareButtonProps = BareProps & { pressedColor: string; onPress: () => void };
+export type BareTextProps = BareProps & Clamp;
+
+export type BareButtonProps = BareProps & { onPress: () => void };
+
+export type TileText = Clamp & { text: string; size: number; isBold: boolean };
+
+/** Texts one above another in the middle of a box, under any children. */
+export type BareTileProps = {
+  style: BareStyle;
+  ink: string;
+  texts: readonly TileText[];
+  /** Its words run upwards, as on a book's spine. */
+  isTurned?: boolean;
+  children?: ReactNode;
+};
+
+export type Paint = { fill?: string; stroke?: string; strokeWidth?: number; opacity?: number };
+
+/** Paths over the top left corner of the parent, from the bottom up. They take no touch. */
+export type BarePathsProps = { width: number; height: number; paths: readonly (Paint & { d: string })[] };

@@ -7,12 +7,12 @@ describe('on screen', () => {
   const fit = (...texts) => fitTexts(sized(...texts), { width: 44, height: 32 }, 8.5);
 
   it('keeps a short name at its size', () => {
-    expect(fit('Art')).toEqual([{ size: 12, lines: 1 }]);
+    expect(fit('Art')).toEqual([{ size: 12, lines: 1, isWhole: true }]);
   });
 
   it('cuts a word that is too long, and never breaks it', () => {
-    expect(fit('Mathematics')).toEqual([{ size: 8.5, lines: 1 }]);
-    expect(fit('Pure Mathematics today')).toEqual([{ size: 8.5, lines: 2 }]);
+    expect(fit('Mathematics')).toEqual([{ size: 8.5, lines: 1, isWhole: false }]);
+    expect(fit('Pure Mathematics today')).toEqual([{ size: 8.5, lines: 2, isWhole: false }]);
   });
 
   it('wraps words and Chinese characters', () => {

@@ -50,8 +50,13 @@ const wrap = (words: Word[], room: number, mayCut: boolean): { lines: number; is
 };
 
 export type SizedText = { text: string; size: number };
-/** `lines` is the most that the text may take, and 0 where there is no room for it. */
-export type FittedText = { size: number; lines: number };
+export type FittedText = {
+  size: number;
+  /** The most that the text may take, and 0 where there is no room for it. */
+  lines: number;
+  /** It keeps to its lines even in a wide font. */
+  isWhole: boolean;
+};
 
 /**
  * The sizes, each at most the one asked for, at which texts fit a box one above another, judged from typical letter
@@ -72,7 +77,7 @@ export const fitTexts = (
   });
   const spareHeight = (): number =>
     fitted.reduce((left, { size, lines }) => left - size * LINE_HEIGHT * lines, Math.max(1, box.height));
-  const greatest = (among: typeof fitted, measure: (text: FittedText) => number) =>
+  const greatest = (among: typeof fitted, measure: (text: (typeof fitted)[number]) => number) =>
     among.reduce((most, text) => (measure(text) >= measure(most) ? text : most));
 
   while (spareHeight() < 0) {
@@ -89,7 +94,10 @@ export const fitTexts = (
     if (text.lines > 0 && text.words.length > 1 && !text.isCut && spareHeight() >= text.size * LINE_HEIGHT)
       text.lines++;
   }
-  return fitted.map(({ size, lines }) => ({ size, lines }));
+  return fitted.map(({ words, size, lines }) => {
+    const wide = wrap(words, box.width / WIDTH_MARGIN / size, true);
+    return { size, lines, isWhole: !wide.isCut && wide.lines <= lines };
+  });
 };
 
 export const fitsOnLine = (text: string, size: number, width: number): boolean =>
