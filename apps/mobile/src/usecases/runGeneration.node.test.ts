@@ -8,7 +8,12 @@ const data = madeUpSchool({ classes: 6, seed: 2 });
 /** Its clock ticks once a reading, so the work takes many slices on any machine. */
 const start = (onProgress) => {
   let now = 0;
-  const pacer = { nextTurn: async () => {}, inForeground: async () => {}, foregroundClock: () => now++ };
+  const pacer = {
+    nextTurn: async () => {},
+    afterPaint: async () => {},
+    inForeground: async () => {},
+    foregroundClock: () => now++,
+  };
   const run = runGeneration({ data, pinned: [], seed: 1, onProgress: (progress) => onProgress(progress, run) }, pacer);
   return run;
 };

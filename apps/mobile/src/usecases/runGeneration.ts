@@ -37,7 +37,7 @@ export const runGeneration = ({ data, onProgress, ...options }: Request, pacer: 
   const isWanted = (): boolean => order !== 'cancel';
 
   const run = async (): Promise<Generated | undefined> => {
-    await pacer.nextTurn();
+    await pacer.afterPaint();
     const generation = createGeneration(data, { ...options, clock: pacer.foregroundClock });
     let toldAt = -Infinity;
     for (let isDone = false; !isDone;) {

@@ -1,6 +1,6 @@
 import type { Finding } from '@school-timetable/wording';
 import { memo, type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Follow } from '../navigation/useFollow';
 import { MARGIN } from '../styles/metrics';
@@ -9,6 +9,7 @@ import { useTranslation } from '../translations/useTranslation';
 import { FindingRow } from './FindingRow';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { LongList } from './LongList';
 import { SectionTitle } from './SectionTitle';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -70,9 +71,6 @@ const GroupHeading = ({ group, isOpen, onPress }: HeadingProps): ReactElement =>
   );
 };
 
-/** A screenful comes over a few frames, so that none is long. */
-const ROWS_AT_ONCE = 6;
-
 type Props = { groups: FindingGroup[]; header?: ReactElement; onFollow?: Follow };
 
 type Row = {
@@ -120,17 +118,11 @@ export const FindingList = ({ groups, header, onFollow }: Props): ReactElement =
   const [opened, setOpened] = useState<Record<string, boolean>>({});
   const fold = (title: string, isOpen: boolean): void => setOpened((were) => ({ ...were, [title]: isOpen }));
   return (
-    <FlatList
-      data={groups.flatMap((group) => rowsOf(group, opened[group.title]))}
-      ListHeaderComponent={header}
-      keyExtractor={({ key }) => key}
-      initialNumToRender={ROWS_AT_ONCE}
-      maxToRenderPerBatch={ROWS_AT_ONCE}
-      updateCellsBatchingPeriod={16}
-      windowSize={3}
-      renderItem={({ item: { group, kind, shown, word } }) => (
-        <Line {...{ group, kind, shown, word, onFollow }} onFold={fold} />
-      )}
+    <LongList
+      items={groups.flatMap((group) => rowsOf(group, opened[group.title]))}
+      header={header}
+      keyOf={({ key }) => key}
+      renderRow={({ group, kind, shown, word }) => <Line {...{ group, kind, shown, word, onFollow }} onFold={fold} />}
     />
   );
 };

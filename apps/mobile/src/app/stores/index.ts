@@ -6,5 +6,6 @@ export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
 export { useKeptForForm } from './useKeptForForm';
+export { useIsPainted } from './useIsPainted';
 export { useWork } from './useWork';
 export * from './versionHooks';

@@ -15,7 +15,8 @@ const openEditor = async () => {
   const { app, device } = await newUser(server.url);
   const { versionId, lessons } = await enterSchool(app);
   const stored = () => app.read().open.activeVersion;
-  const editor = createEditor({ ...app, pacer: { nextTurn: async () => undefined }, histories: new Map() }, stored());
+  const pacer = { nextTurn: async () => undefined, afterPaint: async () => undefined };
+  const editor = createEditor({ ...app, pacer, histories: new Map() }, stored());
   const stop = editor.follow();
   const removeFirst = () => {
     editor.lift(FIRST);

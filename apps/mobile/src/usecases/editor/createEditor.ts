@@ -135,7 +135,7 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
     set({ hand, aimed: null, sheet: null, note: null });
     if (!hand || !goal) return;
     const isWanted = (): boolean => get().hand === hand;
-    void pacer.nextTurn().then(async () => {
+    void pacer.afterPaint().then(async () => {
       const chains = await runInSlices(findChains(get().data, get().version.lessons, goal), pacer, isWanted);
       if (chains && isWanted()) set({ hand: { ...hand, chains } });
     });

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
-import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { useRoutes } from '../../navigation/routes';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
+import { useIsPainted } from '../../stores';
 import { PANEL_WIDTH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
@@ -30,13 +30,13 @@ const BarUnderGrid = (): ReactElement => {
 
 /** The list keeps the panel's place, so that the week holds still when a sheet opens over it. */
 const ListUnderSheets = (): ReactElement => {
-  const isFirstFrame = useIsFirstFrame();
+  const isPainted = useIsPainted();
   const isCovered = useEditorState(({ sheet }) => sheet !== null);
   const borderColor = useTheme().line.hairline;
   return (
     <>
       <View aria-hidden={isCovered} {...{ inert: isCovered }} style={[styles.list, { borderColor }]}>
-        {!isFirstFrame && <RecordList />}
+        {isPainted && <RecordList />}
       </View>
       <View style={styles.overList}>
         <Sheets />
