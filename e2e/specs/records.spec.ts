@@ -279,6 +279,25 @@ test('the browser asks before a tab with typed text is closed', async ({ page, a
   await expect(field(page, 'Name')).toHaveValue('7C');
 });
 
+test('what is typed while “Save and add another” saves starts the next record', async ({ page, account }) => {
+  const school = await enter(page, account);
+  await button(page, 'Teachers: 2').click();
+  await button(page, 'Add teacher').click();
+  await field(page, 'Name').fill('Teacher 3');
+  const letSave = await page.evaluateHandle(
+    () => new Promise((held) => navigator.locks.request('school-timetable/storage', () => new Promise(held))),
+  );
+  await field(page, 'Name').press('End');
+  await button(page, 'Save and add another').click();
+  await field(page, 'Name').pressSequentially('Teach');
+  await letSave.evaluate((release) => release());
+
+  await expect(field(page, 'Name')).toHaveValue('Teach');
+  await field(page, 'Name').pressSequentially('er 4');
+  await button(page, 'Save').click();
+  await expect.poll(() => names(school, 'teacher')).toEqual(['Teacher 1', 'Teacher 2', 'Teacher 3', 'Teacher 4']);
+});
+
 test('a long list draws only the rows near the screen, and a fast wheel reaches its end', async ({ page, account }) => {
   await goPro(account);
   const { school, classes } = madeUpSchool({ classes: 120, seed: 1 });

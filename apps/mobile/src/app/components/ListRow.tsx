@@ -69,17 +69,20 @@ export const ListRow = (props: Props): ReactElement => {
       {leadsOn && <Icon name="forward" size={16} tone="muted" />}
     </>
   );
-  const body = [styles.body, !!accessory && styles.beforeAccessory];
+  const row = [styles.row, { borderColor: theme.line.hairline }, selected && { backgroundColor: theme.wash.plain }];
+  const style = [styles.body, accessory ? styles.beforeAccessory : [row, styles.alone]];
+  const body = onPress ? (
+    <Tappable onPress={() => onPress()} disabled={disabled} aria-selected={selected} style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!accessory) return body;
   return (
-    <View style={[styles.row, { borderColor: theme.line.hairline }, selected && { backgroundColor: theme.wash.plain }]}>
-      {onPress ? (
-        <Tappable onPress={() => onPress()} disabled={disabled} aria-selected={selected} style={body}>
-          {content}
-        </Tappable>
-      ) : (
-        <View style={body}>{content}</View>
-      )}
-      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    <View style={[row, styles.withAccessory]}>
+      {body}
+      {accessory}
     </View>
   );
 };
@@ -87,7 +90,6 @@ export const ListRow = (props: Props): ReactElement => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
   body: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -95,8 +97,9 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     paddingHorizontal: MARGIN,
   },
-  beforeAccessory: { paddingRight: 4 },
-  accessory: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
+  alone: { minHeight: 50 + StyleSheet.hairlineWidth },
+  beforeAccessory: { flex: 1, paddingRight: 4 },
+  withAccessory: { paddingRight: 8 },
   swatch: { width: 18, height: 18 },
   texts: { flex: 1, gap: 2 },
   remark: { flexDirection: 'row', gap: 5, marginTop: 2 },

@@ -14,6 +14,8 @@ export type LongListProps<Item> = {
   renderRow: (item: Item, index: number) => ReactElement | null;
   header?: ReactElement;
   footer?: ReactElement;
+  /** At least how much of the window's height the bars and the header take. It spares a browser rows in the first frame. */
+  takenHeight?: number;
   ref?: Ref<LongListHandle>;
 };
 

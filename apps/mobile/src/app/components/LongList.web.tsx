@@ -36,17 +36,11 @@ const Row = memo(PlainRow) as typeof PlainRow;
 /** The browser keeps the rows in sight still when those above turn out taller, provided that it goes by a row. */
 const Spacer = ({ height }: { height: number }): ReactElement => <div style={{ height, overflowAnchor: 'none' }} />;
 
-export const LongList = <Item,>({
-  items,
-  keyOf,
-  renderRow,
-  header,
-  footer,
-  ref,
-}: LongListProps<Item>): ReactElement => {
+export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
+  const { items, keyOf, renderRow, header, footer, takenHeight = BARS_HEIGHT, ref } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const rows = useRef<HTMLDivElement>(null);
-  const [drawn, setDrawn] = useState<Drawn>({ from: 0, to: window.innerHeight - BARS_HEIGHT, heights: new Map() });
+  const [drawn, setDrawn] = useState<Drawn>({ from: 0, to: window.innerHeight - takenHeight, heights: new Map() });
 
   const keys = items.map(keyOf);
   const tops = [0];

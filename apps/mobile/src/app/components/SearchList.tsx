@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { MARGIN } from '../styles/metrics';
 import { useTranslation } from '../translations/useTranslation';
-import { LongList, type LongListHandle } from './LongList';
+import { LongList, type LongListHandle, type LongListProps } from './LongList';
 import { NothingYet } from './NothingYet';
 import { SearchField } from './SearchField';
 import { useSearch } from './useSearch';
 
-type Props<Item> = {
+type Props<Item> = Pick<LongListProps<Item>, 'takenHeight'> & {
   items: readonly Item[];
   /** The words that an item is found by. */
   textOf: (item: Item) => string;
@@ -24,7 +24,7 @@ const idOf = ({ id }: { id: string }): string => id;
 
 /** A virtualised list under a search field. Give it a parent of bounded height. */
 export const SearchList = <Item extends { id: string }>(props: Props<Item>): ReactElement => {
-  const { items, textOf, renderRow, whenEmpty, revealed } = props;
+  const { items, textOf, renderRow, whenEmpty, revealed, takenHeight } = props;
   const { t } = useTranslation();
   const list = useRef<LongListHandle>(null);
   const [typed, setTyped] = useState('');
@@ -55,7 +55,7 @@ export const SearchList = <Item extends { id: string }>(props: Props<Item>): Rea
       {found.length === 0 ? (
         <NothingYet icon="search" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
       ) : (
-        <LongList ref={list} items={found} keyOf={idOf} renderRow={renderRow} />
+        <LongList ref={list} items={found} keyOf={idOf} renderRow={renderRow} takenHeight={takenHeight} />
       )}
     </View>
   );

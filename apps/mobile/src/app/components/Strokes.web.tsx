@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { cssOf } from '../../web/styles';
 import type { StrokesProps } from './Strokes';
 
-const STYLE = { flexShrink: 0, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
-
 /** The browser's own SVG, since a list has an icon in each row and react-native-svg is slow to prepare them. */
-export const Strokes = ({ path, size, color, weight }: StrokesProps): ReactElement => (
-  <svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={STYLE}>
-    <path d={path} stroke={color} strokeWidth={weight} />
-  </svg>
-);
+export const Strokes = ({ path, size, color, weight }: StrokesProps): ReactElement => {
+  const [className, css] = cssOf([styles.strokes$raw, { color }]);
+  return (
+    <svg width={size} height={size} viewBox="0 0 24 24" aria-hidden className={className} style={css}>
+      <path d={path} strokeWidth={weight} />
+    </svg>
+  );
+};
+
+const styles = StyleSheet.create({
+  strokes$raw: { flexShrink: 0, fill: 'none', stroke: 'currentColor', strokeLinecap: 'round', strokeLinejoin: 'round' },
+} as Record<string, object>);

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 
 import { useRoutes } from '../navigation/routes';
 import { problemOf } from '../stores';
+import { ShownStateScope } from '../stores/shownState';
 import { problemText } from '../translations/problemText';
 import { useTranslation } from '../translations/useTranslation';
 
@@ -19,6 +20,7 @@ export type Attempt = {
 export const useAttempt = (): Attempt => {
   const { t } = useTranslation();
   const navigation = useRoutes();
+  const shown = useContext(ShownStateScope);
   const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string>();
@@ -32,11 +34,17 @@ export const useAttempt = (): Attempt => {
   const attempt: Attempt['attempt'] = async (action) => {
     if (isRunning.current) return false;
     isRunning.current = true;
-    const spinner = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
+    // A quick save and the closing of its form are then drawn as one change.
+    const release = shown?.hold();
+    const spinner = setTimeout(() => {
+      release?.();
+      setBusy(true);
+    }, BUSY_AFTER_MS);
     setError(undefined);
     const succeeded = await new Promise((resolve) => resolve(action())).then(() => true, report);
     isRunning.current = false;
     clearTimeout(spinner);
+    release?.();
     setBusy(false);
     return succeeded;
   };

@@ -36,12 +36,16 @@ export type TypedFields<Typed> = {
   faultAt: (path: string) => string | undefined;
 };
 
+const NO_ERRORS = {};
+
 /** The whole form at once, for fields that depend on each other. */
 export const useTyped = <Typed extends FieldValues, Checked>({
   control,
   setValue,
 }: UseFormReturn<Typed, unknown, Checked>): TypedFields<Typed> => {
-  const { errors } = useFormState({ control });
+  const { errors: found } = useFormState({ control });
+  // Each check makes a new object, which would draw every field again.
+  const errors = Object.keys(found).length > 0 ? found : NO_ERRORS;
   return {
     typed: useWatch({ control }) as Typed,
     onChange: (changes) =>

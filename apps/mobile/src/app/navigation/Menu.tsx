@@ -1,5 +1,5 @@
 import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import { memo, type ReactElement, useCallback, useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -15,11 +15,15 @@ import { useTranslation } from '../translations/useTranslation';
 import { useDrawerStatus } from './navigators';
 import { ACCOUNT_SECTIONS, isSection, SCHOOL_SECTIONS, type Section, showSection } from './sections';
 
-type Props = { container: NavigationContainerRef<ParamListBase>; staysOpen: boolean; onClose: () => void };
+type Props = {
+  container: NavigationContainerRef<ParamListBase>;
+  staysOpen: boolean;
+  drawer: { closeDrawer: () => void };
+};
 
 type EntryProps = { name: Section; icon: IconName; isCurrent: boolean; onChoose: (name: Section) => void };
 
-const Entry = ({ name, icon, isCurrent, onChoose }: EntryProps): ReactElement => {
+const Entry = memo(({ name, icon, isCurrent, onChoose }: EntryProps): ReactElement => {
   const { t } = useTranslation();
   const { wash } = useTheme();
   return (
@@ -35,7 +39,7 @@ const Entry = ({ name, icon, isCurrent, onChoose }: EntryProps): ReactElement =>
       </Words>
     </Tappable>
   );
-};
+});
 
 /** The section on screen, or the one that the screen was reached from. */
 const useCurrentSection = (container: Props['container']): string | undefined =>
@@ -50,7 +54,7 @@ const useCurrentSection = (container: Props['container']): string | undefined =>
     },
   );
 
-export const Menu = ({ container, staysOpen, onClose }: Props): ReactElement => {
+export const Menu = ({ container, staysOpen, drawer }: Props): ReactElement => {
   const { t } = useTranslation();
   const { line } = useTheme();
   const school = useOpenSchool();
@@ -59,11 +63,14 @@ export const Menu = ({ container, staysOpen, onClose }: Props): ReactElement => 
   const current = useCurrentSection(container);
   const home = school ? 'Dashboard' : 'Schools';
 
-  const choose = (name: Section): void => {
-    onClose();
-    // As a step of its own, the section gets a place in a browser's history, so that Back stays in the app.
-    setTimeout(() => container.dispatch(showSection(name, home)));
-  };
+  const choose = useCallback(
+    (name: Section): void => {
+      drawer.closeDrawer();
+      // As a step of its own, the section gets a place in a browser's history, so that Back stays in the app.
+      setTimeout(() => container.dispatch(showSection(name, home)));
+    },
+    [container, drawer, home],
+  );
   const entry = (section: { name: Section; icon: IconName }): ReactElement => (
     <Entry key={section.name} {...section} isCurrent={section.name === current} onChoose={choose} />
   );
@@ -82,7 +89,7 @@ export const Menu = ({ container, staysOpen, onClose }: Props): ReactElement => 
               {email}
             </Words>
           </View>
-          {!staysOpen && <IconButton icon="close" label={t('common.closeMenu')} onPress={onClose} />}
+          {!staysOpen && <IconButton icon="close" label={t('common.closeMenu')} onPress={drawer.closeDrawer} />}
         </View>
         {divider}
         {school && SCHOOL_SECTIONS.map(entry)}

@@ -39,9 +39,7 @@ export const Navigation = (): ReactElement => {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Drawer.Navigator
-        drawerContent={({ navigation }) => (
-          <Menu container={container} staysOpen={isWide} onClose={() => navigation.closeDrawer()} />
-        )}
+        drawerContent={({ navigation }) => <Menu container={container} staysOpen={isWide} drawer={navigation} />}
         screenOptions={{
           headerShown: false,
           drawerType: isWide ? 'permanent' : 'front',

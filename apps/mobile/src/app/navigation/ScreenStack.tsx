@@ -20,16 +20,16 @@ import { VersionsScreen } from '../screens/VersionsScreen';
 import { useOpenSchool, useSession } from '../stores';
 import { InSchool } from './InSchool';
 import { Stack } from './navigators';
-import { StillWhileCovered } from './StillWhileCovered';
+import { ScreenState } from './ScreenState';
 
 type Layout = (props: { children: ReactNode }) => ReactElement;
 
 const inSchool: Layout = ({ children }) => <InSchool>{children}</InSchool>;
 
-/** For the screens that lie under others while the school is edited. */
-const stillInSchool: Layout = ({ children }) => (
+/** For the screens that edit the school, which often lie under each other. */
+const editingSchool: Layout = ({ children }) => (
   <InSchool>
-    <StillWhileCovered>{children}</StillWhileCovered>
+    <ScreenState>{children}</ScreenState>
   </InSchool>
 );
 
@@ -52,15 +52,16 @@ export const ScreenStack = (): ReactElement => {
           <Stack.Screen name="Schools" component={SchoolsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Group screenLayout={stillInSchool}>
+          <Stack.Group screenLayout={editingSchool}>
             <Stack.Screen name="Dashboard" component={DashboardScreen} />
             <Stack.Screen name="Records" component={RecordsScreen} />
             <Stack.Screen name="Teacher" component={TeacherScreen} />
             <Stack.Screen name="Curriculum" component={CurriculumScreen} />
             <Stack.Screen name="Allocation" component={AllocationScreen} />
+
+            <Stack.Screen name="Setup" component={SetupScreen} />
           </Stack.Group>
           <Stack.Group screenLayout={inSchool}>
-            <Stack.Screen name="Setup" component={SetupScreen} />
             <Stack.Screen name="Generate" component={GenerateScreen} />
             <Stack.Screen name="Timetable" component={TimetableScreen} />
             <Stack.Screen name="Versions" component={VersionsScreen} />

@@ -1,10 +1,11 @@
 import type { RecordType } from '@school-timetable/timetable';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { type FieldValues, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { ActionButton } from '../components/ActionButton';
 import { Sheet } from '../components/Sheet';
 import { Words } from '../components/Words';
+import { typedSince } from '../forms/typedSince';
 import { useAttempt } from '../forms/useAttempt';
 import { useServices } from '../stores';
 import { useTranslation } from '../translations/useTranslation';
@@ -68,9 +69,15 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(
     onClose();
     onDone?.(saved);
   };
-  const goOnAfter = (saved: Saved, checked: Checked): void => {
-    setLastAdded(saved.name);
-    startAnother(checked);
+  const saveAndGoOn = (): void => {
+    const sent = { ...form.getValues() };
+    saveThen((saved, checked) => {
+      // What was typed during the save is the start of the next record.
+      const early = typedSince(sent, form.getValues());
+      setLastAdded(saved.name);
+      startAnother(checked);
+      early.forEach(([name, value]) => form.setValue(name as Path<Typed>, value as never, { shouldDirty: true }));
+    });
   };
   const submit = (): void => (isSpare ? onClose() : saveThen(closeAfter));
   const remove = async ({ id, name }: Saved): Promise<void> => {
@@ -87,7 +94,7 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(
           {t('records.added', { name: lastAdded })}
         </Words>
       )}
-      <ActionButton label={t('records.saveAndAdd')} disabled={isSpare} onPress={() => saveThen(goOnAfter)} />
+      <ActionButton label={t('records.saveAndAdd')} disabled={isSpare} onPress={saveAndGoOn} />
     </>
   );
   return (

@@ -42,7 +42,8 @@ const indexOf = cachedByIdentity((courses: readonly Requirement[]) => {
     );
     count(subjectHours, course.subjectId, course);
   }
-  return { common, byClass, teacherHours, subjectHours };
+  // A class's hours are counted when they are first asked for.
+  return { common, byClass, teacherHours, subjectHours, classHours: new Map<string, number>() };
 });
 
 export const coursesOfClass = (data: SchoolData, id: string): readonly Requirement[] => {
@@ -58,10 +59,12 @@ const usableIn = cachedByIdentity(usableCells);
 
 /** A class's hours against its open periods, as the pre-check counts them. */
 export const classLoad = (data: SchoolData, id: string): Load => {
+  const known = indexOf(data.requirements).classHours;
+  if (!known.has(id)) known.set(id, hoursOf(coursesOfClass(data, id)));
   const usable = usableIn(data.school);
   const closed = findById(data.classes, id)?.unavailable;
   const open = closed ? usable.filter((cell) => !includesCell(closed, cell)) : usable;
-  return { hours: hoursOf(coursesOfClass(data, id)), limit: open.length };
+  return { hours: known.get(id)!, limit: open.length };
 };
 
 /** A teacher's hours against their weekly maximum. */

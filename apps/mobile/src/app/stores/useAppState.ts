@@ -1,16 +1,13 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useContext, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppState } from '../../usecases/createDeviceStore';
 import { useServices } from '../contexts/services';
-
-/** Stands in for the app's state within a screen that may lag behind it. */
-export const ShownState = createContext<StoreApi<AppState> | null>(null);
+import { ShownStateScope } from './shownState';
 
 export const useAppState = <Part>(select: (state: AppState) => Part): Part => {
   const { state } = useServices();
-  const { subscribe, getState } = useContext(ShownState) ?? state;
+  const { subscribe, getState } = useContext(ShownStateScope) ?? state;
   return useSyncExternalStore(subscribe, () => select(getState()));
 };
 

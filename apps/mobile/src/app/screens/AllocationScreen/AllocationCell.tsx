@@ -1,4 +1,4 @@
-import { type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
+import { cachedByIdentity, type Requirement, type SchoolData, teacherIdsOf } from '@school-timetable/timetable';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,7 @@ import { BareText } from '../../components/WeekGrid/bare';
 import { GridSpot } from '../../components/WeekGrid/GridSpot';
 import { findById } from '../../records/findById';
 import { hoursOf, teacherLoad } from '../../records/workload';
-import { useTheme } from '../../styles/theme';
+import { type Theme, useTheme } from '../../styles/theme';
 import { COLUMN_WIDTH, ROW_HEIGHT } from './allocation';
 
 type Content = { hours: number; codes: string; names: string; isOver: boolean; isJoint: boolean };
@@ -27,16 +27,14 @@ export const contentOf = (data: SchoolData, courses: readonly Requirement[] = []
 type Props = Content & {
   t: TFunction;
   place: string;
-  column: number;
   classId: string;
   subjectId: string;
   onPress: (classId: string, subjectId: string) => void;
 };
 
 const Cell = (props: Props): ReactElement => {
-  const { hours, codes, names, isOver, isJoint, place, column, classId, subjectId, onPress, t } = props;
-  const { ink, line, wash } = useTheme();
-  const backgroundColor = isOver ? wash.danger : isJoint ? wash.accent : undefined;
+  const { hours, codes, names, isOver, isJoint, place, classId, subjectId, onPress, t } = props;
+  const kinds = kindsIn(useTheme());
   const hoursText = hours > 0 ? t('common.hours', { count: hours }) : undefined;
   const spoken = hoursText
     ? [hoursText, names || t('course.noTeacher'), isJoint && t('course.atOnce'), isOver && t('allocation.teacherOver')]
@@ -45,15 +43,15 @@ const Cell = (props: Props): ReactElement => {
     <GridSpot
       label={`${place}: ${spoken.filter(Boolean).join(', ')}`}
       onPress={() => isSecondTap() || onPress(classId, subjectId)}
-      kind={styles.cell}
-      style={{ left: column * COLUMN_WIDTH, borderColor: line.hairline, backgroundColor }}
+      kind={isOver ? kinds.over : isJoint ? kinds.joint : kinds.plain}
+      style={NOTHING_MORE}
     >
       {hoursText && (
         <>
-          <BareText kind={styles.hours} style={{ color: ink.plain }}>
+          <BareText kind={kinds.hours} style={NOTHING_MORE}>
             {isJoint ? `${hoursText} ∥` : hoursText}
           </BareText>
-          <BareText kind={styles.codes} style={{ color: isOver ? ink.danger : ink.muted }} lines={1}>
+          <BareText kind={isOver ? kinds.codesOver : kinds.codes} style={NOTHING_MORE} lines={1}>
             {isOver ? `! ${codes}` : codes || '–'}
           </BareText>
         </>
@@ -65,16 +63,25 @@ const Cell = (props: Props): ReactElement => {
 /** Scrolling and saving draw only the cells that are new or changed. */
 export const AllocationCell = memo(Cell);
 
-const styles = StyleSheet.create({
-  cell: {
-    position: 'absolute',
+const NOTHING_MORE = {};
+
+/** With the colours in the style sheet, a browser has no style to set on each of a hundred texts. */
+const kindsIn = cachedByIdentity(({ ink, line, wash }: Theme) => {
+  const cell = {
     width: COLUMN_WIDTH,
     height: ROW_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: 3,
     borderRightWidth: 1,
     borderBottomWidth: 1,
-  },
-  hours: { fontSize: 13, fontWeight: '600', textAlign: 'center' },
-  codes: { fontSize: 12, textAlign: 'center' },
+    borderColor: line.hairline,
+  } as const;
+  return StyleSheet.create({
+    plain: cell,
+    joint: { ...cell, backgroundColor: wash.accent },
+    over: { ...cell, backgroundColor: wash.danger },
+    hours: { fontSize: 13, fontWeight: '600', textAlign: 'center', color: ink.plain },
+    codes: { fontSize: 12, textAlign: 'center', color: ink.muted },
+    codesOver: { fontSize: 12, textAlign: 'center', color: ink.danger },
+  });
 });

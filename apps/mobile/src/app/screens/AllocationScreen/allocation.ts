@@ -9,9 +9,13 @@ export const ROW_HEIGHT = 52;
 export const coursesInRow = (data: SchoolData, classId: string): Map<string, Requirement[]> =>
   groupBy(coursesOfClass(data, classId), ({ subjectId }) => subjectId);
 
-/** The places, of `count` that are each `size` long, that a window from place `first` on shows, and one more each way. */
-export const placesInSight = (first: number, window: number, size: number, count: number): number[] => {
-  const from = Math.max(0, first - 1);
-  const to = Math.min(count, first + Math.ceil(window / size) + 1);
-  return Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
+/** The place of the first item to draw, and those items: `count` in sight from `first` on, and `beyond` more each way. */
+export const placesInSight = <Item>(
+  items: readonly Item[],
+  first: number,
+  count: number,
+  beyond: number,
+): [number, Item[]] => {
+  const from = Math.max(0, first - beyond);
+  return [from, items.slice(from, Math.max(0, first) + Math.ceil(count) + beyond)];
 };

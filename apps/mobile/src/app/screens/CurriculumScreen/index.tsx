@@ -21,10 +21,13 @@ import { SyncNotice } from '../../records/SyncNotice';
 import { useCourseSheet } from '../../records/useCourseSheet';
 import { classLoad } from '../../records/workload';
 import { useKeptForForm, useRecords, useSchoolData } from '../../stores';
-import { MARGIN } from '../../styles/metrics';
+import { MARGIN, TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
 import { CopySheet } from './CopySheet';
+
+/** The top bar, the load and the main action. */
+const BARS_HEIGHT = 170;
 
 /** A course, or those that run together under their one count of hours. */
 const CourseSet = ({ set, onOpen }: { set: Requirement[]; onOpen: (id: string) => void }): ReactElement => {
@@ -102,6 +105,7 @@ export const CurriculumScreen = ({ route: { params } }: ScreenProps<'Curriculum'
       ) : (
         <LongList
           items={sets}
+          takenHeight={BARS_HEIGHT + (canCopy ? TOUCH : 0)}
           keyOf={(set) => set[0]!.id}
           renderRow={(set) => <CourseSet set={set} onOpen={openCourse} />}
         />

@@ -18,6 +18,8 @@ type Props<Shape> = ListControls & {
   Form: ComponentType<RecordFormProps<Shape>>;
 };
 
+/** The top bar, the tabs, the search and the tools. */
+const BARS_HEIGHT = 190;
 const SEARCHED_FIELDS = ['name', 'level', 'shortCode', 'roomType', 'requiresRoomType'];
 
 const textOf = (record: Record<string, unknown>): string =>
@@ -38,6 +40,7 @@ export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): R
         items={records}
         textOf={textOf}
         renderRow={(record) => <Row record={record} onEdit={setForm} t={t} navigation={navigation} />}
+        takenHeight={BARS_HEIGHT}
         revealed={saved}
         whenEmpty={
           <NothingYet icon={type} title={t(`records.${type}.none`)} hint={t(`records.${type}.noneHint`)}>

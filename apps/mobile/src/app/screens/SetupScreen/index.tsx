@@ -7,7 +7,7 @@ import {
   weekSchema,
 } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -49,9 +49,11 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const { attempt, busy, error } = useAttempt();
   const guard = useLimitGuard('school');
   const [isDuplicating, setIsDuplicating] = useState(false);
-  const [isSaved, setIsSaved] = useState(false);
+  const [opened] = useState(() => ({ school, typed: typedSchoolOf(school) }));
   const form = useCheckedForm<TypedSchool, School>({
-    values: typedSchoolOf(school),
+    defaultValues: opened.typed,
+    // Given from the start, these would draw the form twice.
+    values: school === opened.school ? undefined : typedSchoolOf(school),
     resetOptions: { keepDirtyValues: true },
     resolver,
   });
@@ -61,14 +63,13 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const week = readSchool(fields.typed);
   const { data: preview, error: faults } = weekSchema.safeParse(week, { reportInput: true });
 
-  useLeaveGuard(isDirty && !isSaved);
-  // Leaves only once the guard has let go.
-  useEffect(() => {
-    if (isSaved) navigation.dispatch(showSection('Dashboard'));
-  }, [isSaved, navigation]);
-
-  const save = form.handleSubmit(async (checked) =>
-    setIsSaved(await attempt(() => schools.save(checked, untouched(school)))),
+  const letGo = useLeaveGuard(isDirty);
+  const save = form.handleSubmit((checked) =>
+    attempt(async () => {
+      await schools.save(checked, untouched(school));
+      letGo();
+      navigation.dispatch(showSection('Dashboard'));
+    }),
   );
   const remove = async (): Promise<void> => {
     const title = t('records.deleteTitle', { name: school.name });

@@ -7,6 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { LongList } from '../../components/LongList';
 import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Words } from '../../components/Words';
@@ -22,11 +23,14 @@ import { limitsLine } from '../../records/teacherLimits';
 import { useCourseSheet } from '../../records/useCourseSheet';
 import { teacherLoad } from '../../records/workload';
 import { useKeptForForm, useSchoolData, useWork } from '../../stores';
-import { MARGIN } from '../../styles/metrics';
+import { MARGIN, TOUCH } from '../../styles/metrics';
 import { useTranslation } from '../../translations/useTranslation';
 import { useWording } from '../../translations/useWording';
 import { Availability } from './Availability';
 import { HandOverSheet } from './HandOverSheet';
+
+/** All that lies above the courses, but for the grid's periods. */
+const ABOVE_COURSES = 300;
 
 function* findBlockers(data: SchoolData): Work<Blocker[]> {
   yield* compileInSlices(data);
@@ -59,40 +63,45 @@ export const TeacherScreen = ({ route: { params } }: ScreenProps<'Teacher'>): Re
   const edit = (): void => setSheet('teacher');
   const closeSheet = (): void => setSheet(undefined);
   return (
-    <Page
-      title={teacher.name}
-      scrolls
-      action={<IconButton icon="edit" label={t('records.teacher.edit')} onPress={edit} />}
-    >
-      <SyncNotice type="teacher" id={id} />
-      <LoadSummary
-        label={t('teacher.planned')}
-        figures={t('common.hoursOf', { hours, limit })}
-        hours={hours}
-        limit={limit}
-        fault={hours > limit ? t('teacher.over', { count: hours - limit }) : undefined}
-      />
-      <ListRow
-        title={t('teacher.maxWeeklyHours')}
-        detail={limitsLine(t, teacher)}
-        value={t('common.hours', { count: limit })}
-        leadsOn
-        onPress={edit}
-      />
+    <Page title={teacher.name} action={<IconButton icon="edit" label={t('records.teacher.edit')} onPress={edit} />}>
+      <LongList
+        items={courses}
+        keyOf={(course) => course.id}
+        takenHeight={ABOVE_COURSES + data.school.periodsPerDay * TOUCH}
+        renderRow={(course) => <CourseRow course={course} within="teacher" onPress={() => openCourse(course.id)} />}
+        header={
+          <>
+            <SyncNotice type="teacher" id={id} />
+            <LoadSummary
+              label={t('teacher.planned')}
+              figures={t('common.hoursOf', { hours, limit })}
+              hours={hours}
+              limit={limit}
+              fault={hours > limit ? t('teacher.over', { count: hours - limit }) : undefined}
+            />
+            <ListRow
+              title={t('teacher.maxWeeklyHours')}
+              detail={limitsLine(t, teacher)}
+              value={t('common.hours', { count: limit })}
+              leadsOn
+              onPress={edit}
+            />
 
-      <Availability teacher={teacher} week={data.school} />
-      <Shortfalls id={id} />
-      <SectionTitle>{t('teacher.courses')}</SectionTitle>
-      {courses.map((course) => (
-        <CourseRow key={course.id} course={course} within="teacher" onPress={() => openCourse(course.id)} />
-      ))}
-      <View style={styles.foot}>
-        {courses.length === 0 && <Words tone="muted">{t('teacher.noCourses')}</Words>}
-        <ActionButton icon="add" label={t('records.requirement.add')} onPress={() => openCourse(NEW_RECORD)} />
-        {courses.length > 0 && (
-          <ActionButton icon="swap" label={t('teacher.handOver')} onPress={() => setSheet('handOver')} />
-        )}
-      </View>
+            <Availability teacher={teacher} week={data.school} />
+            <Shortfalls id={id} />
+            <SectionTitle>{t('teacher.courses')}</SectionTitle>
+          </>
+        }
+        footer={
+          <View style={styles.foot}>
+            {courses.length === 0 && <Words tone="muted">{t('teacher.noCourses')}</Words>}
+            <ActionButton icon="add" label={t('records.requirement.add')} onPress={() => openCourse(NEW_RECORD)} />
+            {courses.length > 0 && (
+              <ActionButton icon="swap" label={t('teacher.handOver')} onPress={() => setSheet('handOver')} />
+            )}
+          </View>
+        }
+      />
 
       {courseSheet}
       {sheet === 'teacher' && <TeacherForm record={teacher} onClose={closeSheet} />}
@@ -101,4 +110,4 @@ export const TeacherScreen = ({ route: { params } }: ScreenProps<'Teacher'>): Re
   );
 };
 
-const styles = StyleSheet.create({ foot: { paddingHorizontal: MARGIN, paddingTop: 12, gap: 8 } });
+const styles = StyleSheet.create({ foot: { padding: MARGIN, paddingTop: 12, gap: 8 } });
