@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
@@ -12,7 +14,7 @@ const moduleTypes = { '.js': 'jsx' } as const;
 export default defineConfig(({ mode }) => ({
   plugins: [reactNativeInBrowser(), reactCompiler(), react(), preloadLazyChunks()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
-  resolve: { extensions },
+  resolve: { alias: { 'react-native-svg': path.resolve(import.meta.dirname, 'src/web/svg.ts') }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: { outDir: 'dist/web', emptyOutDir: true, chunkSizeWarningLimit: 3000, rolldownOptions: { moduleTypes } },
 }));

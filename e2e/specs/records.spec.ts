@@ -287,8 +287,8 @@ test('what is typed while “Save and add another” saves starts the next recor
   const letSave = await page.evaluateHandle(
     () => new Promise((held) => navigator.locks.request('school-timetable/storage', () => new Promise(held))),
   );
-  await field(page, 'Name').press('End');
   await button(page, 'Save and add another').click();
+  await field(page, 'Name').press('End');
   await field(page, 'Name').pressSequentially('Teach');
   await letSave.evaluate((release) => release());
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { cssOf } from '../../web/styles';
 import type { StrokesProps } from './Strokes';
 
-/** The browser's own SVG, since a list has an icon in each row and react-native-svg is slow to prepare them. */
+/** Styled by classes, since a list has an icon in each row. */
 export const Strokes = ({ path, size, color, weight }: StrokesProps): ReactElement => {
   const [className, css] = cssOf([styles.strokes$raw, { color }]);
   return (

@@ -5,7 +5,6 @@ export type { Offer } from '../../usecases/views/appView';
 export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
-export { useIsPainted } from './useIsPainted';
 export { useKeptForForm } from './useKeptForForm';
 export { useIsPainted } from './useIsPainted';
 export { useWork } from './useWork';

@@ -44,14 +44,11 @@ const Cell = (props: Props): ReactElement => {
       label={`${place}: ${spoken.filter(Boolean).join(', ')}`}
       onPress={() => isSecondTap() || onPress(classId, subjectId)}
       kind={isOver ? kinds.over : isJoint ? kinds.joint : kinds.plain}
-      style={NOTHING_MORE}
     >
       {hoursText && (
         <>
-          <BareText kind={kinds.hours} style={NOTHING_MORE}>
-            {isJoint ? `${hoursText} ∥` : hoursText}
-          </BareText>
-          <BareText kind={isOver ? kinds.codesOver : kinds.codes} style={NOTHING_MORE} lines={1}>
+          <BareText kind={kinds.hours}>{isJoint ? `${hoursText} ∥` : hoursText}</BareText>
+          <BareText kind={isOver ? kinds.codesOver : kinds.codes} lines={1}>
             {isOver ? `! ${codes}` : codes || '–'}
           </BareText>
         </>
@@ -62,8 +59,6 @@ const Cell = (props: Props): ReactElement => {
 
 /** Scrolling and saving draw only the cells that are new or changed. */
 export const AllocationCell = memo(Cell);
-
-const NOTHING_MORE = {};
 
 /** With the colours in the style sheet, a browser has no style to set on each of a hundred texts. */
 const kindsIn = cachedByIdentity(({ ink, line, wash }: Theme) => {

@@ -1,9 +1,10 @@
 import { usableCells } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
+import { LongList } from '../../components/LongList';
 import { LostWork } from '../../components/LostWork';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
@@ -87,10 +88,11 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
         <IconButton icon="add" tone="accent" label={t('schools.add')} onPress={() => guard(() => setIsAdding(true))} />
       }
     >
-      <FlatList
-        data={schools}
-        ListHeaderComponent={deletedSchools}
-        renderItem={({ item: school }) => (
+      <LongList
+        keyOf={({ id }) => id}
+        items={schools}
+        header={deletedSchools}
+        renderRow={(school) => (
           <SyncedRow
             t={t}
             type="school"
