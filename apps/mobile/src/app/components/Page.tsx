@@ -1,8 +1,9 @@
-import { DrawerActions, useNavigationState, useRoute } from '@react-navigation/native';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useOpenMenu } from '../navigation/Drawer';
 import { useRoutes } from '../navigation/routes';
 import { isSectionRoute } from '../navigation/sections';
 import { MARGIN, READABLE_WIDTH } from '../styles/metrics';
@@ -32,14 +33,13 @@ type Props = {
 const MenuOrBack = (): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useRoutes();
+  const openMenu = useOpenMenu();
   const route = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0]?.key === route.key);
   const isWide = useIsWide();
   if (!isFirst && !isSectionRoute(route))
     return <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />;
-  return isWide ? null : (
-    <IconButton icon="menu" label={t('common.menu')} onPress={() => navigation.dispatch(DrawerActions.openDrawer())} />
-  );
+  return isWide ? null : <IconButton icon="menu" label={t('common.menu')} onPress={openMenu} />;
 };
 
 /** The frame of every signed-in screen: safe areas, the top bar with its menu or back button, and the sync banner. */

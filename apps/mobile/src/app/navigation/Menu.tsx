@@ -12,14 +12,10 @@ import { useOpenSchool, useSession } from '../stores';
 import { CORNER, MARGIN } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { useTranslation } from '../translations/useTranslation';
-import { useDrawerStatus } from './navigators';
+import type { MenuProps } from './Drawer';
 import { ACCOUNT_SECTIONS, isSection, SCHOOL_SECTIONS, type Section, showSection } from './sections';
 
-type Props = {
-  container: NavigationContainerRef<ParamListBase>;
-  staysOpen: boolean;
-  drawer: { closeDrawer: () => void };
-};
+type Props = MenuProps & { container: NavigationContainerRef<ParamListBase>; staysOpen: boolean };
 
 type EntryProps = { name: Section; icon: IconName; isCurrent: boolean; onChoose: (name: Section) => void };
 
@@ -46,30 +42,29 @@ const useCurrentSection = (container: Props['container']): string | undefined =>
   useSyncExternalStore(
     (onChange) => container.addListener('state', onChange),
     () => {
-      const stack = container.isReady() ? container.getRootState()?.routes[0]?.state?.routes : undefined;
-      return stack
-        ?.map(({ name }) => name)
+      const root = container.isReady() ? container.getRootState() : undefined;
+      // On a phone the stack lies within the drawer's navigator.
+      return (root?.routes[0]?.state ?? root)?.routes
+        .map(({ name }) => name)
         .filter(isSection)
         .at(-1);
     },
   );
 
-export const Menu = ({ container, staysOpen, drawer }: Props): ReactElement => {
+export const Menu = ({ container, staysOpen, isOpen, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const { line } = useTheme();
   const school = useOpenSchool();
   const email = useSession()?.email;
-  const isOpen = useDrawerStatus() === 'open' || staysOpen;
   const current = useCurrentSection(container);
   const home = school ? 'Dashboard' : 'Schools';
 
   const choose = useCallback(
     (name: Section): void => {
-      drawer.closeDrawer();
-      // As a step of its own, the section gets a place in a browser's history, so that Back stays in the app.
-      setTimeout(() => container.dispatch(showSection(name, home)));
+      onClose();
+      container.dispatch(showSection(name, home));
     },
-    [container, drawer, home],
+    [container, onClose, home],
   );
   const entry = (section: { name: Section; icon: IconName }): ReactElement => (
     <Entry key={section.name} {...section} isCurrent={section.name === current} onChoose={choose} />
@@ -77,7 +72,7 @@ export const Menu = ({ container, staysOpen, drawer }: Props): ReactElement => {
   const divider = <View style={[styles.divider, { borderColor: line.hairline }]} />;
 
   return (
-    <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.fill} aria-hidden={!isOpen}>
+    <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.fill} aria-hidden={!isOpen && !staysOpen}>
       <ScrollView role="menu" contentContainerStyle={styles.menu}>
         <View style={styles.head}>
           <AppMark size={32} />
@@ -89,7 +84,7 @@ export const Menu = ({ container, staysOpen, drawer }: Props): ReactElement => {
               {email}
             </Words>
           </View>
-          {!staysOpen && <IconButton icon="close" label={t('common.closeMenu')} onPress={drawer.closeDrawer} />}
+          {!staysOpen && <IconButton icon="close" label={t('common.closeMenu')} onPress={onClose} />}
         </View>
         {divider}
         {school && SCHOOL_SECTIONS.map(entry)}

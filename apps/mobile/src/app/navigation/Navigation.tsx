@@ -13,9 +13,9 @@ import { MENU_WIDTH, TOUCH } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
 import { useIsWide } from '../styles/useIsWide';
 import { useTranslation } from '../translations/useTranslation';
-import { linking, STACK_ROUTE } from './linking';
+import { Drawer } from './Drawer';
+import { linking } from './linking';
 import { Menu } from './Menu';
-import { Drawer } from './navigators';
 import { ScreenStack } from './ScreenStack';
 
 const DRAWER_WIDTH = 320;
@@ -38,19 +38,12 @@ export const Navigation = (): ReactElement => {
       onStateChange={withdrawQuestion}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Drawer.Navigator
-        drawerContent={({ navigation }) => <Menu container={container} staysOpen={isWide} drawer={navigation} />}
-        screenOptions={{
-          headerShown: false,
-          drawerType: isWide ? 'permanent' : 'front',
-          drawerStyle: { width: isWide ? MENU_WIDTH : width, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-          overlayAccessibilityLabel: t('common.closeMenu'),
-          // A swipe from the edge means "back" on both platforms.
-          swipeEdgeWidth: 0,
-        }}
-      >
-        <Drawer.Screen name={STACK_ROUTE} component={ScreenStack} />
-      </Drawer.Navigator>
+      <Drawer
+        width={isWide ? MENU_WIDTH : width}
+        staysOpen={isWide}
+        renderMenu={(menu) => <Menu {...menu} container={container} staysOpen={isWide} />}
+        Screens={ScreenStack}
+      />
     </NavigationContainer>
   );
 };

@@ -19,8 +19,8 @@ import { TimetableScreen } from '../screens/TimetableScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
 import { useOpenSchool, useSession } from '../stores';
 import { InSchool } from './InSchool';
-import { Stack } from './navigators';
 import { ScreenState } from './ScreenState';
+import { Stack } from './Stack';
 
 type Layout = (props: { children: ReactNode }) => ReactElement;
 

@@ -3,8 +3,6 @@ import { linkTokenOf } from '@school-timetable/api';
 
 import { useLinkNews } from './openedLink';
 
-export const STACK_ROUTE = 'Stack';
-
 /** A magic link is the only address that leads into the app. A browser's address stays `/`, with no token left in it. */
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['schooltimetable://'],
