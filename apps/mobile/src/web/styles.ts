@@ -11,15 +11,29 @@ type Branch = { next?: Map<unknown, Branch>; css?: Css };
 /** In a browser, `StyleSheet` is also the function that turns styles into class names and what is left over. */
 const compile = FullStyleSheet as unknown as (styles: unknown[]) => Css;
 const MOST_BRANCHES = 20_000;
+const OPENED_AFTER_MS = 2000;
 
 const declared = new WeakSet<object>([FullStyleSheet.absoluteFill as object]);
 let root: Branch = {};
 let branchCount = 0;
 
-const create = ((styles: Record<string, object>) => {
-  Object.values(styles).forEach((style) => declared.add(style));
-  return FullStyleSheet.create(styles);
+const waiting = new Set<Record<string, object>>();
+
+const declare = (sheet: Record<string, object>): void => {
+  if (waiting.delete(sheet)) Object.values(FullStyleSheet.create(sheet)).forEach((style) => declared.add(style));
+};
+
+/** A sheet is compiled when it is first read or once the app has opened, so that opening pays for one screen's alone. */
+const create = ((sheet: Record<string, object>) => {
+  waiting.add(sheet);
+  const get = (_: object, name: string): unknown => {
+    declare(sheet);
+    return sheet[name];
+  };
+  return new Proxy(sheet, { get });
 }) as typeof FullStyleSheet.create;
+
+setTimeout(() => waiting.forEach(declare), OPENED_AFTER_MS);
 
 export const StyleSheet = { ...FullStyleSheet, create };
 

@@ -46,8 +46,9 @@ export const useTyped = <Typed extends FieldValues, Checked>({
   const { errors: found } = useFormState({ control });
   // Each check makes a new object, which would draw every field again.
   const errors = Object.keys(found).length > 0 ? found : NO_ERRORS;
+  const typed = useWatch({ control }) as Typed;
   return {
-    typed: useWatch({ control }) as Typed,
+    typed,
     onChange: (changes) =>
       Object.entries(changes).forEach(([name, value]) => setValue(name as Path<Typed>, value, { shouldDirty: true })),
     faultAt: (path) => (get(errors, path) as FieldError | undefined)?.message,

@@ -3,13 +3,12 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isSecondTap } from '../../components/doubleTap';
-import { BareText } from '../../components/WeekGrid/bare';
-import { GridSpot } from '../../components/WeekGrid/GridSpot';
+import { takesPress } from '../../components/doubleTap';
 import { findById } from '../../records/findById';
 import { hoursOf, teacherLoad } from '../../records/workload';
 import { type Theme, useTheme } from '../../styles/theme';
 import { COLUMN_WIDTH, ROW_HEIGHT } from './allocation';
+import { TwoLines } from './TwoLines';
 
 type Content = { hours: number; codes: string; names: string; isOver: boolean; isJoint: boolean };
 
@@ -40,20 +39,17 @@ const Cell = (props: Props): ReactElement => {
     ? [hoursText, names || t('course.noTeacher'), isJoint && t('course.atOnce'), isOver && t('allocation.teacherOver')]
     : [t('allocation.none')];
   return (
-    <GridSpot
+    <TwoLines
       label={`${place}: ${spoken.filter(Boolean).join(', ')}`}
-      onPress={() => isSecondTap() || onPress(classId, subjectId)}
-      kind={isOver ? kinds.over : isJoint ? kinds.joint : kinds.plain}
-    >
-      {hoursText && (
-        <>
-          <BareText kind={kinds.hours}>{isJoint ? `${hoursText} ∥` : hoursText}</BareText>
-          <BareText kind={isOver ? kinds.codesOver : kinds.codes} lines={1}>
-            {isOver ? `! ${codes}` : codes || '–'}
-          </BareText>
-        </>
-      )}
-    </GridSpot>
+      kinds={{
+        box: isOver ? kinds.over : isJoint ? kinds.joint : kinds.plain,
+        first: kinds.hours,
+        second: isOver ? kinds.codesOver : kinds.codes,
+      }}
+      first={hoursText && (isJoint ? `${hoursText} ∥` : hoursText)}
+      second={hoursText && (isOver ? `! ${codes}` : codes || '–')}
+      onPress={() => takesPress() && onPress(classId, subjectId)}
+    />
   );
 };
 

@@ -7,7 +7,7 @@ import {
   weekSchema,
 } from '@school-timetable/timetable';
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -60,8 +60,8 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
   const fields = useTyped(form);
-  const week = readSchool(fields.typed);
-  const { data: preview, error: faults } = weekSchema.safeParse(week, { reportInput: true });
+  const week = useMemo(() => readSchool(fields.typed), [fields.typed]);
+  const { data: preview, error: faults } = useMemo(() => weekSchema.safeParse(week, { reportInput: true }), [week]);
 
   const letGo = useLeaveGuard(isDirty);
   const save = form.handleSubmit((checked) =>
