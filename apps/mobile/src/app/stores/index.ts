@@ -6,6 +6,7 @@ export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
 export { useKeptForForm } from './useKeptForForm';
+export { useInspection } from './useInspection';
 export { useIsPainted } from './useIsPainted';
 export { useWork } from './useWork';
 export * from './versionHooks';

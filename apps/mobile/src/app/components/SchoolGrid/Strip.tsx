@@ -111,7 +111,8 @@ const patchIn = (fontSize: number): TextStyle => ({
 });
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT },
+  // With a `zIndex`, a browser keeps what it has painted of one strip when others come and go.
+  strip: { position: 'absolute', zIndex: 0, flexDirection: 'row', height: ROW_HEIGHT },
   10: patchIn(10),
   11: patchIn(11),
   13: patchIn(13),

@@ -201,7 +201,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
 
 /** A row for each class, teacher or room, and a column for each period. Only what is in sight is drawn. */
 export const SchoolGrid = (props: Props): ReactElement => {
-  const [size, frame] = useSize();
+  const [size, frame] = useSize('school');
   return (
     <View {...frame} style={styles.fill}>
       {size && <SizedGrid {...props} {...size} />}

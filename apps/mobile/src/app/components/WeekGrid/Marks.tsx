@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { type Theme, useTheme } from '../../styles/theme';
-import { BarePaths } from './bare';
-import type { Paint } from './bareProps';
 import type { Box, MarkKind } from './look';
+import { type Paint, Paths } from './Paths';
 import { boxPath } from './shapes';
 
 export type PlacedMark = { kind: MarkKind; box: Box };
@@ -45,9 +44,9 @@ type Props = { marks: readonly PlacedMark[]; width: number; height: number };
 export const Marks = ({ marks, width, height }: Props): ReactElement | null => {
   const theme = useTheme();
   if (marks.length === 0) return null;
-  const paths = STROKES.flatMap(({ kinds, shape, paint }) => {
-    const d = marks.reduce((drawing, { kind, box }) => drawing + (kinds.includes(kind) ? shape(box) : ''), '');
-    return d ? [{ d, ...paint(theme) }] : [];
-  });
-  return <BarePaths width={width} height={height} paths={paths} />;
+  const paths = STROKES.map(({ kinds, shape, paint }) => ({
+    d: marks.reduce((drawing, { kind, box }) => drawing + (kinds.includes(kind) ? shape(box) : ''), ''),
+    ...paint(theme),
+  }));
+  return <Paths width={width} height={height} paths={paths} />;
 };

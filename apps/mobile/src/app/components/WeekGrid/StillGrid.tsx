@@ -2,8 +2,8 @@ import { type Cell, cellKind } from '@school-timetable/timetable';
 import { memo, type ReactElement } from 'react';
 
 import { useTheme } from '../../styles/theme';
-import { BarePaths } from './bare';
 import type { Box } from './look';
+import { Paths } from './Paths';
 import { boxPath, hatchPath } from './shapes';
 import type { WeekLayout } from './weekLayout';
 
@@ -25,7 +25,7 @@ const Grid = ({ layout }: { layout: WeekLayout }): ReactElement => {
     { d: hatching.join(''), stroke: line.strong, strokeWidth: scale.line },
     { d: breaks.map((box) => boxPath(box)).join(''), fill: line.hairline },
   ];
-  return <BarePaths width={width} height={height} paths={paths.filter(({ d }) => d)} />;
+  return <Paths width={width} height={height} paths={paths} />;
 };
 
 /** Lines, lunch, breaks and the ends of half days: all that no edit changes. */

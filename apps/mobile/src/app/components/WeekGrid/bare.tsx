@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../styles/theme';
-import type { BareButtonProps, BarePathsProps, BareProps, BareTextProps, BareTileProps } from './bareProps';
+import type { BareButtonProps, BareProps, BareTextProps, BareTileProps } from './bareProps';
 import { LINE_HEIGHT } from './fitTexts';
 
 const named = (label?: string) => label && ({ accessible: true, role: 'img', 'aria-label': label } as const);
@@ -50,18 +49,9 @@ export const BareTile = ({ style, ink, texts, isTurned, children }: BareTileProp
   </View>
 );
 
-export const BarePaths = ({ width, height, paths }: BarePathsProps): ReactElement => (
-  <Svg width={width} height={height} style={styles.paths} aria-hidden>
-    {paths.map((path, i) => (
-      <Path key={i} {...path} />
-    ))}
-  </Svg>
-);
-
 const styles = StyleSheet.create({
   tile: { position: 'absolute', justifyContent: 'center', paddingHorizontal: 1 },
   turned: { transform: [{ rotate: '-90deg' }] },
   text: { textAlign: 'center', fontWeight: '500' },
   bold: { fontWeight: '700' },
-  paths: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

@@ -4,25 +4,33 @@ import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cssOf } from '../../../web/styles';
-import type { BareButtonProps, BarePathsProps, BareProps, BareTextProps, BareTileProps, Clamp } from './bareProps';
+import type { BareButtonProps, BareProps, BareTextProps, BareTileProps, Clamp } from './bareProps';
 import { LINE_HEIGHT } from './fitTexts';
 
-const TEXT = { font: '14px System', whiteSpace: 'pre-wrap', wordWrap: 'break-word' };
+const BOX = { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', background: 'none' };
+const VIEW = { ...BOX, display: 'flex', flexDirection: 'column' };
+const TEXT = { ...BOX, font: '14px System', whiteSpace: 'pre-wrap', wordWrap: 'break-word' };
+const CUT = { overflow: 'clip', textOverflow: 'ellipsis' };
 
+/** A raw style is one class, where any other is a class for each of its entries. */
 const base = StyleSheet.create({
-  any$raw: { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', background: 'none' },
-  view$raw: { display: 'flex', flexDirection: 'column', cursor: 'inherit' },
-  button: { cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },
+  view$raw: VIEW,
+  button$raw: { ...VIEW, cursor: 'pointer', touchAction: 'manipulation', userSelect: 'none' },
   text$raw: TEXT,
-  tile$raw: { ...TEXT, position: 'absolute', alignContent: 'center', textAlign: 'center' },
-  tile: { paddingLeft: 1, paddingRight: 1, fontWeight: '500', lineHeight: String(LINE_HEIGHT) },
+  tile$raw: {
+    ...TEXT,
+    font: `500 14px/${LINE_HEIGHT} System`,
+    position: 'absolute',
+    padding: '0 1px',
+    alignContent: 'center',
+    textAlign: 'center',
+  },
   turned: { transform: 'rotate(-90deg)' },
   plain: {},
   bold: { fontWeight: '700' },
   whole: { unicodeBidi: 'plaintext' },
-  clamped: { display: '-webkit-box', WebkitBoxOrient: 'vertical', overflow: 'clip', textOverflow: 'ellipsis' },
-  oneLine: { whiteSpace: 'nowrap', overflow: 'clip', textOverflow: 'ellipsis' },
-  paths: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  clamped: { ...CUT, display: '-webkit-box', WebkitBoxOrient: 'vertical' },
+  oneLine: { ...CUT, whiteSpace: 'nowrap' },
 } as Record<string, object>);
 
 const classWith = (...styles: (object | undefined)[]): ((kind: object) => string) =>
@@ -38,12 +46,11 @@ const classesByCut = (...styles: (object | undefined)[]): Record<Cut, (kind: obj
   clamped: classWith(...styles, base.clamped),
 });
 
-const viewClass = classWith(base.any$raw, base.view$raw);
-const buttonClass = classWith(base.any$raw, base.view$raw, base.button);
-const textClass = classesByCut(base.any$raw, base.text$raw);
-const tileClass = classWith(base.any$raw, base.tile$raw, base.tile);
+const viewClass = classWith(base.view$raw);
+const buttonClass = classWith(base.button$raw);
+const textClass = classesByCut(base.text$raw);
+const tileClass = classWith(base.tile$raw);
 const tileTextClass = classesByCut();
-const ownClass = classWith();
 
 export const BareView = ({ kind, style, label, isHidden, children }: BareProps): ReactElement => (
   <div role={label && 'img'} aria-label={label} aria-hidden={isHidden} className={viewClass(kind)} style={style}>
@@ -98,11 +105,3 @@ export const BareTile = ({ style, ink, texts, isTurned, children }: BareTileProp
     </div>
   );
 };
-
-export const BarePaths = ({ width, height, paths }: BarePathsProps): ReactElement => (
-  <svg width={width} height={height} className={ownClass(base.paths!)} aria-hidden>
-    {paths.map((path, i) => (
-      <path key={i} {...path} />
-    ))}
-  </svg>
-);

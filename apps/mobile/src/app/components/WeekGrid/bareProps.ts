@@ -38,8 +38,3 @@ export type BareTileProps = {
   isTurned?: boolean;
   children?: ReactNode;
 };
-
-export type Paint = { fill?: string; stroke?: string; strokeWidth?: number; opacity?: number };
-
-/** Paths over the top left corner of the parent, from the bottom up. They take no touch. */
-export type BarePathsProps = { width: number; height: number; paths: readonly (Paint & { d: string })[] };

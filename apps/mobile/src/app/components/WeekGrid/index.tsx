@@ -108,7 +108,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
 
 /** The week on screen. It scrolls under its day row when rows would be too low to tap. */
 export const WeekGrid = (props: Props): ReactElement => {
-  const [size, frame] = useSize();
+  const [size, frame] = useSize(props.rowHeight ? 'weekInPage' : 'week');
   return (
     <View {...frame} style={[styles.frame, !props.rowHeight && styles.fill]}>
       {size && <SizedGrid {...props} {...size} />}

@@ -10,7 +10,7 @@ import { Words } from '../../components/Words';
 import { NAMED_TYPES, useRoutes } from '../../navigation/routes';
 import { LoadSummary } from '../../records/LoadSummary';
 import { classLoad } from '../../records/workload';
-import { useActiveVersion, useSchoolData } from '../../stores';
+import { useActiveVersion, useInspection, useSchoolData } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTranslation } from '../../translations/useTranslation';
 import { Figures } from './Figures';
@@ -18,7 +18,6 @@ import { FirstSteps } from './FirstSteps';
 import { Notices } from './Notices';
 import { Obstacles } from './Obstacles';
 import { TimetableSummary } from './TimetableSummary';
-import { useInspection } from './useInspection';
 
 export const DashboardScreen = (): ReactElement => {
   const { t } = useTranslation();

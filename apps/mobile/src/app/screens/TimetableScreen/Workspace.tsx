@@ -5,7 +5,6 @@ import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { useRoutes } from '../../navigation/routes';
-import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useIsPainted } from '../../stores';
 import { PANEL_WIDTH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
@@ -62,7 +61,6 @@ export const Workspace = (): ReactElement => {
   const hasCourses = useEditorState(({ data }) => data.requirements.length > 0);
   const isOneWeek = useEditorState(({ isWholeSchool }) => !isWholeSchool);
   const hasList = useWindowDimensions().width >= ROOM_FOR_A_LIST && isOneWeek;
-  useLeaveGuard(useEditorState(({ failure }) => !!failure?.canRetry));
   if (!hasCourses) return <NoCourses />;
   return (
     <Page fullWidth title={t('sections.Timetable')} action={<ScoreButton />}>

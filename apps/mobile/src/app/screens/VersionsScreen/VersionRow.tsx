@@ -1,10 +1,10 @@
-import { inspect, isStale, type TimetableVersion } from '@school-timetable/timetable';
+import { isStale, type TimetableVersion } from '@school-timetable/timetable';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { ListRow } from '../../components/ListRow';
 import { detailLine } from '../../records/detailLine';
 import { SyncedRow } from '../../records/SyncedRow';
-import { useActiveVersion, useSchoolData, useVersionData } from '../../stores';
+import { useActiveVersion, useInspection, useSchoolData, useVersionData } from '../../stores';
 import { dateTimeText } from '../../translations/dates';
 import { useTranslation } from '../../translations/useTranslation';
 
@@ -14,8 +14,9 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
   const { t } = useTranslation();
   const data = useSchoolData();
   const shown = useVersionData(version);
+  const inspection = useInspection(data, version);
   const isActive = useActiveVersion()?.id === version.id;
-  const { id, name, status, createdAt, lessons } = version;
+  const { id, name, status, createdAt } = version;
   const facts = [
     isActive && t('versions.active'),
     (status === 'edited' || status === 'locked') && t(`timetable.status.${status}`),
@@ -37,9 +38,7 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
             : undefined
       }
       value={
-        shown.data.requirements.length > 0
-          ? t('timetable.score', { score: inspect(shown.data, lessons).score })
-          : undefined
+        inspection && shown.data.requirements.length > 0 ? t('timetable.score', { score: inspection.score }) : undefined
       }
       valueTone="plain"
       selected={isActive}

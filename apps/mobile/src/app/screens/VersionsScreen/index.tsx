@@ -1,10 +1,11 @@
 import { MAX_VERSIONS } from '@school-timetable/api';
 import type { TimetableVersion } from '@school-timetable/timetable';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
+import { LongList } from '../../components/LongList';
 import { Page } from '../../components/Page';
 import { Words } from '../../components/Words';
 import { useAttempt } from '../../forms/useAttempt';
@@ -15,9 +16,6 @@ import { useTranslation } from '../../translations/useTranslation';
 import { NoTimetable } from './NoTimetable';
 import { VersionMenu } from './VersionMenu';
 import { VersionRow } from './VersionRow';
-
-/** Each row scores its whole timetable, so a large school's rows come a few at a time. */
-const ROWS_AT_ONCE = 3;
 
 export const VersionsScreen = ({ navigation }: ScreenProps<'Versions'>): ReactElement => {
   const { t } = useTranslation();
@@ -61,14 +59,13 @@ export const VersionsScreen = ({ navigation }: ScreenProps<'Versions'>): ReactEl
       {versions.length === 0 ? (
         <NoTimetable icon="versions" hint={t('versions.noneHint')} />
       ) : (
-        <FlatList
-          data={versions}
-          initialNumToRender={ROWS_AT_ONCE}
-          maxToRenderPerBatch={ROWS_AT_ONCE}
-          renderItem={({ item }) => (
+        <LongList
+          items={versions}
+          keyOf={({ id }) => id}
+          renderRow={(item) => (
             <VersionRow version={item} onPress={() => setOpenId(item.id)} accessory={lockOf(item)} />
           )}
-          ListFooterComponent={
+          footer={
             <Words size="hint" tone="muted" style={styles.note}>
               {isPro && `${t('versions.kept', { count: versions.length, limit: MAX_VERSIONS })} `}
               {t('versions.activeHint')}

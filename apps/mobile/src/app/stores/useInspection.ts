@@ -9,7 +9,7 @@ import {
 } from '@school-timetable/timetable';
 import { useCallback } from 'react';
 
-import { useWork } from '../../stores';
+import { useWork } from './useWork';
 
 function* inspectVersion(data: SchoolData, version: TimetableVersion): Work<Inspection> {
   const judgedBy = dataOfVersion(version, data);
