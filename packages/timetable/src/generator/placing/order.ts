@@ -1,4 +1,4 @@
-import { type Compiled, countAll, type Kind } from '../../compile';
+import { type Compiled, type Kind } from '../../compile';
 import type { Random } from '../../random';
 
 const TIE_BREAKS = 16;
@@ -14,7 +14,7 @@ export const rankKinds = (
   random: Random,
 ): { order: Kind[]; constrained: number } => {
   const spare = holders.map(
-    ({ open, hours }) => (BASE_SPARE + Math.max(0, countAll(open) - hours)) * TIE_BREAKS + random(TIE_BREAKS),
+    ({ capacity, hours }) => (BASE_SPARE + Math.max(0, capacity - hours)) * TIE_BREAKS + random(TIE_BREAKS),
   );
   const wholeWeek = (BASE_SPARE + slots.count) * TIE_BREAKS;
   const count = kinds.length;

@@ -8,6 +8,9 @@ import type { Victims } from './victims';
 /** Prices from here up include something that cannot be done, whatever the start would gain. */
 export const UNAFFORDABLE = NEVER / 2;
 
+/** Once a start is cheaper than this, those where the first class and teacher are both taken are passed over. */
+const TWO_EVICTIONS = 300;
+
 export type Pricing = {
   /** What the waiting block would evict there, less the holes that it would fill. Not exact from `bound` up. */
   priceAt: (block: Block, start: number, bound: number) => number;
@@ -115,7 +118,8 @@ export const createPricing = (
     // The first period of the first class and teacher rules out most starts.
     const one = holders[0]!;
     const oneRow = one.slotRow;
-    const otherRow = (holders[classCount] ?? one).slotRow;
+    const other = holders[classCount] ?? one;
+    const otherRow = other.slotRow;
     let best = NONE;
     let bestPrice = UNAFFORDABLE;
     let overreach = 0;
@@ -128,6 +132,7 @@ export const createPricing = (
       if (++day === dayCount) day = 0;
       let starts = kind.starts[day]!;
       if (starts === 0) continue;
+      if (bestPrice < TWO_EVICTIONS && other !== one) starts &= ~(busy[one.dayRow + day]! & busy[other.dayRow + day]!);
       const dawn = day * width;
       const dusk = dawn + LAST[busy[one.dayRow + day]!]!;
       const dayPrice = limited.length === 0 ? 0 : priceOfLimits(limited, block, day);

@@ -1,15 +1,18 @@
 // A class's reach is its open periods up to each day's last lesson. While that is within its hours, it has no more gaps
 // than periods that wait, and so none once all are placed.
-import { COUNT, countAll, filled, freeBeforeLast, type Holder, UP_TO_LAST } from '../../compile';
+import { COUNT, freeBeforeLast, type Holder, UP_TO_LAST } from '../../compile';
 import type { Random } from '../../random';
 import { lastBlockOf, type State } from '../../state';
 
+/** A class has few hours below this share of the fullest class's. */
+const FEW_HOURS = 0.8;
+
 /** Only such a class can reach too far. */
-export const isRagged = ({ gapsAllowed, hours, open }: Holder): boolean => !gapsAllowed && hours < countAll(open);
+export const isRagged = ({ gapsAllowed, hours, capacity }: Holder): boolean => !gapsAllowed && hours < capacity;
 
 /** The class's hours less its reach. */
 export const slackOf = ({ busy }: State, { dayRow, open, hours }: Holder): number => {
-  for (let day = open.length - 1; day >= 0; day--) hours -= COUNT[UP_TO_LAST[busy[dayRow + day]!]! & open[day]!]!;
+  for (let day = open.length; day--;) hours -= COUNT[UP_TO_LAST[busy[dayRow + day]!]! & open[day]!]!;
   return hours;
 };
 
@@ -32,23 +35,25 @@ export const pullBackReach = (state: State): boolean => {
   return isWithin;
 };
 
-/** By `holder.dayRow + day`, the periods to fill first: for a ragged class, its reach grown to a level week of its hours. */
-export const drawShapes = (state: State, random: Random): number[] => {
+/**
+ * Gives a function that draws a ragged class's shape, the periods to fill first: its reach grown to its hours. A class of
+ * few hours gets few days, as long as the fullest class's, as such classes would otherwise all want their teachers at dawn.
+ */
+export const createShaper = (state: State, shapes: number[], random: Random): ((schoolClass: Holder) => void) => {
   const { school, busy } = state;
   const { dayCount } = school.slots;
-  const shapes = filled(busy.length, -1);
-  for (const schoolClass of school.classes.filter(isRagged)) {
-    const { open, dayRow } = schoolClass;
-    for (let day = 0; day < dayCount; day++) shapes[dayRow + day] = UP_TO_LAST[busy[dayRow + day]!]! & open[day]!;
-    for (let left = slackOf(state, schoolClass), level = 0, day = random(dayCount); left > 0; level++) {
-      for (let turn = 0; turn < dayCount && left > 0; turn++, day = (day + 1) % dayCount) {
-        const shape = shapes[dayRow + day]!;
-        const beyond = open[day]! & ~shape;
-        if (beyond === 0 || COUNT[shape]! > level) continue;
-        shapes[dayRow + day] = shape | (beyond & -beyond);
-        left--;
+  const most = Math.max(...school.classes.map(({ hours }) => hours));
+  return (schoolClass) => {
+    const { open, dayRow, hours } = schoolClass;
+    open.forEach((mask, day) => (shapes[dayRow + day] = UP_TO_LAST[busy[dayRow + day]!]! & mask));
+    let level = Math.floor((hours < FEW_HOURS * most ? most : hours) / dayCount);
+    for (let left = slackOf(state, schoolClass), first = random(dayCount); left > 0; level++) {
+      for (let turn = 0; turn < dayCount && left > 0; turn++) {
+        const day = (first + turn) % dayCount;
+        let beyond = open[day]! & ~shapes[dayRow + day]!;
+        for (let room = level - COUNT[open[day]! ^ beyond]!; room-- > 0 && beyond && left; left--) beyond &= beyond - 1;
+        shapes[dayRow + day] = open[day]! ^ beyond;
       }
     }
-  }
-  return shapes;
+  };
 };
