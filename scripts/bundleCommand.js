@@ -1,7 +1,7 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { build } from 'esbuild';
+import { build, transform } from 'esbuild';
 
 import { root } from './run.js';
 
@@ -14,6 +14,15 @@ const REQUIRE = `import { createRequire as createBundleRequire } from 'node:modu
 const require = createBundleRequire(import.meta.url);`;
 
 const forNode = { absWorkingDir: root, bundle: true, platform: 'node', target: 'node20', logLevel: 'warning' };
+
+/** V8 parses an inner arrow function twice, but skips any other inner function until it is called. */
+const engineWithoutArrows = {
+  name: 'engine-without-arrows',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /packages.timetable.src.*\.ts$/ }, async ({ path }) => ({
+      contents: (await transform(readFileSync(path), { loader: 'ts', supported: { arrow: false } })).code,
+    })),
+};
 
 /**
  * CommonJS starts sooner than a module does. The server stays in a file of its own, which only `serve` loads, and so
@@ -28,6 +37,7 @@ export const bundleCommand = (folder) =>
       format: 'cjs',
       mainFields: ['module', 'main'],
       minify: true,
+      plugins: [engineWithoutArrows],
       define: { VERSION: JSON.stringify(version) },
       alias: { [SERVER]: './server.mjs', [EXCHANGE]: './exchange.mjs' },
       external: ['./server.mjs', './exchange.mjs'],

@@ -41,7 +41,9 @@ const checkInnerLists = ({ path, json, length }: JsonFile): void => {
 };
 
 export const readSchool = (path: string): SchoolData => {
-  const schema = z.compile(schoolDataSchema);
+  // List by list, because an interpreter warms up sooner to several short functions than to one long one.
+  const parts = Object.entries(schoolDataSchema.shape).map(([name, part]) => [name, z.compile(part)]);
+  const schema = schoolDataSchema.safeExtend(Object.fromEntries(parts) as typeof schoolDataSchema.shape);
   const file = readJson(path);
   checkInnerLists(file);
   const data = validate(file, { kind: 'school', schema, lists: LISTS });
