@@ -11,40 +11,48 @@ export const wantedTwice = (courses: readonly Course[]): Holder[] => {
 
 const listHolders = (bundle: Bundle): void => {
   const { courses } = bundle;
-  const classes = courses.length === 1 ? courses[0]!.classes : [...new Set(courses.flatMap(({ classes }) => classes))];
-  const holders = classes.concat(
-    courses.length === 1 ? courses[0]!.teachers : courses.flatMap((each) => each.teachers),
-  );
+  const isAlone = courses.length === 1;
+  const classes = isAlone ? courses[0]!.classes : [...new Set(courses.flatMap(({ classes }) => classes))];
+  const holders = classes.slice();
+  for (let i = 0; i < courses.length; i++) holders.push(...courses[i]!.teachers);
   for (let i = 0; i < courses.length; i++) {
     const { rooms } = courses[i]!;
     if (rooms?.length === 1) holders.push(rooms[0]!);
     else if (rooms !== null) bundle.picking = [...bundle.picking, courses[i]!];
   }
-  bundle.holders = courses.length === 1 ? holders : [...new Set(holders)];
+  bundle.holders = isAlone ? holders : [...new Set(holders)];
   bundle.classCount = classes.length;
 };
+
+const inBoth = (a: number[], b: number[]): number[] => a.map((mask, day) => mask & b[day]!);
+
+const openInAny = (rooms: Holder[], { usable }: Slots): number[] =>
+  rooms.some(({ open }) => open === usable)
+    ? usable
+    : usable.map((_, day) => rooms.reduce((any, { open }) => any | open[day]!, 0));
 
 const openToAll = (slots: Slots, { holders, courses }: Bundle): number[] => {
   const { usable } = slots;
   if (courses.length > 1 && wantedTwice(courses).length > 0) return filled(slots.dayCount, 0);
   let open = usable;
-  for (let i = 0; i < holders.length; i++) {
+  for (let i = holders.length; i--;) {
     const own = holders[i]!.open;
-    if (own !== usable) open = open === usable ? own : open.map((mask, day) => mask & own[day]!);
+    if (own !== usable) open = open === usable ? own : inBoth(open, own);
   }
-  for (let i = 0; i < courses.length; i++) {
+  for (let i = courses.length; i--;) {
     const { subject, record, rooms } = courses[i]!;
     if (subject.unavailable) open = without(slots, open, subject.unavailable);
     if (record.unavailable) open = without(slots, open, record.unavailable);
-    if (rooms !== null && rooms.length !== 1 && !rooms.some((room) => room.open === usable)) {
-      open = open.map((mask, day) => mask & rooms.reduce((any, room) => any | room.open[day]!, 0));
-    }
+    if (rooms !== null && rooms.length !== 1) open = inBoth(open, openInAny(rooms, slots));
   }
   return open;
 };
 
+const startsOf = (slots: Slots, { open }: Bundle, length: number): number[] =>
+  open.map((mask) => startsIn(slots, mask, length));
+
 const addKind = ({ slots, kinds }: Compiled, bundle: Bundle, length: number, count: number): Kind => {
-  const starts = length === 1 ? bundle.open : bundle.open.map((open) => startsIn(slots, open, length));
+  const starts = length === 1 ? bundle.open : startsOf(slots, bundle, length);
   const kind = { number: kinds.length, bundle, length, count, starts, fixedAt: null };
   kinds.push(kind);
   bundle.kinds = bundle.kinds.length === 0 ? [kind] : [...bundle.kinds, kind];
@@ -53,12 +61,7 @@ const addKind = ({ slots, kinds }: Compiled, bundle: Bundle, length: number, cou
 
 const addKinds = (school: Compiled, bundle: Bundle): void => {
   const { slots } = school;
-  const { record } = bundle.courses[0]!;
-  if (bundle.courses.length === 1 && !record.longLessons && !record.fixed) {
-    addKind(school, bundle, 1, bundle.hours);
-    return;
-  }
-  const lengths = lengthsOf(record);
+  const lengths = lengthsOf(bundle.courses[0]!.record);
   for (const time of fixedTimesOf(bundle.courses.map((course) => course.record))) {
     if (!lengths.includes(lengthOf(time))) continue;
     lengths.splice(lengths.indexOf(lengthOf(time)), 1);
@@ -79,12 +82,14 @@ const addKinds = (school: Compiled, bundle: Bundle): void => {
 export const completeBundle = (school: Compiled, bundle: Bundle): void => {
   listHolders(bundle);
   const { holders, courses, hours } = bundle;
-  for (let i = 0; i < holders.length; i++) {
+  for (let i = holders.length; i--;) {
     const holder = holders[i]!;
     holder.bundles.push(bundle);
     holder.hours += hours;
   }
   if (courses.length > 1) for (const course of courses) course.pupils = 0;
   bundle.open = openToAll(school.slots, bundle);
-  addKinds(school, bundle);
+  const { longLessons, fixed } = courses[0]!.record;
+  if (longLessons || fixed || courses.length > 1) addKinds(school, bundle);
+  else addKind(school, bundle, 1, hours);
 };

@@ -69,7 +69,7 @@ function* build(data: SchoolData): Work<Compiled> {
         : teacherIdsOf(record).map((id) => teacherById.get(id)!);
     const rooms = room === null ? typedRooms : typedRooms === null || typedRooms.includes(room) ? [room] : [];
     let pupils = 0;
-    for (let i = 0; i < classes.length; i++) pupils += data.classes[classes[i]!.number]!.studentCount ?? 0;
+    for (let i = classes.length; i--;) pupils += data.classes[classes[i]!.number]!.studentCount ?? 0;
     const bundle = bundleFor(record);
     const course: Course = { number, record, subject, classes, teachers, rooms, pupils, bundle };
     if (bundle.courses === NOTHING) bundle.courses = [course];

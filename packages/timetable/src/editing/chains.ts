@@ -5,7 +5,6 @@ import type { Board, BoardBlock } from '../rules/board';
 import { onBoard } from '../rules/boardOf';
 import { uncountedOf } from '../rules/findConflicts';
 import { holderOf, type View } from '../rules/holders';
-import { classGapsIn } from '../rules/readings';
 import { type Arrival, tryChange } from '../rules/trial';
 import { type Block, createTrail, type Loaded, loadLessons, roomsOf, waitingBlock } from '../state';
 import type { Work } from '../work';
@@ -148,7 +147,7 @@ export const findChains = onBoard(function* (board, goal: ChainGoal): Work<Edit[
   const loaded = loadBoard(board);
   yield;
   const tolerated = filled(school.classes.length * school.slots.dayCount, 0);
-  for (const { holder, day, mask } of classGapsIn(board.readings)) tolerated[holder.dayRow + day] = mask;
+  for (const { holder, day, mask } of board.readings.classGaps) tolerated[holder.dayRow + day] = mask;
   const attempts = candidatesFor(board, goal).flatMap((candidate) => attemptsFor(loaded, candidate, tolerated));
   const holder = goal.kind === 'fill' && goal.view.type === 'class' && holderOf(school, goal.view);
   if (holder) for (const attempt of attempts) attempt.mustFill = { holder, slot };

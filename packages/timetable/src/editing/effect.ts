@@ -4,7 +4,7 @@ import { isPinned } from '../rules/blocks';
 import type { Board } from '../rules/board';
 import { boardOf, onBoard } from '../rules/boardOf';
 import { isRoomTooSmall } from '../rules/breaches';
-import { classGapsIn, type Discomfort, discomfortIn, ownersOf, type Reading, readTerms } from '../rules/readings';
+import { type Discomfort, discomfortIn, ownersOf, type Readings, readTerms } from '../rules/readings';
 import { duringTrial, type Trial } from '../rules/trial';
 import { type Move, movesBetween, movesTo } from './moves';
 
@@ -24,12 +24,12 @@ export type Effect = Discomfort & {
 export type Edit = { moves: Move[]; effect: Effect };
 
 /** The class gaps in `readings` that `others` lack. */
-const gapsOnlyIn = (readings: Reading[], others: Reading[]): number => {
-  const kept = new Map(classGapsIn(others).map(({ holder, day, mask }) => [holder.dayRow + day, mask]));
-  return countAll(classGapsIn(readings).map(({ holder, day, mask }) => mask & ~(kept.get(holder.dayRow + day) ?? 0)));
+const gapsOnlyIn = (readings: Readings, others: Readings): number => {
+  const kept = new Map(others.classGaps.map(({ holder, day, mask }) => [holder.dayRow + day, mask]));
+  return countAll(readings.classGaps.map(({ holder, day, mask }) => mask & ~(kept.get(holder.dayRow + day) ?? 0)));
 };
 
-const effectOf = ({ school }: Board, before: Reading[], after: Reading[], moves: Move[]): Effect =>
+const effectOf = ({ school }: Board, before: Readings, after: Readings, moves: Move[]): Effect =>
   Object.assign(discomfortIn(after, before), {
     gapsClosed: gapsOnlyIn(before, after),
     gapsOpened: gapsOnlyIn(after, before),

@@ -5,8 +5,8 @@ import { type Block, blocksInTheWay, blocksOf, createState, fitsAt, loadLessons,
 /** A fixed block that picks a room is not pinned, so that it can give its room up, and come back with another. */
 const pinFixedBlocks = (state: State): void => {
   const { school, blocks, firstBlock } = state;
-  for (const { number, fixedAt, starts, bundle } of school.kinds) {
-    if (fixedAt === null || bundle.picking.length > 0) continue;
+  for (const { number, starts, bundle } of school.kinds.filter(({ fixedAt }) => fixedAt)) {
+    if (bundle.picking.length > 0) continue;
     const block = blocks[firstBlock[number]!]!;
     const day = starts.findIndex((mask) => mask !== 0);
     block.isPinned = true;
@@ -23,8 +23,7 @@ const pinFixedBlocks = (state: State): void => {
 /** In a school that fails the pre-check, blocks past a teacher's weekly maximum are pinned while they wait. */
 const withholdOvertime = (state: State): void => {
   const rank = ({ start, isPinned }: Block): number => (start === NONE ? 2 : isPinned ? 0 : 1);
-  for (const teacher of state.school.teachers) {
-    if (teacher.hours <= teacher.maxWeeklyHours) continue;
+  for (const teacher of state.school.teachers.filter(({ hours, maxWeeklyHours }) => hours > maxWeeklyHours)) {
     const own = teacher.bundles
       .flatMap(({ kinds }) => kinds)
       .flatMap((kind) => blocksOf(state, kind))

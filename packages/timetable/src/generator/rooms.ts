@@ -18,7 +18,7 @@ type Seat = {
 const listSeats = (state: State, kept: ReadonlySet<Block>): Seat[][] => {
   const { school } = state;
   const byCourse: Seat[][] = [];
-  for (const { picking, kinds, holders } of school.bundles) {
+  for (const { picking, kinds, holders } of school.bundles.filter(({ picking }) => picking.length > 0)) {
     picking.forEach((course, i) => {
       const seats: Seat[] = [];
       const place = holders.length + i;

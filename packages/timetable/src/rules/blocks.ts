@@ -1,6 +1,6 @@
 // Questions about a board's blocks.
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, type Compiled, filled, type Holder } from '../compile';
+import { type Bundle, type Compiled, filled, type Holder, NONE } from '../compile';
 import type { Cell } from '../entities';
 import { groupByEach } from '../groupBy';
 import type { Board, BoardBlock } from './board';
@@ -35,10 +35,11 @@ export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] => 
 };
 
 /** Those of a holder's blocks that take any of a day's `periods`. */
-export const blocksDuring = (board: Board, holder: Holder, day: number, periods: number): BoardBlock[] =>
-  (indexOf(board).ofDay[holder.dayRow + day] ??= blocksOf(board, holder).filter((block) => block.day === day)).filter(
-    (block) => (block.periods & periods) !== 0,
-  );
+export const blocksDuring = (board: Board, holder: Holder, day: number, periods: number): BoardBlock[] => {
+  if (day === NONE) return [];
+  const own = (indexOf(board).ofDay[holder.dayRow + day] ??= blocksOf(board, holder).filter((it) => it.day === day));
+  return own.filter((block) => (block.periods & periods) !== 0);
+};
 
 export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce((sum, { length }) => sum + length, 0);
 

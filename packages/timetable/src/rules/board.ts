@@ -1,6 +1,6 @@
 import { type Bundle, type Compiled, type Course, type Holder, NONE, type Topic } from '../compile';
 import type { Cell, Lesson } from '../entities';
-import type { Reading } from './readings';
+import type { Readings } from './readings';
 
 /** A block as it is stored: the lessons of one bundle that have the same start and length. It may lack some. */
 export type BoardBlock = {
@@ -29,7 +29,7 @@ export type Board = Masks & {
   blockOf: BoardBlock[];
   /** By kind: the blocks that stand at its starts. */
   used: number[];
-  readings: Reading[];
+  readings: Readings;
   /** The holders that may have two lessons at once, and the blocks that may break another rule. No others do. */
   crowded: Set<Holder>;
   suspects: Set<BoardBlock>;

@@ -44,7 +44,8 @@ test('a board that is carried over from the last shows what a new one does', { t
           JSON.stringify(allThatIsShown({ ...data }, lessons)),
         );
         expect(inspect(data, lessons)).toEqual(inspect({ ...data }, lessons));
-        if (boardOf(data, lessons).readings.some((reading) => last.readings.includes(reading))) carried++;
+        if (boardOf(data, lessons).readings.teacherGaps.some((each) => last.readings.teacherGaps.includes(each)))
+          carried++;
       }
     }),
     { seed: 1, numRuns: 40 },

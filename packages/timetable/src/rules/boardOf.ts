@@ -3,7 +3,7 @@ import { type Bundle, compile, type Compiled, filled, type Holder, NONE } from '
 import type { Lesson, SchoolData } from '../entities';
 import { type Board, type BoardBlock, mark, withOwnMasks } from './board';
 import { enterLessons } from './enterLessons';
-import { readAgain, readTerms } from './readings';
+import { readAgain, type Readings, readTerms } from './readings';
 
 /** Past this share of the bundles, it is quicker to start afresh. */
 const MOST_CHANGED = 0.25;
@@ -12,7 +12,12 @@ const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
   const { holders, classes, teachers, topics, kinds, slots } = school;
   const rowsFor = (owners: unknown[]): number[] => filled(owners.length * slots.dayCount, 0);
   const masks = { busy: rowsFor(holders), topicBusy: rowsFor(topics), topicLessons: rowsFor(topics) };
-  const found = { blockOf: [], used: filled(kinds.length, 0), readings: [], crowded: new Set<Holder>() };
+  const found = {
+    blockOf: new Array<BoardBlock>(lessons.length),
+    used: filled(kinds.length, 0),
+    readings: {} as Readings,
+    crowded: new Set<Holder>(),
+  };
   const board: Board = { ...masks, ...found, school, lessons, suspects: new Set() };
   enterLessons(board, [...lessons.keys()]);
   board.readings = readTerms(board, classes.concat(teachers), topics);
@@ -46,7 +51,7 @@ const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
     if (block.lessons[0] !== place) return;
     if (changed.has(block.bundle)) return void touched.push(block);
     const kept =
-      shift === 0 || block.lessons.at(-1)! < gap
+      shift === 0 || Math.max(...block.lessons) < gap
         ? block
         : { ...block, lessons: block.lessons.map((each) => shifted(each, shift)) };
     for (let i = kept.lessons.length; i--;) blockOf[kept.lessons[i]!] = kept;

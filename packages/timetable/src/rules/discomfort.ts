@@ -51,9 +51,8 @@ const toCase = (board: Board, name: DiscomfortName, reading: Reading): Discomfor
 };
 
 const casesOf = cachedByIdentity((board: Board) => {
-  const readings = groupBy(board.readings, ({ name }) => name);
   const casesFor = (name: DiscomfortName): DiscomfortCase[] =>
-    readings.get(name)?.map((each) => toCase(board, name, each)) ?? [];
+    board.readings[name].map((each) => toCase(board, name, each));
   return Object.fromEntries(DISCOMFORT_NAMES.map((name) => [name, casesFor(name)])) as Cases;
 });
 

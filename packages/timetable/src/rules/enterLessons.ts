@@ -12,21 +12,25 @@ const takeRoom = ({ school }: Board, block: BoardBlock, { rooms }: Course, roomI
   return (block.periods & ~room.open[block.day]!) === 0;
 };
 
+const crowd = ({ crowded }: Board, { held }: BoardBlock): void => held.forEach((holder) => crowded.add(holder));
+
+/** A block that is not as its courses ask holds whom its lessons name, and those may clash with each other. */
+const suspect = (board: Board, block: BoardBlock, isWhole: boolean): void => {
+  board.suspects.add(block);
+  if (!isWhole) {
+    block.held = [...new Set(block.lessons.flatMap((place) => holdersOfLesson(board.school, board.lessons[place]!)))];
+    block.topics = block.topics.filter(({ schoolClass }) => block.held.includes(schoolClass));
+  }
+  if (block.lessons.length > 1 && block.day !== NONE) crowd(board, block);
+};
+
 /** Enters a block that has all its lessons, or all that it will get. */
 const enter = (board: Board, block: BoardBlock, isWhole: boolean): void => {
   const { used } = board;
   const kind = isWhole ? openKindFor(block, used) : NONE;
-  let mayClash = false;
-  if (kind !== NONE) used[kind]!++;
-  else {
-    board.suspects.add(block);
-    mayClash = block.lessons.length > 1 && block.day !== NONE;
-    if (!isWhole) {
-      block.held = [...new Set(block.lessons.flatMap((place) => holdersOfLesson(board.school, board.lessons[place]!)))];
-      block.topics = block.topics.filter(({ schoolClass }) => block.held.includes(schoolClass));
-    }
-  }
-  if (mark(board, block, 1) || mayClash) block.held.forEach((holder) => board.crowded.add(holder));
+  if (kind >= 0) used[kind]!++;
+  else suspect(board, block, isWhole);
+  if (mark(board, block, 1)) crowd(board, block);
 };
 
 /** `places` hold all the lessons of their bundles. One that breaks no rule costs only a few look-ups. */

@@ -2,12 +2,11 @@ import { cachedByIdentity } from '../cachedByIdentity';
 import { type Course, FIRST, type Holder, LAST, NONE } from '../compile';
 import { type Cell, placeInWeek } from '../entities';
 import { loadLessons } from '../state';
-import { isLimit } from '../terms';
 import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding } from './blocks';
 import { type Board, type BoardBlock, hasLesson } from './board';
 import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from './breaches';
 import { type Breach, type Conflict, holderBreach, toConflict } from './conflict';
-import type { Reading } from './readings';
+import { limitsPassed, type Reading } from './readings';
 
 const conflictAmong = (board: Board, breach: Breach, cell: Cell | null, lessons: number[]): Conflict => {
   const courseIds = lessons.map((place) => board.lessons[place]!.requirementId);
@@ -81,24 +80,24 @@ const findSurplus = (board: Board, course: Course): Conflict[] => {
 };
 
 const findOverruns = (board: Board): Conflict[] =>
-  board.school.teachers.flatMap((teacher) => {
-    if (board.suspects.size === 0 && teacher.hours <= teacher.maxWeeklyHours) return [];
-    const blocks = blocksOf(board, teacher);
-    const breach = weeklyBreach(teacher, hoursIn(blocks));
-    return breach ? conflictAmong(board, breach, null, lessonsOfHolder(board, blocks, teacher)) : [];
-  });
+  board.school.teachers
+    .filter(({ hours, maxWeeklyHours }) => hours > maxWeeklyHours || board.suspects.size > 0)
+    .flatMap((teacher) => {
+      const blocks = blocksOf(board, teacher);
+      const breach = weeklyBreach(teacher, hoursIn(blocks));
+      return breach ? conflictAmong(board, breach, null, lessonsOfHolder(board, blocks, teacher)) : [];
+    });
 
 /** In the order of the week, and those without a cell last. */
 export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
   const suspects = [...board.suspects].sort((a, b) => a.lessons[0]! - b.lessons[0]!);
   const courses = new Set(suspects.flatMap(({ bundle }) => bundle?.courses ?? []));
-  const overLimits = board.readings.filter(({ name }) => isLimit(name));
   const rankOf = ({ cell }: Conflict): number =>
     cell === null ? Number.MAX_SAFE_INTEGER : placeInWeek(board.school.data.school, cell.day) * 100 + cell.period;
   return [
     ...suspects.flatMap((block) => findInBlock(board, block)),
     ...findClashes(board),
-    ...overLimits.map((reading) => findOverLimit(board, reading)),
+    ...limitsPassed(board.readings).map((reading) => findOverLimit(board, reading)),
     ...[...courses].flatMap((course) => findSurplus(board, course)),
     ...findOverruns(board),
   ].sort((a, b) => rankOf(a) - rankOf(b));

@@ -8,7 +8,7 @@ import { onBoard } from './boardOf';
 import type { Conflict } from './conflict';
 import { findSmallRooms, type SmallRoom } from './discomfort';
 import { conflictsOf, uncountedOf } from './findConflicts';
-import { classGapsIn, type Discomfort, discomfortIn } from './readings';
+import { type Discomfort, discomfortIn } from './readings';
 
 export const SCORE_PENALTY = { classGap: 2, capOverrun: 5 } as const;
 
@@ -83,7 +83,7 @@ const findEmptySlots = (board: Board, unplaced: Unplaced[]): EmptySlots => {
     });
 
   const missing = missingOfClasses(board, unplaced);
-  const classGaps = classGapsIn(board.readings).flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
+  const classGaps = board.readings.classGaps.flatMap(({ holder, day, mask }) => cellsIn(holder, day, mask));
   const gapsOf = groupBy(classGaps, ({ classId }) => classId);
   const counts = classes.map(({ id, number }) => Math.max(missing[number]!, gapsOf.get(id)?.length ?? 0));
   const short = classes.filter(({ id, number }) => missing[number]! > (gapsOf.get(id)?.length ?? 0));

@@ -1,6 +1,6 @@
 // Reads the table of terms off a timetable's masks. The report, its cases and the effect of an edit all come from here.
 import { COUNT, type Holder, NONE, type Topic } from '../compile';
-import { DISCOMFORT_WEIGHTS, type DiscomfortName, isDiscomfort, type Term, type TermName, TERMS } from '../terms';
+import { DISCOMFORT_WEIGHTS, type DiscomfortName, isLimit, type Term, type TermName, TERMS } from '../terms';
 import type { Board, BoardBlock } from './board';
 
 /** A term that counts something for one holder, or for one of a class's topics, on one day or in the week. */
@@ -18,6 +18,9 @@ export type Reading = {
   count: number;
 };
 
+/** Each term's are in the order of their owners. */
+export type Readings = Record<TermName, Reading[]>;
+
 export const DISCOMFORT_NAMES = Object.keys(DISCOMFORT_WEIGHTS) as DiscomfortName[];
 
 /** Each term's count, and their weighted sum. It never changes the score. */
@@ -25,26 +28,28 @@ export type Discomfort = Record<DiscomfortName | 'discomfort', number>;
 
 type Scope = 'day' | 'lessons' | 'week';
 
-/** What `all` the terms count for these owners, on these days and in the week. Closed periods are left out. */
-export const readTerms = (board: Board, holders: Holder[], topics: Topic[], on?: number[], all = TERMS): Reading[] => {
-  const { weekBitOf, usable } = board.school.slots;
-  const days = on ?? [...usable.keys()];
-  const readings: Reading[] = [];
+/** What `all` the terms count for these owners, `on` these days or all, and in the week. Closed periods are left out. */
+export const readTerms = (board: Board, holders: Holder[], topics: Topic[], on?: number[], all = TERMS): Readings => {
+  const { busy: holderBusy, topicBusy, topicLessons } = board;
+  const { weekBitOf } = board.school.slots;
+  const readings = {} as Readings;
 
   /** Of each owner's `rows`, a term reads the week mask, each day's mask, or each day's number of lessons. */
   const read = <Of extends Holder | Topic>(terms: Term<Of>[], owners: Of[], scope: Scope, rows: number[]): void =>
-    terms.forEach(({ name, normOf, count: countIn, periods }) => {
+    terms.forEach(({ name, normOf, count: countIn, periods, fewestLessons }) => {
+      const found: Reading[] = (readings[name] = []);
       const areTopics = owners === (topics as Of[]);
+      const unmasked = scope === 'lessons' ? -1 : 0;
+      const isWeek = scope === 'week';
       const note = (owner: Of, day: number, value: number, norm: number, count: number): void => {
         const topic = areTopics ? (owner as Topic) : null;
         const holder = topic?.schoolClass ?? (owner as Holder);
-        const open = holder.open[day] ?? 0;
-        const busy = scope === 'lessons' ? board.topicBusy[owner.dayRow + day]! & open : value;
-        const [mask, amount] = [periods?.(busy, norm, open) ?? busy, scope === 'lessons' ? value : COUNT[busy]!];
-        readings.push({ name, holder, topic, day, mask, amount, norm, count });
+        const open = isWeek ? 0 : holder.open[day]!;
+        const busy = unmasked ? topicBusy[owner.dayRow + day]! & open : value;
+        const mask = periods ? periods(busy, norm, open) : busy;
+        const amount = unmasked ? value : COUNT[busy]!;
+        found.push({ name, holder, topic, day, mask, amount, norm, count });
       };
-      const unmasked = scope === 'lessons' ? -1 : 0;
-      const isWeek = scope === 'week';
       owners.forEach((owner) => {
         const norm = normOf(owner);
         if (norm === null) return;
@@ -56,8 +61,9 @@ export const readTerms = (board: Board, holders: Holder[], topics: Topic[], on?:
           const count = countIn(week, norm, 0);
           return count && note(owner, NONE, week, norm, count);
         }
-        for (let d = 0, { length } = days; d < length; d++) {
+        for (let d = 0, { length } = on ?? opens, fewest = fewestLessons?.(norm); d < length; d++) {
           const day = on ? on[d]! : d;
+          if (fewest && topicLessons[dayRow + day]! < fewest) continue;
           const open = opens[day]!;
           const value = rows[dayRow + day]! & (open | unmasked);
           const count = countIn(value, norm, open);
@@ -66,11 +72,11 @@ export const readTerms = (board: Board, holders: Holder[], topics: Topic[], on?:
       });
     });
 
-  read(all.holderDay, holders, 'day', board.busy);
-  read(all.holderWeek, holders, 'week', board.busy);
-  read(all.topicDay, topics, 'day', board.topicBusy);
-  read(all.topicLessons, topics, 'lessons', board.topicLessons);
-  read(all.topicWeek, topics, 'week', board.topicBusy);
+  read(all.holderDay, holders, 'day', holderBusy);
+  read(all.holderWeek, holders, 'week', holderBusy);
+  read(all.topicDay, topics, 'day', topicBusy);
+  read(all.topicLessons, topics, 'lessons', topicLessons);
+  read(all.topicWeek, topics, 'week', topicBusy);
   return readings;
 };
 
@@ -80,25 +86,31 @@ export const ownersOf = (blocks: BoardBlock[]): [Holder[], Topic[]] => [
   [...new Set(([] as Topic[]).concat(...blocks.map(({ topics }) => topics)))],
 ];
 
-/** The board's readings, with those that these blocks bear on taken anew. Each term's stay in the order of their owners. */
-export const readAgain = (board: Board, blocks: BoardBlock[]): Reading[] => {
+/** The board's readings, with those that these blocks bear on taken anew. */
+export const readAgain = (board: Board, blocks: BoardBlock[]): Readings => {
   const [holders, topics] = ownersOf(blocks);
   const stale = new Set([...holders, ...topics]);
-  return board.readings
-    .filter(({ topic, holder }) => !stale.has(topic ?? holder))
-    .concat(readTerms(board, holders, topics))
-    .sort((a, b) => (a.topic ?? a.holder).number - (b.topic ?? b.holder).number);
+  const readings = readTerms(board, holders, topics);
+  for (const name of Object.keys(readings) as TermName[]) {
+    const kept = board.readings[name].filter(({ topic, holder }) => !stale.has(topic ?? holder));
+    readings[name] = kept
+      .concat(readings[name])
+      .sort((a, b) => (a.topic ?? a.holder).number - (b.topic ?? b.holder).number);
+  }
+  return readings;
 };
 
-export const classGapsIn = (readings: Reading[]): Reading[] => readings.filter(({ name }) => name === 'classGaps');
+export const limitsPassed = (readings: Readings): Reading[] =>
+  (Object.keys(readings) as TermName[]).filter(isLimit).flatMap((name) => readings[name]);
 
-const NO_DISCOMFORT = Object.fromEntries(['discomfort', ...DISCOMFORT_NAMES].map((name) => [name, 0])) as Discomfort;
+const casesIn = (readings: Reading[]): number => readings.reduce((sum, { count }) => sum + count, 0);
 
 /** The discomfort in `readings`, less that in `before`. */
-export const discomfortIn = (readings: readonly Reading[], before: readonly Reading[] = []): Discomfort => {
-  const sums = { ...NO_DISCOMFORT };
-  readings.forEach(({ name, count }) => isDiscomfort(name) && (sums[name] += count));
-  before.forEach(({ name, count }) => isDiscomfort(name) && (sums[name] -= count));
-  DISCOMFORT_NAMES.forEach((name) => (sums.discomfort += sums[name] * DISCOMFORT_WEIGHTS[name]));
+export const discomfortIn = (readings: Readings, before?: Readings): Discomfort => {
+  const sums = { discomfort: 0 } as Discomfort;
+  DISCOMFORT_NAMES.forEach((name) => {
+    sums[name] = casesIn(readings[name]) - (before ? casesIn(before[name]) : 0);
+    sums.discomfort += sums[name] * DISCOMFORT_WEIGHTS[name];
+  });
   return sums;
 };

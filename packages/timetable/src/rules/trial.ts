@@ -10,7 +10,7 @@ import { hoursBreach, limitBreach, ownBreaches, splitBreach, weeklyBreach } from
 import { type Breach, classesTogether, type Conflict, holderBreach, toConflict } from './conflict';
 import { uncountedOf } from './findConflicts';
 import { viewOf } from './holders';
-import { readTerms } from './readings';
+import { limitsPassed, readTerms } from './readings';
 
 /** A whole block to put down, with the classes and teachers that its courses have now. */
 export type Arrival = {
@@ -104,7 +104,7 @@ const weeklyBreaches = (board: Board, { bundle, from, length }: Arrival): Breach
 export const limitBreaches = (draft: Board, holder: Holder, day: number, periods: number): Breach[] => {
   const before = draft.busy[holder.dayRow + day]!;
   draft.busy[holder.dayRow + day]! |= periods;
-  const readings = readTerms(draft, [holder], [], [day], LIMITS);
+  const readings = limitsPassed(readTerms(draft, [holder], [], [day], LIMITS));
   draft.busy[holder.dayRow + day] = before;
   const isNewDay = (before & holder.open[day]!) === 0;
   return readings.filter((each) => isNewDay || each.day === day).map(limitBreach);

@@ -9,10 +9,10 @@ export type Limits = { holder: Holder; day: Applied<Holder>[]; week: Applied<Hol
 /** By bundle: the limits of those of its holders that have any. */
 export const limitsOf = cachedByIdentity(({ holders, bundles }: Compiled): Limits[][] => {
   const ofBundle = filled<Limits[]>(bundles.length, []);
-  for (const holder of holders) {
+  const terms = LIMITS.holderDay.concat(LIMITS.holderWeek);
+  for (const holder of new Set(terms.flatMap(({ normOf }) => holders.filter((each) => normOf(each) !== null)))) {
     const limits = { holder, day: applying(LIMITS.holderDay, holder), week: applying(LIMITS.holderWeek, holder) };
-    if (limits.day.length + limits.week.length === 0) continue;
-    for (const { number } of holder.bundles) ofBundle[number] = [...ofBundle[number]!, limits];
+    holder.bundles.forEach(({ number }) => (ofBundle[number] = [...ofBundle[number]!, limits]));
   }
   return ofBundle;
 });

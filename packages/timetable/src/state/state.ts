@@ -48,16 +48,16 @@ export const createState = (school: Compiled): State => {
     }
   }
 
-  const write = (block: Block, occupant: Block | null): void => {
-    const { held, start, length } = block;
+  const write = (block: Block, start: number, held: Holder[], occupant: Block | null): void => {
+    const more = block.length - 1;
     const day = dayOf[start]!;
-    const bits = ((1 << length) - 1) * bitOf[start]!;
-    for (let i = held.length - 1; i >= 0; i--) {
+    const bits = ((2 << more) - 1) * bitOf[start]!;
+    for (let i = held.length; i--;) {
       const holder = held[i]!;
       const cell = holder.slotRow + start;
       busy[holder.dayRow + day]! ^= bits;
       grid[cell] = occupant;
-      for (let later = 1; later < length; later++) grid[cell + later] = occupant;
+      for (let later = more; later; later--) grid[cell + later] = occupant;
     }
   };
 
@@ -67,13 +67,9 @@ export const createState = (school: Compiled): State => {
     firstBlock,
     grid,
     busy,
-    put: (block, start, held) => {
-      block.start = start;
-      block.held = held;
-      write(block, block);
-    },
+    put: (block, start, held) => write(block, (block.start = start), (block.held = held), block),
     lift: (block) => {
-      write(block, null);
+      write(block, block.start, block.held, null);
       block.start = NONE;
     },
   };

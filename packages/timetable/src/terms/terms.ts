@@ -31,6 +31,8 @@ export type Term<Owner> = {
   count: (value: number, norm: number, open: number) => number;
   /** The periods to point at, where they are not the day's lessons. */
   periods?: (busy: number, norm: number, open: number) => number;
+  /** Only for speed: a day with fewer of the topic's lessons has no case, and is not read. */
+  fewestLessons?: (norm: number) => number;
 };
 
 /** A term that counts the periods which it points at. */
@@ -56,10 +58,8 @@ const USUAL_LONGEST_DAY = 6;
 
 /** The length of a class's longest day when its days are as level as they can be. */
 const levelOf = ({ open, hours }: Holder): number => {
-  let level = 0;
-  for (let room = 0; room < hours && level < MAX_PERIODS; level++) {
-    for (let day = 0; day < open.length; day++) if (COUNT[open[day]!]! > level) room++;
-  }
+  let level = Math.min(MAX_PERIODS, Math.ceil(hours / open.length));
+  while (level < MAX_PERIODS && open.reduce((room, mask) => room + Math.min(level, COUNT[mask]!), 0) < hours) level++;
   return level;
 };
 
@@ -108,6 +108,7 @@ const topicDay: Term<Topic>[] = [
     name: 'scatter',
     normOf: ({ lessons }) => when(lessons > 1),
     count: (busy) => (busy === 0 ? 0 : COUNT[busy & ~(busy << 1)]! - 1),
+    fewestLessons: () => 2,
   },
   { name: 'lateLessons', normOf: ({ late }) => when(late !== 0, late), ...eachOf((busy, late) => busy & late) },
 ];
@@ -118,6 +119,7 @@ const topicLessons: Term<Topic>[] = [
     name: 'bunching',
     normOf: ({ lessons, openDays }) => lessons / openDays,
     count: (lessons, share, open) => (open === 0 ? 0 : (lessons > share ? lessons - share : share - lessons) | 0),
+    fewestLessons: (share) => (share < 1 ? 2 : 0),
   },
 ];
 
@@ -134,7 +136,13 @@ const topicWeek: Term<Topic>[] = [
 export const TERMS = { holderDay, holderWeek, topicDay, topicLessons, topicWeek };
 
 const onlyLimits = (terms: Term<Holder>[]): Term<Holder>[] => terms.filter(({ name }) => isLimit(name));
-export const LIMITS = { ...TERMS, holderDay: onlyLimits(holderDay), holderWeek: onlyLimits(holderWeek) };
+export const LIMITS: typeof TERMS = {
+  holderDay: onlyLimits(holderDay),
+  holderWeek: onlyLimits(holderWeek),
+  topicDay: [],
+  topicLessons: [],
+  topicWeek: [],
+};
 
 /** A term as it holds for one owner. */
 export type Applied<Owner> = { term: Term<Owner>; norm: number };
