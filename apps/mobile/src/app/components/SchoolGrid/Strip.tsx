@@ -71,7 +71,7 @@ const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): Reac
     );
   });
   return (
-    <BareView kind={styles.strip} style={{ left: x, top: row * ROW_HEIGHT, width }}>
+    <BareView isSealed kind={styles.strip} style={{ left: x, top: row * ROW_HEIGHT, width }}>
       {patches}
     </BareView>
   );
@@ -111,8 +111,7 @@ const patchIn = (fontSize: number): TextStyle => ({
 });
 
 const styles = StyleSheet.create({
-  // With a `zIndex`, a browser keeps what it has painted of one strip when others come and go.
-  strip: { position: 'absolute', zIndex: 0, flexDirection: 'row', height: ROW_HEIGHT },
+  strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT },
   10: patchIn(10),
   11: patchIn(11),
   13: patchIn(13),

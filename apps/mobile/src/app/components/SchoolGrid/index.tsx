@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsPainted } from '../../stores';
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
@@ -45,7 +46,9 @@ type Props = {
 const SCALE = { line: 1, text: 1, isPrinted: false };
 /** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
 const SPARE = { rows: 3, points: 120 };
-const STRIPS_A_FRAME = 5;
+const NO_SPARE = { rows: 0, points: 0 };
+const STRIPS_A_FRAME = 4;
+const DAYS_A_WEEK = 7;
 
 const range = (from: number, to: number): number[] =>
   Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
@@ -67,11 +70,12 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const contentOfOthers = useDeferredValue(contentOf);
 
   // In whole rows, so that most frames of a scroll draw nothing.
-  const [corner, setCorner] = useState({ row: 0, x: 0 });
+  const [corner, setCorner] = useState({ row: 0, x: 0, farthestX: 0 });
   const scroller = useRef<TwoWayHandle>(null);
   const [viewport] = useState(createViewport);
   const onScroll = (offset: Point): void => {
-    const next = { row: Math.floor(offset.y / ROW_HEIGHT), x: offset.x - (offset.x % SPARE.points) };
+    const x = offset.x - (offset.x % SPARE.points);
+    const next = { row: Math.floor(offset.y / ROW_HEIGHT), x, farthestX: Math.max(x, corner.farthestX) };
     viewport.scrolled(offset);
     if (!isEqual(next, corner)) setCorner(next);
   };
@@ -89,21 +93,25 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   // Also when a panel has opened over its place.
   useEffect(() => void (revealed && reveal()), [revealed, sightWidth]);
 
+  const spare = useIsPainted() ? SPARE : NO_SPARE;
   const firstRow = Math.max(0, Math.min(corner.row, rows.length - 1));
-  const endRow = firstRow + Math.ceil(sightHeight / ROW_HEIGHT) + SPARE.rows;
-  const rowsInSight = [
-    ...range(firstRow, Math.min(endRow, rows.length)),
-    ...range(Math.max(0, firstRow - SPARE.rows), firstRow),
-  ];
-  const daysInSight = layout.days.filter(
-    (day) =>
-      !isWeek || (day.x + day.width > corner.x - SPARE.points && day.x < corner.x + sightWidth + 2 * SPARE.points),
-  );
+  const endRow = Math.min(rows.length, firstRow + Math.ceil(sightHeight / ROW_HEIGHT) + spare.rows);
+  const startRow = Math.max(0, firstRow - spare.rows);
+  const inOrder = range(startRow, endRow);
+  const [from, to] = [corner.x - spare.points, corner.x + sightWidth + 2 * spare.points];
+  // A day that leaves the sight stays drawn, since removing all its rows would make a long frame.
+  const daysReached = layout.days.filter(({ x }) => x < corner.farthestX + sightWidth + 2 * spare.points);
   const strips = useGradually(
-    rowsInSight.flatMap((row) => daysInSight.map(({ day }) => ({ key: `${rows[row]!.id} ${day}`, row, day }))),
+    [...range(firstRow, endRow), ...range(startRow, firstRow).reverse()].flatMap((row) =>
+      daysReached.map(({ day, x, width }) => ({
+        key: row * DAYS_A_WEEK + day,
+        row,
+        day,
+        isDue: !isWeek || (x + width > from && x < to),
+      })),
+    ),
     STRIPS_A_FRAME,
   ).sort((a, b) => a.row - b.row);
-  const inOrder = rowsInSight.slice().sort((a, b) => a - b);
 
   const trackAt = ({ y }: Point): Track | null => {
     const row = Math.floor(y / ROW_HEIGHT);
@@ -135,7 +143,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       topHeight={topHeight}
       onScroll={onScroll}
       corner={<View style={[styles.corner, { borderColor: line.strong }]} />}
-      top={daysInSight.map((day) => (
+      top={daysReached.map((day) => (
         <DayHeading
           key={day.day}
           {...day}
@@ -163,7 +171,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
     >
       <DragLayer trackAt={trackAt} onTap={tap} onAim={onAim} onDrop={onDrop} viewport={viewport} scale={SCALE}>
         <View style={{ width: layout.width, height: contentHeight }}>
-          {daysInSight.map((day) => (
+          {daysReached.map((day) => (
             <DayLines key={day.day} {...day} />
           ))}
           {inOrder.map((row) => (

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
-import type { BareButtonProps, BareProps, BareTextProps, BareTileProps } from './bareProps';
+import type { BareButtonProps, BareTextProps, BareTileProps, BareViewProps } from './bareProps';
 import { LINE_HEIGHT } from './fitTexts';
 
 const named = (label?: string) => label && ({ accessible: true, role: 'img', 'aria-label': label } as const);
 
-export const BareView = ({ kind, style, label, isHidden, children }: BareProps): ReactElement => (
+export const BareView = ({ kind, style, label, isHidden, children }: BareViewProps): ReactElement => (
   <View {...named(label)} aria-hidden={isHidden} style={[kind, style]}>
     {children}
   </View>

@@ -4,7 +4,7 @@ import type { CSSProperties, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cssOf } from '../../../web/styles';
-import type { BareButtonProps, BareProps, BareTextProps, BareTileProps, Clamp } from './bareProps';
+import type { BareButtonProps, BareTextProps, BareTileProps, BareViewProps, Clamp } from './bareProps';
 import { LINE_HEIGHT } from './fitTexts';
 
 const BOX = { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', background: 'none' };
@@ -25,6 +25,7 @@ const base = StyleSheet.create({
     alignContent: 'center',
     textAlign: 'center',
   },
+  sealed: { contain: 'strict' },
   turned: { transform: 'rotate(-90deg)' },
   plain: {},
   bold: { fontWeight: '700' },
@@ -47,13 +48,20 @@ const classesByCut = (...styles: (object | undefined)[]): Record<Cut, (kind: obj
 });
 
 const viewClass = classWith(base.view$raw);
+const sealedClass = classWith(base.view$raw, base.sealed);
 const buttonClass = classWith(base.button$raw);
 const textClass = classesByCut(base.text$raw);
 const tileClass = classWith(base.tile$raw);
 const tileTextClass = classesByCut();
 
-export const BareView = ({ kind, style, label, isHidden, children }: BareProps): ReactElement => (
-  <div role={label && 'img'} aria-label={label} aria-hidden={isHidden} className={viewClass(kind)} style={style}>
+export const BareView = ({ kind, style, label, isHidden, isSealed, children }: BareViewProps): ReactElement => (
+  <div
+    role={label && 'img'}
+    aria-label={label}
+    aria-hidden={isHidden}
+    className={(isSealed ? sealedClass : viewClass)(kind)}
+    style={style}
+  >
     {children}
   </div>
 );

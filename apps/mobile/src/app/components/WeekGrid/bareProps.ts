@@ -6,7 +6,7 @@ type Margins = 'marginLeft' | 'marginTop' | 'paddingLeft' | 'paddingTop' | 'padd
 type Borders = 'borderWidth' | 'borderRightWidth' | 'borderBottomWidth';
 type Colors = 'color' | 'backgroundColor' | 'borderColor';
 
-export type BareStyle = Partial<Record<Sizes | Margins | Borders, number> & Record<Colors, string>>;
+export type BareStyle = Partial<Record<Sizes | Margins | Borders, number> & Record<Colors | 'transform', string>>;
 
 export type BareProps = {
   /** From a style sheet. */
@@ -15,9 +15,14 @@ export type BareProps = {
   style?: BareStyle;
   /** Makes it a picture with this name to a screen reader. */
   label?: string;
+  children?: ReactNode;
+};
+
+export type BareViewProps = BareProps & {
   /** From screen readers. */
   isHidden?: boolean;
-  children?: ReactNode;
+  /** It has a size of its own and nothing in it overflows, so a browser can lay it out and paint it by itself. */
+  isSealed?: boolean;
 };
 
 /** A text ends in an ellipsis after `lines`. One that `isWhole` by then is spared that in a browser, where it is slow. */

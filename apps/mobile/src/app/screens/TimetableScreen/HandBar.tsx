@@ -1,6 +1,6 @@
 import type { Wording } from '@school-timetable/wording';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import { fitsSomewhere, type Hand } from '../../../usecases/editor/hand';
 import { ActionButton } from '../../components/ActionButton';
@@ -46,7 +46,8 @@ export const HandBar = ({ hand }: { hand: Hand }): ReactElement => {
   const { t } = useTranslation();
   const { drop } = useEditor();
   const words = useWords();
-  const aimed = useEditorState((state) => (state.aimed?.kind === 'current' ? null : state.aimed));
+  // The lesson moves first, and the words follow.
+  const aimed = useDeferredValue(useEditorState((state) => (state.aimed?.kind === 'current' ? null : state.aimed)));
   const tone = (aimed ?? hand.refused)?.kind === 'refused' ? 'danger' : 'accent';
   return (
     <Bar sentence={aimed ? `${words.verdict(aimed)}.` : sentenceOf(t, words, hand)} tone={tone} wash={tone}>

@@ -1,8 +1,9 @@
 import type { Cell } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../../../styles/theme';
+import { BareView } from '../bare';
 import { Block } from '../Block';
 import { type Box, covers, type GridBlock, type Point, type Scale, type Span } from '../look';
 import { frameOf } from '../shapes';
@@ -39,14 +40,15 @@ const Carried = ({ drag, scale }: { drag: Drag; scale: Scale }): ReactElement =>
   const { x, y, width, height } = track.boxOf(block)!;
   const landing = landingOf(drag);
   const target = landing && track.boxOf({ ...landing, length: block.length });
-  const transform = [{ translateX: x + point.x - start.x }, { translateY: y + point.y - start.y }, { scale: 0.85 }];
+  const [left, top] = [x + point.x - start.x, y + point.y - start.y].map(Math.round);
+  const transform = `translateX(${left}px) translateY(${top}px) scale(0.85)`;
   return (
-    <View aria-hidden style={styles.layer}>
-      {target && <View style={[styles.target, frameOf(target), { borderColor: ink.plain }]} />}
-      <View style={[styles.carried, { width, height, transform }]}>
+    <BareView isHidden isSealed kind={styles.layer}>
+      {target && <BareView kind={styles.target} style={{ ...frameOf(target), borderColor: ink.plain }} />}
+      <BareView kind={styles.carried} style={{ width, height, transform }}>
         <Block parts={block.parts} box={{ x: 0, y: 0, width, height }} scale={scale} isLong={height > width} />
-      </View>
-    </View>
+      </BareView>
+    </BareView>
   );
 };
 
@@ -108,5 +110,6 @@ export const DragLayer = ({ trackAt, onAim, onDrop, viewport, scale, children, .
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden', pointerEvents: 'none' },
   target: { position: 'absolute', borderWidth: 2, borderStyle: 'dashed' },
-  carried: { opacity: 0.9 },
+  // A browser then moves it without painting the grid again.
+  carried: { position: 'absolute', opacity: 0.9, willChange: 'transform' } as ViewStyle,
 });
