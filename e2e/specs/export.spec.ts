@@ -59,6 +59,13 @@ test('acceptance 10: all classes reach the share sheet as a PDF with a page each
   expect(new Set(pages.map(({ jpeg }) => jpeg.toString('base64'))).size).toBe(3);
 });
 
+test('a first PDF can be made after the network has gone', async ({ page, context, account }) => {
+  await openExport(page, account, THREE_CLASSES);
+  await context.setOffline(true);
+  await field(page, 'Timetable of').selectOption({ label: 'All classes' });
+  expect(await pagesOf(await downloadPdf(page))).toHaveLength(3);
+});
+
 test('one class, one teacher and all teachers can be saved', async ({ page, account }) => {
   const { classes, teachers } = THREE_CLASSES.data;
   await openExport(page, account, THREE_CLASSES);

@@ -314,6 +314,15 @@ test('a long list draws only the rows near the screen, and a fast wheel reaches 
     .at(-1);
   await expect(button(page, `Edit ${last}`)).toBeInViewport();
   expect(await button(page, /^Edit /).count()).toBeLessThan(60);
+
+  await button(page, `Edit ${last}`).click();
+  await field(page, 'Name').fill('1 Early');
+  await button(page, 'Save').click();
+  await button(page, 'Edit 1 Early').click();
+  await field(page, 'Name').fill('Z Late');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit Z Late')).toBeInViewport();
+
   await field(page, 'Search').fill(classes[0].name);
   await expect(button(page, `Edit ${classes[0].name}`)).toBeInViewport();
 });

@@ -56,6 +56,40 @@ test('on a phone the menu slides in, sheets rise from the bottom, and a double t
   await expect(button(page, /^Unlock/)).toBeVisible();
 });
 
+test('the keyboard stays in the uppermost sheet, and goes back to what opened it', async ({ page, account }) => {
+  await enter(page, account);
+  await button(page, 'Menu').click();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('menuitem')).toHaveCount(0);
+
+  await button(page, 'Teachers: 1').click();
+  await button(page, 'Edit Teacher 1').press('Enter');
+  await expect(button(page, 'Cancel')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'Delete')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Cancel')).toBeFocused();
+
+  await field(page, 'Name').fill('Teacher 2');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await button(page, 'Discard').press('Enter');
+  await expect(button(page, 'Edit Teacher 1')).toBeFocused();
+});
+
+test('a browser’s Back leads from a section to the Dashboard, and closes the menu', async ({ page, account }) => {
+  await enter(page, account);
+  await openSection(page, 'Setup');
+  await openSection(page, 'Versions');
+  await button(page, 'Menu').click();
+  await page.goBack();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+  await expect(page.getByRole('menuitem')).toHaveCount(0);
+});
+
 test.describe('on a laptop', () => {
   test.use(LAPTOP);
 

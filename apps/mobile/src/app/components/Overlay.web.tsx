@@ -20,17 +20,20 @@ const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):
 
 window.addEventListener('keyup', ({ key }) => key === 'Escape' && dismissUppermost());
 
-/** Takes the focus into the dialog, and keeps it there. Gives the function that lets it go. */
+/** Takes the focus into the dialog, and has Tab go round in it. Gives the function that lets it go. */
 const holdFocus = (dialog: HTMLElement): (() => void) => {
-  const bringBack = (event?: FocusEvent): void => {
-    if (dialog.contains(document.activeElement)) return;
-    const controls = [...dialog.querySelectorAll<HTMLElement>(CONTROLS)];
-    const wentBackwards = !!event && event.relatedTarget === controls[0];
-    (controls.at(wentBackwards ? -1 : 0) ?? dialog).focus({ preventScroll: !event });
+  const edge = (place: 0 | -1): HTMLElement => [...dialog.querySelectorAll<HTMLElement>(CONTROLS)].at(place) ?? dialog;
+  const bringBack = (): void => void (dialog.contains(document.activeElement) || edge(0).focus({ preventScroll: true }));
+  const goRound = (event: KeyboardEvent): void => {
+    if (event.key !== 'Tab' || event.target !== edge(event.shiftKey ? 0 : -1)) return;
+    event.preventDefault();
+    edge(event.shiftKey ? -1 : 0).focus();
   };
   bringBack();
-  document.addEventListener('focusin', bringBack);
-  return () => document.removeEventListener('focusin', bringBack);
+  const held = new AbortController();
+  document.addEventListener('focusin', bringBack, { signal: held.signal });
+  document.addEventListener('keydown', goRound, { signal: held.signal, capture: true });
+  return () => held.abort();
 };
 
 /** Waits until a dialog below is uncovered. One that has opened meanwhile keeps the focus. */

@@ -52,12 +52,12 @@ export const createDeviceRepository = (storage: KeyValueStorage, newId: () => st
   };
 
   const readAccount = async (userId: string, profile: Profile): Promise<DeviceData> => {
-    const settings = (await readOne(settingsKey(userId), settingsSchema)) ?? NO_DEVICE_DATA.settings;
     const prefix = schoolsPrefix(userId);
     const pathOf = (key: string): string => key.slice(prefix.length);
-    const { found, damaged, inFormat1 } = await documents.read(prefix, (key, value) =>
-      isSoundSchoolDocument(pathOf(key), value),
-    );
+    const [settings = NO_DEVICE_DATA.settings, { found, damaged, inFormat1 }] = await Promise.all([
+      readOne(settingsKey(userId), settingsSchema),
+      documents.read(prefix, (key, value) => isSoundSchoolDocument(pathOf(key), value)),
+    ]);
     const upgraded = fromFormat1(new Map(inFormat1.map((key) => [pathOf(key), found.get(key)])));
     migrated = new Map([...upgraded].map(([path, value]) => [prefix + path, value]));
     migrated.forEach((value, key) => (value === undefined ? found.delete(key) : found.set(key, value)));
