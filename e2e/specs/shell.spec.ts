@@ -74,7 +74,7 @@ test('the keyboard stays in the uppermost sheet, and goes back to what opened it
   await page.keyboard.press('Escape');
   await expect(button(page, 'Keep editing')).toBeFocused();
   await page.keyboard.press('Enter');
-  await expect(field(page, 'Name')).toBeFocused();
+  await expect(button(page, 'Cancel')).toBeFocused();
   await page.keyboard.press('Escape');
   await button(page, 'Discard').press('Enter');
   await expect(button(page, 'Edit Teacher 1')).toBeFocused();

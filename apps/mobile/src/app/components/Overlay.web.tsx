@@ -21,9 +21,12 @@ const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):
 window.addEventListener('keyup', ({ key }) => key === 'Escape' && dismissUppermost());
 
 /** Takes the focus into the dialog, and has Tab go round in it. Gives the function that lets it go. */
-const holdFocus = (dialog: HTMLElement): (() => void) => {
+const holdFocus = (id: string, dialog: HTMLElement): (() => void) => {
   const edge = (place: 0 | -1): HTMLElement => [...dialog.querySelectorAll<HTMLElement>(CONTROLS)].at(place) ?? dialog;
-  const bringBack = (): void => void (dialog.contains(document.activeElement) || edge(0).focus({ preventScroll: true }));
+  const bringBack = (): void => {
+    const isUppermost = useOverlays.getState().layers.at(-1)?.id === id;
+    if (isUppermost && !dialog.contains(document.activeElement)) edge(0).focus({ preventScroll: true });
+  };
   const goRound = (event: KeyboardEvent): void => {
     if (event.key !== 'Tab' || event.target !== edge(event.shiftKey ? 0 : -1)) return;
     event.preventDefault();
@@ -52,7 +55,7 @@ export const Overlay = ({ label, place, onDismiss, children }: Omit<Layer, 'id'>
   useLayoutEffect(() => () => removeLayer(id), [id]);
   const isCovered = useOverlays(({ layers }) => layers.slice(0, -1).some((layer) => layer.id === id));
 
-  useEffect(() => (isCovered ? undefined : holdFocus(dialog.current!)), [isCovered]);
+  useEffect(() => (isCovered ? undefined : holdFocus(id, dialog.current!)), [id, isCovered]);
   useEffect(() => () => giveFocusBack(opener), [opener]);
 
   return createPortal(
