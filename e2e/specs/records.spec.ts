@@ -332,6 +332,7 @@ test('deleting a room offers to keep its courses, and says what has no room left
   const kinds = { subjects: { Science: { requiresRoomType: 'Lab' } }, rooms: { 'Lab 1': { roomType: 'Lab' } } };
   const school = await enter(page, account, buildSchool({ rows, ...kinds }));
   await button(page, 'Rooms: 1').click();
+  expect(await button(page, /^Lab 1/).boundingBox()).toMatchObject({ x: 0, width: 390 });
   await shown(page, 'Lab 1').click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('alertdialog')).toContainText('No other room has the type Lab, so Science could not');

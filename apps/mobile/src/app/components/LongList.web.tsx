@@ -1,6 +1,8 @@
 // FlashList lays a browser's page out several times to place its rows. Here they simply flow, between two spacers.
 import { memo, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { cssOf } from '../../web/styles';
 import type { LongListProps } from './LongList';
 
 /** Stands for a row that has not been drawn yet. */
@@ -9,8 +11,6 @@ const USUAL_HEIGHT = 58;
 const BARS_HEIGHT = 150;
 /** The drawn part ends at a multiple of this, and at least this far out of sight. */
 const STRIDE = 200;
-
-const SCROLLER = { flex: '1 1 0', minHeight: 0, overflow: 'hidden auto', position: 'relative' } as const;
 
 /** The part of the list to draw, and the heights of the rows that have been drawn, by key. */
 type Drawn = { from: number; to: number; heights: ReadonlyMap<string, number> };
@@ -29,7 +29,9 @@ const measured = (drawn: Drawn, scroller: HTMLElement, rows: HTMLElement): Drawn
 type RowProps<Item> = Pick<LongListProps<Item>, 'renderRow'> & { id: string; item: Item; index: number };
 
 const PlainRow = <Item,>({ id, item, index, renderRow }: RowProps<Item>): ReactElement => (
-  <div data-key={id}>{renderRow(item, index)}</div>
+  <div data-key={id} className={cssOf([styles.row$raw])[0]}>
+    {renderRow(item, index)}
+  </div>
 );
 const Row = memo(PlainRow) as typeof PlainRow;
 
@@ -79,8 +81,8 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
   }));
 
   return (
-    <div ref={scroller} style={SCROLLER}>
-      {header}
+    <div ref={scroller} className={cssOf([styles.scroller])[0]}>
+      {header && <View>{header}</View>}
       <div ref={rows}>
         <Spacer height={tops[first]!} />
         {keys.slice(first, end).map((key, i) => (
@@ -88,7 +90,12 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
         ))}
         <Spacer height={tops[items.length]! - tops[end]!} />
       </div>
-      {footer}
+      {footer && <View>{footer}</View>}
     </div>
   );
 };
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto', position: 'relative' },
+  row$raw: { display: 'flex', flexDirection: 'column' },
+} as Record<string, object>);
