@@ -3,11 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
+import { useTranslation } from '../../translations/useTranslation';
 import { BareText, BareView } from '../WeekGrid/bare';
 import type { BareStyle } from '../WeekGrid/bareProps';
 import { cutToLine, LINE_HEIGHT } from '../WeekGrid/fitTexts';
-import { inLanes, type Laned } from '../WeekGrid/lanes';
-import { covers, type GridBlock, type WeekContent } from '../WeekGrid/look';
+import type { Laned } from '../WeekGrid/lanes';
+import type { GridBlock } from '../WeekGrid/look';
 import { placeOf } from '../WeekGrid/placeOf';
 import { paintOf } from '../WeekGrid/Tile';
 import { ROW_HEIGHT, type SchoolLayout } from './schoolLayout';
@@ -24,22 +25,16 @@ const linesOf = ({ parts, isAlert }: GridBlock): string[] => {
 const paddingFor = (lines: number, fontSize: number, height: number): number =>
   (height - lines * fontSize * LINE_HEIGHT) / 2;
 
-type PatchesProps = {
-  blocks: Laned<GridBlock>[];
-  name: string;
-  row: number;
-  day: number;
-  layout: SchoolLayout;
-  language: string;
-};
+type Props = { blocks: Laned<GridBlock>[]; name: string; day: number; layout: SchoolLayout };
 
 /** Hundreds of lessons are in sight at once, so each is a single text, which is its own ground. */
-const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): ReactElement => {
+const Texts = ({ blocks, name, day, layout }: Props): ReactElement => {
+  const { language } = useTranslation();
   const theme = useTheme();
   const { x, width } = layout.days.find((each) => each.day === day)!;
   const fontSize = layout.columnWidth < 56 ? 10 : layout.columnWidth < 80 ? 11 : 13;
   const placed = blocks.flatMap((laned) => {
-    const box = layout.boxOf(laned.block, row);
+    const box = layout.boxOf(laned.block, 0);
     return box ? { ...laned, box } : [];
   });
   const patches = placed.map(({ block, lane, lanes, box }, i) => {
@@ -71,32 +66,14 @@ const Texts = ({ blocks, name, row, day, layout, language }: PatchesProps): Reac
     );
   });
   return (
-    <BareView isSealed kind={styles.strip} style={{ left: x, top: row * ROW_HEIGHT, width }}>
+    <BareView isSealed kind={styles.strip} style={{ left: x, width }}>
       {patches}
     </BareView>
   );
 };
 
-const Patches = memo(Texts, isEqual);
-
-type Props = Omit<PatchesProps, 'blocks'> & { id: string; contentOf: (id: string) => WeekContent };
-
-const DayOfRow = ({ id, contentOf, ...rest }: Props): ReactElement => {
-  const { day, layout } = rest;
-  const { blocks, lookOf } = contentOf(id);
-  const lessons = blocks.filter((block) => block.day === day);
-  const { columns } = layout.days.find((each) => each.day === day)!;
-  const signs = columns.flatMap(({ period }): GridBlock[] => {
-    const cell = { day, period };
-    const look = lookOf(cell);
-    if (!look?.icon || lessons.some((block) => covers(block, cell))) return [];
-    return [{ ...cell, length: 1, parts: [look], isAlert: !!look.outline, description: look.description ?? '' }];
-  });
-  return <Patches {...rest} blocks={inLanes([...lessons, ...signs])} />;
-};
-
-/** One day of one row. An edit redraws only the strips whose lessons it changes. */
-export const Strip = memo(DayOfRow);
+/** One day of one row. Compared by value, so an edit redraws only the strips whose lessons it changes. */
+export const Strip = memo(Texts, isEqual);
 
 /** The usual patch, which has two lines. */
 const patchIn = (fontSize: number): TextStyle => ({

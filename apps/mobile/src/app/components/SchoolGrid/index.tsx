@@ -7,15 +7,14 @@ import { useIsPainted } from '../../stores';
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
-import { BareView } from '../WeekGrid/bare';
 import { createViewport } from '../WeekGrid/dragging/createViewport';
 import { DragLayer, type Track } from '../WeekGrid/dragging/DragLayer';
 import type { GridMark, Point, WeekContent } from '../WeekGrid/look';
 import { Marks } from '../WeekGrid/Marks';
 import { useSize } from '../WeekGrid/useSize';
 import { DAY_NAME_HEIGHT, DayHeading, DayLines, RowHeading } from './Headings';
+import { Row } from './Row';
 import { columnWidthFor, layOutSchool, ROW_HEIGHT } from './schoolLayout';
-import { Strip } from './Strip';
 import type { TwoWayHandle } from './twoWays';
 import { TwoWayScroller } from './TwoWayScroller';
 import { useGradually } from './useGradually';
@@ -56,7 +55,7 @@ const range = (from: number, to: number): number[] =>
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
   const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onAim, onDrop } = props;
-  const { t, language } = useTranslation();
+  const { t } = useTranslation();
   const { line } = useTheme();
   const isWeek = days.length > 1;
   const leftWidth = width > 600 && rows.some(({ name }) => name.length > 6) ? 132 : 68;
@@ -111,7 +110,9 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       })),
     ),
     STRIPS_A_FRAME,
-  ).sort((a, b) => a.row - b.row);
+  );
+  const dayMasks = new Map<number, number>();
+  for (const { row, day } of strips) dayMasks.set(row, (dayMasks.get(row) ?? 0) | (1 << day));
 
   const trackAt = ({ y }: Point): Track | null => {
     const row = Math.floor(y / ROW_HEIGHT);
@@ -175,27 +176,16 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
             <DayLines key={day.day} {...day} />
           ))}
           {inOrder.map((row) => (
-            <BareView
+            <Row
               key={row}
-              kind={styles.rule}
-              style={{ top: (row + 1) * ROW_HEIGHT - 1, backgroundColor: line.hairline }}
+              id={rows[row]!.id}
+              name={rows[row]!.name}
+              row={row}
+              dayMask={dayMasks.get(row) ?? 0}
+              layout={layout}
+              contentOf={row === markedRow ? contentOf : contentOfOthers}
             />
           ))}
-          {strips.map(({ key, row, day }) => {
-            const { id, name } = rows[row]!;
-            return (
-              <Strip
-                key={key}
-                id={id}
-                name={name}
-                row={row}
-                day={day}
-                layout={layout}
-                language={language}
-                contentOf={row === markedRow ? contentOf : contentOfOthers}
-              />
-            );
-          })}
           {markedRow !== -1 && (
             <View style={[styles.marks, { top: markedRow * ROW_HEIGHT }]}>
               <Marks marks={placedMarks} width={layout.width} height={ROW_HEIGHT} />
@@ -220,6 +210,5 @@ export const SchoolGrid = (props: Props): ReactElement => {
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   corner: { flex: 1, borderRightWidth: 1, borderBottomWidth: 1 },
-  rule: { position: 'absolute', left: 0, right: 0, height: 1 },
   marks: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, pointerEvents: 'none' },
 });

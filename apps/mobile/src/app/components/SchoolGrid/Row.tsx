@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../../styles/theme';
+import { BareView } from '../WeekGrid/bare';
+import { inLanes } from '../WeekGrid/lanes';
+import { covers, type GridBlock, type WeekContent } from '../WeekGrid/look';
+import { type DayColumns, ROW_HEIGHT, type SchoolLayout } from './schoolLayout';
+import { Strip } from './Strip';
+
+/** A day's lessons, and the signs in its free cells. */
+const blocksOn = ({ day, columns }: DayColumns, { blocks, lookOf }: WeekContent): GridBlock[] => {
+  const lessons = blocks.filter((block) => block.day === day);
+  const signs = columns.flatMap(({ period }): GridBlock[] => {
+    const cell = { day, period };
+    const look = lookOf(cell);
+    if (!look?.icon || lessons.some((block) => covers(block, cell))) return [];
+    return [{ ...cell, length: 1, parts: [look], isAlert: !!look.outline, description: look.description ?? '' }];
+  });
+  return [...lessons, ...signs];
+};
+
+type Props = {
+  id: string;
+  name: string;
+  row: number;
+  /** A bit for each day to draw. */
+  dayMask: number;
+  layout: SchoolLayout;
+  contentOf: (id: string) => WeekContent;
+};
+
+const Days = ({ id, name, row, dayMask, layout, contentOf }: Props): ReactElement => (
+  <BareView isSealed kind={styles.row} style={{ top: row * ROW_HEIGHT, borderColor: useTheme().line.hairline }}>
+    {layout.days
+      .filter(({ day }) => dayMask & (1 << day))
+      .map((columns) => (
+        <Strip
+          key={columns.day}
+          blocks={inLanes(blocksOn(columns, contentOf(id)))}
+          name={name}
+          day={columns.day}
+          layout={layout}
+        />
+      ))}
+  </BareView>
+);
+
+/** The lessons of one class, teacher or room. */
+export const Row = memo(Days);
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, borderBottomWidth: 1 },
+});
