@@ -10,6 +10,11 @@ export const finish = <Result>(work: Work<Result>): Result => {
   }
 };
 
+/** `forEach`, which yields after every `size` items. */
+export function* eachInSlices<Item>(items: readonly Item[], size: number, act: (item: Item) => unknown): Work<void> {
+  for (let first = 0; first < items.length; first += size, yield) items.slice(first, first + size).forEach(act);
+}
+
 /** Does the work once for each object that it is given. Whoever asks next carries on where the last one stopped. */
 export const sharedWork = <Key extends object, Result>(start: (key: Key) => Work<Result>): typeof start => {
   const runOf = cachedByIdentity((key: Key): { work: Work<Result>; last?: IteratorResult<void, Result> } => ({

@@ -1,6 +1,6 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { classIdsOf, lengthsOf, nameKey, type Requirement, type SchoolData, teacherIdsOf } from '../entities';
-import { finish, sharedWork, type Work } from '../work';
+import { eachInSlices, finish, sharedWork, type Work } from '../work';
 import { completeBundle } from './bundles';
 import type { Bundle, Compiled, Course } from './compiled';
 import { compileHolders } from './holders';
@@ -54,8 +54,7 @@ function* build(data: SchoolData): Work<Compiled> {
     return bundle;
   };
 
-  for (let number = 0; number < data.requirements.length; number++) {
-    const record = data.requirements[number]!;
+  yield* eachInSlices(data.requirements, COURSES_A_YIELD, (record) => {
     const { classId, teacherId, roomId } = record;
     const { subject, typedRooms } = subjects.get(record.subjectId)!;
     const room = roomId === null ? null : roomById.get(roomId)!;
@@ -71,22 +70,15 @@ function* build(data: SchoolData): Work<Compiled> {
     let pupils = 0;
     for (let i = classes.length; i--;) pupils += data.classes[classes[i]!.number]!.studentCount ?? 0;
     const bundle = bundleFor(record);
-    const course: Course = { number, record, subject, classes, teachers, rooms, pupils, bundle };
+    const course: Course = { number: courses.length, record, subject, classes, teachers, rooms, pupils, bundle };
     if (bundle.courses === NOTHING) bundle.courses = [course];
     else bundle.courses.push(course);
     courses.push(course);
     courseById.set(record.id, course);
     school.requiredHours += record.weeklyHours;
-    if (number % COURSES_A_YIELD === COURSES_A_YIELD - 1) yield;
-  }
-  for (let number = 0; number < bundles.length; number++) {
-    completeBundle(school, bundles[number]!);
-    if (number % COURSES_A_YIELD === COURSES_A_YIELD - 1) yield;
-  }
-  for (let number = 0; number < school.classes.length; number++) {
-    addTopics(school, school.classes[number]!);
-    if (number % CLASSES_A_YIELD === CLASSES_A_YIELD - 1) yield;
-  }
+  });
+  yield* eachInSlices(bundles, COURSES_A_YIELD, (bundle) => completeBundle(school, bundle));
+  yield* eachInSlices(school.classes, CLASSES_A_YIELD, (schoolClass) => addTopics(school, schoolClass));
   return school;
 }
 

@@ -28,8 +28,14 @@ export const freeBeforeLast = (busy: number): number => UP_TO_LAST[busy]! & ~bus
 /** The free periods between a day's lessons. */
 export const freeBetween = (busy: number): number => UP_TO_LAST[busy]! & ~busy & -(busy & -busy);
 
-export const countAll = (masks: readonly number[]): number => {
-  let count = 0;
-  for (let i = 0; i < masks.length; i++) count += COUNT[masks[i]!]!;
-  return count;
+export const countAll = (masks: readonly number[]): number => masks.reduce((count, mask) => count + COUNT[mask]!, 0);
+
+/** The first `count` of a day's periods. */
+export const earliest = (periods: number, count: number): number => {
+  let later = periods;
+  for (let i = 0; i < count && later !== 0; i++) later &= later - 1;
+  return periods & ~later;
 };
+
+/** The periods of `open` that come before the first of `mask`. */
+export const before = (open: number, mask: number): number => open & ((mask & -mask) - 1);

@@ -61,6 +61,10 @@ export const slotAt = ({ dayNumber, width }: Slots, { day, period }: Cell): numb
   return number === NONE || period < 1 || period > width ? NONE : number * width + period - 1;
 };
 
+/** Whether a list of day masks has this slot. */
+export const hasSlot = ({ dayOf, bitOf }: Slots, masks: readonly number[], slot: number): boolean =>
+  (masks[dayOf[slot]!]! & bitOf[slot]!) !== 0;
+
 /** The slots of a day's mask, in order. */
 export const slotsIn = ({ width }: Slots, day: number, mask: number): number[] => {
   const found: number[] = [];
@@ -73,11 +77,7 @@ export const without = (slots: Slots, open: number[], cells: readonly Cell[] | u
   if (!cells?.length) return open;
   const { dayNumber } = slots;
   const left = open.slice();
-  for (let i = 0; i < cells.length; i++) {
-    const cell = cells[i]!;
-    const day = dayNumber[cell.day]!;
-    if (day !== NONE) left[day]! &= ~(1 << (cell.period - 1));
-  }
+  cells.forEach(({ day, period }) => dayNumber[day] !== NONE && (left[dayNumber[day]!]! &= ~(1 << (period - 1))));
   return left;
 };
 

@@ -1,6 +1,6 @@
 // Whether one edit by hand would place a lesson or close a gap, and if not, what stops it.
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../compile';
+import { before, type Bundle, type Holder, slotsIn, startsIn, UP_TO_LAST } from '../compile';
 import type { Cell } from '../entities';
 import type { Conflict } from '../rules';
 import { blocksDuring, blocksOf, isFixed } from '../rules/blocks';
@@ -8,7 +8,6 @@ import type { Board, BoardBlock } from '../rules/board';
 import { leftToPlace } from '../rules/breaches';
 import { tryChange } from '../rules/trial';
 import type { GapReason, UnplacedReason } from './reason';
-import { before } from './survey';
 
 const REFUSALS_KEPT = 6;
 

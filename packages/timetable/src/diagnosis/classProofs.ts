@@ -1,20 +1,10 @@
 // Periods that a class must fill to have no gap, against the lessons that can fill them.
-import { COUNT, countAll, type Holder } from '../compile';
+import { before, COUNT, countAll, earliest, hasSlot, type Holder } from '../compile';
 import type { Work } from '../work';
 import { distinct, sum, sumOfLargest } from './lists';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';
-import {
-  before,
-  conclude,
-  courseIdsOf,
-  coverOf,
-  earliest,
-  hoursOf,
-  isTiedToADay,
-  slotsOf,
-  type Survey,
-} from './survey';
+import { conclude, courseIdsOf, coverOf, hoursOf, isTiedToADay, slotsOf, type Survey } from './survey';
 
 /** By day: the periods in which a holder has a lesson in every timetable that has all its lessons and no gap. */
 export const periodsToFill = (survey: Survey, { number, open, gapsAllowed }: Holder): number[] => {
@@ -52,12 +42,12 @@ const proveTooLate = (survey: Survey, schoolClass: Holder): Proof[] => {
 };
 
 function* proveShortOfHours(survey: Survey, schoolClass: Holder): Work<Proof[]> {
-  const { cells, dayOf, bitOf } = survey.school.slots;
+  const { slots } = survey.school;
   const lots = survey.ofHolder[schoolClass.number]!;
   const claims = slotsOf(survey, periodsToFill(survey, schoolClass)).map((slot) => ({
-    cell: cells[slot]!,
+    cell: slots.cells[slot]!,
     count: 1,
-    options: lots.filter(({ cover }) => cover[dayOf[slot]!]! & bitOf[slot]!),
+    options: lots.filter(({ cover }) => hasSlot(slots, cover, slot)),
   }));
   if (survey.pace(4 * claims.length * lots.length)) yield;
   const shortages = yield* findShortages(claims, (lot: (typeof lots)[0]) => lot.count * lot.length, survey.pace);

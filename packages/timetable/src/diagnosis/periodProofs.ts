@@ -1,5 +1,5 @@
 // Classes or teachers that must all be busy in one period, and lack the teachers, rooms or classes for it.
-import type { Bundle, Holder } from '../compile';
+import { type Bundle, hasSlot, type Holder } from '../compile';
 import type { HolderType } from '../entities';
 import type { Work } from '../work';
 import { periodsToFill } from './classProofs';
@@ -14,9 +14,6 @@ type HolderClaim = { holder: Holder; count: number; options: Holder[] };
 /** Whether a bundle keeps several classes, or several teachers, busy at once. */
 export const isShared = ({ classCount, holders }: Bundle, type: HolderType): boolean =>
   type === 'class' ? classCount > 1 : holders[classCount + 1]?.type === 'teacher';
-
-export const isOpenAt = ({ school: { slots } }: Survey, masks: readonly number[], slot: number): boolean =>
-  (masks[slots.dayOf[slot]!]! & slots.bitOf[slot]!) !== 0;
 
 /** One holder of this type that the bundle needs. The first of the rooms of a type stands for them all. */
 const meansOf = ({ school }: Survey, bundle: Bundle, type: HolderType): Holder | undefined => {
@@ -62,12 +59,14 @@ export function* provePeriods(survey: Survey, holders: readonly Holder[], means:
   }
   const claims = [];
   for (let slot = 0; slot < school.slots.count; slot++) {
-    const busy = holders.filter((_, i) => isOpenAt(survey, toFill[i]!, slot));
+    const busy = holders.filter((_, i) => hasSlot(school.slots, toFill[i]!, slot));
     if (pace(4 * holders.length)) yield;
     const shortages = yield* findShortHolders(survey, busy, means, slot);
     const candidates = shortages.map((shortage) => {
       const lots = shortage.claims.flatMap(({ holder }) => ofHolder[holder.number]!);
-      const savers = lots.filter((lot) => isShared(lot.bundle, busy[0]!.type) && isOpenAt(survey, lot.cover, slot));
+      const savers = lots.filter(
+        (lot) => isShared(lot.bundle, busy[0]!.type) && hasSlot(school.slots, lot.cover, slot),
+      );
       return { slot, shortage, count: 1, options: distinct(savers) };
     });
     // One shared lesson may save several groups at once, so a period makes one claim: that which is hardest to save.

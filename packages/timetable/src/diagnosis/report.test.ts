@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { compile } from '../compile';
 import { lengthsOf, usableCells } from '../entities';
 import { createRandom } from '../random';
 import { inspect } from '../rules';
@@ -36,7 +37,9 @@ test('a complete timetable keeps the promise, and neither it nor one removal run
   expect(report.promiseHolds).toBe(false);
   expect(reasonsOf(report.unplaced)).toMatchObject([{ kind: 'placeable', opensGap: false }]);
   expect(reasonsOf(report.classGaps)).toEqual([{ kind: 'fillable', requirementId: first.requirementId }]);
-  expect([...searchProofs(data)]).toEqual([...searchProofs({ ...data })]);
+  const untouched = { ...data };
+  compile(untouched);
+  expect([...searchProofs(data)]).toEqual([...searchProofs(untouched)]);
 });
 
 test('a school with nothing to place keeps no promise', () => {

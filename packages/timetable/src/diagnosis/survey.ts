@@ -1,4 +1,4 @@
-import { type Compiled, filled, type Holder, type Kind, slotAt, slotsIn } from '../compile';
+import { before, type Compiled, earliest, type Holder, type Kind, slotAt, slotsIn } from '../compile';
 import type { Cell } from '../entities';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
@@ -43,28 +43,14 @@ export const isTiedToADay = ({ starts }: Lot): boolean => starts.filter(Boolean)
 
 export const hoursOf = (lots: readonly Blocks[]): number => sum(lots.map(({ length, count }) => length * count));
 
-export const coverOf = ({ school }: Survey, lots: readonly Lot[]): number[] => {
-  const cover = filled(school.slots.dayCount, 0);
-  for (let i = 0; i < lots.length; i++)
-    for (let day = 0; day < cover.length; day++) cover[day]! |= lots[i]!.cover[day]!;
-  return cover;
-};
+export const coverOf = ({ school }: Survey, lots: readonly Lot[]): number[] =>
+  school.slots.usable.map((_, day) => lots.reduce((any, { cover }) => any | cover[day]!, 0));
 
 export const slotsOf = ({ school }: Survey, masks: readonly number[]): number[] =>
   masks.flatMap((mask, day) => slotsIn(school.slots, day, mask));
 
 export const cellsOf = (survey: Survey, masks: readonly number[]): Cell[] =>
   slotsOf(survey, masks).map((slot) => survey.school.slots.cells[slot]!);
-
-/** The first `count` of a day's periods. */
-export const earliest = (periods: number, count: number): number => {
-  let later = periods;
-  for (let i = 0; i < count && later !== 0; i++) later &= later - 1;
-  return periods & ~later;
-};
-
-/** The periods of `open` that come before the first of `mask`. */
-export const before = (open: number, mask: number): number => open & ((mask & -mask) - 1);
 
 /** Each once, in the school's order. */
 export const idsOf = (holders: readonly Holder[]): string[] =>

@@ -1,9 +1,9 @@
 // A class that has no teacher in one period can have no later lesson that day, so thin periods shorten the week.
-import type { Holder, Slots } from '../compile';
+import { hasSlot, type Holder, type Slots } from '../compile';
 import { groupByEach } from '../groupBy';
 import type { Work } from '../work';
 import { distinct, sum } from './lists';
-import { findShortHolders, isOpenAt, isShared } from './periodProofs';
+import { findShortHolders, isShared } from './periodProofs';
 import type { Proof } from './proof';
 import { conclude, hoursOf, type Survey } from './survey';
 
@@ -13,7 +13,7 @@ type Staffing = { open: number; staying: number; rivals: Holder[][] };
 function* measureStaffing(survey: Survey, classes: readonly Holder[]): Work<Staffing[]> {
   const week: Staffing[] = [];
   for (let slot = 0; slot < survey.school.slots.count; slot++) {
-    const present = classes.filter(({ open }) => isOpenAt(survey, open, slot));
+    const present = classes.filter(({ open }) => hasSlot(survey.school.slots, open, slot));
     const shortages = yield* findShortHolders(survey, present, 'teacher', slot);
     const staying = classes.length - sum(shortages.map(({ missing }) => missing));
     week.push({ open: present.length, staying, rivals: shortages.map(({ claims }) => claims.map((it) => it.holder)) });
@@ -39,7 +39,7 @@ const weekCapacity = ({ bitOf }: Slots, week: readonly Staffing[], classes: numb
 
 const findAbsentees = (survey: Survey, classes: readonly Holder[], slot: number): string[] => {
   const lots = classes.flatMap(({ number }) => survey.ofHolder[number]!);
-  const isAbsent = ({ type, open }: Holder): boolean => type === 'teacher' && !isOpenAt(survey, open, slot);
+  const isAbsent = ({ type, open }: Holder): boolean => type === 'teacher' && !hasSlot(survey.school.slots, open, slot);
   const loads = groupByEach(lots, ({ bundle }) => bundle.holders.filter(isAbsent));
   return [...loads]
     .map(([{ id }, load]) => ({ id, hours: hoursOf(load) }))

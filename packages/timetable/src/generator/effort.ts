@@ -31,3 +31,9 @@ export const polishSteps = (state: State, isComplete: boolean): number => {
   const bySize = isSmall(state) ? POLISH.small : Math.min(POLISH.most, Math.max(POLISH.usual, POLISH.aBlock * length));
   return Math.min(bySize, POLISH.mostABlock * length) / (isComplete ? 1 : 4);
 };
+
+/** The work that annealing has done so far. A step is about what it takes to price one link of a chain. */
+export type Effort = { steps: number };
+
+/** In steps: looking at a holder's week or at a block, choosing a move, lifting a block and putting it down again, and pricing one start. */
+export const STEPS = { holder: 3, block: 0.5, choice: 1, move: 3, start: 0.25 };

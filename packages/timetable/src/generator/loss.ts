@@ -1,5 +1,5 @@
 // A timetable's loss is what it lacks of a score of 100, times the required hours, which keeps it a whole number.
-import { type Compiled, type Holder, NONE } from '../compile';
+import type { Compiled, Holder } from '../compile';
 import { SCORE_PENALTY } from '../rules';
 import { type Block, createTrail, lastBlockOf, type State } from '../state';
 import { classGaps } from '../terms';
@@ -12,11 +12,8 @@ const periodsOf = ({ length, kind }: Block): number => length * kind.bundle.cour
 const gapsOn = ({ busy }: State, { gapsAllowed, dayRow, open }: Holder, day: number): number =>
   gapsAllowed ? 0 : classGaps.count(busy[dayRow + day]!, 0, open[day]!);
 
-export const placedHours = ({ school, blocks }: State): number => {
-  let hours = school.requiredHours;
-  for (let i = blocks.length - 1; i >= 0; i--) if (blocks[i]!.start === NONE) hours -= periodsOf(blocks[i]!);
-  return hours;
-};
+export const placedHours = ({ school, blocks }: State): number =>
+  blocks.reduce((hours, block) => (block.start < 0 ? hours - periodsOf(block) : hours), school.requiredHours);
 
 export const gapsOf = (state: State, schoolClass: Holder): number =>
   schoolClass.open.reduce((gaps, _, day) => gaps + gapsOn(state, schoolClass, day), 0);

@@ -1,6 +1,6 @@
 import { type Course, filled, type Holder, NONE } from '../compile';
 import { type Block, blocksOf, periodsAt, type State } from '../state';
-import type { Work } from '../work';
+import { eachInSlices, type Work } from '../work';
 
 const COURSES_A_YIELD = 20;
 
@@ -15,25 +15,22 @@ type Seat = {
   visit: number;
 };
 
-const listSeats = (state: State, kept: ReadonlySet<Block>): Seat[][] => {
-  const { school } = state;
-  const byCourse: Seat[][] = [];
-  for (const { picking, kinds, holders } of school.bundles.filter(({ picking }) => picking.length > 0)) {
-    picking.forEach((course, i) => {
-      const seats: Seat[] = [];
-      const place = holders.length + i;
-      for (const kind of kinds) {
-        for (const block of blocksOf(state, kind)) {
-          if (block.start === NONE || kept.has(block)) continue;
-          const day = school.slots.dayOf[block.start]!;
-          const periods = periodsAt(state, block, block.start);
-          seats.push({ block, place, course, day, periods, room: block.held[place]!, visit: 0 });
-        }
-      }
-      if (seats.length > 0) byCourse.push(seats);
-    });
-  }
-  return byCourse;
+const seatsOf = (state: State, course: Course, kept: ReadonlySet<Block>): Seat[] => {
+  const { kinds, holders, picking } = course.bundle;
+  const place = holders.length + picking.indexOf(course);
+  const blocks = kinds.flatMap((kind) => blocksOf(state, kind)).filter((it) => it.start !== NONE && !kept.has(it));
+  return blocks.map((block) => {
+    const day = state.school.slots.dayOf[block.start]!;
+    return {
+      block,
+      place,
+      course,
+      day,
+      periods: periodsAt(state, block, block.start),
+      room: block.held[place]!,
+      visit: 0,
+    };
+  });
 };
 
 /**
@@ -43,7 +40,8 @@ const listSeats = (state: State, kept: ReadonlySet<Block>): Seat[][] => {
 export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Holder[][]> {
   const { school, blocks, grid, busy } = state;
   const held = blocks.map((block) => block.held);
-  const byCourse = listSeats(state, kept);
+  const picking = school.courses.filter(({ rooms }) => rooms !== null && rooms.length > 1);
+  const byCourse = picking.map((course) => seatsOf(state, course, kept)).filter((seats) => seats.length > 0);
   if (byCourse.length === 0) return held;
   const seatAt = filled<Seat | null>(grid.length, null);
   /** By `room.dayRow + day`: the periods that are given out for good. */
@@ -97,10 +95,10 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
   };
 
   const allSeats = byCourse.flat();
-  for (const seat of allSeats) {
+  allSeats.forEach((seat) => {
     write(seat, seat);
     settled[seat.room!.dayRow + seat.day]! ^= seat.periods;
-  }
+  });
   for (const seat of allSeats.filter(({ room, course }) => room!.seats < course.pupils)) {
     if (seat.room!.seats < seat.course.pupils) attempt(() => house(seat, seat.course.pupils));
     yield;
@@ -108,9 +106,7 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
 
   // One teacher's lessons never overlap, so keeping a teacher in one room leaves whole weeks free for the others.
   const favourite = filled<Holder | null>(school.holders.length, null);
-  for (let i = 0; i < byCourse.length; i++) {
-    if (i % COURSES_A_YIELD === 0) yield;
-    const seats = byCourse[i]!;
+  yield* eachInSlices(byCourse, COURSES_A_YIELD, (seats) => {
     const { rooms, pupils, teachers, classes } = seats[0]!.course;
     const owner = (teachers[0] ?? classes[0]!).number;
     let best = seats[0]!.room!;
@@ -126,7 +122,7 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
       if (seat.room !== best && most > 0) attempt(() => moveInto(seat, best));
       settled[seat.room!.dayRow + seat.day]! |= seat.periods;
     }
-  }
+  });
 
   for (const { block, place, room } of allSeats) {
     if (held[block.number] === block.held) held[block.number] = block.held.slice();

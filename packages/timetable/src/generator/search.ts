@@ -1,8 +1,8 @@
-import { compile, compileInSlices, NONE } from '../compile';
+import { compile, compileInSlices } from '../compile';
 import type { Bottleneck } from '../diagnosis';
 import { lengthOf, type Lesson, type SchoolData } from '../entities';
 import { addLessons, type Block, createState, restore, snapshotOf, type State } from '../state';
-import { finish, type Work } from '../work';
+import { eachInSlices, finish, type Work } from '../work';
 import type { Draft, GenerationOptions, GenerationProgress } from './generation';
 import { lossOf, placedHours } from './loss';
 import { runPasses } from './passes';
@@ -45,12 +45,10 @@ function* toDraft(run: PinnedRun, state: State, isComplete: boolean): Work<Draft
   const manual = new Set([...run.manual].map(({ number }) => blocks[number]!));
   const held = yield* handOutRooms(state, manual);
   const lessons: Lesson[] = [];
-  for (let i = 0; i < blocks.length; i++) {
-    const block = blocks[i]!;
-    if (block.start !== NONE)
-      addLessons(lessons, school, block, block.start, held[i]!, block.isPinned && manual.has(block));
-    if (i % BLOCKS_A_YIELD === BLOCKS_A_YIELD - 1) yield;
-  }
+  yield* eachInSlices(blocks, BLOCKS_A_YIELD, (block) => {
+    const { start, number, isPinned } = block;
+    if (start >= 0) addLessons(lessons, school, block, start, held[number]!, isPinned && manual.has(block));
+  });
   return { lessons, bottlenecks: isComplete ? [] : findBottlenecks(run) };
 }
 

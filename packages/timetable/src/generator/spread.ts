@@ -1,7 +1,8 @@
 import { NONE } from '../compile';
-import type { Block, Tally } from '../state';
+import { type Block, costOfOneMore, type Tally } from '../state';
 import type { Work } from '../work';
 import { createDescent } from './descent';
+import type { Bias } from './placing/pricing';
 import type { Run } from './run';
 
 /** What a point of bunching weighs against evictions. */
@@ -16,16 +17,8 @@ export function* spread(run: Run, tally: Tally, mostSteps: number): Work<void> {
   const { blocks } = state;
   const { dayOf } = state.school.slots;
 
-  const descent = createDescent(run, tally, ({ kind }, start) => {
-    const topics = tally.topics[kind.bundle.number]!;
-    let added = 0;
-    for (let i = topics.length - 1; i >= 0; i--) {
-      const { lessons, lessonsCost } = topics[i]!;
-      const there = lessons[dayOf[start]!]!;
-      added += lessonsCost[there + 1]! - lessonsCost[there]!;
-    }
-    return BIAS * added;
-  });
+  const bias: Bias = ({ kind }, start) => BIAS * costOfOneMore(tally.topics[kind.bundle.number]!, dayOf[start]!);
+  const descent = createDescent(run, tally, bias);
 
   const hasBetterDay = ({ kind, start }: Block): boolean =>
     tally.topics[kind.bundle.number]!.some(({ lessons, lessonsCost }) => {

@@ -1,37 +1,33 @@
 // Questions about a board's blocks.
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, type Compiled, filled, type Holder, NONE } from '../compile';
+import { type Bundle, filled, type Holder, NONE } from '../compile';
 import type { Cell } from '../entities';
-import { groupByEach } from '../groupBy';
 import type { Board, BoardBlock } from './board';
 import { holdersOfLesson } from './holders';
 
-/** The bundles that may pick each room. */
-const pickersOf = cachedByIdentity(({ bundles }: Compiled) =>
-  groupByEach(bundles, ({ picking }) => picking.flatMap(({ rooms }) => rooms!)),
-);
-
 // An edit looks at few holders, so their lists are made when they are first asked for.
-const indexOf = cachedByIdentity(({ school, blockOf, suspects, busy }: Board) => {
+const indexOf = cachedByIdentity(({ school, blockOf, busy }: Board) => {
   const listsFor = ({ length }: unknown[]): (BoardBlock[] | null)[] => filled(length, null);
   const ofBundle = listsFor(school.bundles);
+  /** By holder: its blocks that hold other than their bundle does, as when they have picked a room. */
+  const unlisted = listsFor(school.holders);
   blockOf.forEach((block, place) => {
-    if (block.bundle && block.lessons[0] === place) (ofBundle[block.bundle.number] ??= []).push(block);
+    const { bundle, held } = block;
+    if (block.lessons[0] !== place) return;
+    if (bundle) (ofBundle[bundle.number] ??= []).push(block);
+    for (let i = held === bundle?.holders ? 0 : held.length; i--;) (unlisted[held[i]!.number] ??= []).push(block);
   });
-  const suspectsOf = groupByEach([...suspects], ({ held }) => held);
-  return { ofBundle, suspectsOf, ofHolder: listsFor(school.holders), ofDay: listsFor(busy) };
+  return { ofBundle, unlisted, ofHolder: listsFor(school.holders), ofDay: listsFor(busy) };
 });
 
 /** In stored order. */
 export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] => {
-  const { ofBundle, suspectsOf, ofHolder } = indexOf(board);
+  const { ofBundle, unlisted, ofHolder } = indexOf(board);
   if ('courses' in owner) return ofBundle[owner.number] ?? [];
-  const gather = (): BoardBlock[] => {
-    const bundles = owner.bundles.concat(owner.type === 'room' ? (pickersOf(board.school).get(owner) ?? []) : []);
-    const near = new Set((suspectsOf.get(owner) ?? []).concat(...bundles.map(({ number }) => ofBundle[number] ?? [])));
-    return [...near].filter(({ held }) => held.includes(owner)).sort((a, b) => a.lessons[0]! - b.lessons[0]!);
-  };
-  return (ofHolder[owner.number] ??= gather());
+  return (ofHolder[owner.number] ??= owner.bundles
+    .flatMap(({ number, holders }) => ofBundle[number]?.filter(({ held }) => held === holders) ?? [])
+    .concat(unlisted[owner.number] ?? [])
+    .sort((a, b) => a.lessons[0]! - b.lessons[0]!));
 };
 
 /** Those of a holder's blocks that take any of a day's `periods`. */

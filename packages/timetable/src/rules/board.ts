@@ -19,7 +19,7 @@ export type BoardBlock = {
 };
 
 /** By `dayRow + day`: the periods of each holder and each topic, and the number of each topic's lessons. */
-export type Masks = { busy: number[]; topicBusy: number[]; topicLessons: number[] };
+type Masks = { busy: number[]; topicBusy: number[]; topicLessons: number[] };
 
 /** Who is where, in any timetable, however broken. */
 export type Board = Masks & {

@@ -1,24 +1,25 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Bundle, compile, type Compiled, filled, type Holder, NONE } from '../compile';
+import { compile, type Compiled, filled, NONE } from '../compile';
 import type { Lesson, SchoolData } from '../entities';
 import { type Board, type BoardBlock, mark, withOwnMasks } from './board';
 import { enterLessons } from './enterLessons';
-import { readAgain, type Readings, readTerms } from './readings';
+import { readAgain, readTerms } from './readings';
 
 /** Past this share of the bundles, it is quicker to start afresh. */
 const MOST_CHANGED = 0.25;
+
+const nothingEntered = (lessons: readonly Lesson[]): Pick<Board, 'lessons' | 'blockOf' | 'crowded' | 'suspects'> => ({
+  lessons,
+  blockOf: new Array(lessons.length),
+  crowded: new Set(),
+  suspects: new Set(),
+});
 
 const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
   const { holders, classes, teachers, topics, kinds, slots } = school;
   const rowsFor = (owners: unknown[]): number[] => filled(owners.length * slots.dayCount, 0);
   const masks = { busy: rowsFor(holders), topicBusy: rowsFor(topics), topicLessons: rowsFor(topics) };
-  const found = {
-    blockOf: new Array<BoardBlock>(lessons.length),
-    used: filled(kinds.length, 0),
-    readings: {} as Readings,
-    crowded: new Set<Holder>(),
-  };
-  const board: Board = { ...masks, ...found, school, lessons, suspects: new Set() };
+  const board = { ...masks, ...nothingEntered(lessons), school, used: filled(kinds.length, 0) } as Board;
   enterLessons(board, [...lessons.keys()]);
   board.readings = readTerms(board, classes.concat(teachers), topics);
   return board;
@@ -30,30 +31,21 @@ const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
   // An edit keeps the lessons' order, so where it adds or removes some, all from the `gap` on have shifted alike.
   const shift = lessons.length - before.length;
   let gap = 0;
-  for (const [gone, added] = [Math.max(0, -shift), Math.max(0, shift)]; before[gap + gone] !== lessons[gap + added];)
-    gap++;
+  while (before[gap + Math.max(0, -shift)] !== lessons[gap + Math.max(0, shift)]) gap++;
   const shifted = (place: number, by: number): number => (place < gap ? place : place + by < gap ? NONE : place + by);
-  const changed = new Set<Bundle | null>();
-  const noteChanges = (own: readonly Lesson[], others: readonly Lesson[], by: number): void =>
-    own.forEach((lesson, place) => {
-      if (lesson !== others[shifted(place, by)])
-        changed.add(school.courseById.get(lesson.requirementId)?.bundle ?? null);
-    });
-  noteChanges(before, lessons, shift);
-  noteChanges(lessons, before, -shift);
+  const gone = before.filter((lesson, place) => lesson !== lessons[shifted(place, shift)]);
+  const come = lessons.filter((lesson, place) => lesson !== before[shifted(place, -shift)]);
+  const changed = new Set(gone.concat(come).map((it) => school.courseById.get(it.requirementId)?.bundle ?? null));
   if (changed.size > MOST_CHANGED * school.bundles.length) return null;
 
-  const blockOf = new Array<BoardBlock>(lessons.length);
-  const board: Board = { ...withOwnMasks(last), lessons, blockOf, used: last.used.slice() };
-  [board.crowded, board.suspects] = [new Set(), new Set()];
+  const board: Board = { ...withOwnMasks(last), ...nothingEntered(lessons), used: last.used.slice() };
+  const { blockOf } = board;
   const touched: BoardBlock[] = [];
   last.blockOf.forEach((block, place) => {
     if (block.lessons[0] !== place) return;
     if (changed.has(block.bundle)) return void touched.push(block);
-    const kept =
-      shift === 0 || Math.max(...block.lessons) < gap
-        ? block
-        : { ...block, lessons: block.lessons.map((each) => shifted(each, shift)) };
+    const stays = shift === 0 || block.lessons[block.lessons.length - 1]! < gap;
+    const kept = stays ? block : { ...block, lessons: block.lessons.map((each) => shifted(each, shift)) };
     for (let i = kept.lessons.length; i--;) blockOf[kept.lessons[i]!] = kept;
     if (last.suspects.has(block)) board.suspects.add(kept);
   });

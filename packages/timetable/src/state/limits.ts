@@ -44,11 +44,7 @@ export const fitsAt = (state: State, block: Block, start: number, held: readonly
     const { open, dayRow } = held[i]!;
     if ((periods & open[day]! & ~busy[dayRow + day]!) !== periods) return false;
   }
-  const limits = limitsOf(school)[block.kind.bundle.number]!;
-  for (let i = 0; i < limits.length; i++) {
-    const each = limits[i]!;
-    const mask = busy[each.holder.dayRow + day]! | periods;
-    if (dayExcess(each, day, mask) > 0 || weekExcess(state, each, day) > 0) return false;
-  }
-  return true;
+  return limitsOf(school)[block.kind.bundle.number]!.every(
+    (each) => dayExcess(each, day, busy[each.holder.dayRow + day]! | periods) + weekExcess(state, each, day) === 0,
+  );
 };

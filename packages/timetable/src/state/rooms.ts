@@ -29,10 +29,7 @@ export const holdersAt = (state: State, block: Block, start: number): Holder[] |
 
 /** The room of each of the bundle's courses, for a block that holds `held`. */
 export const roomsOf = ({ kind: { bundle } }: Block, held: readonly Holder[]): (Holder | null)[] =>
-  bundle.courses.map((course) =>
-    course.rooms === null
-      ? null
-      : course.rooms.length === 1
-        ? course.rooms[0]!
-        : held[bundle.holders.length + bundle.picking.indexOf(course)]!,
-  );
+  bundle.courses.map((course) => {
+    const pick = bundle.picking.indexOf(course);
+    return pick < 0 ? (course.rooms?.[0] ?? null) : held[bundle.holders.length + pick]!;
+  });

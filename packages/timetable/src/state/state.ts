@@ -79,11 +79,8 @@ export const blocksOf = ({ blocks, firstBlock }: State, { number, count }: Kind)
   blocks.slice(firstBlock[number], firstBlock[number]! + count);
 
 /** A block of the kind that waits, if there is one. */
-export const waitingBlock = ({ blocks, firstBlock }: State, kind: Kind): Block | null => {
-  const first = firstBlock[kind.number]!;
-  for (let i = first; i < first + kind.count; i++) if (blocks[i]!.start === NONE) return blocks[i]!;
-  return null;
-};
+export const waitingBlock = (state: State, kind: Kind): Block | null =>
+  blocksOf(state, kind).find(({ start }) => start === NONE) ?? null;
 
 /** The last block of a holder's day. */
 export const lastBlockOf = ({ school, grid, busy }: State, { dayRow, slotRow }: Holder, day: number): Block | null =>
@@ -117,16 +114,10 @@ export const blocksInTheWay = (
 /** Where every block stands. */
 export type Snapshot = { starts: number[]; held: Holder[][] };
 
-export const snapshotOf = ({ blocks }: State): Snapshot => {
-  const starts = filled(blocks.length, NONE);
-  const held = filled<Holder[]>(blocks.length, []);
-  for (let i = 0; i < blocks.length; i++) {
-    const block = blocks[i]!;
-    starts[i] = block.start;
-    held[i] = block.held;
-  }
-  return { starts, held };
-};
+export const snapshotOf = ({ blocks }: State): Snapshot => ({
+  starts: blocks.map(({ start }) => start),
+  held: blocks.map(({ held }) => held),
+});
 
 export const restore = ({ blocks }: State, { starts, held }: Snapshot, { put, lift }: Mover): void => {
   const strayed = blocks.filter((block, i) => block.start !== starts[i] || block.held !== held[i]);

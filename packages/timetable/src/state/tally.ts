@@ -1,8 +1,8 @@
 import { filled, NONE, UP_TO_LAST } from '../compile';
 import { DAYS_A_WEEK } from '../entities';
 import { createTabulator, type Table, TERMS, type Weights } from '../terms';
-import type { Work } from '../work';
-import type { Block, Mover, State } from './state';
+import { eachInSlices, type Work } from '../work';
+import { type Block, type Mover, periodsAt, type State } from './state';
 
 const WHOLE_WEEK = (1 << DAYS_A_WEEK) - 1;
 const OWNERS_A_YIELD = 50;
@@ -32,6 +32,13 @@ export type Tally = Mover & {
   /** By bundle, in the order of its classes. */
   topics: TopicTally[][];
 };
+
+/** What one more lesson on this day would add to the cost of these topics' numbers of lessons. */
+export const costOfOneMore = (topics: TopicTally[], day: number): number =>
+  topics.reduce(
+    (cost, { lessons, lessonsCost }) => cost + lessonsCost[lessons[day]! + 1]! - lessonsCost[lessons[day]!]!,
+    0,
+  );
 
 type Tables = Pick<Tally, 'cost' | 'dayCost' | 'weeks' | 'topics'>;
 
@@ -65,15 +72,13 @@ function* tabulate({ school }: State, weights: Weights): Work<Tables> {
   const topicLessons = createTabulator(TERMS.topicLessons, weights);
   const topicWeek = createTabulator(TERMS.topicWeek, weights);
   const tallies: TopicTally[] = [];
-  for (const topic of school.topics) {
-    if (topic.number % OWNERS_A_YIELD === 0) yield;
+  yield* eachInSlices(school.topics, OWNERS_A_YIELD, (topic) => {
     const dayCost = topicDay(topic)(wholeDay, wholeDay);
     const lessonsCost = topicLessons(topic)(UP_TO_LAST[width]!, wholeDay);
     const weekCost = topicWeek(topic)(WHOLE_WEEK, 0);
     tallies.push({ days: 0, weekCost, busy: filled(dayCount, 0), lessons: filled(dayCount, 0), dayCost, lessonsCost });
     tables.cost += topic.openDays * (dayCost[0]! + lessonsCost[0]!) + weekCost[0]!;
-  }
-  yield;
+  });
   tables.topics = school.bundles.map(({ topics }) => topics.map(({ number }) => tallies[number]!));
   return tables;
 }
@@ -138,14 +143,12 @@ export function* createTally(state: State, prices: Prices): Work<Tally> {
 
   // The state is left whole while this yields, so the blocks are counted into masks of their own.
   const counted = filled(busy.length, 0);
-  for (const block of blocks) {
-    if (block.number % BLOCKS_A_YIELD === 0) yield;
-    const { start, length, kind } = block;
+  yield* eachInSlices(blocks, BLOCKS_A_YIELD, (block) => {
+    const { start, kind } = block;
     tally.cost += waitingCost[kind.number]!;
-    if (start === NONE) continue;
+    if (start === NONE) return;
     count(block, start, 1, counted);
-    for (const { dayRow } of kind.bundle.holders)
-      counted[dayRow + dayOf[start]!]! |= ((1 << length) - 1) * bitOf[start]!;
-  }
+    for (const { dayRow } of kind.bundle.holders) counted[dayRow + dayOf[start]!]! |= periodsAt(state, block, start);
+  });
   return tally;
 }

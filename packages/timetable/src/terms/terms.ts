@@ -147,12 +147,5 @@ export const LIMITS: typeof TERMS = {
 /** A term as it holds for one owner. */
 export type Applied<Owner> = { term: Term<Owner>; norm: number };
 
-export const applying = <Owner>(terms: readonly Term<Owner>[], owner: Owner): Applied<Owner>[] => {
-  const applied: Applied<Owner>[] = [];
-  for (let i = 0; i < terms.length; i++) {
-    const term = terms[i]!;
-    const norm = term.normOf(owner);
-    if (norm !== null) applied.push({ term, norm });
-  }
-  return applied;
-};
+export const applying = <Owner>(terms: readonly Term<Owner>[], owner: Owner): Applied<Owner>[] =>
+  terms.map((term) => ({ term, norm: term.normOf(owner) })).filter((it): it is Applied<Owner> => it.norm !== null);

@@ -1,9 +1,9 @@
 // A home is a time at which a lesson stood before the repair. Blocks of a kind are interchangeable, so a block is at
 // home in any of its kind's.
-import { type Compiled, filled, type Holder, type Kind, NONE, slotAt } from '../../compile';
+import { type Compiled, filled, hasSlot, type Holder, type Kind, NONE, slotAt } from '../../compile';
 import { lengthOf, type Lesson } from '../../entities';
 import { type Block, createState, fitsAt, heldBy, holdersAt, type Mover, type State, waitingBlock } from '../../state';
-import type { Work } from '../../work';
+import { eachInSlices, type Work } from '../../work';
 
 const LESSONS_A_YIELD = 250;
 
@@ -20,30 +20,25 @@ export type Home = {
 /** By kind. */
 export type Homes = Home[][];
 
-export const homeAt = (homes: Homes, { kind }: Block, start: number): Home | undefined => {
-  const own = homes[kind.number]!;
-  for (let i = own.length - 1; i >= 0; i--) if (own[i]!.start === start) return own[i];
-  return undefined;
-};
+export const homeAt = (homes: Homes, { kind }: Block, start: number): Home | undefined =>
+  homes[kind.number]!.find((home) => home.start === start);
 
 /** Whether a block at home has the rooms that it had, where it can. */
 export const isAsItWas = (block: Block, { held }: Home): boolean =>
   held === block.held || held === null || held.every((holder, i) => holder === block.held[i]);
 
 export function* findHomes(school: Compiled, lessons: readonly Lesson[]): Work<Homes> {
-  const { dayOf, bitOf } = school.slots;
   const lessonAt = (place: number): Lesson => lessons[place]!;
   const homes = school.kinds.map((): Home[] => []);
-  for (let place = 0; place < lessons.length; place++) {
-    if (place % LESSONS_A_YIELD === 0) yield;
+  yield* eachInSlices([...lessons.keys()], LESSONS_A_YIELD, (place) => {
     const lesson = lessons[place]!;
     const course = school.courseById.get(lesson.requirementId);
     const start = slotAt(school.slots, lesson);
-    if (!course || start === NONE) continue;
+    if (!course || start === NONE) return;
     const { bundle } = course;
     const part = bundle.courses.indexOf(course);
     for (const kind of bundle.kinds) {
-      if (kind.length !== lengthOf(lesson) || (kind.starts[dayOf[start]!]! & bitOf[start]!) === 0) continue;
+      if (kind.length !== lengthOf(lesson) || !hasSlot(school.slots, kind.starts, start)) continue;
       const own = homes[kind.number]!;
       let home = own.find((other) => other.start === start);
       if (!home)
@@ -52,7 +47,7 @@ export function* findHomes(school: Compiled, lessons: readonly Lesson[]): Work<H
       home.isManual ||= lesson.manual;
       if (!home.places.includes(NONE)) home.held = heldBy(school, bundle, home.places.map(lessonAt));
     }
-  }
+  });
   return homes;
 }
 
@@ -70,13 +65,9 @@ export function* settle(school: Compiled, homes: Homes): Work<State> {
   const state = createState(school);
   const byRight: Home[][] = [[], [], [], []];
   for (const own of homes) for (const home of own) byRight[(home.isManual ? 0 : 2) + (home.held ? 0 : 1)]!.push(home);
-  let settled = 0;
-  for (const rank of byRight) {
-    for (const home of rank) {
-      if (settled++ % LESSONS_A_YIELD === 0) yield;
-      const block = waitingBlock(state, home.kind);
-      if (block && moveIn(state, state, block, home)) block.isPinned = home.isManual;
-    }
-  }
+  yield* eachInSlices(byRight.flat(), LESSONS_A_YIELD, (home) => {
+    const block = waitingBlock(state, home.kind);
+    if (block && moveIn(state, state, block, home)) block.isPinned = home.isManual;
+  });
   return state;
 }

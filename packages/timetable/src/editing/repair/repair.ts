@@ -6,7 +6,7 @@ import { attemptBestScore, provedLoss } from '../../generator/passes';
 import { pinUnmovable } from '../../generator/pinning';
 import { createRun, type Run } from '../../generator/run';
 import { addLessons, restore, snapshotOf, type State } from '../../state';
-import type { Work } from '../../work';
+import { eachInSlices, type Work } from '../../work';
 import { applyMoves, type Move, movesTo } from '../moves';
 import { findHomes, homeAt, type Homes, isAsItWas, settle } from './homes';
 import { mend } from './mend';
@@ -38,9 +38,8 @@ function* tryForHigherScore(run: Run, homes: Homes): Work<void> {
 function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly Lesson[]): Work<Move[]> {
   const stays = filled(lessons.length, false);
   const arriving: Lesson[] = [];
-  for (const block of blocks) {
-    if (block.number % BLOCKS_A_YIELD === 0) yield;
-    if (block.start === NONE) continue;
+  yield* eachInSlices(blocks, BLOCKS_A_YIELD, (block) => {
+    if (block.start === NONE) return;
     const home = homeAt(homes, block, block.start);
     const isIntact = home?.held && isAsItWas(block, home);
     addLessons([], school, block, block.start, block.held, home?.isManual ?? false).forEach((lesson, part) => {
@@ -49,8 +48,7 @@ function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly L
       if (before?.classId === lesson.classId && before.teacherId === lesson.teacherId) stays[place] = true;
       else arriving.push(lesson);
     });
-  }
-  yield;
+  });
   const leaving = [...lessons.keys()].filter((place) => !stays[place]);
   return movesTo(lessons, leaving, arriving);
 }

@@ -3,7 +3,7 @@ import type { Bias } from '../../generator/placing/pricing';
 import { comfortPrices } from '../../generator/prices';
 import type { Run } from '../../generator/run';
 import { type Block, createTally, periodsAt, type State, type Tally } from '../../state';
-import type { Work } from '../../work';
+import { eachInSlices, type Work } from '../../work';
 import { homeAt, type Homes, isAsItWas } from './homes';
 
 /** In points of discomfort: what moving one more lesson, or changing one more room, must save to be worth it. */
@@ -21,10 +21,7 @@ export function* tallyUpheaval(state: State, homes: Homes): Work<{ tally: Tally;
   };
 
   const unsettled = new Set<Block>();
-  for (const block of state.blocks) {
-    if (block.number % BLOCKS_A_YIELD === 0) yield;
-    if (!block.isPinned && upheavalOf(block) > 0) unsettled.add(block);
-  }
+  yield* eachInSlices(state.blocks, BLOCKS_A_YIELD, (it) => !it.isPinned && upheavalOf(it) > 0 && unsettled.add(it));
 
   let added = 0;
   const tally: Tally = {

@@ -1,7 +1,7 @@
-import { COUNT, FIRST, freeBetween, type Holder, LAST, NONE } from '../../compile';
+import { COUNT, earliest, FIRST, freeBetween, type Holder, LAST, NONE } from '../../compile';
 import type { Random } from '../../random';
 import { type Block, isOpenStart, type State, type Tally } from '../../state';
-import { type Effort, STEPS } from './effort';
+import { type Effort, STEPS } from '../effort';
 import { createForcing } from './forcing';
 import { createSwaps } from './swaps';
 
@@ -33,10 +33,7 @@ export const createAims = (state: State, tally: Tally, tolerance: Tolerance, eff
   const trySwap = createSwaps(state, tally, effort);
   const tryForcing = createForcing(state, tally, effort, tolerance.eviction, random);
 
-  const anyOf = (mask: number): number => {
-    for (let skip = random(COUNT[mask]!); skip > 0; skip--) mask &= mask - 1;
-    return FIRST[mask]!;
-  };
+  const anyOf = (mask: number): number => LAST[earliest(mask, 1 + random(COUNT[mask]!))]!;
 
   const tryMove = (block: Block, slot: number, odds = FORCING_ODDS.aimed): boolean => {
     const to = block.length === 1 ? slot : slot - random(block.length);

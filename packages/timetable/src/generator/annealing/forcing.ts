@@ -1,8 +1,7 @@
 import { filled, type Holder, NONE } from '../../compile';
 import type { Random } from '../../random';
-import { type Block, createTrail, holdersAt, type State, type Tally } from '../../state';
-import { effortOf } from '../effort';
-import { type Effort, STEPS } from './effort';
+import { type Block, blocksInTheWay, costOfOneMore, createTrail, holdersAt, type State, type Tally } from '../../state';
+import { type Effort, effortOf, STEPS } from '../effort';
 
 /** The most that a start can gain over the bunching of its day, at a guess. */
 const DAY_SLACK = 4;
@@ -31,26 +30,21 @@ export const createForcing = (
   const homeless: Block[] = [];
   let stamp = 0;
 
-  const clear = (holders: Holder[], start: number, length: number): boolean => {
-    for (let h = 0; h < holders.length; h++) {
-      for (let cell = holders[h]!.slotRow + start, end = cell + length; cell < end; cell++) {
-        const other = grid[cell]!;
-        if (other === null) continue;
-        if (other.isPinned) return false;
-        trail.lift(other);
-        homeless.push(other);
-      }
-    }
+  const clear = (block: Block, start: number, holders: Holder[]): boolean => {
+    const others = blocksInTheWay(state, block, start, holders);
+    if (others.some(({ isPinned }) => isPinned)) return false;
+    others.forEach(trail.lift);
+    homeless.push(...others);
     return true;
   };
 
   const force = (block: Block, start: number): boolean => {
     const { holders, picking } = block.kind.bundle;
-    if (!clear(holders, start, block.length)) return false;
+    if (!clear(block, start, holders)) return false;
     let held = picking.length === 0 ? holders : holdersAt(state, block, start);
     if (held === null) {
       const anyRooms = picking.map(({ rooms }) => rooms![random(rooms!.length)]!);
-      held = clear(anyRooms, start, block.length) ? holdersAt(state, block, start) : null;
+      held = clear(block, start, anyRooms) ? holdersAt(state, block, start) : null;
     }
     if (held === null) return false;
     trail.put(block, start, held);
@@ -69,11 +63,7 @@ export const createForcing = (
     let bestPrice = Infinity;
     for (let left = dayCount, day = random(dayCount); left > 0; left--) {
       if (++day === dayCount) day = 0;
-      let dayPrice = 0;
-      for (let t = 0; t < own.length; t++) {
-        const { lessons, lessonsCost } = own[t]!;
-        dayPrice += lessonsCost[lessons[day]! + 1]! - lessonsCost[lessons[day]!]!;
-      }
+      const dayPrice = costOfOneMore(own, day);
       if (dayPrice - DAY_SLACK >= bestPrice) continue;
       next: for (
         let starts = kind.starts[day]!, start = day * width, periods = run;

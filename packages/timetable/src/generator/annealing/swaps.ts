@@ -1,7 +1,6 @@
 import { filled, type Holder, NONE } from '../../compile';
 import { type Block, fitsAt, holdersAt, type State, type Tally } from '../../state';
-import { effortOf } from '../effort';
-import { type Effort, STEPS } from './effort';
+import { type Effort, effortOf, STEPS } from '../effort';
 
 /**
  * Makes the swap if it adds no more than `allowance` to the cost, and gives whether it did. Within a day, or if

@@ -33,7 +33,6 @@ export const createEjection = (
   const { school, grid, busy, put, lift } = state;
   const { count, width, dayOf } = school.slots;
   const limits = limitsOf(school);
-  const ragged = school.classes.map(isRagged);
   const pressure = createPressure(state);
   const { weight, strain, cellWeight, historyOf, noteEviction, notePlacing, noteWait } = pressure;
   const victims = createVictims(state, weight, random);
@@ -88,7 +87,7 @@ export const createEjection = (
     notePlacing(block, waiting.length > waited);
     for (let i = 0; i < classCount; i++) {
       const holder = holders[i]!;
-      while (ragged[holder.number] && block.start !== NONE && slackOf(state, holder) < 0) {
+      while (isRagged(holder) && block.start !== NONE && slackOf(state, holder) < 0) {
         evict(victims.cheapestLast(holder, dayOf[start]!) ?? block, holder);
       }
     }
@@ -116,7 +115,7 @@ export const createEjection = (
     if (best !== null) {
       lift(best);
       force(best, slot);
-    } else if (ragged[holder.number]) clear(holder, slot, width - (slot % width));
+    } else if (isRagged(holder)) clear(holder, slot, width - (slot % width));
   };
 
   const place = (block: Block): void => {

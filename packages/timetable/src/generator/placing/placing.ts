@@ -1,6 +1,6 @@
 import { NONE } from '../../compile';
 import type { Block } from '../../state';
-import type { Work } from '../../work';
+import { eachInSlices, type Work } from '../../work';
 import type { Run } from '../run';
 import { createEjection } from './ejection';
 import { createFirstFit } from './firstFit';
@@ -29,16 +29,12 @@ export function* placeBlocks(
   const waiting: Block[] = [];
   const { order, constrained } = rankKinds(school, random);
   const fit = createFirstFit(state, waiting, random);
-  for (let i = 0; i < order.length; i++) {
-    if (i % KINDS_A_YIELD === 0 || i === constrained) {
-      onPass(i === 0 || i < constrained ? 1 : 2);
-      yield;
-    }
-    fit(order[i]!);
-  }
+  onPass(1);
+  yield;
+  yield* eachInSlices(order.slice(0, constrained), KINDS_A_YIELD, fit);
   onPass(2);
+  yield* eachInSlices(order.slice(constrained), KINDS_A_YIELD, fit);
   if (waiting.length > 0) {
-    yield;
     const ejection = createEjection(state, waiting, evictions, random, bias);
     const refill = suitsRefilling(school) ? createRefill(state, waiting, random) : null;
     for (let steps = 0; waiting.length > 0; steps += STEPS_A_YIELD) {

@@ -1,6 +1,6 @@
 // A class's reach is its open periods up to each day's last lesson. While that is within its hours, it has no more gaps
 // than periods that wait, and so none once all are placed.
-import { COUNT, freeBeforeLast, type Holder, UP_TO_LAST } from '../../compile';
+import { COUNT, earliest, freeBeforeLast, type Holder, UP_TO_LAST } from '../../compile';
 import type { Random } from '../../random';
 import { lastBlockOf, type State } from '../../state';
 
@@ -11,10 +11,8 @@ const FEW_HOURS = 0.8;
 export const isRagged = ({ gapsAllowed, hours, capacity }: Holder): boolean => !gapsAllowed && hours < capacity;
 
 /** The class's hours less its reach. */
-export const slackOf = ({ busy }: State, { dayRow, open, hours }: Holder): number => {
-  for (let day = open.length; day--;) hours -= COUNT[UP_TO_LAST[busy[dayRow + day]!]! & open[day]!]!;
-  return hours;
-};
+export const slackOf = ({ busy }: State, { dayRow, open, hours }: Holder): number =>
+  open.reduce((left, mask, day) => left - COUNT[UP_TO_LAST[busy[dayRow + day]!]! & mask]!, hours);
 
 /** Lifts last blocks, those behind gaps first, until no class reaches too far. Gives false if pinned blocks prevent that. */
 export const pullBackReach = (state: State): boolean => {
@@ -50,9 +48,10 @@ export const createShaper = (state: State, shapes: number[], random: Random): ((
     for (let left = slackOf(state, schoolClass), first = random(dayCount); left > 0; level++) {
       for (let turn = 0; turn < dayCount && left > 0; turn++) {
         const day = (first + turn) % dayCount;
-        let beyond = open[day]! & ~shapes[dayRow + day]!;
-        for (let room = level - COUNT[open[day]! ^ beyond]!; room-- > 0 && beyond && left; left--) beyond &= beyond - 1;
-        shapes[dayRow + day] = open[day]! ^ beyond;
+        const shape = shapes[dayRow + day]!;
+        const added = earliest(open[day]! & ~shape, Math.min(left, level - COUNT[shape]!));
+        shapes[dayRow + day] = shape | added;
+        left -= COUNT[added]!;
       }
     }
   };

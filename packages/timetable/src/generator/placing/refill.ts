@@ -1,4 +1,4 @@
-import { type Compiled, filled, type Kind, NONE } from '../../compile';
+import { type Compiled, filled, hasSlot, type Kind, NONE } from '../../compile';
 import { type Random, shuffle } from '../../random';
 import { type Block, limitsOf, type State, waitingBlock } from '../../state';
 
@@ -48,7 +48,7 @@ export const createRefill = (state: State, waiting: Block[], random: Random): ((
     for (const { kind } of waiting) {
       const { slotRow, open } = kind.bundle.holders[0]!;
       for (let slot = 0; slot < count; slot++) {
-        if (grid[slotRow + slot] === null && open[dayOf[slot]!]! & bitOf[slot]!) slots.add(slot);
+        if (grid[slotRow + slot] === null && hasSlot(school.slots, open, slot)) slots.add(slot);
       }
     }
     while (slots.size < Math.min(SLOTS_REFILLED, count)) slots.add(random(count));
@@ -70,7 +70,7 @@ export const createRefill = (state: State, waiting: Block[], random: Random): ((
       for (const { number, slotRow, open } of classes) {
         const before = grid[slotRow + slot]!;
         if (before?.isPinned) taken |= staffOf[before.kind.number]!;
-        if (before?.isPinned || (open[dayOf[slot]!]! & bitOf[slot]!) === 0) continue;
+        if (before?.isPinned || !hasSlot(school.slots, open, slot)) continue;
         vacancies.push({ slot, choices: choicesOf[number]!, taken: NONE, before, chosen: null });
         if (before !== null) release(before);
       }

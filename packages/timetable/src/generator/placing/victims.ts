@@ -34,38 +34,28 @@ export const createVictims = (state: State, weight: number[], random: Random): V
     return price;
   };
 
+  /** It starts anywhere among the `count`, so that ties fall evenly. */
+  const cheapestOf = (count: number, blockAt: (index: number) => Block | null): Block | null => {
+    let best: Block | null = null;
+    let price = NEVER;
+    for (let left = count, index = random(count); left--;) {
+      const block = blockAt(++index % count);
+      if (block === null || weight[block.number]! >= price) continue;
+      best = block;
+      price = weight[block.number]!;
+    }
+    victims.price = price;
+    return best;
+  };
+
   const victims: Victims = {
     price: 0,
     paidAt,
     mark: 0,
 
-    cheapestOfDay: ({ slotRow }, day) => {
-      let best: Block | null = null;
-      let price = NEVER;
-      for (let left = width, period = random(width), row = slotRow + day * width; left > 0; left--) {
-        if (++period === width) period = 0;
-        const other = grid[row + period]!;
-        if (other === null || weight[other.number]! >= price) continue;
-        best = other;
-        price = weight[other.number]!;
-      }
-      victims.price = price;
-      return best;
-    },
-
-    cheapestLast: (holder, spared) => {
-      let best: Block | null = null;
-      let price = NEVER;
-      for (let left = dayCount, day = random(dayCount); left > 0; left--) {
-        if (++day === dayCount) day = 0;
-        const last = day === spared ? null : lastBlockOf(state, holder, day);
-        if (last === null || weight[last.number]! >= price) continue;
-        best = last;
-        price = weight[last.number]!;
-      }
-      victims.price = price;
-      return best;
-    },
+    cheapestOfDay: ({ slotRow }, day) => cheapestOf(width, (period) => grid[slotRow + day * width + period]!),
+    cheapestLast: (holder, spared) =>
+      cheapestOf(dayCount, (day) => (day === spared ? null : lastBlockOf(state, holder, day))),
 
     lightestDay: (holder) => {
       let best = NONE;
