@@ -22,9 +22,6 @@ const linesOf = ({ parts, isAlert }: GridBlock): string[] => {
   return [`${isAlert ? '! ' : ''}${title}`, others ?? detail ?? ''].filter(Boolean);
 };
 
-const paddingFor = (lines: number, fontSize: number, height: number): number =>
-  (height - lines * fontSize * LINE_HEIGHT) / 2;
-
 type Props = { blocks: Laned<GridBlock>[]; name: string; day: number; layout: SchoolLayout };
 
 /** Hundreds of lessons are in sight at once, so each is a single text, which is its own ground. */
@@ -47,16 +44,15 @@ const Texts = ({ blocks, name, day, layout }: Props): ReactElement => {
     const style: BareStyle = { width: box.width - 1, backgroundColor: ground, color: ink };
     if (marginLeft !== 0) style.marginLeft = marginLeft;
     if (block.isAlert) Object.assign(style, { borderWidth, borderColor: theme.line.alert });
-    if (block.isAlert || lines.length < 2) {
-      const height = ROW_HEIGHT / lanes - 1;
-      const paddingTop = Math.max(0, paddingFor(lines.length, fontSize, height) - borderWidth);
-      Object.assign(style, { height, paddingTop, marginTop: lane * (height + 1) });
-    }
+    const height = ROW_HEIGHT / lanes - 1;
+    if (lanes > 1) Object.assign(style, { height, marginTop: lane * (height + 1) });
     return (
       <BareText
         key={i}
         label={`${name}, ${placeOf(language, block)} ${block.description}`}
-        lines={2}
+        lines={lanes > 1 ? 1 : 2}
+        headroom={Math.max(0, (height - lines.length * fontSize * LINE_HEIGHT) / 2 - borderWidth)}
+        // A line that was misjudged wraps, and there is room for it.
         isWhole={lanes === 1}
         kind={styles[fontSize]}
         style={style}
@@ -75,12 +71,10 @@ const Texts = ({ blocks, name, day, layout }: Props): ReactElement => {
 /** One day of one row. Compared by value, so an edit redraws only the strips whose lessons it changes. */
 export const Strip = memo(Texts, isEqual);
 
-/** The usual patch, which has two lines. */
 const patchIn = (fontSize: number): TextStyle => ({
   flexShrink: 0,
   height: ROW_HEIGHT - 1,
   marginRight: 1,
-  paddingTop: paddingFor(2, fontSize, ROW_HEIGHT - 1),
   fontSize,
   lineHeight: fontSize * LINE_HEIGHT,
   textAlign: 'center',

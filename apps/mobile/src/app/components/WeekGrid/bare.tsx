@@ -13,8 +13,13 @@ export const BareView = ({ kind, style, label, isHidden, children }: BareViewPro
   </View>
 );
 
-export const BareText = ({ kind, style, label, lines, children }: BareTextProps): ReactElement => (
-  <Text {...named(label)} allowFontScaling={false} numberOfLines={lines} style={[kind, style]}>
+export const BareText = ({ kind, style, label, lines, headroom, children }: BareTextProps): ReactElement => (
+  <Text
+    {...named(label)}
+    allowFontScaling={false}
+    numberOfLines={lines}
+    style={[kind, style, !!headroom && { paddingTop: headroom }]}
+  >
     {children}
   </Text>
 );

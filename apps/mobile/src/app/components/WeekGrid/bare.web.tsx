@@ -9,7 +9,7 @@ import { LINE_HEIGHT } from './fitTexts';
 
 const BOX = { boxSizing: 'border-box', margin: 0, padding: 0, border: '0 solid', background: 'none' };
 const VIEW = { ...BOX, display: 'flex', flexDirection: 'column' };
-const TEXT = { ...BOX, font: '14px System', whiteSpace: 'pre-wrap', wordWrap: 'break-word' };
+const TEXT = { ...BOX, font: '14px System', whiteSpace: 'pre-wrap', wordWrap: 'break-word', alignContent: 'center' };
 const CUT = { overflow: 'clip', textOverflow: 'ellipsis' };
 
 /** A raw style is one class, where any other is a class for each of its entries. */
@@ -22,7 +22,6 @@ const base = StyleSheet.create({
     font: `500 14px/${LINE_HEIGHT} System`,
     position: 'absolute',
     padding: '0 1px',
-    alignContent: 'center',
     textAlign: 'center',
   },
   sealed: { contain: 'strict' },

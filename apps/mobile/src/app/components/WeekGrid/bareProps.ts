@@ -28,7 +28,11 @@ export type BareViewProps = BareProps & {
 /** A text ends in an ellipsis after `lines`. One that `isWhole` by then is spared that in a browser, where it is slow. */
 export type Clamp = { lines?: number; isWhole?: boolean };
 
-export type BareTextProps = BareProps & Clamp;
+export type BareTextProps = BareProps &
+  Clamp & {
+    /** The room above a text in a taller box. A browser centres it by itself, however many lines it takes. */
+    headroom?: number;
+  };
 
 export type BareButtonProps = BareProps & { onPress: () => void };
 

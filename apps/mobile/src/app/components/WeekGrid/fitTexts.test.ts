@@ -15,6 +15,11 @@ describe('on screen', () => {
     expect(fit('Pure Mathematics today')).toEqual([{ size: 8.5, lines: 2, isWhole: false }]);
   });
 
+  it('counts on a text being whole only where a wider font would leave it so', () => {
+    const [tight, roomy] = [64, 80].map((width) => fitTexts(sized('Geography'), { width, height: 32 }, 8.5)[0]);
+    expect([tight.isWhole, roomy.isWhole]).toEqual([false, true]);
+  });
+
   it('wraps words and Chinese characters', () => {
     expect(fit('Physical Education')[0].lines).toBeGreaterThan(1);
     expect(fit('道德与法治教育')[0].lines).toBeGreaterThan(1);
