@@ -1,6 +1,6 @@
 import { FREE_ENTITLEMENT, handOverUrls } from '@school-timetable/api';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Modal } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions, Modal } from 'react-native';
 
 import { Root } from './main';
 
@@ -101,9 +101,21 @@ it('runs from sign-in to a first class on React Native, and opens there again wi
   expect(await find('heading', '7A')).toBeOnTheScreen();
   app.unmount();
 
+  // So far it was a tablet, whose menu stays open.
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
   render(<Root />);
   expect(await find('button', 'Classes: 1')).toBeOnTheScreen();
   expect(await screen.findByText('Offline – changes will sync', {}, SLOW)).toBeOnTheScreen();
+
+  await press('Menu');
+  // The drawer shows itself by an animation, which Jest does not run.
+  const section = within(screen.UNSAFE_getByProps({ role: 'menu' })).getByText('Manage data', {
+    includeHiddenElements: true,
+  });
+  await act(async () => fireEvent.press(section));
+  expect(await find('heading', 'Manage data')).toBeOnTheScreen();
+  expect(await find('button', 'Edit 7A')).toBeOnTheScreen();
 });
 
 it.each(['closed', 'running'])('signs in by a link that finds the app %s', async (state) => {

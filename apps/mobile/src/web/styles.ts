@@ -33,7 +33,15 @@ const create = ((sheet: Record<string, object>) => {
   return new Proxy(sheet, { get });
 }) as typeof FullStyleSheet.create;
 
-setTimeout(() => waiting.forEach(declare), OPENED_AFTER_MS);
+/** One at a time, so that no tap waits for them. */
+const declareWaiting = (): void => {
+  const [sheet] = waiting;
+  if (!sheet) return;
+  declare(sheet);
+  setTimeout(declareWaiting);
+};
+
+setTimeout(declareWaiting, OPENED_AFTER_MS);
 
 export const StyleSheet = { ...FullStyleSheet, create };
 

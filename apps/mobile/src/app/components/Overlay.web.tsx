@@ -39,12 +39,12 @@ const holdFocus = (id: string, dialog: HTMLElement): (() => void) => {
   return () => held.abort();
 };
 
-/** Waits until a dialog below is uncovered. One that has opened meanwhile keeps the focus. */
-const giveFocusBack = (opener: HTMLElement | null): void =>
-  void requestAnimationFrame(() => {
-    const holder = document.activeElement?.closest('[aria-modal]');
-    if (!holder || holder.contains(opener)) opener?.focus({ preventScroll: true });
-  });
+/** Unless something else has taken it. A dialog below takes it only to keep it in. */
+const giveFocusBack = (opener: HTMLElement | null): void => {
+  const holder = document.activeElement;
+  if (holder === document.body || holder?.closest('[aria-modal]')?.contains(opener))
+    opener?.focus({ preventScroll: true });
+};
 
 export const Overlay = ({ label, place, onDismiss, children }: Omit<Layer, 'id'>): ReactElement => {
   const id = useId();
@@ -56,7 +56,7 @@ export const Overlay = ({ label, place, onDismiss, children }: Omit<Layer, 'id'>
   const isCovered = useOverlays(({ layers }) => layers.slice(0, -1).some((layer) => layer.id === id));
 
   useEffect(() => (isCovered ? undefined : holdFocus(id, dialog.current!)), [id, isCovered]);
-  useEffect(() => () => giveFocusBack(opener), [opener]);
+  useEffect(() => () => void requestAnimationFrame(() => setTimeout(giveFocusBack, 0, opener)), [opener]);
 
   return createPortal(
     <div
