@@ -62,7 +62,7 @@ const Texts = ({ blocks, name, day, layout }: Props): ReactElement => {
     );
   });
   return (
-    <BareView isSealed kind={styles.strip} style={{ left: x, width }}>
+    <BareView kind={styles.strip} style={{ left: x, width }}>
       {patches}
     </BareView>
   );
@@ -82,7 +82,8 @@ const patchIn = (fontSize: number): TextStyle => ({
 });
 
 const styles = StyleSheet.create({
-  strip: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT },
+  // With a `zIndex`, a browser keeps what it has painted of one day when the next is drawn.
+  strip: { position: 'absolute', zIndex: 0, flexDirection: 'row', height: ROW_HEIGHT },
   10: patchIn(10),
   11: patchIn(11),
   13: patchIn(13),
