@@ -46,7 +46,6 @@ const SCALE = { line: 1, text: 1, isPrinted: false };
 /** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
 const SPARE = { rows: 3, points: 120 };
 const NO_SPARE = { rows: 0, points: 0 };
-const STRIPS_A_FRAME = 4;
 const DAYS_A_WEEK = 7;
 
 const range = (from: number, to: number): number[] =>
@@ -109,7 +108,6 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
         isDue: !isWeek || (x + width > from && x < to),
       })),
     ),
-    STRIPS_A_FRAME,
   );
   const dayMasks = new Map<number, number>();
   for (const { row, day } of strips) dayMasks.set(row, (dayMasks.get(row) ?? 0) | (1 << day));
