@@ -17,7 +17,7 @@ import { LinkPrompts } from '../screens/SignInScreen/LinkPrompts';
 import { TeacherScreen } from '../screens/TeacherScreen';
 import { TimetableScreen } from '../screens/TimetableScreen';
 import { VersionsScreen } from '../screens/VersionsScreen';
-import { useOpenSchool, useSession } from '../stores';
+import { useOpenSchoolId, useSession } from '../stores';
 import { InSchool } from './InSchool';
 import { ScreenState } from './ScreenState';
 import { Stack } from './Stack';
@@ -35,7 +35,7 @@ const editingSchool: Layout = ({ children }) => (
 
 export const ScreenStack = (): ReactElement => {
   const accountId = useSession()?.id;
-  const hasOpenSchool = useOpenSchool() !== null;
+  const hasOpenSchool = !!useOpenSchoolId();
   return (
     <Stack.Navigator
       initialRouteName={accountId && hasOpenSchool ? 'Dashboard' : undefined}

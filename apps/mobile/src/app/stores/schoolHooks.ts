@@ -19,6 +19,8 @@ export const useSchools = (): readonly SchoolRecord[] => useAppState((state) => 
 
 export const useOpenSchool = (): SchoolRecord | null => useAppState((state) => schoolOf(openOf(state).copy));
 
+export const useOpenSchoolId = (): string | undefined => useAppState((state) => state.open?.copy.id);
+
 /** The same object until something in it changes. It leaves out requirements that point at a missing record. */
 export const useSchoolData = (): SchoolData => useAppState((state) => openOf(state).data);
 

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { showSection } from '../../navigation/sections';
 import { useLimitGuard } from '../../navigation/useLimitGuard';
 import { SyncedRow } from '../../records/SyncedRow';
-import { useOpenSchool, useSchools, useServices, useSyncStatus } from '../../stores';
+import { useOpenSchoolId, useSchools, useServices, useSyncStatus } from '../../stores';
 import { useTranslation } from '../../translations/useTranslation';
 import { useNewSchool } from './useNewSchool';
 
@@ -24,7 +24,7 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
   const { t } = useTranslation();
   const services = useServices();
   const schools = useSchools();
-  const openId = useOpenSchool()?.id;
+  const openId = useOpenSchoolId();
   const { phase, hasPulled } = useSyncStatus();
   const guard = useLimitGuard('school');
   const opening = useAttempt();

@@ -26,7 +26,7 @@ import { showSection } from '../../navigation/sections';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useLimitGuard } from '../../navigation/useLimitGuard';
 import { SyncNotice } from '../../records/SyncNotice';
-import { useOpenSchool, useSchoolData, useServices, useVersions } from '../../stores';
+import { useIsPainted, useOpenSchoolId, useSchoolData, useServices, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTranslation } from '../../translations/useTranslation';
 import { DuplicateSheet } from './DuplicateSheet';
@@ -43,12 +43,14 @@ const Preview = memo(WeekGrid, isEqual);
 export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement => {
   const { t } = useTranslation();
   const { schools } = useServices();
-  const id = useOpenSchool()?.id ?? '';
+  const id = useOpenSchoolId() ?? '';
   const { school, requirements } = useSchoolData();
   const versions = useVersions();
   const { attempt, busy, error } = useAttempt();
   const guard = useLimitGuard('school');
   const [isDuplicating, setIsDuplicating] = useState(false);
+  // The form answers the tap, and what lies under it follows a frame later.
+  const isPainted = useIsPainted();
   const [opened] = useState(() => ({ school, typed: typedSchoolOf(school) }));
   const form = useCheckedForm<TypedSchool, School>({
     defaultValues: opened.typed,
@@ -114,13 +116,13 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
         <WeekFields {...fields} week={week} hasFoldedFault={FOLDED_FIELDS.some((field) => field in errors)} />
       </View>
       {preview ? (
-        <Preview week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
+        isPainted && <Preview week={preview} rowHeight={PREVIEW_ROW_HEIGHT} />
       ) : (
         <Words tone="muted" centered style={{ minHeight: week.periodsPerDay * PREVIEW_ROW_HEIGHT }}>
           {t('setup.noPreview')}
         </Words>
       )}
-      {requirements.length > 0 && (
+      {isPainted && requirements.length > 0 && (
         <ActionButton
           icon="copy"
           label={t('setup.duplicate')}
