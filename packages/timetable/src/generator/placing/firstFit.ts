@@ -3,8 +3,10 @@ import type { Random } from '../../random';
 import { type Block, fitsAt, holdersAt, limitsOf, type State } from '../../state';
 import { createShaper, isRagged, slackOf } from './reach';
 
-/** By the length of the chain: a block of more holders seldom has so few others in its way. */
-const MOST_HOLDERS = [8, 8, 3];
+/** A block of more holders seldom has only one other in its way. */
+const MOST_HOLDERS = 8;
+/** Displacements tried for one block. Once any waits, ejection has to be set up anyway, and does better. */
+const TRIES = { first: 90, later: 15 };
 
 /** Gives a function that puts a kind's blocks at free starts, a day apart, and sends those that find none to wait. */
 export const createFirstFit = (state: State, waiting: Block[], random: Random): ((kind: Kind) => void) => {
@@ -15,16 +17,23 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
   const shapes = ([] as number[]).concat(...school.holders.map(({ open }) => open));
   const drawShape = createShaper(state, shapes, random);
   school.classes.filter(isRagged).forEach(drawShape);
-  // By kind, as its blocks are interchangeable: the search, plus the links, with which one was last shoved in vain.
-  const triedAt = filled(school.kinds.length, 0);
-  let search = 0;
+  /** By kind, as its blocks are interchangeable: the block for whose sake one was last shoved. */
+  const shovedFor = filled<Block | null>(school.kinds.length, null);
+  let seed: Block;
+  let tries = 0;
   let lastDay = random(dayCount);
 
-  /**
-   * Puts a block at the first start that its holders have free. One that stands is moved there. A `shoved` holder need
-   * not be free, if its block there can go elsewhere, shoving as many others as the chain has `links` left.
-   */
-  const fit = (block: Block, shoved?: Holder, links = 0): boolean => {
+  const putAt = (block: Block, start: number): boolean => {
+    const { holders, picking, number } = block.kind.bundle;
+    const isPlain = !(picking.length || limits[number]!.length);
+    const held = isPlain ? holders : holdersAt(state, block, start);
+    if (held === null || !(isPlain || fitsAt(state, block, start, held))) return false;
+    put(block, start, held);
+    return true;
+  };
+
+  /** Puts a block at the first start that its holders have free, or that all but the `shoved` one have. */
+  const fit = (block: Block, shoved?: Holder): boolean => {
     const { bundle, starts, length } = block.kind;
     const { holders } = bundle;
     for (let left = dayCount, day = lastDay, { length: count } = holders; left--;) {
@@ -40,15 +49,7 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
       for (let later = length; --later;) fits &= free >> later;
       for (; fits; fits &= fits - 1) {
         const start = day * width + FIRST[fits]!;
-        if (shoved) {
-          const other = grid[shoved.slotRow + start]!;
-          if (other === null || other === block || other.isPinned || !shove(other, links - 1, shoved)) continue;
-        }
-        const isPlain = !(shoved || bundle.picking.length || limits[bundle.number]!.length);
-        const held = isPlain ? holders : holdersAt(state, block, start);
-        if (held === null || !(isPlain || fitsAt(state, block, start, held))) continue;
-        if (block.start >= 0) lift(block);
-        put(block, start, held);
+        if (!(shoved ? displace(block, start, shoved) : putAt(block, start))) continue;
         lastDay = day;
         return true;
       }
@@ -56,11 +57,25 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
     return false;
   };
 
-  const shove = (block: Block, links: number, spared?: Holder): boolean => {
-    const { bundle, number } = block.kind;
-    if (triedAt[number]! >= search + links || bundle.holders.length > MOST_HOLDERS[links]!) return false;
-    triedAt[number] = search + links;
-    return links ? bundle.holders.some((holder) => holder !== spared && fit(block, holder, links)) : fit(block);
+  /** Takes the place of the holder's block there, if that finds another, or takes one in turn. */
+  const displace = (block: Block, start: number, holder: Holder): boolean => {
+    const other = grid[holder.slotRow + start]!;
+    if (other === null || other.isPinned || shovedFor[other.kind.number] === seed || tries-- <= 0) return false;
+    const { start: from, held } = other;
+    lift(other);
+    if (fitsAt(state, block, start, block.kind.bundle.holders) && putAt(block, start)) {
+      if (fit(other) || shove(other, holder)) return true;
+      lift(block);
+    }
+    put(other, from, held);
+    return false;
+  };
+
+  const shove = (block: Block, spared?: Holder): boolean => {
+    const { holders, picking } = block.kind.bundle;
+    shovedFor[block.kind.number] = seed;
+    const contested = holders.length > MOST_HOLDERS ? [] : [...holders, ...(picking[0]?.rooms ?? [])];
+    return contested.some((holder) => holder !== spared && tries > 0 && fit(block, holder));
   };
 
   /** Lets the block go as far past its classes' shapes as their hours allow, and then draws those anew. */
@@ -80,8 +95,9 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
     for (let i = firstBlock[number]!, isStuck = false; count--; i++) {
       const block = blocks[i]!;
       if (block.isPinned || block.start >= 0 || (!isStuck && fit(block))) continue;
-      search += MOST_HOLDERS.length;
-      isStuck ||= !stretch(block) && !shove(block, 1) && !shove(block, 2);
+      seed = block;
+      tries = waiting.length > 0 ? TRIES.later : TRIES.first;
+      isStuck ||= !stretch(block) && !shove(block);
       if (isStuck) waiting.push(block);
     }
   };
