@@ -19,9 +19,7 @@ export const lengthOf = ({ length = 1 }: { length?: number | undefined }): numbe
 /** The length of each of a course's lessons, longest first. */
 export const lengthsOf = ({ weeklyHours, longLessons = [] }: Split): number[] => {
   const lengths = longLessons.slice().sort((a, b) => b - a);
-  for (let singles = longLessons.reduce((left, length) => left - length, weeklyHours); singles > 0; singles--) {
-    lengths.push(1);
-  }
+  for (let left = lengths.reduce((hours, long) => hours - long, weeklyHours); left > 0; left--) lengths.push(1);
   return lengths;
 };
 

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { NONE } from '../compile';
 import { weekView } from '../editing';
 import { createRandom } from '../random';
 import { madeUpTimetable } from '../testing';
+import { blocksDuring } from './blocks';
 import { boardOf } from './boardOf';
 import { discomfortCases } from './discomfort';
 import { inspect } from './inspect';
@@ -51,4 +53,11 @@ test('a board that is carried over from the last shows what a new one does', { t
     { seed: 1, numRuns: 40 },
   );
   expect(carried).toBeGreaterThan(100);
+});
+
+test('asking about a day outside the week leaves the other holders’ days as they are', () => {
+  const board = boardOf({ ...data }, complete);
+  const [first, second] = board.school.classes;
+  expect(blocksDuring(board, second, NONE, 0)).toEqual([]);
+  expect(blocksDuring(board, first, board.school.slots.dayCount - 1, 1)).toHaveLength(1);
 });

@@ -5,8 +5,8 @@ import { type Board, type BoardBlock, mark, withOwnMasks } from './board';
 import { enterLessons } from './enterLessons';
 import { readAgain, readTerms } from './readings';
 
-/** Past this share of the bundles, it is quicker to start afresh. */
-const MOST_CHANGED = 0.25;
+/** Lessons that have gone or come. More are no edit by hand, and are quicker to enter afresh. */
+const MOST_CHANGED = 200;
 
 const nothingEntered = (lessons: readonly Lesson[]): Pick<Board, 'lessons' | 'blockOf' | 'crowded' | 'suspects'> => ({
   lessons,
@@ -35,8 +35,8 @@ const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
   const shifted = (place: number, by: number): number => (place < gap ? place : place + by < gap ? NONE : place + by);
   const gone = before.filter((lesson, place) => lesson !== lessons[shifted(place, shift)]);
   const come = lessons.filter((lesson, place) => lesson !== before[shifted(place, -shift)]);
+  if (gone.length + come.length > MOST_CHANGED) return null;
   const changed = new Set(gone.concat(come).map((it) => school.courseById.get(it.requirementId)?.bundle ?? null));
-  if (changed.size > MOST_CHANGED * school.bundles.length) return null;
 
   const board: Board = { ...withOwnMasks(last), ...nothingEntered(lessons), used: last.used.slice() };
   const { blockOf } = board;
@@ -54,8 +54,7 @@ const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
   const places = [...lessons.keys()].filter((place) => !blockOf[place]);
   enterLessons(board, places);
 
-  touched.push(...places.map((place) => blockOf[place]!));
-  board.readings = readAgain(board, touched);
+  board.readings = readAgain(board, touched.concat(places.map((place) => blockOf[place]!)));
   return board;
 };
 

@@ -79,14 +79,11 @@ const findSurplus = (board: Board, course: Course): Conflict[] => {
   });
 };
 
-const findOverruns = (board: Board): Conflict[] =>
-  board.school.teachers
-    .filter(({ hours, maxWeeklyHours }) => hours > maxWeeklyHours || board.suspects.size > 0)
-    .flatMap((teacher) => {
-      const blocks = blocksOf(board, teacher);
-      const breach = weeklyBreach(teacher, hoursIn(blocks));
-      return breach ? conflictAmong(board, breach, null, lessonsOfHolder(board, blocks, teacher)) : [];
-    });
+const findOverrun = (board: Board, teacher: Holder): Conflict[] => {
+  const blocks = board.suspects.size > 0 || teacher.hours > teacher.maxWeeklyHours ? blocksOf(board, teacher) : [];
+  const breach = weeklyBreach(teacher, hoursIn(blocks));
+  return breach ? [conflictAmong(board, breach, null, lessonsOfHolder(board, blocks, teacher))] : [];
+};
 
 /** In the order of the week, and those without a cell last. */
 export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
@@ -99,7 +96,7 @@ export const conflictsOf = cachedByIdentity((board: Board): Conflict[] => {
     ...findClashes(board),
     ...limitsPassed(board.readings).map((reading) => findOverLimit(board, reading)),
     ...[...courses].flatMap((course) => findSurplus(board, course)),
-    ...findOverruns(board),
+    ...board.school.teachers.flatMap((teacher) => findOverrun(board, teacher)),
   ].sort((a, b) => rankOf(a) - rankOf(b));
 });
 

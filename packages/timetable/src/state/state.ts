@@ -37,16 +37,13 @@ export const createState = (school: Compiled): State => {
   const grid = filled<Block | null>(holders.length * slots.count, null);
   const busy = filled(holders.length * slots.dayCount, 0);
   const blocks: Block[] = [];
-  const firstBlock = filled(kinds.length, 0);
-  for (let i = 0, number = 0; i < kinds.length; i++) {
-    const kind = kinds[i]!;
-    const { length } = kind;
-    const held = kind.bundle.holders;
-    firstBlock[i] = number;
-    for (const end = number + kind.count; number < end; number++) {
+  const firstBlock = kinds.map((kind) => {
+    const { length, count, bundle } = kind;
+    for (let number = blocks.length, end = number + count, held = bundle.holders; number < end; number++) {
       blocks[number] = { number, kind, length, start: NONE, held, isPinned: false };
     }
-  }
+    return blocks.length - count;
+  });
 
   const write = (block: Block, start: number, held: Holder[], occupant: Block | null): void => {
     const more = block.length - 1;
@@ -122,6 +119,5 @@ export const snapshotOf = ({ blocks }: State): Snapshot => ({
 export const restore = ({ blocks }: State, { starts, held }: Snapshot, { put, lift }: Mover): void => {
   const strayed = blocks.filter((block, i) => block.start !== starts[i] || block.held !== held[i]);
   for (const block of strayed) if (block.start !== NONE) lift(block);
-  for (const block of strayed)
-    if (starts[block.number] !== NONE) put(block, starts[block.number]!, held[block.number]!);
+  for (const { number: i } of strayed) if (starts[i] !== NONE) put(blocks[i]!, starts[i]!, held[i]!);
 };

@@ -82,9 +82,8 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
   const stretch = (block: Block): boolean => {
     const ragged = block.kind.bundle.holders.filter((holder) => isRagged(holder) && slackOf(state, holder) > 0);
     ragged.forEach((holder) => {
-      const slack = Math.min(slackOf(state, holder), width);
-      for (let row = holder.dayRow, left = dayCount; left--; row++)
-        shapes[row] = ((UP_TO_LAST[busy[row]!]! + 1) << slack) - 1;
+      const [row, slack] = [holder.dayRow, Math.min(slackOf(state, holder), width)];
+      holder.open.forEach((_, day) => (shapes[row + day] = ((UP_TO_LAST[busy[row + day]!]! + 1) << slack) - 1));
     });
     const fits = ragged.length > 0 && fit(block);
     ragged.forEach(drawShape);

@@ -1,39 +1,33 @@
-import { type Compiled, type Kind } from '../../compile';
+import type { Compiled, Holder, Kind } from '../../compile';
 import type { Random } from '../../random';
 
 const TIE_BREAKS = 16;
 /** Added to the spare periods, so that size still ranks the kinds of teachers who have none. */
 const BASE_SPARE = 8;
 
+/** A class that keeps the no-gap rule can use only as many periods as it has hours. */
+const leewayOf = ({ gapsAllowed, capacity, hours }: Holder): number =>
+  gapsAllowed ? BASE_SPARE + Math.max(0, capacity - hours) : hours;
+
+type Ranking = { order: Kind[]; constrained: number };
+
 /**
- * Kinds by fewest legal slots: the periods that their busiest teacher or room has to spare, divided among their periods
- * and holders. The first `constrained` have under a quarter of the week.
+ * Kinds by fewest legal slots: the leeway of their tightest holder, divided among their periods and holders. The first
+ * `constrained` have under a quarter of the week.
  */
-export const rankKinds = (
-  { kinds, holders, slots }: Compiled,
-  random: Random,
-): { order: Kind[]; constrained: number } => {
-  const spare = holders.map(
-    ({ capacity, hours }) => (BASE_SPARE + Math.max(0, capacity - hours)) * TIE_BREAKS + random(TIE_BREAKS),
-  );
+export const rankKinds = ({ kinds, holders, slots }: Compiled, random: Random): Ranking => {
+  const spare = holders.map((holder) => leewayOf(holder) * TIE_BREAKS + random(TIE_BREAKS));
   const wholeWeek = (BASE_SPARE + slots.count) * TIE_BREAKS;
   const count = kinds.length;
   const keys = new Float64Array(count);
   let constrained = 0;
-  for (let number = 0; number < count; number++) {
-    const { bundle, length, fixedAt } = kinds[number]!;
-    const held = bundle.holders;
+  kinds.forEach(({ number, bundle: { holders: held, picking }, length, fixedAt }) => {
     let legal = wholeWeek;
-    for (let i = bundle.classCount; i < held.length; i++) {
-      const own = spare[held[i]!.number]!;
-      if (own < legal) legal = own;
-    }
-    legal = fixedAt === null ? (legal / (length * (held.length + bundle.picking.length - 1) || 1)) | 0 : -1;
+    for (let i = held.length; i--;) legal = Math.min(legal, spare[held[i]!.number]!);
+    legal = fixedAt ? -1 : (legal / (length * (held.length + picking.length - 1) || 1)) | 0;
     if (4 * legal < wholeWeek) constrained++;
     keys[number] = (legal + 1) * count + number;
-  }
+  });
   keys.sort();
-  const order: Kind[] = [];
-  for (let i = 0; i < count; i++) order[i] = kinds[keys[i]! % count]!;
-  return { order, constrained };
+  return { order: kinds.map((_, i) => kinds[keys[i]! % count]!), constrained };
 };
