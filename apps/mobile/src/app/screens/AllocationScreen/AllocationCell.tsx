@@ -46,7 +46,7 @@ const Cell = (props: Props): ReactElement => {
         first: kinds.hours,
         second: isOver ? kinds.codesOver : kinds.codes,
       }}
-      first={hoursText && (isJoint ? `${hoursText} ∥` : hoursText)}
+      first={hoursText && (isJoint ? `${hoursText} ||` : hoursText)}
       second={hoursText && (isOver ? `! ${codes}` : codes || '–')}
       onPress={() => takesPress() && onPress(classId, subjectId)}
     />

@@ -58,5 +58,5 @@ export const allocation = {
   none: 'No course',
   teacherOver: 'Over the teacher’s maximum',
   key: 'Tap a cell to edit it. ! marks a teacher over the maximum.',
-  jointKey: '∥ runs at the same time as another, and counts once.',
+  jointKey: '|| runs at the same time as another, and counts once.',
 };

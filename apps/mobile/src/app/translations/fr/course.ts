@@ -61,5 +61,5 @@ export const allocation: typeof en.allocation = {
   none: 'Aucun cours',
   teacherOver: 'Au-dessus du maximum de l’enseignant',
   key: 'Touchez une case pour la modifier. Le signe « ! » marque un enseignant au-dessus de son maximum.',
-  jointKey: '∥ a lieu en même temps qu’un autre, et compte une fois.',
+  jointKey: '|| a lieu en même temps qu’un autre, et compte une fois.',
 };
