@@ -32,7 +32,7 @@ export const createForcing = (
 
   const clear = (block: Block, start: number, holders: Holder[]): boolean => {
     const others = blocksInTheWay(state, block, start, holders);
-    if (others.some(({ isPinned }) => isPinned)) return false;
+    if (others.length > MOST_MOVES || others.some(({ isPinned }) => isPinned)) return false;
     others.forEach(trail.lift);
     homeless.push(...others);
     return true;

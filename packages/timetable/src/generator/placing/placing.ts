@@ -8,7 +8,7 @@ import { rankKinds } from './order';
 import type { Bias } from './pricing';
 import { createRefill, suitsRefilling } from './refill';
 
-const KINDS_A_YIELD = 80;
+const KINDS_A_YIELD = 20;
 const STEPS_A_YIELD = 40;
 
 /** `stranded`: the only blocks left have no start beside the pinned ones. */
