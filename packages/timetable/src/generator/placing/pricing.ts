@@ -8,7 +8,7 @@ import type { Victims } from './victims';
 /** Prices from here up include something that cannot be done, whatever the start would gain. */
 export const UNAFFORDABLE = NEVER / 2;
 
-/** Once a start is cheaper than this, those where the first class and teacher are both taken are passed over. */
+/** Once a start costs less, those where the first class and teacher are both taken are passed over, unless biased. */
 const TWO_EVICTIONS = 300;
 
 export type Pricing = {
@@ -120,6 +120,7 @@ export const createPricing = (
     const oneRow = one.slotRow;
     const other = holders[classCount] ?? one;
     const otherRow = other.slotRow;
+    const passOverBelow = bias || other === one ? -Infinity : TWO_EVICTIONS;
     let best = NONE;
     let bestPrice = UNAFFORDABLE;
     let overreach = 0;
@@ -132,7 +133,7 @@ export const createPricing = (
       if (++day === dayCount) day = 0;
       let starts = kind.starts[day]!;
       if (starts === 0) continue;
-      if (bestPrice < TWO_EVICTIONS && other !== one) starts &= ~(busy[one.dayRow + day]! & busy[other.dayRow + day]!);
+      if (bestPrice < passOverBelow) starts &= ~(busy[one.dayRow + day]! & busy[other.dayRow + day]!);
       const dawn = day * width;
       const dusk = dawn + LAST[busy[one.dayRow + day]!]!;
       const dayPrice = limited.length === 0 ? 0 : priceOfLimits(limited, block, day);
