@@ -74,7 +74,11 @@ test('the keyboard stays in the uppermost sheet, and goes back to what opened it
   await page.keyboard.press('Escape');
   await expect(button(page, 'Keep editing')).toBeFocused();
   await page.keyboard.press('Enter');
-  await expect(button(page, 'Cancel')).toBeFocused();
+  await expect(field(page, 'Name')).toBeFocused();
+  // The page hears only the release of an Escape that closes a drop-down.
+  await page.keyboard.up('Escape');
+  await page.keyboard.type('0');
+  await expect(field(page, 'Name')).toHaveValue('Teacher 20');
   await page.keyboard.press('Escape');
   await button(page, 'Discard').press('Enter');
   await expect(button(page, 'Edit Teacher 1')).toBeFocused();

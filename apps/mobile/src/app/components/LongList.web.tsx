@@ -1,5 +1,6 @@
 // FlashList lays a browser's page out several times to place its rows. Here they simply flow, between two spacers.
 import { memo, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
 import { cssOf } from '../../web/styles';
@@ -26,10 +27,15 @@ const measured = (drawn: Drawn, scroller: HTMLElement, rows: HTMLElement): Drawn
   return { from, to, heights: new Map([...drawn.heights, ...changed]) };
 };
 
+/** When a row that has the focus is no longer drawn, the list takes it, so that the keys go on scrolling. */
+const keepFocusInList = (row: HTMLElement | null) => (): void => {
+  if (row?.contains(document.activeElement)) row.closest<HTMLElement>('[tabindex]')?.focus({ preventScroll: true });
+};
+
 type RowProps<Item> = Pick<LongListProps<Item>, 'renderRow'> & { id: string; item: Item; index: number };
 
 const PlainRow = <Item,>({ id, item, index, renderRow }: RowProps<Item>): ReactElement => (
-  <div data-key={id} className={cssOf([styles.row$raw])[0]}>
+  <div ref={keepFocusInList} data-key={id} className={cssOf([styles.row$raw])[0]}>
     {renderRow(item, index)}
   </div>
 );
@@ -60,10 +66,12 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
     // What is in sight is shown before what lies beyond is drawn.
     const sizes = new ResizeObserver(() => requestAnimationFrame(follow));
     [outer, inner].forEach((element) => sizes.observe(element));
-    outer.addEventListener('scroll', follow);
+    // React would draw the rows a frame late, which leaves a fast scroll blank.
+    const followAtOnce = (): void => flushSync(follow);
+    outer.addEventListener('scroll', followAtOnce);
     return () => {
       sizes.disconnect();
-      outer.removeEventListener('scroll', follow);
+      outer.removeEventListener('scroll', followAtOnce);
     };
   }, []);
 
@@ -81,7 +89,7 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
   }));
 
   return (
-    <div ref={scroller} className={cssOf([styles.scroller])[0]}>
+    <div ref={scroller} tabIndex={-1} className={cssOf([styles.scroller])[0]}>
       {header && <View>{header}</View>}
       <div ref={rows}>
         <Spacer height={tops[first]!} />
@@ -96,6 +104,13 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  scroller: { flex: 1, minHeight: 0, overflowX: 'hidden', overflowY: 'auto', position: 'relative' },
+  scroller: {
+    flex: 1,
+    minHeight: 0,
+    overflowX: 'hidden',
+    overflowY: 'auto',
+    position: 'relative',
+    outlineStyle: 'none',
+  },
   row$raw: { display: 'flex', flexDirection: 'column' },
 } as Record<string, object>);

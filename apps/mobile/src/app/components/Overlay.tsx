@@ -1,5 +1,5 @@
 import { type ReactElement, useId, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../styles/theme';
 import { Entrance } from './Entrance';
@@ -60,6 +60,10 @@ export const Overlay = ({ label, place, onDismiss, children }: Props): ReactElem
   const id = useId();
   useLayoutEffect(() => showLayer({ id, label, place, onDismiss, children }), [id, label, place, onDismiss, children]);
   useLayoutEffect(() => () => removeLayer(id), [id]);
+  // A question has no field to type in.
+  useLayoutEffect(() => {
+    if (place === 'middle') Keyboard.dismiss();
+  }, [place]);
   const opensModal = useOverlays(({ layers, isDismissing }) => layers[0]?.id === id && !isDismissing);
   return opensModal ? (
     <NativeModal>

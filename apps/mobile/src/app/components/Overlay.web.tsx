@@ -18,7 +18,12 @@ import {
 
 const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):not(:disabled)';
 
-window.addEventListener('keyup', ({ key }) => key === 'Escape' && dismissUppermost());
+// An open drop-down keeps only the press of its Escape to itself, and a field stops every press from bubbling.
+window.addEventListener(
+  'keydown',
+  ({ key, repeat, isComposing }) => key === 'Escape' && !repeat && !isComposing && dismissUppermost(),
+  { capture: true },
+);
 
 /** Takes the focus into the dialog, and has Tab go round in it. Gives the function that lets it go. */
 const holdFocus = (id: string, dialog: HTMLElement): (() => void) => {

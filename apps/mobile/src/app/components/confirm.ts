@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { i18n } from '../translations/i18n';
@@ -23,7 +22,6 @@ export const withdrawQuestion = (): void => useAsked.getState()?.answer(null);
 /** Asks in the app's own dialog. Resolves to null if the user cancels. */
 export const choose = (choice: Choice): Promise<Answer> =>
   new Promise((resolve) => {
-    Keyboard.dismiss();
     withdrawQuestion();
     const answer = (given: Answer): void => {
       useAsked.setState(null, true);

@@ -35,6 +35,8 @@ export type RecordSheetProps<Typed extends FieldValues, Checked> = Omit<RecordFo
   save: (checked: Checked) => Promise<Saved>;
   /** Readies the form for one more record. */
   startAnother: (saved: Checked) => void;
+  /** Takes the focus from "Save and add another" before the save, so that what is typed meanwhile is kept. */
+  focusFirst?: () => void;
   /** After Save, but not after "Save and add another". */
   onDone?: (saved: Saved) => void;
   /** Given the Save action, for the keyboard's return key. */
@@ -45,7 +47,8 @@ export type RecordSheetProps<Typed extends FieldValues, Checked> = Omit<RecordFo
 export const RecordSheet = <Typed extends FieldValues, Checked>(
   props: RecordSheetProps<Typed, Checked>,
 ): ReactElement => {
-  const { type, existing, place, form, ask, save, startAnother, onSaved, onDone, onClose, children } = props;
+  const { type, existing, place, form, ask, save, startAnother, focusFirst, onSaved, onDone, onClose, children } =
+    props;
   const { t } = useTranslation();
   const { records } = useServices();
   const { attempt, busy, error } = useAttempt();
@@ -55,10 +58,11 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(
   // After "Save and add another", a form that is still untouched holds nothing to save.
   const isSpare = lastAdded !== undefined && !isDirty;
 
-  const saveThen = (next: (saved: Saved, checked: Checked) => void): void =>
+  const saveThen = (next: (saved: Saved, checked: Checked) => void, onStart?: () => void): void =>
     void form.handleSubmit(async (checked) => {
       const agreed = ask ? await ask(checked) : checked;
       if (!agreed) return;
+      onStart?.();
       await attempt(async () => {
         const saved = await save(agreed);
         onSaved?.(saved);
@@ -71,13 +75,14 @@ export const RecordSheet = <Typed extends FieldValues, Checked>(
   };
   const saveAndGoOn = (): void => {
     const sent = { ...form.getValues() };
-    saveThen((saved, checked) => {
+    const goOn = (saved: Saved, checked: Checked): void => {
       // What was typed during the save is the start of the next record.
       const early = typedSince(sent, form.getValues());
       setLastAdded(saved.name);
       startAnother(checked);
       early.forEach(([name, value]) => form.setValue(name as Path<Typed>, value as never, { shouldDirty: true }));
-    });
+    };
+    saveThen(goOn, focusFirst);
   };
   const submit = (): void => (isSpare ? onClose() : saveThen(closeAfter));
   const remove = async ({ id, name }: Saved): Promise<void> => {

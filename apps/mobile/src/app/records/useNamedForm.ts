@@ -30,6 +30,7 @@ type NamedForm<Typed extends { name: string }, Shape> = {
   form: UseFormReturn<Typed, unknown, Shape>;
   save: (checked: Shape) => Promise<Saved>;
   startAnother: (saved: Shape) => void;
+  focusFirst: () => void;
 };
 
 /** The form of a class, teacher, subject or room. It also refuses a name that looks like another's. */
@@ -58,9 +59,7 @@ export const useNamedForm = <Typed extends { name: string }, Shape extends Field
     existing: record,
     form,
     save: (checked) => records.save(type, checked, opened).then(() => checked),
-    startAnother: (saved) => {
-      form.reset(typedAfter(form.getValues(), saved), { keepFieldsRef: true });
-      form.setFocus('name' as Path<Typed>);
-    },
+    startAnother: (saved) => form.reset(typedAfter(form.getValues(), saved), { keepFieldsRef: true }),
+    focusFirst: () => form.setFocus('name' as Path<Typed>),
   };
 };
