@@ -84,6 +84,16 @@ test('the keyboard stays in the uppermost sheet, and goes back to what opened it
   await expect(button(page, 'Edit Teacher 1')).toBeFocused();
 });
 
+test('the open menu takes the keyboard, and gives it back', async ({ page, account }) => {
+  await enter(page, account);
+  await button(page, 'Menu').press('Enter');
+  await expect(page.getByRole('menuitem', { name: 'Dashboard' })).toBeFocused();
+  await page.getByRole('menuitem', { name: 'Settings' }).press('Tab');
+  await expect(button(page, 'Close menu').last()).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Menu')).toBeFocused();
+});
+
 test('a browser’s Back leads from a section to the Dashboard, and closes the menu', async ({ page, account }) => {
   await enter(page, account);
   await openSection(page, 'Setup');

@@ -1,6 +1,6 @@
 // As a navigator, the drawer would have a place in the browser's history, which each choice would first have to undo.
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { type ReactElement, useContext, useEffect } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -12,9 +12,10 @@ import type { DrawerProps } from './Drawer';
 
 declare const CloseWatcher: (new (options: { signal: AbortSignal }) => EventTarget) | undefined;
 
-const useIsOpen = create(() => false);
-const open = (): void => useIsOpen.setState(true);
-const close = (): void => useIsOpen.setState(false);
+/** While the menu is open, what had the focus before. */
+const useOpener = create<HTMLElement | null>(() => null);
+const open = (): void => useOpener.setState(document.activeElement as HTMLElement, true);
+const close = (): void => useOpener.setState(null, true);
 
 export const useOpenMenu = (): (() => void) => open;
 
@@ -31,17 +32,24 @@ export const Drawer = ({ width, staysOpen, renderMenu, Screens }: DrawerProps): 
   const { t } = useTranslation();
   const { page, line, scrim } = useTheme();
   const container = useContext(NavigationContainerRefContext);
-  const isOpen = useIsOpen() && !staysOpen;
+  const opener = useOpener();
+  const isOpen = !!opener && !staysOpen;
+  const menu = useRef<View & HTMLElement>(null);
+  useEffect(() => {
+    if (!isOpen) return;
+    menu.current!.querySelector<HTMLElement>('[role="menuitem"]')!.focus({ preventScroll: true });
+    return () => opener.focus({ preventScroll: true });
+  }, [isOpen, opener]);
   useEffect(() => (isOpen ? closeOnRequest() : undefined), [isOpen]);
   useEffect(() => container?.addListener('state', close), [container]);
 
   const panel = staysOpen ? styles.column : [styles.sliding, !isOpen && styles.away];
   return (
     <View style={styles.frame}>
-      <View style={[panel, { width, backgroundColor: page, borderColor: line.hairline }]}>
+      <View ref={menu} style={[panel, { width, backgroundColor: page, borderColor: line.hairline }]}>
         {renderMenu({ isOpen, onClose: close })}
       </View>
-      <View aria-hidden={isOpen} style={styles.fill}>
+      <View aria-hidden={isOpen} {...{ inert: isOpen }} style={styles.fill}>
         <Screens />
       </View>
       {isOpen && (
@@ -63,10 +71,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     insetBlock: 0,
     zIndex: 2,
-    transitionProperty: 'transform, visibility',
+    transitionProperty: 'transform',
     transitionDuration: `${ENTRANCE.ms}ms`,
   },
-  away: { transform: 'translateX(-100%)', visibility: 'hidden' },
+  away: { transform: 'translateX(-100%)', visibility: 'hidden', transitionProperty: 'transform, visibility' },
   veil: {
     position: 'absolute',
     inset: 0,
