@@ -1,3 +1,4 @@
+import { cachedByIdentity } from '@school-timetable/timetable';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -20,28 +21,26 @@ const blocksOn = ({ day, columns }: DayColumns, { blocks, lookOf }: WeekContent)
   return [...lessons, ...signs];
 };
 
+/** Remembered, so that a row which gains a day does no work for those that it has. */
+const stripsOf = cachedByIdentity((week: WeekContent) =>
+  cachedByIdentity((columns: DayColumns) => inLanes(blocksOn(columns, week))),
+);
+
 type Props = {
   id: string;
   name: string;
   row: number;
-  /** A bit for each day to draw. */
+  /** A bit for each of the layout's days, set for those to draw. */
   dayMask: number;
   layout: SchoolLayout;
+  language: string;
   contentOf: (id: string) => WeekContent;
 };
 
-const Days = ({ id, name, row, dayMask, layout, contentOf }: Props): ReactElement => (
+const Days = ({ id, name, row, dayMask, layout, language, contentOf }: Props): ReactElement => (
   <BareView isSealed kind={styles.row} style={{ top: row * ROW_HEIGHT, borderColor: useTheme().line.hairline }}>
-    {layout.days
-      .filter(({ day }) => dayMask & (1 << day))
-      .map((columns) => (
-        <Strip
-          key={columns.day}
-          blocks={inLanes(blocksOn(columns, contentOf(id)))}
-          name={name}
-          day={columns.day}
-          layout={layout}
-        />
+    {layout.days.map((columns, place) => (dayMask & (1 << place)) !== 0 && (
+        <Strip key={place} blocks={stripsOf(contentOf(id))(columns)} name={name} day={columns.day} layout={layout} language={language} />
       ))}
   </BareView>
 );

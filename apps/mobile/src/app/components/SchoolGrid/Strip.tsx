@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { useTheme } from '../../styles/theme';
-import { useTranslation } from '../../translations/useTranslation';
 import { BareText, BareView } from '../WeekGrid/bare';
 import type { BareStyle } from '../WeekGrid/bareProps';
 import { cutToLine, LINE_HEIGHT } from '../WeekGrid/fitTexts';
@@ -22,11 +21,10 @@ const linesOf = ({ parts, isAlert }: GridBlock): string[] => {
   return [`${isAlert ? '! ' : ''}${title}`, others ?? detail ?? ''].filter(Boolean);
 };
 
-type Props = { blocks: Laned<GridBlock>[]; name: string; day: number; layout: SchoolLayout };
+type Props = { blocks: Laned<GridBlock>[]; name: string; day: number; layout: SchoolLayout; language: string };
 
 /** Hundreds of lessons are in sight at once, so each is a single text, which is its own ground. */
-const Texts = ({ blocks, name, day, layout }: Props): ReactElement => {
-  const { language } = useTranslation();
+const Texts = ({ blocks, name, day, layout, language }: Props): ReactElement => {
   const theme = useTheme();
   const { x, width } = layout.days.find((each) => each.day === day)!;
   const fontSize = layout.columnWidth < 56 ? 10 : layout.columnWidth < 80 ? 11 : 13;
@@ -62,7 +60,7 @@ const Texts = ({ blocks, name, day, layout }: Props): ReactElement => {
     );
   });
   return (
-    <BareView kind={styles.strip} style={{ left: x, width }}>
+    <BareView isSealed kind={styles.strip} style={{ left: x, width }}>
       {patches}
     </BareView>
   );

@@ -1,9 +1,7 @@
 import type { Cell, Week } from '@school-timetable/timetable';
-import isEqual from 'fast-deep-equal';
-import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsPainted } from '../../stores';
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
@@ -17,7 +15,8 @@ import { Row } from './Row';
 import { columnWidthFor, layOutSchool, ROW_HEIGHT } from './schoolLayout';
 import type { TwoWayHandle } from './twoWays';
 import { TwoWayScroller } from './TwoWayScroller';
-import { useGradually } from './useGradually';
+import { useDrawnPart } from './useDrawnPart';
+import { useOncePainted } from './useOncePainted';
 
 type Props = {
   week: Week;
@@ -43,18 +42,11 @@ type Props = {
 };
 
 const SCALE = { line: 1, text: 1, isPrinted: false };
-/** Drawn beyond what is in sight, so that scrolling seldom shows a blank. */
-const SPARE = { rows: 3, points: 120 };
-const NO_SPARE = { rows: 0, points: 0 };
-const DAYS_A_WEEK = 7;
-
-const range = (from: number, to: number): number[] =>
-  Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
 
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
   const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
   const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onAim, onDrop } = props;
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { line } = useTheme();
   const isWeek = days.length > 1;
   const leftWidth = width > 600 && rows.some(({ name }) => name.length > 6) ? 132 : 68;
@@ -65,18 +57,10 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const contentHeight = rows.length * ROW_HEIGHT;
   const markedRow = rows.findIndex(({ id }) => id === markedId);
   // An edit shows at once in its own row, and a moment later in any others that it touches.
-  const contentOfOthers = useDeferredValue(contentOf);
+  const contentOfOthers = useOncePainted(contentOf);
 
-  // In whole rows, so that most frames of a scroll draw nothing.
-  const [corner, setCorner] = useState({ row: 0, x: 0, farthestX: 0 });
   const scroller = useRef<TwoWayHandle>(null);
   const [viewport] = useState(createViewport);
-  const onScroll = (offset: Point): void => {
-    const x = offset.x - (offset.x % SPARE.points);
-    const next = { row: Math.floor(offset.y / ROW_HEIGHT), x, farthestX: Math.max(x, corner.farthestX) };
-    viewport.scrolled(offset);
-    if (!isEqual(next, corner)) setCorner(next);
-  };
   useEffect(() => {
     const sight = { width: sightWidth, height: sightHeight };
     viewport.resize({ sight, content: { width: layout.width, height: contentHeight } }, (to) =>
@@ -84,33 +68,17 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
     );
   }, [viewport, sightWidth, sightHeight, layout, contentHeight]);
   const reveal = useEffectEvent(() => {
-    const row = { x: corner.x + SPARE.points, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT };
+    const row = { x: viewport.inSight().x, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT };
     if (markedRow !== -1) viewport.reveal((revealed && layout.boxOf(revealed, markedRow)) || row);
   });
   useEffect(() => reveal(), []);
   // Also when a panel has opened over its place.
   useEffect(() => void (revealed && reveal()), [revealed, sightWidth]);
 
-  const spare = useIsPainted() ? SPARE : NO_SPARE;
-  const firstRow = Math.max(0, Math.min(corner.row, rows.length - 1));
-  const endRow = Math.min(rows.length, firstRow + Math.ceil(sightHeight / ROW_HEIGHT) + spare.rows);
-  const startRow = Math.max(0, firstRow - spare.rows);
-  const inOrder = range(startRow, endRow);
-  const [from, to] = [corner.x - spare.points, corner.x + sightWidth + 2 * spare.points];
-  // A day that leaves the sight stays drawn, since removing all its rows would make a long frame.
-  const daysReached = layout.days.filter(({ x }) => x < corner.farthestX + sightWidth + 2 * spare.points);
-  const strips = useGradually(
-    [...range(firstRow, endRow), ...range(startRow, firstRow).reverse()].flatMap((row) =>
-      daysReached.map(({ day, x, width }) => ({
-        key: row * DAYS_A_WEEK + day,
-        row,
-        day,
-        isDue: !isWeek || (x + width > from && x < to),
-      })),
-    ),
-  );
-  const dayMasks = new Map<number, number>();
-  for (const { row, day } of strips) dayMasks.set(row, (dayMasks.get(row) ?? 0) | (1 << day));
+  const extent = { rowCount: rows.length, days: layout.days };
+  const drawn = useDrawnPart(viewport, extent, { width: sightWidth, height: sightHeight });
+  const inOrder = [...drawn.rows.keys()].filter((row) => row < rows.length).sort((a, b) => a - b);
+  const daysReached = layout.days.slice(0, drawn.reach);
 
   const trackAt = ({ y }: Point): Track | null => {
     const row = Math.floor(y / ROW_HEIGHT);
@@ -140,11 +108,11 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
       height={contentHeight}
       leftWidth={leftWidth}
       topHeight={topHeight}
-      onScroll={onScroll}
+      onScroll={viewport.scrolled}
       corner={<View style={[styles.corner, { borderColor: line.strong }]} />}
-      top={daysReached.map((day) => (
+      top={daysReached.map((day, place) => (
         <DayHeading
-          key={day.day}
+          key={place}
           {...day}
           week={week}
           isNamed={isWeek}
@@ -170,8 +138,8 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
     >
       <DragLayer trackAt={trackAt} onTap={tap} onAim={onAim} onDrop={onDrop} viewport={viewport} scale={SCALE}>
         <View style={{ width: layout.width, height: contentHeight }}>
-          {daysReached.map((day) => (
-            <DayLines key={day.day} {...day} />
+          {daysReached.map((day, place) => (
+            <DayLines key={place} {...day} />
           ))}
           {inOrder.map((row) => (
             <Row
@@ -179,8 +147,9 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
               id={rows[row]!.id}
               name={rows[row]!.name}
               row={row}
-              dayMask={dayMasks.get(row) ?? 0}
+              dayMask={drawn.rows.get(row)!}
               layout={layout}
+              language={language}
               contentOf={row === markedRow ? contentOf : contentOfOthers}
             />
           ))}

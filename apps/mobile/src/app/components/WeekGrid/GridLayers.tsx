@@ -6,7 +6,7 @@ import { useTranslation } from '../../translations/useTranslation';
 import { BareView } from './bare';
 import { Block } from './Block';
 import { inLanes } from './lanes';
-import { type CellLook, covers, type GridBlock, type GridMark, type Look, type LookOf } from './look';
+import { type CellLook, type GridBlock, type GridMark, type Look, type LookOf, type MarkKind, type Span } from './look';
 import { Marks, type PlacedMark } from './Marks';
 import { PeriodHeadings } from './PeriodHeadings';
 import { Spots } from './Spots';
@@ -29,6 +29,14 @@ const descriptionOf = ({ description, title, detail }: CellLook = {}): string =>
 
 const isVisible = ({ color, wash, title, icon }: Look): boolean => !!(color || wash || title || icon);
 
+/** Gives a function that finds the spans which cover a cell. */
+const byCell = <Item extends Span>(spans: readonly Item[]): ((cell: Cell) => Item[]) => {
+  const days: Item[][][] = [];
+  for (const span of spans)
+    for (let i = 0; i < span.length; i++) ((days[span.day] ??= [])[span.period + i] ??= []).push(span);
+  return ({ day, period }) => days[day]?.[period] ?? NONE;
+};
+
 type GroundProps = Required<Pick<GridContent, 'blocks'>> & Pick<GridContent, 'lookOf'> & { layout: WeekLayout };
 
 /** The cells' own looks, then the lessons. */
@@ -36,13 +44,15 @@ const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
   const { t } = useTranslation();
   const { week, cells, scale, boxOf, ownTimeOf } = layout;
   const lunch: Look = { title: t('grid.lunch'), ink: 'muted' };
+  const blocksAt = byCell(blocks);
   return (
     <>
       {cells.map((cell) => {
+        if (blocksAt(cell).length > 0) return null;
         const kind = cellKind(week, cell);
         const look = lookOf?.(cell) ?? (kind === 'lunch' ? lunch : {});
         const time = kind === 'pastHalfDay' ? undefined : ownTimeOf(cell);
-        if ((!isVisible(look) && !time) || blocks.some((block) => covers(block, cell))) return null;
+        if (!isVisible(look) && !time) return null;
         const parts = [isVisible(look) ? look : { ink: 'muted' as const }];
         return <Block key={`${cell.day} ${cell.period}`} parts={parts} box={boxOf(cell)!} scale={scale} time={time} />;
       })}
@@ -70,17 +80,18 @@ const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
 export const GridLayers = (props: GridContent & { layout: WeekLayout }): ReactElement => {
   const { layout, lookOf, blocks = NONE, marks = NONE, onPressCell, onPressPeriod } = props;
   const { cells, width, height, scale, boxOf } = layout;
-  const placed: (PlacedMark & { label?: string })[] = [
-    ...cells.map((cell) => ({ ...cell, kind: lookOf?.(cell)?.outline })),
-    ...blocks.map((block) => ({ ...block, kind: block.isAlert ? ('alert' as const) : undefined })),
-    ...marks,
-  ].flatMap((mark) => {
-    const box = mark.kind && boxOf(mark);
-    return box ? [{ ...mark, kind: mark.kind!, box }] : [];
-  });
+  const placed: (PlacedMark & { label?: string })[] = [];
+  const place = (span: Cell, kind?: MarkKind, label?: string): void => {
+    const box = kind && boxOf(span);
+    if (box) placed.push({ kind, box, label });
+  };
+  for (const cell of cells) place(cell, lookOf?.(cell)?.outline);
+  for (const block of blocks) if (block.isAlert) place(block, 'alert');
+  for (const mark of marks) place(mark, mark.kind, mark.label);
+  const [blocksAt, marksAt] = [byCell(blocks), byCell(marks)];
   const describe = (cell: Cell): string => {
-    const verdict = marks.find((mark) => mark.description && covers(mark, cell))?.description;
-    const lessons = blocks.flatMap((block) => (covers(block, cell) ? [block.description] : [])).join('; ');
+    const verdict = marksAt(cell).find((mark) => mark.description)?.description;
+    const lessons = blocksAt(cell).map((block) => block.description).join('; ');
     return [verdict, lessons].filter(Boolean).join(', ') || descriptionOf(lookOf?.(cell));
   };
 

@@ -6,6 +6,9 @@ type Size = Pick<Box, 'width' | 'height'>;
 export type Viewport = {
   resize: (sizes: { sight: Size; content: Size }, scrollTo: (offset: Point) => void) => void;
   scrolled: (offset: Point) => void;
+  inSight: () => Box;
+  /** Tells one listener of each scroll, until the function that it gives is called. */
+  watch: (onScroll: () => void) => () => void;
   /** Scrolls a box to the middle, unless it is in sight already. */
   reveal: (box: Box) => void;
   /** Scrolls a little if the point is near an edge, and gives where a finger that has not moved then is. */
@@ -25,6 +28,7 @@ export const createViewport = (): Viewport => {
   let content = sight;
   let offset: Point = { x: 0, y: 0 };
   let scrollTo: (offset: Point) => void;
+  let watcher: (() => void) | null = null;
   const scrollBy = (across: number, down: number): Point => {
     const from = offset;
     offset = {
@@ -45,6 +49,12 @@ export const createViewport = (): Viewport => {
     },
     scrolled: (to) => {
       offset = to;
+      watcher?.();
+    },
+    inSight: () => ({ ...offset, ...sight }),
+    watch: (onScroll) => {
+      watcher = onScroll;
+      return () => void (watcher = null);
     },
     reveal: ({ x, y, width, height }) =>
       void scrollBy(wayToMiddle(x - offset.x, width, sight.width), wayToMiddle(y - offset.y, height, sight.height)),
