@@ -1,7 +1,7 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOpenMenu } from '../navigation/Drawer';
 import { useRoutes } from '../navigation/routes';
@@ -45,10 +45,11 @@ const MenuOrBack = (): ReactElement | null => {
 /** The frame of every signed-in screen: safe areas, the top bar with its menu or back button, and the sync banner. */
 export const Page = ({ title, action, error, scrolls, fullWidth, footer, children }: Props): ReactElement => {
   const { line } = useTheme();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const column = !fullWidth && styles.column;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.fill}>
+      <View style={[styles.fill, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
         <TopBar title={title} left={<MenuOrBack />} right={action} />
         <SyncBanner />
         {!!error && <Banner tone="danger" message={error} />}
@@ -64,7 +65,7 @@ export const Page = ({ title, action, error, scrolls, fullWidth, footer, childre
             <View style={[styles.footer, column]}>{footer}</View>
           </View>
         )}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 };

@@ -40,7 +40,6 @@ export const CourseRow = ({ course, within, isGrouped, onPress }: Props): ReactE
   const classes = course.isCommon && within === 'class' ? t('curriculum.common') : classesText(t, data, course);
   return (
     <SyncedRow
-      t={t}
       type="requirement"
       id={course.id}
       color={subject?.color}

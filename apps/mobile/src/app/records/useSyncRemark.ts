@@ -1,25 +1,40 @@
 import type { SyncedType } from '@school-timetable/api';
-import type { TFunction } from 'i18next';
 
+import type { Refusal } from '../../repositories/deviceData';
+import type { AppState } from '../../usecases/createDeviceStore';
+import { recordStateOf } from '../../usecases/views/recordState';
 import type { Remark } from '../components/ListRow';
 import { useSyncTrouble } from '../components/SyncBanner';
-import { useHasOffer, useRecordState } from '../stores';
+import { useAppState } from '../stores/useAppState';
 import { refusalText } from '../translations/problemText';
+import { useTranslation } from '../translations/useTranslation';
 
-/** What to say on a record that was refused, clashes with another, lost an edit, or has to wait. */
+const LOOKS = {
+  nameClash: { tone: 'warning' },
+  dangling: { tone: 'danger' },
+  mismatched: { tone: 'danger' },
+  lostWork: { tone: 'warning' },
+  pending: { tone: 'muted', icon: 'clock' },
+} as const;
+
+/** What to say on a school, or a record of the open one, that was refused, clashes, lost an edit, or has to wait. */
 export const useSyncRemark = (
-  t: TFunction,
   type: SyncedType,
   id: string,
   { tellsLostWork } = { tellsLostWork: true },
 ): Remark | undefined => {
-  const { refusal, nameClash, dangling, mismatched, pending } = useRecordState(type, id);
-  const hasLostWork = useHasOffer(id);
+  const { t } = useTranslation();
   const isSyncBehind = useSyncTrouble() !== null;
-  if (refusal) return { tone: 'danger', text: t('sync.refused', { reason: refusalText(t, refusal.code) }) };
-  if (nameClash) return { tone: 'warning', text: t('sync.nameClash') };
-  if (dangling) return { tone: 'danger', text: t('sync.dangling') };
-  if (mismatched) return { tone: 'danger', text: t('sync.mismatched') };
-  if (hasLostWork && tellsLostWork) return { tone: 'warning', text: t('sync.lostWork') };
-  return pending && isSyncBehind ? { tone: 'muted', icon: 'clock', text: t('sync.pending') } : undefined;
+  const gravest = useAppState(({ stored, open, offers }: AppState): Refusal | keyof typeof LOOKS | undefined => {
+    const copy = type === 'school' ? stored.schools.get(id) : open?.copy;
+    const { refusal, nameClash, dangling, mismatched, pending } = recordStateOf(type, id, copy, open?.data);
+    if (refusal) return refusal;
+    if (nameClash) return 'nameClash';
+    if (dangling) return 'dangling';
+    if (mismatched) return 'mismatched';
+    if (tellsLostWork && offers.some(({ named }) => named.id === id)) return 'lostWork';
+    return pending && isSyncBehind ? 'pending' : undefined;
+  });
+  if (typeof gravest === 'string') return { ...LOOKS[gravest], text: t(`sync.${gravest}`) };
+  return gravest && { tone: 'danger', text: t('sync.refused', { reason: refusalText(t, gravest.code) }) };
 };

@@ -1,6 +1,5 @@
 import {
   cachedByIdentity,
-  groupTogether,
   type Requirement,
   type SchoolClass,
   type SchoolData,
@@ -15,19 +14,19 @@ export type Load = { hours: number; limit: number };
 /** The class of the courses that none attends. */
 export const NO_CLASS = '';
 
+const count = (hours: Map<string, number>, id: string, { weeklyHours }: Requirement): Map<string, number> =>
+  hours.set(id, (hours.get(id) ?? 0) + weeklyHours);
+
 /** Lists need these after every save, and compiling the school for them would take several times as long. */
 const indexOf = cachedByIdentity((courses: readonly Requirement[]) => {
   const common: Requirement[] = [];
   const byClass = new Map<string, Requirement[]>();
   const teacherHours = new Map<string, number>();
-  const subjectHours = new Map<string, number>();
   const list = (classId: string, course: Requirement): void => {
     const listed = byClass.get(classId);
     if (!listed) byClass.set(classId, [course]);
     else if (listed[listed.length - 1] !== course) listed.push(course);
   };
-  const count = (hours: Map<string, number>, id: string, { weeklyHours }: Requirement): unknown =>
-    hours.set(id, (hours.get(id) ?? 0) + weeklyHours);
 
   for (const course of courses) {
     const { classId, sharedWith, teacherId, coTeacherIds } = course;
@@ -40,10 +39,9 @@ const indexOf = cachedByIdentity((courses: readonly Requirement[]) => {
     coTeacherIds?.forEach(
       (id, i) => id !== teacherId && coTeacherIds.indexOf(id) === i && count(teacherHours, id, course),
     );
-    count(subjectHours, course.subjectId, course);
   }
   // A class's hours are counted when they are first asked for.
-  return { common, byClass, teacherHours, subjectHours, classHours: new Map<string, number>() };
+  return { common, byClass, teacherHours, classHours: new Map<string, number>() };
 });
 
 export const coursesOfClass = (data: SchoolData, id: string): readonly Requirement[] => {
@@ -53,7 +51,10 @@ export const coursesOfClass = (data: SchoolData, id: string): readonly Requireme
 
 /** Those that run together count once. */
 export const hoursOf = (courses: readonly Requirement[]): number =>
-  groupTogether(courses).reduce((sum, set) => sum + set[0]!.weeklyHours, 0);
+  courses.reduce((sum, { togetherId, weeklyHours }, i) => {
+    const isCounted = togetherId && courses.findIndex((other) => other.togetherId === togetherId) < i;
+    return isCounted ? sum : sum + weeklyHours;
+  }, 0);
 
 const usableIn = cachedByIdentity(usableCells);
 
@@ -73,8 +74,11 @@ export const teacherLoad = (data: SchoolData, id: string): Load => ({
   limit: findById(data.teachers, id)?.maxWeeklyHours ?? 0,
 });
 
-export const subjectHours = (data: SchoolData, id: string): number =>
-  indexOf(data.requirements).subjectHours.get(id) ?? 0;
+const hoursBySubject = cachedByIdentity((courses: readonly Requirement[]) =>
+  courses.reduce((hours, course) => count(hours, course.subjectId, course), new Map<string, number>()),
+);
+
+export const subjectHours = (data: SchoolData, id: string): number => hoursBySubject(data.requirements).get(id) ?? 0;
 
 /** The classes that have more than the common courses. */
 export const classesToCopy = (data: SchoolData): SchoolClass[] =>

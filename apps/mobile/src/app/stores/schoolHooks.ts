@@ -1,4 +1,4 @@
-import { type LimitedType, limitOf, type SyncedType } from '@school-timetable/api';
+import { type LimitedType, limitOf } from '@school-timetable/api';
 import type { RecordType, SchoolData, TimetableVersion } from '@school-timetable/timetable';
 
 import { emptySchoolCopy, type Fields } from '../../repositories/deviceData';
@@ -8,7 +8,6 @@ import { DEFAULT_WEEK } from '../../usecases/createSchoolActions';
 import { type GenerationTarget, generationTargetOf } from '../../usecases/generationTarget';
 import type { Offer, SchoolRecord } from '../../usecases/views/appView';
 import { type OpenSchool, viewOpenSchool } from '../../usecases/views/openSchool';
-import { type RecordState, recordStateOf } from '../../usecases/views/recordState';
 import { useAppState, useAppSummary } from './useAppState';
 
 // A school can go while its screens are still mounted, as when another device deletes it.
@@ -28,14 +27,6 @@ export const useSchoolData = (): SchoolData => useAppState((state) => openOf(sta
 export const useRecords = <Type extends RecordType>(type: Type): readonly Fields<Type>[] =>
   useAppState((state) => openOf(state).records[type]);
 
-/** For any school, or any record or version of the open one. */
-export const useRecordState = (type: SyncedType, id: string): RecordState =>
-  useAppSummary((state) =>
-    type === 'school'
-      ? recordStateOf(type, id, state.stored.schools.get(id))
-      : recordStateOf(type, id, state.open?.copy, state.open?.data),
-  );
-
 /** Newest first. A version's `lessons` are unpacked when they are first read. */
 export const useVersions = (): readonly TimetableVersion[] => useAppState((state) => openOf(state).versions);
 
@@ -43,9 +34,6 @@ export const useActiveVersion = (): TimetableVersion | null => useAppState((stat
 
 /** The open school's lost work, and the deleted schools that can be brought back. */
 export const useOffers = (): readonly Offer[] => useAppState((state) => state.offers);
-
-export const useHasOffer = (id: string): boolean =>
-  useAppState((state) => state.offers.some(({ named }) => named.id === id));
 
 export const useGenerationTarget = (): GenerationTarget =>
   useAppSummary((state) => generationTargetOf(openOf(state).copy, state.entitlement.isPro));

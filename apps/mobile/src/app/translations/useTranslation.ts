@@ -1,6 +1,6 @@
 import type { Language } from '@school-timetable/api';
 import type { TFunction } from 'i18next';
-import { useSyncExternalStore } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 
 import { currentLanguage, i18n } from './i18n';
 
@@ -32,5 +32,10 @@ const watch = (onChange: () => void): (() => void) => {
   return () => i18n.off('languageChanged', onChange);
 };
 
+/** For the root, which hands it down in a `TranslationScope`. */
+export const useCurrentTranslation = (): Translation => useSyncExternalStore(watch, current);
+
+export const TranslationScope = createContext<Translation | null>(null);
+
 /** All components share one `t`. react-i18next's hook builds each its own, which slows every screen's opening. */
-export const useTranslation = (): Translation => useSyncExternalStore(watch, current);
+export const useTranslation = (): Translation => useContext(TranslationScope) ?? current();

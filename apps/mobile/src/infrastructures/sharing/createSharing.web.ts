@@ -1,5 +1,3 @@
-import { zipSync } from 'fflate';
-
 import { type HandOver, MEDIA_TYPES, type OutgoingFile, type Sharing } from '../../repositories/sharing';
 
 /** Safari reads the address some time after the click. */
@@ -8,14 +6,15 @@ const ADDRESS_LIFE_MS = 1000;
 const fileOf = ({ name, kind, bytes }: OutgoingFile): File =>
   new File([bytes as BlobPart], `${name}.${kind}`, { type: MEDIA_TYPES[kind] });
 
-const archiveOf = (files: readonly OutgoingFile[], name: string): File => {
+const archiveOf = async (files: readonly OutgoingFile[], name: string): Promise<File> => {
+  const { zipSync } = await import('fflate');
   const entries = Object.fromEntries(files.map(({ name, kind, bytes }) => [`${name}.${kind}`, bytes]));
   return new File([zipSync(entries, { level: 0 }) as BlobPart], `${name}.zip`, { type: 'application/zip' });
 };
 
 // A browser blocks downloads after the first few, so several files go as one archive.
 const save: HandOver = async (files, together = files[0]!.name) => {
-  const file = files.length === 1 ? fileOf(files[0]!) : archiveOf(files, together);
+  const file = files.length === 1 ? fileOf(files[0]!) : await archiveOf(files, together);
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), ADDRESS_LIFE_MS);

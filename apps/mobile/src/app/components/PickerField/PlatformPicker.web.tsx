@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cssOf } from '../../../web/styles';
+import { useIsPainted } from '../../stores';
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import type { ChooserProps } from './choices';
@@ -9,10 +10,12 @@ import type { ChooserProps } from './choices';
 /** The library's select makes a styled component of every option. */
 export const PlatformPicker = ({ label, choices, value, onChange }: ChooserProps): ReactElement => {
   const { ink, page } = useTheme();
+  // A closed select shows one option, so the others follow a frame later.
+  const listed = useIsPainted() ? choices : choices.filter((choice) => choice.value === value);
   const [className] = cssOf([styles.picker, { color: ink.plain, backgroundColor: page }]);
   return (
     <select aria-label={label} value={value} onChange={({ target }) => onChange(target.value)} className={className}>
-      {choices.map((choice) => (
+      {listed.map((choice) => (
         <option key={choice.value} value={choice.value}>
           {choice.label}
         </option>

@@ -3,7 +3,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { SearchList } from '../../components/SearchList';
-import { type NamedType, NEW_RECORD, useRoutes } from '../../navigation/routes';
+import { type NamedType, NEW_RECORD } from '../../navigation/routes';
 import type { RecordFormProps, Saved } from '../../records/RecordSheet';
 import { useKeptForForm } from '../../stores';
 import { useTranslation } from '../../translations/useTranslation';
@@ -28,7 +28,6 @@ const textOf = (record: Record<string, unknown>): string =>
 export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): ReactElement => {
   const { type, records, Row, Form, form, setForm, onAdd } = props;
   const { t } = useTranslation();
-  const navigation = useRoutes();
   const [saved, setSaved] = useState<Saved>();
   const edited = useKeptForForm(
     records.find(({ id }) => id === form),
@@ -39,7 +38,7 @@ export const RecordList = <Shape extends { id: string }>(props: Props<Shape>): R
       <SearchList
         items={records}
         textOf={textOf}
-        renderRow={(record) => <Row record={record} onEdit={setForm} t={t} navigation={navigation} />}
+        renderRow={(record) => <Row record={record} onEdit={setForm} />}
         takenHeight={BARS_HEIGHT}
         revealed={saved}
         whenEmpty={

@@ -1,9 +1,8 @@
 import type { Room, SchoolClass, SchoolData, Subject, Teacher } from '@school-timetable/timetable';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import type { useRoutes } from '../../navigation/routes';
+import { useRoutes } from '../../navigation/routes';
 import { detailLine } from '../../records/detailLine';
 import { roomsFor } from '../../records/roomTypes';
 import { SyncedRow } from '../../records/SyncedRow';
@@ -11,24 +10,16 @@ import { limitsLine } from '../../records/teacherLimits';
 import { classLoad, subjectHours, teacherLoad } from '../../records/workload';
 import { useRecords } from '../../stores';
 import { useAppState } from '../../stores/useAppState';
+import { useTranslation } from '../../translations/useTranslation';
 
-/** The list hands `t` and `navigation` down, since their hooks would cost more than the rest of a row. */
-export type RowProps<Shape> = {
-  record: Shape;
-  onEdit: (id: string) => void;
-  t: TFunction;
-  navigation: ReturnType<typeof useRoutes>;
-};
+export type RowProps<Shape> = { record: Shape; onEdit: (id: string) => void };
 
 /** One number from the school, so that a row sits out the changes that leave it as it is. */
 const useSchoolValue = (select: (data: SchoolData) => number): number =>
   useAppState(({ open }) => (open ? select(open.data) : 0));
 
-const EditButton = ({
-  record,
-  onEdit,
-  t,
-}: Omit<RowProps<{ id: string; name: string }>, 'navigation'>): ReactElement => {
+const EditButton = ({ record, onEdit }: RowProps<{ id: string; name: string }>): ReactElement => {
+  const { t } = useTranslation();
   return (
     <IconButton
       icon="edit"
@@ -39,13 +30,14 @@ const EditButton = ({
   );
 };
 
-export const ClassRow = ({ record, onEdit, t, navigation }: RowProps<SchoolClass>): ReactElement => {
+export const ClassRow = ({ record, onEdit }: RowProps<SchoolClass>): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
   const { id, name, level, studentCount } = record;
   const hours = useSchoolValue((data) => classLoad(data, id).hours);
   const limit = useSchoolValue((data) => classLoad(data, id).limit);
   return (
     <SyncedRow
-      t={t}
       type="class"
       id={id}
       title={name}
@@ -56,36 +48,37 @@ export const ClassRow = ({ record, onEdit, t, navigation }: RowProps<SchoolClass
       )}
       remark={hours > limit ? { tone: 'danger', text: t('curriculum.over', { count: hours - limit }) } : undefined}
       onPress={() => navigation.navigate('Curriculum', { classId: id })}
-      accessory={<EditButton record={record} onEdit={onEdit} t={t} />}
+      accessory={<EditButton record={record} onEdit={onEdit} />}
     />
   );
 };
 
-export const TeacherRow = ({ record, onEdit, t, navigation }: RowProps<Teacher>): ReactElement => {
+export const TeacherRow = ({ record, onEdit }: RowProps<Teacher>): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useRoutes();
   const { id, name, shortCode, maxWeeklyHours: limit } = record;
   const hours = useSchoolValue((data) => teacherLoad(data, id).hours);
   return (
     <SyncedRow
-      t={t}
       type="teacher"
       id={id}
       title={name}
       detail={detailLine(t('common.hoursOf', { hours, limit }), shortCode, limitsLine(t, record))}
       remark={hours > limit ? { tone: 'danger', text: t('teacher.over', { count: hours - limit }) } : undefined}
       onPress={() => navigation.navigate('Teacher', { id })}
-      accessory={<EditButton record={record} onEdit={onEdit} t={t} />}
+      accessory={<EditButton record={record} onEdit={onEdit} />}
     />
   );
 };
 
-export const SubjectRow = ({ record, onEdit, t }: RowProps<Subject>): ReactElement => {
+export const SubjectRow = ({ record, onEdit }: RowProps<Subject>): ReactElement => {
+  const { t } = useTranslation();
   const rooms = useRecords('room');
   const { id, name, color, requiresRoomType: roomType } = record;
   const hours = useSchoolValue((data) => subjectHours(data, id));
   const lacksRoom = !!roomType && roomsFor(record, rooms).length === 0;
   return (
     <SyncedRow
-      t={t}
       type="subject"
       id={id}
       title={name}
@@ -97,7 +90,8 @@ export const SubjectRow = ({ record, onEdit, t }: RowProps<Subject>): ReactEleme
   );
 };
 
-export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit, t }: RowProps<Room>): ReactElement => {
+export const RoomRow = ({ record: { id, name, roomType, capacity }, onEdit }: RowProps<Room>): ReactElement => {
+  const { t } = useTranslation();
   const detail = detailLine(roomType, capacity !== null && t('records.seatCount', { count: capacity }));
-  return <SyncedRow t={t} type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
+  return <SyncedRow type="room" id={id} title={name} detail={detail} onPress={() => onEdit(id)} />;
 };

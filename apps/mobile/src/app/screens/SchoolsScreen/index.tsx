@@ -94,7 +94,6 @@ export const SchoolsScreen = ({ navigation }: ScreenProps<'Schools'>): ReactElem
         header={deletedSchools}
         renderRow={(school) => (
           <SyncedRow
-            t={t}
             type="school"
             id={school.id}
             icon="school"

@@ -24,7 +24,6 @@ export const VersionRow = ({ version, ...row }: Props): ReactElement => {
   ];
   return (
     <SyncedRow
-      t={t}
       {...row}
       type="version"
       id={id}
