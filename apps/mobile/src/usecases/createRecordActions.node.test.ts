@@ -1,8 +1,17 @@
 import { startStandIn } from '@school-timetable/server/testing';
+import { inspect } from '@school-timetable/timetable';
 import { buildSchool } from '@school-timetable/timetable/testing';
 import { afterAll, expect, test } from 'vitest';
 
-import { aTeacher, dataOf, enterSchool, newUser, problemFrom, teacherNames } from '../infrastructures/testing/samples';
+import {
+  aTeacher,
+  aTimetable,
+  dataOf,
+  enterSchool,
+  newUser,
+  problemFrom,
+  teacherNames,
+} from '../infrastructures/testing/samples';
 import { copyCurriculum } from './records/copyCurriculum';
 
 const server = await startStandIn();
@@ -128,6 +137,22 @@ test('a course with other classes or teachers only loses the one that is deleted
     { classId: id('7B'), sharedWith: [], teacherId: id('T1'), coTeacherIds: [] },
   ]);
   expect(dataOf(app).requirements).toHaveLength(2);
+});
+
+test('lessons stay in place, with no conflict, when the first of their classes or teachers is deleted', async () => {
+  const { app, id, courses } = await withSharedCourses();
+  const [{ id: requirementId, classId, teacherId, roomId, fixed }] = courses('Sport');
+  const sport = { requirementId, classId, teacherId, roomId, ...fixed[0], manual: false };
+  await app.versions.saveGenerated({ ...aTimetable([sport]), week: dataOf(app).school, nameFor: String });
+  const lessons = () => app.read().open.activeVersion.lessons;
+  expect(lessons()).toEqual([sport]);
+  await app.records.remove('class', id('7A'));
+  await app.records.remove('teacher', id('T1'));
+  expect(lessons()).toEqual([{ ...sport, classId: id('7B'), teacherId: id('T2') }]);
+  await app.records.remove('teacher', id('T2'), { keepsCourses: true });
+  expect(inspect(dataOf(app), lessons()).conflicts).toEqual([]);
+  await app.versions.lock(app.read().open.activeVersion.id);
+  expect(lessons()).toEqual([{ ...sport, classId: id('7B'), teacherId: null }]);
 });
 
 test('courses can be kept without their room or teacher, unless nobody is left in them', async () => {

@@ -106,10 +106,11 @@ export const viewOpenSchool = (copy: SchoolCopy, fields: School, before?: OpenSc
           previous?.records === records ? previous.data.requirements : soundCourses(records),
         );
 
-  const areSameCourses =
-    changes && !hasRemovals(changes.requirement) && records.requirement.length === previous.records.requirement.length;
+  const haveSameIds = (['requirement', 'class', 'teacher'] as const).every(
+    (type) => changes && !hasRemovals(changes[type]) && records[type].length === previous.records[type].length,
+  );
   const versions = versionsNewestFirst(copy).map((version) =>
-    previous && (areSameCourses || version.snapshot) && liveRecord(previous.copy, 'version', version.id) === version
+    previous && (haveSameIds || version.snapshot) && liveRecord(previous.copy, 'version', version.id) === version
       ? previous.versions.find(({ id }) => id === version.id)!
       : viewVersion(version, copy),
   );
