@@ -4,7 +4,7 @@ export * from './diagnosis';
 export * from './editing';
 export * from './entities';
 export * from './generator';
-export * from './groupBy';
+export { groupBy, groupByEach } from './lists';
 export * from './random';
 export * from './rules';
 export { DISCOMFORT_WEIGHTS, type DiscomfortName } from './terms';

@@ -1,5 +1,5 @@
 import { type HolderType, nameKey, type Room, type SchoolClass, type SchoolData, type Teacher } from '../entities';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../lists';
 import type { Compiled, Holder } from './compiled';
 import { countAll } from './masks';
 import { type Slots, without } from './slots';

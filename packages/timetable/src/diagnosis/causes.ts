@@ -1,11 +1,10 @@
 import type { Bundle, Holder } from '../compile';
-import { groupByEach } from '../groupBy';
+import { distinct, groupByEach } from '../lists';
 import { type Inspection, SCORE_PENALTY } from '../rules';
 import { isFixed, isPinned } from '../rules/blocks';
 import type { Board } from '../rules/board';
 import { uncountedOf } from '../rules/findConflicts';
 import type { Work } from '../work';
-import { distinct } from './lists';
 import { type Blocker, precheck } from './precheck';
 import { type Proof, provedShortfall, type SetTime, type Shortfall } from './proof';
 import type { Bottleneck, Cause } from './reason';
@@ -23,7 +22,7 @@ export const bestPoints = ({ unplaced, unplacedWithoutGaps }: Shortfall, require
 /** Proofs that the timetable's pins leave no way to complete it without a gap. Their `times` are those pins. */
 export function* provePins(board: Board): Work<Proof[]> {
   const uncounted = uncountedOf(board);
-  const pins = [...new Set(board.blockOf)]
+  const pins = distinct(board.blockOf)
     .filter((block) => isPinned(board, block) && !isFixed(block) && !uncounted.has(block))
     .map(({ bundle, cell, length }): SetTime => ({ ...cell, length, requirementId: bundle!.courses[0]!.record.id }));
   if (pins.length === 0) return [];

@@ -1,7 +1,7 @@
 // Periods that a class must fill to have no gap, against the lessons that can fill them.
 import { before, COUNT, countAll, earliest, hasSlot, type Holder } from '../compile';
+import { distinct, sum, sumOfLargest } from '../lists';
 import type { Work } from '../work';
-import { distinct, sum, sumOfLargest } from './lists';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';
 import { conclude, courseIdsOf, coverOf, hoursOf, isTiedToADay, slotsOf, type Survey } from './survey';

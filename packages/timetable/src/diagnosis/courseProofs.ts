@@ -1,10 +1,9 @@
 // Lessons that have no place even in an empty timetable.
 import { type Course, wantedTwice } from '../compile';
 import { nameKey } from '../entities';
-import { groupBy } from '../groupBy';
+import { distinct, groupBy, sum } from '../lists';
 import { viewOf } from '../rules/holders';
 import type { Work } from '../work';
-import { distinct, sum } from './lists';
 import type { Proof } from './proof';
 import { conclude, hasStart, hoursOf, type Survey } from './survey';
 

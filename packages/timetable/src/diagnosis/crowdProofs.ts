@@ -1,9 +1,8 @@
 // Lessons that cannot overlap, and need more periods, or more stretches of periods, than are open to them.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, countAll, filled, type Holder } from '../compile';
-import { groupBy } from '../groupBy';
+import { distinct, groupBy, sum } from '../lists';
 import type { Work } from '../work';
-import { distinct, sum } from './lists';
 import { hasLimits, withinLimits } from './precheck';
 import type { Proof } from './proof';
 import { findShortages } from './shortages';

@@ -1,10 +1,10 @@
 // Classes or teachers that must all be busy in one period, and lack the teachers, rooms or classes for it.
 import { type Bundle, hasSlot, type Holder } from '../compile';
 import type { HolderType } from '../entities';
+import { distinct, sum } from '../lists';
 import type { Work } from '../work';
 import { periodsToFill } from './classProofs';
 import { poolsOf } from './crowdProofs';
-import { distinct, sum } from './lists';
 import type { Proof } from './proof';
 import { findShortages, type Shortage } from './shortages';
 import { conclude, idsOf, type Lot, type Survey } from './survey';

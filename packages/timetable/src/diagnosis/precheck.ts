@@ -1,7 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { compile, COUNT, type Holder } from '../compile';
 import { findTogetherMismatches, type SchoolData, type TogetherMismatch } from '../entities';
-import { sumOfLargest } from './lists';
+import { sumOfLargest } from '../lists';
 
 /** A fault in the school's data that stops generation. */
 export type Blocker =

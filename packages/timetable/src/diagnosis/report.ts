@@ -1,8 +1,8 @@
 import type { Bundle, Holder } from '../compile';
 import type { Lesson, ReportSummary, SchoolData } from '../entities';
-import { type ClassCell, inspect, type Inspection, type Unplaced } from '../rules';
 import { blocksOf, hoursIn, isPinned } from '../rules/blocks';
 import { boardOf } from '../rules/boardOf';
+import { type ClassCell, conflictsOfBlock, inspectBoard, type Inspection, type Unplaced } from '../rules/inspect';
 import { finish, type Work } from '../work';
 import { findPlace, listRefusals, tryToClose } from './byHand';
 import { type Causes, findCauses } from './causes';
@@ -32,7 +32,7 @@ export function* composeReport(
 ): Work<Report> {
   const board = boardOf(data, lessons);
   const { courseById, holderById } = board.school;
-  const inspection = inspect(data, lessons);
+  const inspection = inspectBoard(board);
   const promiseHolds = inspection.required > 0 && inspection.unplaced.length + inspection.classGaps.length === 0;
   const report: Report = { ...inspection, unplaced: [], classGaps: [], proofs: [], promiseHolds };
   const waiting = new Set<Bundle>();
@@ -47,9 +47,7 @@ export function* composeReport(
   function* explainUnplaced({ requirementId }: Unplaced): Work<UnplacedReason> {
     const { bundle } = courseById.get(requirementId)!;
     const blocks = blocksOf(board, bundle);
-    const [conflict] = blocks
-      .flatMap((block) => block.lessons)
-      .flatMap((it) => inspection.conflictsOfLesson.get(it) ?? []);
+    const [conflict] = blocks.flatMap((block) => conflictsOfBlock(board, block));
     if (conflict && hoursIn(blocks) >= bundle.hours) return { kind: 'inConflict', conflict };
     waiting.add(bundle);
     // What a search has just left out rarely has a place, and there may be thousands to try.

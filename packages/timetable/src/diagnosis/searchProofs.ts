@@ -1,10 +1,10 @@
 import { type Bundle, type Compiled, compileInSlices, type Holder } from '../compile';
 import type { SchoolData } from '../entities';
+import { distinct, sum } from '../lists';
 import { sharedWork, type Work } from '../work';
 import { proveClasses } from './classProofs';
 import { proveCourses } from './courseProofs';
 import { proveCrowding } from './crowdProofs';
-import { distinct, sum } from './lists';
 import { provePeriods } from './periodProofs';
 import { type Loss, type Proof, provedShortfall, type SetTime } from './proof';
 import { createPace, type Pace } from './shortages';

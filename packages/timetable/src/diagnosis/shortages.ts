@@ -1,6 +1,6 @@
 import { filled } from '../compile';
+import { distinct } from '../lists';
 import type { Work } from '../work';
-import { distinct } from './lists';
 
 /** Counts steps, and says when about a millisecond's worth has been spent. */
 export type Pace = (steps: number) => boolean;
@@ -91,7 +91,7 @@ export function* findShortages<Place, Item extends Claim<Place>>(
       else giveUp(met, seenPlaces, wanted);
     } while (!stuckIn[claim]);
   }
-  return [...new Set(stuckIn)].flatMap((group) =>
+  return distinct(stuckIn).flatMap((group) =>
     group ? { ...group, claims: group.claims.sort((a, b) => a - b).map((claim) => claims[claim]!) } : [],
   );
 }

@@ -1,7 +1,7 @@
 import { before, type Compiled, earliest, type Holder, type Kind, slotAt, slotsIn } from '../compile';
 import type { Cell } from '../entities';
+import { distinct, sum } from '../lists';
 import type { Work } from '../work';
-import { distinct, sum } from './lists';
 import type { Argument, Proof, SetTime } from './proof';
 import type { Pace } from './shortages';
 

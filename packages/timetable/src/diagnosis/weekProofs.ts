@@ -1,8 +1,7 @@
 // A class that has no teacher in one period can have no later lesson that day, so thin periods shorten the week.
 import { hasSlot, type Holder, type Slots } from '../compile';
-import { groupByEach } from '../groupBy';
+import { distinct, groupByEach, sum } from '../lists';
 import type { Work } from '../work';
-import { distinct, sum } from './lists';
 import { findShortHolders, isShared } from './periodProofs';
 import type { Proof } from './proof';
 import { conclude, hoursOf, type Survey } from './survey';

@@ -1,6 +1,5 @@
 import { COUNT, type Holder, NONE, slotAt } from '../compile';
 import type { Cell } from '../entities';
-import { blocksOf, hoursIn } from '../rules/blocks';
 import { onBoard } from '../rules/boardOf';
 import { weeklyBreach } from '../rules/breaches';
 import { limitBreaches } from '../rules/trial';
@@ -33,9 +32,7 @@ export const freeAt = onBoard((board, cell: Cell): Free => {
   const describe = (teacher: Holder): FreeTeacher => ({
     id: teacher.id,
     hoursThatDay: COUNT[busy[teacher.dayRow + day]!]!,
-    isAtLimit:
-      limitBreaches(board, teacher, day, bit).length > 0 ||
-      !!weeklyBreach(teacher, hoursIn(blocksOf(board, teacher)) + 1),
+    isAtLimit: limitBreaches(board, teacher, day, bit).length > 0 || weeklyBreach(board, teacher, 1) !== null,
   });
   const teachers = school.teachers
     .filter(isFree)

@@ -1,6 +1,6 @@
 import { compile } from '../compile';
 import { lengthOf, type Lesson, type SchoolData } from '../entities';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../lists';
 import { isSameCell } from '../rules/blocks';
 
 /** One lesson's part in a change. `index` is its place in the list before the change. */
@@ -73,8 +73,7 @@ export const movesTo = (lessons: readonly Lesson[], places: readonly number[], a
 export const movesBetween = (before: readonly Lesson[], after: readonly Lesson[]): Move[] => {
   const places = [...before.keys()].filter((place) => !isSameLesson(before[place]!, after[place]));
   const arriving = after.filter((lesson, place) => !isSameLesson(lesson, before[place]));
-  places.sort((a, b) => inWeekOrder(before[a]!, before[b]!));
-  return movesTo(before, places, arriving.sort(inWeekOrder));
+  return movesTo(before, places, arriving);
 };
 
 /** Puts the moves of lessons that run together, and go the same way, in one list. */

@@ -12,7 +12,7 @@ import {
   type Subject,
   type Teacher,
 } from '../entities';
-import { groupBy, groupByEach } from '../groupBy';
+import { distinct, groupBy, groupByEach } from '../lists';
 import { blocksOf, isFixed, isPinned, lessonsHolding } from '../rules/blocks';
 import type { Board, BoardBlock } from '../rules/board';
 import { onBoard } from '../rules/boardOf';
@@ -145,7 +145,7 @@ const showDays = (board: Board, holder: Holder | undefined): ShownCell[][] => {
 /** A week shows the conflicts of every block in it. */
 const conflictsByHolder = cachedByIdentity((board: Board): Map<Holder, Conflict[]> => {
   const heldIn = ({ lessons }: Conflict): Holder[] => lessons.flatMap((place) => board.blockOf[place]!.held);
-  return groupByEach(inspectBoard(board).conflicts, (conflict) => [...new Set(heldIn(conflict))]);
+  return groupByEach(inspectBoard(board).conflicts, (conflict) => distinct(heldIn(conflict)));
 });
 
 /** All that the grid of one class, teacher or room shows. After the first, a view costs only its own lessons. */

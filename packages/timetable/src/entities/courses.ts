@@ -1,11 +1,10 @@
-import { groupBy } from '../groupBy';
+import { distinct, groupBy } from '../lists';
 import type { FixedTime, Requirement } from './records';
 
 type Split = { weeklyHours: number; longLessons?: readonly number[] | undefined };
 
-const namedOnce = (first: string | null, more: readonly string[] = []): string[] => [
-  ...new Set(first === null ? more : [first, ...more]),
-];
+const namedOnce = (first: string | null, more: readonly string[] = []): string[] =>
+  distinct(first === null ? more : [first, ...more]);
 
 /** `classes` are the school's, all of which attend a common course. */
 export const classIdsOf = (course: Requirement, classes: readonly { id: string }[]): string[] =>

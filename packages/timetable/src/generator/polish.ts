@@ -1,4 +1,4 @@
-import { createTally, restore } from '../state';
+import { createTally } from '../state';
 import type { Work } from '../work';
 import { anneal } from './annealing/anneal';
 import { polishSteps } from './effort';
@@ -24,7 +24,7 @@ export function* polish(run: Run, onProgress: (fraction: number) => void): Work<
   if (loss === 0) yield* spread(run, tally, SPREAD * steps);
   let done = 0;
   for (const share of ROUNDS) {
-    const best = yield* anneal(state, tally, random, {
+    yield* anneal(state, tally, random, {
       steps: share * steps,
       hot: Math.min(HEAT.most, HEAT.least + (share * steps) / state.blocks.length / HEAT.stepsADegree),
       cold: HEAT.cold,
@@ -35,8 +35,6 @@ export function* polish(run: Run, onProgress: (fraction: number) => void): Work<
       onProgress: (fraction) => onProgress(done + share * fraction),
     });
     done += share;
-    restore(state, best, tally);
-    yield;
   }
   run.best = { snapshot: run.best!.snapshot, loss: lossOf(state) };
 }

@@ -1,4 +1,4 @@
-import { createTally, restore } from '../state';
+import { createTally } from '../state';
 import type { Work } from '../work';
 import { anneal } from './annealing/anneal';
 import { gapLoss, PERIOD_LOSS } from './loss';
@@ -18,7 +18,7 @@ export function* salvage(run: Run, steps: number, floor: number, onProgress: (fr
   for (const { gap, hot, cold, share } of STAGES) {
     if (run.best!.loss <= floor) return;
     const tally = yield* createTally(state, lossPrices(Math.min(gap * PERIOD_LOSS, gapLoss(state.school)), 1));
-    const best = yield* anneal(state, tally, random, {
+    yield* anneal(state, tally, random, {
       steps: share * steps,
       hot,
       cold,
@@ -28,8 +28,6 @@ export function* salvage(run: Run, steps: number, floor: number, onProgress: (fr
       onProgress: (fraction) => onProgress(done + share * fraction),
     });
     done += share;
-    restore(state, best, state);
-    yield;
     keepIfBetter(run);
   }
 }

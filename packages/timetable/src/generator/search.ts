@@ -1,6 +1,7 @@
 import { compile, compileInSlices } from '../compile';
 import type { Bottleneck } from '../diagnosis';
-import { lengthOf, type Lesson, type SchoolData } from '../entities';
+import type { Lesson, SchoolData } from '../entities';
+import { hoursIn } from '../rules/blocks';
 import { addLessons, type Block, createState, restore, snapshotOf, type State } from '../state';
 import { eachInSlices, finish, type Work } from '../work';
 import type { Draft, GenerationOptions, GenerationProgress } from './generation';
@@ -29,8 +30,6 @@ export type Search = {
 
 /** `manual` has the blocks that the user pinned. */
 type PinnedRun = Run & { manual: Set<Block> };
-
-const hoursOf = (lessons: Lesson[]): number => lessons.reduce((hours, lesson) => hours + lengthOf(lesson), 0);
 
 const findBottlenecks = ({ state, evictions }: Run): Bottleneck[] =>
   state.school.holders
@@ -101,7 +100,7 @@ export const createSearch = (data: SchoolData, options: SearchOptions): Search =
   };
 
   const outcome = (): GenerationProgress => {
-    const placed = draft && run!.best!.loss === 0 ? required : hoursOf((draft ??= best()).lessons);
+    const placed = draft && run!.best!.loss === 0 ? required : hoursIn((draft ??= best()).lessons);
     return { pass: 3, fraction: 1, placed, required, done: true };
   };
 

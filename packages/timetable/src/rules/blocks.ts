@@ -1,7 +1,8 @@
 // Questions about a board's blocks.
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, filled, type Holder, NONE } from '../compile';
-import type { Cell } from '../entities';
+import { type Cell, lengthOf, type Lesson } from '../entities';
+import { sum } from '../lists';
 import type { Board, BoardBlock } from './board';
 import { holdersOfLesson } from './holders';
 
@@ -20,24 +21,29 @@ const indexOf = cachedByIdentity(({ school, blockOf, busy }: Board) => {
   return { ofBundle, unlisted, ofHolder: listsFor(school.holders), ofDay: listsFor(busy) };
 });
 
+const gather = (board: Board, holder: Holder, day?: number): BoardBlock[] => {
+  const { ofBundle, unlisted } = indexOf(board);
+  const strays = unlisted[holder.number] ?? [];
+  return strays
+    .concat(...holder.bundles.map(({ number }) => ofBundle[number] ?? []))
+    .filter((it, i) => it.day === (day ?? it.day) && (i < strays.length || it.held === it.bundle!.holders))
+    .sort((a, b) => a.lessons[0]! - b.lessons[0]!);
+};
+
 /** In stored order. */
 export const blocksOf = (board: Board, owner: Holder | Bundle): BoardBlock[] => {
-  const { ofBundle, unlisted, ofHolder } = indexOf(board);
-  if ('courses' in owner) return ofBundle[owner.number] ?? [];
-  return (ofHolder[owner.number] ??= owner.bundles
-    .flatMap(({ number, holders }) => ofBundle[number]?.filter(({ held }) => held === holders) ?? [])
-    .concat(unlisted[owner.number] ?? [])
-    .sort((a, b) => a.lessons[0]! - b.lessons[0]!));
+  const { ofBundle, ofHolder } = indexOf(board);
+  return 'courses' in owner ? (ofBundle[owner.number] ?? []) : (ofHolder[owner.number] ??= gather(board, owner));
 };
 
 /** Those of a holder's blocks that take any of a day's `periods`. */
 export const blocksDuring = (board: Board, holder: Holder, day: number, periods: number): BoardBlock[] => {
   if (day === NONE) return [];
-  const own = (indexOf(board).ofDay[holder.dayRow + day] ??= blocksOf(board, holder).filter((it) => it.day === day));
+  const own = (indexOf(board).ofDay[holder.dayRow + day] ??= gather(board, holder, day));
   return own.filter((block) => (block.periods & periods) !== 0);
 };
 
-export const hoursIn = (blocks: readonly BoardBlock[]): number => blocks.reduce((sum, { length }) => sum + length, 0);
+export const hoursIn = (blocks: readonly Pick<Lesson, 'length'>[]): number => sum(blocks.map(lengthOf));
 
 export const overlaps = (a: BoardBlock, b: BoardBlock): boolean => a.day === b.day && (a.periods & b.periods) !== 0;
 

@@ -25,7 +25,10 @@ const changed = (lessons, random) => {
     () => replaced({ period: 13 }),
     () => replaced({ requirementId: 'deleted' }),
     () => replaced({ teacherId: null, roomId: null }),
-  ][random(8)]();
+    () => replaced({ length: 1 + random(3) }),
+    () => replaced({ classId: data.classes[random(data.classes.length)].id }),
+    () => replaced({ roomId: data.rooms[random(data.rooms.length)].id }),
+  ][random(11)]();
 };
 
 const allThatIsShown = (school, lessons) => ({

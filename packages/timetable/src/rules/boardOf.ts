@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { compile, type Compiled, filled, NONE } from '../compile';
+import { compile, type Compiled, filled } from '../compile';
 import type { Lesson, SchoolData } from '../entities';
 import { type Board, type BoardBlock, mark, withOwnMasks } from './board';
 import { enterLessons } from './enterLessons';
@@ -20,7 +20,7 @@ const build = (school: Compiled, lessons: readonly Lesson[]): Board => {
   const rowsFor = (owners: unknown[]): number[] => filled(owners.length * slots.dayCount, 0);
   const masks = { busy: rowsFor(holders), topicBusy: rowsFor(topics), topicLessons: rowsFor(topics) };
   const board = { ...masks, ...nothingEntered(lessons), school, used: filled(kinds.length, 0) } as Board;
-  enterLessons(board, [...lessons.keys()]);
+  enterLessons(board);
   board.readings = readTerms(board, classes.concat(teachers), topics);
   return board;
 };
@@ -30,13 +30,18 @@ const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
   const { school, lessons: before } = last;
   // An edit keeps the lessons' order, so where it adds or removes some, all from the `gap` on have shifted alike.
   const shift = lessons.length - before.length;
+  const [added, removed] = [Math.max(0, shift), Math.max(0, -shift)];
   let gap = 0;
-  while (before[gap + Math.max(0, -shift)] !== lessons[gap + Math.max(0, shift)]) gap++;
-  const shifted = (place: number, by: number): number => (place < gap ? place : place + by < gap ? NONE : place + by);
-  const gone = before.filter((lesson, place) => lesson !== lessons[shifted(place, shift)]);
-  const come = lessons.filter((lesson, place) => lesson !== before[shifted(place, -shift)]);
-  if (gone.length + come.length > MOST_CHANGED) return null;
-  const changed = new Set(gone.concat(come).map((it) => school.courseById.get(it.requirementId)?.bundle ?? null));
+  while (before[gap + removed] !== lessons[gap + added]) gap++;
+  const shifted = (place: number): number => (place < gap ? place : place + shift);
+  const differing = (shift < 0 ? before : lessons).slice(gap, gap + Math.abs(shift));
+  for (let i = Math.min(before.length, lessons.length); i--;) {
+    const was = before[i < gap ? i : i + removed]!;
+    const is = lessons[i < gap ? i : i + added]!;
+    if (was !== is) differing.push(was, is);
+  }
+  if (differing.length > MOST_CHANGED) return null;
+  const changed = new Set(differing.map((it) => school.courseById.get(it.requirementId)?.bundle ?? null));
 
   const board: Board = { ...withOwnMasks(last), ...nothingEntered(lessons), used: last.used.slice() };
   const { blockOf } = board;
@@ -45,16 +50,15 @@ const carryOver = (last: Board, lessons: readonly Lesson[]): Board | null => {
     if (block.lessons[0] !== place) return;
     if (changed.has(block.bundle)) return void touched.push(block);
     const stays = shift === 0 || block.lessons[block.lessons.length - 1]! < gap;
-    const kept = stays ? block : { ...block, lessons: block.lessons.map((each) => shifted(each, shift)) };
+    const kept = stays ? block : { ...block, lessons: block.lessons.map(shifted) };
     for (let i = kept.lessons.length; i--;) blockOf[kept.lessons[i]!] = kept;
-    if (last.suspects.has(block)) board.suspects.add(kept);
   });
+  last.suspects.forEach((it) => changed.has(it.bundle) || board.suspects.add(blockOf[shifted(it.lessons[0]!)]!));
   touched.forEach((block) => mark(board, block, -1));
   changed.forEach((bundle) => bundle?.kinds.forEach(({ number }) => (board.used[number] = 0)));
-  const places = [...lessons.keys()].filter((place) => !blockOf[place]);
-  enterLessons(board, places);
+  enterLessons(board);
 
-  board.readings = readAgain(board, touched.concat(places.map((place) => blockOf[place]!)));
+  board.readings = readAgain(board, touched.concat(blockOf.filter(({ bundle }) => changed.has(bundle))));
   return board;
 };
 

@@ -1,9 +1,9 @@
 import { type Bundle, type Compiled, type Course, type Holder, startsIn } from '../compile';
 import { type Cell, cellKind, type Lesson, nameKey } from '../entities';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../lists';
 import type { LimitName } from '../terms';
-import { isFixed, isSameCell } from './blocks';
-import type { BoardBlock } from './board';
+import { blocksOf, hoursIn, isFixed, isSameCell } from './blocks';
+import type { Board, BoardBlock } from './board';
 import { type Breach, classesTogether, holderBreach } from './conflict';
 import { holdersOfLesson, viewOf } from './holders';
 import type { Reading } from './readings';
@@ -87,8 +87,13 @@ export const splitBreach = ({ bundle, record }: Course, length: number, blocks: 
 export const hoursBreach = ({ bundle, record }: Course, hours: number): Breach | null =>
   hours > bundle.hours ? { kind: 'tooManyLessons', requirementId: record.id, hours, required: bundle.hours } : null;
 
-export const weeklyBreach = ({ id, maxWeeklyHours }: Holder, hours: number): Breach | null =>
-  hours > maxWeeklyHours ? { kind: 'teacherOverMaximum', teacherId: id, hours, maximum: maxWeeklyHours } : null;
+/** With `added` periods more. Only a suspect block can take a teacher past the hours of their courses. */
+export const weeklyBreach = (board: Board, teacher: Holder, added = 0): Breach | null => {
+  const { id: teacherId, maxWeeklyHours: maximum } = teacher;
+  if (board.suspects.size === 0 && teacher.hours + added <= maximum) return null;
+  const hours = hoursIn(blocksOf(board, teacher)) + added;
+  return hours > maximum ? { kind: 'teacherOverMaximum', teacherId, hours, maximum } : null;
+};
 
 export const limitBreach = ({ name, holder, amount, norm }: Reading): Breach => ({
   kind: name as LimitName,

@@ -1,7 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { NONE, slotsIn } from '../compile';
 import type { Cell } from '../entities';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../lists';
 import type { DiscomfortName } from '../terms';
 import type { Board } from './board';
 import { onBoard } from './boardOf';

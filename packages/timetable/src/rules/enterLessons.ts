@@ -33,14 +33,14 @@ const enter = (board: Board, block: BoardBlock, isWhole: boolean): void => {
   if (mark(board, block, 1)) crowd(board, block);
 };
 
-/** `places` hold all the lessons of their bundles. One that breaks no rule costs only a few look-ups. */
-export const enterLessons = (board: Board, places: number[]): void => {
+/** Enters those without a block, which must be whole bundles. One that breaks no rule costs only a few look-ups. */
+export const enterLessons = (board: Board): void => {
   const { lessons, blockOf, suspects } = board;
   const { courseById } = board.school;
   const firstAt = new Map<string, BoardBlock>();
   const joint = new Set<BoardBlock>();
-  places.forEach((place) => {
-    const lesson = lessons[place]!;
+  lessons.forEach((lesson, place) => {
+    if (blockOf[place]) return;
     const course = courseById.get(lesson.requirementId);
     const bundle = course ? course.bundle : null;
     const isJoint = bundle !== null && bundle.courses.length > 1;

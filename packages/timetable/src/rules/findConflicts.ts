@@ -80,9 +80,8 @@ const findSurplus = (board: Board, course: Course): Conflict[] => {
 };
 
 const findOverrun = (board: Board, teacher: Holder): Conflict[] => {
-  const blocks = board.suspects.size > 0 || teacher.hours > teacher.maxWeeklyHours ? blocksOf(board, teacher) : [];
-  const breach = weeklyBreach(teacher, hoursIn(blocks));
-  return breach ? [conflictAmong(board, breach, null, lessonsOfHolder(board, blocks, teacher))] : [];
+  const breach = weeklyBreach(board, teacher);
+  return breach ? [conflictAmong(board, breach, null, lessonsOfHolder(board, blocksOf(board, teacher), teacher))] : [];
 };
 
 /** In the order of the week, and those without a cell last. */

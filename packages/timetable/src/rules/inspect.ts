@@ -1,7 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Bundle, filled, freeBetween, type Holder, slotsIn, UP_TO_LAST } from '../compile';
 import type { Cell } from '../entities';
-import { groupBy, groupByEach } from '../groupBy';
+import { distinct, groupBy, groupByEach } from '../lists';
 import { blocksOf, hoursIn } from './blocks';
 import { type Board, type BoardBlock, hasLesson } from './board';
 import { onBoard } from './boardOf';
@@ -121,9 +121,8 @@ export const inspectBoard = cachedByIdentity((board: Board): Inspection => {
   };
 });
 
-export const conflictsOfBlock = (board: Board, { lessons }: BoardBlock): Conflict[] => [
-  ...new Set(lessons.flatMap((place) => inspectBoard(board).conflictsOfLesson.get(place) ?? [])),
-];
+export const conflictsOfBlock = (board: Board, { lessons }: BoardBlock): Conflict[] =>
+  distinct(lessons.flatMap((place) => inspectBoard(board).conflictsOfLesson.get(place) ?? []));
 
 /** The result is cached by the identity of both arguments, so neither may be changed in place afterwards. */
 export const inspect = onBoard(inspectBoard);

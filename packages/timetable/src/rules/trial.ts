@@ -96,7 +96,7 @@ const weeklyBreaches = (board: Board, { bundle, from, length }: Arrival): Breach
   if (from.length === 1 && !board.suspects.has(from[0]!)) return [];
   return bundle.holders.slice(bundle.classCount).flatMap((holder) => {
     const added = length - hoursIn(from.filter(({ held }) => held.includes(holder)));
-    return (added > 0 && weeklyBreach(holder, hoursIn(blocksOf(board, holder)) + added)) || [];
+    return (added > 0 && weeklyBreach(board, holder, added)) || [];
   });
 };
 

@@ -1,5 +1,5 @@
 import type { Random } from '../../random';
-import { type Snapshot, snapshotOf, type State, type Tally } from '../../state';
+import { restore, type Snapshot, snapshotOf, type State, type Tally } from '../../state';
 import type { Work } from '../../work';
 import { createAims, type Tolerance } from './aims';
 
@@ -23,8 +23,8 @@ type Cooling = {
   onProgress?: (fraction: number) => void;
 };
 
-/** Anneals over swaps and forcing moves, and gives the cheapest state that it met, where it may not end. */
-export function* anneal(state: State, tally: Tally, random: Random, cooling: Cooling): Work<Snapshot> {
+/** Anneals over swaps and forcing moves, and ends on the cheapest state that it met. */
+export function* anneal(state: State, tally: Tally, random: Random, cooling: Cooling): Work<void> {
   const { school, blocks } = state;
   const { steps, hot, cold, floor } = cooling;
   const effort = { steps: 0 };
@@ -58,5 +58,6 @@ export function* anneal(state: State, tally: Tally, random: Random, cooling: Coo
     cooling.onProgress?.(progress);
     yield;
   }
-  return best;
+  restore(state, best, tally);
+  yield;
 }

@@ -1,3 +1,10 @@
+export const sum = (numbers: readonly number[]): number => numbers.reduce((total, number) => total + number, 0);
+
+export const distinct = <Item>(items: readonly Item[]): Item[] => [...new Set(items)];
+
+export const sumOfLargest = (numbers: number[], count: number): number =>
+  sum(numbers.sort((a, b) => b - a).slice(0, count));
+
 /** Groups come in the order of their first items. The phone's engine has no `Map.groupBy`. */
 export const groupBy = <Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> =>
   groupByEach(items, (item) => [keyOf(item)]);
