@@ -23,7 +23,6 @@ const base = StyleSheet.create({
     position: 'absolute',
     padding: '0 1px',
     textAlign: 'center',
-    unicodeBidi: 'plaintext',
   },
   sealed: { contain: 'strict' },
   turned: { transform: 'rotate(-90deg)' },
@@ -100,7 +99,6 @@ export const BareTile = ({ style, ink, texts, isTurned, children }: BareTileProp
       {children}
       {texts.map((line, i) => {
         const cut = cutOf(line);
-        if (i === 0 && cut === 'whole' && !line.isBold) return line.text;
         const css: CSSProperties = {};
         if (line.size !== fontSize) css.fontSize = line.size;
         if (cut === 'clamped') css.WebkitLineClamp = line.lines;
