@@ -39,9 +39,19 @@ type Props = {
 
 const Days = ({ id, name, row, dayMask, layout, language, contentOf }: Props): ReactElement => (
   <BareView isSealed kind={styles.row} style={{ top: row * ROW_HEIGHT, borderColor: useTheme().line.hairline }}>
-    {layout.days.map((columns, place) => (dayMask & (1 << place)) !== 0 && (
-        <Strip key={place} blocks={stripsOf(contentOf(id))(columns)} name={name} day={columns.day} layout={layout} language={language} />
-      ))}
+    {layout.days.map(
+      (columns, place) =>
+        (dayMask & (1 << place)) !== 0 && (
+          <Strip
+            key={place}
+            blocks={stripsOf(contentOf(id))(columns)}
+            name={name}
+            day={columns.day}
+            layout={layout}
+            language={language}
+          />
+        ),
+    )}
   </BareView>
 );
 

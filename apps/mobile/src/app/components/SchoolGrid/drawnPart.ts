@@ -8,7 +8,7 @@ export type DrawnPart = {
   reach: number;
 };
 
-export type Extent = { rowCount: number; days: readonly Pick<DayColumns, 'day' | 'x' | 'width'>[] };
+export type Extent = { rowCount: number; days: readonly Pick<DayColumns, 'x' | 'width'>[] };
 
 export const NOTHING_DRAWN: DrawnPart = { rows: new Map(), reach: 0 };
 

@@ -1,4 +1,4 @@
-import type { Cell, Week } from '@school-timetable/timetable';
+import type { Cell, HolderType, Week } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,7 @@ type Props = {
   week: Week;
   /** The days to show. Keep the list's identity stable. */
   days: readonly number[];
+  rowType: HolderType;
   rows: readonly { id: string; name: string }[];
   /** Asked only of the rows in sight. */
   contentOf: (id: string) => WeekContent;
@@ -44,7 +45,7 @@ type Props = {
 const SCALE = { line: 1, text: 1, isPrinted: false };
 
 const SizedGrid = (props: Props & { width: number; height: number }): ReactElement => {
-  const { week, days, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
+  const { week, days, rowType, rows, contentOf, troubleOf, markedId, marks, revealed, width, height } = props;
   const { askedPeriod, onPressRow, onPressPeriod, onPressCell, onLift, onAim, onDrop } = props;
   const { t, language } = useTranslation();
   const { line } = useTheme();
@@ -57,7 +58,8 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
   const contentHeight = rows.length * ROW_HEIGHT;
   const markedRow = rows.findIndex(({ id }) => id === markedId);
   // An edit shows at once in its own row, and a moment later in any others that it touches.
-  const contentOfOthers = useOncePainted(contentOf);
+  const painted = useOncePainted(useMemo(() => ({ rowType, contentOf }), [rowType, contentOf]));
+  const contentOfOthers = painted.rowType === rowType ? painted.contentOf : contentOf;
 
   const scroller = useRef<TwoWayHandle>(null);
   const [viewport] = useState(createViewport);
@@ -71,12 +73,12 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
     const row = { x: viewport.inSight().x, y: markedRow * ROW_HEIGHT, width: 0, height: ROW_HEIGHT };
     if (markedRow !== -1) viewport.reveal((revealed && layout.boxOf(revealed, markedRow)) || row);
   });
-  useEffect(() => reveal(), []);
+  useEffect(() => reveal(), [rowType]);
   // Also when a panel has opened over its place.
   useEffect(() => void (revealed && reveal()), [revealed, sightWidth]);
 
   const extent = { rowCount: rows.length, days: layout.days };
-  const drawn = useDrawnPart(viewport, extent, { width: sightWidth, height: sightHeight });
+  const drawn = useDrawnPart(viewport, extent, { width: sightWidth, height: sightHeight }, `${rowType} ${days}`);
   const inOrder = [...drawn.rows.keys()].filter((row) => row < rows.length).sort((a, b) => a - b);
   const daysReached = layout.days.slice(0, drawn.reach);
 
@@ -124,7 +126,7 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
         const { id, name } = rows[row]!;
         return (
           <RowHeading
-            key={id}
+            key={row}
             id={id}
             name={name}
             trouble={troubleOf(id)}

@@ -8,14 +8,21 @@ const STRIPS = { first: 5, scrolling: 2, least: 3, most: 12 };
 /** A frame that came this soon after the last one was not late. */
 const PROMPT_MS = 18;
 
-/** Follows the viewport by a few strips a frame, and by more at a time on a device that keeps up. */
-export const useDrawnPart = (viewport: Viewport, extent: Extent, size: Pick<Box, 'width' | 'height'>): DrawnPart => {
+/**
+ * Follows the viewport by a few strips a frame, and by more at a time on a device that keeps up. It begins again when the
+ * grid has another `subject`.
+ */
+export const useDrawnPart = (
+  viewport: Viewport,
+  extent: Extent,
+  size: Pick<Box, 'width' | 'height'>,
+  subject: string,
+): DrawnPart => {
   const begin = (): DrawnPart => drawMore(NOTHING_DRAWN, extent, { ...viewport.inSight(), ...size }, STRIPS.first);
   const [drawn, setDrawn] = useState(begin);
-  const day = extent.days[0]?.day;
-  const [drawnDay, setDrawnDay] = useState(day);
-  if (day !== drawnDay) {
-    setDrawnDay(day);
+  const [drawnSubject, setDrawnSubject] = useState(subject);
+  if (subject !== drawnSubject) {
+    setDrawnSubject(subject);
     setDrawn(begin());
   }
 

@@ -6,7 +6,7 @@ import { useTranslation } from '../../translations/useTranslation';
 import { BareView } from './bare';
 import { Block } from './Block';
 import { inLanes } from './lanes';
-import { type CellLook, type GridBlock, type GridMark, type Look, type LookOf, type MarkKind, type Span } from './look';
+import type { CellLook, GridBlock, GridMark, Look, LookOf, MarkKind, Span } from './look';
 import { Marks, type PlacedMark } from './Marks';
 import { PeriodHeadings } from './PeriodHeadings';
 import { Spots } from './Spots';
@@ -91,7 +91,9 @@ export const GridLayers = (props: GridContent & { layout: WeekLayout }): ReactEl
   const [blocksAt, marksAt] = [byCell(blocks), byCell(marks)];
   const describe = (cell: Cell): string => {
     const verdict = marksAt(cell).find((mark) => mark.description)?.description;
-    const lessons = blocksAt(cell).map((block) => block.description).join('; ');
+    const lessons = blocksAt(cell)
+      .map((block) => block.description)
+      .join('; ');
     return [verdict, lessons].filter(Boolean).join(', ') || descriptionOf(lookOf?.(cell));
   };
 

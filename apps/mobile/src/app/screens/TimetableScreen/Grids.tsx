@@ -1,6 +1,10 @@
 import { daysInOrder, LIST_OF, type View } from '@school-timetable/timetable';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View as Box } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
+import type { EditorState } from '../../../usecases/editor/editorState';
+import { Coverable } from '../../components/Coverable';
 import { isSecondTap } from '../../components/doubleTap';
 import { NothingYet } from '../../components/NothingYet';
 import { SchoolGrid } from '../../components/SchoolGrid';
@@ -15,14 +19,21 @@ import { useTroubles } from './useTroubles';
 /** Room for a subject on two lines, over a teacher and a room. */
 const ROW_WITH_ROOM = 52;
 
-const OneWeek = ({ view }: { view: View }): ReactElement => {
+/** Gives a function that picks what a week shows. That stands still while the whole school covers it. */
+const createWeekSelector = () => {
+  let shown: EditorState;
+  return (state: EditorState) => {
+    if (!shown || (state.view && !state.isWholeSchool)) shown = state;
+    const { data, version, view, hand, chosen } = shown;
+    return { data, lessons: version.lessons, isLocked: version.status === 'locked', view: view!, hand, chosen };
+  };
+};
+
+const OneWeek = (): ReactElement => {
   const { t } = useTranslation();
   const { press, lift, aim, drop } = useEditor();
-  const data = useData();
-  const lessons = useLessons();
-  const hand = useEditorState((state) => state.hand);
-  const chosen = useEditorState((state) => state.chosen);
-  const isLocked = useIsLocked();
+  const [selectWeek] = useState(createWeekSelector);
+  const { data, lessons, isLocked, view, hand, chosen } = useEditorState(useShallow(selectWeek));
   const teacherAs = useIsWide() ? 'name' : 'shortCode';
   const { blocks, lookOf } = useMemo(
     () => weekContentOf(t, { data, lessons }, view, teacherAs),
@@ -67,7 +78,7 @@ const WholeSchool = ({ view: { type, id } }: { view: View }): ReactElement => {
   );
   return (
     <SchoolGrid
-      key={type}
+      rowType={type}
       week={data.school}
       days={days}
       rows={data[LIST_OF[type]]}
@@ -93,5 +104,14 @@ export const Grids = (): ReactElement => {
   const view = useEditorState((state) => state.view);
   const isWholeSchool = useEditorState((state) => state.isWholeSchool);
   if (!view) return <NothingYet icon={type} title={t(`timetable.none.${type}`)} hint={t('timetable.noneHint')} />;
-  return isWholeSchool ? <WholeSchool view={view} /> : <OneWeek view={view} />;
+  return (
+    <Box style={styles.fill}>
+      <Coverable isCovered={isWholeSchool}>
+        <OneWeek />
+      </Coverable>
+      {isWholeSchool && <WholeSchool view={view} />}
+    </Box>
+  );
 };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
