@@ -139,13 +139,27 @@ test('a course with other classes or teachers only loses the one that is deleted
   expect(dataOf(app).requirements).toHaveLength(2);
 });
 
-test('lessons stay in place, with no conflict, when the first of their classes or teachers is deleted', async () => {
+const withSportPlaced = async () => {
   const { app, id, courses } = await withSharedCourses();
   const [{ id: requirementId, classId, teacherId, roomId, fixed }] = courses('Sport');
   const sport = { requirementId, classId, teacherId, roomId, ...fixed[0], manual: false };
   await app.versions.saveGenerated({ ...aTimetable([sport]), week: dataOf(app).school, nameFor: String });
   const lessons = () => app.read().open.activeVersion.lessons;
   expect(lessons()).toEqual([sport]);
+  const change = (fields) => app.records.save('requirement', { ...courses('Sport')[0], ...fields });
+  return { app, id, sport, lessons, change };
+};
+
+test('lessons follow when another class or teacher comes first, but a new teacher is a conflict', async () => {
+  const { app, id, sport, lessons, change } = await withSportPlaced();
+  await change({ classId: id('7B'), sharedWith: [], teacherId: id('T2'), coTeacherIds: [id('T1')] });
+  expect(lessons()).toEqual([{ ...sport, classId: id('7B'), teacherId: id('T2') }]);
+  await change({ teacherId: id('T3'), coTeacherIds: [] });
+  expect(inspect(dataOf(app), lessons()).conflicts).toMatchObject([{ kind: 'teacherChanged' }]);
+});
+
+test('lessons stay in place, with no conflict, when the first of their classes or teachers is deleted', async () => {
+  const { app, id, sport, lessons } = await withSportPlaced();
   await app.records.remove('class', id('7A'));
   await app.records.remove('teacher', id('T1'));
   expect(lessons()).toEqual([{ ...sport, classId: id('7B'), teacherId: id('T2') }]);

@@ -69,6 +69,17 @@ test('undo still works once another course is deleted, and does not bring that o
   expect(read().version.lessons).toEqual(lessons.filter((lesson) => lesson.requirementId !== requirementId));
 });
 
+test('undo still works once a teacher is deleted and their courses are kept', async () => {
+  const { app, editor, lessons, stored, removeFirst, read } = await openEditor();
+  removeFirst();
+  await vi.waitFor(() => expect(read().version).toBe(stored()));
+  const { teacherId } = lessons[0];
+  await app.records.remove('teacher', teacherId, { keepsCourses: true });
+  editor.undo();
+  const untaught = lessons.map((lesson) => (lesson.teacherId === teacherId ? { ...lesson, teacherId: null } : lesson));
+  expect(read().version.lessons).toEqual(untaught);
+});
+
 test('an edit that cannot be stored stays on screen until it can', async () => {
   const { device, editor, lessons, stored, removeFirst, read } = await openEditor();
   device.beforeWrite = () => {

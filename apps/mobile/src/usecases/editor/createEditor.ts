@@ -28,7 +28,7 @@ import type { Pacer } from '../../repositories/pacer';
 import type { DataServices } from '../createDataServices';
 import { runInSlices } from '../runInSlices';
 import { versionDataOf } from '../views/versionData';
-import { afterDeletions } from './afterDeletions';
+import { afterCourseChanges } from './afterCourseChanges';
 import { createSaving } from './createSaving';
 import type { EditorState, Note, OpenSheet } from './editorState';
 import { goalOf, type Hand, handWithPlaced, handWithUnplaced, isSameCell, type Unplaced, verdictOn } from './hand';
@@ -87,11 +87,8 @@ export const createEditor = (dependencies: Dependencies, first: TimetableVersion
     return record ? { type, id: record.id } : null;
   };
   const historyOf = (version: TimetableVersion): History => {
-    const history = afterDeletions(
-      histories.get(first.id) ?? EMPTY_HISTORY,
-      version,
-      app.getState().open!.records.requirement,
-    );
+    const { requirement: requirements, teacher: teachers } = app.getState().open!.records;
+    const history = afterCourseChanges(histories.get(first.id) ?? EMPTY_HISTORY, version, { requirements, teachers });
     histories.set(first.id, history);
     return history;
   };

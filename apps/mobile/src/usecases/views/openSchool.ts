@@ -106,11 +106,13 @@ export const viewOpenSchool = (copy: SchoolCopy, fields: School, before?: OpenSc
           previous?.records === records ? previous.data.requirements : soundCourses(records),
         );
 
-  const haveSameIds = (['requirement', 'class', 'teacher'] as const).every(
-    (type) => changes && !hasRemovals(changes[type]) && records[type].length === previous.records[type].length,
-  );
+  const areSameLessons =
+    changes &&
+    records.requirement === previous.records.requirement &&
+    records.teacher.length === previous.records.teacher.length &&
+    !hasRemovals(changes.teacher);
   const versions = versionsNewestFirst(copy).map((version) =>
-    previous && (haveSameIds || version.snapshot) && liveRecord(previous.copy, 'version', version.id) === version
+    previous && (areSameLessons || version.snapshot) && liveRecord(previous.copy, 'version', version.id) === version
       ? previous.versions.find(({ id }) => id === version.id)!
       : viewVersion(version, copy),
   );
