@@ -284,6 +284,7 @@ test('what is typed while “Save and add another” saves starts the next recor
   await button(page, 'Teachers: 2').click();
   await button(page, 'Add teacher').click();
   await field(page, 'Name').fill('Teacher 3');
+  await page.keyboard.press('ArrowLeft');
   const letSave = await page.evaluateHandle(
     () => new Promise((held) => navigator.locks.request('school-timetable/storage', () => new Promise(held))),
   );

@@ -194,6 +194,11 @@ for (const [size, options] of SIZES) {
       expect((await names.last().boundingBox()).x).toBe(name.x);
       expect((await periods.last().boundingBox()).y).toBe(period.y);
       await expect(page.getByLabel(/^12D, \w+, period 6:/).last()).toBeInViewport();
+
+      await button(page, 'Week of 12D').press('Home');
+      await expect(button(page, 'Week of 12D')).toHaveCount(0);
+      await page.keyboard.press('End');
+      await expect(button(page, 'Week of 12D')).toBeInViewport();
     });
 
     test('the report shows days of 1-1-1-6-7, and Improve keeps the pins', async ({ page, account }) => {

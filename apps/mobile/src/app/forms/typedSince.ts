@@ -1,9 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
-/** What was added at either end of a text, or else all of it. */
+/** What was typed into a text, wherever the caret stood, or else all of it. */
 const addedTo = (before: string, text: string): string => {
-  if (text.startsWith(before)) return text.slice(before.length);
-  return text.endsWith(before) ? text.slice(0, -before.length) : text;
+  const added = text.length - before.length;
+  for (let caret = before.length; caret >= 0 && added > 0; caret--) {
+    if (text.slice(0, caret) + text.slice(caret + added) === before) return text.slice(caret, caret + added);
+  }
+  return text;
 };
 
 /** The fields that changed after a form was sent. Of a text that was typed on, only the addition counts. */

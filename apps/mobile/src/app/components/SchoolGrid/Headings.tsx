@@ -60,6 +60,8 @@ export const DayHeading = memo(PeriodsOfDay);
 type RowProps = {
   id: string;
   name: string;
+  /** Goes before a name that may be cut short. */
+  shortCode?: string;
   trouble: string;
   row: number;
   width: number;
@@ -67,10 +69,12 @@ type RowProps = {
   onPress: (id: string) => void;
 };
 
-const NameOfRow = ({ id, name, trouble, row, width, t, onPress }: RowProps): ReactElement => {
+const NameOfRow = ({ id, name, shortCode, trouble, row, width, t, onPress }: RowProps): ReactElement => {
   const { ink, line } = useTheme();
   const room = { width: width - NAME_MARGINS, height: ROW_HEIGHT - 4 };
-  const { size, lines, isWhole } = fitTexts([{ text: name, size: 12 }], room, 9)[0]!;
+  const fit = (text: string) => ({ text, ...fitTexts([{ text, size: 12 }], room, 9)[0]! });
+  const alone = fit(name);
+  const { text, size, lines, isWhole } = shortCode && !alone.isWhole ? fit(`${shortCode} · ${name}`) : alone;
   return (
     <GridSpot
       label={[t('wholeSchool.weekOf', { name }), trouble].filter(Boolean).join(', ')}
@@ -84,7 +88,7 @@ const NameOfRow = ({ id, name, trouble, row, width, t, onPress }: RowProps): Rea
         lines={lines}
         isWhole={isWhole}
       >
-        {name}
+        {text}
       </BareText>
       {!!trouble && (
         <BareView kind={styles.warning}>

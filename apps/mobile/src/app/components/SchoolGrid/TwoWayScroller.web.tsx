@@ -1,7 +1,12 @@
-import { type CSSProperties, type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type CSSProperties, type KeyboardEvent, type ReactElement, useImperativeHandle, useRef } from 'react';
 
 import { useTheme } from '../../styles/theme';
 import type { TwoWayProps } from './twoWays';
+
+/** A heading that has the focus is about to leave the page, and the keys would stop scrolling with it. */
+const takeScrollingKeys = ({ key, currentTarget }: KeyboardEvent<HTMLElement>): void => {
+  if (/^(Page|Arrow|Home|End)/.test(key)) currentTarget.focus({ preventScroll: true });
+};
 
 /** A browser scrolls both ways at once, and holds sticky headings still by itself. */
 export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => {
@@ -13,11 +18,14 @@ export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => 
   return (
     <div
       ref={scroller}
+      tabIndex={-1}
+      onKeyDown={takeScrollingKeys}
       style={{
         position: 'absolute',
         inset: 0,
         overflow: 'auto',
         contain: 'strict',
+        outline: 'none',
         overflowAnchor: 'none',
         willChange: 'scroll-position',
       }}

@@ -23,7 +23,7 @@ type Props = {
   /** The days to show. Keep the list's identity stable. */
   days: readonly number[];
   rowType: HolderType;
-  rows: readonly { id: string; name: string }[];
+  rows: readonly { id: string; name: string; shortCode?: string }[];
   /** Asked only of the rows in sight. */
   contentOf: (id: string) => WeekContent;
   troubleOf: (id: string) => string;
@@ -123,12 +123,13 @@ const SizedGrid = (props: Props & { width: number; height: number }): ReactEleme
         />
       ))}
       left={inOrder.map((row) => {
-        const { id, name } = rows[row]!;
+        const { id, name, shortCode } = rows[row]!;
         return (
           <RowHeading
             key={row}
             id={id}
             name={name}
+            shortCode={shortCode}
             trouble={troubleOf(id)}
             row={row}
             width={leftWidth}
