@@ -7,7 +7,7 @@ import { comfortPrices } from './prices';
 import type { Run } from './run';
 import { spread } from './spread';
 
-/** Ejections to spread subjects, for each step of annealing. */
+/** Ejections to spread subjects before a round, for each step of all annealing. */
 const SPREAD = 0.006;
 /** Shares of the effort. The short round gives a good timetable early, and is all that an easy school needs. */
 const ROUNDS = [0.05, 0.95];
@@ -21,9 +21,9 @@ export function* polish(run: Run, onProgress: (fraction: number) => void): Work<
   const { loss } = run.best!;
   const steps = polishSteps(state, loss === 0);
   const tally = yield* createTally(state, comfortPrices(state.school));
-  if (loss === 0) yield* spread(run, tally, SPREAD * steps);
   let done = 0;
   for (const share of ROUNDS) {
+    if (loss === 0) yield* spread(run, tally, SPREAD * steps);
     yield* anneal(state, tally, random, {
       steps: share * steps,
       hot: Math.min(HEAT.most, HEAT.least + (share * steps) / state.blocks.length / HEAT.stepsADegree),

@@ -41,8 +41,7 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
   const { school, blocks, grid, busy } = state;
   const held = blocks.map((block) => block.held);
   const picking = school.courses.filter(({ rooms }) => rooms !== null && rooms.length > 1);
-  const byCourse = picking.map((course) => seatsOf(state, course, kept)).filter((seats) => seats.length > 0);
-  if (byCourse.length === 0) return held;
+  if (picking.length === 0) return held;
   const seatAt = filled<Seat | null>(grid.length, null);
   /** By `room.dayRow + day`: the periods that are given out for good. */
   const settled = busy.slice();
@@ -94,11 +93,16 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
     move();
   };
 
-  const allSeats = byCourse.flat();
-  allSeats.forEach((seat) => {
-    write(seat, seat);
-    settled[seat.room!.dayRow + seat.day]! ^= seat.periods;
+  const byCourse: Seat[][] = [];
+  yield* eachInSlices(picking, COURSES_A_YIELD, (course) => {
+    const seats = seatsOf(state, course, kept);
+    if (seats.length > 0) byCourse.push(seats);
+    for (const seat of seats) {
+      write(seat, seat);
+      settled[seat.room!.dayRow + seat.day]! ^= seat.periods;
+    }
   });
+  const allSeats = byCourse.flat();
   for (const seat of allSeats.filter(({ room, course }) => room!.seats < course.pupils)) {
     if (seat.room!.seats < seat.course.pupils) attempt(() => house(seat, seat.course.pupils));
     yield;

@@ -78,6 +78,7 @@ export const createPressure = (state: State): Pressure => {
   };
 
   const reset = (): void => {
+    untilForgetting = forgetEvery;
     for (const cell of weighedCells.splice(0)) cellWeight[cell] = 0;
     for (const { number, count } of tried.splice(0)) {
       const first = state.firstBlock[number]!;
