@@ -74,7 +74,7 @@ export const createForcing = (
         effort.steps += aStart;
         let price = dayPrice;
         let last: Block | null = null;
-        for (let h = holders.length - 1; h >= 0; h--) {
+        for (let h = holders.length - 1, moves = MOST_MOVES; h >= 0; h--) {
           const holder = holders[h]!;
           const row = holder.dayRow + day;
           const mask = busy[row]!;
@@ -83,7 +83,7 @@ export const createForcing = (
           for (let cell = holder.slotRow + start, end = cell + length; cell < end; cell++) {
             const other = cells[cell]!;
             if (other === null || other === last) continue;
-            if (other.isPinned || other.kind === kind || movedAt[other.number] === stamp) continue next;
+            if (other.isPinned || other.kind === kind || movedAt[other.number] === stamp || --moves < 0) continue next;
             price += eviction;
             last = other;
           }

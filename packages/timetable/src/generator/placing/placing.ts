@@ -28,9 +28,9 @@ export function* placeBlocks(
   const { school } = state;
   const waiting: Block[] = [];
   const { order, constrained } = rankKinds(school, random);
-  const fit = createFirstFit(state, waiting, random);
   onPass(1);
   yield;
+  const fit = createFirstFit(state, waiting, random);
   yield* eachInSlices(order.slice(0, constrained), KINDS_A_YIELD, fit);
   onPass(2);
   yield* eachInSlices(order.slice(constrained), KINDS_A_YIELD, fit);
