@@ -7,8 +7,8 @@ import { comfortPrices } from './prices';
 import type { Run } from './run';
 import { spread } from './spread';
 
-/** Ejections to spread subjects before a round, for each step of all annealing. */
-const SPREAD = 0.006;
+/** Ejections to spread subjects: at first for each step of annealing, and a few more once a round has stirred them. */
+const SPREAD = { aStep: 0.006, again: 8000 };
 /** Shares of the effort. The short round gives a good timetable early, and is all that an easy school needs. */
 const ROUNDS = [0.05, 0.95];
 /** The more steps a block there are, the hotter a round can start and still have time to cool. */
@@ -23,7 +23,7 @@ export function* polish(run: Run, onProgress: (fraction: number) => void): Work<
   const tally = yield* createTally(state, comfortPrices(state.school));
   let done = 0;
   for (const share of ROUNDS) {
-    if (loss === 0) yield* spread(run, tally, SPREAD * steps);
+    if (loss === 0) yield* spread(run, tally, done === 0 ? SPREAD.aStep * steps : SPREAD.again);
     yield* anneal(state, tally, random, {
       steps: share * steps,
       hot: Math.min(HEAT.most, HEAT.least + (share * steps) / state.blocks.length / HEAT.stepsADegree),
