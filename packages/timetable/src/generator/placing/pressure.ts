@@ -1,7 +1,7 @@
 // What the search has learnt. Blocks that are hard to place, and cells that are hard to fill, both get heavier, so that
 // the easy ones give way to them.
 import { filled, FIRST, type Holder, type Kind, NONE, UP_TO_LAST } from '../../compile';
-import type { Block, State } from '../../state';
+import { type Block, blocksOf, type State } from '../../state';
 
 /** The price of what cannot be done. */
 export const NEVER = 1_000_000;
@@ -71,14 +71,13 @@ export const createPressure = (state: State): Pressure => {
     untilForgetting = forgetEvery;
     for (const kind of tried) histories[kind.number] = historyOf(kind).map((price) => price >> 1);
     for (const cell of weighedCells.splice(0)) if ((cellWeight[cell]! >>= 1) > 0) weighedCells.push(cell);
-    for (const block of blocks) {
+    for (const block of tried.flatMap((kind) => blocksOf(state, kind))) {
       strain[block.number]! >>= 1;
       if (block.start !== NONE && !block.isPinned) reweigh(block);
     }
   };
 
   const reset = (): void => {
-    untilForgetting = forgetEvery;
     for (const cell of weighedCells.splice(0)) cellWeight[cell] = 0;
     for (const { number, count } of tried.splice(0)) {
       const first = state.firstBlock[number]!;
