@@ -195,7 +195,12 @@ for (const [size, options] of SIZES) {
       expect((await periods.last().boundingBox()).y).toBe(period.y);
       await expect(page.getByLabel(/^12D, \w+, period 6:/).last()).toBeInViewport();
 
+      // The browser can drop a key that comes while the last one still scrolls.
+      await page.evaluate(() =>
+        document.addEventListener('scrollend', ({ target }) => (globalThis.restsAt = target.scrollTop), true),
+      );
       await button(page, 'Week of 12D').press('Home');
+      await page.waitForFunction(() => globalThis.restsAt === 0);
       await expect(button(page, 'Week of 12D')).toHaveCount(0);
       await page.keyboard.press('End');
       await expect(button(page, 'Week of 12D')).toBeInViewport();
