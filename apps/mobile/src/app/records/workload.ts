@@ -1,5 +1,6 @@
 import {
   cachedByIdentity,
+  groupTogether,
   type Requirement,
   type SchoolClass,
   type SchoolData,
@@ -51,10 +52,7 @@ export const coursesOfClass = (data: SchoolData, id: string): readonly Requireme
 
 /** Those that run together count once. */
 export const hoursOf = (courses: readonly Requirement[]): number =>
-  courses.reduce((sum, { togetherId, weeklyHours }, i) => {
-    const isCounted = togetherId && courses.findIndex((other) => other.togetherId === togetherId) < i;
-    return isCounted ? sum : sum + weeklyHours;
-  }, 0);
+  groupTogether(courses).reduce((sum, set) => sum + set[0]!.weeklyHours, 0);
 
 const usableIn = cachedByIdentity(usableCells);
 
