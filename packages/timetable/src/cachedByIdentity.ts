@@ -1,8 +1,5 @@
 /** Computes `derive` once for each object that it is given. */
 export const cachedByIdentity = <Key extends object, Value>(derive: (key: Key) => Value): ((key: Key) => Value) => {
   const cache = new WeakMap<Key, Value>();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, derive(key));
-    return cache.get(key)!;
-  };
+  return (key) => cache.get(key) ?? cache.set(key, derive(key)).get(key)!;
 };

@@ -1,4 +1,5 @@
 import { fixedTimesOf, lengthOf, lengthsOf } from '../entities';
+import { distinct } from '../lists';
 import type { Bundle, Compiled, Course, Holder, Kind } from './compiled';
 import { filled, NONE } from './masks';
 import { slotAt, type Slots, startsIn, without } from './slots';
@@ -6,13 +7,13 @@ import { slotAt, type Slots, startsIn, without } from './slots';
 /** The teachers and rooms that two of the courses need at once. */
 export const wantedTwice = (courses: readonly Course[]): Holder[] => {
   const wanted = courses.flatMap(({ teachers, rooms }) => (rooms?.length === 1 ? teachers.concat(rooms) : teachers));
-  return [...new Set(wanted.filter((holder, i) => wanted.indexOf(holder) < i))];
+  return distinct(wanted.filter((holder, i) => wanted.indexOf(holder) < i));
 };
 
 const listHolders = (bundle: Bundle): void => {
   const { courses } = bundle;
   const isAlone = courses.length === 1;
-  const classes = isAlone ? courses[0]!.classes : [...new Set(courses.flatMap(({ classes }) => classes))];
+  const classes = isAlone ? courses[0]!.classes : distinct(courses.flatMap(({ classes }) => classes));
   const holders = classes.slice();
   for (let i = 0; i < courses.length; i++) holders.push(...courses[i]!.teachers);
   for (let i = 0; i < courses.length; i++) {
@@ -20,7 +21,7 @@ const listHolders = (bundle: Bundle): void => {
     if (rooms?.length === 1) holders.push(rooms[0]!);
     else if (rooms !== null) bundle.picking = [...bundle.picking, courses[i]!];
   }
-  bundle.holders = isAlone ? holders : [...new Set(holders)];
+  bundle.holders = isAlone ? holders : distinct(holders);
   bundle.classCount = classes.length;
 };
 

@@ -20,7 +20,7 @@ export type Holder = {
   hours: number;
   /** False only for a class that keeps the no-gap rule. */
   gapsAllowed: boolean;
-  /** These four are `Infinity` where there is no limit. */
+  /** These four are `UNLIMITED` where there is no limit. */
   maxWeeklyHours: number;
   maxDailyHours: number;
   maxDays: number;

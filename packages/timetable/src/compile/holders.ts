@@ -1,7 +1,7 @@
 import { type HolderType, nameKey, type Room, type SchoolClass, type SchoolData, type Teacher } from '../entities';
 import { groupBy } from '../lists';
 import type { Compiled, Holder } from './compiled';
-import { countAll } from './masks';
+import { countAll, UNLIMITED } from './masks';
 import { type Slots, without } from './slots';
 
 type Holders = Pick<Compiled, 'holders' | 'classes' | 'teachers' | 'rooms' | 'holderById' | 'roomsOfType'>;
@@ -34,10 +34,10 @@ export const compileHolders = (data: SchoolData, slots: Slots): Holders => {
       bundles: [],
       hours: 0,
       gapsAllowed: type !== 'class' || record.gapsAllowed === true,
-      maxWeeklyHours: record.maxWeeklyHours ?? Infinity,
-      maxDailyHours: record.maxDailyHours ?? Infinity,
-      maxDays: record.maxDays ?? Infinity,
-      seats: record.capacity ?? Infinity,
+      maxWeeklyHours: record.maxWeeklyHours ?? UNLIMITED,
+      maxDailyHours: record.maxDailyHours ?? UNLIMITED,
+      maxDays: record.maxDays ?? UNLIMITED,
+      seats: record.capacity ?? UNLIMITED,
     };
     holders.push(holder);
     holderById[type].set(record.id, holder);

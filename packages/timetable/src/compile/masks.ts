@@ -2,6 +2,8 @@
 import { MAX_PERIODS } from '../entities';
 
 export const NONE = -1;
+/** Above any limit. An interpreter would make a new number each time that it read `Infinity` from a field. */
+export const UNLIMITED = 1 << 29;
 
 export const filled = <Value>(length: number, value: Value): Value[] => new Array<Value>(length).fill(value);
 

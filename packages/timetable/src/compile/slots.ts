@@ -87,3 +87,10 @@ export const startsIn = ({ unbroken }: Slots, open: number, length: number): num
   for (let i = 1; i < length; i++) starts &= (open >> i) & (unbroken >> (i - 1));
   return starts;
 };
+
+/** The days on which the masks from `dayRow` on have an open period. */
+export const weekMask = (weekBitOf: number[], masks: number[], dayRow: number, open: number[]): number => {
+  let week = 0;
+  for (let day = open.length; --day >= 0;) if (masks[dayRow + day]! & open[day]!) week |= weekBitOf[day]!;
+  return week;
+};

@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { compile, COUNT, type Holder } from '../compile';
+import { compile, COUNT, type Holder, UNLIMITED } from '../compile';
 import { findTogetherMismatches, type SchoolData, type TogetherMismatch } from '../entities';
 import { sumOfLargest } from '../lists';
 
@@ -19,7 +19,7 @@ export const withinLimits = ({ maxDailyHours, maxDays }: Holder, starts: readonl
     maxDays,
   );
 
-export const hasLimits = ({ maxDailyHours, maxDays }: Holder): boolean => Math.min(maxDailyHours, maxDays) < Infinity;
+export const hasLimits = ({ maxDailyHours, maxDays }: Holder): boolean => Math.min(maxDailyHours, maxDays) < UNLIMITED;
 
 /** Cached by the identity of `data`. */
 export const precheck = cachedByIdentity((data: SchoolData): Blocker[] => {

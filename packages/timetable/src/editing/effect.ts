@@ -1,5 +1,6 @@
 import { countAll, NONE } from '../compile';
 import type { Lesson } from '../entities';
+import { distinct } from '../lists';
 import { isPinned } from '../rules/blocks';
 import type { Board } from '../rules/board';
 import { boardOf, onBoard } from '../rules/boardOf';
@@ -47,7 +48,7 @@ export const toEdit = (trial: Trial): Edit => {
   const { board, leaving, arrived, lessons } = trial;
   const blocks = leaving.concat(arrived);
   const [holders, topics] = ownersOf(blocks);
-  const days = [...new Set(blocks.map(({ day }) => day))].filter((day) => day !== NONE);
+  const days = distinct(blocks.map(({ day }) => day)).filter((day) => day !== NONE);
   const [first, ...displaced] = arrived;
   const moves = first
     ? arrived.flatMap((block, i) => movesTo(board.lessons, block.lessons, lessons[i]!))

@@ -1,5 +1,6 @@
 import { NONE } from '../compile';
 import { type Cell, usableCells } from '../entities';
+import { distinct } from '../lists';
 import { blocksDuring, blocksOf, isSameCell, overlaps } from '../rules/blocks';
 import { blockAtCell, type Board, type BoardBlock } from '../rules/board';
 import { onBoard } from '../rules/boardOf';
@@ -31,7 +32,7 @@ const isCurable = (conflict: Conflict): boolean => conflict.lessons.length > 0 |
 
 const blocksInTheWay = ({ board, conflicts }: Trial): BoardBlock[] => {
   const places = conflicts.flatMap(({ kind, lessons }) => (kind.endsWith('Clash') ? lessons : []));
-  return [...new Set(places.map((place) => board.blockOf[place]!))];
+  return distinct(places.map((place) => board.blockOf[place]!));
 };
 
 /** Only a whole block with its courses' classes and teachers can be displaced. Any other is settled by itself. */

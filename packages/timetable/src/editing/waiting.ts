@@ -1,6 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import type { Bundle, Holder } from '../compile';
 import type { Cell } from '../entities';
+import { distinct } from '../lists';
 import { blocksOf, hoursIn, isFixed, isSameCell, overlaps } from '../rules/blocks';
 import { blockAtCell, type Board, type BoardBlock, hasLesson } from '../rules/board';
 import { onBoard } from '../rules/boardOf';
@@ -19,7 +20,7 @@ export type Waiting = Left & Required<Wanted> & { requirementIds: string[] };
 const waitingOfBundle = (board: Board, bundle: Bundle): Waiting[] => {
   const counted = blocksOf(board, bundle).filter((block) => !uncountedOf(board).has(block));
   const requirementIds = bundle.courses.map(({ record }) => record.id);
-  return [...new Set(bundle.kinds.map(({ length }) => length))].flatMap((length) => {
+  return distinct(bundle.kinds.map(({ length }) => length)).flatMap((length) => {
     const { count, fixedAt } = leftToPlace(bundle, length, counted);
     return count > 0 ? { requirementId: requirementIds[0]!, requirementIds, length, count, fixedAt } : [];
   });

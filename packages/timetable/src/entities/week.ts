@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { distinct } from '../lists';
+
 export const DAYS_A_WEEK = 7;
 export const LAST_DAY = DAYS_A_WEEK - 1;
 export const MAX_PERIODS = 12;
@@ -16,7 +18,7 @@ export type Cell = z.output<typeof cellSchema>;
 const daysSchema = z
   .array(daySchema)
   .min(1)
-  .overwrite((days) => [...new Set(days)].sort((a, b) => a - b));
+  .overwrite((days) => distinct(days).sort((a, b) => a - b));
 
 const CLOCK_TIME = /^([01]?\d|2[0-3])[:.hH]([0-5]\d)(?::00)?$/;
 
@@ -166,7 +168,7 @@ const weekKey = (week: Week): string =>
   JSON.stringify([
     week.periodsPerDay,
     week.lunchPeriod,
-    [...new Set(week.breaksAfter)].sort(),
+    distinct(week.breaksAfter ?? []).sort(),
     daysInOrder(week).map((day) => [
       day,
       lastPeriodOf(week, day),

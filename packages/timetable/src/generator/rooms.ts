@@ -18,19 +18,14 @@ type Seat = {
 const seatsOf = (state: State, course: Course, kept: ReadonlySet<Block>): Seat[] => {
   const { kinds, holders, picking } = course.bundle;
   const place = holders.length + picking.indexOf(course);
-  const blocks = kinds.flatMap((kind) => blocksOf(state, kind)).filter((it) => it.start !== NONE && !kept.has(it));
-  return blocks.map((block) => {
+  const seats: Seat[] = [];
+  for (const block of kinds.flatMap((kind) => blocksOf(state, kind))) {
+    if (block.start === NONE || kept.has(block)) continue;
     const day = state.school.slots.dayOf[block.start]!;
-    return {
-      block,
-      place,
-      course,
-      day,
-      periods: periodsAt(state, block, block.start),
-      room: block.held[place]!,
-      visit: 0,
-    };
-  });
+    const periods = periodsAt(state, block, block.start);
+    seats.push({ block, place, course, day, periods, room: block.held[place]!, visit: 0 });
+  }
+  return seats;
 };
 
 /**
@@ -48,10 +43,8 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
   const log: [Seat, Holder | null][] = [];
   let visit = 0;
 
-  const write = (seat: Seat, occupant: Seat | null): void => {
-    if (seat.room === null) return;
-    const cell = seat.room.slotRow + seat.block.start;
-    seatAt.fill(occupant, cell, cell + seat.block.length);
+  const write = ({ room, block }: Seat, occupant: Seat | null): void => {
+    if (room) for (let i = block.length; i--;) seatAt[room.slotRow + block.start + i] = occupant;
   };
   const sit = (seat: Seat, room: Holder | null): void => {
     write(seat, null);
@@ -60,10 +53,10 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
   };
   const isOpenTo = ({ day, periods }: Seat, room: Holder): boolean =>
     (periods & room.open[day]! & ~settled[room.dayRow + day]!) === periods;
-  const occupantsOf = ({ block }: Seat, room: Holder): Seat[] => {
-    const cell = room.slotRow + block.start;
-    return [...new Set(seatAt.slice(cell, cell + block.length))].filter((other) => other !== null);
-  };
+  const occupantsOf = ({ block: { start, length } }: Seat, { slotRow }: Holder): Seat[] =>
+    seatAt
+      .slice(slotRow + start, slotRow + start + length)
+      .filter((it, i, all): it is Seat => !!it && it !== all[i + 1]);
 
   /** Whoever is there finds another room, and none that fitted ends in one too small. Changes nothing if it fails. */
   const moveInto = (seat: Seat, room: Holder): boolean => {
@@ -82,8 +75,8 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
   };
 
   const house = (seat: Seat, pupils: number): boolean => {
-    const rooms = seat.course.rooms!.filter((room) => room.seats >= pupils && isOpenTo(seat, room));
-    const empty = rooms.find((room) => occupantsOf(seat, room).length === 0);
+    const rooms = seat.course.rooms!.filter(({ seats }) => seats >= pupils);
+    const empty = rooms.find((room) => isOpenTo(seat, room) && occupantsOf(seat, room).length === 0);
     return empty ? moveInto(seat, empty) : rooms.some((room) => moveInto(seat, room));
   };
 

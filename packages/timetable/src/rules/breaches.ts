@@ -1,4 +1,4 @@
-import { type Bundle, type Compiled, type Course, type Holder, startsIn } from '../compile';
+import { type Bundle, type Compiled, type Course, type Holder, startsIn, UNLIMITED } from '../compile';
 import { type Cell, cellKind, type Lesson, nameKey } from '../entities';
 import { groupBy } from '../lists';
 import type { LimitName } from '../terms';
@@ -104,4 +104,4 @@ export const limitBreach = ({ name, holder, amount, norm }: Reading): Breach => 
 
 export const isRoomTooSmall = (school: Compiled, { requirementId, roomId }: Lesson): boolean =>
   roomId !== null &&
-  (school.courseById.get(requirementId)?.pupils ?? 0) > (school.holderById.room.get(roomId)?.seats ?? Infinity);
+  (school.courseById.get(requirementId)?.pupils ?? 0) > (school.holderById.room.get(roomId)?.seats ?? UNLIMITED);

@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { NONE, slotsIn } from '../compile';
+import { NONE, slotsIn, UNLIMITED } from '../compile';
 import type { Cell } from '../entities';
 import { groupBy } from '../lists';
 import type { DiscomfortName } from '../terms';
@@ -60,7 +60,7 @@ const casesOf = cachedByIdentity((board: Board) => {
 export const discomfortCases = onBoard(casesOf);
 
 export const findSmallRooms = ({ school, lessons }: Board): SmallRoom[] => {
-  if (school.rooms.every(({ seats }) => seats === Infinity)) return [];
+  if (school.rooms.every(({ seats }) => seats === UNLIMITED)) return [];
   const cramped = [...lessons.keys()].filter((place) => isRoomTooSmall(school, lessons[place]!));
   const groups = groupBy(cramped, (place) => JSON.stringify([lessons[place]!.requirementId, lessons[place]!.roomId]));
   return [...groups.values()].map((places) => {

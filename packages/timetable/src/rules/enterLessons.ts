@@ -1,4 +1,5 @@
 import { type Course, NONE } from '../compile';
+import { distinct } from '../lists';
 import { blockAtCell, type Board, type BoardBlock, hasLesson, mark, openKindFor } from './board';
 import { holdersOfLesson } from './holders';
 
@@ -18,7 +19,7 @@ const crowd = ({ crowded }: Board, { held }: BoardBlock): void => held.forEach((
 const suspect = (board: Board, block: BoardBlock, isWhole: boolean): void => {
   board.suspects.add(block);
   if (!isWhole) {
-    block.held = [...new Set(block.lessons.flatMap((place) => holdersOfLesson(board.school, board.lessons[place]!)))];
+    block.held = distinct(block.lessons.flatMap((place) => holdersOfLesson(board.school, board.lessons[place]!)));
     block.topics = block.topics.filter(({ schoolClass }) => block.held.includes(schoolClass));
   }
   if (block.lessons.length > 1 && block.day !== NONE) crowd(board, block);

@@ -1,6 +1,7 @@
 import { cachedByIdentity } from '../cachedByIdentity';
 import { type Course, FIRST, type Holder, LAST, NONE } from '../compile';
 import { type Cell, placeInWeek } from '../entities';
+import { distinct } from '../lists';
 import { loadLessons } from '../state';
 import { blocksDuring, blocksOf, hoursIn, isFixed, isSameCell, lessonsHolding } from './blocks';
 import { type Board, type BoardBlock, hasLesson } from './board';
@@ -72,7 +73,7 @@ const findSurplus = (board: Board, course: Course): Conflict[] => {
   const own = blocksOf(board, course.bundle).filter(({ lessons }) => lessons.some(isOwn));
   const tooMany = hoursBreach(course, hoursIn(own));
   if (tooMany) return [among(tooMany, own)];
-  return [...new Set(own.map(({ length }) => length))].flatMap((length) => {
+  return distinct(own.map(({ length }) => length)).flatMap((length) => {
     const breach = splitBreach(course, length, own);
     const isAtFault = (block: BoardBlock): boolean => block.length === length && !isFixed(block);
     return breach ? among(breach, own.filter(isAtFault)) : [];

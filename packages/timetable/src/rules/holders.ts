@@ -1,5 +1,6 @@
 import type { Compiled, Holder } from '../compile';
 import type { HolderType, Lesson, RecordRef } from '../entities';
+import { distinct } from '../lists';
 
 /** Names a class, teacher or room, such as the one whose week is on screen. */
 export type View = RecordRef<HolderType>;
@@ -13,7 +14,7 @@ export const holdersOfLesson = ({ courseById, holderById }: Compiled, lesson: Le
   const course = courseById.get(lesson.requirementId);
   const { classId, teacherId, roomId } = lesson;
   const named = (type: HolderType, first: string | null, more: readonly string[] = []): Holder[] =>
-    [...new Set([first, ...more])].flatMap((id) => holderById[type].get(id!) ?? []);
+    distinct([first, ...more]).flatMap((id) => holderById[type].get(id!) ?? []);
   const record = course?.record;
   const classes = record?.classId === classId ? course!.classes : named('class', classId, record?.sharedWith);
   const teachers =

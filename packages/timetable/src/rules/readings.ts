@@ -1,5 +1,6 @@
 // Reads the table of terms off a timetable's masks. The report, its cases and the effect of an edit all come from here.
-import { COUNT, type Holder, NONE, type Topic } from '../compile';
+import { COUNT, type Holder, NONE, type Topic, weekMask } from '../compile';
+import { distinct } from '../lists';
 import { DISCOMFORT_WEIGHTS, type DiscomfortName, isLimit, type Term, type TermName, TERMS } from '../terms';
 import type { Board, BoardBlock } from './board';
 
@@ -30,60 +31,53 @@ type Scope = 'day' | 'lessons' | 'week';
 
 /** What `all` the terms count for these owners, `on` these days or all, and in the week. Closed periods are left out. */
 export const readTerms = (board: Board, holders: Holder[], topics: Topic[], on?: number[], all = TERMS): Readings => {
-  const { busy: holderBusy, topicBusy, topicLessons } = board;
-  const { weekBitOf } = board.school.slots;
   const readings = {} as Readings;
 
-  /** Of each owner's `rows`, a term reads the week mask, each day's mask, or each day's number of lessons. */
-  const read = <Of extends Holder | Topic>(terms: Term<Of>[], owners: Of[], scope: Scope, rows: number[]): void =>
-    terms.forEach(({ name, normOf, count: countIn, periods, fewestLessons }) => {
+  /** Of each owner, a term reads the week mask, each day's mask, or each day's number of lessons. */
+  const read = <Of extends Holder | Topic>(terms: Term<Of>[], owners: Of[], scope: Scope): void => {
+    const { weekBitOf } = board.school.slots;
+    const { topicLessons } = board;
+    const areTopics = owners === (topics as Of[]);
+    const masks = areTopics ? board.topicBusy : board.busy;
+    const days = scope === 'week' ? [NONE] : (on ?? weekBitOf.map((_, day) => day));
+    const countsLessons = scope === 'lessons';
+    for (const { name, normOf, count: countIn, periods, fewestLessons } of terms) {
       const found: Reading[] = (readings[name] = []);
-      const areTopics = owners === (topics as Of[]);
-      const unmasked = scope === 'lessons' ? -1 : 0;
-      const isWeek = scope === 'week';
-      const note = (owner: Of, day: number, value: number, norm: number, count: number): void => {
-        const topic = areTopics ? (owner as Topic) : null;
-        const holder = topic?.schoolClass ?? (owner as Holder);
-        const open = isWeek ? 0 : holder.open[day]!;
-        const busy = unmasked ? topicBusy[owner.dayRow + day]! & open : value;
-        const mask = periods ? periods(busy, norm, open) : busy;
-        const amount = unmasked ? value : COUNT[busy]!;
-        found.push({ name, holder, topic, day, mask, amount, norm, count });
-      };
-      owners.forEach((owner) => {
+      for (let i = 0, { length } = owners; i < length; i++) {
+        const owner = owners[i]!;
         const norm = normOf(owner);
-        if (norm === null) return;
+        if (norm === null) continue;
+        const topic = areTopics ? (owner as Topic) : null;
+        const holder = topic ? topic.schoolClass : (owner as Holder);
         const { dayRow } = owner;
-        const opens = (areTopics ? (owner as Topic).schoolClass : (owner as Holder)).open;
-        if (isWeek) {
-          let week = 0;
-          for (let day = opens.length; day--;) if (rows[dayRow + day]! & opens[day]!) week |= weekBitOf[day]!;
-          const count = countIn(week, norm, 0);
-          return count && note(owner, NONE, week, norm, count);
-        }
-        for (let d = 0, { length } = on ?? opens, fewest = fewestLessons?.(norm); d < length; d++) {
-          const day = on ? on[d]! : d;
+        const opens = holder.open;
+        for (let d = 0, { length } = days, fewest = fewestLessons?.(norm); d < length; d++) {
+          const day = days[d]!;
           if (fewest && topicLessons[dayRow + day]! < fewest) continue;
-          const open = opens[day]!;
-          const value = rows[dayRow + day]! & (open | unmasked);
-          const count = countIn(value, norm, open);
-          if (count) note(owner, day, value, norm, count);
+          const open = day < 0 ? 0 : opens[day]!;
+          const busy = day < 0 ? weekMask(weekBitOf, masks, dayRow, opens) : masks[dayRow + day]! & open;
+          const count = countIn(countsLessons ? topicLessons[dayRow + day]! : busy, norm, open);
+          if (!count) continue;
+          const amount = countsLessons ? topicLessons[dayRow + day]! : COUNT[busy]!;
+          found.push({ name, holder, topic, day, mask: periods?.(busy, norm, open) ?? busy, amount, norm, count });
         }
-      });
-    });
+      }
+    }
+  };
 
-  read(all.holderDay, holders, 'day', holderBusy);
-  read(all.holderWeek, holders, 'week', holderBusy);
-  read(all.topicDay, topics, 'day', topicBusy);
-  read(all.topicLessons, topics, 'lessons', topicLessons);
-  read(all.topicWeek, topics, 'week', topicBusy);
+  // Bunching's norm is a fraction. Read later, it would make an interpreter rebuild every reading before it.
+  read(all.topicLessons, topics, 'lessons');
+  read(all.holderDay, holders, 'day');
+  read(all.holderWeek, holders, 'week');
+  read(all.topicDay, topics, 'day');
+  read(all.topicWeek, topics, 'week');
   return readings;
 };
 
 /** The holders and the topics of these blocks, each once. */
 export const ownersOf = (blocks: BoardBlock[]): [Holder[], Topic[]] => [
-  [...new Set(([] as Holder[]).concat(...blocks.map(({ held }) => held)))],
-  [...new Set(([] as Topic[]).concat(...blocks.map(({ topics }) => topics)))],
+  distinct(([] as Holder[]).concat(...blocks.map(({ held }) => held))),
+  distinct(([] as Topic[]).concat(...blocks.map(({ topics }) => topics))),
 ];
 
 /** The board's readings, with those that these blocks bear on taken anew. */

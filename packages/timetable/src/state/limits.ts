@@ -1,5 +1,5 @@
 import { cachedByIdentity } from '../cachedByIdentity';
-import { type Compiled, filled, type Holder } from '../compile';
+import { type Compiled, filled, type Holder, weekMask } from '../compile';
 import { type Applied, applying, LIMITS } from '../terms';
 import { type Block, periodsAt, type State } from './state';
 
@@ -28,8 +28,7 @@ export const dayExcess = ({ holder, day: terms }: Limits, day: number, busy: num
 export const weekExcess = ({ school, busy }: State, { holder, week: terms }: Limits, day: number): number => {
   if (terms.length === 0 || busy[holder.dayRow + day] !== 0) return 0;
   const { weekBitOf } = school.slots;
-  let days = weekBitOf[day]!;
-  for (let each = 0; each < weekBitOf.length; each++) if (busy[holder.dayRow + each] !== 0) days |= weekBitOf[each]!;
+  const days = weekBitOf[day]! | weekMask(weekBitOf, busy, holder.dayRow, holder.open);
   let excess = 0;
   for (let i = 0; i < terms.length; i++) excess += terms[i]!.term.count(days, terms[i]!.norm, 0);
   return excess;

@@ -45,7 +45,9 @@ export const createState = (school: Compiled): State => {
     return blocks.length - count;
   });
 
-  const write = (block: Block, start: number, held: Holder[], occupant: Block | null): void => {
+  const put = (block: Block, start: number, held: Holder[], occupant: Block | null = block): void => {
+    block.start = occupant ? start : NONE;
+    block.held = held;
     const more = block.length - 1;
     const day = dayOf[start]!;
     const bits = ((2 << more) - 1) * bitOf[start]!;
@@ -57,19 +59,8 @@ export const createState = (school: Compiled): State => {
       for (let later = more; later; later--) grid[cell + later] = occupant;
     }
   };
-
-  return {
-    school,
-    blocks,
-    firstBlock,
-    grid,
-    busy,
-    put: (block, start, held) => write(block, (block.start = start), (block.held = held), block),
-    lift: (block) => {
-      write(block, block.start, block.held, null);
-      block.start = NONE;
-    },
-  };
+  const lift = (block: Block): void => put(block, block.start, block.held, null);
+  return { school, blocks, firstBlock, grid, busy, put, lift };
 };
 
 export const blocksOf = ({ blocks, firstBlock }: State, { number, count }: Kind): Block[] =>

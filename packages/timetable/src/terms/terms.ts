@@ -1,6 +1,6 @@
 // Every rule and discomfort that can be read off a mask, stated once. The report, the effect of a move and the search
 // all read this table.
-import { COUNT, freeBeforeLast, freeBetween, type Holder, type Topic } from '../compile';
+import { COUNT, freeBeforeLast, freeBetween, type Holder, type Topic, UNLIMITED } from '../compile';
 import { MAX_PERIODS } from '../entities';
 
 export const DISCOMFORT_WEIGHTS = {
@@ -41,8 +41,6 @@ const eachOf = (periods: Term<never>['count']): Pick<Term<never>, 'count' | 'per
   count: (busy, norm, open) => COUNT[periods(busy, norm, open)]!,
 });
 
-const when = (applies: boolean, norm = 0): number | null => (applies ? norm : null);
-
 const beyond = (mask: number, most: number): number => (COUNT[mask]! > most ? COUNT[mask]! - most : 0);
 
 const waits = eachOf((busy, _, open) => freeBetween(busy) & open);
@@ -50,7 +48,7 @@ const waits = eachOf((busy, _, open) => freeBetween(busy) & open);
 /** The one term that the score counts. */
 export const classGaps: Term<Holder> = {
   name: 'classGaps',
-  normOf: ({ gapsAllowed }) => when(!gapsAllowed),
+  normOf: ({ gapsAllowed }) => (gapsAllowed ? null : 0),
   ...eachOf((busy, _, open) => freeBeforeLast(busy) & open),
 };
 
@@ -70,20 +68,20 @@ const longestFairDay = (teacher: Holder): number =>
 const holderDay: Term<Holder>[] = [
   {
     name: 'dailyMaximum',
-    normOf: ({ maxDailyHours }) => when(maxDailyHours < Infinity, maxDailyHours),
+    normOf: ({ maxDailyHours }) => (maxDailyHours < UNLIMITED ? maxDailyHours : null),
     count: beyond,
   },
   classGaps,
-  { name: 'freePeriods', normOf: ({ type, gapsAllowed }) => when(type === 'class' && gapsAllowed), ...waits },
+  { name: 'freePeriods', normOf: ({ type, gapsAllowed }) => (type === 'class' && gapsAllowed ? 0 : null), ...waits },
   {
     name: 'unevenness',
     normOf: (holder) => (holder.type === 'class' ? levelOf(holder) : null),
     count: (busy, level, open) => Math.max(0, COUNT[busy]! - level, Math.min(COUNT[open]!, level - 1) - COUNT[busy]!),
   },
-  { name: 'teacherGaps', normOf: ({ type }) => when(type === 'teacher'), ...waits },
+  { name: 'teacherGaps', normOf: ({ type }) => (type === 'teacher' ? 0 : null), ...waits },
   {
     name: 'loneLessons',
-    normOf: ({ type, hours }) => when(type === 'teacher' && hours > 1),
+    normOf: ({ type, hours }) => (type === 'teacher' && hours > 1 ? 0 : null),
     count: (busy) => (COUNT[busy] === 1 ? 1 : 0),
   },
   {
@@ -97,7 +95,7 @@ const holderDay: Term<Holder>[] = [
 const holderWeek: Term<Holder>[] = [
   {
     name: 'daysMaximum',
-    normOf: ({ maxDays }) => when(maxDays < Infinity, maxDays),
+    normOf: ({ maxDays }) => (maxDays < UNLIMITED ? maxDays : null),
     count: beyond,
   },
 ];
@@ -106,11 +104,11 @@ const holderWeek: Term<Holder>[] = [
 const topicDay: Term<Topic>[] = [
   {
     name: 'scatter',
-    normOf: ({ lessons }) => when(lessons > 1),
+    normOf: ({ lessons }) => (lessons > 1 ? 0 : null),
     count: (busy) => (busy === 0 ? 0 : COUNT[busy & ~(busy << 1)]! - 1),
     fewestLessons: () => 2,
   },
-  { name: 'lateLessons', normOf: ({ late }) => when(late !== 0, late), ...eachOf((busy, late) => busy & late) },
+  { name: 'lateLessons', normOf: ({ late }) => late || null, ...eachOf((busy, late) => busy & late) },
 ];
 
 /** The value is the number of a topic's lessons on a day. */
@@ -127,7 +125,7 @@ const topicLessons: Term<Topic>[] = [
 const topicWeek: Term<Topic>[] = [
   {
     name: 'closeDays',
-    normOf: ({ lessons, openDays }) => when((lessons === 2 || lessons === 3) && openDays > lessons, lessons),
+    normOf: ({ lessons, openDays }) => ((lessons === 2 || lessons === 3) && openDays > lessons ? lessons : null),
     count: (days, lessons) => (COUNT[days] === lessons && freeBetween(days) === 0 ? 1 : 0),
   },
 ];

@@ -25,9 +25,8 @@ export const createFirstFit = (state: State, waiting: Block[], random: Random): 
 
   const putAt = (block: Block, start: number): boolean => {
     const { holders, picking, number } = block.kind.bundle;
-    const isPlain = !(picking.length || limits[number]!.length);
-    const held = isPlain ? holders : holdersAt(state, block, start);
-    if (held === null || !(isPlain || fitsAt(state, block, start, held))) return false;
+    const held = picking.length ? holdersAt(state, block, start) : holders;
+    if (held === null || (limits[number]!.length && !fitsAt(state, block, start, held))) return false;
     put(block, start, held);
     return true;
   };
