@@ -31,8 +31,9 @@ test('a new account is made from the same two fields, with faults beside them', 
 test('a wrong password, a taken address and an unreachable server are each named', async ({ page, account }) => {
   await page.goto('/');
   await field(page, 'E-mail').fill(account.email);
-  await field(page, 'Password').fill('another password');
-  await field(page, 'Password').press('Enter');
+  await page.keyboard.type('\nanother password');
+  await expect(field(page, 'Password')).toHaveValue('another password');
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toHaveText('Wrong e-mail or password.');
 
   await button(page, 'Create account').click();

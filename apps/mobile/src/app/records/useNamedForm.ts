@@ -1,8 +1,9 @@
 import { lookAlikeKey } from '@school-timetable/timetable';
 import { useState } from 'react';
-import type { DefaultValues, Path, UseFormReturn } from 'react-hook-form';
+import type { DefaultValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
+import { focusField } from '../forms/focusField';
 import { type Faults, resolverFor } from '../forms/resolverFor';
 import { useCheckedForm } from '../forms/useCheckedForm';
 import type { NamedType } from '../navigation/routes';
@@ -60,6 +61,6 @@ export const useNamedForm = <Typed extends { name: string }, Shape extends Field
     form,
     save: (checked) => records.save(type, checked, opened).then(() => checked),
     startAnother: (saved) => form.reset(typedAfter(form.getValues(), saved), { keepFieldsRef: true }),
-    focusFirst: () => form.setFocus('name' as Path<Typed>),
+    focusFirst: () => focusField(form.control, 'name'),
   };
 };

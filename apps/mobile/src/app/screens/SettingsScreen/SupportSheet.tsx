@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Sheet } from '../../components/Sheet';
+import { focusField } from '../../forms/focusField';
 import { FormText } from '../../forms/FormFields';
 import { resolverFor } from '../../forms/resolverFor';
 import { useSendTicket } from '../../queries';
@@ -24,7 +25,7 @@ export const SupportSheet = ({ accountId, onDone, onClose }: Props): ReactElemen
   const [draft] = useState(() => useSupportDrafts.getState()[accountId] ?? { id: newId(), subject: '', message: '' });
   const hasText = useSupportDrafts((drafts) => !!drafts[accountId]);
   const { mutate: sendTicket, isPending, error } = useSendTicket();
-  const { control, handleSubmit, setFocus, getValues } = useForm<Typed>({ defaultValues: draft, resolver });
+  const { control, handleSubmit, getValues } = useForm<Typed>({ defaultValues: draft, resolver });
 
   const keep = (): void => {
     const { subject, message } = getValues();
@@ -53,7 +54,7 @@ export const SupportSheet = ({ accountId, onDone, onClose }: Props): ReactElemen
         onChangeText={keep}
         autoCorrect
         returnKeyType="next"
-        onSubmitEditing={() => setFocus('message')}
+        onSubmitEditing={() => focusField(control, 'message')}
       />
       <FormText
         control={control}

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
+import { focusField } from '../../forms/focusField';
 import { resolverFor } from '../../forms/resolverFor';
 import { useOpenedLink } from '../../navigation/openedLink';
 import { useRegister, useRequestMagicLink, useSignIn, useVerifyMagicLink } from '../../queries';
@@ -40,7 +41,7 @@ export const useWaysIn = (knownEmail: string): WaysIn => {
   };
   const checkedAs = useRef<WayIn>('password');
   const [way, setWay] = useState<keyof typeof requests>('password');
-  const { control, handleSubmit, setFocus } = useForm<Credentials>({
+  const { control, handleSubmit } = useForm<Credentials>({
     defaultValues: { email: knownEmail, password: '' },
     resolver: (...given) => resolverFor<Credentials, Credentials>(SCHEMAS[checkedAs.current])(...given),
   });
@@ -65,7 +66,7 @@ export const useWaysIn = (knownEmail: string): WaysIn => {
   return {
     control,
     submit,
-    focusPassword: () => setFocus('password'),
+    focusPassword: () => focusField(control, 'password'),
     underWay: isPending ? way : undefined,
     failure: error,
     retryLink: mayRetryLink ? () => openLink(requests.openedLink.variables!) : undefined,
