@@ -1,5 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
+// Nor has it the `crypto.getRandomValues` that uuid needs.
+import 'react-native-get-random-values';
 
 import { AppRegistry } from 'react-native';
 

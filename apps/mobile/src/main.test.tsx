@@ -39,7 +39,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-iap', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));

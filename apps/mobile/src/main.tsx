@@ -1,6 +1,3 @@
-// Gives Hermes the `crypto.getRandomValues` that uuid needs.
-import 'react-native-get-random-values';
-
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { type ReactElement, useEffect, useState } from 'react';
 import { v7 as uuid } from 'uuid';
