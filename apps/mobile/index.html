@@ -20,7 +20,8 @@
       #root {
         display: flex;
       }
-      /* An input shows focus by its underline. */
+      /* An input shows focus by its underline, and a title takes it only for Tab to go on from there. */
+      h1,
       input,
       textarea {
         outline: none;

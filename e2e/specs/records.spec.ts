@@ -299,9 +299,10 @@ test('what is typed while “Save and add another” saves starts the next recor
 });
 
 /** Gives the classes' names in the list's order. */
-const openLongList = async (page, account) => {
+const openLongList = async (page, account, nameEnding = '') => {
   await goPro(account);
-  const { school, classes } = madeUpSchool({ classes: 120, seed: 1 });
+  const { school, classes: made } = madeUpSchool({ classes: 120, seed: 1 });
+  const classes = made.map((each) => ({ ...each, name: each.name + nameEnding }));
   await enter(page, account, { school, classes, teachers: [], subjects: [], rooms: [], requirements: [] });
   await button(page, 'Classes: 120').click();
   return classes.map(({ name }) => name).sort(new Intl.Collator('en', { numeric: true }).compare);
@@ -324,6 +325,12 @@ test('a long list scrolls by the keyboard past its first page, and no frame of a
   expect(textInMiddle).not.toBe('');
   await page.keyboard.press('Home');
   await expect(first).toBeInViewport();
+});
+
+test('End reaches the last row of a list whose rows wrap', async ({ page, account }) => {
+  const listed = await openLongList(page, account, ' MODERN WORLD AND WOODWORK WORKSHOP');
+  await button(page, `Edit ${listed[0]}`).press('End');
+  await expect(button(page, `Edit ${listed.at(-1)}`)).toBeInViewport({ ratio: 1 });
 });
 
 test('a long list draws only the rows near the screen, and a fast wheel reaches its end', async ({ page, account }) => {

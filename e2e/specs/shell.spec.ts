@@ -84,7 +84,7 @@ test('the keyboard stays in the uppermost sheet, and goes back to what opened it
   await expect(button(page, 'Edit Teacher 1')).toBeFocused();
 });
 
-test('the open menu takes the keyboard, and gives it back', async ({ page, account }) => {
+test('the open menu takes the keyboard, and gives it back or to the chosen section', async ({ page, account }) => {
   await enter(page, account);
   await button(page, 'Menu').press('Enter');
   await expect(page.getByRole('menuitem', { name: 'Dashboard' })).toBeFocused();
@@ -92,6 +92,13 @@ test('the open menu takes the keyboard, and gives it back', async ({ page, accou
   await expect(button(page, 'Close menu').last()).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Menu')).toBeFocused();
+
+  // The first covers the screen that had the focus, and the second replaces it.
+  for (const section of ['Versions', 'Settings']) {
+    await button(page, 'Menu').press('Enter');
+    await page.getByRole('menuitem', { name: section }).press('Enter');
+    await expect(heading(page, section)).toBeFocused();
+  }
 });
 
 test('a browser’s Back leads from a section to the Dashboard, and closes the menu', async ({ page, account }) => {

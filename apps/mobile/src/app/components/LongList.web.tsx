@@ -4,6 +4,7 @@ import { flushSync } from 'react-dom';
 import { StyleSheet, View } from 'react-native';
 
 import { cssOf } from '../../web/styles';
+import { useScrollerFocus } from '../../web/useScrollerFocus';
 import type { LongListProps } from './LongList';
 
 /** Stands for a row that has not been drawn yet. */
@@ -27,15 +28,10 @@ const measured = (drawn: Drawn, scroller: HTMLElement, rows: HTMLElement): Drawn
   return { from, to, heights: new Map([...drawn.heights, ...changed]) };
 };
 
-/** When a row that has the focus is no longer drawn, the list takes it, so that the keys go on scrolling. */
-const keepFocusInList = (row: HTMLElement | null) => (): void => {
-  if (row?.contains(document.activeElement)) row.closest<HTMLElement>('[tabindex]')?.focus({ preventScroll: true });
-};
-
 type RowProps<Item> = Pick<LongListProps<Item>, 'renderRow'> & { id: string; item: Item; index: number };
 
 const PlainRow = <Item,>({ id, item, index, renderRow }: RowProps<Item>): ReactElement => (
-  <div ref={keepFocusInList} data-key={id} className={cssOf([styles.row$raw])[0]}>
+  <div data-key={id} className={cssOf([styles.row$raw])[0]}>
     {renderRow(item, index)}
   </div>
 );
@@ -47,6 +43,7 @@ const Spacer = ({ height }: { height: number }): ReactElement => <div style={{ h
 export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
   const { items, keyOf, renderRow, header, footer, takenHeight = BARS_HEIGHT, ref } = props;
   const scroller = useRef<HTMLDivElement>(null);
+  const focus = useScrollerFocus(scroller);
   const rows = useRef<HTMLDivElement>(null);
   const [drawn, setDrawn] = useState<Drawn>({ from: 0, to: window.innerHeight - takenHeight, heights: new Map() });
 
@@ -68,10 +65,18 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
     [outer, inner].forEach((element) => sizes.observe(element));
     // React would draw the rows a frame late, which leaves a fast scroll blank.
     const followAtOnce = (): void => flushSync(follow);
+    // A browser would stop at what was taken for the end before the last rows were drawn.
+    const goToEnd = (event: KeyboardEvent): void => {
+      if (event.key !== 'End' || (event.target as Element).matches('input, select, textarea')) return;
+      event.preventDefault();
+      for (let end = 0; end < outer.scrollHeight; followAtOnce()) outer.scrollTop = end = outer.scrollHeight;
+    };
     outer.addEventListener('scroll', followAtOnce);
+    outer.addEventListener('keydown', goToEnd);
     return () => {
       sizes.disconnect();
       outer.removeEventListener('scroll', followAtOnce);
+      outer.removeEventListener('keydown', goToEnd);
     };
   }, []);
 
@@ -89,7 +94,7 @@ export const LongList = <Item,>(props: LongListProps<Item>): ReactElement => {
   }));
 
   return (
-    <div ref={scroller} tabIndex={-1} className={cssOf([styles.scroller])[0]}>
+    <div ref={scroller} {...focus} className={cssOf([styles.scroller])[0]}>
       {header && <View>{header}</View>}
       <div ref={rows}>
         <Spacer height={tops[first]!} />

@@ -82,7 +82,8 @@ export const Overlay = ({ label, place, onDismiss, children }: Omit<Layer, 'id'>
       />
       <View style={[styles.room, PLACES[place], motions[place]]}>{children}</View>
     </div>,
-    document.body,
+    // React already listens there. On the body, it would handle every event of the app a second time.
+    document.getElementById('root')!,
   );
 };
 

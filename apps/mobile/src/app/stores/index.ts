@@ -6,7 +6,7 @@ export { useServices } from '../contexts/services';
 export * from './deviceHooks';
 export * from './schoolHooks';
 export { useInspection } from './useInspection';
-export { useIsPainted } from './useIsPainted';
 export { useKeptForForm } from './useKeptForForm';
+export { useOncePainted } from './useOncePainted';
 export { useWork } from './useWork';
 export * from './versionHooks';

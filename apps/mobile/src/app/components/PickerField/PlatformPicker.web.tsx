@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cssOf } from '../../../web/styles';
-import { useIsPainted } from '../../stores';
+import { useOncePainted } from '../../stores';
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import type { ChooserProps } from './choices';
@@ -11,7 +11,7 @@ import type { ChooserProps } from './choices';
 export const PlatformPicker = ({ label, choices, value, onChange }: ChooserProps): ReactElement => {
   const { ink, page } = useTheme();
   // A closed select shows one option, so the others follow a frame later.
-  const listed = useIsPainted() ? choices : choices.filter((choice) => choice.value === value);
+  const listed = useOncePainted(true, false) ? choices : choices.filter((choice) => choice.value === value);
   const [className] = cssOf([styles.picker, { color: ink.plain, backgroundColor: page }]);
   return (
     <select aria-label={label} value={value} onChange={({ target }) => onChange(target.value)} className={className}>

@@ -1,25 +1,21 @@
-import { type CSSProperties, type KeyboardEvent, type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useImperativeHandle, useRef } from 'react';
 
+import { useScrollerFocus } from '../../../web/useScrollerFocus';
 import { useTheme } from '../../styles/theme';
 import type { TwoWayProps } from './twoWays';
-
-/** A heading that has the focus is about to leave the page, and the keys would stop scrolling with it. */
-const takeScrollingKeys = ({ key, currentTarget }: KeyboardEvent<HTMLElement>): void => {
-  if (/^(Page|Arrow|Home|End)/.test(key)) currentTarget.focus({ preventScroll: true });
-};
 
 /** A browser scrolls both ways at once, and holds sticky headings still by itself. */
 export const TwoWayScroller = ({ ref, ...props }: TwoWayProps): ReactElement => {
   const { width, height, leftWidth, topHeight, corner, top, left, onScroll, children } = props;
   const scroller = useRef<HTMLDivElement>(null);
+  const focus = useScrollerFocus(scroller);
   useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => scroller.current?.scrollTo(x, y) }));
   const heading: CSSProperties = { position: 'sticky', zIndex: 1, display: 'grid', background: useTheme().page };
   const gridTemplate = `${topHeight}px ${height}px / ${leftWidth}px ${width}px`;
   return (
     <div
       ref={scroller}
-      tabIndex={-1}
-      onKeyDown={takeScrollingKeys}
+      {...focus}
       style={{
         position: 'absolute',
         inset: 0,

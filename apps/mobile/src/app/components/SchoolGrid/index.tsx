@@ -2,6 +2,7 @@ import type { Cell, HolderType, Week } from '@school-timetable/timetable';
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useOncePainted } from '../../stores';
 import { TOUCH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
@@ -16,7 +17,6 @@ import { columnWidthFor, layOutSchool, ROW_HEIGHT } from './schoolLayout';
 import type { TwoWayHandle } from './twoWays';
 import { TwoWayScroller } from './TwoWayScroller';
 import { useDrawnPart } from './useDrawnPart';
-import { useOncePainted } from './useOncePainted';
 
 type Props = {
   week: Week;

@@ -1,5 +1,5 @@
 import { type Cell, cellKind } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '../../translations/useTranslation';
@@ -37,14 +37,18 @@ const byCell = <Item extends Span>(spans: readonly Item[]): ((cell: Cell) => Ite
   return ({ day, period }) => days[day]?.[period] ?? NONE;
 };
 
-type GroundProps = Required<Pick<GridContent, 'blocks'>> & Pick<GridContent, 'lookOf'> & { layout: WeekLayout };
+type GroundProps = {
+  layout: WeekLayout;
+  lookOf?: LookOf;
+  blocks: readonly GridBlock[];
+  blocksAt: (cell: Cell) => GridBlock[];
+};
 
 /** The cells' own looks, then the lessons. */
-const Blocks = ({ layout, lookOf, blocks }: GroundProps): ReactElement => {
+const Blocks = ({ layout, lookOf, blocks, blocksAt }: GroundProps): ReactElement => {
   const { t } = useTranslation();
   const { week, cells, scale, boxOf, ownTimeOf } = layout;
   const lunch: Look = { title: t('grid.lunch'), ink: 'muted' };
-  const blocksAt = byCell(blocks);
   return (
     <>
       {cells.map((cell) => {
@@ -88,7 +92,8 @@ export const GridLayers = (props: GridContent & { layout: WeekLayout }): ReactEl
   for (const cell of cells) place(cell, lookOf?.(cell)?.outline);
   for (const block of blocks) if (block.isAlert) place(block, 'alert');
   for (const mark of marks) place(mark, mark.kind, mark.label);
-  const [blocksAt, marksAt] = [byCell(blocks), byCell(marks)];
+  const blocksAt = useMemo(() => byCell(blocks), [blocks]);
+  const marksAt = byCell(marks);
   const describe = (cell: Cell): string => {
     const verdict = marksAt(cell).find((mark) => mark.description)?.description;
     const lessons = blocksAt(cell)
@@ -102,7 +107,7 @@ export const GridLayers = (props: GridContent & { layout: WeekLayout }): ReactEl
       <StillGrid layout={layout} />
       <PeriodHeadings layout={layout} onPress={onPressPeriod} />
       <BareView isHidden kind={styles.layer}>
-        <Blocks layout={layout} lookOf={lookOf} blocks={blocks} />
+        <Blocks layout={layout} lookOf={lookOf} blocks={blocks} blocksAt={blocksAt} />
         <Marks marks={placed} width={width} height={height} />
         {placed.map(({ label, kind, box }) => {
           const look: Look = { title: label, ink: kind === 'costly' ? 'warning' : 'accent' };

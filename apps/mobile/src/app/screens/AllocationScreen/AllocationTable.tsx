@@ -8,7 +8,7 @@ import { fitTexts } from '../../components/WeekGrid/fitTexts';
 import { Words } from '../../components/Words';
 import { useRoutes } from '../../navigation/routes';
 import { classLoad, coursesOfClass, type Load, NO_CLASS } from '../../records/workload';
-import { useIsPainted } from '../../stores';
+import { useOncePainted } from '../../stores';
 import { inkOn } from '../../styles/contrast';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
@@ -67,7 +67,7 @@ export const AllocationTable = ({ data, onPress }: Props): ReactElement => {
   const window = useWindowDimensions();
   const [firstRow, setFirstRow] = useState(0);
   const [firstColumn, setFirstColumn] = useState(0);
-  const beyond = useIsPainted() ? 2 : 0;
+  const beyond = useOncePainted(2, 0);
   const classes =
     coursesOfClass(data, NO_CLASS).length === 0
       ? data.classes

@@ -8,7 +8,7 @@ import { type GridMark, weekContentOf, WeekGrid } from '../../components/WeekGri
 import { Words } from '../../components/Words';
 import { useRoutes } from '../../navigation/routes';
 import { findById } from '../../records/findById';
-import { useIsPainted } from '../../stores';
+import { useOncePainted } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useIsWide } from '../../styles/useIsWide';
 import { useTranslation } from '../../translations/useTranslation';
@@ -72,7 +72,7 @@ export const Weeks = ({ comparison, view, onShow, onChoose }: Props): ReactEleme
     sides.map(({ data }) => findById<{ id: string; name: string }>(data[LIST_OF[view.type]], view.id)).find(Boolean) ??
     {};
   // The second week follows a frame later, so that the tab answers at once.
-  const showsBoth = useIsPainted();
+  const showsBoth = useOncePainted(true, false);
   const weeks = sides.map((side, place) =>
     place === 0 || showsBoth ? (
       <WeekOfSide key={place} side={side} view={view} changed={changed[place]!} isWide={isWide} />

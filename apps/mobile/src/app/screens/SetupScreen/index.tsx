@@ -26,7 +26,7 @@ import { showSection } from '../../navigation/sections';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useLimitGuard } from '../../navigation/useLimitGuard';
 import { SyncNotice } from '../../records/SyncNotice';
-import { useIsPainted, useOpenSchoolId, useSchoolData, useServices, useVersions } from '../../stores';
+import { useOncePainted, useOpenSchoolId, useSchoolData, useServices, useVersions } from '../../stores';
 import { MARGIN } from '../../styles/metrics';
 import { useTranslation } from '../../translations/useTranslation';
 import { DuplicateSheet } from './DuplicateSheet';
@@ -50,7 +50,7 @@ export const SetupScreen = ({ navigation }: ScreenProps<'Setup'>): ReactElement 
   const guard = useLimitGuard('school');
   const [isDuplicating, setIsDuplicating] = useState(false);
   // The form answers the tap, and what lies under it follows a frame later.
-  const isPainted = useIsPainted();
+  const isPainted = useOncePainted(true, false);
   const [opened] = useState(() => ({ school, typed: typedSchoolOf(school) }));
   const form = useCheckedForm<TypedSchool, School>({
     defaultValues: opened.typed,

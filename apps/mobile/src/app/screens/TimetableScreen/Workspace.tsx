@@ -5,7 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { NothingYet } from '../../components/NothingYet';
 import { Page } from '../../components/Page';
 import { useRoutes } from '../../navigation/routes';
-import { useIsPainted } from '../../stores';
+import { useOncePainted } from '../../stores';
 import { PANEL_WIDTH } from '../../styles/metrics';
 import { useTheme } from '../../styles/theme';
 import { useTranslation } from '../../translations/useTranslation';
@@ -29,7 +29,7 @@ const BarUnderGrid = (): ReactElement => {
 
 /** The list keeps the panel's place, so that the week holds still when a sheet opens over it. */
 const ListUnderSheets = (): ReactElement => {
-  const isPainted = useIsPainted();
+  const isPainted = useOncePainted(true, false);
   const isCovered = useEditorState(({ sheet }) => sheet !== null);
   const borderColor = useTheme().line.hairline;
   return (
