@@ -16,13 +16,14 @@ export const ATTEMPTS = 4;
 /** Ejections before a search asks for a proof, which costs about as much. */
 export const stepsBeforeProof = ({ blocks }: State): number => 4000 + blocks.length;
 
-/** Ejections in one attempt. The last has all the time that is left. */
-export const ejectionSteps = ({ blocks }: State, attempt: number): number =>
-  attempt === ATTEMPTS - 1 ? Infinity : (20_000 + 6 * blocks.length) * (attempt + 1);
+/** Ejections in one round of placing and salvaging. Each attempt is a round, and the last may have more. */
+export const ejectionSteps = ({ blocks }: State, round: number): number => (20_000 + 6 * blocks.length) * (round + 1);
 
-/** For a school that could not be completed. With a proof, the time that ejection would take is free for it. */
-export const salvageSteps = (state: State, isHopeless: boolean): number =>
-  isSmall(state) ? 60_000 : isHopeless ? 2_200_000 : 300_000;
+/** Why a timetable is salvaged: placing failed, it failed in every attempt, or a proof says that it must. */
+export type Plight = 'stuck' | 'stubborn' | 'hopeless';
+
+export const salvageSteps = (state: State, plight: Plight): number =>
+  plight === 'stubborn' ? 1_500_000 : isSmall(state) ? 60_000 : plight === 'hopeless' ? 2_200_000 : 300_000;
 
 const POLISH = { aBlock: 5000, small: 750_000, usual: 2_400_000, most: 11_000_000, mostABlock: 20_000 };
 

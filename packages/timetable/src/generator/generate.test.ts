@@ -9,6 +9,8 @@ import { inspect } from '../rules';
 import { buildLesson, buildSchool, generate, judge, madeUpSchool } from '../testing';
 
 const lessonsFor = (data, options = {}) => generate(data, { seed: 1, clock: () => 0, ...options }).lessons;
+const readSchool = (name) =>
+  schoolDataSchema.parse(JSON.parse(readFileSync(new URL(`../testing/${name}.json`, import.meta.url), 'utf8')));
 const cellsOf = (lessons) => lessons.map(({ day, period }) => `${day}/${period}`).sort();
 const cells = (days, periods) => days.flatMap((day) => periods.map((period) => ({ day, period })));
 const WEEKDAYS = [0, 1, 2, 3, 4];
@@ -147,9 +149,15 @@ describe('the whole model', { timeout: 60_000 }, () => {
   });
 
   it.for([1, 2, 3])('completes ragged classes of part-timers (seed %i)', (seed) => {
-    const data = JSON.parse(readFileSync(new URL('../testing/raggedPartTimers.json', import.meta.url), 'utf8'));
-    const school = schoolDataSchema.parse(data);
+    const school = readSchool('raggedPartTimers');
     expect(judge(school, lessonsFor(school, { seed, stopAtFirst: true })).score).toBe(100);
+  });
+
+  it('completes a school on which ejection alone stays stuck', () => {
+    const school = readSchool('stubbornSchool');
+    let looks = 0;
+    const lessons = lessonsFor(school, { stopAtFirst: true, clock: () => looks++, limitMs: 40_000 });
+    expect(judge(school, lessons).score).toBe(100);
   });
 });
 

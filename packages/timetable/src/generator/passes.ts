@@ -2,7 +2,7 @@ import { NONE } from '../compile';
 import { bestPoints, precheck, proveAround, provedShortfall, searchProofs } from '../diagnosis';
 import { restore, snapshotOf, type State } from '../state';
 import type { Work } from '../work';
-import { ATTEMPTS, ejectionSteps, salvageSteps, stepsBeforeProof } from './effort';
+import { ATTEMPTS, ejectionSteps, stepsBeforeProof } from './effort';
 import { placeBlocks } from './placing/placing';
 import type { Bias } from './placing/pricing';
 import { pullBackReach } from './placing/reach';
@@ -46,10 +46,11 @@ export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
     isHopeless ||= floor > 0;
   }
 
-  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+  // With no proof, the last attempt goes on from where it stands, round after round, until the time is up.
+  for (let round = 0; round < ATTEMPTS || !isHopeless; round++) {
     const report = (pass: 1 | 2 | 3, fraction: number): void =>
-      run.report(pass, (progress = (ATTEMPTS_SHARE * (attempt + fraction)) / ATTEMPTS));
-    const most = ejectionSteps(state, attempt);
+      run.report(pass, (progress = ATTEMPTS_SHARE * Math.min(1, (round + fraction) / ATTEMPTS)));
+    const most = ejectionSteps(state, round);
     const goOn = function* (steps: number): Work<boolean> {
       report(2, steps / most / 2);
       if (steps < stepsBeforeProof(state)) return hurry() < 0;
@@ -57,9 +58,10 @@ export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
       return !isHopeless && steps < most && hurry() < 0;
     };
     // Where no timetable is complete, only a restart that gained earns the last one.
-    const before = attempt < ATTEMPTS - 2 ? Infinity : run.best!.loss;
-    if (attempt > 0) for (const block of blocks) if (block.start !== NONE && !block.isPinned) state.lift(block);
-    const placing = yield* placeBlocks(run, goOn, (pass) => report(pass, 0), attempt === 0 ? bias : undefined);
+    const before = round < ATTEMPTS - 2 ? Infinity : run.best!.loss;
+    if (round >= ATTEMPTS) pullBackReach(state);
+    else if (round > 0) for (const block of blocks) if (block.start !== NONE && !block.isPinned) state.lift(block);
+    const placing = yield* placeBlocks(run, goOn, (pass) => report(pass, 0), round === 0 ? bias : undefined);
     if (placing === 'complete' && !isOverreached) {
       run.best = { snapshot: snapshotOf(state), loss: 0 };
       break;
@@ -71,7 +73,8 @@ export function* attemptBestScore(run: Run, bias?: Bias): Work<number> {
     yield;
     restore(state, unsalvaged, state);
     if (hurry() < 0) yield* askForProof();
-    yield* salvage(run, salvageSteps(state, isHopeless), floor ?? 0, (fraction) => report(3, (1 + fraction) / 2));
+    const plight = isHopeless ? 'hopeless' : round < ATTEMPTS - 1 ? 'stuck' : 'stubborn';
+    yield* salvage(run, plight, floor ?? 0, (fraction) => report(3, (1 + fraction) / 2));
     if (run.best!.loss <= (floor ?? 0) || hurry() > 0 || (isHopeless && run.best!.loss >= before)) break;
   }
   return progress;
