@@ -29,10 +29,10 @@ const seatsOf = (state: State, course: Course, kept: ReadonlySet<Block>): Seat[]
 };
 
 /**
- * Hands the rooms out again, with every block where it stands: first so that they are big enough, and then so that a
- * course has one room all week. Gives what each block then holds. The blocks in `kept` keep their rooms.
+ * Hands the rooms out again, with every block where it stands: first so that they are big enough, and then, if it
+ * `steadies`, so that a course has one room all week. Gives what each block then holds. Those in `kept` keep their rooms.
  */
-export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Holder[][]> {
+export function* handOutRooms(state: State, kept: ReadonlySet<Block>, { steadies = true } = {}): Work<Holder[][]> {
   const { school, blocks, grid, busy } = state;
   const held = blocks.map((block) => block.held);
   const picking = school.courses.filter(({ rooms }) => rooms !== null && rooms.length > 1);
@@ -103,7 +103,7 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>): Work<Hold
 
   // One teacher's lessons never overlap, so keeping a teacher in one room leaves whole weeks free for the others.
   const favourite = filled<Holder | null>(school.holders.length, null);
-  yield* eachInSlices(byCourse, COURSES_A_YIELD, (seats) => {
+  yield* eachInSlices(steadies ? byCourse : [], COURSES_A_YIELD, (seats) => {
     const { rooms, pupils, teachers, classes } = seats[0]!.course;
     const owner = (teachers[0] ?? classes[0]!).number;
     let best = seats[0]!.room!;

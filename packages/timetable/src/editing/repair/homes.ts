@@ -23,9 +23,9 @@ export type Homes = Home[][];
 export const homeAt = (homes: Homes, { kind }: Block, start: number): Home | undefined =>
   homes[kind.number]!.find((home) => home.start === start);
 
-/** Whether a block at home has the rooms that it had, where it can. */
-export const isAsItWas = (block: Block, { held }: Home): boolean =>
-  held === block.held || held === null || held.every((holder, i) => holder === block.held[i]);
+/** Whether a block at home, with these holders, has the rooms that it had, where it can. */
+export const isAsItWas = (holders: Holder[], { held }: Home): boolean =>
+  held === holders || held === null || held.every((holder, i) => holder === holders[i]);
 
 export function* findHomes(school: Compiled, lessons: readonly Lesson[]): Work<Homes> {
   const lessonAt = (place: number): Lesson => lessons[place]!;

@@ -1,9 +1,10 @@
-import { compileInSlices, filled, NONE } from '../../compile';
+import { compileInSlices, filled, type Holder, NONE } from '../../compile';
 import { precheck } from '../../diagnosis';
 import type { Lesson, SchoolData } from '../../entities';
 import { lossOf, scoreAt, trimDays } from '../../generator/loss';
 import { attemptBestScore, provedLoss } from '../../generator/passes';
 import { pinUnmovable } from '../../generator/pinning';
+import { handOutRooms } from '../../generator/rooms';
 import { createRun, type Run } from '../../generator/run';
 import { addLessons, restore, snapshotOf, type State } from '../../state';
 import { eachInSlices, type Work } from '../../work';
@@ -35,14 +36,15 @@ function* tryForHigherScore(run: Run, homes: Homes): Work<void> {
   if (isHigher) yield* mend(run, homes);
 }
 
-function* listMoves({ school, blocks }: State, homes: Homes, lessons: readonly Lesson[]): Work<Move[]> {
+function* listMoves(state: State, held: Holder[][], homes: Homes, lessons: readonly Lesson[]): Work<Move[]> {
   const stays = filled(lessons.length, false);
   const arriving: Lesson[] = [];
-  yield* eachInSlices(blocks, BLOCKS_A_YIELD, (block) => {
+  yield* eachInSlices(state.blocks, BLOCKS_A_YIELD, (block) => {
     if (block.start === NONE) return;
     const home = homeAt(homes, block, block.start);
-    const isIntact = home?.held && isAsItWas(block, home);
-    addLessons([], school, block, block.start, block.held, home?.isManual ?? false).forEach((lesson, part) => {
+    const holders = held[block.number]!;
+    const isIntact = home?.held && isAsItWas(holders, home);
+    addLessons([], state.school, block, block.start, holders, home?.isManual ?? false).forEach((lesson, part) => {
       const place = isIntact ? home.places[part]! : NONE;
       const before = lessons[place];
       if (before?.classId === lesson.classId && before.teacherId === lesson.teacherId) stays[place] = true;
@@ -62,12 +64,14 @@ export function* repair(data: SchoolData, lessons: readonly Lesson[], usedShare:
   const school = yield* compileInSlices(data);
   const homes = yield* findHomes(school, lessons);
   const state = yield* settle(school, homes);
+  const manual = new Set(state.blocks.filter(({ isPinned }) => isPinned));
   pinUnmovable(state);
   const run = createRun(state, 1, usedShare, () => {});
   const isBlocked = precheck(data).length > 0;
   yield* mend(run, homes, isBlocked ? EFFORT_WHEN_BLOCKED : 1);
   trimDays(state);
   if (!isBlocked) yield* tryForHigherScore(run, homes);
-  const moves = yield* listMoves(state, homes, lessons);
+  const held = yield* handOutRooms(state, manual, { steadies: false });
+  const moves = yield* listMoves(state, held, homes, lessons);
   return { lessons: moves.length === 0 ? lessons : applyMoves(lessons, moves), moves };
 }

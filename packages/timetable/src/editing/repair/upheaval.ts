@@ -17,7 +17,7 @@ export function* tallyUpheaval(state: State, homes: Homes): Work<{ tally: Tally;
   const comfort = yield* createTally(state, comfortPrices(state.school));
   const upheavalOf = (block: Block): number => {
     const home = homeAt(homes, block, block.start);
-    return !home ? UPHEAVAL.move * block.kind.bundle.courses.length : isAsItWas(block, home) ? 0 : UPHEAVAL.room;
+    return !home ? UPHEAVAL.move * block.kind.bundle.courses.length : isAsItWas(block.held, home) ? 0 : UPHEAVAL.room;
   };
 
   const unsettled = new Set<Block>();
