@@ -4,7 +4,7 @@ import { type Finding, toRecord } from './finding';
 import type { Values } from './say';
 import type { Vocabulary } from './vocabulary';
 
-export const wordBlocker = ({ say, name, names, hours, periods }: Vocabulary, blocker: Blocker): Finding => {
+export const wordBlocker = ({ say, name, names, hours, periods, limitsOf }: Vocabulary, blocker: Blocker): Finding => {
   if (blocker.kind === 'nothingToPlace') {
     const key = blocker.missing === 'class' ? 'blocker.noClass' : 'blocker.noRequirement';
     return { text: say(key), advice: say(`${key}Advice`), leadsTo: { to: 'list', type: 'class' } };
@@ -24,6 +24,6 @@ export const wordBlocker = ({ say, name, names, hours, periods }: Vocabulary, bl
     return { ...over(blocker.capacity, { className }), leadsTo: toRecord('class', blocker.classId) };
   }
   const limit = blocker.kind === 'teacherOverMaximum' ? blocker.maximum : blocker.available;
-  const teacher = name('teacher', blocker.teacherId);
-  return { ...over(limit, { teacher, maximum: limit }), leadsTo: toRecord('teacher', blocker.teacherId) };
+  const values = { teacher: name('teacher', blocker.teacherId), maximum: limit, limits: limitsOf(blocker.teacherId) };
+  return { ...over(limit, values), leadsTo: toRecord('teacher', blocker.teacherId) };
 };

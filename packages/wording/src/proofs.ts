@@ -126,6 +126,7 @@ const WORDINGS: Wordings = {
       teacher: words.name('teacher', teacherId),
       amount: amountOf(words, needed, length),
       lessons: lessonsOf(words, requirementIds),
+      limits: words.limitsOf(teacherId),
       available,
     }),
     advice: words.say('proof.overLimitsAdvice'),

@@ -42,6 +42,8 @@ export type Vocabulary = {
   /** Whom a lesson was placed for, when its course has changed or gone since. */
   placedFor: (lesson: Lesson) => string;
   teacherName: (id: string | null) => string;
+  /** Those that the teacher has: "4 hours a day and 3 days a week". */
+  limitsOf: (teacherId: string) => string;
   subjectOf: (requirementId: string) => string;
   subjectsOf: (requirementIds: readonly string[]) => string;
   list: <Item = string>(items: readonly Item[], longest?: number, word?: (item: Item) => string) => string;
@@ -120,6 +122,12 @@ export const createVocabulary = (
     return length > 1 ? say('terms.longLesson', { lesson, count: length }) : lesson;
   };
 
+  const limitsOf = (id: string): string => {
+    const teacher = find(data.teachers, id);
+    const limits = (['maxDailyHours', 'maxDays'] as const).filter((limit) => teacher?.[limit]);
+    return listOf(limits, (limit) => say(`terms.${limit}`, { count: teacher![limit]! }));
+  };
+
   // A file can name any number as a day.
   const day = (number: number, names: 'days' | 'daysInSentence' = 'daysInSentence'): string =>
     number in days ? say(`${names}.${number as Day}`) : say('terms.noSuchDay', { number });
@@ -141,6 +149,7 @@ export const createVocabulary = (
     classesOf: (id) => classesIn(recordsOf([id])),
     placedFor: ({ classId }) => (classId === null ? say('terms.noOneClass') : name('class', classId)),
     teacherName: (id) => (id === null ? say('terms.noTeacher') : name('teacher', id)),
+    limitsOf,
     subjectOf: (id) => subjectsOf([id]),
     subjectsOf,
     list: (items, longest, word = String) => listOf(items, word, longest),

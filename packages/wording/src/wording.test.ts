@@ -68,7 +68,7 @@ test.each([
   ['noPeriodOpenToAll', 'No period is open to French / German for 7A'],
   ['noStretchLongEnough', 'Art for 7A needs 3 periods in a row'],
   ['tooFewStretches', 'T1 needs 2 stretches of 3 periods for lessons. Only 1 fits between lunch, breaks and absences.'],
-  ['doublesOverDailyMaximum', 'their daily and days maximum leave room for 2.'],
+  ['doublesOverDailyMaximum', 'their maximum of 3 hours a day leaves room for 2.'],
   ['fixedOverBreak', 'Art for 7A is fixed where its 2 periods would meet lunch, a break,'],
   ['fixedTimeClosed', 'Art for 7A is fixed at a time that is closed'],
   [

@@ -9,8 +9,8 @@ export const blocker = {
   teacherOverMaximumAdvice: 'Raise the maximum, or give {{excess}} to another teacher.',
   teacherOverAvailability: '{{teacher}} has {{hours}} to teach, but is available in {{periods}}.',
   teacherOverAvailabilityAdvice: 'Widen their availability, or give {{excess}} to another teacher.',
-  teacherOverLimits: '{{teacher}} has {{hours}} to teach, but their daily and days maximum leave {{periods}}.',
-  teacherOverLimitsAdvice: 'Raise a maximum, or give {{excess}} to another teacher.',
+  teacherOverLimits: '{{teacher}} has {{hours}} to teach, but their maximum of {{limits}} leaves {{periods}}.',
+  teacherOverLimitsAdvice: 'Raise the maximum, or give {{excess}} to another teacher.',
   togetherHours: '{{courses}} run together, but differ in their hours or long lessons.',
   togetherHoursAdvice: 'Give them the same hours and long lessons.',
   togetherFixed: '{{courses}} run together, but have more fixed times between them than lessons.',
@@ -67,8 +67,8 @@ export const proof = {
   moreRoomsAdvice: 'Move {{excess}} to another room, or add a room of the same type.',
   fewerHoursAdvice: 'Take off {{excess}}, or open more periods.',
   overLimits:
-    '{{teacher}} needs {{amount}} for {{lessons}}, but their daily and days maximum leave room for {{available}}.',
-  overLimitsAdvice: 'Raise a maximum, or give some of these lessons to another teacher.',
+    '{{teacher}} needs {{amount}} for {{lessons}}, but their maximum of {{limits}} leaves room for {{available}}.',
+  overLimitsAdvice: 'Raise the maximum, or give some of these lessons to another teacher.',
   tooLate_one:
     '{{lessons}} cannot start the day. To have no gap, {{className}} must fill {{periods}} beforehand, but has {{hours}} of other lessons.',
   tooLate_other:

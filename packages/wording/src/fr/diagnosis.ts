@@ -11,8 +11,8 @@ export const blocker: typeof en.blocker = {
   teacherOverMaximumAdvice: 'Relevez ce maximum, ou confiez {{excess}} à un autre enseignant.',
   teacherOverAvailability: '{{teacher}} a {{hours}} à assurer, mais est disponible sur {{periods}}.',
   teacherOverAvailabilityAdvice: 'Élargissez ses disponibilités, ou confiez {{excess}} à un autre enseignant.',
-  teacherOverLimits: '{{teacher}} a {{hours}} à assurer, mais ses maximums par jour et en jours laissent {{periods}}.',
-  teacherOverLimitsAdvice: 'Relevez un maximum, ou confiez {{excess}} à un autre enseignant.',
+  teacherOverLimits: '{{teacher}} a {{hours}} à assurer, mais son maximum de {{limits}} laisse {{periods}}.',
+  teacherOverLimitsAdvice: 'Relevez ce maximum, ou confiez {{excess}} à un autre enseignant.',
   togetherHours: '{{courses}} ont lieu en même temps, mais n’ont pas les mêmes heures ou les mêmes cours longs.',
   togetherHoursAdvice: 'Donnez-leur les mêmes heures et les mêmes cours longs.',
   togetherFixed: '{{courses}} ont lieu en même temps, mais ont en tout plus d’horaires fixés que de cours.',
@@ -72,8 +72,8 @@ export const proof: typeof en.proof = {
   moreRoomsAdvice: 'Déplacez {{excess}} dans une autre salle, ou ajoutez une salle du même type.',
   fewerHoursAdvice: 'Retirez {{excess}}, ou ouvrez plus de périodes.',
   overLimits:
-    '{{teacher}} a besoin de {{amount}} pour {{lessons}}, mais ses maximums par jour et en jours en permettent {{available}}.',
-  overLimitsAdvice: 'Relevez un maximum, ou confiez une partie de ces cours à un autre enseignant.',
+    '{{teacher}} a besoin de {{amount}} pour {{lessons}}, mais son maximum de {{limits}} en permet {{available}}.',
+  overLimitsAdvice: 'Relevez ce maximum, ou confiez une partie de ces cours à un autre enseignant.',
   tooLate_one:
     'Impossible de commencer la journée par {{lessons}}. Pour ne pas avoir de trou, {{className}} doit remplir {{periods}} avant, mais a {{hours}} d’autres cours.',
   tooLate_other:
