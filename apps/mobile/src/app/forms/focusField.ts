@@ -1,6 +1,6 @@
 import type { Control, Field, FieldValues } from 'react-hook-form';
 
-/** The form's own `setFocus` waits for a timer, and letters that are typed meanwhile go nowhere. */
+/** Reaches into the form's private fields, since its own `setFocus` waits for a timer and loses what is typed meanwhile. */
 export const focusField = <Typed extends FieldValues, Checked>(
   control: Control<Typed, unknown, Checked>,
   name: keyof Typed & string,

@@ -1,5 +1,6 @@
 import { cachedByIdentity } from '@school-timetable/timetable';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { TextInput } from 'react-native';
 
 import { type Choice, PickerField } from '../components/PickerField';
 import { TextField } from '../components/TextField';
@@ -23,12 +24,13 @@ type Props = {
   firstChoices?: Choice[];
   pickFault?: string;
   nameFault?: string;
-  autoFocus?: boolean;
+  /** The field of a new name. With this, it takes the focus as it appears. */
+  nameRef?: Ref<TextInput>;
 };
 
 /** Picks a subject or a teacher, or takes the name of a new one. */
 export const PickOrName = (props: Props): ReactElement => {
-  const { type, label, hint, value, onChange, firstChoices = [], pickFault, nameFault, autoFocus } = props;
+  const { type, label, hint, value, onChange, firstChoices = [], pickFault, nameFault, nameRef } = props;
   const { t } = useTranslation();
   const records = useRecords(type);
   const choices = [
@@ -56,7 +58,8 @@ export const PickOrName = (props: Props): ReactElement => {
           value={value.name}
           onChangeText={(name) => onChange({ ...value, name })}
           error={nameFault}
-          autoFocus={autoFocus}
+          ref={nameRef}
+          autoFocus={!!nameRef}
           autoCapitalize={type === 'teacher' ? 'words' : 'sentences'}
         />
       )}

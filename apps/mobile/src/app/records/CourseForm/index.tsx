@@ -1,5 +1,6 @@
 import type { Requirement } from '@school-timetable/timetable';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import { CheckRow } from '../../components/CheckRow';
 import { RemarkLine } from '../../components/ListRow';
@@ -49,6 +50,7 @@ export const CourseForm = ({ record, preset = {}, ...handlers }: Props): ReactEl
   const data = useSchoolData();
   const { fields, twinRemark, sheet } = useCourseForm(record, preset);
   const { typed, draft, onChange, faultAt } = fields;
+  const subjectName = useRef<TextInput>(null);
   const teacher = findById(data.teachers, draft.teacherId);
   // Within one class's curriculum, the classes go without saying.
   const showsClasses = !preset.classId || !!record?.isCommon;
@@ -58,6 +60,7 @@ export const CourseForm = ({ record, preset = {}, ...handlers }: Props): ReactEl
       type="requirement"
       existing={record && { id: record.id, name: subjectText(t, data, record) }}
       place={preset.subjectId && !showsClasses ? classesText(t, data, draft.course) : undefined}
+      focusFirst={() => subjectName.current?.focus()}
       {...sheet}
       {...handlers}
     >
@@ -70,7 +73,7 @@ export const CourseForm = ({ record, preset = {}, ...handlers }: Props): ReactEl
             onChange={({ id, name }) => onChange({ subjectId: id, subjectName: name })}
             pickFault={faultAt('subjectId')}
             nameFault={faultAt('subjectName')}
-            autoFocus
+            nameRef={subjectName}
           />
           <PickOrName
             type="teacher"

@@ -101,8 +101,11 @@ export const useCourseForm = (record: Requirement | undefined, preset: Preset): 
     return { id: course.id, name: checked.subjectId === NEW_RECORD ? typed.subjectName.trim() : subject };
   };
 
-  const startAnother = (): void =>
-    form.reset(blankCourse(state.getState().open!.data, { ...preset, subjectId: undefined }, records.newId));
+  const startAnother = (): void => {
+    // A name that was begun during the save needs its field.
+    const subjectId = form.getValues('subjectName') === typed.subjectName ? undefined : NEW_RECORD;
+    form.reset(blankCourse(state.getState().open!.data, { ...preset, subjectId }, records.newId));
+  };
 
   return { fields: { typed, draft, onChange, faultAt }, twinRemark, sheet: { form, ask, save, startAnother } };
 };
