@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexDirection: 'row' },
   right: { justifyContent: 'flex-end' },
   controls: { flexDirection: 'row', minWidth: TOUCH },
-  title: { flexShrink: 1, padding: 4 },
+  title: { flexShrink: 1, margin: 4 },
 });

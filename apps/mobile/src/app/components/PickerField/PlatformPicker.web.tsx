@@ -25,5 +25,13 @@ export const PlatformPicker = ({ label, choices, value, onChange }: ChooserProps
 };
 
 const styles = StyleSheet.create({
-  picker: { minHeight: TOUCH, width: '100%', margin: 0, borderWidth: 0, fontFamily: 'System', fontSize: 16 },
+  picker: {
+    minHeight: TOUCH,
+    width: '100%',
+    margin: 0,
+    borderWidth: 0,
+    fontFamily: 'System',
+    fontSize: 16,
+    textOverflow: 'ellipsis',
+  } as object,
 });

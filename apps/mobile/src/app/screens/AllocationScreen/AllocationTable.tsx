@@ -140,5 +140,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   subject: { width: COLUMN_WIDTH, height: HEADING_HEIGHT, justifyContent: 'center', paddingHorizontal: 2 },
-  schoolClass: { height: ROW_HEIGHT, paddingLeft: 12, paddingRight: 2, borderRightWidth: 1, borderBottomWidth: 1 },
+  schoolClass: {
+    height: ROW_HEIGHT,
+    justifyContent: 'center',
+    paddingLeft: 12,
+    paddingRight: 2,
+    borderRightWidth: 1,
+    borderBottomWidth: 1,
+  },
 });
