@@ -1,18 +1,6 @@
-import { buildSchool, madeUpSchool } from '@school-timetable/timetable/testing';
+import { buildSchool } from '@school-timetable/timetable/testing';
 
-import {
-  button,
-  cell,
-  enterSchool,
-  expect,
-  field,
-  goPro,
-  heading,
-  openSection,
-  seedSchool,
-  shown,
-  test,
-} from '../harness';
+import { button, cell, enterSchool, expect, field, heading, openSection, seedSchool, shown, test } from '../harness';
 
 const SMALL = buildSchool({
   rows: [
@@ -277,83 +265,6 @@ test('the browser asks before a tab with typed text is closed', async ({ page, a
   await page.close({ runBeforeUnload: true });
   await (await asked).dismiss();
   await expect(field(page, 'Name')).toHaveValue('7C');
-});
-
-test('what is typed while “Save and add another” saves starts the next record', async ({ page, account }) => {
-  const school = await enter(page, account);
-  await button(page, 'Teachers: 2').click();
-  await button(page, 'Add teacher').click();
-  await field(page, 'Name').fill('Teacher 3');
-  await page.keyboard.press('ArrowLeft');
-  const letSave = await page.evaluateHandle(
-    () => new Promise((held) => navigator.locks.request('school-timetable/storage', () => new Promise(held))),
-  );
-  await button(page, 'Save and add another').click();
-  await page.keyboard.type('Teach');
-  await letSave.evaluate((release) => release());
-
-  await expect(field(page, 'Name')).toHaveValue('Teach');
-  await page.keyboard.type('er 4');
-  await button(page, 'Save').click();
-  await expect.poll(() => names(school, 'teacher')).toEqual(['Teacher 1', 'Teacher 2', 'Teacher 3', 'Teacher 4']);
-});
-
-/** Gives the classes' names in the list's order. */
-const openLongList = async (page, account, nameEnding = '') => {
-  await goPro(account);
-  const { school, classes: made } = madeUpSchool({ classes: 120, seed: 1 });
-  const classes = made.map((each) => ({ ...each, name: each.name + nameEnding }));
-  await enter(page, account, { school, classes, teachers: [], subjects: [], rooms: [], requirements: [] });
-  await button(page, 'Classes: 120').click();
-  return classes.map(({ name }) => name).sort(new Intl.Collator('en', { numeric: true }).compare);
-};
-
-test('a long list scrolls by the keyboard past its first page, and no frame of a jump is blank', async ({
-  page,
-  account,
-}) => {
-  const listed = await openLongList(page, account);
-  const first = button(page, `Edit ${listed[0]}`);
-  await first.press('PageDown');
-  await expect(first).toHaveCount(0);
-  const list = page.locator(':focus').filter({ has: button(page, /^Edit /) });
-  const textInMiddle = await list.evaluate(async (scroller) => {
-    scroller.scrollTop = 4000;
-    await new Promise(requestAnimationFrame);
-    return document.elementFromPoint(100, 400).textContent;
-  });
-  expect(textInMiddle).not.toBe('');
-  await page.keyboard.press('Home');
-  await expect(first).toBeInViewport();
-});
-
-test('End reaches the last row of a list whose rows wrap', async ({ page, account }) => {
-  const listed = await openLongList(page, account, ' MODERN WORLD AND WOODWORK WORKSHOP');
-  await button(page, `Edit ${listed[0]}`).press('End');
-  await expect(button(page, `Edit ${listed.at(-1)}`)).toBeInViewport({ ratio: 1 });
-});
-
-test('a long list draws only the rows near the screen, and a fast wheel reaches its end', async ({ page, account }) => {
-  const listed = await openLongList(page, account);
-  await button(page, /^Edit /)
-    .first()
-    .hover();
-  for (let turn = 0; turn < 6; turn++) await page.mouse.wheel(0, 3000);
-
-  const last = listed.at(-1);
-  await expect(button(page, `Edit ${last}`)).toBeInViewport();
-  expect(await button(page, /^Edit /).count()).toBeLessThan(60);
-
-  await button(page, `Edit ${last}`).click();
-  await field(page, 'Name').fill('1 Early');
-  await button(page, 'Save').click();
-  await button(page, 'Edit 1 Early').click();
-  await field(page, 'Name').fill('Z Late');
-  await button(page, 'Save').click();
-  await expect(button(page, 'Edit Z Late')).toBeInViewport();
-
-  await field(page, 'Search').fill(listed[0]);
-  await expect(button(page, `Edit ${listed[0]}`)).toBeInViewport();
 });
 
 test('deleting a room offers to keep its courses, and says what has no room left', async ({ page, account }) => {

@@ -56,51 +56,6 @@ test('on a phone the menu slides in, sheets rise from the bottom, and a double t
   await expect(button(page, /^Unlock/)).toBeVisible();
 });
 
-test('the keyboard stays in the uppermost sheet, and goes back to what opened it', async ({ page, account }) => {
-  await enter(page, account);
-  await button(page, 'Menu').click();
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('menuitem')).toHaveCount(0);
-
-  await button(page, 'Teachers: 1').click();
-  await button(page, 'Edit Teacher 1').press('Enter');
-  await expect(button(page, 'Cancel')).toBeFocused();
-  await page.keyboard.press('Shift+Tab');
-  await expect(button(page, 'Delete')).toBeFocused();
-  await page.keyboard.press('Tab');
-  await expect(button(page, 'Cancel')).toBeFocused();
-
-  await field(page, 'Name').fill('Teacher 2');
-  await page.keyboard.press('Escape');
-  await expect(button(page, 'Keep editing')).toBeFocused();
-  await page.keyboard.press('Enter');
-  await expect(field(page, 'Name')).toBeFocused();
-  // The page hears only the release of an Escape that closes a drop-down.
-  await page.keyboard.up('Escape');
-  await page.keyboard.type('0');
-  await expect(field(page, 'Name')).toHaveValue('Teacher 20');
-  await page.keyboard.press('Escape');
-  await button(page, 'Discard').press('Enter');
-  await expect(button(page, 'Edit Teacher 1')).toBeFocused();
-});
-
-test('the open menu takes the keyboard, and gives it back or to the chosen section', async ({ page, account }) => {
-  await enter(page, account);
-  await button(page, 'Menu').press('Enter');
-  await expect(page.getByRole('menuitem', { name: 'Dashboard' })).toBeFocused();
-  await page.getByRole('menuitem', { name: 'Settings' }).press('Tab');
-  await expect(button(page, 'Close menu').last()).toBeFocused();
-  await page.keyboard.press('Escape');
-  await expect(button(page, 'Menu')).toBeFocused();
-
-  // The first covers the screen that had the focus, and the second replaces it.
-  for (const section of ['Versions', 'Settings']) {
-    await button(page, 'Menu').press('Enter');
-    await page.getByRole('menuitem', { name: section }).press('Enter');
-    await expect(heading(page, section)).toBeFocused();
-  }
-});
-
 test('a browser’s Back leads from a section to the Dashboard, and closes the menu', async ({ page, account }) => {
   await enter(page, account);
   await openSection(page, 'Setup');

@@ -1,8 +1,9 @@
 // react-native-web's Modal takes three renders to open, and a browser needs none of the care that iOS does.
-import { type ReactElement, useEffect, useId, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { controlsIn, useFocusReturn } from '../../web/focus';
 import { cssOf } from '../../web/styles';
 import { ENTRANCE } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
@@ -16,8 +17,6 @@ import {
   useOverlays,
 } from './overlayStack';
 
-const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):not(:disabled)';
-
 // An open drop-down keeps only the press of its Escape to itself, and a field stops every press from bubbling.
 window.addEventListener(
   'keydown',
@@ -27,7 +26,7 @@ window.addEventListener(
 
 /** Takes the focus into the dialog, and has Tab go round in it. Gives the function that lets it go. */
 const holdFocus = (id: string, dialog: HTMLElement): (() => void) => {
-  const edge = (place: 0 | -1): HTMLElement => [...dialog.querySelectorAll<HTMLElement>(CONTROLS)].at(place) ?? dialog;
+  const edge = (place: 0 | -1): HTMLElement => controlsIn(dialog).at(place) ?? dialog;
   const bringBack = (): void => {
     const isUppermost = useOverlays.getState().layers.at(-1)?.id === id;
     if (isUppermost && !dialog.contains(document.activeElement)) edge(0).focus({ preventScroll: true });
@@ -37,31 +36,25 @@ const holdFocus = (id: string, dialog: HTMLElement): (() => void) => {
     event.preventDefault();
     edge(event.shiftKey ? -1 : 0).focus();
   };
+  // A field of the next dialog takes the focus before that is among the layers.
+  const keepIn = ({ target }: FocusEvent): unknown => (target as Element).closest('[aria-modal]') ?? bringBack();
   bringBack();
   const held = new AbortController();
-  document.addEventListener('focusin', bringBack, { signal: held.signal });
+  document.addEventListener('focusin', keepIn, { signal: held.signal });
   document.addEventListener('keydown', goRound, { signal: held.signal, capture: true });
   return () => held.abort();
-};
-
-/** Unless something else has taken it. A dialog below takes it only to keep it in. */
-const giveFocusBack = (opener: HTMLElement | null): void => {
-  const holder = document.activeElement;
-  if (holder === document.body || holder?.closest('[aria-modal]')?.contains(opener))
-    opener?.focus({ preventScroll: true });
 };
 
 export const Overlay = ({ label, place, onDismiss, children }: Omit<Layer, 'id'>): ReactElement => {
   const id = useId();
   const dialog = useRef<HTMLDivElement>(null);
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
   const veil = { backgroundColor: useTheme().scrim };
   useLayoutEffect(() => showLayer({ id, label, place, onDismiss, children: null }), [id, label, place, onDismiss]);
   useLayoutEffect(() => () => removeLayer(id), [id]);
   const isCovered = useOverlays(({ layers }) => layers.slice(0, -1).some((layer) => layer.id === id));
 
   useEffect(() => (isCovered ? undefined : holdFocus(id, dialog.current!)), [id, isCovered]);
-  useEffect(() => () => void requestAnimationFrame(() => setTimeout(giveFocusBack, 0, opener)), [opener]);
+  useFocusReturn();
 
   return createPortal(
     <div

@@ -12,6 +12,7 @@ import { useIsWide } from '../styles/useIsWide';
 import { useTranslation } from '../translations/useTranslation';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
+import { useTitleFocus } from './keyboardFocus';
 import { SyncBanner } from './SyncBanner';
 import { TopBar } from './TopBar';
 
@@ -46,6 +47,7 @@ const MenuOrBack = (): ReactElement | null => {
 export const Page = ({ title, action, error, scrolls, fullWidth, footer, children }: Props): ReactElement => {
   const { line } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  useTitleFocus();
   const column = !fullWidth && styles.column;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -12,6 +12,7 @@ import { useTranslation } from '../translations/useTranslation';
 import { ActionButton } from './ActionButton';
 import { Banner } from './Banner';
 import { confirmDiscard } from './confirm';
+import { usePanelFocus } from './keyboardFocus';
 import { Overlay } from './Overlay';
 import { dismissUppermost } from './overlayStack';
 import { Surface } from './Surface';
@@ -36,6 +37,16 @@ type Props = {
   /** Stays in sight under the content. */
   footer?: ReactNode;
   children: ReactNode;
+};
+
+const DockedPanel = ({ title, onClose, children }: Pick<Props, 'title' | 'onClose' | 'children'>): ReactElement => {
+  const ref = usePanelFocus(onClose);
+  const borderColor = useTheme().line.hairline;
+  return (
+    <Surface ref={ref} role="dialog" aria-label={title} style={[styles.docked, { borderColor }]}>
+      {children}
+    </Surface>
+  );
 };
 
 /**
@@ -99,9 +110,9 @@ export const Sheet = (props: Props): ReactElement | null => {
 
   if (isWide && docks)
     return (
-      <Surface role="dialog" aria-label={title} style={[styles.docked, { borderColor: line.hairline }]}>
+      <DockedPanel title={title} onClose={close}>
         {content}
-      </Surface>
+      </DockedPanel>
     );
   const frame = isWide
     ? [styles.panel, { borderColor: line.hairline, paddingTop: insets.top, paddingRight: insets.right }]

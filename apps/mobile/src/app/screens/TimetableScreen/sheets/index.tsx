@@ -1,4 +1,4 @@
-import type { Edit } from '@school-timetable/timetable';
+import type { Cell, Edit } from '@school-timetable/timetable';
 import type { ReactElement } from 'react';
 
 import { QualityReport } from '../../../components/QualityReport';
@@ -52,15 +52,17 @@ export const Sheets = (): ReactElement | null => {
   const sheet = useEditorState((state) => state.sheet);
   const view = useEditorState((state) => state.view);
   const hand = useEditorState((state) => (state.sheet ? state.hand : null));
+  // A docked panel opens afresh for another cell, so that it takes the focus from there.
+  const keyAt = ({ day, period }: Cell): string => `${day} ${period}`;
   switch (sheet?.name) {
     case undefined:
       return null;
     case 'lesson':
-      return view && <LessonSheet view={view} cell={sheet.cell} />;
+      return view && <LessonSheet key={keyAt(sheet.cell)} view={view} cell={sheet.cell} />;
     case 'fill':
-      return view && <FillSheet view={view} cell={sheet.cell} />;
+      return view && <FillSheet key={keyAt(sheet.cell)} view={view} cell={sheet.cell} />;
     case 'free':
-      return <FreeSheet cell={sheet.cell} />;
+      return <FreeSheet key={keyAt(sheet.cell)} cell={sheet.cell} />;
     case 'choose':
       return (
         view && (

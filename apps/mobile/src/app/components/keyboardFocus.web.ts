@@ -1,0 +1,21 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type Ref, useEffect, useEffectEvent, useRef } from 'react';
+
+import { controlsIn, focusTitleSoon, useFocusReturn } from '../../web/focus';
+
+export const useTitleFocus = (): void => useFocusEffect(focusTitleSoon);
+
+export const usePanelFocus = (onClose: () => void): Ref<HTMLElement> => {
+  const panel = useRef<HTMLElement>(null);
+  useFocusReturn();
+  const closeOnEscape = useEffectEvent(({ key, repeat, isComposing, target }: KeyboardEvent) => {
+    if (key === 'Escape' && !repeat && !isComposing && !(target as Element).closest('[aria-modal]')) onClose();
+  });
+  useEffect(() => {
+    controlsIn(panel.current!)[0]?.focus({ preventScroll: true });
+    const open = new AbortController();
+    window.addEventListener('keydown', (event) => closeOnEscape(event), { signal: open.signal, capture: true });
+    return () => open.abort();
+  }, []);
+  return panel;
+};

@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+
+const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):not(:disabled)';
+const COVERED = '[aria-hidden="true"] *';
+
+export const controlsIn = (parent: Element): HTMLElement[] => [...parent.querySelectorAll<HTMLElement>(CONTROLS)];
+
+/** Moving the focus lays the page out, which need not hold up a frame. */
+const afterPaint = (move: () => void): void => void requestAnimationFrame(() => setTimeout(move));
+
+/** When what had the focus has gone, the keyboard goes on from the page's title. */
+const focusTitle = (): void => {
+  if (!document.activeElement?.matches(`body, ${COVERED}`)) return;
+  const title = document.querySelector<HTMLElement>(`h1:not(${COVERED})`);
+  title?.setAttribute('tabindex', '-1');
+  title?.focus({ preventScroll: true });
+};
+
+export const focusTitleSoon = (): void => afterPaint(focusTitle);
+
+/** Of all that closed since the last frame, the latest first. */
+const openers: HTMLElement[] = [];
+
+/** Unless something else has taken it. A dialog below takes it only to keep it in. */
+const giveFocusBack = (): void => {
+  for (const opener of openers.splice(0)) {
+    const holder = document.activeElement;
+    if (holder === document.body || holder?.closest('[aria-modal]')?.contains(opener))
+      opener.focus({ preventScroll: true });
+  }
+  focusTitle();
+};
+
+const returnSoonTo = (opener: HTMLElement): void => {
+  openers.unshift(opener);
+  afterPaint(giveFocusBack);
+};
+
+/** When the component goes, the focus returns to what had it before. */
+export const useFocusReturn = (): void => {
+  const [opener] = useState(() => document.activeElement as HTMLElement);
+  useEffect(() => () => returnSoonTo(opener), [opener]);
+};
