@@ -1,22 +1,19 @@
 import { useEffect, useState } from 'react';
 
+import { useServices } from '../app/contexts/services';
+
 const CONTROLS = ':is(button, input, select, textarea, a[href], [tabindex="0"]):not(:disabled)';
 const COVERED = '[aria-hidden="true"] *';
 
 export const controlsIn = (parent: Element): HTMLElement[] => [...parent.querySelectorAll<HTMLElement>(CONTROLS)];
 
-/** Moving the focus lays the page out, which need not hold up a frame. */
-const afterPaint = (move: () => void): void => void requestAnimationFrame(() => setTimeout(move));
-
 /** When what had the focus has gone, the keyboard goes on from the page's title. */
-const focusTitle = (): void => {
+export const focusTitle = (): void => {
   if (!document.activeElement?.matches(`body, ${COVERED}`)) return;
   const title = document.querySelector<HTMLElement>(`h1:not(${COVERED})`);
   title?.setAttribute('tabindex', '-1');
   title?.focus({ preventScroll: true });
 };
-
-export const focusTitleSoon = (): void => afterPaint(focusTitle);
 
 /** Of all that closed since the last frame, the latest first. */
 const openers: HTMLElement[] = [];
@@ -31,13 +28,15 @@ const giveFocusBack = (): void => {
   focusTitle();
 };
 
-const returnSoonTo = (opener: HTMLElement): void => {
-  openers.unshift(opener);
-  afterPaint(giveFocusBack);
-};
-
 /** When the component goes, the focus returns to what had it before. */
 export const useFocusReturn = (): void => {
   const [opener] = useState(() => document.activeElement as HTMLElement);
-  useEffect(() => () => returnSoonTo(opener), [opener]);
+  const { pacer } = useServices();
+  useEffect(
+    () => () => {
+      openers.unshift(opener);
+      void pacer.afterPaint().then(giveFocusBack);
+    },
+    [opener, pacer],
+  );
 };

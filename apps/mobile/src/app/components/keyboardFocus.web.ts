@@ -1,9 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type Ref, useEffect, useEffectEvent, useRef } from 'react';
+import { type Ref, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
-import { controlsIn, focusTitleSoon, useFocusReturn } from '../../web/focus';
+import { controlsIn, focusTitle, useFocusReturn } from '../../web/focus';
+import { useServices } from '../contexts/services';
 
-export const useTitleFocus = (): void => useFocusEffect(focusTitleSoon);
+export const useTitleFocus = (): void => {
+  const { pacer } = useServices();
+  useFocusEffect(useCallback(() => void pacer.afterPaint().then(focusTitle), [pacer]));
+};
 
 export const usePanelFocus = (onClose: () => void): Ref<HTMLElement> => {
   const panel = useRef<HTMLElement>(null);
