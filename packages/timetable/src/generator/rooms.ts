@@ -75,9 +75,8 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>, { steadies
   };
 
   const house = (seat: Seat, pupils: number): boolean => {
-    const { course, block } = seat;
-    const rooms = course.rooms!.filter(({ seats }) => seats >= pupils);
-    const firstIn = ({ slotRow }: Holder): Seat | null => seatAt[slotRow + block.start]!;
+    const rooms = seat.course.rooms!.filter(({ seats }) => seats >= pupils);
+    const firstIn = ({ slotRow }: Holder): Seat | null => seatAt[slotRow + seat.block.start]!;
     const empty = rooms.find((room) => !firstIn(room) && isOpenTo(seat, room) && occupantsOf(seat, room).length === 0);
     return empty ? moveInto(seat, empty) : rooms.some((room) => firstIn(room)?.visit !== visit && moveInto(seat, room));
   };
