@@ -1,4 +1,5 @@
 import { type Course, filled, type Holder, NONE } from '../compile';
+import { distinct } from '../lists';
 import { type Block, blocksOf, periodsAt, type State } from '../state';
 import { eachInSlices, type Work } from '../work';
 
@@ -44,7 +45,7 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>, { steadies
   let visit = 0;
 
   const write = ({ room, block }: Seat, occupant: Seat | null): void => {
-    if (room) for (let i = block.length; i--;) seatAt[room.slotRow + block.start + i] = occupant;
+    if (room) seatAt.fill(occupant, room.slotRow + block.start, room.slotRow + block.start + block.length);
   };
   const sit = (seat: Seat, room: Holder | null): void => {
     write(seat, null);
@@ -54,9 +55,7 @@ export function* handOutRooms(state: State, kept: ReadonlySet<Block>, { steadies
   const isOpenTo = ({ day, periods }: Seat, room: Holder): boolean =>
     (periods & room.open[day]! & ~settled[room.dayRow + day]!) === periods;
   const occupantsOf = ({ block: { start, length } }: Seat, { slotRow }: Holder): Seat[] =>
-    seatAt
-      .slice(slotRow + start, slotRow + start + length)
-      .filter((it, i, all): it is Seat => !!it && it !== all[i + 1]);
+    distinct(seatAt.slice(slotRow + start, slotRow + start + length)).filter((other) => other !== null);
 
   /** Whoever is there finds another room, and none that fitted ends in one too small. Changes nothing if it fails. */
   const moveInto = (seat: Seat, room: Holder): boolean => {
