@@ -7,6 +7,10 @@ const COVERED = '[aria-hidden="true"] *';
 
 export const controlsIn = (parent: Element): HTMLElement[] => [...parent.querySelectorAll<HTMLElement>(CONTROLS)];
 
+/** One that is held down, or that ends a composition, closes nothing. */
+export const asksToClose = ({ key, repeat, isComposing }: KeyboardEvent): boolean =>
+  key === 'Escape' && !repeat && !isComposing;
+
 /** When what had the focus has gone, the keyboard goes on from the page's title. */
 export const focusTitle = (): void => {
   if (!document.activeElement?.matches(`body, ${COVERED}`)) return;

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useId, useLayoutEffect, useRef } from 're
 import { createPortal } from 'react-dom';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { controlsIn, useFocusReturn } from '../../web/focus';
+import { asksToClose, controlsIn, useFocusReturn } from '../../web/focus';
 import { cssOf } from '../../web/styles';
 import { ENTRANCE } from '../styles/metrics';
 import { useTheme } from '../styles/theme';
@@ -18,11 +18,7 @@ import {
 } from './overlayStack';
 
 // An open drop-down keeps only the press of its Escape to itself, and a field stops every press from bubbling.
-window.addEventListener(
-  'keydown',
-  ({ key, repeat, isComposing }) => key === 'Escape' && !repeat && !isComposing && dismissUppermost(),
-  { capture: true },
-);
+window.addEventListener('keydown', (event) => asksToClose(event) && dismissUppermost(), { capture: true });
 
 /** Takes the focus into the dialog, and has Tab go round in it. Gives the function that lets it go. */
 const holdFocus = (id: string, dialog: HTMLElement): (() => void) => {

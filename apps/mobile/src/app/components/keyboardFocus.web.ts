@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type Ref, useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
-import { controlsIn, focusTitle, useFocusReturn } from '../../web/focus';
+import { asksToClose, controlsIn, focusTitle, useFocusReturn } from '../../web/focus';
 import { useServices } from '../contexts/services';
 
 export const useTitleFocus = (): void => {
@@ -12,8 +12,8 @@ export const useTitleFocus = (): void => {
 export const usePanelFocus = (onClose: () => void): Ref<HTMLElement> => {
   const panel = useRef<HTMLElement>(null);
   useFocusReturn();
-  const closeOnEscape = useEffectEvent(({ key, repeat, isComposing, target }: KeyboardEvent) => {
-    if (key === 'Escape' && !repeat && !isComposing && !(target as Element).closest('[aria-modal]')) onClose();
+  const closeOnEscape = useEffectEvent((event: KeyboardEvent) => {
+    if (asksToClose(event) && !(event.target as Element).closest('[aria-modal]')) onClose();
   });
   useEffect(() => {
     controlsIn(panel.current!)[0]?.focus({ preventScroll: true });
