@@ -97,6 +97,7 @@ test('what is typed while “Save and add another” saves starts the next recor
   await field(page, 'Name').fill('Teacher 2');
   await page.keyboard.press('ArrowLeft');
   await typeWhileAdding(page, 'Teach');
+  await expect(field(page, 'Name')).toHaveValue('Teach');
   await page.keyboard.type('er 3');
   await button(page, 'Save').click();
   await expect.poll(() => names(school, 'teacher')).toEqual(['Teacher 1', 'Teacher 2', 'Teacher 3']);
